@@ -1,0 +1,22 @@
+export * from './command-error.ts';
+export * from './emitter.ts';
+export * from './limits.ts';
+export type * from './runtime.ts';
+export type { Agent } from './schemas/agents.ts';
+export type { Approval, ApprovalFile, ApprovalState } from './schemas/approvals.ts';
+export type { SessionControls } from './schemas/controls.ts';
+export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
+export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';
+export type { Project } from './schemas/projects.ts';
+export type { ImageAttachment, PromptQueue, QueuedPrompt } from './schemas/prompts.ts';
+export type { Question, QuestionField } from './schemas/questions.ts';
+export * from './schemas/registry.ts';
+export type {
+  AgentConversation,
+  Session,
+  SessionStats,
+  SessionStatus,
+} from './schemas/sessions.ts';
+export type { Task } from './schemas/tasks.ts';
+export * from './system-runtime.ts';
+export * from './uuid.ts';

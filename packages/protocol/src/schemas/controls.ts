@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { defineCommand } from './define-command.ts';
+import { id } from './fields.ts';
+
+const choice = z.object({ id: z.string(), name: z.string(), description: z.string().nullable() });
+
+/** What the session's agent offers and has selected. */
+const sessionControls = z.object({
+  sessionId: id,
+  modes: z.array(choice),
+  modeId: z.string().nullable(),
+  /** False after the user has picked a mode that may act without an approval. */
+  asksBeforeActing: z.boolean(),
+  models: z.array(choice),
+  modelId: z.string().nullable(),
+  slashCommands: z.array(z.object({ name: z.string(), description: z.string() })),
+  plan: z.array(
+    z.object({ text: z.string(), status: z.enum(['pending', 'in_progress', 'completed']) }),
+  ),
+  supportsSteering: z.boolean(),
+});
+export type SessionControls = z.infer<typeof sessionControls>;
+
+export const commands = {
+  'controls.setMode': defineCommand({ sessionId: id, modeId: z.string() }, {}),
+  'controls.setModel': defineCommand({ sessionId: id, modelId: z.string() }, {}),
+};
+
+export const events = { 'controls.update': sessionControls };
+
+export const snapshot = { controls: z.array(sessionControls) };

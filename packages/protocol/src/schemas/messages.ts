@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { MAX_MESSAGE_PAGE_LENGTH } from '../limits.ts';
+import { approvalState } from './approvals.ts';
+import { defineCommand } from './define-command.ts';
+import { count, id, timestamp } from './fields.ts';
+
+const messageDetail = z.discriminatedUnion('kind', [
+  /** Role `user`. An interrupted prompt is sent again only by `prompt.retry`. */
+  z.object({ kind: z.literal('prompt'), isInterrupted: z.boolean() }),
+  /** Role `agent`. */
+  z.object({ kind: z.literal('reply'), isComplete: z.boolean() }),
+  /** Role `tool`. `text` is the title of the call. */
+  z.object({
+    kind: z.literal('toolCall'),
+    /** ACP tool kind, such as `read`, `edit` or `execute`. */
+    toolKind: z.string(),
+    status: z.enum(['running', 'completed', 'failed']),
+    filePath: z.string().nullable(),
+    output: z.string(),
+  }),
+  /** Role `system`. `text` is the approval's title. */
+  z.object({ kind: z.literal('approval'), approvalId: id, state: approvalState }),
+  /** Role `system`. */
+  z.object({ kind: z.literal('notice'), level: z.enum(['info', 'error']) }),
+]);
+export type MessageDetail = z.infer<typeof messageDetail>;
+
+const message = z.object({
+  /** For a user message, the `commandId` of its `user.message` command. */
+  id,
+  sessionId: id,
+  /** Increases with each message of the session. */
+  position: count,
+  role: z.enum(['user', 'agent', 'tool', 'system']),
+  text: z.string(),
+  imageRef: id.nullable(),
+  /** The text came from speech recognition. */
+  spoken: z.boolean(),
+  createdAt: timestamp,
+  detail: messageDetail,
+});
+export type Message = z.infer<typeof message>;
+
+const searchResult = message
+  .pick({ id: true, sessionId: true, position: true, role: true, createdAt: true })
+  .extend({ excerpt: z.array(z.object({ text: z.string(), isMatch: z.boolean() })) });
+export type MessageSearchResult = z.infer<typeof searchResult>;
+
+export const commands = {
+  /** Returns the latest `limit` messages before `beforePosition`, oldest first. */
+  'message.list': defineCommand(
+    {
+      sessionId: id,
+      beforePosition: count.optional(),
+      limit: z.int().min(1).max(MAX_MESSAGE_PAGE_LENGTH),
+    },
+    { messages: z.array(message), hasOlder: z.boolean() },
+  ),
+  'message.search': defineCommand(
+    { query: z.string().max(500) },
+    { results: z.array(searchResult) },
+  ),
+};
+
+export const events = {
+  /** Inserts or replaces a user, tool or system message. */
+  'message.update': z.object({ sessionId: id, message }),
+  /** Appends `text` to an agent message at `offset`, in UTF-16 code units. Offset 0 starts the message. */
+  'agent.message': z.object({
+    sessionId: id,
+    messageId: id,
+    position: count,
+    createdAt: timestamp,
+    offset: count,
+    text: z.string(),
+    isComplete: z.boolean(),
+  }),
+};

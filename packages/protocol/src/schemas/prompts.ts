@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { defineCommand } from './define-command.ts';
+import { id } from './fields.ts';
+
+const imageAttachment = z.object({
+  mimeType: z.enum(['image/png', 'image/jpeg']),
+  /** Base64. */
+  data: z.string(),
+  pageUrl: z.string(),
+});
+export type ImageAttachment = z.infer<typeof imageAttachment>;
+
+/** A user message that waits for the running turn. It keeps its `id` when it enters the history. */
+const queuedPrompt = z.object({
+  id,
+  text: z.string(),
+  imageRef: id.nullable(),
+  spoken: z.boolean(),
+});
+export type QueuedPrompt = z.infer<typeof queuedPrompt>;
+
+const promptQueue = z.object({ sessionId: id, prompts: z.array(queuedPrompt) });
+export type PromptQueue = z.infer<typeof promptQueue>;
+
+const promptKey = { sessionId: id, messageId: id };
+
+export const commands = {
+  /** The text `/clear` resets the session instead of reaching the agent. */
+  'user.message': defineCommand(
+    {
+      sessionId: id,
+      text: z.string(),
+      /** Identifies `image`, which travels in the same command so that both commit together. */
+      imageRef: id.optional(),
+      image: imageAttachment.optional(),
+      spoken: z.boolean().optional(),
+      /** Delivered as steering where the agent supports it, otherwise queued next. */
+      isContinuation: z.boolean().optional(),
+      /** The approval that was pending while this was spoken. */
+      pendingApprovalId: id.optional(),
+    },
+    { messageId: id, isQueued: z.boolean() },
+  ),
+  'prompt.edit': defineCommand({ ...promptKey, text: z.string() }, {}),
+  'prompt.withdraw': defineCommand(promptKey, { wasQueued: z.boolean() }),
+  'prompt.sendNow': defineCommand(promptKey, {}),
+  'prompt.retry': defineCommand(promptKey, {}),
+  'session.cancel': defineCommand({ sessionId: id }, { wasRunning: z.boolean() }),
+};
+
+export const events = { 'prompt.queue': promptQueue };
+
+export const snapshot = { promptQueues: z.array(promptQueue) };

@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { defineCommand } from './define-command.ts';
+import { count, id, label, timestamp } from './fields.ts';
+
+const statusFields = {
+  status: z.enum(['idle', 'running', 'awaitingApproval', 'finished', 'error']),
+  /** For `finished`, the start of the agent's final message. For `error`, the cause and remedy. */
+  statusText: z.string().nullable(),
+  unread: z.boolean(),
+  lastMessageAt: timestamp.nullable(),
+  updatedAt: timestamp,
+};
+
+const stats = z.object({
+  /** Empty outside a git repository. */
+  branch: z.string(),
+  linesAdded: count,
+  linesRemoved: count,
+  tokensIn: count,
+  tokensOut: count,
+});
+export type SessionStats = z.infer<typeof stats>;
+
+const session = z.object({
+  id,
+  projectId: id,
+  agentId: id,
+  label: z.string(),
+  workDir: z.string(),
+  hasWorktree: z.boolean(),
+  ...statusFields,
+  ...stats.shape,
+});
+export type Session = z.infer<typeof session>;
+export type SessionStatus = Session['status'];
+
+/** A conversation that was started in the agent's own CLI. */
+const agentConversation = z.object({
+  id: z.string(),
+  title: z.string(),
+  updatedAt: timestamp.nullable(),
+});
+export type AgentConversation = z.infer<typeof agentConversation>;
+
+export const commands = {
+  'session.create': defineCommand(
+    {
+      projectId: id,
+      label,
+      /** Defaults to the agent of the project's latest session, else the first installed one. */
+      agentId: id.optional(),
+      useWorktree: z.boolean().optional(),
+      conversationId: z.string().optional(),
+    },
+    { session },
+  ),
+  'session.listConversations': defineCommand(
+    { projectId: id, agentId: id },
+    { conversations: z.array(agentConversation) },
+  ),
+  /** Starts the agent process ahead of the first prompt. */
+  'session.open': defineCommand({ sessionId: id }, {}),
+  'session.read': defineCommand({ sessionId: id }, {}),
+  'session.rename': defineCommand({ sessionId: id, label }, {}),
+  'session.delete': defineCommand(
+    { sessionId: id },
+    { retainedWorktreePath: z.string().nullable() },
+  ),
+};
+
+export const events = {
+  'session.update': z.object({ sessionId: id, session }),
+  'session.status': z.object({ sessionId: id, ...statusFields }),
+  'session.cleared': z.object({ sessionId: id }),
+  'session.removed': z.object({ sessionId: id }),
+  stats: z.object({ sessionId: id, ...stats.shape }),
+};
+
+export const snapshot = { sessions: z.array(session) };

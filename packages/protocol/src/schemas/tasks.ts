@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { defineCommand } from './define-command.ts';
+import { id, timestamp } from './fields.ts';
+
+const description = z.string().trim().min(1);
+
+const task = z.object({
+  id,
+  projectId: id,
+  description,
+  resolution: z.string().nullable(),
+  state: z.enum(['open', 'resolved']),
+  updatedAt: timestamp,
+});
+export type Task = z.infer<typeof task>;
+
+const editableFields = task.pick({ description: true, resolution: true, state: true }).partial();
+
+export const commands = {
+  'task.create': defineCommand({ projectId: id, description }, { task }),
+  'task.edit': defineCommand({ id, ...editableFields.shape }, { task }),
+  'task.delete': defineCommand({ id }, {}),
+};
+
+export const events = {
+  'task.update': z.object({ task }),
+  'task.removed': z.object({ id }),
+};
+
+export const snapshot = { tasks: z.array(task) };
