@@ -1,0 +1,3 @@
+export type { EventOrigin, HostChannel, RequestOptions } from './connection/host-channel.ts';
+export type { Collection, CollectionStore } from './stores/collection-store.ts';
+export type { HostStores } from './stores/host-stores.ts';

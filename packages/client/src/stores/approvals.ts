@@ -1,0 +1,16 @@
+import type { Approval } from '@voice-coding/protocol';
+import { indexBy, removeItem, setItem, type CollectionDefinition } from './collection-store.ts';
+
+export const approvalCollection: CollectionDefinition<Approval> = {
+  readSnapshot: (snapshot) => indexBy(snapshot.approvals, 'id'),
+  applyEvent(approvals, event) {
+    switch (event.type) {
+      case 'approval.request':
+        return setItem(approvals, event.approval.id, event.approval);
+      case 'approval.resolved':
+        return removeItem(approvals, event.id);
+      default:
+        return approvals;
+    }
+  },
+};

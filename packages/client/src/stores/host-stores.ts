@@ -1,0 +1,45 @@
+import type {
+  Approval,
+  Project,
+  PromptQueue,
+  Question,
+  Session,
+  SessionControls,
+  Task,
+} from '@voice-coding/protocol';
+import type { HostChannel } from '../connection/host-channel.ts';
+import { approvalCollection } from './approvals.ts';
+import { createCollectionStore, type CollectionStore } from './collection-store.ts';
+import { controlsCollection } from './controls.ts';
+import { projectCollection } from './projects.ts';
+import { promptQueueCollection } from './prompts.ts';
+import { questionCollection } from './questions.ts';
+import { sessionCollection } from './sessions.ts';
+import { taskCollection } from './tasks.ts';
+
+/** The companion's state as this device knows it. */
+export interface HostStores {
+  projects: CollectionStore<Project>;
+  sessions: CollectionStore<Session>;
+  /** Pending approvals, oldest first. */
+  approvals: CollectionStore<Approval>;
+  /** Open questions, oldest first. */
+  questions: CollectionStore<Question>;
+  /** By `sessionId`. */
+  promptQueues: CollectionStore<PromptQueue>;
+  /** By `sessionId`. */
+  controls: CollectionStore<SessionControls>;
+  tasks: CollectionStore<Task>;
+}
+
+export function createHostStores(channel: HostChannel): HostStores {
+  return {
+    projects: createCollectionStore(channel, projectCollection),
+    sessions: createCollectionStore(channel, sessionCollection),
+    approvals: createCollectionStore(channel, approvalCollection),
+    questions: createCollectionStore(channel, questionCollection),
+    promptQueues: createCollectionStore(channel, promptQueueCollection),
+    controls: createCollectionStore(channel, controlsCollection),
+    tasks: createCollectionStore(channel, taskCollection),
+  };
+}
