@@ -1,0 +1,18 @@
+import type { Clock, RandomSource } from '@voice-coding/protocol';
+import type { EventLog } from '../event-log/event-log.ts';
+import type { Logger } from '../logging/logger.ts';
+import type { Storage } from '../storage/storage.ts';
+import type { CommandRegistry } from '../transport/command-registry.ts';
+
+/** What every feature receives. Services of other features are separate parameters. */
+export interface FeatureContext {
+  storage: Storage;
+  eventLog: EventLog;
+  commands: CommandRegistry;
+  clock: Clock;
+  random: RandomSource;
+  logger: Logger;
+  dataDirectory: string;
+  /** Callbacks run at shutdown in reverse order of registration, before the database closes. */
+  onShutdown: (callback: () => void | Promise<void>) => void;
+}

@@ -1,0 +1,64 @@
+import { basename } from 'node:path';
+import {
+  CommandError,
+  createEmitter,
+  createUuid,
+  type Dispose,
+  type Project,
+} from '@voice-coding/protocol';
+import type { FeatureContext } from '../feature-context.ts';
+import { createProjectRepository } from './project-repository.ts';
+import { resolveDirectory } from './resolve-directory.ts';
+
+export interface ProjectService {
+  /** Throws `not_found`. */
+  getProject: (projectId: string) => Project;
+  /** `listener` runs inside the removing transaction, before the row is deleted. Throwing refuses the removal. */
+  onRemoving: (listener: (project: Project) => void) => Dispose;
+}
+
+export function registerProjects({
+  storage,
+  eventLog,
+  commands,
+  random,
+}: FeatureContext): ProjectService {
+  const repository = createProjectRepository(storage);
+  const removing = createEmitter<[Project]>();
+
+  function getProject(projectId: string): Project {
+    const project = repository.findProject(projectId);
+    if (!project) throw new CommandError('not_found', `projectId ${projectId} does not exist`);
+    return project;
+  }
+
+  function saveProject(project: Project): Project {
+    repository.saveProject(project);
+    eventLog.publish({ type: 'project.update', project });
+    return project;
+  }
+
+  eventLog.registerSnapshot('projects', repository.listProjects);
+  commands.registerRequest('project.list', () => ({ projects: repository.listProjects() }));
+
+  commands.registerTransaction('project.add', (input) => {
+    const path = resolveDirectory(input.path);
+    const existingProject = repository.listProjects().find((project) => project.path === path);
+    const id = existingProject?.id ?? createUuid(random);
+    return { project: saveProject({ id, name: basename(path) || path, path, active: true }) };
+  });
+
+  commands.registerTransaction('project.setActive', ({ projectId, active }) => {
+    saveProject({ ...getProject(projectId), active });
+    return {};
+  });
+
+  commands.registerTransaction('project.remove', ({ projectId }) => {
+    removing.emit(getProject(projectId));
+    repository.deleteProject(projectId);
+    eventLog.publish({ type: 'project.removed', projectId });
+    return {};
+  });
+
+  return { getProject, onRemoving: removing.subscribe };
+}

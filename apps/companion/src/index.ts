@@ -1,0 +1,1 @@
+export { createCompanion, type Companion, type CompanionOptions } from './companion.ts';

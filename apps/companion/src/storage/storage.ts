@@ -1,0 +1,63 @@
+import SqliteDatabase, { type Database } from 'better-sqlite3';
+import { describeError, type Logger } from '../logging/logger.ts';
+import { applyMigrations } from './migrations.ts';
+
+export interface Storage {
+  database: Database;
+  /** Call with `import.meta.dirname` before preparing the module's statements. */
+  applyMigrations: (moduleDirectory: string) => void;
+  /** Runs the synchronous `operation` atomically. A nested call is a savepoint. */
+  runTransaction: <Result>(operation: () => Result) => Result;
+  /** Runs `callback` when the outermost transaction commits, or at once outside one. A rollback discards it. */
+  runAfterCommit: (callback: () => void) => void;
+}
+
+export function openStorage(databasePath: string, logger: Logger): Storage {
+  const database = new SqliteDatabase(databasePath);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = NORMAL');
+  database.pragma('foreign_keys = ON');
+
+  const runAtomically = database.transaction((operation: () => unknown) => operation());
+  const pendingCallbacks: (() => void)[] = [];
+  let isDraining = false;
+
+  // A callback may commit a transaction of its own. That one's callbacks join the end of the
+  // queue, so that events are published in commit order.
+  function drainCallbacks(): void {
+    if (database.inTransaction || isDraining) return;
+    isDraining = true;
+    for (const callback of pendingCallbacks) {
+      try {
+        callback();
+      } catch (error) {
+        // The transaction has committed, so its caller must not see a failure.
+        logger.error('runAfterCommit callback failed', describeError(error));
+      }
+    }
+    pendingCallbacks.length = 0;
+    isDraining = false;
+  }
+
+  function runTransaction<Result>(operation: () => Result): Result {
+    const callbackCount = pendingCallbacks.length;
+    try {
+      return runAtomically(operation) as Result;
+    } catch (error) {
+      pendingCallbacks.length = callbackCount;
+      throw error;
+    } finally {
+      drainCallbacks();
+    }
+  }
+
+  return {
+    database,
+    applyMigrations: (moduleDirectory) => applyMigrations(database, moduleDirectory),
+    runTransaction,
+    runAfterCommit(callback) {
+      pendingCallbacks.push(callback);
+      drainCallbacks();
+    },
+  };
+}
