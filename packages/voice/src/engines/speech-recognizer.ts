@@ -1,0 +1,71 @@
+import type { Dispose } from '@voice-coding/protocol';
+
+export type RecognizerAvailability =
+  /** `progress` is in [0, 1], or null where the engine cannot measure it. */
+  | { status: 'loading'; progress: number | null }
+  | { status: 'ready' }
+  /** The browser starts audio only after a tap or a key press. */
+  | { status: 'needsGesture' }
+  | { status: 'permissionDenied' }
+  /** Recognition would leave the device, or does not exist for the language. */
+  | { status: 'unsupported' }
+  /** `downloadOfflineModel` can install the language. */
+  | { status: 'needsModelDownload' }
+  | { status: 'noMicrophone' }
+  /** A call, an alarm, a route change or an engine error. Listening resumes by itself. */
+  | { status: 'suspended' };
+
+export interface RecognitionHints {
+  /** File, branch and symbol names that bias the recognizer. */
+  vocabulary: readonly string[];
+  /** True while "approve" and "reject" are likely utterances. */
+  expectsDecision: boolean;
+}
+
+/** One measurement of the microphone signal. Times are `Clock.now()` values. */
+export interface ActivityFrame {
+  startedAt: number;
+  endedAt: number;
+  /** In dBFS. */
+  volumeDb: number;
+  /** In [0, 1], from engines that have a voice activity model. */
+  speechProbability?: number;
+}
+
+export type CaptureEvent =
+  | { type: 'frame'; frame: ActivityFrame }
+  /** All text recognised in this capture so far. */
+  | { type: 'transcript'; transcript: string }
+  /** The engine ended the capture. `timeout` is its own limit on silence or duration. */
+  | { type: 'ended'; reason: 'timeout' | 'interruption' | 'error' };
+
+export interface TimeRange {
+  startedAt: number;
+  endedAt: number;
+}
+
+/** The recognition of one utterance. It emits no event after `finish`, `abort` or `ended`. */
+export interface Capture {
+  /** Reports a pause after `speech`, so that the engine can recognise before the utterance ends. */
+  markPause: (speech: TimeRange) => void;
+  /** Resolves with the transcript of `speech`. */
+  finish: (speech: TimeRange) => Promise<string>;
+  abort: () => void;
+}
+
+/** An on-device speech-to-text engine. The app listens through `createUtteranceListener`. */
+export interface SpeechRecognizer {
+  /** Acquires permission, models and microphone, and reports each change until disposed. */
+  open: (
+    language: string,
+    onAvailability: (availability: RecognizerAvailability) => void,
+  ) => Dispose;
+  /** Valid while the availability is `ready`, for one capture at a time. */
+  startCapture: (hints: RecognitionHints, onEvent: (event: CaptureEvent) => void) => Capture;
+  /** BCP 47 tags that the device recognises offline. */
+  listLanguages: () => Promise<string[]>;
+  /** Absent in browsers, where a page cannot open the site settings. */
+  openSystemSettings?: () => Promise<void>;
+  /** Present where the availability can be `needsModelDownload`. */
+  downloadOfflineModel?: (language: string) => Promise<void>;
+}
