@@ -11,6 +11,7 @@ import type { HostChannel } from '../connection/host-channel.ts';
 import { approvalCollection } from './approvals.ts';
 import { createCollectionStore, type CollectionStore } from './collection-store.ts';
 import { controlsCollection } from './controls.ts';
+import { createMessageStore, type MessageStore } from './messages/message-store.ts';
 import { projectCollection } from './projects.ts';
 import { promptQueueCollection } from './prompts.ts';
 import { questionCollection } from './questions.ts';
@@ -21,6 +22,7 @@ import { taskCollection } from './tasks.ts';
 export interface HostStores {
   projects: CollectionStore<Project>;
   sessions: CollectionStore<Session>;
+  messages: MessageStore;
   /** Pending approvals, oldest first. */
   approvals: CollectionStore<Approval>;
   /** Open questions, oldest first. */
@@ -36,6 +38,7 @@ export function createHostStores(channel: HostChannel): HostStores {
   return {
     projects: createCollectionStore(channel, projectCollection),
     sessions: createCollectionStore(channel, sessionCollection),
+    messages: createMessageStore(channel),
     approvals: createCollectionStore(channel, approvalCollection),
     questions: createCollectionStore(channel, questionCollection),
     promptQueues: createCollectionStore(channel, promptQueueCollection),

@@ -1,0 +1,156 @@
+import type { CommandError } from '@voice-coding/protocol';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { HostChannel } from '../../connection/host-channel.ts';
+import {
+  appendPage,
+  applyMessageEvent,
+  EMPTY_WINDOW,
+  prependPage,
+  type MessageEvent,
+  type MessageWindow,
+} from './message-window.ts';
+
+export const PAGE_LENGTH = 50;
+
+/** A message keeps its identity until an event or a reload replaces it. */
+export interface MessageHistoryState extends MessageWindow {
+  /** False before the first page, and from a snapshot until its reload. `messages` may be outdated. */
+  isSynchronized: boolean;
+  isLoading: boolean;
+  /** Why the latest page request failed. */
+  error: CommandError | null;
+}
+
+/** One session's messages. The promises never reject: a failure is stored in `error`. */
+export interface MessageHistory {
+  store: StoreApi<MessageHistoryState>;
+  loadOlder: () => Promise<void>;
+  loadNewer: () => Promise<void>;
+  loadLatest: () => Promise<void>;
+  /** Replaces the window with the page that has `position` in its middle. */
+  loadAround: (position: number) => Promise<void>;
+  /** Reloads the window unless it is synchronized. */
+  synchronize: () => Promise<void>;
+}
+
+export interface ManagedMessageHistory extends MessageHistory {
+  applyEvent: (event: MessageEvent) => void;
+  /** Records that events were missed. The messages stay readable until the next load. */
+  invalidate: () => void;
+  clear: () => void;
+}
+
+interface PageRange {
+  beforePosition?: number;
+  limit: number;
+}
+
+const INITIAL_STATE: MessageHistoryState = {
+  ...EMPTY_WINDOW,
+  isSynchronized: false,
+  isLoading: false,
+  error: null,
+};
+const LATEST_RANGE: PageRange = { limit: PAGE_LENGTH };
+
+export function createMessageHistory(
+  channel: HostChannel,
+  sessionId: string,
+): ManagedMessageHistory {
+  const store = createStore(() => INITIAL_STATE);
+  /** The events since the pending request was sent. Replacing the array supersedes that request. */
+  let concurrentEvents: MessageEvent[] | null = null;
+  let reloadRange = LATEST_RANGE;
+
+  /** A page may be older or newer than the events that race with it, so they are applied to it again. */
+  async function loadPage(
+    range: PageRange,
+    mergePage: (window: MessageWindow, page: MessageWindow) => MessageWindow,
+  ): Promise<void> {
+    const window = store.getState();
+    const events: MessageEvent[] = [];
+    concurrentEvents = events;
+    store.setState({ isLoading: true, error: null });
+    const outcome = await channel.request('message.list', { sessionId, ...range }).then(
+      (page) => ({ page }),
+      (error: unknown) => ({ error: error as CommandError }),
+    );
+    if (concurrentEvents !== events) return;
+    concurrentEvents = null;
+    if ('error' in outcome) {
+      store.setState({ isLoading: false, error: outcome.error });
+      return;
+    }
+    // A page that fills its range may also be the last one; the next `loadNewer` finds that out.
+    const hasNewer = outcome.page.messages.some(
+      ({ position }) => position + 1 === range.beforePosition,
+    );
+    const mergedWindow = events.reduce<MessageWindow | null>(
+      (result, event) => result && applyMessageEvent(result, event),
+      mergePage(window, { ...outcome.page, hasNewer }),
+    );
+    if (mergedWindow) store.setState({ ...mergedWindow, isSynchronized: true, isLoading: false });
+    else await replaceWindow(getCurrentRange());
+  }
+
+  function replaceWindow(range: PageRange): Promise<void> {
+    reloadRange = range;
+    store.setState({ isSynchronized: false });
+    return loadPage(range, (_window, page) => page);
+  }
+
+  function getCurrentRange(): PageRange {
+    const { messages, hasNewer, isSynchronized } = store.getState();
+    if (!isSynchronized) return reloadRange;
+    const limit = Math.max(messages.length, PAGE_LENGTH);
+    const lastMessage = messages.at(-1);
+    return hasNewer && lastMessage
+      ? { beforePosition: lastMessage.position + 1, limit }
+      : { limit };
+  }
+
+  function canExtendWindow(): boolean {
+    const { isSynchronized, isLoading } = store.getState();
+    return isSynchronized && !isLoading;
+  }
+
+  return {
+    store,
+    async loadOlder() {
+      const { messages, hasOlder } = store.getState();
+      if (!hasOlder || !canExtendWindow()) return;
+      await loadPage({ beforePosition: messages[0]?.position, limit: PAGE_LENGTH }, prependPage);
+    },
+    async loadNewer() {
+      const { messages, hasNewer } = store.getState();
+      const lastMessage = messages.at(-1);
+      if (!lastMessage || !hasNewer || !canExtendWindow()) return;
+      const beforePosition = lastMessage.position + 1 + PAGE_LENGTH;
+      await loadPage({ beforePosition, limit: PAGE_LENGTH }, appendPage);
+    },
+    loadLatest: () => replaceWindow(LATEST_RANGE),
+    loadAround: (position) =>
+      replaceWindow({ beforePosition: position + PAGE_LENGTH / 2, limit: PAGE_LENGTH }),
+    async synchronize() {
+      if (!store.getState().isSynchronized) await replaceWindow(reloadRange);
+    },
+    applyEvent(event) {
+      concurrentEvents?.push(event);
+      const state = store.getState();
+      if (!state.isSynchronized) return;
+      const window = applyMessageEvent(state, event);
+      if (window) store.setState(window);
+      else void replaceWindow(getCurrentRange());
+    },
+    invalidate() {
+      reloadRange = getCurrentRange();
+      concurrentEvents = null;
+      store.setState({ isSynchronized: false, isLoading: false });
+    },
+    clear() {
+      reloadRange = LATEST_RANGE;
+      concurrentEvents = null;
+      store.setState(INITIAL_STATE);
+    },
+  };
+}

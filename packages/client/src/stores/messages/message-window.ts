@@ -1,0 +1,82 @@
+import type { Message, ServerEvent } from '@voice-coding/protocol';
+
+export const MAX_WINDOW_LENGTH = 500;
+
+export type MessageEvent = ServerEvent<'message.update' | 'agent.message'>;
+
+/** A run of one session's messages with consecutive positions, oldest first. */
+export interface MessageWindow {
+  messages: readonly Message[];
+  hasOlder: boolean;
+  /** While true, the window does not end at the latest message and new messages are not appended. */
+  hasNewer: boolean;
+}
+
+export const EMPTY_WINDOW: MessageWindow = { messages: [], hasOlder: false, hasNewer: false };
+
+/** Adds the messages of `page` that precede `window`, and drops the newest past `MAX_WINDOW_LENGTH`. */
+export function prependPage(window: MessageWindow, page: MessageWindow): MessageWindow {
+  const messages = [...page.messages, ...window.messages];
+  return {
+    messages: messages.slice(0, MAX_WINDOW_LENGTH),
+    hasOlder: page.hasOlder,
+    hasNewer: window.hasNewer || messages.length > MAX_WINDOW_LENGTH,
+  };
+}
+
+/** Adds the messages of `page` that follow `window`, and drops the oldest past `MAX_WINDOW_LENGTH`. */
+export function appendPage(window: MessageWindow, page: MessageWindow): MessageWindow {
+  const lastPosition = window.messages.at(-1)?.position ?? -1;
+  const messages = window.messages.concat(
+    page.messages.filter(({ position }) => position > lastPosition),
+  );
+  return {
+    messages: messages.slice(-MAX_WINDOW_LENGTH),
+    hasOlder: window.hasOlder || messages.length > MAX_WINDOW_LENGTH,
+    hasNewer: page.hasNewer,
+  };
+}
+
+/**
+ * Returns `null` when `event` shows that an earlier event was missed. An event that a page already
+ * reflects is harmless: a chunk changes nothing, and an update is followed by the later updates.
+ */
+export function applyMessageEvent(
+  window: MessageWindow,
+  event: MessageEvent,
+): MessageWindow | null {
+  const { messages, hasNewer } = window;
+  const { position } = event.type === 'message.update' ? event.message : event;
+  const index = position - (messages[0]?.position ?? position);
+  if (index < 0 || (index >= messages.length && hasNewer)) return window;
+
+  const previousMessage = messages[index];
+  const message =
+    event.type === 'message.update' ? event.message : appendChunk(previousMessage, event);
+  if (!message || index > messages.length) return null;
+  if (!previousMessage) return appendPage(window, { ...window, messages: [message] });
+
+  const updatedMessages = [...messages];
+  updatedMessages[index] = message;
+  return { ...window, messages: updatedMessages };
+}
+
+function appendChunk(
+  message: Message | undefined,
+  chunk: ServerEvent<'agent.message'>,
+): Message | null {
+  const text = message?.text ?? '';
+  if (chunk.offset > text.length) return null;
+  const wasComplete = message?.detail.kind === 'reply' && message.detail.isComplete;
+  return {
+    id: chunk.messageId,
+    sessionId: chunk.sessionId,
+    position: chunk.position,
+    role: 'agent',
+    text: text + chunk.text.slice(text.length - chunk.offset),
+    imageRef: null,
+    spoken: false,
+    createdAt: chunk.createdAt,
+    detail: { kind: 'reply', isComplete: wasComplete || chunk.isComplete },
+  };
+}
