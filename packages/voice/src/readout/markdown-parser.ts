@@ -1,0 +1,38 @@
+import MarkdownIt, { type StateInline, type Token } from 'markdown-it';
+
+export type MarkdownToken = Token;
+
+/** Code that agents write without backticks and that CommonMark would consume as markup. */
+const BARE_CODE = new RegExp(
+  [
+    /__[a-z][a-z\d]*(?:_[a-z\d]+)*__/, // __init__.py
+    /\*\*\/(?=\*)|(?<=\/)\*{1,2}(?=\/)|\*(?=\.\w)/, // src/**/*.ts
+    /(?<=\d)\*{1,2}(?=\d)/, // 2*3*4
+    /<(?!https?:\/\/)/, // <svg:rect>, which is a valid autolink
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'y',
+);
+
+function tokenizeBareCode(state: StateInline, isSilent: boolean): boolean {
+  BARE_CODE.lastIndex = state.pos;
+  const code = BARE_CODE.exec(state.src)?.[0];
+  if (code === undefined || state.pos + code.length > state.posMax) return false;
+  if (!isSilent) state.pending += code;
+  state.pos += code.length;
+  return true;
+}
+
+const parser = new MarkdownIt({ html: false, linkify: true });
+parser.linkify.set({ fuzzyEmail: false }).add('//', null);
+parser.inline.ruler.before('emphasis', 'bare_code', tokenizeBareCode);
+
+/** The Markdown dialect of bubbles and readouts: tags stay text, and only URLs with a scheme are links. */
+export function parseMarkdown(markdown: string): MarkdownToken[] {
+  return parser.parse(markdown, {});
+}
+
+export function parseInlineMarkdown(markdown: string): MarkdownToken[] {
+  return parser.parseInline(markdown, {})[0]?.children ?? [];
+}
