@@ -1,5 +1,7 @@
+export * from './channel/message-socket.ts';
 export * from './command-error.ts';
 export * from './emitter.ts';
+export * from './host-address.ts';
 export * from './limits.ts';
 export type * from './runtime.ts';
 export type { Agent } from './schemas/agents.ts';
@@ -7,6 +9,7 @@ export type { Approval, ApprovalFile, ApprovalState } from './schemas/approvals.
 export type { SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';
+export type { Device, DeviceRole, ReportedAddress } from './schemas/pairing.ts';
 export type { Project } from './schemas/projects.ts';
 export type { ImageAttachment, PromptQueue, QueuedPrompt } from './schemas/prompts.ts';
 export type { Question, QuestionField } from './schemas/questions.ts';

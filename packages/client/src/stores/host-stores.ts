@@ -1,5 +1,6 @@
 import type {
   Approval,
+  Device,
   Project,
   PromptQueue,
   Question,
@@ -12,6 +13,7 @@ import { approvalCollection } from './approvals.ts';
 import { createCollectionStore, type CollectionStore } from './collection-store.ts';
 import { controlsCollection } from './controls.ts';
 import { createMessageStore, type MessageStore } from './messages/message-store.ts';
+import { deviceCollection } from './devices.ts';
 import { projectCollection } from './projects.ts';
 import { promptQueueCollection } from './prompts.ts';
 import { questionCollection } from './questions.ts';
@@ -32,6 +34,7 @@ export interface HostStores {
   /** By `sessionId`. */
   controls: CollectionStore<SessionControls>;
   tasks: CollectionStore<Task>;
+  devices: CollectionStore<Device>;
 }
 
 export function createHostStores(channel: HostChannel): HostStores {
@@ -44,5 +47,6 @@ export function createHostStores(channel: HostChannel): HostStores {
     promptQueues: createCollectionStore(channel, promptQueueCollection),
     controls: createCollectionStore(channel, controlsCollection),
     tasks: createCollectionStore(channel, taskCollection),
+    devices: createCollectionStore(channel, deviceCollection),
   };
 }

@@ -3,6 +3,7 @@ import * as agents from './agents.ts';
 import * as approvals from './approvals.ts';
 import * as controls from './controls.ts';
 import * as messages from './messages.ts';
+import * as pairing from './pairing.ts';
 import * as projects from './projects.ts';
 import * as prompts from './prompts.ts';
 import * as questions from './questions.ts';
@@ -15,6 +16,7 @@ const FEATURES = [
   approvals,
   controls,
   messages,
+  pairing,
   projects,
   prompts,
   questions,

@@ -1,0 +1,45 @@
+import {
+  createEmitter,
+  DEVICE_HEADER_NAME,
+  formatHostAddress,
+  type HostAddress,
+  type MessageSocket,
+} from '@voice-coding/protocol';
+import { io } from 'socket.io-client';
+
+/** Returns at once. Messages that are sent before the socket has connected are buffered. */
+export type SocketFactory = (address: HostAddress) => MessageSocket;
+
+export function openSocketIoSocket({ host, port, isSecure }: HostAddress): MessageSocket {
+  const socket = io(`${isSecure ? 'wss' : 'ws'}://${formatHostAddress({ host, port })}`, {
+    transports: ['websocket'],
+    // After an automatic reconnection, buffered frames would arrive before `hello`.
+    reconnection: false,
+    forceNew: true,
+    // Browsers ignore this option; the companion checks their `Origin` instead.
+    extraHeaders: { [DEVICE_HEADER_NAME]: '1' },
+  });
+  const closed = createEmitter();
+  let isClosed = false;
+
+  function close(): void {
+    if (isClosed) return;
+    isClosed = true;
+    socket.disconnect();
+    closed.emit();
+  }
+
+  socket.on('connect_error', close).on('disconnect', close);
+  return {
+    send(eventName, message, onResponse) {
+      if (onResponse) socket.emit(eventName, message, onResponse);
+      else socket.emit(eventName, message);
+    },
+    onMessage(listener) {
+      socket.onAny(listener);
+      return () => void socket.offAny(listener);
+    },
+    onClose: closed.subscribe,
+    close,
+  };
+}

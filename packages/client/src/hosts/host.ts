@@ -1,0 +1,23 @@
+import type { HostAddress } from '@voice-coding/protocol';
+import type { StoreApi } from 'zustand/vanilla';
+import type { ConnectionState } from '../connection/connection-state.ts';
+import type { HostChannel } from '../connection/host-channel.ts';
+import type { Drafts } from '../outbox/drafts.ts';
+import type { Outbox } from '../outbox/outbox.ts';
+import type { HostStores } from '../stores/host-stores.ts';
+import type { HostRecord } from './host-record.ts';
+
+/** One paired companion. */
+export interface Host {
+  id: string;
+  record: StoreApi<HostRecord>;
+  connection: StoreApi<ConnectionState>;
+  channel: HostChannel;
+  stores: HostStores;
+  outbox: Outbox;
+  drafts: Drafts;
+  /** Saves `address` and connects anew. */
+  setAddress: (address: HostAddress) => void;
+  /** Replaces the socket at once, without a backoff delay. */
+  reconnect: () => void;
+}
