@@ -5,6 +5,11 @@ export const MAX_MESSAGE_TEXT_BYTES = 256 * KIB;
 export const MAX_IMAGE_BYTES = 8 * MIB;
 export const MAX_MEMORY_FILE_BYTES = MIB;
 export const MAX_FILE_CONTENT_BYTES = 10 * MIB;
+export const MAX_DISPLAYED_LINE_LENGTH = 2000;
+export const MAX_UNTRACKED_FILES = 10_000;
+export const MAX_TASK_TEXT_LENGTH = 10_000;
+/** Includes the repository's commit hooks. */
+export const COMMIT_TIMEOUT_MS = 300_000;
 export const MAX_TERMINALS_PER_SESSION = 16;
 export const MAX_SCROLLBACK_LINES = 10_000;
 export const MAX_OUTBOX_LENGTH = 20;

@@ -2,6 +2,9 @@ import * as z from 'zod';
 import * as agents from './agents.ts';
 import * as approvals from './approvals.ts';
 import * as controls from './controls.ts';
+import * as files from './files.ts';
+import * as git from './git.ts';
+import * as memory from './memory.ts';
 import * as messages from './messages.ts';
 import * as pairing from './pairing.ts';
 import * as projects from './projects.ts';
@@ -15,6 +18,9 @@ const FEATURES = [
   agents,
   approvals,
   controls,
+  files,
+  git,
+  memory,
   messages,
   pairing,
   projects,

@@ -1,0 +1,107 @@
+import { execFile } from 'node:child_process';
+import { devNull } from 'node:os';
+
+const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
+const DEFAULT_TIMEOUT_MS = 120_000;
+
+export interface GitOptions {
+  /** Defaults to the companion's environment. */
+  environment?: NodeJS.ProcessEnv;
+  input?: string;
+  /** Defaults to `[0]`. */
+  successExitCodes?: number[];
+  timeoutMs?: number;
+}
+
+export class GitError extends Error {
+  override readonly name = 'GitError';
+  /** What git and its hooks printed. */
+  readonly output: string;
+
+  constructor(message: string, output: string) {
+    super(`${message}: ${output}`);
+    this.output = output;
+  }
+}
+
+/**
+ * Runs git as the user would, with hooks and filters, and resolves with its standard output.
+ * Only for actions that the user requested, such as a commit. Rejects with a `GitError`.
+ */
+export function runGit(
+  directory: string,
+  args: string[],
+  { environment, input, successExitCodes = [0], timeoutMs = DEFAULT_TIMEOUT_MS }: GitOptions = {},
+): Promise<string> {
+  const { promise, resolve, reject } = Promise.withResolvers<string>();
+  const options = {
+    cwd: directory,
+    env: { ...(environment ?? process.env), GIT_TERMINAL_PROMPT: '0' },
+    maxBuffer: MAX_OUTPUT_BYTES,
+    timeout: timeoutMs,
+    windowsHide: true,
+  };
+  const child = execFile('git', args, options, (error, stdout, stderr) => {
+    const status = error ? (error.code ?? error.signal) : 0;
+    if (typeof status === 'number' && successExitCodes.includes(status)) resolve(stdout);
+    else {
+      const message = `git ${args.join(' ')} failed with ${String(status)}`;
+      reject(new GitError(message, (stderr || stdout).trim()));
+    }
+  });
+  // A git process that exits early closes the pipe. Its exit code reports the failure.
+  child.stdin?.on('error', () => undefined).end(input);
+  return promise;
+}
+
+export type BackgroundGit = (
+  args: string[],
+  options?: Pick<GitOptions, 'input' | 'successExitCodes'> & { indexPath?: string },
+) => Promise<string>;
+
+/**
+ * Returns a runner for calls that the user did not request. They take no optional lock and run no
+ * hook, filter, file system monitor or transport. Callers use plumbing for diffs, which ignores
+ * diff drivers, and pass `--ignore-submodules=dirty`, because a submodule has its own filters.
+ * The runner reflects the configuration at this moment, so create one per operation.
+ */
+export async function createBackgroundGit(directory: string): Promise<BackgroundGit> {
+  const environment: NodeJS.ProcessEnv = {
+    ...process.env,
+    GIT_OPTIONAL_LOCKS: '0',
+    GIT_LITERAL_PATHSPECS: '1',
+    // A partial clone would fetch missing objects through the configured transport.
+    GIT_NO_LAZY_FETCH: '1',
+    GIT_ALLOW_PROTOCOL: '',
+  };
+  const overrides = Object.entries(await readConfigOverrides(directory));
+  environment.GIT_CONFIG_COUNT = String(overrides.length);
+  for (const [index, [key, value]] of overrides.entries()) {
+    environment[`GIT_CONFIG_KEY_${index}`] = key;
+    environment[`GIT_CONFIG_VALUE_${index}`] = value;
+  }
+  return (args, { indexPath, ...options } = {}) =>
+    runGit(directory, args, {
+      ...options,
+      environment: { ...environment, GIT_INDEX_FILE: indexPath },
+    });
+}
+
+/** Filters and configured hooks have no common switch, so each is disabled by its name. */
+async function readConfigOverrides(directory: string): Promise<Record<string, string>> {
+  const overrides: Record<string, string> = { 'core.fsmonitor': '', 'core.hooksPath': devNull };
+  const keys = await runGit(directory, ['config', '--list', '--name-only', '-z']);
+  for (const key of splitRecords(keys)) {
+    const section = key.slice(0, key.lastIndexOf('.'));
+    if (section.startsWith('hook.')) overrides[`${section}.enabled`] = 'false';
+    if (!section.startsWith('filter.')) continue;
+    for (const name of ['clean', 'smudge', 'process']) overrides[`${section}.${name}`] = '';
+    overrides[`${section}.required`] = 'false';
+  }
+  return overrides;
+}
+
+/** Splits the output of a command that was given `-z`. */
+export function splitRecords(output: string): string[] {
+  return output.split('\0').slice(0, -1);
+}

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { defineCommand } from './define-command.ts';
+import { count, id } from './fields.ts';
+
+export const filePath = z
+  .string()
+  .max(4096)
+  .regex(/^[^\0]+$/);
+
+/** Only `text` has pages. `oversized` is larger than `MAX_FILE_CONTENT_BYTES`. */
+export const contentKind = z.enum(['text', 'binary', 'oversized']);
+export type ContentKind = z.infer<typeof contentKind>;
+
+export const textPage = z.object({
+  /** Without line endings. A line whose text exceeds `MAX_DISPLAYED_LINE_LENGTH` may be truncated. */
+  lines: z.array(z.string()),
+  pageCount: count,
+});
+export type TextPage = z.infer<typeof textPage>;
+
+export const commands = {
+  /** `path` is absolute or relative to the session's directory. Outside it, fails with `forbidden`. */
+  'file.read': defineCommand(
+    { sessionId: id, path: filePath, pageIndex: count },
+    { contentKind, byteCount: count, ...textPage.shape },
+  ),
+  /** Returns the best matches first. */
+  'file.find': defineCommand(
+    { sessionId: id, query: z.string().max(200) },
+    { paths: z.array(z.string()) },
+  ),
+};

@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { MAX_MESSAGE_TEXT_BYTES } from '../limits.ts';
+import { defineCommand } from './define-command.ts';
+import { count, id } from './fields.ts';
+import { contentKind, filePath, textPage } from './files.ts';
+
+/** `workingTree` compares with HEAD; `session`, with each file before the session first edited it. */
+const scope = z.enum(['workingTree', 'session']);
+export type DiffScope = z.infer<typeof scope>;
+
+const changedFile = z.object({
+  /** Relative to the session's directory, with `/` as the separator. */
+  path: filePath,
+  /** The path before a rename. */
+  oldPath: filePath.nullable(),
+  status: z.enum(['added', 'modified', 'deleted', 'renamed']),
+  contentKind,
+  linesAdded: count,
+  linesRemoved: count,
+  /** 0 for a deleted file. */
+  byteCount: count,
+  /** Changes whenever the file's diff does. */
+  revision: z.string(),
+});
+export type ChangedFile = z.infer<typeof changedFile>;
+
+export const commands = {
+  'git.changes': defineCommand(
+    { sessionId: id, scope },
+    /** `omittedFileCount` counts the untracked files past `MAX_UNTRACKED_FILES`. */
+    { files: z.array(changedFile), omittedFileCount: count },
+  ),
+  /** One page of a file's unified diff, without the file header. A hunk can span pages. */
+  'git.diff': defineCommand(
+    { sessionId: id, scope, path: filePath, oldPath: filePath.nullable(), pageIndex: count },
+    textPage.shape,
+  ),
+  /** Commits the current content of `paths` and nothing else. A rename needs both of its paths. */
+  'git.commit': defineCommand(
+    {
+      sessionId: id,
+      paths: z.array(filePath).min(1),
+      message: z.string().trim().min(1).max(MAX_MESSAGE_TEXT_BYTES),
+    },
+    { shortHash: z.string() },
+  ),
+  /** File, branch and symbol names for speech recognition, most relevant first. */
+  'git.vocabulary': defineCommand({ sessionId: id }, { terms: z.array(z.string()) }),
+};
+
+export const events = {
+  /** Results of `git.changes` for this session are stale. */
+  'git.changed': z.object({ sessionId: id }),
+};
