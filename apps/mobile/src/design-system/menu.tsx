@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState, type ComponentRef, type ReactNode } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
+import { IconButton } from './icon-button.tsx';
+import { MenuPopover, type MenuItem } from './menu-popover.tsx';
+
+interface MenuProps {
+  /** The accessible name of the menu and of its default trigger. */
+  label: string;
+  items: readonly MenuItem[];
+  icon?: LucideIcon;
+  /** Replaces the default trigger, an icon button. */
+  renderTrigger?: (openMenu: () => void) => ReactNode;
+}
+
+export function Menu({
+  label,
+  items,
+  icon = EllipsisVertical,
+  renderTrigger,
+}: MenuProps): ReactNode {
+  const [trigger, setTrigger] = useState<ComponentRef<typeof View> | null>(null);
+  const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
+
+  function openMenu(): void {
+    trigger?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
+  }
+
+  return (
+    <>
+      <View ref={setTrigger} collapsable={false} style={{ flexShrink: renderTrigger ? 1 : 0 }}>
+        {renderTrigger?.(openMenu) ?? <IconButton label={label} icon={icon} onPress={openMenu} />}
+      </View>
+      {anchor && (
+        <MenuPopover label={label} items={items} anchor={anchor} onClose={() => setAnchor(null)} />
+      )}
+    </>
+  );
+}

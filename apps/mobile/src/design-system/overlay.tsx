@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import {
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { KeyboardAvoidingArea } from '../platform/keyboard';
+import { ToastViewport } from './toast.tsx';
+
+interface OverlayProps {
+  /** The accessible name of the dialog. */
+  label: string;
+  /** Called for Escape, Android's back button and a press on the backdrop. */
+  onClose?: () => void;
+  isDimmed?: boolean;
+  /** Positions `children` in the window. */
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A modal layer over the whole window. The overlay that mounted last is on top. */
+export function Overlay({
+  label,
+  onClose,
+  isDimmed = true,
+  style,
+  children,
+}: OverlayProps): ReactNode {
+  // A `Pressable` backdrop would receive the dialog's initial keyboard focus.
+  const backdropProps: ViewProps =
+    Platform.OS === 'web'
+      ? { onClick: () => onClose?.() }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: () => onClose?.() };
+  const content = (
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <View {...backdropProps} style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]} />
+      <KeyboardAvoidingArea>
+        <View style={[styles.content, style]}>{children}</View>
+      </KeyboardAvoidingArea>
+      <ToastViewport />
+    </View>
+  );
+
+  // iOS presents one `Modal` per view controller, so an approval could not open over a menu.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => onClose?.()}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { backgroundColor: 'rgba(5, 8, 10, 0.6)' },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

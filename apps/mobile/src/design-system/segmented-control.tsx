@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Text } from './text.tsx';
+import { createStyles, radius, spacing } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** Shown instead of `label`, which remains the accessible name. */
+  icon?: LucideIcon;
+}
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  /** `tablist` switches content; `radiogroup` sets a value. */
+  role?: 'radiogroup' | 'tablist';
+  options: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Scrolls horizontally when large text makes the segments overflow. */
+export function SegmentedControl<Value extends string>({
+  label,
+  role = 'radiogroup',
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={role} aria-label={label} style={[styles.well, style]}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.segments}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          return (
+            <Touchable
+              key={option.value}
+              label={option.label}
+              {...(role === 'tablist'
+                ? { role: 'tab', 'aria-selected': isSelected }
+                : { role: 'radio', 'aria-checked': isSelected })}
+              onPress={() => onChange(option.value)}
+              style={styles.segment}
+            >
+              <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+                {option.icon ? (
+                  <Icon icon={option.icon} color={color} size={18} />
+                ) : (
+                  <Text variant="label" color={color} isBold numberOfLines={1}>
+                    {option.label}
+                  </Text>
+                )}
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  well: { overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.inset },
+  segments: { flexGrow: 1 },
+  segment: { flexGrow: 1, padding: 3, borderRadius: radius.full, outlineOffset: -2 },
+  thumb: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.full,
+  },
+  selectedThumb: { borderColor: colors.border, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,55 @@
+import {
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import { createContext, use } from 'react';
+import { palettes, type Colors } from './colors.ts';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { inset: 6, panel: 12, sheet: 24, full: 999 } as const;
+export const MIN_TOUCH_SIZE = 44;
+export const MAX_COLUMN_WIDTH = 820;
+const MIN_WIDE_WINDOW_WIDTH = 768;
+
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Colors;
+}
+
+const themes: Record<Theme['scheme'], Theme> = {
+  light: { scheme: 'light', colors: palettes.light },
+  dark: { scheme: 'dark', colors: palettes.dark },
+};
+
+/** One subscription to the system's colour scheme serves every component. */
+export const ThemeContext = createContext(themes.light);
+
+export function useSystemTheme(): Theme {
+  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Builds a style sheet per colour scheme and returns the hook that selects the current one. */
+export function createStyles<
+  const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
+>(defineStyles: (theme: Theme) => Styles): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(defineStyles(themes.light)),
+    dark: StyleSheet.create(defineStyles(themes.dark)),
+  };
+  return function useStyles() {
+    return styleSheets[useTheme().scheme];
+  };
+}
+
+/** True on tablets and in desktop windows, which have a sidebar and centred sheets. */
+export function useIsWideWindow(): boolean {
+  return useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+}
