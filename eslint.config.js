@@ -35,6 +35,7 @@ export default defineConfig(
   globalIgnores([
     '**/{dist,.expo,.cache,test-results}/',
     'apps/mobile/{android,ios,public/speech}/',
+    'dev/scripted-agent/sample-repository/',
   ]),
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,

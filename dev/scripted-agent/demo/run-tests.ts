@@ -1,0 +1,16 @@
+import { runCommand } from '../steps/command.ts';
+import type { Turn } from '../turn.ts';
+import { streamReply } from './dialogue.ts';
+
+export async function runTests(turn: Turn): Promise<void> {
+  const result = await runCommand(turn, { command: 'npm test' });
+  await streamReply(turn, result ? summarizeRun(result.output) : 'Understood. I did not run them.');
+}
+
+function summarizeRun(output: string): string {
+  const [, passCount, failCount] = /pass (\d+)\s+\S+ fail (\d+)/.exec(output) ?? [];
+  if (!passCount || !failCount) return 'The tests did not start. The command’s output shows why.';
+  if (failCount === '0') return `All ${passCount} tests pass.`;
+  const failedTitle = /^✖ (.+) \(/m.exec(output)?.[1] ?? 'unnamed';
+  return `${passCount} passed and ${failCount} failed. The first failure is “${failedTitle}”. Ask me to fix the bug.`;
+}

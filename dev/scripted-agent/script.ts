@@ -1,0 +1,70 @@
+import { runCommand } from './steps/command.ts';
+import { editFile } from './steps/edit.ts';
+import {
+  blockProcess,
+  exitProcess,
+  failPrompt,
+  requireSignIn,
+  spawnChild,
+} from './steps/faults.ts';
+import { sendHistory } from './steps/history.ts';
+import { callMcpTool } from './steps/mcp-tool.ts';
+import { sendPlan } from './steps/plan.ts';
+import { askQuestion } from './steps/question.ts';
+import { readProjectFile } from './steps/read.ts';
+import { echoPrompt, recallPrompts, sendReply } from './steps/reply.ts';
+import { setUsage } from './steps/usage.ts';
+import { waitForRelease } from './steps/wait.ts';
+import type { Turn } from './turn.ts';
+
+/** A step's fields are its handler's second parameter. A handler returns `false` for a rejected approval. */
+const STEP_HANDLERS = {
+  reply: sendReply,
+  echo: echoPrompt,
+  recall: recallPrompts,
+  history: sendHistory,
+  read: readProjectFile,
+  edit: editFile,
+  command: runCommand,
+  question: askQuestion,
+  plan: sendPlan,
+  usage: setUsage,
+  mcpTool: callMcpTool,
+  wait: waitForRelease,
+  fail: failPrompt,
+  signedOut: requireSignIn,
+  crash: exitProcess,
+  hang: blockProcess,
+  spawnChild,
+};
+
+type StepHandlers = typeof STEP_HANDLERS;
+type StepFields<Handler> = Handler extends (turn: Turn, fields: infer Fields) => unknown
+  ? Fields
+  : never;
+
+export type Step = {
+  [Type in keyof StepHandlers]: { type: Type } & StepFields<StepHandlers[Type]>;
+}[keyof StepHandlers] & {
+  /** Replaces the remaining steps when this step's approval is rejected or withdrawn. */
+  onRejected?: Step[];
+};
+
+const DEFAULT_REJECTION_STEPS: Step[] = [{ type: 'reply', text: 'Understood. I changed nothing.' }];
+
+export async function runSteps(turn: Turn, steps: Step[]): Promise<void> {
+  for (const step of steps) {
+    turn.signal.throwIfAborted();
+    const runStep = STEP_HANDLERS[step.type] as (turn: Turn, step: Step) => unknown;
+    if ((await runStep(turn, step)) === false) {
+      return runSteps(turn, step.onRejected ?? DEFAULT_REJECTION_STEPS);
+    }
+  }
+}
+
+/** Returns the steps of the latest script whose trigger occurs in the prompt, ignoring case. */
+export function findScript({ state, promptText }: Turn): Step[] | undefined {
+  const text = promptText.toLowerCase();
+  return state.scripts.readAll().findLast(({ trigger }) => text.includes(trigger.toLowerCase()))
+    ?.steps;
+}

@@ -1,0 +1,33 @@
+import { exec } from 'node:child_process';
+import type { Turn } from '../turn.ts';
+import { requestPermission, type PermissionOptions } from './permission.ts';
+import { announceToolCall, finishToolCall } from './tool-call.ts';
+
+interface CommandResult {
+  output: string;
+  isError: boolean;
+}
+
+/** Runs `command` in a shell once approved. Returns `false` if it was not. */
+export async function runCommand(
+  turn: Turn,
+  options: { command: string } & PermissionOptions,
+): Promise<CommandResult | false> {
+  const { command } = options;
+  const toolCall = await announceToolCall(turn, {
+    kind: 'execute',
+    title: command,
+    rawInput: { command },
+  });
+  if (!(await requestPermission(turn, toolCall, options))) return false;
+
+  const result = await new Promise<CommandResult>((resolve) => {
+    exec(
+      command,
+      { cwd: turn.conversation.workDir, signal: turn.signal },
+      (error, stdout, stderr) => resolve({ output: stdout + stderr, isError: error !== null }),
+    );
+  });
+  await finishToolCall(turn, toolCall, result);
+  return result;
+}

@@ -1,0 +1,34 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { RequestError } from '@agentclientprotocol/sdk';
+import type { Turn } from '../turn.ts';
+
+/** Bounds the life of a process that a failing test leaves behind. */
+const MAX_FAULT_DURATION_MS = 600_000;
+
+export function exitProcess(_turn: Turn, { exitCode = 1 }: { exitCode?: number }): never {
+  process.exit(exitCode);
+}
+
+/** Blocks the event loop, so the agent reacts to neither a cancel nor the end of its input. */
+export function blockProcess(): void {
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, MAX_FAULT_DURATION_MS);
+}
+
+export function failPrompt(_turn: Turn, { message }: { message: string }): never {
+  throw RequestError.internalError(undefined, message);
+}
+
+export function requireSignIn(): never {
+  throw RequestError.authRequired();
+}
+
+/** Starts a child process that ignores SIGTERM, and records its pid once its handler is installed. */
+export async function spawnChild(turn: Turn): Promise<void> {
+  const source = `process.on('SIGTERM', () => {}); setTimeout(() => {}, ${MAX_FAULT_DURATION_MS}); console.log()`;
+  const child = spawn(process.execPath, ['--eval', source], {
+    stdio: ['ignore', 'pipe', 'ignore'],
+  });
+  await once(child.stdout, 'data');
+  if (child.pid) turn.state.processes.append({ kind: 'child', pid: child.pid });
+}
