@@ -13,3 +13,4 @@ export type * from './outbox/outbox-entry.ts';
 export type { Outbox } from './outbox/outbox.ts';
 export type { PairingFailure } from './pairing/pairing-failure.ts';
 export type { KeyValueStorage } from './storage/key-value-storage.ts';
+export { sendMessage } from './outbox/send-message.ts';
