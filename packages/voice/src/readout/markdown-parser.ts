@@ -24,7 +24,8 @@ function tokenizeBareCode(state: StateInline, isSilent: boolean): boolean {
   return true;
 }
 
-const parser = new MarkdownIt({ html: false, linkify: true });
+// Without reference links, a block parses the same whatever is streamed after it.
+const parser = new MarkdownIt({ html: false, linkify: true }).disable('reference');
 parser.linkify.set({ fuzzyEmail: false }).add('//', null);
 parser.inline.ruler.before('emphasis', 'bare_code', tokenizeBareCode);
 

@@ -1,0 +1,52 @@
+import { describeUnreadableText } from './descriptions.ts';
+import type { MarkdownToken } from './markdown-parser.ts';
+import { getBoundaryAfter, startsWithCapital } from './sentence-boundary.ts';
+import { splitWords } from './word-stream.ts';
+
+/** Follows each terminator inside a code span, so that it ends no sentence. */
+const WORD_JOINER = '\u2060';
+const EMOJI = /\p{Extended_Pictographic}|\uFE0F|\u200D|[✓✗]/gu;
+const UNCLOSED_MARKUP =
+  /`|\[[^[\]]*$|\]\([^()]*$|(?:^|[\s(])(?:\*{1,3}|_{1,2}(?!\w+__)|~~)[^\s*_./]/;
+
+function getPlainText(token: MarkdownToken): string {
+  switch (token.type) {
+    case 'code_inline':
+      return token.content.replace(/[.?!…](?!\w)/g, `$&${WORD_JOINER}`);
+    case 'softbreak':
+    case 'hardbreak':
+      return ' ';
+    case 'image':
+      return ['Image', token.children?.map(getPlainText).join('')].filter(Boolean).join(': ');
+    default:
+      return token.content;
+  }
+}
+
+/** True if later text could still turn a marker in `tokens` into emphasis, code or a link. */
+export function hasUnclosedMarkup(tokens: readonly MarkdownToken[]): boolean {
+  return UNCLOSED_MARKUP.test(
+    tokens.map((token) => (token.type === 'text' ? token.content : 'x')).join(''),
+  );
+}
+
+export function getInlineSentences(tokens: readonly MarkdownToken[]): string[] {
+  const text = describeUnreadableText(tokens.map(getPlainText).join(''));
+  const words = splitWords(text.replace(EMOJI, '').replace(/\s+/g, ' '));
+  const sentences: string[] = [];
+  let sentence = '';
+  words.forEach((word, index) => {
+    const boundary = getBoundaryAfter(word, sentence);
+    sentence += word;
+    const nextWord = words[index + 1];
+    const isLast =
+      nextWord === undefined ||
+      boundary === 'certain' ||
+      (boundary === 'beforeCapital' && startsWithCapital(nextWord));
+    if (!isLast) return;
+    if (/[\p{L}\p{N}<>]/u.test(sentence))
+      sentences.push(sentence.replaceAll(WORD_JOINER, '').trim());
+    sentence = '';
+  });
+  return sentences;
+}

@@ -1,0 +1,131 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { createSentenceStream, getReadoutSentences } from './sentence-stream.ts';
+
+const EXAMPLES = [
+  ['Done. All tests pass! Anything else?', ['Done.', 'All tests pass!', 'Anything else?']],
+  ['Pi is 3.14, e.g. in parser.spec.ts. Next.', ['Pi is 3.14, e.g. in parser.spec.ts.', 'Next.']],
+  ['Use a tool, i.e. Vitest vs. Jest.', ['Use a tool, i.e. Vitest vs. Jest.']],
+  ['Lint, test, etc. are green, etc. Ship it.', ['Lint, test, etc. are green, etc.', 'Ship it.']],
+  ['Wait... it works... Good.', ['Wait... it works...', 'Good.']],
+  [
+    'It prints "Done." and exits. It said "no." Why?',
+    ['It prints "Done." and exits.', 'It said "no."', 'Why?'],
+  ],
+  [
+    'Run `git add . && echo ok. Yes` now. Then push.',
+    ['Run git add . && echo ok. Yes now.', 'Then push.'],
+  ],
+  ['Use a ? b : c or a ?? b.', ['Use a ? b : c or a ?? b.']],
+  ['It calls run(). then it stops.', ['It calls run().', 'then it stops.']],
+  ['I fixed `parse`. `format` is next.', ['I fixed parse.', 'format is next.']],
+  ['**Done. Really done.** Next ~~old~~ _step_.', ['Done.', 'Really done.', 'Next old step.']],
+  [
+    'Keep <div>, Array<string>, snake_case and __init__.py.',
+    ['Keep <div>, Array<string>, snake_case and __init__.py.'],
+  ],
+  [
+    'Match src/**/*.ts and *.js, or 2*3*4 in <svg:rect>.',
+    ['Match src/**/*.ts and *.js, or 2*3*4 in <svg:rect>.'],
+  ],
+  ['Pass *args along. It works.', ['Pass *args along.', 'It works.']],
+  ['A sentence that is\nwrapped. Another.', ['A sentence that is wrapped.', 'Another.']],
+  ['One.\r\n\r\nTwo\r\n', ['One.', 'Two']],
+  [
+    '## 1. Summary\nIt works\n\n---\n> A quote that\n> continues',
+    ['1. Summary', 'It works', 'A quote that continues'],
+  ],
+  [
+    'Steps:\n1. Install it\n2. Run it. Wait\n    - [x] nested\n\n    More text.',
+    ['Steps:', 'Install it', 'Run it.', 'Wait', 'nested', 'More text.'],
+  ],
+  ['**1. Install** it first.', ['1. Install it first.']],
+  ['42.', ['42.']],
+  [
+    'See [the guide. Now](https://a.example/x) or https://www.example.com/a_b?c=1.',
+    ['See the guide.', 'Now or a link to example.com.'],
+  ],
+  [
+    'Open `http://localhost:3000/admin`. ![The page](a.png)',
+    ['Open a link to localhost.', 'Image: The page'],
+  ],
+  [
+    'Here:\n```ts\nconst a = 1. b | c;\n\nrun();\n```\nDone.',
+    ['Here:', 'TypeScript code, 3 lines', 'Done.'],
+  ],
+  ['````md\n```js\na\n```\n````', ['Markdown code, 3 lines']],
+  ['1. Run:\n   ```bash\n   npm test\n   ```\n2. Done', ['Run:', 'Shell code, 1 line', 'Done']],
+  ['```\nunclosed\n', ['Code, 1 line']],
+  ['Code:\n\n    a. b\n    c\n\nDone.', ['Code:', 'Code, 2 lines', 'Done.']],
+  [
+    'Results:\nName | Time\n--- | ---\na. | 1\n\nDone.',
+    ['Results:', 'Table, 1 row, 2 columns', 'Done.'],
+  ],
+  ['Run cat a | wc. Then stop.\nOK.', ['Run cat a | wc.', 'Then stop.', 'OK.']],
+  ['✅ Tests pass. 🎉', ['Tests pass.']],
+  ['测试通过。下一步？好', ['测试通过。', '下一步？', '好']],
+  [`The key is ${'aB3'.repeat(100)} now.`, ['The key is a long value now.']],
+  ['', []],
+];
+
+describe('getReadoutSentences', () => {
+  test.each(EXAMPLES)('reads %j', (markdown, expected) => {
+    expect(getReadoutSentences(markdown)).toEqual(expected);
+  });
+
+  test('T1: strips emphasis and retains every tag verbatim', () => {
+    const text =
+      '<Button> in <Suspense/>, return Promise<string>, keep <!-- note --> and check a < b';
+    expect(getReadoutSentences(`**Wrap** ${text}`)).toEqual([`Wrap ${text}`]);
+  });
+
+  test('T3: describes a wide table and a long code line', () => {
+    const createRow = (cell) => `|${` ${cell} |`.repeat(8)}\n`;
+    const table = ['No.', '---', 'Yes. Sure', 'b'].map(createRow).join('');
+    expect(getReadoutSentences(`${table}\n\`\`\`js\n  ${'x = 1. '.repeat(43)}\n\`\`\``)).toEqual([
+      'Table, 2 rows, 8 columns',
+      'JavaScript code, 1 line',
+    ]);
+  });
+
+  test('cuts text without punctuation into bounded sentences and loses no word', () => {
+    const text = 'word '.repeat(20_000).trim();
+    const sentences = getReadoutSentences(text);
+    expect(sentences.join(' ')).toBe(text);
+    expect(Math.max(...sentences.map((sentence) => sentence.length))).toBeLessThan(510);
+  });
+});
+
+describe('createSentenceStream', () => {
+  test('emits a sentence with the whitespace that follows it', () => {
+    const stream = createSentenceStream();
+    expect(stream.write('- I edited __init__.py and parser.')).toEqual([]);
+    expect(stream.write('ts.')).toEqual([]);
+    expect(stream.write(' ')).toEqual(['I edited __init__.py and parser.ts.']);
+    expect(stream.write('It **works.** And')).toEqual(['It works.']);
+    expect(stream.end()).toEqual(['And']);
+  });
+
+  test('gives the same sentences for any chunking', () => {
+    const fragment = fc.oneof(
+      fc.constantFrom(...EXAMPLES.map(([markdown]) => markdown)),
+      fc.constantFrom('\n', '\r\n', '\n\n', ' ', '. ', '**', '`', '```', '|', '[', '- ', '    '),
+      fc.string({ unit: 'grapheme', maxLength: 6 }),
+    );
+    const chunkLengths = fc.array(fc.integer({ min: 1, max: 12 }), { minLength: 1 });
+    fc.assert(
+      fc.property(fc.array(fragment, { maxLength: 20 }), chunkLengths, (fragments, lengths) => {
+        const markdown = fragments.join('');
+        const stream = createSentenceStream();
+        const sentences = [];
+        for (let offset = 0, index = 0; offset < markdown.length; index++) {
+          const end = offset + lengths[index % lengths.length];
+          sentences.push(...stream.write(markdown.slice(offset, end)));
+          offset = end;
+        }
+        expect([...sentences, ...stream.end()]).toEqual(getReadoutSentences(markdown));
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});

@@ -1,0 +1,33 @@
+/** Scripts without spaces end a word at their sentence terminators. */
+const WORD_END = /[\s。！？]/;
+const WORD = /[^\s。！？]*[\s。！？]|[^\s。！？]+/g;
+
+/** Each word keeps the one character that ends it, so the words concatenate to `text`. */
+export function splitWords(text: string): string[] {
+  return text.match(WORD) ?? [];
+}
+
+export interface WordStream {
+  write: (chunk: string) => void;
+  /** Adds a final line break if the text has none. */
+  end: () => void;
+}
+
+/** Calls `onWord` with the same sequence of words for any chunking of a text. */
+export function createWordStream(onWord: (word: string) => void): WordStream {
+  let partialWord = '';
+  let isAtLineStart = true;
+
+  function write(chunk: string): void {
+    for (const fragment of splitWords(chunk.replaceAll('\r', ''))) {
+      partialWord += fragment;
+      isAtLineStart = fragment.endsWith('\n');
+      if (WORD_END.test(fragment.slice(-1))) {
+        onWord(partialWord);
+        partialWord = '';
+      }
+    }
+  }
+
+  return { write, end: () => write(isAtLineStart ? '' : '\n') };
+}

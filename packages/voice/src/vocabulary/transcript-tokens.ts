@@ -1,0 +1,36 @@
+import { normalizeNumber } from '../commands/spoken-words.ts';
+
+const SPOKEN_SEPARATORS = new Map(
+  Object.entries({ dot: '.', slash: '/', underscore: '_', dash: '-', hyphen: '-' }),
+);
+/** File extensions that recognizers write as the word they sound like. */
+const SPOKEN_EXTENSIONS = new Map(
+  Object.entries({ jason: 'json', pie: 'py', pi: 'py', yamel: 'yaml', text: 'txt' }),
+);
+/** A word, a separator inside a written name, or any other punctuation. */
+const TOKEN = /([\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)?)|([./_-](?=\S)|_)|\S/gu;
+
+interface TranscriptToken {
+  /** A lower-case word or a separator. Null for punctuation, which no name spans. */
+  part: string | null;
+  /** What `part` may stand for: a numeral or a file extension. */
+  alternativePart: string | null;
+  start: number;
+  end: number;
+}
+
+export function tokenizeTranscript(transcript: string): TranscriptToken[] {
+  const tokens: TranscriptToken[] = [];
+  for (const match of transcript.matchAll(TOKEN)) {
+    const text = (match[1] ?? match[2])?.toLowerCase();
+    const part = text === undefined ? null : (SPOKEN_SEPARATORS.get(text) ?? text);
+    const extension = tokens.at(-1)?.part === '.' ? SPOKEN_EXTENSIONS.get(part ?? '') : undefined;
+    tokens.push({
+      part,
+      alternativePart: extension ?? (part && normalizeNumber(part)),
+      start: match.index,
+      end: match.index + match[0].length,
+    });
+  }
+  return tokens;
+}
