@@ -4,3 +4,5 @@ export type * from './engines/speech-recognizer.ts';
 export type * from './engines/speech-synthesizer.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './commands/approval-decision.ts';
 export { parseMarkdown, type MarkdownToken } from './readout/markdown-parser.ts';
+export { getReadoutSentences } from './readout/sentence-stream.ts';
+export { correctTranscript } from './vocabulary/correct-transcript.ts';
