@@ -1,7 +1,10 @@
 export type * from './endpointing/listener-types.ts';
+export { createUtteranceListener } from './endpointing/utterance-listener.ts';
+export { createPlayback } from './engines/playback.ts';
 export type * from './engines/speech-engines.ts';
 export type * from './engines/speech-recognizer.ts';
 export type * from './engines/speech-synthesizer.ts';
+export { superviseOutput } from './engines/supervise-output.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './commands/approval-decision.ts';
 export { parseMarkdown, type MarkdownToken } from './readout/markdown-parser.ts';
 export { getReadoutSentences } from './readout/sentence-stream.ts';

@@ -36,18 +36,18 @@ export type CaptureEvent =
   | { type: 'frame'; frame: ActivityFrame }
   /** All text recognised in this capture so far. */
   | { type: 'transcript'; transcript: string }
-  /** The engine ended the capture. `timeout` is its own limit on silence or duration. */
-  | { type: 'ended'; reason: 'timeout' | 'interruption' | 'error' };
+  /** An engine error, a call or a route change ended the capture. */
+  | { type: 'failure' };
 
 export interface TimeRange {
   startedAt: number;
   endedAt: number;
 }
 
-/** The recognition of one utterance. It emits no event after `finish`, `abort` or `ended`. */
+/** The recognition of one utterance. It emits no event after `finish`, `abort` or `failure`. */
 export interface Capture {
-  /** Reports a pause after `speech`, so that the engine can recognise before the utterance ends. */
-  markPause: (speech: TimeRange) => void;
+  /** Receives the speech so far, so that a batch engine can recognise before the utterance ends. */
+  trackSpeech?: (speech: TimeRange, isPaused: boolean) => void;
   /** Resolves with the transcript of `speech`. */
   finish: (speech: TimeRange) => Promise<string>;
   abort: () => void;
@@ -55,12 +55,12 @@ export interface Capture {
 
 /** An on-device speech-to-text engine. The app listens through `createUtteranceListener`. */
 export interface SpeechRecognizer {
-  /** Acquires permission, models and microphone, and reports each change until disposed. */
+  /** Acquires permission, models and microphone; reports changes asynchronously until disposed. */
   open: (
     language: string,
     onAvailability: (availability: RecognizerAvailability) => void,
   ) => Dispose;
-  /** Valid while the availability is `ready`, for one capture at a time. */
+  /** Valid while `ready`, for one capture at a time. Events are asynchronous. */
   startCapture: (hints: RecognitionHints, onEvent: (event: CaptureEvent) => void) => Capture;
   /** BCP 47 tags that the device recognises offline. */
   listLanguages: () => Promise<string[]>;

@@ -1,0 +1,115 @@
+import type { Clock, Dispose } from '@voice-coding/protocol';
+import type {
+  CaptureEvent,
+  RecognitionHints,
+  RecognizerAvailability,
+  SpeechRecognizer,
+} from '@voice-coding/voice';
+
+const FRAME_DURATION_MS = 50;
+const DEFAULT_PHRASE_DURATION_MS = 400;
+
+interface Phrase {
+  text: string;
+  durationMs: number;
+  onEnd: () => void;
+}
+
+export interface ScriptedMicrophone {
+  /**
+   * Speaks `text` as soon as the app listens, and resolves when the utterance has ended or was cut
+   * off. An empty `text` is noise.
+   */
+  say: (text: string, durationMs?: number) => Promise<void>;
+  /** Delivers a result to the most recent capture that has already ended. */
+  emitLateTranscript: (transcript: string) => void;
+  /** Fails the running capture, as a call or an engine error does. */
+  failCapture: () => void;
+  setAvailability: (availability: RecognizerAvailability) => void;
+  /** Null while the microphone is muted or closed. */
+  getCaptureHints: () => RecognitionHints | null;
+}
+
+/** A recognizer that produces the frames and transcripts of phrases given as text. */
+export function createScriptedRecognizer(clock: Clock): {
+  recognizer: SpeechRecognizer;
+  microphone: ScriptedMicrophone;
+} {
+  const phrases: Phrase[] = [];
+  let availability: RecognizerAvailability = { status: 'ready' };
+  let reportAvailability: (() => void) | null = null;
+  let activeCapture: { hints: RecognitionHints; emit: (event: CaptureEvent) => void } | null = null;
+  let emitToEndedCapture: ((event: CaptureEvent) => void) | null = null;
+
+  const startCapture: SpeechRecognizer['startCapture'] = (hints, emit) => {
+    let frameStartedAt = clock.now();
+    let spokenMs = 0;
+    let isAudible = false;
+    let hasSpeechStarted = false;
+    let cancelTimer: Dispose = clock.setTimeout(emitFrame, FRAME_DURATION_MS);
+    activeCapture = { hints, emit };
+
+    function emitFrame(): void {
+      cancelTimer = clock.setTimeout(emitFrame, FRAME_DURATION_MS);
+      const phrase = isAudible ? phrases[0] : undefined;
+      const range = { startedAt: frameStartedAt, endedAt: clock.now() };
+      frameStartedAt = range.endedAt;
+      if (phrase) spokenMs += range.endedAt - range.startedAt;
+      // A phrase begins with the next frame, so that its onset is never earlier than `say`.
+      isAudible = spokenMs < (phrases[0]?.durationMs ?? 0);
+
+      const signal = { volumeDb: phrase ? -20 : -60, speechProbability: phrase ? 1 : 0 };
+      emit({ type: 'frame', frame: { ...range, ...signal } });
+      if (phrase) emit({ type: 'transcript', transcript: getSpokenWords(phrase, spokenMs) });
+    }
+
+    function endCapture(isPhraseConsumed: boolean): string {
+      cancelTimer();
+      activeCapture = null;
+      emitToEndedCapture = emit;
+      const phrase = isPhraseConsumed ? phrases.shift() : undefined;
+      if (phrase) clock.setTimeout(phrase.onEnd, 0);
+      return phrase?.text ?? '';
+    }
+
+    return {
+      trackSpeech() {
+        hasSpeechStarted = true;
+      },
+      finish: () => Promise.resolve(endCapture(true)),
+      // A speaker who is interrupted in the first syllable starts again.
+      abort: () => void endCapture(hasSpeechStarted || (spokenMs > 0 && !isAudible)),
+    };
+  };
+
+  return {
+    recognizer: {
+      open(_language, onAvailability) {
+        reportAvailability = () => onAvailability(availability);
+        const cancelTimer = clock.setTimeout(reportAvailability, 0);
+        return () => {
+          cancelTimer();
+          reportAvailability = null;
+        };
+      },
+      startCapture,
+      listLanguages: () => Promise.resolve(['en-US', 'en-GB']),
+    },
+    microphone: {
+      say: (text, durationMs = DEFAULT_PHRASE_DURATION_MS) =>
+        new Promise((onEnd) => phrases.push({ text, durationMs, onEnd })),
+      emitLateTranscript: (transcript) => emitToEndedCapture?.({ type: 'transcript', transcript }),
+      failCapture: () => activeCapture?.emit({ type: 'failure' }),
+      setAvailability(newAvailability) {
+        availability = newAvailability;
+        reportAvailability?.();
+      },
+      getCaptureHints: () => activeCapture?.hints ?? null,
+    },
+  };
+}
+
+function getSpokenWords({ text, durationMs }: Phrase, spokenMs: number): string {
+  const words = text.split(' ');
+  return words.slice(0, Math.floor((words.length * spokenMs) / durationMs)).join(' ');
+}

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { createActivityClassifier } from './activity-classifier.ts';
+
+function classifyLast(signals, sensitivity = 'medium') {
+  const { classifyFrame } = createActivityClassifier();
+  return signals
+    .map((signal, index) => ({ startedAt: index * 100, endedAt: index * 100 + 100, ...signal }))
+    .map((frame) => classifyFrame(frame, sensitivity))
+    .at(-1);
+}
+
+const createVolumes = (volumeDb, frameCount = 1) => Array(frameCount).fill({ volumeDb });
+
+test('sets the volume threshold relative to the noise floor', () => {
+  expect(classifyLast([...createVolumes(-55, 5), ...createVolumes(-40)])).toBe('above');
+  expect(classifyLast([...createVolumes(-42, 5), ...createVolumes(-40)])).toBe('below');
+});
+
+test('follows noise that rises slowly, but not continuous speech', () => {
+  const risingNoise = Array.from({ length: 300 }, (_, index) => ({ volumeDb: -55 + index / 10 }));
+  expect(classifyLast(risingNoise)).toBe('below');
+  expect(classifyLast([...createVolumes(-55, 5), ...createVolumes(-25, 400)])).toBe('above');
+});
+
+test.each([
+  ['low', 'below'],
+  ['medium', 'near'],
+  ['high', 'above'],
+])('sensitivity %s classifies a weak signal as %s', (sensitivity, activity) => {
+  expect(classifyLast([...createVolumes(-55), ...createVolumes(-47)], sensitivity)).toBe(activity);
+  expect(classifyLast([{ volumeDb: -40, speechProbability: 0.32 }], sensitivity)).toBe(activity);
+});
+
+test('does not count silence as speech while the probability decays', () => {
+  const signals = [-15, -70].map((volumeDb) => ({ volumeDb, speechProbability: 0.9 }));
+  expect(classifyLast(signals)).toBe('near');
+});

@@ -1,0 +1,133 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { advanceEndpointer, createEndpointerState, getDeadline } from './endpointer.ts';
+
+const PROPERTY_OPTIONS = { seed: 7, numRuns: 300 };
+
+/** Feeds `[activity, durationMs]` runs in frames of `frameMs`, and stops at the endpoint. */
+function runFrames(runs, frameMs = 10, initialState = createEndpointerState(0)) {
+  let state = initialState;
+  let time = state.lastFrameAt ?? 0;
+  for (const [activity, durationMs] of runs) {
+    for (const runEnd = time + durationMs; time < runEnd && state.phase.name !== 'ended';) {
+      const startedAt = time;
+      time = Math.min(runEnd, time + frameMs);
+      state = advanceEndpointer(state, { type: 'frame', activity, startedAt, endedAt: time });
+    }
+  }
+  return state;
+}
+
+const above = (durationMs) => ['above', durationMs];
+const near = (durationMs) => ['near', durationMs];
+const below = (durationMs) => ['below', durationMs];
+
+describe('with frames', () => {
+  test('starts after 200 ms above the threshold', () => {
+    expect(runFrames([below(100), above(190)]).phase.name).toBe('waiting');
+    expect(runFrames([below(100), above(200)]).phase.speech).toEqual({
+      startedAt: 100,
+      endedAt: 300,
+    });
+  });
+
+  test('ends after 900 ms below the threshold', () => {
+    expect(runFrames([above(500), below(890)]).phase.name).toBe('speech');
+    expect(runFrames([above(500), below(900)]).phase.reason).toBe('silence');
+  });
+
+  test('discards speech under 300 ms, measured with hysteresis', () => {
+    expect(runFrames([above(290), below(900)]).phase.reason).toBe('tooShort');
+    expect(runFrames([near(40), above(200), near(60), below(900)]).phase.reason).toBe('silence');
+  });
+
+  test('never starts in the hysteresis band', () => {
+    expect(runFrames([near(5000)]).phase.name).toBe('waiting');
+  });
+
+  test('ends 10 s after the last new word although the signal continues', () => {
+    const state = advanceEndpointer(runFrames([above(5000)]), { type: 'words', time: 5000 });
+    expect(runFrames([above(60_000)], 10, state)).toMatchObject({
+      lastFrameAt: 15_000,
+      phase: { reason: 'newWordTimeout' },
+    });
+  });
+
+  test('ends at the deadline between two frames, unless the frames are behind', () => {
+    const deadline = { type: 'deadline', time: 1400 };
+    const getPhaseName = (silenceMs) =>
+      advanceEndpointer(runFrames([above(500), below(silenceMs)]), deadline).phase.name;
+    expect(getPhaseName(850)).toBe('ended');
+    expect(getPhaseName(400)).toBe('speech');
+  });
+
+  test('discards words that were spoken below the threshold', () => {
+    const state = advanceEndpointer(runFrames([below(3000)]), { type: 'words', time: 3000 });
+    expect(runFrames([below(900)], 10, state).phase.reason).toBe('belowThreshold');
+  });
+
+  test('dates an utterance from the quiet words that its transcript contains', () => {
+    const state = advanceEndpointer(runFrames([below(3000)]), { type: 'words', time: 3000 });
+    expect(runFrames([below(500), above(400)], 10, state).phase.speech.startedAt).toBe(2000);
+  });
+
+  test('joins any speech whose pauses are under 900 ms, at any frame duration', () => {
+    const phrase = fc.tuple(fc.integer({ min: 1, max: 899 }), fc.integer({ min: 1, max: 900 }));
+    const frameDuration = fc.integer({ min: 10, max: 200 });
+    fc.assert(
+      fc.property(fc.array(phrase, { maxLength: 4 }), frameDuration, (phrases, frameMs) => {
+        const runs = [above(300), ...phrases.flatMap(([a, b]) => [below(a), above(b)])];
+        const endedAt = runs.reduce((sum, [, durationMs]) => sum + durationMs, 0);
+        const { phase, lastFrameAt } = runFrames([...runs, below(2000)], frameMs);
+        expect(phase).toEqual({
+          name: 'ended',
+          reason: 'silence',
+          speech: { startedAt: 0, endedAt },
+        });
+        expect(lastFrameAt - endedAt).toBeGreaterThanOrEqual(900);
+        expect(lastFrameAt - endedAt).toBeLessThan(900 + frameMs);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('ignores any series of bursts under 200 ms', () => {
+    const burst = fc.tuple(fc.integer({ min: 1, max: 199 }), fc.integer({ min: 1, max: 2000 }));
+    fc.assert(
+      fc.property(fc.array(burst), (bursts) => {
+        const runs = bursts.flatMap(([burstMs, gapMs]) => [above(burstMs), below(gapMs)]);
+        expect(runFrames(runs).phase.name).toBe('waiting');
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('leaves the speech phase after any signal that is followed by 900 ms of silence', () => {
+    const run = fc.tuple(fc.constantFrom('above', 'near', 'below'), fc.nat(1500));
+    fc.assert(
+      fc.property(fc.array(run), (runs) => {
+        expect(runFrames([...runs, below(900)]).phase.name).not.toBe('speech');
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('without frames', () => {
+  test('ends when the transcript is unchanged for 900 ms', () => {
+    const state = [5000, 5800, 6600]
+      .map((time) => ({ type: 'words', time }))
+      .reduce(advanceEndpointer, createEndpointerState(0));
+    expect(getDeadline(state.phase)).toBe(7500);
+    expect(advanceEndpointer(state, { type: 'deadline', time: 7500 }).phase).toEqual({
+      name: 'ended',
+      reason: 'silence',
+      speech: { startedAt: 4000, endedAt: 6600 },
+    });
+  });
+
+  test('never dates an utterance before the capture', () => {
+    const state = advanceEndpointer(createEndpointerState(4500), { type: 'words', time: 5000 });
+    expect(state.phase.speech.startedAt).toBe(4500);
+  });
+});

@@ -1,0 +1,140 @@
+import type { TimeRange } from '../engines/speech-recognizer.ts';
+import type { Activity } from './activity-classifier.ts';
+
+export const SPEECH_START_MS = 200;
+export const SPEECH_END_SILENCE_MS = 900;
+export const MIN_UTTERANCE_MS = 300;
+export const NEW_WORD_TIMEOUT_MS = 10_000;
+/** Silence after which recognition of the speech so far begins. */
+const PAUSE_MS = 190;
+/** With older frames than this, the detector is behind and the unseen audio may hold speech. */
+const MAX_FRAME_DELAY_MS = 150;
+/** Upper estimate of the time from the onset of a word to its first transcript. */
+const TRANSCRIPT_DELAY_MS = 1000;
+
+export type EndpointerInput =
+  | ({ type: 'frame'; activity: Activity } & TimeRange)
+  | { type: 'words'; time: number }
+  | { type: 'deadline'; time: number };
+
+interface SpeechPhase {
+  name: 'speech';
+  /** Includes the hysteresis band at both ends. */
+  speech: TimeRange;
+  silenceStartedAt: number;
+  lastWordAt: number;
+  isPaused: boolean;
+}
+
+interface WaitingPhase {
+  name: 'waiting';
+  /** The current run of frames that are not `below`. */
+  onset: { startedAt: number; lastAboveAt: number | null } | null;
+  /** Words that the recognizer heard although the signal stayed below the threshold. */
+  quietWords: TimeRange | null;
+}
+
+export interface EndedPhase {
+  name: 'ended';
+  reason: 'silence' | 'newWordTimeout' | 'tooShort' | 'belowThreshold';
+  speech: TimeRange;
+}
+
+/** The endpointing of one capture, from its start to the end of its utterance. */
+export interface EndpointerState {
+  captureStartedAt: number;
+  /** Null while the engine has sent no frame: transcript changes then count as speech. */
+  lastFrameAt: number | null;
+  phase: WaitingPhase | SpeechPhase | EndedPhase;
+}
+
+type Phase = EndpointerState['phase'];
+
+export function createEndpointerState(captureStartedAt: number): EndpointerState {
+  const phase: Phase = { name: 'waiting', onset: null, quietWords: null };
+  return { captureStartedAt, lastFrameAt: null, phase };
+}
+
+export function advanceEndpointer(state: EndpointerState, input: EndpointerInput): EndpointerState {
+  switch (input.type) {
+    case 'frame': {
+      const phase = applyDeadline(applyFrame(state.phase, input), input.endedAt);
+      return { ...state, lastFrameAt: input.endedAt, phase };
+    }
+    case 'words':
+      return { ...state, phase: applyWords(state, input.time) };
+    case 'deadline': {
+      const frameDelayMs = input.time - (state.lastFrameAt ?? input.time);
+      if (frameDelayMs > MAX_FRAME_DELAY_MS) return state;
+      return { ...state, phase: applyDeadline(state.phase, input.time) };
+    }
+  }
+}
+
+/** The time at which `phase` ends unless more speech arrives. */
+export function getDeadline(phase: Phase): number | null {
+  if (phase.name === 'speech') {
+    return Math.min(
+      phase.silenceStartedAt + SPEECH_END_SILENCE_MS,
+      phase.lastWordAt + NEW_WORD_TIMEOUT_MS,
+    );
+  }
+  if (phase.name === 'ended' || !phase.quietWords) return null;
+  return phase.quietWords.endedAt + SPEECH_END_SILENCE_MS;
+}
+
+function applyFrame(phase: Phase, frame: TimeRange & { activity: Activity }): Phase {
+  const { activity, endedAt } = frame;
+  if (phase.name === 'ended') return phase;
+
+  if (phase.name === 'speech') {
+    const speech = { ...phase.speech, endedAt };
+    if (activity === 'above') {
+      return { ...phase, speech, silenceStartedAt: endedAt, isPaused: false };
+    }
+    if (phase.isPaused) return phase;
+    if (activity === 'near') return { ...phase, speech };
+    return endedAt - phase.silenceStartedAt < PAUSE_MS ? phase : { ...phase, isPaused: true };
+  }
+
+  if (activity === 'below') return { ...phase, onset: null };
+  const startedAt = phase.onset?.startedAt ?? frame.startedAt;
+  const lastAboveAt = activity === 'above' ? endedAt : (phase.onset?.lastAboveAt ?? null);
+  if (lastAboveAt === null || endedAt - startedAt < SPEECH_START_MS) {
+    return { ...phase, onset: { startedAt, lastAboveAt } };
+  }
+  // The transcript contains the quiet words, so the utterance begins with them.
+  const firstWordAt = Math.min(startedAt, phase.quietWords?.startedAt ?? Infinity);
+  return createSpeechPhase({ startedAt: firstWordAt, endedAt }, lastAboveAt);
+}
+
+function applyWords(
+  { phase, lastFrameAt, captureStartedAt }: EndpointerState,
+  time: number,
+): Phase {
+  if (phase.name === 'ended') return phase;
+  const startedAt =
+    (phase.name === 'speech' ? phase.speech : phase.quietWords)?.startedAt ??
+    Math.max(captureStartedAt, time - TRANSCRIPT_DELAY_MS);
+  const words = { startedAt, endedAt: time };
+  if (lastFrameAt === null) return createSpeechPhase(words, time);
+  return phase.name === 'speech' ? { ...phase, lastWordAt: time } : { ...phase, quietWords: words };
+}
+
+function applyDeadline(phase: Phase, time: number): Phase {
+  if (phase.name === 'ended' || time < (getDeadline(phase) ?? Infinity)) return phase;
+  if (phase.name === 'waiting') {
+    if (!phase.quietWords || phase.onset) return phase;
+    return { name: 'ended', reason: 'belowThreshold', speech: phase.quietWords };
+  }
+  const { speech, silenceStartedAt } = phase;
+  if (speech.endedAt - speech.startedAt < MIN_UTTERANCE_MS) {
+    return { name: 'ended', reason: 'tooShort', speech };
+  }
+  const isSilent = time - silenceStartedAt >= SPEECH_END_SILENCE_MS;
+  return { name: 'ended', reason: isSilent ? 'silence' : 'newWordTimeout', speech };
+}
+
+function createSpeechPhase(speech: TimeRange, silenceStartedAt: number): SpeechPhase {
+  return { name: 'speech', speech, silenceStartedAt, lastWordAt: speech.endedAt, isPaused: false };
+}

@@ -1,0 +1,117 @@
+import type { Clock, Dispose } from '@voice-coding/protocol';
+import type { CaptureEvent, SpeechRecognizer } from '../engines/speech-recognizer.ts';
+import type { ActivityClassifier } from './activity-classifier.ts';
+import {
+  advanceEndpointer,
+  createEndpointerState,
+  getDeadline,
+  type EndedPhase,
+  type EndpointerInput,
+} from './endpointer.ts';
+import type { ListenerEvent, ListenerSettings } from './listener-types.ts';
+
+const LEVEL_FLOOR_DB = -60;
+const LEVEL_RANGE_DB = 50;
+/** "Uh-huh" and "mm-hmm" are answers, so a hyphen joins no fillers. */
+const FILLERS_ONLY = /^[\s.,!?…-]*((u+h+m*|u+m+|e+r+m*|[aeo]+h+|h+m+|m{2,}|huh)\b[\s.,!?…]*)*$/i;
+const NOISE: ListenerEvent = { type: 'discarded', reason: 'noise', transcript: '' };
+
+export interface UtteranceCapture {
+  hasSignal: () => boolean;
+  /** Stops capturing; speech in progress is reported as interrupted. */
+  abort: () => void;
+}
+
+interface UtteranceCaptureOptions {
+  recognizer: SpeechRecognizer;
+  classifier: ActivityClassifier;
+  clock: Clock;
+  getSettings: () => ListenerSettings;
+  emit: (event: ListenerEvent | Promise<ListenerEvent>) => void;
+  /** The utterance has ended and the recognizer is free; the transcript may still be pending. */
+  onEnd: () => void;
+}
+
+/** Runs one capture of the recognizer through the endpointer. */
+export function startUtteranceCapture(options: UtteranceCaptureOptions): UtteranceCapture {
+  const { recognizer, classifier, clock, getSettings, emit, onEnd } = options;
+  let state = createEndpointerState(clock.now());
+  let transcript = '';
+  let isAborted = false;
+  let cancelTimer: Dispose | undefined;
+  const capture = recognizer.startCapture(getSettings(), handleCaptureEvent);
+
+  function handleCaptureEvent(event: CaptureEvent): void {
+    if (event.type === 'frame') {
+      const { frame } = event;
+      const level = (frame.volumeDb - LEVEL_FLOOR_DB) / LEVEL_RANGE_DB;
+      emit({ type: 'level', level: Math.min(1, Math.max(0, level)) });
+      const activity = classifier.classifyFrame(frame, getSettings().sensitivity);
+      advance({ type: 'frame', activity, startedAt: frame.startedAt, endedAt: frame.endedAt });
+    } else if (event.type === 'transcript' && event.transcript !== transcript) {
+      const wasSpeaking = state.phase.name === 'speech';
+      transcript = event.transcript;
+      advance({ type: 'words', time: clock.now() });
+      if (wasSpeaking) emitPartial();
+    }
+  }
+
+  function advance(input: EndpointerInput): void {
+    if (isAborted) return;
+    const previousPhase = state.phase;
+    state = advanceEndpointer(state, input);
+    const { phase } = state;
+    if (phase === previousPhase) return;
+    if (getDeadline(phase) !== getDeadline(previousPhase)) scheduleDeadline(getDeadline(phase));
+
+    if (phase.name === 'ended') {
+      const outcome = finishCapture(phase);
+      onEnd();
+      if (phase.reason !== 'belowThreshold') emit(outcome);
+    } else if (phase.name === 'speech') {
+      capture.trackSpeech?.(phase.speech, phase.isPaused);
+      if (previousPhase.name === 'speech') return;
+      emit({ type: 'speechStart', startedAt: phase.speech.startedAt });
+      emitPartial();
+    }
+  }
+
+  function emitPartial(): void {
+    if (transcript && !isAborted) emit({ type: 'partial', transcript });
+  }
+
+  function scheduleDeadline(time: number | null): void {
+    cancelTimer?.();
+    if (time === null) return;
+    const delayMs = Math.max(0, time - clock.now());
+    cancelTimer = clock.setTimeout(() => advance({ type: 'deadline', time }), delayMs);
+  }
+
+  function finishCapture({ reason, speech }: EndedPhase): ListenerEvent | Promise<ListenerEvent> {
+    if (reason === 'tooShort' || reason === 'belowThreshold') {
+      capture.abort();
+      return NOISE;
+    }
+    // A signal that stays above the threshold without words is the new background noise.
+    if (reason === 'newWordTimeout') classifier.resetNoiseFloor();
+    return capture.finish(speech).then(
+      (text): ListenerEvent =>
+        FILLERS_ONLY.test(text)
+          ? NOISE
+          : { type: 'utterance', utterance: { ...speech, transcript: text.trim() } },
+      (): ListenerEvent => ({ type: 'discarded', reason: 'interrupted', transcript }),
+    );
+  }
+
+  return {
+    hasSignal: () => state.phase.name !== 'waiting' || state.phase.onset !== null,
+    abort() {
+      isAborted = true;
+      cancelTimer?.();
+      capture.abort();
+      if (state.phase.name === 'speech') {
+        emit({ type: 'discarded', reason: 'interrupted', transcript });
+      }
+    },
+  };
+}

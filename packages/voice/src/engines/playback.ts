@@ -1,0 +1,28 @@
+import type { Playback, PlaybackResult } from './speech-synthesizer.ts';
+
+/**
+ * Builds a `Playback` from an engine call. `start` returns the function that silences the engine,
+ * which runs only if the playback is stopped before it settles.
+ */
+export function createPlayback(
+  start: (settle: (result: PlaybackResult) => void) => () => void,
+): Playback {
+  let isSettled = false;
+  let resolveResult: (result: PlaybackResult) => void;
+  const result = new Promise<PlaybackResult>((resolve) => (resolveResult = resolve));
+
+  function settle(playbackResult: PlaybackResult): void {
+    isSettled = true;
+    resolveResult(playbackResult);
+  }
+
+  const stopEngine = start(settle);
+  return {
+    result,
+    stop() {
+      if (isSettled) return;
+      settle('stopped');
+      stopEngine();
+    },
+  };
+}

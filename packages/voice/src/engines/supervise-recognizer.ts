@@ -1,0 +1,129 @@
+import type { Clock, Dispose } from '@voice-coding/protocol';
+import type { Capture, RecognizerAvailability, SpeechRecognizer } from './speech-recognizer.ts';
+
+export const FRAME_TIMEOUT_MS = 5000;
+export const TRANSCRIPT_TIMEOUT_MS = 30_000;
+const MIN_RESTART_DELAY_MS = 250;
+const MAX_RESTART_DELAY_MS = 4000;
+/** A capture that lasts this long without a failure shows that the microphone is available. */
+const PROBE_DURATION_MS = 1000;
+
+/**
+ * Reopens `recognizer` with backoff after a failure or a hang, and reports `suspended` until it
+ * captures again. Events that an engine delivers after the end of a capture are dropped.
+ */
+export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock): SpeechRecognizer {
+  let handleFailure: (() => void) | null = null;
+  let restartDelayMs = MIN_RESTART_DELAY_MS;
+  // Some Android recognizers never send frames, so only an interruption of frames is a hang.
+  let expectsFrames = false;
+
+  const startCapture: SpeechRecognizer['startCapture'] = (hints, onEvent) => {
+    let isActive = true;
+    let cancelWatchdog: Dispose | undefined;
+
+    function resetWatchdog(): void {
+      cancelWatchdog?.();
+      if (isActive && expectsFrames) {
+        cancelWatchdog = clock.setTimeout(() => handleFailure?.(), FRAME_TIMEOUT_MS);
+      }
+    }
+
+    function deactivateCapture(): void {
+      isActive = false;
+      resetWatchdog();
+    }
+
+    const capture = recognizer.startCapture(hints, (event) => {
+      if (!isActive) return;
+      if (event.type === 'failure') {
+        handleFailure?.();
+        return;
+      }
+      restartDelayMs = MIN_RESTART_DELAY_MS;
+      expectsFrames ||= event.type === 'frame';
+      resetWatchdog();
+      onEvent(event);
+    });
+    resetWatchdog();
+
+    return {
+      ...capture,
+      abort() {
+        deactivateCapture();
+        capture.abort();
+      },
+      finish: (speech) =>
+        new Promise((resolve, reject) => {
+          deactivateCapture();
+          const cancelTimeout = clock.setTimeout(() => {
+            reject(new Error(`capture.finish did not settle within ${TRANSCRIPT_TIMEOUT_MS} ms`));
+            handleFailure?.();
+          }, TRANSCRIPT_TIMEOUT_MS);
+          void capture.finish(speech).then(resolve, reject).finally(cancelTimeout);
+        }),
+    };
+  };
+
+  /** Calls `onSuccess` once a capture works. During a phone call, opening succeeds but this fails. */
+  function probeCapture(onSuccess: () => void): Dispose {
+    const cancelTimer = clock.setTimeout(onSuccess, PROBE_DURATION_MS);
+    let capture: Capture | null = startCapture(
+      { vocabulary: [], expectsDecision: false },
+      onSuccess,
+    );
+    return () => {
+      cancelTimer();
+      capture?.abort();
+      capture = null;
+    };
+  }
+
+  const open: SpeechRecognizer['open'] = (language, onAvailability) => {
+    let isSuspended = false;
+    let cancelRecovery: Dispose | undefined;
+    let closeEngine: Dispose | undefined;
+
+    function reportAvailability(availability: RecognizerAvailability): void {
+      cancelRecovery?.();
+      isSuspended = false;
+      onAvailability(availability);
+    }
+
+    function handleAvailability(availability: RecognizerAvailability): void {
+      if (availability.status === 'suspended') {
+        scheduleRestart();
+      } else if (isSuspended && availability.status === 'ready') {
+        cancelRecovery?.();
+        cancelRecovery = probeCapture(() => reportAvailability(availability));
+      } else if (!isSuspended || availability.status !== 'loading') {
+        reportAvailability(availability);
+      }
+    }
+
+    function openEngine(): void {
+      closeEngine?.();
+      expectsFrames = false;
+      closeEngine = recognizer.open(language, handleAvailability);
+    }
+
+    function scheduleRestart(): void {
+      cancelRecovery?.();
+      cancelRecovery = clock.setTimeout(openEngine, restartDelayMs);
+      restartDelayMs = Math.min(restartDelayMs * 2, MAX_RESTART_DELAY_MS);
+      if (isSuspended) return;
+      isSuspended = true;
+      onAvailability({ status: 'suspended' });
+    }
+
+    handleFailure = scheduleRestart;
+    openEngine();
+    return () => {
+      handleFailure = null;
+      cancelRecovery?.();
+      closeEngine?.();
+    };
+  };
+
+  return { ...recognizer, open, startCapture };
+}
