@@ -1,0 +1,48 @@
+import type { ExpoConfig } from 'expo/config';
+
+const MICROPHONE_PERMISSION =
+  'The microphone lets you talk to your coding agent. Audio never leaves this device.';
+
+const config: ExpoConfig = {
+  name: 'Voice Coding',
+  slug: 'voice-coding-assistant',
+  version: '0.1.0',
+  scheme: 'voicecoding',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: 'dev.voicecoding.assistant',
+    supportsTablet: true,
+    infoPlist: {
+      // Frames are encrypted end to end and travel over `ws://` to LAN and VPN addresses.
+      // iOS ignores this key when the dictionary has a sibling such as NSAllowsLocalNetworking.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+      NSLocalNetworkUsageDescription: 'The app connects directly to your desktop on this network.',
+    },
+  },
+  android: { package: 'dev.voicecoding.assistant' },
+  web: { name: 'Voice Coding Assistant', output: 'single' },
+  plugins: [
+    // Routes stay in the entry script so that every screen opens while the desktop is unreachable.
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        speechRecognitionPermission:
+          'Speech recognition turns what you say into text, on this device only.',
+        androidSpeechServicePackages: ['com.google.android.as', 'com.google.android.tts'],
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+  ],
+};
+
+export default config;

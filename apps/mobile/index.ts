@@ -1,0 +1,9 @@
+// Fast Refresh needs the Metro runtime first, and crypto modules need `getRandomValues` at import.
+import '@expo/metro-runtime';
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+import { createPlatformServices } from './src/platform/platform-services.ts';
+import { createRootComponent } from './src/root-component.tsx';
+
+registerRootComponent(createRootComponent({ ...createPlatformServices() }));

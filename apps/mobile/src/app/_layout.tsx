@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ToastViewport, useTheme } from '../design-system/index.ts';
+
+export default function RootLayout(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+      <ToastViewport />
+    </>
+  );
+}

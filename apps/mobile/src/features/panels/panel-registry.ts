@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+import type { Tab } from './session-layout.ts';
+
+export interface PanelProps {
+  /** A panel stays mounted, at its last size, while another tab or screen covers it. */
+  isVisible: boolean;
+}
+
+export const TAB_LABELS: Record<Tab, string> = {
+  chat: 'Chat',
+  diff: 'Diff',
+  terminal: 'Terminal',
+  browser: 'Browser',
+  memory: 'Memory',
+};
+
+export const PANEL_COMPONENTS: Partial<Record<Tab, ComponentType<PanelProps>>> = {};

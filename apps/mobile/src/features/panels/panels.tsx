@@ -1,0 +1,61 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../design-system/index.ts';
+import { useSessionScope } from '../../services/index.ts';
+import { useSessionLayout } from './layout-store.ts';
+import { panelCellStyle, PanelContent } from './panel-content.tsx';
+import { computePanelGrid } from './panel-grid.ts';
+import { PanelTabs } from './panel-tabs.tsx';
+import { getVisiblePanels, TABS } from './session-layout.ts';
+
+interface PanelsProps {
+  availableWidth: number;
+  isScreenVisible: boolean;
+}
+
+/**
+ * Every tab's content is a sibling at a fixed index and is positioned absolutely, so that no change
+ * of tab, layout or orientation mounts it again.
+ */
+export function Panels({ availableWidth, isScreenVisible }: PanelsProps): ReactNode {
+  const sessionLayout = useSessionLayout(useSessionScope().sessionId);
+  const [tabBarHeight, setTabBarHeight] = useState(MIN_TOUCH_SIZE);
+  const visiblePanels = getVisiblePanels(sessionLayout);
+  const visibleTabs = visiblePanels.map((panelIndex) => sessionLayout.tabs[panelIndex]);
+  const panelCount = visiblePanels.length;
+  const { bounds, minHeight } = useMemo(
+    () => computePanelGrid(panelCount, availableWidth),
+    [panelCount, availableWidth],
+  );
+
+  return (
+    <ScrollView
+      scrollEnabled={minHeight > 0}
+      bounces={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View style={[styles.grid, { minHeight }]}>
+        {visiblePanels.map((panelIndex, index) => (
+          <View key={panelIndex} style={[panelCellStyle, bounds[index]]}>
+            <PanelTabs panelIndex={panelIndex} onHeightChange={setTabBarHeight} />
+          </View>
+        ))}
+        {TABS.map((tab) => (
+          <PanelContent
+            key={tab}
+            tab={tab}
+            bounds={bounds[visibleTabs.indexOf(tab)]}
+            tabBarHeight={tabBarHeight}
+            isScreenVisible={isScreenVisible}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, padding: spacing.xs, paddingTop: 0 },
+  grid: { flex: 1 },
+});

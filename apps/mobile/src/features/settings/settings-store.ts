@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { PersistedStore } from '../../services/persist-store.ts';
+
+export const MIN_SPEECH_RATE = 0.5;
+export const MAX_SPEECH_RATE = 2;
+
+/** Every field has a default, so adding one needs no new version. */
+const settingsSchema = z.object({
+  vadSensitivity: z.enum(['low', 'medium', 'high']).default('medium'),
+  summaries: z.boolean().default(true),
+  chime: z.boolean().default(true),
+  speechRate: z.number().min(MIN_SPEECH_RATE).max(MAX_SPEECH_RATE).default(1),
+  voiceCommands: z.boolean().default(true),
+  /** BCP 47 tag. */
+  language: z.string().default('en-US'),
+  /** Null selects the language's default offline voice. */
+  voiceId: z.string().nullable().default(null),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const settingsStore = createStore<Settings>(() => settingsSchema.parse({}));
+
+export const persistedSettings: PersistedStore<Settings> = {
+  store: settingsStore,
+  storageKey: 'settings',
+  version: 1,
+  schema: settingsSchema,
+};
+
+export function updateSettings(changes: Partial<Settings>): void {
+  settingsStore.setState(changes);
+}

@@ -1,0 +1,41 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { visibleSessionStore, type SessionKey } from './visible-session.ts';
+
+export interface ProjectKey {
+  hostId: string;
+  projectId: string;
+}
+
+/** A reloaded page or a deep link has no previous screen and goes to Projects instead. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function openProjects(): void {
+  router.dismissTo('/');
+}
+
+export function openProject({ hostId, projectId }: ProjectKey): void {
+  router.push(`/hosts/${hostId}/projects/${projectId}`);
+}
+
+export function openTasks({ hostId, projectId }: ProjectKey): void {
+  router.push(`/hosts/${hostId}/projects/${projectId}/tasks`);
+}
+
+/** The stack holds one session screen. Switching within it keeps the voice view open. */
+export function openSession({ hostId, sessionId }: SessionKey): void {
+  if (visibleSessionStore.getState()) router.setParams({ hostId, sessionId });
+  else
+    router.push(`/hosts/${hostId}/sessions/${sessionId}`, { dangerouslySingular: (name) => name });
+}
+
+export function setVoiceViewOpen(isOpen: boolean): void {
+  router.setParams({ view: isOpen ? 'voice' : undefined });
+}
+
+/** Valid inside the session screen. */
+export function useIsVoiceViewOpen(): boolean {
+  return useLocalSearchParams().view === 'voice';
+}

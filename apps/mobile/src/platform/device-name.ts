@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+export function getDeviceName(): string {
+  return Constants.deviceName ?? 'Phone';
+}

@@ -1,0 +1,60 @@
+import {
+  QueryClient,
+  useMutation,
+  useQuery,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Client, Host, RequestOptions } from '@voice-coding/client';
+import type { CommandInput, CommandResult, CommandType } from '@voice-coding/protocol';
+import { showToast } from '../design-system/index.ts';
+import { getErrorText } from './error-text.ts';
+import { observeHosts } from './observe-hosts.ts';
+
+/** Queries whose key starts with a host's id are fetched again whenever that host connects. */
+export function createQueryClient(client: Client): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // A desktop can be reachable on a network without internet access.
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always', onError: showErrorToast },
+    },
+  });
+  observeHosts(client, (host) =>
+    host.channel.onConnected(() => void queryClient.invalidateQueries({ queryKey: [host.id] })),
+  );
+  return queryClient;
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorText(error), 'danger');
+}
+
+/** Runs a read-only command. The query key is `[host.id, type, input]`. */
+export function useCommandQuery<Type extends CommandType>(
+  host: Host,
+  type: Type,
+  input: CommandInput<Type>,
+  options?: Omit<UseQueryOptions<CommandResult<Type>>, 'queryKey' | 'queryFn'>,
+): UseQueryResult<CommandResult<Type>> {
+  return useQuery({
+    ...options,
+    queryKey: [host.id, type, input],
+    queryFn: () => host.channel.request(type, input),
+  });
+}
+
+/** A failure is shown as a toast unless `options.onError` is given. */
+export function useCommand<Type extends CommandType>(
+  host: Host,
+  type: Type,
+  options: RequestOptions & UseMutationOptions<CommandResult<Type>, Error, CommandInput<Type>> = {},
+): UseMutationResult<CommandResult<Type>, Error, CommandInput<Type>> {
+  const { commandId, timeoutMs, ...mutationOptions } = options;
+  return useMutation({
+    ...mutationOptions,
+    mutationFn: (input) => host.channel.request(type, input, { commandId, timeoutMs }),
+  });
+}

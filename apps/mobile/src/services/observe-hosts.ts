@@ -1,0 +1,28 @@
+import type { Client, Host } from '@voice-coding/client';
+import type { Dispose } from '@voice-coding/protocol';
+
+/** Calls `attach` for every current and future host, and disposes its result when the host is removed. */
+export function observeHosts(
+  client: Pick<Client, 'hosts'>,
+  attach: (host: Host) => Dispose,
+): Dispose {
+  const attachments = new Map<Host, Dispose>();
+
+  function synchronizeAttachments(hosts: Host[]): void {
+    for (const [host, dispose] of attachments) {
+      if (hosts.includes(host)) continue;
+      attachments.delete(host);
+      dispose();
+    }
+    for (const host of hosts) if (!attachments.has(host)) attachments.set(host, attach(host));
+  }
+
+  synchronizeAttachments([...client.hosts.getState().values()]);
+  const unsubscribe = client.hosts.subscribe((hosts) =>
+    synchronizeAttachments([...hosts.values()]),
+  );
+  return () => {
+    unsubscribe();
+    synchronizeAttachments([]);
+  };
+}

@@ -1,0 +1,24 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Client, ClientOptions } from '@voice-coding/client';
+import type { SpeechEngines } from '@voice-coding/voice';
+import { createContext, use } from 'react';
+import type { Lifecycle } from '../platform/lifecycle.ts';
+
+/** What an entry passes to `createRootComponent`. */
+export interface PlatformServices extends ClientOptions {
+  lifecycle: Lifecycle;
+  speech: SpeechEngines;
+}
+
+export interface Services extends PlatformServices {
+  client: Client;
+  queryClient: QueryClient;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

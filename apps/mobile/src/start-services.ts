@@ -1,0 +1,22 @@
+import { createClient } from '@voice-coding/client';
+import { persistedLayouts } from './features/panels/layout-store.ts';
+import { persistedSettings } from './features/settings/settings-store.ts';
+import { createQueryClient } from './services/commands.ts';
+import { persistStore } from './services/persist-store.ts';
+import type { PlatformServices, Services } from './services/services.ts';
+
+/** Reads the stored state and starts what runs for the lifetime of the app. */
+export async function startServices(platform: PlatformServices): Promise<Services> {
+  const [client] = await Promise.all([
+    createClient(platform),
+    persistStore(persistedSettings, platform),
+    persistStore(persistedLayouts, platform),
+  ]);
+  const services = { ...platform, client, queryClient: createQueryClient(client) };
+
+  platform.lifecycle.onNetworkChange(client.reconnect);
+  platform.lifecycle.isForeground.subscribe((isForeground) => {
+    if (isForeground) client.reconnect();
+  });
+  return services;
+}
