@@ -5,8 +5,7 @@ const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 120_000;
 
 export interface GitOptions {
-  /** Defaults to the companion's environment. */
-  environment?: NodeJS.ProcessEnv;
+  environment: NodeJS.ProcessEnv;
   input?: string;
   /** Defaults to `[0]`. */
   successExitCodes?: number[];
@@ -31,12 +30,12 @@ export class GitError extends Error {
 export function runGit(
   directory: string,
   args: string[],
-  { environment, input, successExitCodes = [0], timeoutMs = DEFAULT_TIMEOUT_MS }: GitOptions = {},
+  { environment, input, successExitCodes = [0], timeoutMs = DEFAULT_TIMEOUT_MS }: GitOptions,
 ): Promise<string> {
   const { promise, resolve, reject } = Promise.withResolvers<string>();
   const options = {
     cwd: directory,
-    env: { ...(environment ?? process.env), GIT_TERMINAL_PROMPT: '0' },
+    env: { ...environment, GIT_TERMINAL_PROMPT: '0' },
     maxBuffer: MAX_OUTPUT_BYTES,
     timeout: timeoutMs,
     windowsHide: true,
@@ -65,16 +64,19 @@ export type BackgroundGit = (
  * diff drivers, and pass `--ignore-submodules=dirty`, because a submodule has its own filters.
  * The runner reflects the configuration at this moment, so create one per operation.
  */
-export async function createBackgroundGit(directory: string): Promise<BackgroundGit> {
+export async function createBackgroundGit(
+  directory: string,
+  baseEnvironment: NodeJS.ProcessEnv,
+): Promise<BackgroundGit> {
   const environment: NodeJS.ProcessEnv = {
-    ...process.env,
+    ...baseEnvironment,
     GIT_OPTIONAL_LOCKS: '0',
     GIT_LITERAL_PATHSPECS: '1',
     // A partial clone would fetch missing objects through the configured transport.
     GIT_NO_LAZY_FETCH: '1',
     GIT_ALLOW_PROTOCOL: '',
   };
-  const overrides = Object.entries(await readConfigOverrides(directory));
+  const overrides = Object.entries(await readConfigOverrides(directory, baseEnvironment));
   environment.GIT_CONFIG_COUNT = String(overrides.length);
   for (const [index, [key, value]] of overrides.entries()) {
     environment[`GIT_CONFIG_KEY_${index}`] = key;
@@ -88,9 +90,12 @@ export async function createBackgroundGit(directory: string): Promise<Background
 }
 
 /** Filters and configured hooks have no common switch, so each is disabled by its name. */
-async function readConfigOverrides(directory: string): Promise<Record<string, string>> {
+async function readConfigOverrides(
+  directory: string,
+  environment: NodeJS.ProcessEnv,
+): Promise<Record<string, string>> {
   const overrides: Record<string, string> = { 'core.fsmonitor': '', 'core.hooksPath': devNull };
-  const keys = await runGit(directory, ['config', '--list', '--name-only', '-z']);
+  const keys = await runGit(directory, ['config', '--list', '--name-only', '-z'], { environment });
   for (const key of splitRecords(keys)) {
     const section = key.slice(0, key.lastIndexOf('.'));
     if (section.startsWith('hook.')) overrides[`${section}.enabled`] = 'false';
