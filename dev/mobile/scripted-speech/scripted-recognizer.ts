@@ -55,6 +55,11 @@ export function createScriptedRecognizer(clock: Clock): {
       const range = { startedAt: frameStartedAt, endedAt: clock.now() };
       frameStartedAt = range.endedAt;
       if (phrase) spokenMs += range.endedAt - range.startedAt;
+      if (!phrase && spokenMs > 0 && !hasSpeechStarted) {
+        // The burst was too short to start an utterance.
+        spokenMs = 0;
+        phrases.shift()?.onEnd();
+      }
       // A phrase begins with the next frame, so that its onset is never earlier than `say`.
       isAudible = spokenMs < (phrases[0]?.durationMs ?? 0);
 
@@ -78,7 +83,7 @@ export function createScriptedRecognizer(clock: Clock): {
       },
       finish: () => Promise.resolve(endCapture(true)),
       // A speaker who is interrupted in the first syllable starts again.
-      abort: () => void endCapture(hasSpeechStarted || (spokenMs > 0 && !isAudible)),
+      abort: () => void endCapture(hasSpeechStarted),
     };
   };
 

@@ -83,6 +83,11 @@ export function getDeadline(phase: Phase): number | null {
   return phase.quietWords.endedAt + SPEECH_END_SILENCE_MS;
 }
 
+/** Whether the signal has crossed the threshold, but not yet for `SPEECH_START_MS`. */
+export function hasOnset(phase: Phase): boolean {
+  return phase.name === 'waiting' && phase.onset !== null && phase.onset.lastAboveAt !== null;
+}
+
 function applyFrame(phase: Phase, frame: TimeRange & { activity: Activity }): Phase {
   const { activity, endedAt } = frame;
   if (phase.name === 'ended') return phase;

@@ -22,6 +22,8 @@ export type ListenerEvent =
   | { type: 'availability'; availability: RecognizerAvailability }
   /** In [0, 1], up to about 30 times per second. */
   | { type: 'level'; level: number }
+  /** The signal crossed the threshold; inactive if it fell back before a `speechStart`. */
+  | { type: 'onset'; isActive: boolean }
   /** `startedAt` is the onset of the speech, at least 200 ms before this event. */
   | { type: 'speechStart'; startedAt: number }
   | { type: 'partial'; transcript: string }

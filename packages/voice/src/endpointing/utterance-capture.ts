@@ -5,6 +5,7 @@ import {
   advanceEndpointer,
   createEndpointerState,
   getDeadline,
+  hasOnset,
   type EndedPhase,
   type EndpointerInput,
 } from './endpointer.ts';
@@ -73,6 +74,8 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
       if (previousPhase.name === 'speech') return;
       emit({ type: 'speechStart', startedAt: phase.speech.startedAt });
       emitPartial();
+    } else if (hasOnset(phase) !== hasOnset(previousPhase)) {
+      emit({ type: 'onset', isActive: hasOnset(phase) });
     }
   }
 
@@ -104,11 +107,12 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   }
 
   return {
-    hasSignal: () => state.phase.name !== 'waiting' || state.phase.onset !== null,
+    hasSignal: () => state.phase.name === 'speech' || hasOnset(state.phase),
     abort() {
       isAborted = true;
       cancelTimer?.();
       capture.abort();
+      if (hasOnset(state.phase)) emit({ type: 'onset', isActive: false });
       if (state.phase.name === 'speech') {
         emit({ type: 'discarded', reason: 'interrupted', transcript });
       }

@@ -24,7 +24,7 @@ async function startListener(wrapCapture = (startCapture, ...rest) => startCaptu
   await advanceTime(0);
   const getSummary = () =>
     events
-      .filter(({ type }) => type !== 'level' && type !== 'partial')
+      .filter(({ type }) => !['level', 'onset', 'partial'].includes(type))
       .map((e) => e.utterance?.transcript ?? e.reason ?? e.availability?.status ?? e.type);
   const say = async (text, durationMs = 400) => {
     void microphone.say(text, durationMs);
@@ -38,10 +38,18 @@ test('reports the onset, partial transcripts and the utterance', async () => {
   await say('run the tests', 900);
   expect(events.filter(({ type }) => type !== 'level')).toEqual([
     { type: 'availability', availability: { status: 'ready' } },
+    { type: 'onset', isActive: true },
     { type: 'speechStart', startedAt: 50 },
     ...['run', 'run the', 'run the tests'].map((transcript) => ({ type: 'partial', transcript })),
     { type: 'utterance', utterance: { transcript: 'run the tests', startedAt: 50, endedAt: 950 } },
   ]);
+});
+
+test('withdraws the onset of a burst under 200 ms', async () => {
+  const { events, getSummary, say } = await startListener();
+  await say('', 100);
+  expect(events.flatMap(({ isActive }) => isActive ?? [])).toEqual([true, false]);
+  expect(getSummary()).toEqual(['ready']);
 });
 
 test.each(['', ' . ', 'Um.', 'uh, hmm…', 'Oh!'])('discards %j as noise', async (text) => {
