@@ -4,6 +4,9 @@ import 'react-native-get-random-values';
 
 import { registerRootComponent } from 'expo';
 import { createPlatformServices } from './src/platform/platform-services.ts';
+import { createSpeechEngines } from './src/platform/speech/speech-engines';
 import { createRootComponent } from './src/root-component.tsx';
 
-registerRootComponent(createRootComponent({ ...createPlatformServices() }));
+registerRootComponent(
+  createRootComponent({ ...createPlatformServices(), speech: createSpeechEngines() }),
+);

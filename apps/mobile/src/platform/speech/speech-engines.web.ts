@@ -1,0 +1,22 @@
+import { systemClock } from '@voice-coding/protocol';
+import type { SpeechEngines } from '@voice-coding/voice';
+import { keepScreenAwake } from './keep-screen-awake.ts';
+import { openMicrophone } from './web/microphone.ts';
+import { startModelWorkers } from './web/model-workers.ts';
+import { createWebRecognizer } from './web/web-recognizer.ts';
+import { createWebSoundPlayer } from './web/web-sound-player.ts';
+import { createWebSynthesizer } from './web/web-synthesizer.ts';
+
+export function createSpeechEngines(): SpeechEngines {
+  return {
+    recognizer: createWebRecognizer({
+      openMicrophone,
+      loadModels: startModelWorkers,
+      clock: systemClock,
+    }),
+    synthesizer: createWebSynthesizer(window),
+    soundPlayer: createWebSoundPlayer(),
+    outputLatencyMs: 400,
+    keepScreenAwake,
+  };
+}

@@ -1,0 +1,81 @@
+import type { Dispose } from '@voice-coding/protocol';
+import { SAMPLE_RATE, type AudioFrame } from './audio-format.ts';
+import { SPEECH_ASSET_PATH } from './speech-assets.ts';
+
+export type MicrophoneStatus =
+  'ready' | 'needsGesture' | 'permissionDenied' | 'noMicrophone' | 'unsupported' | 'suspended';
+
+export interface MicrophoneListener {
+  onStatus: (status: MicrophoneStatus) => void;
+  onFrame: (frame: AudioFrame) => void;
+}
+
+/** A context that may start without a gesture runs within this time. */
+const AUTOPLAY_TIMEOUT_MS = 1500;
+
+const STATUS_BY_ERROR_NAME: Partial<Record<string, MicrophoneStatus>> = {
+  NotAllowedError: 'permissionDenied',
+  SecurityError: 'permissionDenied',
+  NotFoundError: 'noMicrophone',
+  NotSupportedError: 'unsupported',
+};
+
+export function openMicrophone(listener: MicrophoneListener): Dispose {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const onStatus = (status: MicrophoneStatus): void => {
+    if (!signal.aborted) listener.onStatus(status);
+  };
+  captureAudio({ ...listener, onStatus }, signal).catch((error: unknown) => {
+    onStatus(STATUS_BY_ERROR_NAME[error instanceof Error ? error.name : ''] ?? 'suspended');
+  });
+  return () => controller.abort();
+}
+
+async function captureAudio(
+  { onStatus, onFrame }: MicrophoneListener,
+  signal: AbortSignal,
+): Promise<void> {
+  if (!('mediaDevices' in navigator && 'WebAssembly' in globalThis)) {
+    throw new DOMException('Speech needs a secure context and WebAssembly', 'NotSupportedError');
+  }
+  // `suspended` makes the supervisor reopen the microphone, on the new default device.
+  const reportSuspension = (): void => onStatus('suspended');
+  navigator.mediaDevices.addEventListener('devicechange', reportSuspension, { signal });
+
+  // The app mutes itself during playback, and both filters distort the onset of words.
+  const stream = await navigator.mediaDevices.getUserMedia({
+    audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: true },
+  });
+  for (const track of stream.getTracks()) {
+    if (signal.aborted) track.stop();
+    signal.addEventListener('abort', () => track.stop());
+    track.addEventListener('ended', reportSuspension, { signal });
+    track.addEventListener('mute', reportSuspension, { signal });
+  }
+  signal.throwIfAborted();
+
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  signal.addEventListener('abort', () => void context.close());
+  await context.audioWorklet.addModule(`${SPEECH_ASSET_PATH}microphone-worklet.js`);
+  const worklet = new AudioWorkletNode(context, 'microphone', {
+    numberOfOutputs: 0,
+    channelCount: 1,
+    channelCountMode: 'explicit',
+  });
+  worklet.port.addEventListener('message', ({ data }) => onFrame(data as AudioFrame), { signal });
+  worklet.port.start();
+  context.createMediaStreamSource(stream).connect(worklet);
+
+  const gestureTimer = setTimeout(() => {
+    onStatus(context.state === 'running' ? 'ready' : 'needsGesture');
+  }, AUTOPLAY_TIMEOUT_MS);
+  const reportFirstFrame = (): void => {
+    clearTimeout(gestureTimer);
+    onStatus('ready');
+  };
+  worklet.port.addEventListener('message', reportFirstFrame, { signal, once: true });
+  for (const eventName of ['click', 'keydown']) {
+    addEventListener(eventName, () => void context.resume(), { signal, capture: true });
+  }
+}

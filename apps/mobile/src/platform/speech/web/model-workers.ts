@@ -1,0 +1,65 @@
+import { transfer, wrap } from 'comlink';
+import { downloadModelFiles, SPEECH_ASSET_PATH } from './speech-assets.ts';
+import type { SpeechModels } from './speech-models.ts';
+import type { DetectionWorker } from './workers/detection-worker.ts';
+import type { RecognitionWorker } from './workers/recognition-worker.ts';
+
+/** The remainder of the progress bar stands for compiling the models. */
+const DOWNLOAD_PROGRESS_SHARE = 0.8;
+const LOAD_TIMEOUT_MS = 120_000;
+const CALL_TIMEOUT_MS = 25_000;
+
+/** Runs each model in its own worker, so that detection continues during recognition. */
+export async function startModelWorkers(
+  onProgress: (progress: number) => void,
+): Promise<SpeechModels> {
+  const workers = [
+    startWorker('detection-worker.js'),
+    startWorker('recognition-worker.js'),
+  ] as const;
+  const detection = wrap<DetectionWorker>(workers[0]);
+  const recognition = wrap<RecognitionWorker>(workers[1]);
+  const release = (): void => workers.forEach((worker) => worker.terminate());
+  let jobCount = 0;
+
+  try {
+    const { silero, ...files } = await downloadModelFiles((progress) =>
+      onProgress(progress * DOWNLOAD_PROGRESS_SHARE),
+    );
+    const buffers = Object.values(files).map(({ buffer }) => buffer);
+    const loads = [
+      detection.load(files.runtime, silero),
+      recognition.load(transfer(files, buffers)),
+    ];
+    await applyTimeout(Promise.all(loads), LOAD_TIMEOUT_MS);
+  } catch (error) {
+    release();
+    throw error;
+  }
+
+  return {
+    release,
+    detectSpeech: (samples, isFirstFrame) =>
+      applyTimeout(detection.detectSpeech(samples, isFirstFrame), CALL_TIMEOUT_MS),
+    transcribe(request, signal) {
+      const jobId = ++jobCount;
+      signal.addEventListener('abort', () => void recognition.cancel(jobId));
+      return applyTimeout(recognition.transcribe(jobId, request), CALL_TIMEOUT_MS);
+    },
+  };
+}
+
+function startWorker(fileName: string): Worker {
+  return new globalThis.Worker(SPEECH_ASSET_PATH + fileName, { type: 'module' });
+}
+
+/** A worker that has crashed or hangs never answers. */
+function applyTimeout<Result>(call: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Speech worker did not answer within ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    void call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,142 @@
+import type { TimeRange } from '@voice-coding/voice';
+import { concatenateSamples, FRAME_DURATION_MS, type AudioFrame } from './audio-format.ts';
+import type { SpeechModels } from './speech-models.ts';
+
+const PRE_ROLL_MS = 200;
+const POST_ROLL_MS = 200;
+/** Audio kept while nobody speaks; it covers the pre-roll and the confirmation of an onset. */
+const IDLE_BUFFER_FRAME_COUNT = Math.ceil(3000 / FRAME_DURATION_MS);
+/** A pause closes a segment of this length. Shorter ones give the model too little context. */
+const MIN_SEGMENT_MS = 4000;
+/** Bounds the audio that remains to be recognised during the final silence. */
+const MAX_SEGMENT_MS = 9000;
+const CAPTION_INTERVAL_MS = 1200;
+const MAX_DECISION_MS = 1600;
+
+interface MeasuredFrame extends AudioFrame {
+  volumeDb: number;
+}
+
+interface Job {
+  speechEndedAt: number;
+  isCaption: boolean;
+  isSettled: boolean;
+  controller: AbortController;
+  result: Promise<void>;
+}
+
+interface Segment {
+  text: string;
+  job?: Job;
+}
+
+interface SegmentedTranscriptionOptions {
+  transcribe: SpeechModels['transcribe'];
+  expectsDecision: boolean;
+  onTranscript: (transcript: string) => void;
+  onError: (error: unknown) => void;
+}
+
+interface SegmentedTranscription {
+  addFrame: (frame: MeasuredFrame) => void;
+  trackSpeech: (speech: TimeRange, isPaused: boolean) => void;
+  finish: (speech: TimeRange) => Promise<string>;
+  abort: () => void;
+}
+
+/**
+ * Transcribes one utterance with a batch model while it is spoken. The open segment is recognised
+ * at intervals for the live caption, and at each pause in case that pause ends the utterance.
+ */
+export function createSegmentedTranscription(
+  options: SegmentedTranscriptionOptions,
+): SegmentedTranscription {
+  let openSegment: Segment = { text: '' };
+  const segments = [openSegment];
+  /** The audio of `openSegment`. */
+  let frames: MeasuredFrame[] = [];
+  let segmentStartedAt: number | null = null;
+
+  function recognizeOpenSegment(speech: TimeRange, audioEndedAt: number, isCaption: boolean): void {
+    const segment = openSegment;
+    const controller = new AbortController();
+    const audio = frames.filter(({ endedAt }) => endedAt <= audioEndedAt);
+    const isShort = speech.endedAt - speech.startedAt <= MAX_DECISION_MS;
+    const request = {
+      samples: concatenateSamples(audio.map(({ samples }) => samples)),
+      expectsDecision: options.expectsDecision && isShort && !isCaption,
+    };
+    segment.job?.controller.abort();
+    const result = options.transcribe(request, controller.signal).then((text) => {
+      if (controller.signal.aborted) return;
+      job.isSettled = true;
+      segment.text = text;
+      options.onTranscript(joinSegments(segments));
+    });
+    result.catch(options.onError);
+    const job = { speechEndedAt: speech.endedAt, isCaption, isSettled: false, controller, result };
+    segment.job = job;
+  }
+
+  function closeSegment(time: number): void {
+    openSegment = { text: '' };
+    segments.push(openSegment);
+    startSegment(time);
+  }
+
+  function startSegment(time: number): number {
+    frames = frames.filter(({ endedAt }) => endedAt > time);
+    return (segmentStartedAt = time);
+  }
+
+  function trackSpeech(speech: TimeRange, isPaused: boolean): void {
+    const startedAt = segmentStartedAt ?? startSegment(speech.startedAt - PRE_ROLL_MS);
+    const { job } = openSegment;
+    const recognizedUntil = job?.speechEndedAt ?? Math.max(startedAt, speech.startedAt);
+
+    if (isPaused) {
+      if (job?.isCaption === false && recognizedUntil === speech.endedAt) return;
+      recognizeOpenSegment(speech, speech.endedAt + POST_ROLL_MS, false);
+    } else if (job?.isCaption === false && recognizedUntil - startedAt >= MIN_SEGMENT_MS) {
+      closeSegment(Math.max(recognizedUntil, speech.endedAt - 2 * PRE_ROLL_MS));
+    } else if (speech.endedAt - startedAt >= MAX_SEGMENT_MS) {
+      const splitAt = findQuietestTime(frames, startedAt + MIN_SEGMENT_MS, speech.endedAt - 1000);
+      recognizeOpenSegment({ ...speech, endedAt: splitAt }, splitAt, false);
+      closeSegment(splitAt);
+    } else if (
+      job?.isSettled !== false &&
+      speech.endedAt - recognizedUntil >= CAPTION_INTERVAL_MS
+    ) {
+      recognizeOpenSegment(speech, speech.endedAt, true);
+    }
+  }
+
+  return {
+    addFrame(frame) {
+      frames.push(frame);
+      if (segmentStartedAt === null && frames.length > IDLE_BUFFER_FRAME_COUNT) frames.shift();
+    },
+    trackSpeech,
+    async finish(speech) {
+      trackSpeech(speech, true);
+      await Promise.all(segments.flatMap(({ job }) => job?.result ?? []));
+      return joinSegments(segments);
+    },
+    abort: () => segments.forEach(({ job }) => job?.controller.abort()),
+  };
+}
+
+/** The likeliest gap between words: the centre of the three quietest consecutive frames. */
+function findQuietestTime(frames: MeasuredFrame[], earliest: number, latest: number): number {
+  let quietest = { time: latest, volumeDb: Infinity };
+  frames.forEach(({ endedAt: time }, index) => {
+    if (time < earliest || time > latest) return;
+    const volumeDb = Math.max(...frames.slice(index - 1, index + 2).map((frame) => frame.volumeDb));
+    if (volumeDb < quietest.volumeDb) quietest = { time, volumeDb };
+  });
+  return quietest.time;
+}
+
+function joinSegments(segments: Segment[]): string {
+  return segments.flatMap(({ text }) => text || []).join(' ');
+}

@@ -1,0 +1,13 @@
+export interface TranscriptionRequest {
+  samples: Float32Array;
+  /** Checks the audio for "approve" and "reject" with a second pass. */
+  expectsDecision: boolean;
+}
+
+export interface SpeechModels {
+  /** The speech probability of one frame. Calls settle in order. */
+  detectSpeech: (samples: Float32Array, isFirstFrame: boolean) => Promise<number>;
+  /** After `signal` aborts, it settles early with an incomplete transcript. */
+  transcribe: (request: TranscriptionRequest, signal: AbortSignal) => Promise<string>;
+  release: () => void;
+}

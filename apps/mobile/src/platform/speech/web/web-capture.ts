@@ -1,0 +1,58 @@
+import type { Capture, CaptureEvent } from '@voice-coding/voice';
+import { FRAME_DURATION_MS, measureVolumeDb, type AudioFrame } from './audio-format.ts';
+import { createSegmentedTranscription } from './segmented-transcription.ts';
+import type { SpeechModels } from './speech-models.ts';
+
+export interface WebCapture extends Capture {
+  addFrame: (frame: AudioFrame) => void;
+}
+
+interface WebCaptureOptions {
+  models: SpeechModels;
+  expectsDecision: boolean;
+  onEvent: (event: CaptureEvent) => void;
+  onEnd: () => void;
+  onError: (error: unknown) => void;
+}
+
+export function startWebCapture(options: WebCaptureOptions): WebCapture {
+  const { models, expectsDecision, onEvent, onEnd, onError } = options;
+  let isActive = true;
+  let isFirstFrame = true;
+
+  const transcription = createSegmentedTranscription({
+    transcribe: models.transcribe,
+    expectsDecision,
+    onError,
+    onTranscript(transcript) {
+      if (isActive) onEvent({ type: 'transcript', transcript });
+    },
+  });
+
+  function endCapture(): void {
+    isActive = false;
+    onEnd();
+  }
+
+  return {
+    addFrame({ samples, endedAt }) {
+      models.detectSpeech(samples, isFirstFrame).then((speechProbability) => {
+        if (!isActive) return;
+        const volumeDb = measureVolumeDb(samples);
+        const startedAt = endedAt - FRAME_DURATION_MS;
+        transcription.addFrame({ samples, endedAt, volumeDb });
+        onEvent({ type: 'frame', frame: { startedAt, endedAt, volumeDb, speechProbability } });
+      }, onError);
+      isFirstFrame = false;
+    },
+    trackSpeech: transcription.trackSpeech,
+    finish(speech) {
+      endCapture();
+      return transcription.finish(speech);
+    },
+    abort() {
+      endCapture();
+      transcription.abort();
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import type { Clock, Dispose } from '@voice-coding/protocol';
+import type { RecognizerAvailability, SpeechRecognizer } from '@voice-coding/voice';
+import { FRAME_DURATION_MS } from './audio-format.ts';
+import type { MicrophoneListener, MicrophoneStatus } from './microphone.ts';
+import type { SpeechModels } from './speech-models.ts';
+import { startWebCapture, type WebCapture } from './web-capture.ts';
+
+/** Moonshine Tiny is an English model. */
+const LANGUAGES = ['en-US', 'en-GB'];
+
+interface WebRecognizerOptions {
+  openMicrophone: (listener: MicrophoneListener) => Dispose;
+  loadModels: (onProgress: (progress: number) => void) => Promise<SpeechModels>;
+  clock: Clock;
+}
+
+type ModelState =
+  | { status: 'unloaded' }
+  | { status: 'loading'; progress: number }
+  | { status: 'loaded'; models: SpeechModels };
+
+/** The models load once the microphone is permitted, and stay loaded until one of them fails. */
+export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecognizer {
+  const { openMicrophone, loadModels, clock } = options;
+  let modelState: ModelState = { status: 'unloaded' };
+  let reportAvailability: (() => void) | null = null;
+  let capture: WebCapture | null = null;
+  let captureEndedAt = -Infinity;
+  let unmutedAt = 0;
+
+  function setModelState(state: ModelState): void {
+    modelState = state;
+    reportAvailability?.();
+  }
+
+  function startLoading(): void {
+    modelState = { status: 'loading', progress: 0 };
+    loadModels((progress) => setModelState({ status: 'loading', progress })).then(
+      (models) => setModelState({ status: 'loaded', models }),
+      handleModelError,
+    );
+  }
+
+  function handleModelError(error: unknown): void {
+    console.error('Speech models failed', error);
+    if (modelState.status === 'loaded') modelState.models.release();
+    setModelState({ status: 'unloaded' });
+  }
+
+  function getAvailability(microphoneStatus: MicrophoneStatus): RecognizerAvailability {
+    if (microphoneStatus !== 'ready') return { status: microphoneStatus };
+    if (modelState.status === 'loading') return modelState;
+    return { status: modelState.status === 'loaded' ? 'ready' : 'suspended' };
+  }
+
+  return {
+    open(_language, onAvailability) {
+      const closeMicrophone = openMicrophone({
+        onStatus(status) {
+          const isPermitted = status === 'ready' || status === 'needsGesture';
+          if (isPermitted && modelState.status === 'unloaded') startLoading();
+          reportAvailability = () => onAvailability(getAvailability(status));
+          reportAvailability();
+        },
+        onFrame(frame) {
+          if (frame.endedAt - FRAME_DURATION_MS >= unmutedAt) capture?.addFrame(frame);
+        },
+      });
+      return () => {
+        reportAvailability = null;
+        closeMicrophone();
+      };
+    },
+    startCapture({ expectsDecision }, onEvent) {
+      const stateAtStart = modelState;
+      if (stateAtStart.status !== 'loaded') {
+        throw new Error(`startCapture requires loaded models, but they are ${stateAtStart.status}`);
+      }
+      // Frames can arrive late. They belong to this capture only if it directly follows another.
+      if (clock.now() - captureEndedAt > FRAME_DURATION_MS) unmutedAt = clock.now();
+      capture = startWebCapture({
+        models: stateAtStart.models,
+        expectsDecision,
+        onEvent,
+        onEnd() {
+          capture = null;
+          captureEndedAt = clock.now();
+        },
+        onError(error) {
+          if (modelState === stateAtStart) handleModelError(error);
+        },
+      });
+      return capture;
+    },
+    listLanguages: () => Promise.resolve(LANGUAGES),
+  };
+}

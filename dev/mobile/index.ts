@@ -1,0 +1,14 @@
+// The app with scripted speech engines, for browser tests that need no audio.
+import '@expo/metro-runtime';
+import 'react-native-get-random-values';
+
+import { createPlatformServices } from '@voice-coding/mobile/src/platform/platform-services.ts';
+import { createRootComponent } from '@voice-coding/mobile/src/root-component.tsx';
+import { registerRootComponent } from 'expo';
+import { createScriptedSpeech } from './scripted-speech/scripted-speech.ts';
+
+const platform = createPlatformServices();
+globalThis.scriptedSpeech = createScriptedSpeech(platform.clock);
+scriptedSpeech.configure(globalThis.initialScriptedSpeechSettings ?? {});
+
+registerRootComponent(createRootComponent({ ...platform, speech: scriptedSpeech.engines }));
