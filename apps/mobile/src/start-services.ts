@@ -1,7 +1,9 @@
 import { createClient } from '@voice-coding/client';
-import { persistedLayouts } from './features/panels/layout-store.ts';
+import { showHostNotices } from './features/connection/host-notices.ts';
+import { persistedLayouts, pruneLayoutsOnRemoval } from './features/panels/layout-store.ts';
 import { persistedSettings } from './features/settings/settings-store.ts';
 import { createQueryClient } from './services/commands.ts';
+import { observeHosts } from './services/observe-hosts.ts';
 import { persistStore } from './services/persist-store.ts';
 import type { PlatformServices, Services } from './services/services.ts';
 
@@ -14,6 +16,8 @@ export async function startServices(platform: PlatformServices): Promise<Service
   ]);
   const services = { ...platform, client, queryClient: createQueryClient(client) };
 
+  observeHosts(client, showHostNotices);
+  observeHosts(client, pruneLayoutsOnRemoval);
   platform.lifecycle.onNetworkChange(client.reconnect);
   platform.lifecycle.isForeground.subscribe((isForeground) => {
     if (isForeground) client.reconnect();

@@ -2,9 +2,11 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ToastViewport, useTheme } from '../design-system/index.ts';
+import { usePairingRedirect } from '../features/connection/use-pairing-redirect.ts';
 
 export default function RootLayout(): ReactNode {
   const { colors } = useTheme();
+  usePairingRedirect();
   return (
     <>
       <StatusBar style="auto" />

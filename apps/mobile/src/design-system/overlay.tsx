@@ -17,6 +17,7 @@ interface OverlayProps {
   label: string;
   /** Called for Escape, Android's back button and a press on the backdrop. */
   onClose?: () => void;
+  closesOnBackdropPress?: boolean;
   isDimmed?: boolean;
   /** Positions `children` in the window. */
   style?: StyleProp<ViewStyle>;
@@ -27,15 +28,17 @@ interface OverlayProps {
 export function Overlay({
   label,
   onClose,
+  closesOnBackdropPress = true,
   isDimmed = true,
   style,
   children,
 }: OverlayProps): ReactNode {
+  const onBackdropPress = closesOnBackdropPress ? () => onClose?.() : undefined;
   // A `Pressable` backdrop would receive the dialog's initial keyboard focus.
   const backdropProps: ViewProps =
     Platform.OS === 'web'
-      ? { onClick: () => onClose?.() }
-      : { onStartShouldSetResponder: () => true, onResponderRelease: () => onClose?.() };
+      ? { onClick: onBackdropPress }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: onBackdropPress };
   const content = (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <View {...backdropProps} style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]} />

@@ -20,6 +20,8 @@ interface SheetProps {
   title: string;
   /** Omit it for a sheet that only its own actions close. */
   onClose?: () => void;
+  /** Ignores presses on the backdrop, so that a stray tap discards no typed text. */
+  hasUnsavedInput?: boolean;
   /** Stays visible below the content, usually a `ButtonRow`. */
   footer?: ReactNode;
   /** Widens the sheet on tablets, for code. */
@@ -33,6 +35,7 @@ interface SheetProps {
 export function Sheet({
   title,
   onClose,
+  hasUnsavedInput = false,
   footer,
   isLarge = false,
   isScrollable = true,
@@ -47,6 +50,7 @@ export function Sheet({
     <Overlay
       label={title}
       onClose={onClose}
+      closesOnBackdropPress={!hasUnsavedInput}
       style={isWideWindow ? styles.centerPosition : bottomPosition}
     >
       <SlideIn

@@ -20,6 +20,16 @@ export function openProject({ hostId, projectId }: ProjectKey): void {
   router.push(`/hosts/${hostId}/projects/${projectId}`);
 }
 
+/** Replaces the current project's screens instead of adding to the stack. */
+export function switchProject({ hostId, projectId }: ProjectKey): void {
+  router.dismissTo(`/hosts/${hostId}/projects/${projectId}`);
+}
+
+/** `hostId` names a host that no longer accepts this device. */
+export function openPairing(hostId?: string): void {
+  router.push({ pathname: '/pair', params: hostId ? { hostId } : {} });
+}
+
 export function openTasks({ hostId, projectId }: ProjectKey): void {
   router.push(`/hosts/${hostId}/projects/${projectId}/tasks`);
 }

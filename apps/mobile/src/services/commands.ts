@@ -37,12 +37,14 @@ export function useCommandQuery<Type extends CommandType>(
   host: Host,
   type: Type,
   input: CommandInput<Type>,
-  options?: Omit<UseQueryOptions<CommandResult<Type>>, 'queryKey' | 'queryFn'>,
+  options: Pick<RequestOptions, 'timeoutMs'> &
+    Omit<UseQueryOptions<CommandResult<Type>>, 'queryKey' | 'queryFn'> = {},
 ): UseQueryResult<CommandResult<Type>> {
+  const { timeoutMs, ...queryOptions } = options;
   return useQuery({
-    ...options,
+    ...queryOptions,
     queryKey: [host.id, type, input],
-    queryFn: () => host.channel.request(type, input),
+    queryFn: () => host.channel.request(type, input, { timeoutMs }),
   });
 }
 

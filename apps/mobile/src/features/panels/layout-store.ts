@@ -1,3 +1,5 @@
+import type { Host } from '@voice-coding/client';
+import type { Dispose } from '@voice-coding/protocol';
 import * as z from 'zod';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
@@ -39,7 +41,10 @@ export function selectTab(sessionId: string, tab: Tab): void {
   updateLayout(sessionId, (state) => revealTab(state, tab));
 }
 
-export function deleteLayout(sessionId: string): void {
-  const { [sessionId]: deletedLayout, ...remainingLayouts } = layoutStore.getState();
-  if (deletedLayout) layoutStore.setState(remainingLayouts, true);
+export function pruneLayoutsOnRemoval(host: Host): Dispose {
+  return host.channel.onEvent((event) => {
+    if (event.type !== 'session.removed') return;
+    const { [event.sessionId]: removedLayout, ...remainingLayouts } = layoutStore.getState();
+    if (removedLayout) layoutStore.setState(remainingLayouts, true);
+  });
 }

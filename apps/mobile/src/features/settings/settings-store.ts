@@ -7,6 +7,8 @@ export const MAX_SPEECH_RATE = 2;
 
 /** Every field has a default, so adding one needs no new version. */
 const settingsSchema = z.object({
+  /** Hides finished sessions in the sidebar. */
+  activeOnly: z.boolean().default(false),
   vadSensitivity: z.enum(['low', 'medium', 'high']).default('medium'),
   summaries: z.boolean().default(true),
   chime: z.boolean().default(true),

@@ -1,0 +1,91 @@
+import { HostAddressError, parseHostAddress } from '@voice-coding/client';
+import { DEFAULT_DEVICE_PORT } from '@voice-coding/protocol';
+import Lock from 'lucide-react-native/icons/lock';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { Banner, Button, Card, spacing, TextField, typography } from '../../design-system/index.ts';
+import { openProjects } from '../../navigation/navigation.ts';
+import { useCountdown, useServices } from '../../services/index.ts';
+import { getPairingErrors, type PairingErrors } from './pairing-errors.ts';
+
+interface PairingFormProps {
+  initialAddress: string;
+  initialPin: string;
+}
+
+export function PairingForm({ initialAddress, initialPin }: PairingFormProps): ReactNode {
+  const { client } = useServices();
+  const pinField = useRef<ComponentRef<typeof TextInput>>(null);
+  const [addressText, setAddressText] = useState(initialAddress);
+  const [pin, setPin] = useState(initialPin);
+  const [isPairing, setIsPairing] = useState(false);
+  const [errors, setErrors] = useState<PairingErrors>(() => ({
+    lockedUntil: client.getPairingLockDeadline(),
+  }));
+  const lockCountdown = useCountdown(errors.lockedUntil ?? null);
+
+  async function submitForm(): Promise<void> {
+    if (isPairing || lockCountdown !== null) return;
+    setErrors({});
+    setIsPairing(true);
+    try {
+      const address = parseHostAddress(addressText);
+      const result = await client.pair(address, { pin });
+      if (result.ok) openProjects();
+      else setErrors(getPairingErrors(result.failure, address));
+    } catch (error) {
+      if (!(error instanceof HostAddressError)) throw error;
+      setErrors({ address: error.message });
+    } finally {
+      setIsPairing(false);
+    }
+  }
+
+  return (
+    <Card style={styles.form}>
+      <TextField
+        label="Desktop address"
+        placeholder={`192.168.1.20:${DEFAULT_DEVICE_PORT}`}
+        value={addressText}
+        onChangeText={setAddressText}
+        error={errors.address}
+        isCode
+        inputMode="url"
+        enterKeyHint="next"
+        blurOnSubmit={false}
+        onSubmitEditing={() => pinField.current?.focus()}
+      />
+      <TextField
+        ref={pinField}
+        label="PIN"
+        placeholder="······"
+        value={pin}
+        onChangeText={setPin}
+        error={errors.pin}
+        isCode
+        inputMode="numeric"
+        autoComplete="off"
+        enterKeyHint="go"
+        selectTextOnFocus
+        onSubmitEditing={() => void submitForm()}
+        style={styles.pin}
+      />
+      {errors.form !== undefined && <Banner tone="danger" message={errors.form} />}
+      {lockCountdown !== null && (
+        <Banner tone="danger" icon={Lock} message="Too many wrong PINs. Pairing is locked." />
+      )}
+      <Button
+        label={lockCountdown === null ? 'Pair' : `Try again in ${lockCountdown}`}
+        variant="primary"
+        isLoading={isPairing}
+        disabled={lockCountdown !== null}
+        onPress={() => void submitForm()}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg, padding: spacing.lg },
+  pin: { ...typography.title, letterSpacing: spacing.sm, textAlign: 'center' },
+});

@@ -1,0 +1,60 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, ListRow, spacing, StatusIndicator, Text } from '../../design-system/index.ts';
+import { openProject } from '../../navigation/navigation.ts';
+import { useItems } from '../../services/index.ts';
+import { summarizeSessions } from '../sessions/session-status.ts';
+import type { HostProject } from './use-all-projects.ts';
+
+export function ProjectRow({ host, project }: HostProject): ReactNode {
+  const sessions = useItems(host.stores.sessions, ({ projectId }) => projectId === project.id);
+  const indicators = summarizeSessions(sessions, useItems(host.stores.questions));
+  const unreadCount = sessions.filter(({ unread }) => unread).length;
+  const descriptions = indicators.map(({ label }) => label);
+  if (unreadCount > 0) descriptions.push(`${unreadCount} unread`);
+
+  return (
+    <ListRow
+      title={project.name}
+      accessibilityLabel={[project.name, ...descriptions].join(', ')}
+      onPress={() => openProject({ hostId: host.id, projectId: project.id })}
+      subtitle={
+        <>
+          <Text variant="code" color="textMuted" numberOfLines={1} ellipsizeMode="head">
+            {project.path}
+          </Text>
+          <View style={styles.indicators}>
+            {indicators.map((indicator) => (
+              <StatusIndicator key={indicator.label} {...indicator} />
+            ))}
+          </View>
+        </>
+      }
+      accessory={
+        <View style={styles.accessory}>
+          {unreadCount > 0 && (
+            <>
+              <Icon icon={BellRing} color="warning" size={18} />
+              <Text variant="code" color="warning" isBold>
+                {unreadCount}
+              </Text>
+            </>
+          )}
+          <Icon icon={ChevronRight} color="textMuted" />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicators: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    marginTop: spacing.xs,
+  },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,136 @@
+import type { Host } from '@voice-coding/client';
+import {
+  CommandError,
+  createUuid,
+  MAX_LABEL_LENGTH,
+  type AgentConversation,
+  type Session,
+} from '@voice-coding/protocol';
+import { useState, type ReactNode } from 'react';
+import { Banner, Button, Card, Divider, Sheet, Switch } from '../../design-system/index.ts';
+import {
+  getErrorText,
+  useCommand,
+  useCommandQuery,
+  useItems,
+  useServices,
+} from '../../services/index.ts';
+import { AgentPicker } from './agent-picker.tsx';
+import { AGENT_START_TIMEOUT_MS, ConversationPicker } from './conversation-picker.tsx';
+import { getLabelError, LabelField } from './label-field.tsx';
+
+interface NewSessionSheetProps {
+  host: Host;
+  projectId: string;
+  onCreated: (session: Session) => void;
+  onClose: () => void;
+}
+
+export function NewSessionSheet({
+  host,
+  projectId,
+  onCreated,
+  onClose,
+}: NewSessionSheetProps): ReactNode {
+  const { random } = useServices();
+  const [typedLabel, setTypedLabel] = useState<string>();
+  const [selectedAgentId, setSelectedAgentId] = useState<string>();
+  // An agent's conversations belong to a directory, so a continued one cannot move to a worktree.
+  const [origin, setOrigin] = useState<'project' | 'worktree' | 'conversation'>('project');
+  const [selectedConversation, setSelectedConversation] = useState<AgentConversation>();
+  const [isValidated, setIsValidated] = useState(false);
+  // One id for all submissions makes a double press or a retry create a single session.
+  const [commandId, setCommandId] = useState(() => createUuid(random));
+
+  const agentList = useCommandQuery(host, 'agent.list', {});
+  const latestSession = useItems(
+    host.stores.sessions,
+    (session) => session.projectId === projectId,
+  ).at(-1);
+  const agents = agentList.data?.agents.filter(({ isInstalled }) => isInstalled) ?? [];
+  const defaultAgent = agents.find(({ id }) => id === latestSession?.agentId) ?? agents[0];
+  const agentId = selectedAgentId ?? defaultAgent?.id;
+  const conversation = origin === 'conversation' ? selectedConversation : undefined;
+  const label = typedLabel ?? conversation?.title.slice(0, MAX_LABEL_LENGTH) ?? '';
+  const isConversationMissing = origin === 'conversation' && !conversation;
+
+  const creation = useCommand(host, 'session.create', {
+    commandId,
+    timeoutMs: AGENT_START_TIMEOUT_MS,
+    onError(error) {
+      const isOutcomeUnknown =
+        error instanceof CommandError && ['offline', 'timeout'].includes(error.code);
+      if (!isOutcomeUnknown) setCommandId(createUuid(random));
+    },
+  });
+
+  function submitForm(): void {
+    setIsValidated(true);
+    if (getLabelError(label) !== null || isConversationMissing) return;
+    const useWorktree = origin === 'worktree';
+    creation.mutate(
+      { projectId, label, agentId, useWorktree, conversationId: conversation?.id },
+      { onSuccess: ({ session }) => onCreated(session) },
+    );
+  }
+
+  function changeAgent(nextAgentId: string): void {
+    setSelectedAgentId(nextAgentId);
+    setSelectedConversation(undefined);
+  }
+
+  const footer = (
+    <>
+      {creation.error && <Banner tone="danger" message={getErrorText(creation.error)} />}
+      {isValidated && isConversationMissing && (
+        <Banner tone="danger" message="Choose the conversation to continue." />
+      )}
+      <Button
+        label="Create"
+        variant="primary"
+        isLoading={creation.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title="New session"
+      onClose={onClose}
+      hasUnsavedInput={Boolean(typedLabel)}
+      footer={footer}
+    >
+      <LabelField
+        value={label}
+        isValidated={isValidated}
+        onChange={setTypedLabel}
+        onSubmit={submitForm}
+      />
+      <AgentPicker agentList={agentList} agentId={agentId} onChange={changeAgent} />
+      <Card>
+        <Switch
+          label="Own git worktree"
+          description="Works on a separate branch and folder."
+          value={origin === 'worktree'}
+          onChange={(isOn) => setOrigin(isOn ? 'worktree' : 'project')}
+        />
+        <Divider />
+        <Switch
+          label="Continue a desk conversation"
+          description="Picks up one from the agent’s own CLI."
+          value={origin === 'conversation'}
+          onChange={(isOn) => setOrigin(isOn ? 'conversation' : 'project')}
+        />
+      </Card>
+      {origin === 'conversation' && agentId !== undefined && (
+        <ConversationPicker
+          host={host}
+          projectId={projectId}
+          agentId={agentId}
+          conversationId={conversation?.id}
+          onChange={setSelectedConversation}
+        />
+      )}
+    </Sheet>
+  );
+}

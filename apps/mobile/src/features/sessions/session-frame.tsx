@@ -1,0 +1,75 @@
+import type { Project } from '@voice-coding/protocol';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Drawer, Hideable, Screen, spacing, useIsWideWindow } from '../../design-system/index.ts';
+import { useIsVoiceViewOpen } from '../../navigation/navigation.ts';
+import { useSession, useSessionScope } from '../../services/index.ts';
+import { ConnectionBanner } from '../connection/connection-banner.tsx';
+import { useSessionLayout } from '../panels/layout-store.ts';
+import { MIN_PANEL_WIDTH } from '../panels/panel-grid.ts';
+import { Panels } from '../panels/panels.tsx';
+import { SessionHeader } from './session-header.tsx';
+import { SessionOverlays } from './session-overlays.tsx';
+import { SessionsSidebar, SIDEBAR_WIDTH } from './sessions-sidebar.tsx';
+import { useVisibleSession } from './use-visible-session.ts';
+
+/** The sidebar stays mounted when the session changes; the panels and overlays are keyed by it. */
+export function SessionFrame({ project }: { project: Project }): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const isFocused = useIsFocused();
+  const isVoiceViewOpen = useIsVoiceViewOpen();
+  useVisibleSession(host, useSession(), isFocused);
+
+  // On a portrait tablet the sidebar becomes a drawer so that two panels fit side by side.
+  const { width } = useWindowDimensions();
+  const isSplit = useSessionLayout(sessionId).layout !== 'single';
+  const isDocked = useIsWideWindow() && (!isSplit || width - SIDEBAR_WIDTH >= 2 * MIN_PANEL_WIDTH);
+
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const closeDrawer = useCallback(() => setIsDrawerOpen(false), []);
+  if (isDrawerOpen && (isDocked || !isFocused)) setIsDrawerOpen(false);
+
+  const sidebar = (
+    <SessionsSidebar
+      host={host}
+      project={project}
+      selectedSessionId={sessionId}
+      isDocked={isDocked}
+      onSessionOpened={closeDrawer}
+    />
+  );
+  return (
+    <>
+      <Screen layout="full">
+        <Hideable isHidden={isVoiceViewOpen} style={styles.row}>
+          {isDocked && sidebar}
+          <View style={styles.session}>
+            <SessionHeader
+              projectName={project.name}
+              onOpenDrawer={isDocked ? undefined : () => setIsDrawerOpen(true)}
+            />
+            <ConnectionBanner host={host} style={styles.banner} />
+            <Panels
+              key={sessionId}
+              availableWidth={isDocked ? width - SIDEBAR_WIDTH : width}
+              isScreenVisible={isFocused && !isVoiceViewOpen}
+            />
+          </View>
+        </Hideable>
+      </Screen>
+      {isDrawerOpen && (
+        <Drawer label="Sessions" onClose={closeDrawer}>
+          {sidebar}
+        </Drawer>
+      )}
+      {isFocused && <SessionOverlays key={sessionId} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  session: { flex: 1 },
+  banner: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import type { Question, Session, SessionStatus } from '@voice-coding/protocol';
+import type { ColorName } from '../../design-system/index.ts';
+
+interface Indicator {
+  label: string;
+  color: ColorName;
+}
+
+const INDICATORS: Record<SessionStatus | 'awaitingAnswer', Indicator> = {
+  idle: { label: 'Idle', color: 'textMuted' },
+  running: { label: 'Running', color: 'accent' },
+  awaitingApproval: { label: 'Needs approval', color: 'warning' },
+  awaitingAnswer: { label: 'Needs an answer', color: 'warning' },
+  finished: { label: 'Finished', color: 'success' },
+  error: { label: 'Error', color: 'danger' },
+};
+
+type DisplayStatus = keyof typeof INDICATORS;
+
+/** A session with an open question is `running` on the wire, although it waits for the user. */
+function getDisplayStatus(session: Session, questions: Question[]): DisplayStatus {
+  const hasQuestion = questions.some(({ sessionId }) => sessionId === session.id);
+  return session.status === 'running' && hasQuestion ? 'awaitingAnswer' : session.status;
+}
+
+export function getSessionIndicator(session: Session, questions: Question[]): Indicator {
+  return INDICATORS[getDisplayStatus(session, questions)];
+}
+
+/** Counts the sessions that wait, failed or run. Without any, it counts all sessions. */
+export function summarizeSessions(sessions: Session[], questions: Question[]): Indicator[] {
+  const statuses = sessions.map((session) => getDisplayStatus(session, questions));
+  function countStatuses(text: string, color: ColorName, ...counted: DisplayStatus[]): Indicator[] {
+    const count = statuses.filter((status) => counted.includes(status)).length;
+    return count > 0 ? [{ label: `${count} ${text}`, color }] : [];
+  }
+  const indicators = [
+    ...countStatuses('waiting for you', 'warning', 'awaitingApproval', 'awaitingAnswer'),
+    ...countStatuses('failed', 'danger', 'error'),
+    ...countStatuses('running', 'accent', 'running'),
+  ];
+  const label = sessions.length === 1 ? '1 session' : `${sessions.length || 'No'} sessions`;
+  return indicators.length > 0 ? indicators : [{ label, color: 'textMuted' }];
+}

@@ -1,0 +1,43 @@
+import type { Host } from '@voice-coding/client';
+import type { Session } from '@voice-coding/protocol';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+import { visibleSessionStore } from '../../navigation/visible-session.ts';
+import { runWhenUserIsPresent } from '../../platform/user-presence';
+import { useIsConnected, useServices } from '../../services/index.ts';
+
+/** While `isFocused`, publishes the session as the visible one, starts its agent and clears its bell. */
+export function useVisibleSession(host: Host, session: Session, isFocused: boolean): void {
+  const { lifecycle, logWarning } = useServices();
+  const { id: sessionId, unread, updatedAt } = session;
+  const isForeground = useStore(lifecycle.isForeground);
+  const isActive = useIsConnected(host) && isFocused && isForeground;
+
+  useEffect(() => {
+    if (isFocused) visibleSessionStore.setState({ hostId: host.id, sessionId }, true);
+  }, [host.id, sessionId, isFocused]);
+
+  // A cleanup of the effect above would publish null between two sessions.
+  useEffect(() => {
+    if (isFocused) return () => visibleSessionStore.setState(null, true);
+  }, [isFocused]);
+
+  const sendCommand = useEffectEvent((type: 'session.open' | 'session.read') => {
+    host.channel.request(type, { sessionId }).catch((error: unknown) => {
+      logWarning(`${type} failed for sessionId ${sessionId}: ${String(error)}`);
+    });
+  });
+
+  useEffect(() => {
+    if (isActive) sendCommand('session.open');
+  }, [isActive, sessionId]);
+
+  useEffect(() => {
+    if (!isActive || !unread) return;
+    // A window left open in an empty office must not clear the bell on the user's phone.
+    if (host.record.getState().role === 'desktop') {
+      return runWhenUserIsPresent(() => sendCommand('session.read'));
+    }
+    sendCommand('session.read');
+  }, [host, isActive, sessionId, unread, updatedAt]);
+}

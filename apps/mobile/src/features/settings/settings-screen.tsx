@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Header, ListRow, Screen, Section, Text } from '../../design-system/index.ts';
+import { goBack, openPairing } from '../../navigation/navigation.ts';
+import { useHosts } from '../../services/index.ts';
+import { HostRow } from './host-row.tsx';
+import { SpeechSettings } from './speech-settings.tsx';
+
+export function SettingsScreen(): ReactNode {
+  const hosts = useHosts();
+  return (
+    <Screen header={<Header title="Settings" onBack={goBack} />}>
+      <Section title="Paired desktops">
+        {hosts.map((host) => (
+          <HostRow key={host.id} host={host} />
+        ))}
+        <ListRow title="Pair a desktop" icon={Plus} onPress={() => openPairing()} />
+      </Section>
+      <SpeechSettings />
+      <Text variant="caption" color="textMuted" isCentered>
+        Voice Coding Assistant {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
+}
