@@ -4,6 +4,7 @@ import { ctx as routeContext } from 'expo-router/_ctx';
 import { useEffect, useState, type ComponentType } from 'react';
 import { ErrorState, ThemeContext, useSystemTheme } from './design-system/index.ts';
 import { KeyboardProvider } from './platform/keyboard';
+import { getPageUrl } from './platform/page-location';
 import { ServicesContext, type PlatformServices, type Services } from './services/services.ts';
 import { startServices } from './start-services.ts';
 
@@ -31,7 +32,8 @@ export function createRootComponent(platform: PlatformServices): ComponentType {
           <ServicesContext value={services}>
             <QueryClientProvider client={services.queryClient}>
               <KeyboardProvider>
-                <ExpoRoot context={routeContext} />
+                {/* The default location is read at import, while it still has the pairing token. */}
+                <ExpoRoot context={routeContext} location={getPageUrl()} />
               </KeyboardProvider>
             </QueryClientProvider>
           </ServicesContext>

@@ -1,5 +1,6 @@
 import { createClient } from '@voice-coding/client';
 import { showHostNotices } from './features/connection/host-notices.ts';
+import { pairDesktopWindow } from './features/pairing/desktop-window-pairing.ts';
 import { persistedLayouts, pruneLayoutsOnRemoval } from './features/panels/layout-store.ts';
 import { persistedSettings } from './features/settings/settings-store.ts';
 import { createQueryClient } from './services/commands.ts';
@@ -14,6 +15,7 @@ export async function startServices(platform: PlatformServices): Promise<Service
     persistStore(persistedSettings, platform),
     persistStore(persistedLayouts, platform),
   ]);
+  await pairDesktopWindow(client);
   const services = { ...platform, client, queryClient: createQueryClient(client) };
 
   observeHosts(client, showHostNotices);

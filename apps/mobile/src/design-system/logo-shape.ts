@@ -1,4 +1,5 @@
 export const LOGO_VIEW_BOX_SIZE = 100;
+export const LOGO_CORNER_RADIUS = 24;
 
 const SEGMENT_COUNTS = [1, 3, 5, 2, 3];
 const SEGMENT_WIDTH = 9;

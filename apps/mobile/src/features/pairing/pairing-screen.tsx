@@ -3,31 +3,21 @@ import { useLocalSearchParams } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Header, Icon, Logo, Screen, spacing, Text } from '../../design-system/index.ts';
-import { goBack } from '../../navigation/navigation.ts';
-import { getPageAddress } from '../../platform/page-address';
-import { useHosts } from '../../services/index.ts';
-import { PairingForm } from './pairing-form.tsx';
-import { RefusalBanner, REOPEN_WINDOW_TEXT } from './refusal-banner.tsx';
-import { TokenPairing } from './token-pairing.tsx';
 import * as z from 'zod';
+import { Header, Icon, Logo, Screen, spacing, Text } from '../../design-system/index.ts';
+import { goBack } from '../../navigation/navigation.ts';
+import { useHosts } from '../../services/index.ts';
+import { getPageAddress } from './desktop-window-pairing.ts';
+import { PairingForm } from './pairing-form.tsx';
+import { RefusalBanner } from './refusal-banner.tsx';
 
 /** A link can repeat a parameter, which the router reports as an array. */
 const parameter = z.string().optional().catch(undefined);
-const parametersSchema = z.object({
-  host: parameter,
-  pin: parameter,
-  hostId: parameter,
-  failure: parameter,
-  '#': parameter,
-});
+const parametersSchema = z.object({ host: parameter, pin: parameter, hostId: parameter });
 
 export function PairingScreen(): ReactNode {
   const parameters = parametersSchema.parse(useLocalSearchParams());
   const hosts = useHosts();
-
-  const token = new URLSearchParams(parameters['#']).get('token');
-  if (token && getPageAddress()) return <TokenPairing token={token} />;
 
   const refusingHost = hosts.find((host) => host.id === parameters.hostId);
   const savedAddress = refusingHost && formatHostAddress(refusingHost.record.getState().address);
@@ -48,9 +38,6 @@ export function PairingScreen(): ReactNode {
           </Text>
         </View>
         {refusingHost && <RefusalBanner host={refusingHost} />}
-        {parameters.failure === 'token' && (
-          <Banner tone="warning" message="This link no longer works." detail={REOPEN_WINDOW_TEXT} />
-        )}
         <PairingForm key={`${address} ${pin}`} initialAddress={address} initialPin={pin} />
         <View style={styles.footnote}>
           <Icon icon={ShieldCheck} color="textMuted" size={16} />

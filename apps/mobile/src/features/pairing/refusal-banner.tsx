@@ -4,9 +4,7 @@ import { useStore } from 'zustand';
 import { Banner } from '../../design-system/index.ts';
 import { goBack } from '../../navigation/navigation.ts';
 import { getRefusalText } from '../connection/connection-text.ts';
-
-export const REOPEN_WINDOW_TEXT =
-  'Run “npm run companion -- open” on your desktop for a new window, or pair with a PIN.';
+import { REOPEN_WINDOW_TEXT } from './desktop-window-pairing.ts';
 
 /** Explains why the app returned to Pairing. */
 export function RefusalBanner({ host }: { host: Host }): ReactNode {

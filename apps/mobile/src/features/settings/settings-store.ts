@@ -14,6 +14,9 @@ const settingsSchema = z.object({
   chime: z.boolean().default(true),
   speechRate: z.number().min(MIN_SPEECH_RATE).max(MAX_SPEECH_RATE).default(1),
   voiceCommands: z.boolean().default(true),
+  /** Null means on, except in the desktop window. */
+  microphone: z.boolean().nullable().default(null),
+  readouts: z.boolean().nullable().default(null),
   /** BCP 47 tag. */
   language: z.string().default('en-US'),
   /** Null selects the language's default offline voice. */

@@ -1,0 +1,10 @@
+export function getPageUrl(): URL | undefined {
+  return new URL(window.location.href);
+}
+
+/** Returns the fragment without `#`, and removes it from the address bar and the history. */
+export function takeUrlFragment(): string {
+  const { pathname, search, hash } = window.location;
+  if (hash) window.history.replaceState(null, '', pathname + search);
+  return hash.slice(1);
+}
