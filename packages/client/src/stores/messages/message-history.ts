@@ -17,6 +17,8 @@ export interface MessageHistoryState extends MessageWindow {
   /** False before the first page, and from a snapshot until its reload. `messages` may be outdated. */
   isSynchronized: boolean;
   isLoading: boolean;
+  /** The position that `jumpTo` requested. */
+  focusPosition: number | null;
   /** Why the latest page request failed. */
   error: CommandError | null;
 }
@@ -26,9 +28,8 @@ export interface MessageHistory {
   store: StoreApi<MessageHistoryState>;
   loadOlder: () => Promise<void>;
   loadNewer: () => Promise<void>;
-  loadLatest: () => Promise<void>;
-  /** Replaces the window with the page that has `position` in its middle. */
-  loadAround: (position: number) => Promise<void>;
+  /** Replaces the window with the page around `position`, or with the latest page for `null`. */
+  jumpTo: (position: number | null) => Promise<void>;
   /** Reloads the window unless it is synchronized. */
   synchronize: () => Promise<void>;
 }
@@ -49,6 +50,7 @@ const INITIAL_STATE: MessageHistoryState = {
   ...EMPTY_WINDOW,
   isSynchronized: false,
   isLoading: false,
+  focusPosition: null,
   error: null,
 };
 const LATEST_RANGE: PageRange = { limit: PAGE_LENGTH };
@@ -128,9 +130,11 @@ export function createMessageHistory(
       const beforePosition = lastMessage.position + 1 + PAGE_LENGTH;
       await loadPage({ beforePosition, limit: PAGE_LENGTH }, appendPage);
     },
-    loadLatest: () => replaceWindow(LATEST_RANGE),
-    loadAround: (position) =>
-      replaceWindow({ beforePosition: position + PAGE_LENGTH / 2, limit: PAGE_LENGTH }),
+    jumpTo(position) {
+      store.setState({ ...INITIAL_STATE, focusPosition: position });
+      const beforePosition = position === null ? undefined : position + PAGE_LENGTH / 2;
+      return replaceWindow({ beforePosition, limit: PAGE_LENGTH });
+    },
     async synchronize() {
       if (!store.getState().isSynchronized) await replaceWindow(reloadRange);
     },

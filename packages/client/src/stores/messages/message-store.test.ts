@@ -150,7 +150,7 @@ test('holds at most MAX_WINDOW_LENGTH messages while streaming and while paging'
 test('opens at a position, also when that was requested offline, and pages to the end', async () => {
   const host = createFakeHost(200);
   host.disconnect();
-  void host.history.loadAround(60);
+  void host.history.jumpTo(60);
   host.store.openHistory(sessionId);
   await host.settle();
   expect(host.getState().error).toMatchObject({ code: 'offline' });
@@ -218,7 +218,7 @@ test('converges on the host for any interleaving of pages, events and reconnects
     fc.tuple(fc.constant('streamChunk'), fc.string({ maxLength: 4 }), fc.boolean()),
     fc.tuple(fc.constant('updateNotice'), fc.nat(2 * PAGE_LENGTH)),
     fc.tuple(fc.constant('connect'), fc.record({ hasSnapshot: fc.boolean() })),
-    fc.tuple(fc.constantFrom('loadOlder', 'loadNewer', 'loadLatest', 'loadAround'), fc.nat(150)),
+    fc.tuple(fc.constantFrom('loadOlder', 'loadNewer', 'jumpTo'), fc.option(fc.nat(150))),
   );
   const steps = fc.array(step, { maxLength: 60, size: 'max' });
   const property = fc.asyncProperty(fc.nat(150), steps, async (messageCount, sequence) => {

@@ -38,7 +38,8 @@ export function createMessageStore(channel: HostChannel): MessageStore {
 
   function closeHistory(history: ManagedMessageHistory): void {
     // A session reopens at its latest message.
-    if (history.store.getState().hasNewer) history.clear();
+    const { hasNewer, focusPosition } = history.store.getState();
+    if (hasNewer || focusPosition !== null) history.clear();
     closedHistories.add(history);
     for (const evictedHistory of [...closedHistories].slice(0, -MAX_CLOSED_HISTORY_COUNT)) {
       closedHistories.delete(evictedHistory);

@@ -1,0 +1,86 @@
+import type { ApprovalState } from '@voice-coding/protocol';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  ErrorState,
+  Icon,
+  LoadingState,
+  Sheet,
+  spacing,
+  StatusIndicator,
+  Text,
+  Touchable,
+} from '../../design-system/index.ts';
+import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { ApprovalDetails } from './approval-details.tsx';
+import { openApprovalSheet } from './approval-sheet-store.ts';
+
+const STATE_INDICATORS = {
+  pending: { label: 'Waiting for you', color: 'warning' },
+  approved: { label: 'Approved', color: 'success' },
+  rejected: { label: 'Rejected', color: 'danger' },
+  expired: { label: 'Expired', color: 'textMuted' },
+} as const;
+
+interface ApprovalBubbleProps {
+  approvalId: string;
+  title: string;
+  state: ApprovalState;
+}
+
+export function ApprovalBubble({ approvalId, title, state }: ApprovalBubbleProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const indicator = STATE_INDICATORS[state];
+  return (
+    <>
+      <Card role="article" aria-label="Approval" style={styles.card}>
+        <Touchable
+          label={`${title}, ${indicator.label}`}
+          onPress={state === 'pending' ? openApprovalSheet : () => setIsOpen(true)}
+          style={styles.content}
+        >
+          <View style={styles.text}>
+            <Text variant="label" isBold numberOfLines={2}>
+              {title}
+            </Text>
+            <StatusIndicator {...indicator} />
+          </View>
+          <Icon icon={ChevronRight} color="textMuted" size={16} />
+        </Touchable>
+      </Card>
+      {isOpen && (
+        <Sheet
+          title={indicator.label}
+          isLarge
+          isScrollable={false}
+          onClose={() => setIsOpen(false)}
+        >
+          <PastApproval approvalId={approvalId} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function PastApproval({ approvalId }: { approvalId: string }): ReactNode {
+  const { host } = useSessionScope();
+  const { data, error, refetch } = useCommandQuery(host, 'approval.get', { id: approvalId });
+  if (data) return <ApprovalDetails approval={data.approval} />;
+  if (error) return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
+  return <LoadingState label="Loading…" />;
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: spacing.xs },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    outlineOffset: -2,
+  },
+  text: { flexShrink: 1, gap: 2 },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Banner, Text } from '../../design-system/index.ts';
+import { useIsConnected, useSessionScope } from '../../services/index.ts';
+
+/** Repeats, in a sheet that waits for an answer, the states that the sheet covers. */
+export function RequestStatus({ remainingCount }: { remainingCount: number }): ReactNode {
+  const isConnected = useIsConnected(useSessionScope().host);
+  return (
+    <>
+      {!isConnected && (
+        <Banner tone="warning" message="You can answer once your desktop is connected again." />
+      )}
+      {remainingCount > 0 && (
+        <Text variant="caption" color="textMuted" isCentered>
+          {remainingCount} more after this one
+        </Text>
+      )}
+    </>
+  );
+}

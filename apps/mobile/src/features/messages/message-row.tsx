@@ -1,0 +1,61 @@
+import type { MessageHistory } from '@voice-coding/client';
+import type { Message } from '@voice-coding/protocol';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useCommand, useSessionScope } from '../../services/index.ts';
+import { ApprovalBubble } from '../approvals/approval-bubble.tsx';
+import { AgentBubble } from './agent-bubble.tsx';
+import { Notice } from './notice.tsx';
+import { ToolLine } from './tool-line.tsx';
+import { UserBubble, type DeliveryStatus } from './user-bubble.tsx';
+
+interface MessageRowProps {
+  history: MessageHistory;
+  position: number;
+}
+
+/** Subscribes to one message, so that a streamed chunk renders only this row. */
+export function MessageRow({ history, position }: MessageRowProps): ReactNode {
+  const message = useStore(
+    history.store,
+    ({ messages }) => messages[position - (messages[0]?.position ?? 0)],
+  );
+  if (!message) return null;
+  const { sessionId, text, detail } = message;
+  switch (detail.kind) {
+    case 'prompt':
+      return <PromptBubble message={message} isInterrupted={detail.isInterrupted} />;
+    case 'reply':
+      return /\S/.test(text) && <AgentBubble text={text} />;
+    case 'toolCall':
+      return <ToolLine sessionId={sessionId} title={text} call={detail} />;
+    case 'approval':
+      return <ApprovalBubble approvalId={detail.approvalId} title={text} state={detail.state} />;
+    case 'notice':
+      return <Notice text={text} level={detail.level} />;
+  }
+}
+
+interface PromptBubbleProps {
+  message: Message;
+  isInterrupted: boolean;
+}
+
+function PromptBubble({ message, isInterrupted }: PromptBubbleProps): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const retry = useCommand(host, 'prompt.retry');
+  const retryPrompt = (): void => retry.mutate({ sessionId, messageId: message.id });
+  const interruptedStatus: DeliveryStatus = {
+    label: 'Interrupted',
+    color: 'warning',
+    actions: retry.isPending ? [] : [{ label: 'Retry', onPress: retryPrompt }],
+  };
+  return (
+    <UserBubble
+      text={message.text}
+      isSpoken={message.spoken}
+      hasImage={message.imageRef !== null}
+      status={isInterrupted ? interruptedStatus : undefined}
+    />
+  );
+}

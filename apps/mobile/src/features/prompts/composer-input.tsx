@@ -1,0 +1,57 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { createStyles, spacing, typography, useTheme } from '../../design-system/index.ts';
+
+/** Safari ends a composition before its `keydown`, and marks that event with this code only. */
+const IME_KEY_CODE = 229;
+
+interface BrowserKeyEvent {
+  key: string;
+  shiftKey?: boolean;
+  isComposing?: boolean;
+  keyCode?: number;
+}
+
+interface ComposerInputProps extends ComponentProps<typeof TextInput> {
+  onSend: () => void;
+}
+
+/** Grows with its text. In a browser, Enter sends and Shift+Enter adds a line. */
+export function ComposerInput({ onSend, ...inputProps }: ComposerInputProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing, keyCode }: BrowserKeyEvent = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
+    event.preventDefault();
+    onSend();
+  }
+
+  return (
+    <TextInput
+      {...inputProps}
+      {...(Platform.OS === 'web' && { onKeyPress: sendOnEnter, enterKeyHint: 'send' })}
+      multiline
+      aria-label="Message"
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.accent}
+      style={styles.input}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: {
+    ...typography.body,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    maxHeight: 140,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    color: colors.text,
+    // The composer's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

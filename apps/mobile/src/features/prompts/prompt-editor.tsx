@@ -1,0 +1,46 @@
+import type { QueuedPrompt } from '@voice-coding/protocol';
+import { useState, type ReactNode } from 'react';
+import { Button, ButtonRow, Sheet, TextField } from '../../design-system/index.ts';
+import { getErrorText, useCommand, useSessionScope } from '../../services/index.ts';
+
+interface PromptEditorProps {
+  prompt: QueuedPrompt;
+  onClose: () => void;
+}
+
+export function PromptEditor({ prompt, onClose }: PromptEditorProps): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const [text, setText] = useState(prompt.text);
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const edit = useCommand(host, 'prompt.edit', {
+    onSuccess: onClose,
+    onError: (error) => setErrorText(getErrorText(error)),
+  });
+  const footer = (
+    <ButtonRow>
+      <Button label="Cancel" onPress={onClose} />
+      <Button
+        label="Save"
+        variant="primary"
+        isLoading={edit.isPending}
+        disabled={text.trim() === ''}
+        onPress={() => edit.mutate({ sessionId, messageId: prompt.id, text })}
+      />
+    </ButtonRow>
+  );
+  // Only Cancel discards a change.
+  const closeIfUnchanged = text === prompt.text ? onClose : undefined;
+  return (
+    <Sheet title="Edit queued message" onClose={closeIfUnchanged} footer={footer}>
+      <TextField
+        label="Queued message"
+        isLabelHidden
+        multiline
+        autoFocus
+        value={text}
+        error={errorText}
+        onChangeText={setText}
+      />
+    </Sheet>
+  );
+}

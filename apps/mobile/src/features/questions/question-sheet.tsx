@@ -1,0 +1,108 @@
+import type { Question } from '@voice-coding/protocol';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button, ButtonRow, Sheet } from '../../design-system/index.ts';
+import { useCommand, useIsConnected, useItems, useSessionScope } from '../../services/index.ts';
+import { approvalSheetStore } from '../approvals/approval-sheet-store.ts';
+import { RequestStatus } from '../approvals/request-status.tsx';
+import { useAcceptsInput } from '../approvals/use-accepts-input.ts';
+import { QuestionFieldInput, type FieldAnswer } from './question-field-input.tsx';
+import { openQuestionSheet, questionSheetStore } from './question-sheet-store.ts';
+
+/** By field name. */
+type Answers = ReadonlyMap<string, FieldAnswer>;
+
+const EMPTY_ANSWER: FieldAnswer = { selectedValues: [], freeText: '' };
+
+interface QuestionProps {
+  question: Question;
+  /** How many more questions of the session wait behind this one. */
+  remainingCount: number;
+}
+
+/** Shows the session's oldest open question. */
+export function QuestionSheet(): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const [question, ...laterQuestions] = useItems(
+    host.stores.questions,
+    (item) => item.sessionId === sessionId,
+  );
+  // A dismissal lasts until the user leaves the session.
+  useEffect(() => openQuestionSheet, []);
+  if (!question) return null;
+  return (
+    <OpenQuestion key={question.id} question={question} remainingCount={laterQuestions.length} />
+  );
+}
+
+/** Keeps the answers while the sheet is dismissed or gives way to an approval. */
+function OpenQuestion(props: QuestionProps): ReactNode {
+  const [answers, setAnswers] = useState<Answers>(new Map());
+  const dismissedId = useStore(questionSheetStore, (state) => state.dismissedQuestionId);
+  const isApprovalShown = useStore(approvalSheetStore, (state) => state.shownApproval !== null);
+  if (dismissedId === props.question.id || isApprovalShown) return null;
+  return <AnswerSheet {...props} answers={answers} onChange={setAnswers} />;
+}
+
+interface AnswerSheetProps extends QuestionProps {
+  answers: Answers;
+  onChange: (answers: Answers) => void;
+}
+
+function AnswerSheet({ question, remainingCount, answers, onChange }: AnswerSheetProps): ReactNode {
+  const { host } = useSessionScope();
+  const { id, fields } = question;
+  const acceptsInput = useAcceptsInput();
+  const isConnected = useIsConnected(host);
+  const answer = useCommand(host, 'question.answer');
+  const canAnswer = acceptsInput && isConnected && !answer.isPending;
+
+  function getValues(fieldName: string): string[] {
+    const { selectedValues, freeText } = answers.get(fieldName) ?? EMPTY_ANSWER;
+    return freeText.trim() === '' ? selectedValues : [...selectedValues, freeText.trim()];
+  }
+
+  function sendAnswers(): void {
+    const entries = fields.map(({ name }) => [name, getValues(name)] as const);
+    answer.mutate({ id, answers: Object.fromEntries(entries) });
+  }
+
+  function dismissSheet(): void {
+    if (acceptsInput) questionSheetStore.setState({ dismissedQuestionId: id });
+  }
+
+  const unansweredFields = fields.filter(({ name }) => getValues(name).length === 0);
+  const isComplete =
+    unansweredFields.length < fields.length &&
+    !unansweredFields.some(({ isRequired }) => isRequired);
+  const footer = (
+    <>
+      <RequestStatus remainingCount={remainingCount} />
+      <ButtonRow>
+        <Button
+          label="Skip"
+          disabled={!canAnswer}
+          onPress={() => answer.mutate({ id, answers: null })}
+        />
+        <Button
+          label="Answer"
+          variant="primary"
+          disabled={!canAnswer || !isComplete}
+          onPress={sendAnswers}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Sheet title="The agent has a question" footer={footer} onClose={dismissSheet}>
+      {fields.map((field) => (
+        <QuestionFieldInput
+          key={field.name}
+          field={field}
+          answer={answers.get(field.name) ?? EMPTY_ANSWER}
+          onChange={(fieldAnswer) => onChange(new Map(answers).set(field.name, fieldAnswer))}
+        />
+      ))}
+    </Sheet>
+  );
+}

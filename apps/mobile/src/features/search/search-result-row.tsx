@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, View } from 'react-native';
+import { useStore } from 'zustand';
+import {
+  applyOpacity,
+  Card,
+  createStyles,
+  spacing,
+  Text,
+  Touchable,
+} from '../../design-system/index.ts';
+import { openSession } from '../../navigation/navigation.ts';
+import type { HostSearchResult } from './use-message-search.ts';
+
+const AUTHORS = { user: 'You', agent: 'Agent', tool: 'Tool', system: 'Notice' } as const;
+
+export function SearchResultRow({ result }: { result: HostSearchResult }): ReactNode {
+  const styles = useStyles();
+  const { host, sessionId, position, role, createdAt, excerpt } = result;
+  const session = useStore(host.stores.sessions, (sessions) => sessions.get(sessionId));
+  const project = useStore(host.stores.projects, (items) => items.get(session?.projectId ?? ''));
+  if (!session) return null;
+
+  function openResult(): void {
+    void host.stores.messages.getHistory(sessionId).jumpTo(position);
+    openSession({ hostId: host.id, sessionId });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={`${session.label}, ${AUTHORS[role]}: ${excerpt.map(({ text }) => text).join('')}`}
+        onPress={openResult}
+        style={styles.content}
+      >
+        <View style={styles.heading}>
+          <Text variant="label" isBold numberOfLines={1} style={styles.label}>
+            {session.label}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {new Date(createdAt).toLocaleDateString()}
+          </Text>
+        </View>
+        <Text variant="label" color="textSecondary" numberOfLines={4}>
+          {excerpt.map(({ text, isMatch }, index) => (
+            <NativeText key={index} style={isMatch && styles.match}>
+              {text.replace(/\s+/g, ' ')}
+            </NativeText>
+          ))}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {AUTHORS[role]} · {project?.name} · {host.record.getState().name}
+        </Text>
+      </Touchable>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  content: { gap: spacing.xs, padding: spacing.md, outlineOffset: -2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  match: {
+    backgroundColor: applyOpacity(colors.warning, 0.24),
+    color: colors.text,
+    fontWeight: '600',
+  },
+}));
