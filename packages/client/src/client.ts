@@ -1,24 +1,23 @@
-import type { Clock, HostAddress, RandomSource } from '@voice-coding/protocol';
-import type { SocketFactory } from './connection/socket-io-socket.ts';
+import {
+  PairingRefusedError,
+  PIN_LENGTH,
+  portablePrimitives,
+  type HostAddress,
+} from '@voice-coding/protocol';
+import type { ClientContext, ClientOptions } from './client-context.ts';
+import { loadHostRegistry } from './hosts/host-registry.ts';
 import type { Host } from './hosts/host.ts';
-import type { PairingFailure } from './pairing/pairing-failure.ts';
-import type { KeyValueStorage } from './storage/key-value-storage.ts';
+import { describeRefusal, type PairingFailure } from './pairing/pairing-failure.ts';
+import {
+  initiatePairing,
+  type Pairing,
+  type PairingCredential,
+} from './pairing/pairing-initiator.ts';
+import { HostUnreachableError } from './pairing/pairing-socket.ts';
+import { loadPinLimiter } from './pairing/pin-limiter.ts';
+import { createDocumentStorage } from './storage/document-storage.ts';
 import type { CollectionStore } from './stores/collection-store.ts';
 
-export interface ClientOptions {
-  /** Must accept values of 11 MiB: a queued image, in Base64. */
-  storage: KeyValueStorage;
-  /** Holds one short value per host. */
-  secretStorage: KeyValueStorage;
-  /** Displayed in the desktop's list of paired devices. */
-  deviceName: string;
-  clock: Clock;
-  random: RandomSource;
-  openSocket: SocketFactory;
-  logWarning: (message: string) => void;
-}
-
-export type PairingCredential = { pin: string } | { token: string };
 export type PairingResult = { ok: true; host: Host } | { ok: false; failure: PairingFailure };
 
 export interface Client {
@@ -34,4 +33,65 @@ export interface Client {
   reconnect: () => void;
   /** Closes every socket and waits for pending writes. */
   close: () => Promise<void>;
+}
+
+/** Resolves once storage has been read. The hosts connect in the background. */
+export async function createClient(options: ClientOptions): Promise<Client> {
+  const { storage, secretStorage, primitives = portablePrimitives, clock, logWarning } = options;
+  const documents = createDocumentStorage(storage, logWarning);
+  const secrets = createDocumentStorage(secretStorage, logWarning);
+  const context: ClientContext = { ...options, primitives, documents, secrets };
+  const [registry, limiter] = await Promise.all([
+    loadHostRegistry(context),
+    loadPinLimiter(context),
+  ]);
+
+  async function flushStorage(): Promise<void> {
+    await Promise.all([documents.flush(), secrets.flush()]);
+  }
+
+  async function savePairing({ record, secretKey }: Pairing): Promise<PairingResult> {
+    return { ok: true, host: await registry.addHost(record, secretKey) };
+  }
+
+  async function pair(address: HostAddress, credential: PairingCredential): Promise<PairingResult> {
+    if ('token' in credential)
+      return savePairing(await initiatePairing(context, address, credential));
+    const pin = credential.pin.normalize('NFKC').replace(/[\s-]/g, '');
+    if (pin.length !== PIN_LENGTH || /\D/.test(pin)) {
+      return { ok: false, failure: { reason: 'malformedPin' } };
+    }
+    limiter.assertUnlocked();
+    const pairing = await initiatePairing(context, address, { pin }, limiter.beginAttempt);
+    limiter.reset();
+    return savePairing(pairing);
+  }
+
+  function describeFailure(error: unknown): PairingFailure {
+    if (error instanceof PairingRefusedError) {
+      return describeRefusal(error.refusal, limiter, clock.now());
+    }
+    if (error instanceof HostUnreachableError) return { reason: 'unreachable' };
+    logWarning(`pairing failed: ${String(error)}`);
+    return { reason: 'failed' };
+  }
+
+  return {
+    hosts: registry.hosts,
+    pair: (address, credential) =>
+      pair(address, credential).catch((error: unknown) => ({
+        ok: false,
+        failure: describeFailure(error),
+      })),
+    getPairingLockDeadline: limiter.getLockDeadline,
+    async unpair(hostId) {
+      await registry.removeHost(hostId);
+      await flushStorage();
+    },
+    reconnect: () => registry.hosts.getState().forEach((host) => host.reconnect()),
+    close() {
+      registry.closeHosts();
+      return flushStorage();
+    },
+  };
 }

@@ -2,7 +2,8 @@ export type { EventOrigin, HostChannel, RequestOptions } from './connection/host
 export type { Collection, CollectionStore } from './stores/collection-store.ts';
 export type { HostStores } from './stores/host-stores.ts';
 export type { MessageHistory } from './stores/messages/message-history.ts';
-export type { Client, ClientOptions, PairingCredential, PairingResult } from './client.ts';
+export type { ClientOptions } from './client-context.ts';
+export { createClient, type Client, type PairingResult } from './client.ts';
 export type { ConnectionState, OutdatedSide } from './connection/connection-state.ts';
 export { openSocketIoSocket, type SocketFactory } from './connection/socket-io-socket.ts';
 export type { HostRecord } from './hosts/host-record.ts';
@@ -12,5 +13,6 @@ export type { Drafts } from './outbox/drafts.ts';
 export type * from './outbox/outbox-entry.ts';
 export type { Outbox } from './outbox/outbox.ts';
 export type { PairingFailure } from './pairing/pairing-failure.ts';
+export type { PairingCredential } from './pairing/pairing-initiator.ts';
 export type { KeyValueStorage } from './storage/key-value-storage.ts';
 export { sendMessage } from './outbox/send-message.ts';

@@ -14,5 +14,5 @@ export function formatHostAddress({ host, port, isSecure }: HostAddress): string
 }
 
 export function isLoopbackHost(host: string): boolean {
-  return /^(localhost|::1|127(\.\d{1,3}){3})$/.test(host);
+  return /^(localhost|::1|(::ffff:)?127(\.\d{1,3}){3})$/.test(host);
 }

@@ -26,3 +26,17 @@ export const HEARTBEAT_INTERVAL_MS = 10_000;
 export const HEARTBEAT_TIMEOUT_MS = 25_000;
 /** From opening a socket to the end of pairing, or to the first sealed frame. */
 export const HANDSHAKE_TIMEOUT_MS = 10_000;
+export const MAX_UNAUTHENTICATED_MESSAGE_BYTES = 8 * KIB;
+export const MAX_UNAUTHENTICATED_SOCKETS = 32;
+export const MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 4;
+/** Sealing 1 MiB at once would block Hermes for 0.3 s. */
+export const CHUNK_BYTES = 16 * KIB;
+/** A sealed chunk in Base64, with its envelope. */
+export const MAX_FRAME_BYTES = 2 * CHUNK_BYTES;
+/** Plaintext without a receipt. It bounds how long an urgent payload waits on a slow link. */
+export const SEND_WINDOW_BYTES = 256 * KIB;
+export const MAX_COMMAND_BYTES = 16 * MIB;
+/** Unsent JSON, in UTF-16 code units, above which the companion disconnects a device. */
+export const MAX_BACKLOG_LENGTH = 32 * MIB;
+/** JSON of the latest events, in UTF-16 code units, that `resume` can replay. */
+export const MAX_REPLAY_LENGTH = 4 * MIB;

@@ -1,4 +1,4 @@
-import type { HostAddress } from '@voice-coding/protocol';
+import { PROTOCOL_VERSION, type HostAddress } from '@voice-coding/protocol';
 
 export type OutdatedSide = 'app' | 'companion';
 
@@ -14,3 +14,7 @@ export type ConnectionState =
   | { status: 'revoked' }
   /** No further attempt is made until `reconnect` or a wake. */
   | { status: 'incompatible'; outdatedSide: OutdatedSide };
+
+export function getOutdatedSide(hostVersion: number): OutdatedSide {
+  return hostVersion > PROTOCOL_VERSION ? 'app' : 'companion';
+}

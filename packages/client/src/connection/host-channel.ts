@@ -1,4 +1,5 @@
 import type {
+  CommandError,
   CommandInput,
   CommandResult,
   CommandType,
@@ -12,6 +13,8 @@ export interface RequestOptions {
   commandId?: string;
   /** For commands that can outlast the default ack timeout, such as a commit with hooks. */
   timeoutMs?: number;
+  /** Replaces the rejection with `timeout`: the request then waits until the socket closes. */
+  onTimeout?: (error: CommandError) => void;
 }
 
 export interface EventOrigin {

@@ -1,5 +1,5 @@
 import {
-  createEmitter,
+  createMessageSocket,
   DEVICE_HEADER_NAME,
   formatHostAddress,
   type HostAddress,
@@ -19,27 +19,7 @@ export function openSocketIoSocket({ host, port, isSecure }: HostAddress): Messa
     // Browsers ignore this option; the companion checks their `Origin` instead.
     extraHeaders: { [DEVICE_HEADER_NAME]: '1' },
   });
-  const closed = createEmitter();
-  let isClosed = false;
-
-  function close(): void {
-    if (isClosed) return;
-    isClosed = true;
-    socket.disconnect();
-    closed.emit();
-  }
-
-  socket.on('connect_error', close).on('disconnect', close);
-  return {
-    send(eventName, message, onResponse) {
-      if (onResponse) socket.emit(eventName, message, onResponse);
-      else socket.emit(eventName, message);
-    },
-    onMessage(listener) {
-      socket.onAny(listener);
-      return () => void socket.offAny(listener);
-    },
-    onClose: closed.subscribe,
-    close,
-  };
+  const messageSocket = createMessageSocket(socket);
+  socket.on('connect_error', messageSocket.close);
+  return messageSocket;
 }

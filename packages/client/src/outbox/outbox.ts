@@ -1,6 +1,19 @@
-import type { CommandResult, Dispose } from '@voice-coding/protocol';
+import {
+  createEmitter,
+  createUuid,
+  exceedsUtf8Bytes,
+  getBase64ByteCount,
+  MAX_IMAGE_BYTES,
+  MAX_MESSAGE_TEXT_BYTES,
+  MAX_OUTBOX_LENGTH,
+  type CommandError,
+  type CommandResult,
+  type Dispose,
+} from '@voice-coding/protocol';
 import type { StoreApi } from 'zustand/vanilla';
-import type { OutboxEntry, OutgoingMessage, SendResult } from './outbox-entry.ts';
+import type { ClientContext } from '../client-context.ts';
+import type { HostConnection } from '../connection/host-connection.ts';
+import type { OutboxEntry, OutboxRefusal, OutgoingMessage, SendResult } from './outbox-entry.ts';
 
 /** User messages that the companion has not acknowledged. Persisted and ordered. */
 export interface Outbox {
@@ -13,4 +26,84 @@ export interface Outbox {
   onDelivered: (
     listener: (entry: OutboxEntry, result: CommandResult<'user.message'>) => void,
   ) => Dispose;
+}
+
+type DeliveryStatus = Pick<OutboxEntry, 'state' | 'failure'>;
+const QUEUED: DeliveryStatus = { state: 'queued', failure: null };
+const SENDING: DeliveryStatus = { state: 'sending', failure: null };
+
+function findRefusal({ text, image }: OutgoingMessage, entryCount: number): OutboxRefusal | null {
+  if (exceedsUtf8Bytes(text, MAX_MESSAGE_TEXT_BYTES)) return 'textTooLarge';
+  if (image && getBase64ByteCount(image.data) > MAX_IMAGE_BYTES) return 'imageTooLarge';
+  return entryCount >= MAX_OUTBOX_LENGTH ? 'outboxFull' : null;
+}
+
+export function createOutbox(
+  { clock, random }: ClientContext,
+  { channel, state: connectionState }: HostConnection,
+  entries: Outbox['entries'],
+): Outbox {
+  const delivered = createEmitter<[OutboxEntry, CommandResult<'user.message'>]>();
+
+  function updateEntries(getStatus: (entry: OutboxEntry) => DeliveryStatus | false): void {
+    const updatedEntries = entries.getState().map((entry) => {
+      const status = getStatus(entry);
+      return status ? { ...entry, ...status } : entry;
+    });
+    if (updatedEntries.length > 0) entries.setState(updatedEntries, true);
+  }
+
+  function removeEntry(entryId: string): void {
+    entries.setState((current) => current.filter(({ id }) => id !== entryId), true);
+  }
+
+  function handleFailure(entryId: string, error: CommandError): void {
+    if (error.code === 'offline') {
+      updateEntries(({ id, state }) => id === entryId && state === 'sending' && QUEUED);
+    } else {
+      const failure = error.toFailure();
+      updateEntries(({ id }) => id === entryId && { state: 'notDelivered', failure });
+    }
+  }
+
+  /** Transmits `entry` if the host is connected, and returns its new status. */
+  function transmitEntry(entry: OutboxEntry): DeliveryStatus {
+    if (connectionState.getState().status !== 'connected') return QUEUED;
+    const { id, createdAt, state, failure, ...message } = entry;
+    const onTimeout = (error: CommandError): void => handleFailure(id, error);
+    channel.request('user.message', message, { commandId: id, onTimeout }).then(
+      (result) => {
+        removeEntry(id);
+        delivered.emit(entry, result);
+      },
+      (error: unknown) => handleFailure(id, error as CommandError),
+    );
+    return SENDING;
+  }
+
+  // This subscription precedes the app's, so no new message can overtake the waiting ones.
+  channel.onConnected(() =>
+    updateEntries(
+      (entry) => (!entry.failure || entry.failure.code === 'timeout') && transmitEntry(entry),
+    ),
+  );
+
+  return {
+    entries,
+    send(message) {
+      const reason = findRefusal(message, entries.getState().length);
+      if (reason) return { ok: false, reason };
+      const entry = { ...message, id: createUuid(random), createdAt: clock.now(), ...QUEUED };
+      if (entry.image) entry.imageRef ??= createUuid(random);
+      Object.assign(entry, transmitEntry(entry));
+      entries.setState((current) => [...current, entry], true);
+      return { ok: true, entry };
+    },
+    retry: (entryId) =>
+      updateEntries(
+        (entry) => entry.id === entryId && entry.state === 'notDelivered' && transmitEntry(entry),
+      ),
+    discard: removeEntry,
+    onDelivered: delivered.subscribe,
+  };
 }

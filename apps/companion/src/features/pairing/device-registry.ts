@@ -1,0 +1,82 @@
+import { CommandError, deriveId, type Device } from '@voice-coding/protocol';
+import { describeError } from '../../logging/logger.ts';
+import type { FeatureContext } from '../feature-context.ts';
+
+type DeviceRecord = Device & { publicKey: Uint8Array };
+type DeviceRow = Omit<DeviceRecord, 'role' | 'isConnected'>;
+
+export interface DeviceRegistry {
+  listDevices: () => Device[];
+  findDevice: (publicKey: Uint8Array) => Device | undefined;
+  addDevice: (fields: Pick<DeviceRecord, 'name' | 'role' | 'publicKey'>) => void;
+  /** Throws `not_found`. */
+  removeDevice: (deviceId: string) => void;
+  setConnected: (deviceId: string, isConnected: boolean) => void;
+}
+
+function toDevice({ publicKey, ...device }: DeviceRecord): Device {
+  return device;
+}
+
+/**
+ * A desktop window is kept in memory only, so its role ends with this process: the next program
+ * to serve the web port can read the page's storage.
+ */
+export function createDeviceRegistry(context: FeatureContext): DeviceRegistry {
+  const { storage, eventLog, clock, logger } = context;
+  const { database } = storage;
+  const selectAll = database.prepare<[], DeviceRow>(
+    `SELECT id, name, public_key AS publicKey, paired_at AS pairedAt, last_seen_at AS lastSeenAt
+     FROM devices ORDER BY rowid`,
+  );
+  const replace = database.prepare<DeviceRow>(
+    'REPLACE INTO devices VALUES (:id, :name, :publicKey, :pairedAt, :lastSeenAt)',
+  );
+  const updateLastSeen = database.prepare<[number, string]>(
+    'UPDATE devices SET last_seen_at = ? WHERE id = ?',
+  );
+  const deleteById = database.prepare<[string]>('DELETE FROM devices WHERE id = ?');
+  const records = new Map<string, DeviceRecord>(
+    selectAll.all().map((row) => [row.id, { ...row, role: 'device', isConnected: false }]),
+  );
+
+  return {
+    listDevices: () => Array.from(records.values(), toDevice),
+    findDevice(publicKey) {
+      const record = records.get(deriveId(publicKey));
+      return record && Buffer.compare(record.publicKey, publicKey) === 0 ? record : undefined;
+    },
+    addDevice(fields) {
+      const id = deriveId(fields.publicKey);
+      const now = clock.now();
+      const record = { ...fields, id, pairedAt: now, lastSeenAt: now, isConnected: false };
+      if (record.role === 'device') replace.run(record);
+      records.set(id, record);
+      logger.info('device paired', { deviceId: id, role: record.role });
+      eventLog.publish({ type: 'device.paired', device: toDevice(record) });
+    },
+    removeDevice(deviceId) {
+      if (!records.has(deviceId)) {
+        throw new CommandError('not_found', `deviceId ${deviceId} does not exist`);
+      }
+      deleteById.run(deviceId);
+      storage.runAfterCommit(() => {
+        records.delete(deviceId);
+        logger.info('device removed', { deviceId });
+      });
+      eventLog.publish({ type: 'device.removed', deviceId });
+    },
+    setConnected(deviceId, isConnected) {
+      const record = records.get(deviceId);
+      if (!record || record.isConnected === isConnected) return;
+      Object.assign(record, { isConnected, lastSeenAt: clock.now() });
+      eventLog.publish({ type: 'device.update', device: toDevice(record) });
+      try {
+        updateLastSeen.run(record.lastSeenAt, deviceId);
+      } catch (error) {
+        // A device must be able to connect, and be told about it, when the disk is full.
+        logger.warn('lastSeenAt was not saved', { deviceId, ...describeError(error) });
+      }
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import {
+  commandHeaderSchema,
+  createEmitter,
+  createSecureChannel,
+  MAX_BACKLOG_LENGTH,
+  MAX_COMMAND_BYTES,
+  resumeSchema,
+  serializePayload,
+  type ChannelKeys,
+  type Clock,
+  type Device,
+  type HostPayload,
+  type MessageSocket,
+  type Payload,
+  type RandomSource,
+  type SerializedPayload,
+} from '@voice-coding/protocol';
+import type { EventFeed } from '../event-log/event-feed.ts';
+import { describeError, type Logger } from '../logging/logger.ts';
+import type { CommandDispatcher } from './command-dispatcher.ts';
+import type { DeviceConnection } from './command-registry.ts';
+import { nodePrimitives } from './node-primitives.ts';
+
+export interface ConnectionDependencies {
+  dispatchCommand: CommandDispatcher['dispatchCommand'];
+  eventFeed: EventFeed;
+  describeHost: () => Omit<HostPayload<'resumed'>, 'type'>;
+  clock: Clock;
+  random: RandomSource;
+  logger: Logger;
+}
+
+export interface ConnectionOptions {
+  socket: MessageSocket;
+  keys: ChannelKeys;
+  device: Pick<Device, 'id' | 'role'>;
+  /** Called at the first sealed frame. Until then, `hello` may have been a replay. */
+  onAuthenticated: (instanceId: string) => void;
+}
+
+export interface ServedConnection extends DeviceConnection {
+  close: () => void;
+  /** Tells the device that its pairing has ended, and closes. */
+  revoke: () => void;
+}
+
+/** Serves one socket whose `hello` was accepted: `resume` first, then commands and events. */
+export function serveConnection(
+  { dispatchCommand, eventFeed, describeHost, clock, random, logger }: ConnectionDependencies,
+  { socket, keys, device: { id: deviceId, role }, onAuthenticated }: ConnectionOptions,
+): ServedConnection {
+  const closed = createEmitter();
+  let isClosed = false;
+  let handlePayload = handleResume;
+  const channel = createSecureChannel({
+    socket,
+    keys,
+    clock,
+    random,
+    primitives: nodePrimitives,
+    maxPayloadBytes: MAX_COMMAND_BYTES,
+    // Runs after the I/O of this event-loop iteration, so the output of all agents shares frames.
+    scheduleFlush: setImmediate,
+    onPayload(payload) {
+      try {
+        handlePayload(payload);
+      } catch (error) {
+        logger.warn('payload rejected', { deviceId, ...describeError(error) });
+        channel.close();
+      }
+    },
+    onFault(fault) {
+      logger.warn(fault, { deviceId });
+      if (handlePayload === handleResume) channel.close();
+    },
+    onClose() {
+      isClosed = true;
+      closed.emit();
+    },
+  });
+
+  const connection: ServedConnection = {
+    sendEvent: (event) => send(serializePayload(event)),
+    onClose(listener) {
+      // An asynchronous handler can subscribe after the socket has closed.
+      if (isClosed) queueMicrotask(listener);
+      return closed.subscribe(listener);
+    },
+    close: channel.close,
+    revoke() {
+      channel.sendUrgent(serializePayload({ type: 'revoked' } satisfies HostPayload));
+      channel.flush();
+      channel.close();
+    },
+  };
+
+  function send(payload: SerializedPayload): void {
+    if (isClosed) return;
+    if (channel.getBacklogLength() <= MAX_BACKLOG_LENGTH) {
+      channel.send(payload);
+    } else {
+      logger.warn('slow device disconnected', { deviceId });
+      channel.close();
+    }
+  }
+
+  function handleResume(payload: Payload): void {
+    const resume = resumeSchema.parse(payload);
+    handlePayload = handleCommand;
+    onAuthenticated(resume.instanceId);
+    connection.onClose(eventFeed.subscribe(resume, send));
+    send(serializePayload({ type: 'resumed', ...describeHost() } satisfies HostPayload));
+  }
+
+  function handleCommand(payload: Payload): void {
+    const { type, commandId } = commandHeaderSchema.parse(payload);
+    const context = { commandId, role, device: { id: deviceId, connection } };
+    void dispatchCommand(type, payload, context).then((outcome) =>
+      send(serializePayload({ type: 'ack', commandId, outcome } satisfies HostPayload)),
+    );
+  }
+
+  return connection;
+}

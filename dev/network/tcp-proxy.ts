@@ -1,0 +1,99 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+
+const LOOPBACK_HOST = '127.0.0.1';
+
+type Direction = 'toCompanion' | 'toClient';
+const DIRECTIONS: Direction[] = ['toCompanion', 'toClient'];
+
+interface ProxiedConnection {
+  sockets: Socket[];
+  discardedDirections: Set<Direction>;
+}
+
+/** A loopback TCP proxy that injects network faults. */
+export interface TcpProxy {
+  port: number;
+  /** Closes every connection, and each new one until `restore`. */
+  cut: () => void;
+  /** Discards traffic, by default in both directions, and forwards no close. */
+  blackhole: (direction?: Direction) => void;
+  /** Forwards new connections again. A blackholed connection stays half-open. */
+  restore: () => void;
+  setTargetPort: (port: number) => void;
+  /** The number of open sockets to the companion. */
+  getUpstreamCount: () => number;
+  /** Every byte that has passed. WebSocket masking still covers the client's bytes. */
+  getRecording: () => Buffer;
+  close: () => Promise<void>;
+}
+
+export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy> {
+  const connections = new Set<ProxiedConnection>();
+  const recording: Buffer[] = [];
+  let targetPort = initialTargetPort;
+  let upstreamCount = 0;
+  let isCut = false;
+  let discardedDirections: Direction[] = [];
+
+  function proxyConnection(client: Socket): void {
+    const upstream = connect({ host: LOOPBACK_HOST, port: targetPort, noDelay: true });
+    const connection = {
+      sockets: [client, upstream],
+      discardedDirections: new Set(discardedDirections),
+    };
+
+    function forwardTraffic(source: Socket, destination: Socket, direction: Direction): void {
+      source.on('data', (data: Buffer) => {
+        recording.push(data);
+        if (!connection.discardedDirections.has(direction)) destination.write(data);
+      });
+      source.on('error', () => source.destroy());
+      source.on('close', () => {
+        if (!connection.discardedDirections.has(direction)) destination.end();
+        if (destination.destroyed) connections.delete(connection);
+      });
+    }
+
+    connections.add(connection);
+    upstreamCount++;
+    upstream.on('close', () => upstreamCount--);
+    forwardTraffic(client, upstream, 'toCompanion');
+    forwardTraffic(upstream, client, 'toClient');
+  }
+
+  function cut(): void {
+    isCut = true;
+    for (const { sockets } of connections) sockets.forEach((socket) => socket.destroy());
+  }
+
+  const server = createServer({ noDelay: true }, (client) => {
+    if (isCut) client.destroy();
+    else proxyConnection(client);
+  });
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    cut,
+    blackhole(direction) {
+      discardedDirections = direction ? [direction] : DIRECTIONS;
+      for (const connection of connections) {
+        for (const discarded of discardedDirections) connection.discardedDirections.add(discarded);
+      }
+    },
+    restore() {
+      isCut = false;
+      discardedDirections = [];
+    },
+    setTargetPort(port) {
+      targetPort = port;
+    },
+    getUpstreamCount: () => upstreamCount,
+    getRecording: () => Buffer.concat(recording),
+    async close() {
+      cut();
+      await once(server.close(), 'close');
+    },
+  };
+}

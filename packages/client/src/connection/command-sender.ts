@@ -1,0 +1,119 @@
+import {
+  ACK_TIMEOUT_MS,
+  CHUNK_BYTES,
+  commandDefinitions,
+  CommandError,
+  createUuid,
+  exceedsUtf8Bytes,
+  MAX_COMMAND_BYTES,
+  serializePayload,
+  type CommandInput,
+  type CommandOutcome,
+  type CommandResult,
+  type CommandType,
+  type SecureChannel,
+} from '@voice-coding/protocol';
+import type { ClientContext } from '../client-context.ts';
+import type { HostChannel, RequestOptions } from './host-channel.ts';
+
+/** These may overtake a large payload. */
+const URGENT_COMMANDS = new Set<CommandType>([
+  'approval.decide',
+  'question.answer',
+  'session.cancel',
+]);
+
+interface PendingCommand {
+  commandId: string;
+  restartTimeout: () => void;
+  settle: (outcome: CommandOutcome) => void;
+}
+
+/** The commands of one socket. */
+export interface CommandSender {
+  request: HostChannel['request'];
+  handleAck: (commandId: string, outcome: CommandOutcome) => void;
+  /** Call while a large payload makes progress, because every ack waits behind it. */
+  restartTimeouts: () => void;
+  rejectAll: () => void;
+}
+
+export function createCommandSender(
+  { clock, random }: ClientContext,
+  channel: SecureChannel,
+): CommandSender {
+  const pendingCommands = new Set<PendingCommand>();
+
+  function waitForOutcome(
+    type: CommandType,
+    commandId: string,
+    { timeoutMs = ACK_TIMEOUT_MS, onTimeout }: RequestOptions,
+  ): Promise<CommandOutcome> {
+    return new Promise((resolve) => {
+      let cancelTimeout = clock.setTimeout(handleTimeout, timeoutMs);
+      const command: PendingCommand = {
+        commandId,
+        restartTimeout() {
+          cancelTimeout();
+          cancelTimeout = clock.setTimeout(handleTimeout, timeoutMs);
+        },
+        settle(outcome) {
+          cancelTimeout();
+          pendingCommands.delete(command);
+          resolve(outcome);
+        },
+      };
+      pendingCommands.add(command);
+
+      function handleTimeout(): void {
+        const error = new CommandError('timeout', `${type} had no ack within ${timeoutMs} ms`);
+        if (onTimeout) onTimeout(error);
+        else command.settle({ ok: false, error: error.toFailure() });
+      }
+    });
+  }
+
+  async function request<Type extends CommandType>(
+    type: Type,
+    input: CommandInput<Type>,
+    options: RequestOptions = {},
+  ): Promise<CommandResult<Type>> {
+    const commandId = options.commandId ?? createUuid(random);
+    const payload = serializePayload({ ...input, type, commandId });
+    // The margin covers the frame's own fields.
+    if (exceedsUtf8Bytes(payload.json, MAX_COMMAND_BYTES - CHUNK_BYTES)) {
+      throw new CommandError('limit_exceeded', `${type} exceeds ${MAX_COMMAND_BYTES} bytes`);
+    }
+    if (URGENT_COMMANDS.has(type)) channel.sendUrgent(payload);
+    else channel.send(payload);
+
+    const outcome = await waitForOutcome(type, commandId, options);
+    if (!outcome.ok) {
+      const { code, message, userMessage } = outcome.error;
+      throw new CommandError(code, message, userMessage);
+    }
+    const result = commandDefinitions[type].result.safeParse(outcome.result);
+    if (!result.success) {
+      throw new CommandError('internal', `${type} has an invalid result: ${result.error.message}`);
+    }
+    return result.data as CommandResult<Type>;
+  }
+
+  return {
+    request,
+    handleAck(commandId, outcome) {
+      for (const command of pendingCommands) {
+        if (command.commandId === commandId) command.settle(outcome);
+      }
+    },
+    restartTimeouts() {
+      for (const command of pendingCommands) command.restartTimeout();
+    },
+    rejectAll() {
+      for (const { commandId, settle } of pendingCommands) {
+        const message = `the socket closed before commandId ${commandId} was acknowledged`;
+        settle({ ok: false, error: { code: 'offline', message } });
+      }
+    },
+  };
+}

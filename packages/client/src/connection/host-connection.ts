@@ -1,0 +1,138 @@
+import {
+  CommandError,
+  createUuid,
+  type Dispose,
+  type HostAddress,
+  type HostPayload,
+} from '@voice-coding/protocol';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ClientContext } from '../client-context.ts';
+import {
+  startConnectionAttempt,
+  type AcceptedSocket,
+  type AttemptResult,
+  type PairingKeys,
+} from './connection-attempt.ts';
+import type { ConnectionState } from './connection-state.ts';
+import { createEventReceiver } from './event-receiver.ts';
+import type { HostChannel } from './host-channel.ts';
+import { startHostSocket, type HostSocket } from './host-socket.ts';
+
+const MIN_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
+
+export interface HostConnectionOptions extends PairingKeys {
+  listAddresses: () => HostAddress[];
+  onResumed: (payload: HostPayload<'resumed'>) => void;
+}
+
+/** Keeps one socket to a host open, from the first call of `reconnect` until `close`. */
+export interface HostConnection {
+  state: StoreApi<ConnectionState>;
+  channel: HostChannel;
+  reconnect: () => void;
+  close: () => void;
+}
+
+export function createHostConnection(
+  context: ClientContext,
+  options: HostConnectionOptions,
+): HostConnection {
+  const { clock } = context;
+  const state = createStore<ConnectionState>(() => ({ status: 'connecting' }));
+  const events = createEventReceiver(context.logWarning);
+  const instanceId = createUuid(context.random);
+  let currentSocket: HostSocket | undefined;
+  /** Cancels the attempt in progress, or the backoff delay before the next. */
+  let cancelAttempt: Dispose | undefined;
+  let backoffMs = MIN_BACKOFF_MS;
+  let isClosed = false;
+
+  // Subscribers may call back into this module, so each transition sets the state last.
+  function setState(nextState: ConnectionState): void {
+    state.setState(nextState, true);
+  }
+
+  function disconnect(): void {
+    const socket = currentSocket;
+    currentSocket = undefined;
+    socket?.close();
+    cancelAttempt?.();
+  }
+
+  function close(): void {
+    isClosed = true;
+    disconnect();
+  }
+
+  function startAttempt(): void {
+    disconnect();
+    cancelAttempt = startConnectionAttempt(context, options, options.listAddresses(), handleResult);
+    const { status } = state.getState();
+    if (status === 'connected') setState({ status: 'connecting' });
+    if (status === 'reconnecting') setState({ status, retryAt: null });
+  }
+
+  function handleResult(result: AttemptResult): void {
+    switch (result.status) {
+      case 'accepted':
+        adoptSocket(result);
+        break;
+      case 'revoked':
+        close();
+        setState(result);
+        break;
+      case 'incompatible':
+        setState(result);
+        break;
+      case 'refused':
+      case 'unreachable': {
+        const retryAt = clock.now() + backoffMs;
+        cancelAttempt = clock.setTimeout(startAttempt, backoffMs);
+        backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
+        setState(result.status === 'refused' ? result : { status: 'reconnecting', retryAt });
+      }
+    }
+  }
+
+  function adoptSocket(accepted: AcceptedSocket): void {
+    const socket = startHostSocket(context, {
+      ...accepted,
+      instanceId,
+      events,
+      onResumed(payload) {
+        backoffMs = MIN_BACKOFF_MS;
+        options.onResumed(payload);
+        setState({ status: 'connected', address: accepted.address });
+      },
+      onRevoked: () => handleResult({ status: 'revoked' }),
+      onClose() {
+        if (currentSocket !== socket) return;
+        currentSocket = undefined;
+        handleResult({ status: 'unreachable' });
+      },
+    });
+    currentSocket = socket;
+  }
+
+  return {
+    state,
+    channel: {
+      request: (type, input, requestOptions) =>
+        currentSocket?.request(type, input, requestOptions) ??
+        Promise.reject(new CommandError('offline', `${type} rejected: the host is not connected`)),
+      onEvent: events.onEvent,
+      onSnapshot: events.onSnapshot,
+      onConnected: (listener) =>
+        state.subscribe(({ status }) => {
+          if (status === 'connected') listener();
+        }),
+    },
+    reconnect() {
+      if (isClosed) return;
+      backoffMs = MIN_BACKOFF_MS;
+      startAttempt();
+    },
+    close,
+  };
+}

@@ -1,0 +1,89 @@
+import {
+  createSecureChannel,
+  hostPayloadSchema,
+  isEventType,
+  serializePayload,
+  type HostPayload,
+  type Payload,
+  type Resume,
+} from '@voice-coding/protocol';
+import type { ClientContext } from '../client-context.ts';
+import { createCommandSender } from './command-sender.ts';
+import type { AcceptedSocket } from './connection-attempt.ts';
+import type { EventReceiver } from './event-receiver.ts';
+import type { EventOrigin, HostChannel } from './host-channel.ts';
+
+export interface HostSocketOptions extends AcceptedSocket {
+  instanceId: string;
+  events: EventReceiver;
+  onResumed: (payload: HostPayload<'resumed'>) => void;
+  onRevoked: () => void;
+  onClose: () => void;
+}
+
+export interface HostSocket {
+  request: HostChannel['request'];
+  close: () => void;
+}
+
+/** Resumes on one accepted socket, and routes its payloads until it closes. */
+export function startHostSocket(context: ClientContext, options: HostSocketOptions): HostSocket {
+  const { primitives, clock, random, logWarning } = context;
+  const { socket, keys, instanceId, events } = options;
+  let origin: EventOrigin = { isReplay: true };
+
+  function routePayload(payload: Payload): void {
+    const parsed = isEventType(payload.type)
+      ? undefined
+      : hostPayloadSchema.safeParse(payload).data;
+    switch (parsed?.type) {
+      case 'ack':
+        commands.handleAck(parsed.commandId, parsed.outcome);
+        break;
+      case 'snapshot':
+        events.handleSnapshot(parsed);
+        break;
+      case 'resumed':
+        origin = { isReplay: false };
+        options.onResumed(parsed);
+        break;
+      case 'revoked':
+        options.onRevoked();
+        break;
+      case undefined:
+        events.handleEvent(payload, origin);
+        // Without the snapshot, later events would be applied to stale state.
+        if (payload.type === 'snapshot') channel.close();
+    }
+  }
+
+  const channel = createSecureChannel({
+    socket,
+    keys,
+    primitives,
+    clock,
+    random,
+    // The companion is trusted, and refusing its snapshot would only repeat it.
+    maxPayloadBytes: Infinity,
+    scheduleFlush: (flush) => void Promise.resolve().then(flush),
+    onPayload(payload) {
+      try {
+        routePayload(payload);
+      } catch (error) {
+        // The other payloads of this frame must still be delivered.
+        logWarning(`a listener of ${payload.type} failed: ${String(error)}`);
+      }
+    },
+    onProgress: () => commands.restartTimeouts(),
+    onFault: logWarning,
+    onClose() {
+      commands.rejectAll();
+      options.onClose();
+    },
+  });
+  const commands = createCommandSender(context, channel);
+  const resume: Resume = { type: 'resume', instanceId, ...events.getCursor() };
+  channel.send(serializePayload(resume));
+
+  return { request: commands.request, close: channel.close };
+}

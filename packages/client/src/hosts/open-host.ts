@@ -1,0 +1,64 @@
+import { createStore } from 'zustand/vanilla';
+import type { ClientContext } from '../client-context.ts';
+import { createHostConnection } from '../connection/host-connection.ts';
+import { loadDrafts } from '../outbox/drafts.ts';
+import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
+import { createOutbox } from '../outbox/outbox.ts';
+import { createHostStores } from '../stores/host-stores.ts';
+import { listCandidateAddresses, mergeReportedAddresses, type HostRecord } from './host-record.ts';
+import type { Host } from './host.ts';
+import { attachOfflineCache } from './offline-cache.ts';
+
+export interface OpenHost extends Host {
+  close: () => void;
+}
+
+/** Restores what is stored for a host. It connects at the first call of `reconnect`. */
+export async function openHost(
+  context: ClientContext,
+  initialRecord: HostRecord,
+  secretKey: string,
+): Promise<OpenHost> {
+  const { documents, primitives, clock } = context;
+  const { id } = initialRecord;
+  const record = createStore(() => initialRecord);
+  const connection = createHostConnection(context, {
+    deviceKeyPair: primitives.createKeyPair(primitives.decodeBase64(secretKey)),
+    hostPublicKey: primitives.decodeBase64(initialRecord.publicKey),
+    listAddresses: () => listCandidateAddresses(record.getState()),
+    onResumed: ({ hostName, addresses }) =>
+      record.setState((current) => ({
+        name: hostName,
+        reportedAddresses: mergeReportedAddresses(current, addresses),
+      })),
+  });
+  connection.state.subscribe((...states) => {
+    if (states.some(({ status }) => status === 'connected')) {
+      record.setState({ lastSeenAt: clock.now() });
+    }
+  });
+
+  const { channel, reconnect, close } = connection;
+  const stores = createHostStores(channel);
+  const [outboxEntries, drafts] = await Promise.all([
+    loadOutboxEntries(documents, initialRecord),
+    loadDrafts(documents, id, channel),
+    attachOfflineCache(documents, id, stores),
+  ]);
+
+  return {
+    id,
+    record,
+    connection: connection.state,
+    channel,
+    stores,
+    outbox: createOutbox(context, connection, outboxEntries),
+    drafts,
+    setAddress(address) {
+      record.setState({ address });
+      reconnect();
+    },
+    reconnect,
+    close,
+  };
+}

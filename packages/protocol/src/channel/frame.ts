@@ -1,0 +1,81 @@
+import { bytesToUtf8, concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import * as z from 'zod';
+import type { RandomSource } from '../runtime.ts';
+import { count, id } from '../schemas/fields.ts';
+import { PROTOCOL_VERSION } from './handshake-fields.ts';
+import { getSessionId, payloadSchema, type Payload, type SerializedPayload } from './payloads.ts';
+import type { Primitives } from './primitives.ts';
+
+const NONCE_BYTES = 24;
+const LINE_FEED = 0x0a;
+
+const frameSchema = z.object({
+  v: z.literal(PROTOCOL_VERSION),
+  type: id,
+  sessionId: id.optional(),
+  seq: count,
+  nonce: z.string(),
+  box: z.string(),
+});
+export type Frame = z.infer<typeof frameSchema>;
+export type FrameHeader = Pick<Frame, 'type' | 'sessionId' | 'seq'>;
+
+export interface FrameCipher {
+  key: Uint8Array;
+  primitives: Primitives;
+  random: RandomSource;
+}
+
+export interface OpenedFrame {
+  seq: number;
+  payload: Payload;
+  /** The bytes that follow the JSON of a `chunk`. Empty for other types. */
+  data: Uint8Array;
+  plaintextByteCount: number;
+}
+
+/** Inserts `seq` into the JSON object without serialising it again. */
+export function encodePlaintext(seq: number, { json }: SerializedPayload): Uint8Array {
+  return utf8ToBytes(`{"seq":${seq},${json.slice(1)}`);
+}
+
+/** `data` follows a line feed, which `JSON.stringify` never writes, so it needs no escaping. */
+export function encodeChunkPlaintext(seq: number, data: Uint8Array, isLast: boolean): Uint8Array {
+  return concatBytes(utf8ToBytes(`${JSON.stringify({ seq, type: 'chunk', isLast })}\n`), data);
+}
+
+/** Throws unless `bytes` hold a JSON object with a `type`. */
+export function decodePayload(bytes: Uint8Array): Payload {
+  return payloadSchema.parse(JSON.parse(bytesToUtf8(bytes)));
+}
+
+export function sealFrame(
+  { key, primitives, random }: FrameCipher,
+  header: FrameHeader,
+  plaintext: Uint8Array,
+): Frame {
+  const nonce = random.getBytes(NONCE_BYTES);
+  return {
+    v: PROTOCOL_VERSION,
+    ...header,
+    nonce: primitives.encodeBase64(nonce),
+    box: primitives.encodeBase64(primitives.sealBox(plaintext, nonce, key)),
+  };
+}
+
+/** Returns null if `message` is malformed, is not authentic, or differs from its sealed header. */
+export function openFrame({ key, primitives }: FrameCipher, message: unknown): OpenedFrame | null {
+  try {
+    const { type, sessionId, seq, nonce, box } = frameSchema.parse(message);
+    const { openBox, decodeBase64 } = primitives;
+    const plaintext = openBox(decodeBase64(box), decodeBase64(nonce), key);
+    const jsonEnd = type === 'chunk' ? plaintext.indexOf(LINE_FEED) : plaintext.length;
+    const payload = decodePayload(plaintext.subarray(0, jsonEnd));
+    if (payload.type !== type || getSessionId(payload) !== sessionId || payload.seq !== seq)
+      return null;
+    const data = plaintext.subarray(jsonEnd + 1);
+    return { seq, payload, data, plaintextByteCount: plaintext.length };
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,37 @@
+import { base64 } from '@scure/base';
+import nacl from 'tweetnacl';
+
+export const KEY_BYTES = 32;
+
+/** An X25519 key pair. */
+export interface KeyPair {
+  publicKey: Uint8Array;
+  getSharedSecret: (remotePublicKey: Uint8Array) => Uint8Array;
+}
+
+/** The operations that dominate the cost of a connection. Every implementation gives the same bytes. */
+export interface Primitives {
+  createKeyPair: (secretKey: Uint8Array) => KeyPair;
+  /** NaCl `secretbox`. */
+  sealBox: (plaintext: Uint8Array, nonce: Uint8Array, key: Uint8Array) => Uint8Array;
+  /** Throws unless `box` is authentic. */
+  openBox: (box: Uint8Array, nonce: Uint8Array, key: Uint8Array) => Uint8Array;
+  encodeBase64: (bytes: Uint8Array) => string;
+  decodeBase64: (text: string) => Uint8Array;
+}
+
+/** Runs on Hermes, in browsers and in Node. */
+export const portablePrimitives: Primitives = {
+  createKeyPair: (secretKey) => ({
+    publicKey: nacl.scalarMult.base(secretKey),
+    getSharedSecret: (remotePublicKey) => nacl.scalarMult(secretKey, remotePublicKey),
+  }),
+  sealBox: nacl.secretbox,
+  openBox(box, nonce, key) {
+    const plaintext = nacl.secretbox.open(box, nonce, key);
+    if (!plaintext) throw new Error('box has an invalid authentication tag');
+    return plaintext;
+  },
+  encodeBase64: (bytes) => base64.encode(bytes),
+  decodeBase64: (text) => base64.decode(text),
+};
