@@ -8,6 +8,7 @@ export const MAX_FILE_CONTENT_BYTES = 10 * MIB;
 export const MAX_DISPLAYED_LINE_LENGTH = 2000;
 export const MAX_UNTRACKED_FILES = 10_000;
 export const MAX_TASK_TEXT_LENGTH = 10_000;
+export const MAX_COMMIT_MESSAGE_LENGTH = 10_000;
 /** Includes the repository's commit hooks. */
 export const COMMIT_TIMEOUT_MS = 300_000;
 export const MAX_TERMINALS_PER_SESSION = 16;

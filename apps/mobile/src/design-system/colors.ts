@@ -11,6 +11,8 @@ const light = {
   success: '#1A6B2F',
   warning: '#845200',
   danger: '#B3261E',
+  codeKeyword: '#6E3BB8',
+  codeLiteral: '#0B54A8',
 };
 
 export type Colors = typeof light;
@@ -29,6 +31,8 @@ const dark: Colors = {
   success: '#62D07F',
   warning: '#F0B54A',
   danger: '#FF8A80',
+  codeKeyword: '#CDB0FF',
+  codeLiteral: '#8FC4FF',
 };
 
 export const palettes = { light, dark };

@@ -7,6 +7,7 @@ export { ConfirmDialog } from './confirm-dialog.tsx';
 export { Drawer } from './drawer.tsx';
 export { ErrorBoundary } from './error-boundary.tsx';
 export { formatTimestamp } from './format-timestamp.ts';
+export { FormSheet } from './form-sheet.tsx';
 export { Header } from './header.tsx';
 export { Hideable } from './hideable.tsx';
 export { IconButton } from './icon-button.tsx';

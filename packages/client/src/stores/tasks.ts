@@ -9,6 +9,8 @@ export const taskCollection: CollectionDefinition<Task> = {
         return setItem(tasks, event.task.id, event.task);
       case 'task.removed':
         return removeItem(tasks, event.id);
+      case 'project.removed':
+        return new Map([...tasks].filter(([, task]) => task.projectId !== event.projectId));
       default:
         return tasks;
     }

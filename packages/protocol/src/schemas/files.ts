@@ -2,9 +2,11 @@ import * as z from 'zod';
 import { defineCommand } from './define-command.ts';
 import { count, id } from './fields.ts';
 
+const MAX_PATH_LENGTH = 4096;
+
 export const filePath = z
   .string()
-  .max(4096)
+  .max(MAX_PATH_LENGTH)
   .regex(/^[^\0]+$/);
 
 /** Only `text` has pages. `oversized` is larger than `MAX_FILE_CONTENT_BYTES`. */
@@ -26,7 +28,7 @@ export const commands = {
   ),
   /** Returns the best matches first. */
   'file.find': defineCommand(
-    { sessionId: id, query: z.string().max(200) },
+    { sessionId: id, query: z.string().max(MAX_PATH_LENGTH) },
     { paths: z.array(z.string()) },
   ),
 };

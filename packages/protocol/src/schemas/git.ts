@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MAX_MESSAGE_TEXT_BYTES } from '../limits.ts';
+import { MAX_COMMIT_MESSAGE_LENGTH } from '../limits.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id } from './fields.ts';
 import { contentKind, filePath, textPage } from './files.ts';
@@ -40,7 +40,7 @@ export const commands = {
     {
       sessionId: id,
       paths: z.array(filePath).min(1),
-      message: z.string().trim().min(1).max(MAX_MESSAGE_TEXT_BYTES),
+      message: z.string().trim().min(1).max(MAX_COMMIT_MESSAGE_LENGTH),
     },
     { shortHash: z.string() },
   ),

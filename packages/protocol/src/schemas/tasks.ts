@@ -1,14 +1,16 @@
 import * as z from 'zod';
+import { MAX_TASK_TEXT_LENGTH } from '../limits.ts';
 import { defineCommand } from './define-command.ts';
 import { id, timestamp } from './fields.ts';
 
-const description = z.string().trim().min(1);
+const text = z.string().trim().max(MAX_TASK_TEXT_LENGTH);
+const description = text.min(1);
 
 const task = z.object({
   id,
   projectId: id,
   description,
-  resolution: z.string().nullable(),
+  resolution: text.nullable(),
   state: z.enum(['open', 'resolved']),
   updatedAt: timestamp,
 });

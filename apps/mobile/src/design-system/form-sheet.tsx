@@ -1,0 +1,29 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { ConfirmDialog } from './confirm-dialog.tsx';
+import { Sheet } from './sheet.tsx';
+
+interface FormSheetProps extends ComponentProps<typeof Sheet> {
+  hasUnsavedInput: boolean;
+  onClose: () => void;
+}
+
+/** A sheet that asks before it closes with unsaved input. */
+export function FormSheet({ hasUnsavedInput, onClose, ...sheetProps }: FormSheetProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Sheet {...sheetProps} onClose={hasUnsavedInput ? () => setIsConfirming(true) : onClose} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Discard what you typed?"
+          message="It hasn’t been saved or sent."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={onClose}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

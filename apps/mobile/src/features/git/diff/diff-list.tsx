@@ -1,0 +1,84 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import type { SourceLine } from '../../files/code/code-line.tsx';
+import {
+  getDiffRows,
+  type DiffLayout,
+  type DiffRow,
+  type DiffSection,
+  type HunkPosition,
+} from './diff-rows.ts';
+import { HunkRowView } from './hunk-row-view.tsx';
+
+export const ESTIMATED_LINE_HEIGHT_PX = 24;
+/** Leaves room for the file header above a focused hunk. */
+const FOCUS_OFFSET_PX = 56;
+
+interface DiffListProps<Section> extends Pick<FlashListProps<unknown>, 'onContentSizeChange'> {
+  sections: readonly Section[];
+  layout: DiffLayout;
+  /** The hunk to highlight and scroll to. */
+  focus: HunkPosition | null;
+  renderHeader: (section: Section) => ReactElement;
+  renderFooter?: (section: Section) => ReactElement;
+  onPressLine?: (line: SourceLine) => void;
+}
+
+/** One virtualised list of the headers and lines of all `sections`. */
+export function DiffList<Section extends DiffSection>({
+  sections,
+  layout,
+  focus,
+  renderHeader,
+  renderFooter,
+  onPressLine,
+  onContentSizeChange,
+}: DiffListProps<Section>): ReactNode {
+  const listRef = useRef<FlashListRef<DiffRow<Section>>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  // A sticky header is a second copy of its row, which is redundant until the list has scrolled.
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { rows, headerIndices } = useMemo(() => getDiffRows(sections, layout), [sections, layout]);
+
+  const isFocused = (row: DiffRow<Section>): boolean =>
+    'path' in row && row.path === focus?.path && row.hunkIndex === focus.hunkIndex;
+  const focusIndex = focus ? rows.findIndex(isFocused) : -1;
+  const focusKey = rows[focusIndex]?.key;
+  const scrollToFocus = useEffectEvent(() =>
+    listRef.current?.scrollToIndex({ index: focusIndex, viewOffset: -FOCUS_OFFSET_PX }),
+  );
+  useEffect(() => {
+    if (isLoaded && focusKey !== undefined) void scrollToFocus();
+  }, [isLoaded, focusKey]);
+
+  function renderRow({ item: row }: { item: DiffRow<Section> }): ReactElement | null {
+    if ('path' in row)
+      return <HunkRowView row={row} isFocused={isFocused(row)} onPressLine={onPressLine} />;
+    return (row.type === 'header' ? renderHeader : renderFooter)?.(row.section) ?? null;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      role="group"
+      aria-label="Changes"
+      tabIndex={0}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      stickyHeaderIndices={isScrolled ? headerIndices : undefined}
+      onLoad={() => setIsLoaded(true)}
+      onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      onContentSizeChange={onContentSizeChange}
+    />
+  );
+}
