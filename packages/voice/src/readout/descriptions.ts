@@ -30,6 +30,15 @@ export function formatList(items: readonly string[], conjunction: 'and' | 'or'):
   return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.slice(-1).join('')}`;
 }
 
+export function describeLineCounts(counts: { linesAdded: number; linesRemoved: number }): string {
+  const { linesAdded, linesRemoved } = counts;
+  if (linesAdded === 0) {
+    return linesRemoved === 0 ? 'no lines changed' : `${formatCount(linesRemoved, 'line')} removed`;
+  }
+  const added = `${formatCount(linesAdded, 'line')} added`;
+  return linesRemoved === 0 ? added : `${added}, ${linesRemoved} removed`;
+}
+
 /** `info` is the text after a fence's marker, such as `ts title="a.ts"`. */
 export function describeCodeBlock(info: string, lineCount: number): string {
   const tag = /^[a-z][a-z\d+#-]*(?![\w./])/.exec(info.trim().toLowerCase())?.[0];

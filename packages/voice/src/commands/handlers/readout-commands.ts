@@ -1,0 +1,40 @@
+import { findFirstReadout } from '../../playback/readout-queue.ts';
+import type { CommandContext, CommandHandlers } from './command-handler.ts';
+
+const MIN_SPEECH_RATE = 0.5;
+const MAX_SPEECH_RATE = 2;
+const SPEECH_RATE_STEP = 0.25;
+
+export function createReadoutCommands(context: CommandContext): CommandHandlers<'Readout'> {
+  const { player, settings } = context;
+
+  function changeRate(step: number, confirmation: string, limitText: string): void {
+    const { speechRate } = settings.getState();
+    const rate = Math.min(MAX_SPEECH_RATE, Math.max(MIN_SPEECH_RATE, speechRate + step));
+    context.setSpeechRate(rate);
+    context.sayFeedback(rate === speechRate ? limitText : confirmation);
+    player.setPaused(false);
+  }
+
+  return {
+    'repeat that'() {
+      const readout = player.getLastReadout()?.readout;
+      const parts = readout?.parts.slice(0, Math.max(1, readout.nextIndex)) ?? [];
+      const sentences = parts.filter((part) => typeof part === 'string');
+      if (sentences.length > 0) context.sayAnswer(sentences);
+      else context.sayFeedback('There is nothing to repeat.');
+    },
+    skip() {
+      const currentReadout = findFirstReadout(player.getQueue(), player.isControllable);
+      player.remove((readout) => readout === currentReadout);
+      player.setPaused(false);
+    },
+    'stop talking': () => player.remove(player.isControllable),
+    'keep reading'() {
+      if (player.getQueue().some(player.isControllable)) player.setPaused(false);
+      else context.sayFeedback('There is nothing more to read.');
+    },
+    'speak faster': () => changeRate(SPEECH_RATE_STEP, 'Faster.', 'This is the fastest rate.'),
+    'speak slower': () => changeRate(-SPEECH_RATE_STEP, 'Slower.', 'This is the slowest rate.'),
+  };
+}

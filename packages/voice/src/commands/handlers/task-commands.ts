@@ -1,0 +1,29 @@
+import { formatCount } from '../../readout/descriptions.ts';
+import { getReadoutSentences } from '../../readout/sentence-stream.ts';
+import type { CommandContext, CommandHandlers } from './command-handler.ts';
+
+export function createTaskCommands(context: CommandContext): CommandHandlers<'Tasks and memory'> {
+  return {
+    async 'add to tasks TEXT'({ host, session: { projectId }, argument }) {
+      await host.channel.request('task.create', { projectId, description: argument });
+      context.sayFeedback(`Added the task: ${argument}.`);
+    },
+    'list tasks'({ host, session }) {
+      const tasks = [...host.stores.tasks.getState().values()].filter(
+        ({ projectId, state }) => projectId === session.projectId && state === 'open',
+      );
+      context.sayAnswer([
+        tasks.length === 0
+          ? 'There are no open tasks.'
+          : `${formatCount(tasks.length, 'open task')}.`,
+        ...tasks.map(
+          ({ description }, index) => `${index + 1}: ${getReadoutSentences(description)[0] ?? ''}`,
+        ),
+      ]);
+    },
+    async 'add to memory TEXT'({ host, session: { id, projectId }, argument }) {
+      await host.channel.request('memory.append', { projectId, sessionId: id, text: argument });
+      context.sayFeedback(`Added to memory: ${argument}.`);
+    },
+  };
+}

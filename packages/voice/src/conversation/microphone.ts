@@ -1,0 +1,90 @@
+import type { Dispose } from '@voice-coding/protocol';
+import type { UtteranceListener } from '../endpointing/listener-types.ts';
+import { createUtteranceListener } from '../endpointing/utterance-listener.ts';
+import type { RecognizerAvailability } from '../engines/speech-recognizer.ts';
+import type { ConversationContext } from './conversation-context.ts';
+import { createSpeechTracker, type SpeechHandlers } from './speech-tracker.ts';
+
+export interface Microphone extends Pick<UtteranceListener, 'setMuted' | 'updateSettings'> {
+  /** Opens the recognizer again, after a tap, a permission change or a download. */
+  restart: () => void;
+}
+
+/** Listens while a session is visible. The background, a call or an alarm suspends playback too. */
+export function startMicrophone(
+  context: ConversationContext,
+  handlers: SpeechHandlers,
+): Microphone {
+  const { engines, clock, player, screen, settings, updateStatus } = context;
+  const handleSpeechEvent = createSpeechTracker(context, handlers);
+  let isOpen = false;
+  let releaseSuspension: Dispose | undefined;
+  let releaseBackground: Dispose | undefined;
+  let releaseScreen: Dispose | undefined;
+
+  function setAvailability(availability: RecognizerAvailability | null): void {
+    const previousReleases = [releaseSuspension, releaseScreen];
+    const status = availability?.status;
+    const isSuspended = status === 'suspended' || status === 'needsGesture';
+    releaseSuspension = isSuspended ? player.hold({ interrupts: true }) : undefined;
+    releaseScreen = status === 'ready' ? engines.keepScreenAwake() : undefined;
+    for (const release of previousReleases) release?.();
+    updateStatus({ availability });
+  }
+
+  const { language, vadSensitivity: sensitivity } = settings.getState();
+  const listener = createUtteranceListener({
+    recognizer: engines.recognizer,
+    clock,
+    settings: { language, sensitivity, vocabulary: [], expectsDecision: false },
+    onEvent: (event) =>
+      event.type === 'availability'
+        ? setAvailability(event.availability)
+        : handleSpeechEvent(event),
+  });
+
+  function setOpen(shouldOpen: boolean): void {
+    if (shouldOpen === isOpen) return;
+    isOpen = shouldOpen;
+    if (isOpen) {
+      listener.start();
+    } else {
+      listener.stop();
+      setAvailability(null);
+    }
+  }
+
+  function reconcile(): void {
+    setOpen(
+      settings.getState().microphone &&
+        screen.isForeground.getState() &&
+        screen.visibleSession.getState() !== null,
+    );
+  }
+
+  context.observe(screen.isForeground, (isForeground) => {
+    const wasListening = releaseScreen !== undefined;
+    const release = releaseBackground;
+    releaseBackground = isForeground ? undefined : player.hold({ interrupts: true });
+    reconcile();
+    release?.();
+    if (wasListening && !isForeground) player.output.play({ soundName: 'paused' });
+  });
+  context.observe(screen.visibleSession, reconcile);
+  context.observe(settings, ({ language, vadSensitivity }) => {
+    listener.updateSettings({ language, sensitivity: vadSensitivity });
+    reconcile();
+  });
+  context.onDispose(() => {
+    player.hold({ interrupts: true });
+    setOpen(false);
+  });
+
+  return {
+    setMuted: listener.setMuted,
+    updateSettings: listener.updateSettings,
+    restart() {
+      if (isOpen) listener.start();
+    },
+  };
+}
