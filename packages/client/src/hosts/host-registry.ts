@@ -79,6 +79,7 @@ export async function loadHostRegistry(context: ClientContext): Promise<HostRegi
       hosts.setState(removeItem(hosts.getState(), hostId), true);
       host.outbox.entries.setState([], true);
       host.drafts.texts.setState(new Map(), true);
+      host.attachments.images.setState(new Map(), true);
       // The companion confirms by closing the socket, and the key is deleted in any case.
       await Promise.allSettled([
         host.channel.request('device.unpair', {}, { timeoutMs: UNPAIR_TIMEOUT_MS }),

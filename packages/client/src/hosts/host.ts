@@ -2,6 +2,7 @@ import type { HostAddress } from '@voice-coding/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ConnectionState } from '../connection/connection-state.ts';
 import type { HostChannel } from '../connection/host-channel.ts';
+import type { Attachments } from '../outbox/attachments.ts';
 import type { Drafts } from '../outbox/drafts.ts';
 import type { Outbox } from '../outbox/outbox.ts';
 import type { HostStores } from '../stores/host-stores.ts';
@@ -16,6 +17,7 @@ export interface Host {
   stores: HostStores;
   outbox: Outbox;
   drafts: Drafts;
+  attachments: Attachments;
   /** Saves `address` and connects anew. */
   setAddress: (address: HostAddress) => void;
   /** Replaces the socket at once, without a backoff delay. */

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ClientContext } from '../client-context.ts';
 import { createHostConnection } from '../connection/host-connection.ts';
+import { loadAttachments } from '../outbox/attachments.ts';
 import { loadDrafts } from '../outbox/drafts.ts';
 import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
 import { createOutbox } from '../outbox/outbox.ts';
@@ -40,9 +41,10 @@ export async function openHost(
 
   const { channel, reconnect, close } = connection;
   const stores = createHostStores(channel);
-  const [outboxEntries, drafts] = await Promise.all([
+  const [outboxEntries, drafts, attachments] = await Promise.all([
     loadOutboxEntries(documents, initialRecord),
     loadDrafts(documents, id, channel),
+    loadAttachments(documents, id, channel),
     attachOfflineCache(documents, id, stores),
   ]);
 
@@ -54,6 +56,7 @@ export async function openHost(
     stores,
     outbox: createOutbox(context, connection, outboxEntries),
     drafts,
+    attachments,
     setAddress(address) {
       record.setState({ address });
       reconnect();

@@ -1,13 +1,8 @@
-import { createStore } from 'zustand/vanilla';
 import type { HostChannel } from '../connection/host-channel.ts';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
-import {
-  removeItem,
-  setItem,
-  type Collection,
-  type CollectionStore,
-} from '../stores/collection-store.ts';
+import type { CollectionStore } from '../stores/collection-store.ts';
+import { loadSessionValues } from './session-values.ts';
 
 /** Unsent composer text. Persisted. */
 export interface Drafts {
@@ -23,20 +18,6 @@ export async function loadDrafts(
   channel: HostChannel,
 ): Promise<Drafts> {
   const key = getHostKey(hostId, 'drafts');
-  const storedDrafts = await documents.read<[sessionId: string, text: string][]>(key);
-  const texts = createStore<Collection<string>>(() => new Map(storedDrafts));
-
-  function setDraft(sessionId: string, text: string): void {
-    const drafts = texts.getState();
-    texts.setState(text ? setItem(drafts, sessionId, text) : removeItem(drafts, sessionId), true);
-  }
-
-  texts.subscribe((drafts) => {
-    if (drafts.size > 0) documents.write(key, [...drafts]);
-    else documents.remove(key);
-  });
-  channel.onEvent((event) => {
-    if (event.type === 'session.removed') setDraft(event.sessionId, '');
-  });
-  return { texts, setDraft };
+  const { values, setValue } = await loadSessionValues<string>(documents, key, channel);
+  return { texts: values, setDraft: (sessionId, text) => setValue(sessionId, text || null) };
 }

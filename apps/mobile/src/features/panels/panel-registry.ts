@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { ChatPanel } from '../messages/chat-panel.tsx';
 import type { Tab } from './session-layout.ts';
 
 export interface PanelProps {
@@ -14,4 +15,6 @@ export const TAB_LABELS: Record<Tab, string> = {
   memory: 'Memory',
 };
 
-export const PANEL_COMPONENTS: Partial<Record<Tab, ComponentType<PanelProps>>> = {};
+export const PANEL_COMPONENTS: Partial<Record<Tab, ComponentType<PanelProps>>> = {
+  chat: ChatPanel,
+};

@@ -1,6 +1,6 @@
 import type { QueuedPrompt } from '@voice-coding/protocol';
 import { useState, type ReactNode } from 'react';
-import { Button, ButtonRow, Sheet, TextField } from '../../design-system/index.ts';
+import { Button, ButtonRow, FormSheet, TextField } from '../../design-system/index.ts';
 import { getErrorText, useCommand, useSessionScope } from '../../services/index.ts';
 
 interface PromptEditorProps {
@@ -28,10 +28,13 @@ export function PromptEditor({ prompt, onClose }: PromptEditorProps): ReactNode 
       />
     </ButtonRow>
   );
-  // Only Cancel discards a change.
-  const closeIfUnchanged = text === prompt.text ? onClose : undefined;
   return (
-    <Sheet title="Edit queued message" onClose={closeIfUnchanged} footer={footer}>
+    <FormSheet
+      title="Edit queued message"
+      hasUnsavedInput={text !== prompt.text}
+      onClose={onClose}
+      footer={footer}
+    >
       <TextField
         label="Queued message"
         isLabelHidden
@@ -41,6 +44,6 @@ export function PromptEditor({ prompt, onClose }: PromptEditorProps): ReactNode 
         error={errorText}
         onChangeText={setText}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

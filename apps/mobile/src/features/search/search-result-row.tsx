@@ -5,17 +5,20 @@ import {
   applyOpacity,
   Card,
   createStyles,
+  formatTimestamp,
   spacing,
   Text,
   Touchable,
 } from '../../design-system/index.ts';
 import { openSession } from '../../navigation/navigation.ts';
+import { useServices } from '../../services/index.ts';
 import type { HostSearchResult } from './use-message-search.ts';
 
 const AUTHORS = { user: 'You', agent: 'Agent', tool: 'Tool', system: 'Notice' } as const;
 
 export function SearchResultRow({ result }: { result: HostSearchResult }): ReactNode {
   const styles = useStyles();
+  const { clock } = useServices();
   const { host, sessionId, position, role, createdAt, excerpt } = result;
   const session = useStore(host.stores.sessions, (sessions) => sessions.get(sessionId));
   const project = useStore(host.stores.projects, (items) => items.get(session?.projectId ?? ''));
@@ -38,7 +41,7 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
             {session.label}
           </Text>
           <Text variant="caption" color="textMuted">
-            {new Date(createdAt).toLocaleDateString()}
+            {formatTimestamp(createdAt, clock.now())}
           </Text>
         </View>
         <Text variant="label" color="textSecondary" numberOfLines={4}>

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer, Hideable, Screen, spacing, useIsWideWindow } from '../../design-system/index.ts';
 import { useIsVoiceViewOpen } from '../../navigation/navigation.ts';
 import { useSession, useSessionScope } from '../../services/index.ts';
+import { DismissedRequestBanner } from '../approvals/dismissed-request-banner.tsx';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { useSessionLayout } from '../panels/layout-store.ts';
 import { MIN_PANEL_WIDTH } from '../panels/panel-grid.ts';
@@ -50,6 +51,7 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
               onOpenDrawer={isDocked ? undefined : () => setIsDrawerOpen(true)}
             />
             <ConnectionBanner host={host} style={styles.banner} />
+            <DismissedRequestBanner style={styles.banner} />
             <Panels
               key={sessionId}
               availableWidth={isDocked ? width - SIDEBAR_WIDTH : width}
