@@ -1,11 +1,23 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Clock, RandomSource } from '@voice-coding/protocol';
+import { createProcessLauncher, type AgentLauncher } from './agents/agent-launcher.ts';
+import type { AgentProfile } from './agents/agent-profile.ts';
+import { registerAgents } from './agents/index.ts';
 import { createEventLog, type EventLog } from './event-log/event-log.ts';
+import { registerAgentPool } from './features/agent-pool/index.ts';
+import { registerApprovals } from './features/approvals/index.ts';
+import { registerControls } from './features/controls/index.ts';
 import type { FeatureContext } from './features/feature-context.ts';
+import { registerMessages } from './features/messages/index.ts';
 import { registerPairing } from './features/pairing/index.ts';
 import { registerProjects } from './features/projects/index.ts';
+import { registerPrompts } from './features/prompts/index.ts';
+import { registerQuestions } from './features/questions/index.ts';
+import { registerSessions } from './features/sessions/index.ts';
 import type { Logger } from './logging/logger.ts';
+import type { Environment } from './processes/environment.ts';
+import { registerProcesses } from './processes/index.ts';
 import { openStorage } from './storage/storage.ts';
 import { createCommandDispatcher, type CommandDispatcher } from './transport/command-dispatcher.ts';
 import { createCommandJournal } from './transport/command-journal.ts';
@@ -16,6 +28,12 @@ export interface CompanionOptions {
   clock: Clock;
   random: RandomSource;
   logger: Logger;
+  /** The only source of variables, such as `PATH` and `HOME`, for the programs that are spawned. */
+  environment: Environment;
+  /** Agents to offer before the built-in ones. */
+  agentProfiles?: AgentProfile[];
+  /** Defaults to spawning the profile's command. */
+  launchAgent?: AgentLauncher;
 }
 
 /** Every feature, without a listener: an entry point attaches those. */
@@ -43,11 +61,22 @@ export function createCompanion(options: CompanionOptions): Companion {
     random,
     logger,
     dataDirectory,
+    environment: options.environment,
     onShutdown: (callback) => resources.defer(callback),
   };
 
   const transport = createTransport(context, registerPairing(context), commands.dispatchCommand);
-  registerProjects(context);
+  const processes = registerProcesses(context);
+  const agents = registerAgents(context, processes, options.agentProfiles);
+  const launchAgent = options.launchAgent ?? createProcessLauncher(processes);
+  const projects = registerProjects(context);
+  const sessions = registerSessions(context, { projects, agents, processes });
+  const agentPool = registerAgentPool(context, { projects, sessions, agents, launchAgent });
+  const messages = registerMessages(context, { sessions, agentPool });
+  const controls = registerControls(context, { sessions, agents, agentPool });
+  const prompts = registerPrompts(context, { sessions, agentPool, messages, controls });
+  registerApprovals(context, { agents, sessions, agentPool, messages, prompts });
+  registerQuestions(context, { sessions, agentPool, messages });
   // Disposed first, so that no command reaches a feature that has shut down.
   resources.defer(transport.close);
 

@@ -1,6 +1,7 @@
 import type { Clock, RandomSource } from '@voice-coding/protocol';
 import type { EventLog } from '../event-log/event-log.ts';
 import type { Logger } from '../logging/logger.ts';
+import type { Environment } from '../processes/environment.ts';
 import type { Storage } from '../storage/storage.ts';
 import type { CommandRegistry } from '../transport/command-registry.ts';
 
@@ -13,6 +14,8 @@ export interface FeatureContext {
   random: RandomSource;
   logger: Logger;
   dataDirectory: string;
+  /** The environment that the companion was started with, without the login shell's additions. */
+  environment: Environment;
   /** Callbacks run at shutdown in reverse order of registration, before the database closes. */
   onShutdown: (callback: () => void | Promise<void>) => void;
 }

@@ -1,0 +1,74 @@
+import type { Clock, Dispose } from '@voice-coding/protocol';
+
+/** The `reason` of the signal of a request that the agent no longer waits for. */
+export type WithdrawalReason = 'withdrawn' | 'agentExited';
+
+const REQUEST_CANCELLED_CODE = -32800;
+
+/** Tracks when an agent was last active, and which of its requests wait for the user. */
+export interface AgentActivity {
+  recordActivity: () => void;
+  trackRequest: <Result>(
+    sdkSignal: AbortSignal,
+    handleRequest: (signal: AbortSignal) => Promise<Result>,
+  ) => Promise<Result>;
+  withdrawRequests: () => void;
+  /** Withdraws the open requests, and every new one until the result is disposed. */
+  refuseRequests: () => Dispose;
+  /** Calls `listener` once, after `timeoutMs` without activity, an open request or `isBusy`. */
+  onInactive: (timeoutMs: number, isBusy: () => boolean, listener: () => void) => Dispose;
+}
+
+/** The SDK aborts a request's signal when the agent cancels it and when the connection closes. */
+function toWithdrawalReason(sdkReason: unknown): WithdrawalReason {
+  return (sdkReason as { code?: unknown }).code === REQUEST_CANCELLED_CODE
+    ? 'withdrawn'
+    : 'agentExited';
+}
+
+export function createAgentActivity(clock: Clock): AgentActivity {
+  const openRequests = new Set<(reason: WithdrawalReason) => void>();
+  let lastActivityAt = clock.now();
+  let isRefusing = false;
+
+  function recordActivity(): void {
+    lastActivityAt = clock.now();
+  }
+
+  function withdrawRequests(): void {
+    for (const abortRequest of openRequests) abortRequest('withdrawn');
+  }
+
+  return {
+    recordActivity,
+    withdrawRequests,
+    async trackRequest(sdkSignal, handleRequest) {
+      const controller = new AbortController();
+      const abortRequest = (reason: WithdrawalReason): void => controller.abort(reason);
+      sdkSignal.addEventListener('abort', () => abortRequest(toWithdrawalReason(sdkSignal.reason)));
+      if (isRefusing || sdkSignal.aborted) abortRequest('withdrawn');
+      openRequests.add(abortRequest);
+      try {
+        return await handleRequest(controller.signal);
+      } finally {
+        openRequests.delete(abortRequest);
+        recordActivity();
+      }
+    },
+    refuseRequests() {
+      isRefusing = true;
+      withdrawRequests();
+      return () => void (isRefusing = false);
+    },
+    onInactive(timeoutMs, isBusy, listener) {
+      let cancelTimer = clock.setTimeout(checkActivity, timeoutMs);
+      function checkActivity(): void {
+        if (openRequests.size > 0 || isBusy()) recordActivity();
+        const remainingMs = lastActivityAt + timeoutMs - clock.now();
+        if (remainingMs > 0) cancelTimer = clock.setTimeout(checkActivity, remainingMs);
+        else listener();
+      }
+      return () => cancelTimer();
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import type { ContentBlock } from '@agentclientprotocol/sdk';
+import type { Dispose, RandomSource } from '@voice-coding/protocol';
+import { createAgentActivity } from './agent-activity.ts';
+import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
+import type { ControlsPatch } from './agent-controls.ts';
+import { addClientHandlers, type ClientHandlers } from './client-handlers.ts';
+import { setUpConversation, type SetupOptions } from './conversation-setup.ts';
+import { runPromptTurn, type PromptResult } from './prompt-turn.ts';
+import { createUpdateDecoder, type AgentUpdate } from './update-decoder.ts';
+
+/** One ACP session in its own agent process. */
+export interface Conversation {
+  id: string;
+  initialControls: ControlsPatch;
+  isResumable: boolean;
+  supportsSteering: boolean;
+  closeSignal: AbortSignal;
+  sendPrompt: (prompt: ContentBlock[], signal: AbortSignal) => Promise<PromptResult>;
+  /** Adds `prompt` to the running turn. Resolves to false if the agent did not take it. */
+  steerTurn: (prompt: ContentBlock[]) => Promise<boolean>;
+  setMode: (modeId: string) => Promise<unknown>;
+  setModel: (modelId: string) => Promise<unknown>;
+  /** Calls `listener` once, after `timeoutMs` without a turn or any output. */
+  onIdle: (timeoutMs: number, listener: () => void) => Dispose;
+}
+
+interface ConversationOptions extends ConnectionOptions, SetupOptions {
+  random: RandomSource;
+  handlers: ClientHandlers;
+}
+
+/** Resolves to the conversation and to the messages that the agent replayed while it was loading. */
+export async function openConversation(
+  options: ConversationOptions,
+): Promise<{ conversation: Conversation; history: AgentUpdate[] }> {
+  const { profile, workDir, clock, random, handlers } = options;
+  const decoder = createUpdateDecoder(profile, workDir, random);
+  const activity = createAgentActivity(clock);
+  const history: AgentUpdate[] = [];
+  let phase: 'loading' | 'idle' | 'prompting' = 'loading';
+
+  function applyUpdates(updates: AgentUpdate[]): void {
+    activity.recordActivity();
+    if (phase === 'loading') history.push(...updates);
+    handlers.applyUpdates(
+      phase === 'loading' ? updates.filter(({ type }) => type === 'controls') : updates,
+    );
+  }
+
+  const connection = await connectAgent(options, (app) =>
+    addClientHandlers(app, decoder, {
+      applyUpdates,
+      requestPermission: (toolCall, sdkSignal) =>
+        activity.trackRequest(sdkSignal, (signal) => handlers.requestPermission(toolCall, signal)),
+      askQuestion: (request, sdkSignal) =>
+        activity.trackRequest(sdkSignal, (signal) => handlers.askQuestion(request, signal)),
+    }),
+  );
+  const { capabilities, supportsSteering, closeSignal, request } = connection;
+  const { conversationId: sessionId, settings } = await setUpConversation(connection, options);
+  phase = 'idle';
+  decoder.releaseToolCalls();
+
+  const turnContext = { profile, clock, connection, conversationId: sessionId, activity, decoder };
+  const { modeConfigId, modelConfigId } = settings;
+  const setOption = (configId: string, value: string): Promise<unknown> =>
+    request('session/set_config_option', { sessionId, configId, value });
+
+  const conversation: Conversation = {
+    id: sessionId,
+    initialControls: settings.controls,
+    isResumable: Boolean(capabilities.sessionCapabilities?.resume ?? capabilities.loadSession),
+    supportsSteering,
+    closeSignal,
+    sendPrompt(prompt, signal) {
+      phase = 'prompting';
+      return runPromptTurn(turnContext, prompt, signal).finally(() => (phase = 'idle'));
+    },
+    async steerTurn(prompt) {
+      // Without `idleBehavior`, an agent whose turn has just ended starts one that nobody awaits.
+      const _meta = { steering: { idleBehavior: 'promptRequired' } };
+      const { outcome } = await request<{ outcome?: string }>('_session/steering', {
+        sessionId,
+        prompt,
+        _meta,
+      });
+      return outcome !== 'promptRequired' && outcome !== 'failed';
+    },
+    setMode: (modeId) =>
+      modeConfigId
+        ? setOption(modeConfigId, modeId)
+        : request('session/set_mode', { sessionId, modeId }),
+    setModel: (modelId) =>
+      modelConfigId
+        ? setOption(modelConfigId, modelId)
+        : request('session/set_model', { sessionId, modelId }),
+    onIdle: (timeoutMs, listener) =>
+      activity.onInactive(timeoutMs, () => phase === 'prompting', listener),
+  };
+  return { conversation, history: history.splice(0) };
+}

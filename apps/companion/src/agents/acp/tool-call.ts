@@ -1,0 +1,99 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+const MAX_OUTPUT_LENGTH = 8192;
+
+/** `oldText` is the whole file, a fragment of it, or empty when `newText` is the whole file. */
+export interface FileChange {
+  path: string;
+  oldText: string;
+  newText: string;
+}
+
+/** The state of one ACP tool call after all its updates so far. Paths are absolute. */
+export interface ToolCall {
+  /** Unique across sessions, unlike the agent's `toolCallId`. */
+  id: string;
+  title: string;
+  kind: string;
+  status: 'running' | 'completed' | 'failed';
+  paths: string[];
+  changes: FileChange[];
+  input: Record<string, unknown>;
+  output: string;
+}
+
+const contentSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('content'), content: z.object({ text: z.string().optional() }) }),
+  z.object({
+    type: z.literal('diff'),
+    path: z.string(),
+    oldText: z.string().nullish(),
+    newText: z.string(),
+  }),
+]);
+
+export const toolCallUpdateSchema = z.object({
+  toolCallId: z.string(),
+  title: z.string().nullish(),
+  kind: z.string().nullish(),
+  status: z.string().nullish(),
+  content: z.array(contentSchema.nullable().catch(null)).nullish(),
+  locations: z.array(z.object({ path: z.string() })).nullish(),
+  rawInput: z.record(z.string(), z.unknown()).nullish().catch(null),
+  _meta: z.object({ terminal_output_delta: z.object({ data: z.string() }).optional() }).nullish(),
+});
+export type ToolCallUpdate = z.infer<typeof toolCallUpdateSchema>;
+
+export function createToolCall(id: string): ToolCall {
+  return {
+    id,
+    title: 'Tool call',
+    kind: 'other',
+    status: 'running',
+    paths: [],
+    changes: [],
+    input: {},
+    output: '',
+  };
+}
+
+export function isFileEdit({ kind, changes }: ToolCall): boolean {
+  return changes.length > 0 || ['edit', 'delete', 'move'].includes(kind);
+}
+
+/** Keeps the end of the output, where a command reports its result. */
+function truncateOutput(output: string): string {
+  return output.length > MAX_OUTPUT_LENGTH ? `…${output.slice(1 - MAX_OUTPUT_LENGTH)}` : output;
+}
+
+export function mergeToolCall(
+  toolCall: ToolCall,
+  update: ToolCallUpdate,
+  workDir: string,
+): ToolCall {
+  const content = update.content ?? [];
+  const changes = content
+    .filter((item) => item?.type === 'diff')
+    .map(({ path, oldText, newText }) => ({
+      path: resolve(workDir, path),
+      oldText: oldText ?? '',
+      newText,
+    }));
+  const paths = [...changes, ...(update.locations ?? [])].map(({ path }) => resolve(workDir, path));
+  const text = content
+    .flatMap((item) => (item?.type === 'content' ? (item.content.text ?? []) : []))
+    .join('\n');
+  const outputDelta = update._meta?.terminal_output_delta?.data ?? '';
+  return {
+    id: toolCall.id,
+    title: update.title ?? toolCall.title,
+    kind: update.kind ?? toolCall.kind,
+    status:
+      update.status === 'completed' || update.status === 'failed' ? update.status : toolCall.status,
+    paths: [...new Set([...toolCall.paths, ...paths])],
+    changes: changes.length > 0 ? changes : toolCall.changes,
+    input: update.rawInput ?? toolCall.input,
+    output: truncateOutput(text || toolCall.output + outputDelta),
+  };
+}

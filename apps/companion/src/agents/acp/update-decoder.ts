@@ -1,0 +1,117 @@
+import { createUuid, type RandomSource } from '@voice-coding/protocol';
+import * as z from 'zod';
+import type { AgentProfile } from '../agent-profile.ts';
+import { CONTROLS_UPDATE_SCHEMAS, type ControlsPatch } from './agent-controls.ts';
+import {
+  createToolCall,
+  mergeToolCall,
+  toolCallUpdateSchema,
+  type ToolCall,
+  type ToolCallUpdate,
+} from './tool-call.ts';
+
+interface ToolCallChange {
+  type: 'toolCall';
+  toolCall: ToolCall;
+  startsMessage: boolean;
+}
+
+/** Without `startsMessage`, an update continues the preceding text or changes an earlier tool call. */
+export type AgentUpdate =
+  | { type: 'text'; role: 'user' | 'agent'; text: string; startsMessage: boolean }
+  | ToolCallChange
+  | { type: 'controls'; controls: ControlsPatch };
+
+export interface UpdateDecoder {
+  /** Validates `session/update` parameters, drops unused ones and coalesces adjacent ones. */
+  decodeUpdates: (notifications: unknown[]) => AgentUpdate[];
+  updateToolCall: (update: ToolCallUpdate) => ToolCallChange;
+  hasRunningToolCall: () => boolean;
+  releaseToolCalls: () => void;
+}
+
+/** The unvalidated parameters of `session/update`. `sessionUpdate` selects the schema. */
+type RawNotification = { update?: { sessionUpdate?: unknown } | null } | null | undefined;
+
+const chunkSchema = z.object({
+  content: z.object({ text: z.string().optional() }),
+  messageId: z.string().nullish(),
+});
+
+function appendUpdate(updates: AgentUpdate[], update: AgentUpdate): void {
+  const last = updates.at(-1);
+  if (
+    update.type === 'text' &&
+    last?.type === 'text' &&
+    last.role === update.role &&
+    !update.startsMessage
+  ) {
+    last.text += update.text;
+  } else if (
+    update.type === 'toolCall' &&
+    last?.type === 'toolCall' &&
+    last.toolCall.id === update.toolCall.id
+  ) {
+    last.toolCall = update.toolCall;
+  } else {
+    updates.push(update);
+  }
+}
+
+export function createUpdateDecoder(
+  profile: AgentProfile,
+  workDir: string,
+  random: RandomSource,
+): UpdateDecoder {
+  const toolCalls = new Map<string, ToolCall>();
+  let lastMessageId: string | undefined;
+
+  function updateToolCall(update: ToolCallUpdate): ToolCallChange {
+    const previous = toolCalls.get(update.toolCallId);
+    const toolCall = mergeToolCall(previous ?? createToolCall(createUuid(random)), update, workDir);
+    toolCalls.set(update.toolCallId, toolCall);
+    return { type: 'toolCall', toolCall, startsMessage: !previous };
+  }
+
+  function decodeChunk(role: 'user' | 'agent', update: unknown): AgentUpdate | undefined {
+    const chunk = chunkSchema.safeParse(update).data;
+    const text = chunk?.content.text;
+    if (!text || profile.hiddenChunkPattern?.test(text)) return undefined;
+    const messageId = chunk.messageId ?? lastMessageId;
+    const startsMessage = messageId !== lastMessageId;
+    lastMessageId = messageId;
+    return { type: 'text', role, text, startsMessage };
+  }
+
+  function decodeToolCall(update: unknown): AgentUpdate | undefined {
+    const { data } = toolCallUpdateSchema.safeParse(update);
+    // Without a title, an update of a call from an earlier turn has nothing to display.
+    if (!data || (!data.title && !toolCalls.has(data.toolCallId))) return undefined;
+    return updateToolCall(data);
+  }
+
+  function decodeUpdate(notification: RawNotification): AgentUpdate | undefined {
+    const update = notification?.update;
+    const kind = update?.sessionUpdate;
+    if (typeof kind !== 'string') return undefined;
+    if (kind === 'agent_message_chunk') return decodeChunk('agent', update);
+    if (kind === 'user_message_chunk') return decodeChunk('user', update);
+    if (kind === 'tool_call' || kind === 'tool_call_update') return decodeToolCall(update);
+    const controls = CONTROLS_UPDATE_SCHEMAS.get(kind)?.safeParse(update).data;
+    return controls && { type: 'controls', controls };
+  }
+
+  return {
+    decodeUpdates(notifications) {
+      const updates: AgentUpdate[] = [];
+      for (const notification of notifications) {
+        const update = decodeUpdate(notification as RawNotification);
+        if (update) appendUpdate(updates, update);
+      }
+      return updates;
+    },
+    updateToolCall,
+    hasRunningToolCall: () => toolCalls.values().some(({ status }) => status === 'running'),
+    releaseToolCalls: () => toolCalls.clear(),
+  };
+}

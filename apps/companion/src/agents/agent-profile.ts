@@ -1,0 +1,26 @@
+import type { Environment } from '../processes/environment.ts';
+
+/** Everything that differs between agents. Other modules never test for a particular agent. */
+export interface AgentProfile {
+  id: string;
+  name: string;
+  /** The executable that speaks ACP on stdio: a path, or a name on the login shell's `PATH`. */
+  command: string;
+  args: string[];
+  /** The executable of the agent's interactive CLI. */
+  cliCommand?: string;
+  installCommand?: string;
+  signInCommand?: string;
+  /** The instruction file that the agent reads from the project. Defaults to `AGENTS.md`. */
+  memoryFileName?: string;
+  /** The modes in which the agent asks before it acts. A session starts in the first. */
+  askingModeIds?: string[];
+  /** Names of the files and directories that hold the agent's settings, such as its allow rules. */
+  settingsNames?: string[];
+  /** Matches message chunks that are protocol details and not part of a reply. */
+  hiddenChunkPattern?: RegExp;
+  /** The tool argument that, when true, applies a reported replacement to every occurrence. */
+  replaceAllArgument?: string;
+  /** Returns variables to add to `environment`. `cliPath` is the location of `cliCommand`. */
+  getVariables?: (cliPath: string | null, environment: Environment) => Environment;
+}

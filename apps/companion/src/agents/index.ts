@@ -1,0 +1,122 @@
+import { CommandError, type Agent } from '@voice-coding/protocol';
+import type { FeatureContext } from '../features/feature-context.ts';
+import { findExecutable } from '../processes/environment.ts';
+import type { ProcessSupervisor } from '../processes/index.ts';
+import type { AgentProfile } from './agent-profile.ts';
+import { createCustomAgentRepository } from './custom-agent-repository.ts';
+import { BUILT_IN_PROFILES } from './profiles/index.ts';
+
+const DEFAULT_MEMORY_FILE_NAME = 'AGENTS.md';
+
+export interface AgentService {
+  listProfiles: () => AgentProfile[];
+  /** Throws `not_found`. */
+  getProfile: (agentId: string) => AgentProfile;
+  /** Returns `preferredId` if that agent exists, else the one that the user most likely has set up. */
+  selectDefaultAgentId: (preferredId: string | undefined) => Promise<string>;
+  /** The agent's interactive CLI. Throws `unavailable` if it is not installed. */
+  getCliCommand: (agentId: string) => Promise<{ command: string; args: string[] }>;
+  getMemoryFileName: (agentId: string) => string;
+  listMemoryFileNames: () => string[];
+}
+
+function toAgentId(name: string): string {
+  return name.toLowerCase().replaceAll(/\s+/g, '-');
+}
+
+export function registerAgents(
+  { storage, eventLog, commands }: FeatureContext,
+  processes: ProcessSupervisor,
+  extraProfiles: AgentProfile[] = [],
+): AgentService {
+  const repository = createCustomAgentRepository(storage);
+  const fixedProfiles = [...extraProfiles, ...BUILT_IN_PROFILES];
+  const listProfiles = (): AgentProfile[] => [...fixedProfiles, ...repository.listProfiles()];
+  const findProfile = (agentId: string | undefined): AgentProfile | undefined =>
+    listProfiles().find((profile) => profile.id === agentId);
+  const getMemoryFileName = (agentId: string): string =>
+    findProfile(agentId)?.memoryFileName ?? DEFAULT_MEMORY_FILE_NAME;
+
+  function getProfile(agentId: string): AgentProfile {
+    const profile = findProfile(agentId);
+    if (profile) return profile;
+    throw new CommandError(
+      'not_found',
+      `agentId ${agentId} does not exist`,
+      `Your desktop has no agent called ${agentId}. Add it there, or choose another agent.`,
+    );
+  }
+
+  function assertCustomId(agentId: string): void {
+    if (!fixedProfiles.some((profile) => profile.id === agentId)) return;
+    throw new CommandError(
+      'conflict',
+      `agentId ${agentId} belongs to a built-in agent`,
+      `${agentId} is a built-in agent, so it cannot be replaced or removed.`,
+    );
+  }
+
+  async function findCommand(command: string | undefined): Promise<string | null> {
+    return command ? findExecutable(command, await processes.getEnvironment()) : null;
+  }
+
+  async function detectAgent(profile: AgentProfile): Promise<Agent> {
+    return {
+      id: profile.id,
+      name: profile.name,
+      isCustom: !fixedProfiles.includes(profile),
+      isInstalled: (await findCommand(profile.command)) !== null,
+      hasCli: (await findCommand(profile.cliCommand)) !== null,
+      memoryFileName: profile.memoryFileName ?? DEFAULT_MEMORY_FILE_NAME,
+      installCommand: profile.installCommand ?? null,
+      signInCommand: profile.signInCommand ?? null,
+    };
+  }
+
+  commands.registerRequest('agent.list', async () => ({
+    agents: await Promise.all(listProfiles().map(detectAgent)),
+  }));
+
+  commands.registerEffect('agent.add', async (input) => {
+    const profile = { ...input, id: toAgentId(input.name) };
+    assertCustomId(profile.id);
+    const agent = await detectAgent(profile);
+    repository.saveProfile(profile);
+    eventLog.publish({ type: 'agent.added', agent });
+    return { agent };
+  });
+
+  commands.registerTransaction('agent.remove', (input) => {
+    const agentId = getProfile(toAgentId(input.agentId)).id;
+    assertCustomId(agentId);
+    repository.deleteProfile(agentId);
+    eventLog.publish({ type: 'agent.removed', agentId });
+    return {};
+  });
+
+  return {
+    listProfiles,
+    getProfile,
+    getMemoryFileName,
+    listMemoryFileNames: () => [...new Set(listProfiles().map(({ id }) => getMemoryFileName(id)))],
+    async selectDefaultAgentId(preferredId) {
+      if (preferredId && findProfile(preferredId)) return preferredId;
+      const profiles = listProfiles();
+      // A bundled adapter is always installed, so only its CLI shows that the user has the agent.
+      for (const { id, cliCommand, command } of profiles) {
+        if (await findCommand(cliCommand ?? command)) return id;
+      }
+      return profiles[0]?.id ?? '';
+    },
+    async getCliCommand(agentId) {
+      const { name, cliCommand } = getProfile(agentId);
+      const command = await findCommand(cliCommand);
+      if (command) return { command, args: [] };
+      throw new CommandError(
+        'unavailable',
+        `agentId ${agentId} has no CLI on PATH`,
+        `The command-line tool of ${name} is not installed on your desktop.`,
+      );
+    },
+  };
+}

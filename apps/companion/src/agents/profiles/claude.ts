@@ -1,0 +1,20 @@
+import type { AgentProfile } from '../agent-profile.ts';
+import { resolveAdapterEntry } from './adapter-entry.ts';
+
+export const claudeProfile: AgentProfile = {
+  id: 'claude',
+  name: 'Claude Code',
+  command: process.execPath,
+  args: [
+    resolveAdapterEntry(import.meta.resolve('@agentclientprotocol/claude-agent-acp/package.json')),
+  ],
+  cliCommand: 'claude',
+  installCommand: 'npm install -g @anthropic-ai/claude-code',
+  signInCommand: 'claude auth login',
+  memoryFileName: 'CLAUDE.md',
+  askingModeIds: ['default', 'plan'],
+  settingsNames: ['.claude', '.claude.json', '.mcp.json'],
+  replaceAllArgument: 'replace_all',
+  // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.
+  getVariables: (cliPath) => (cliPath ? { CLAUDE_CODE_EXECUTABLE: cliPath } : {}),
+};

@@ -1,0 +1,16 @@
+import type { AgentProfile } from '../agent-profile.ts';
+import { resolveAdapterEntry } from './adapter-entry.ts';
+
+export const codexProfile: AgentProfile = {
+  id: 'codex',
+  name: 'Codex',
+  command: process.execPath,
+  args: [resolveAdapterEntry(import.meta.resolve('@agentclientprotocol/codex-acp/package.json'))],
+  cliCommand: 'codex',
+  installCommand: 'npm install -g @openai/codex',
+  signInCommand: 'codex login',
+  askingModeIds: ['read-only'],
+  settingsNames: ['.codex'],
+  // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.
+  getVariables: (cliPath) => (cliPath ? { CODEX_PATH: cliPath } : {}),
+};

@@ -1,0 +1,37 @@
+import type { Approval, Session } from '@voice-coding/protocol';
+import type { ToolCall } from '../../agents/acp/tool-call.ts';
+import type { FileSnapshot } from './file-snapshot.ts';
+
+export interface ApprovalRequest
+  extends
+    Pick<Approval, 'sessionId' | 'kind' | 'title'>,
+    Partial<Pick<Approval, 'command' | 'workDir' | 'files' | 'diff'>> {
+  /** Approving fails if one of these files has changed. */
+  snapshots?: FileSnapshot[];
+}
+
+function quoteArgument(argument: unknown): string {
+  const text = String(argument);
+  return /^[\w@%+=:,./-]+$/.test(text) ? text : `'${text.replaceAll("'", String.raw`'\''`)}'`;
+}
+
+const findString = (...values: unknown[]): string | undefined =>
+  values.find((value) => typeof value === 'string');
+
+/** Describes a tool call that is not a file edit. Its arguments are preferred to its title, which agents shorten. */
+export function describeToolCall(
+  session: Session,
+  { kind, title, input, output }: ToolCall,
+): ApprovalRequest {
+  const hasArguments = Object.keys(input).length > 0;
+  const commandLine = Array.isArray(input.command)
+    ? input.command.map(quoteArgument).join(' ')
+    : findString(input.command, input.cmd);
+  if (kind === 'execute' && (commandLine !== undefined || !hasArguments)) {
+    const workDir = findString(input.cwd, input.workdir, input.dir_path);
+    const command = commandLine ?? title;
+    return { sessionId: session.id, kind: 'command', title, command, workDir };
+  }
+  const command = hasArguments ? JSON.stringify(input, null, 2) : output;
+  return { sessionId: session.id, kind: 'tool', title, command: command || null };
+}

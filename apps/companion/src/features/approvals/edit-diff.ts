@@ -1,0 +1,95 @@
+import { FILE_HEADERS_ONLY, formatPatch, structuredPatch, type StructuredPatchHunk } from 'diff';
+import type { FileChange } from '../../agents/acp/tool-call.ts';
+
+const CONTEXT_LINE_COUNT = 3;
+/** The diff algorithm is quadratic in this count. A larger change is shown as one replacement. */
+const MAX_CHANGED_LINE_COUNT = 2000;
+
+type TextChange = Omit<FileChange, 'path'>;
+
+export interface FileEdit {
+  displayPath: string;
+  /** The file's current content, or `null` if it does not exist. */
+  fileText: string | null;
+  changes: TextChange[];
+  replacesAll: boolean;
+}
+
+/** Agents report text without a BOM and with LF, and keep the file's own form when they write. */
+function normalizeText(text: string): string {
+  return text.replace(/^\uFEFF/, '').replaceAll('\r\n', '\n');
+}
+
+/** Returns the edited file, or `undefined` if a fragment is not in it. `changes` are in file order. */
+function applyChanges(
+  fileText: string,
+  changes: TextChange[],
+  replacesAll: boolean,
+): string | undefined {
+  let text = fileText;
+  let searchOffset = 0;
+  for (const { oldText, newText } of changes) {
+    if (!text.includes(oldText)) return undefined;
+    if (oldText === '') text = newText;
+    else if (replacesAll) text = text.replaceAll(oldText, () => newText);
+    else {
+      const index = text.indexOf(oldText, text.includes(oldText, searchOffset) ? searchOffset : 0);
+      text = text.slice(0, index) + newText + text.slice(index + oldText.length);
+      searchOffset = index + newText.length;
+    }
+  }
+  return text;
+}
+
+function createHunks({ oldText, newText }: TextChange): StructuredPatchHunk[] {
+  const options = { context: CONTEXT_LINE_COUNT, maxEditLength: MAX_CHANGED_LINE_COUNT };
+  const patch = structuredPatch('', '', oldText, newText, undefined, undefined, options);
+  if (patch) return patch.hunks;
+  const markLines = (marker: string, text: string): string[] =>
+    text === ''
+      ? []
+      : text
+          .replace(/\n$/, '')
+          .split('\n')
+          .map((line) => marker + line);
+  const removed = markLines('-', oldText);
+  const added = markLines('+', newText);
+  return [
+    {
+      oldStart: 1,
+      oldLines: removed.length,
+      newStart: 1,
+      newLines: added.length,
+      lines: [...removed, ...added],
+    },
+  ];
+}
+
+/** Creates a unified diff whose line numbers and context come from the file, also for a fragment. */
+export function createEditDiff(edit: FileEdit): {
+  diff: string;
+  linesAdded: number;
+  linesRemoved: number;
+} {
+  const oldText = normalizeText(edit.fileText ?? '');
+  const changes = edit.changes.map((change) => ({
+    oldText: normalizeText(change.oldText),
+    newText: normalizeText(change.newText),
+  }));
+  const newText = applyChanges(oldText, changes, edit.replacesAll);
+  // An agent may match a fragment loosely. It is then shown as reported, numbered from line 1.
+  const hunks = (newText === undefined ? changes : [{ oldText, newText }]).flatMap(createHunks);
+  const lines = hunks.flatMap((hunk) => hunk.lines);
+  const patch = {
+    oldFileName: edit.fileText === null ? '/dev/null' : `a/${edit.displayPath}`,
+    newFileName: `b/${edit.displayPath}`,
+    oldHeader: undefined,
+    newHeader: undefined,
+    hunks,
+  };
+  return {
+    diff: hunks.length > 0 ? formatPatch(patch, FILE_HEADERS_ONLY) : '',
+    linesAdded: lines.filter((line) => line.startsWith('+')).length,
+    linesRemoved: lines.filter((line) => line.startsWith('-')).length,
+  };
+}

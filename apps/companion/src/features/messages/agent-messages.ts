@@ -1,0 +1,70 @@
+import { sep } from 'node:path';
+import { createUuid, type RandomSource, type Session } from '@voice-coding/protocol';
+import type { ToolCall } from '../../agents/acp/tool-call.ts';
+import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
+import { toSessionPath } from '../sessions/session-path.ts';
+import type { MessageDraft, Timeline } from './timeline.ts';
+
+function toToolMessage({ id: sessionId, workDir }: Session, toolCall: ToolCall): MessageDraft {
+  const {
+    id,
+    title,
+    kind,
+    status,
+    output,
+    paths: [path],
+  } = toolCall;
+  const filePath = path === undefined ? null : toSessionPath(workDir, path);
+  return {
+    id,
+    sessionId,
+    role: 'tool',
+    text: kind === 'execute' ? title : title.replaceAll(workDir + sep, ''),
+    detail: { kind: 'toolCall', toolKind: kind, status, filePath, output },
+  };
+}
+
+/** Records live output. The agent's echo of a user message is ignored. */
+export function recordUpdates(timeline: Timeline, session: Session, updates: AgentUpdate[]): void {
+  for (const [index, update] of updates.entries()) {
+    if (update.type === 'toolCall') timeline.saveMessage(toToolMessage(session, update.toolCall));
+    if (update.type !== 'text' || update.role !== 'agent') continue;
+    if (update.startsMessage) timeline.appendReplyText(session.id, '', true);
+    const next = updates[index + 1];
+    timeline.appendReplyText(
+      session.id,
+      update.text,
+      next?.type !== 'controls' && next?.startsMessage === true,
+    );
+  }
+}
+
+/** Converts a replayed conversation to complete messages, which devices display but do not read aloud. */
+export function toHistoryMessages(
+  session: Session,
+  history: AgentUpdate[],
+  random: RandomSource,
+): MessageDraft[] {
+  const drafts: MessageDraft[] = [];
+  for (const update of history) {
+    if (update.type === 'toolCall') drafts.push(toToolMessage(session, update.toolCall));
+    if (update.type !== 'text') continue;
+    const { role, text, startsMessage } = update;
+    const last = drafts.at(-1);
+    if (last?.role === role && !startsMessage) {
+      last.text += text;
+      continue;
+    }
+    drafts.push({
+      id: createUuid(random),
+      sessionId: session.id,
+      role,
+      text,
+      detail:
+        role === 'user'
+          ? { kind: 'prompt', isInterrupted: false }
+          : { kind: 'reply', isComplete: true },
+    });
+  }
+  return drafts;
+}

@@ -1,0 +1,94 @@
+import { createUuid, type Message } from '@voice-coding/protocol';
+import type { AgentPool } from '../agent-pool/index.ts';
+import type { FeatureContext } from '../feature-context.ts';
+import type { SessionService } from '../sessions/index.ts';
+import { recordUpdates, toHistoryMessages } from './agent-messages.ts';
+import { createMessageRepository } from './message-repository.ts';
+import { registerMessageSearch } from './message-search.ts';
+import { createTimeline, type Timeline } from './timeline.ts';
+
+/** A page ends early at this much text, so that long messages cannot exceed a payload. */
+const MAX_PAGE_TEXT_LENGTH = 1024 * 1024;
+
+/** Call the functions that write inside a transaction. */
+export interface MessageService {
+  saveMessage: Timeline['saveMessage'];
+  addNotice: (sessionId: string, level: 'info' | 'error', text: string) => void;
+  /** Completes the streaming reply and gives running tool calls `toolStatus`. */
+  closeOpenMessages: (sessionId: string, toolStatus: 'completed' | 'failed') => void;
+  /** The agent's last message, unless a user message follows it. */
+  findFinalReply: (sessionId: string) => Message | undefined;
+}
+
+export function registerMessages(
+  context: FeatureContext,
+  { sessions, agentPool }: { sessions: SessionService; agentPool: AgentPool },
+): MessageService {
+  const { storage, commands, random } = context;
+  const repository = createMessageRepository(storage);
+  const timeline = createTimeline(context, repository);
+  const { saveMessage } = timeline;
+
+  const addNotice: MessageService['addNotice'] = (sessionId, level, text) =>
+    saveMessage({
+      id: createUuid(random),
+      sessionId,
+      role: 'system',
+      text,
+      detail: { kind: 'notice', level },
+    });
+
+  function closeOpenMessages(sessionId: string | null, status: 'completed' | 'failed'): void {
+    for (const message of repository.listOpenMessages(sessionId)) {
+      const { detail } = message;
+      if (detail.kind === 'toolCall') saveMessage({ ...message, detail: { ...detail, status } });
+      else timeline.appendReplyText(message.sessionId, '', true);
+    }
+  }
+
+  storage.runTransaction(() => closeOpenMessages(null, 'failed'));
+  registerMessageSearch(context);
+  agentPool.onUpdates((session, updates) => recordUpdates(timeline, session, updates));
+  agentPool.setHooks({
+    importHistory(session, history) {
+      for (const draft of toHistoryMessages(session, history, random)) saveMessage(draft);
+      closeOpenMessages(session.id, 'completed');
+    },
+    reportLostContext: (session) =>
+      storage.runTransaction(() =>
+        addNotice(
+          session.id,
+          'info',
+          'The agent could not restore the earlier conversation, so it starts without it.',
+        ),
+      ),
+  });
+
+  commands.registerRequest('message.list', ({ sessionId, beforePosition, limit }) => {
+    const messages: Message[] = [];
+    let textLength = 0;
+    for (const message of repository.iterateMessages(
+      sessions.getSession(sessionId).id,
+      beforePosition,
+    )) {
+      messages.push(message);
+      textLength +=
+        message.text.length + ('output' in message.detail ? message.detail.output.length : 0);
+      if (messages.length === limit || textLength >= MAX_PAGE_TEXT_LENGTH) break;
+    }
+    messages.reverse();
+    return { messages, hasOlder: (messages[0]?.position ?? 0) > 0 };
+  });
+
+  return {
+    saveMessage,
+    addNotice,
+    closeOpenMessages,
+    findFinalReply(sessionId) {
+      const message = repository
+        .iterateMessages(sessionId)
+        .find(({ role }) => role === 'agent' || role === 'user');
+      return message?.role === 'agent' ? message : undefined;
+    },
+  };
+}

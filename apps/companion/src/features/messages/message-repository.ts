@@ -1,0 +1,107 @@
+import type { Message, MessageDetail } from '@voice-coding/protocol';
+import type { Storage } from '../../storage/storage.ts';
+
+/** The last message of a session. */
+export interface TimelineEnd extends Pick<Message, 'id' | 'position' | 'createdAt'> {
+  /** The length of the text so far if it is a streaming reply, otherwise `null`. */
+  streamedLength: number | null;
+}
+
+export interface MessageRepository {
+  findMessage: (messageId: string) => Message | undefined;
+  findTimelineEnd: (sessionId: string) => TimelineEnd | undefined;
+  /** Newest first. */
+  iterateMessages: (sessionId: string, beforePosition?: number) => IteratorObject<Message>;
+  /** Streaming replies and running tool calls, of one session or of all. */
+  listOpenMessages: (sessionId: string | null) => Message[];
+  insertMessage: (message: Message) => void;
+  updateMessage: (message: Pick<Message, 'id' | 'text' | 'detail'>) => void;
+  insertChunk: (messageId: string, endOffset: number, text: string) => void;
+  /** Moves the chunks of a streaming reply into its message. */
+  completeReply: (messageId: string) => void;
+}
+
+type MessageRow = Omit<Message, 'spoken' | 'detail'> & { spoken: number; detail: string };
+
+const SELECT_MESSAGES = `SELECT id, session_id AS sessionId, position, role, text,
+  image_ref AS imageRef, spoken, created_at AS createdAt, detail FROM messages`;
+
+function isStreaming(detail: MessageDetail): boolean {
+  return detail.kind === 'reply' && !detail.isComplete;
+}
+
+function getStage(detail: MessageDetail): string {
+  const isRunning = detail.kind === 'toolCall' && detail.status === 'running';
+  return isRunning || isStreaming(detail) ? 'open' : 'final';
+}
+
+export function createMessageRepository(storage: Storage): MessageRepository {
+  storage.applyMigrations(import.meta.dirname);
+  const { database } = storage;
+  const selectById = database.prepare<[string], MessageRow>(`${SELECT_MESSAGES} WHERE id = ?`);
+  const selectBefore = database.prepare<[string, number], MessageRow>(
+    `${SELECT_MESSAGES} WHERE session_id = ? AND position < ? ORDER BY position DESC`,
+  );
+  const selectOpen = database.prepare<[string | null], MessageRow>(
+    `${SELECT_MESSAGES} INDEXED BY unindexed_messages
+     WHERE stage != 'indexed' AND stage = 'open' AND session_id = coalesce(?, session_id)`,
+  );
+  const selectEnd = database.prepare<[string], TimelineEnd>(
+    `SELECT id, position, created_at AS createdAt,
+       (SELECT max(end_offset) FROM reply_chunks WHERE message_id = id) AS streamedLength
+     FROM messages WHERE session_id = ? ORDER BY position DESC LIMIT 1`,
+  );
+  const insert = database.prepare<[MessageRow, string]>(
+    `INSERT INTO messages
+       (id, session_id, position, role, text, image_ref, spoken, created_at, detail, stage)
+     VALUES (:id, :sessionId, :position, :role, :text, :imageRef, :spoken, :createdAt, :detail, ?)`,
+  );
+  const update = database.prepare<[string, string, string, string]>(
+    "UPDATE messages SET text = ?, detail = ?, stage = iif(stage = 'open', ?, stage) WHERE id = ?",
+  );
+  const selectChunks = database
+    .prepare<[string], Buffer>(
+      'SELECT text FROM reply_chunks WHERE message_id = ? ORDER BY end_offset',
+    )
+    .pluck();
+  const insertChunk = database.prepare<[string, number, Buffer]>(
+    'INSERT INTO reply_chunks VALUES (?, ?, ?)',
+  );
+  const deleteChunks = database.prepare<[string]>('DELETE FROM reply_chunks WHERE message_id = ?');
+
+  const joinChunks = (messageId: string): string =>
+    Buffer.concat(selectChunks.all(messageId)).toString('utf16le');
+
+  function toMessage(row: MessageRow): Message {
+    const detail = JSON.parse(row.detail) as MessageDetail;
+    const text = isStreaming(detail) ? joinChunks(row.id) : row.text;
+    return { ...row, text, spoken: row.spoken === 1, detail };
+  }
+
+  const updateMessage: MessageRepository['updateMessage'] = ({ id, text, detail }) =>
+    void update.run(text, JSON.stringify(detail), getStage(detail), id);
+
+  return {
+    findMessage(messageId) {
+      const row = selectById.get(messageId);
+      return row && toMessage(row);
+    },
+    findTimelineEnd: (sessionId) => selectEnd.get(sessionId),
+    iterateMessages: (sessionId, beforePosition = Number.MAX_SAFE_INTEGER) =>
+      Iterator.from(selectBefore.iterate(sessionId, beforePosition)).map(toMessage),
+    listOpenMessages: (sessionId) => selectOpen.all(sessionId).map(toMessage),
+    insertMessage({ spoken, detail, ...fields }) {
+      insert.run(
+        { ...fields, spoken: Number(spoken), detail: JSON.stringify(detail) },
+        getStage(detail),
+      );
+    },
+    updateMessage,
+    insertChunk: (messageId, endOffset, text) =>
+      void insertChunk.run(messageId, endOffset, Buffer.from(text, 'utf16le')),
+    completeReply(id) {
+      updateMessage({ id, text: joinChunks(id), detail: { kind: 'reply', isComplete: true } });
+      deleteChunks.run(id);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import type { ImageAttachment, QueuedPrompt } from '@voice-coding/protocol';
+import type { Storage } from '../../storage/storage.ts';
+
+export interface Prompt extends QueuedPrompt {
+  sessionId: string;
+  state: 'queued' | 'delivered' | 'interrupted';
+  author: 'user' | 'companion';
+  pendingApprovalId: string | null;
+}
+
+export interface PromptRepository {
+  findPrompt: (promptId: string) => Prompt | undefined;
+  /** In delivery order: the companion's notes first, then by arrival. */
+  listPrompts: (sessionId: string, state: Prompt['state']) => Prompt[];
+  listSessionIds: (state: Prompt['state']) => string[];
+  findImage: (promptId: string) => ImageAttachment | undefined;
+  /** Inserts `prompt`, or updates its state and text. */
+  savePrompt: (prompt: Prompt) => void;
+  insertImage: (promptId: string, image: ImageAttachment) => void;
+  deletePrompt: (promptId: string) => void;
+}
+
+type PromptRow = Omit<Prompt, 'spoken'> & { spoken: number };
+
+const SELECT_PROMPTS = `SELECT id, session_id AS sessionId, state, author, text, spoken,
+  image_ref AS imageRef, pending_approval_id AS pendingApprovalId FROM prompts`;
+
+const toPrompt = (row: PromptRow): Prompt => ({ ...row, spoken: row.spoken === 1 });
+
+export function createPromptRepository(storage: Storage): PromptRepository {
+  storage.applyMigrations(import.meta.dirname);
+  const { database } = storage;
+  const selectById = database.prepare<[string], PromptRow>(`${SELECT_PROMPTS} WHERE id = ?`);
+  const selectBySession = database.prepare<[string, string], PromptRow>(
+    `${SELECT_PROMPTS} WHERE session_id = ? AND state = ? ORDER BY author = 'user', queue_order`,
+  );
+  const selectSessionIds = database
+    .prepare<[string], string>('SELECT DISTINCT session_id FROM prompts WHERE state = ?')
+    .pluck();
+  const selectImage = database.prepare<[string], ImageAttachment>(
+    'SELECT mime_type AS mimeType, page_url AS pageUrl, data FROM prompt_images WHERE prompt_id = ?',
+  );
+  const upsert = database.prepare<PromptRow>(
+    `INSERT INTO prompts (id, session_id, state, author, text, image_ref, spoken, pending_approval_id)
+     VALUES (:id, :sessionId, :state, :author, :text, :imageRef, :spoken, :pendingApprovalId)
+     ON CONFLICT (id) DO UPDATE SET state = :state, text = :text`,
+  );
+  const insertImage = database.prepare<[string, ImageAttachment]>(
+    'INSERT INTO prompt_images VALUES (?, :mimeType, :pageUrl, :data)',
+  );
+  const deleteById = database.prepare<[string]>('DELETE FROM prompts WHERE id = ?');
+
+  return {
+    findPrompt: (promptId) => selectById.all(promptId).map(toPrompt)[0],
+    listPrompts: (sessionId, state) => selectBySession.all(sessionId, state).map(toPrompt),
+    listSessionIds: (state) => selectSessionIds.all(state),
+    findImage: (promptId) => selectImage.get(promptId),
+    savePrompt: (prompt) => void upsert.run({ ...prompt, spoken: Number(prompt.spoken) }),
+    insertImage: (promptId, image) => void insertImage.run(promptId, image),
+    deletePrompt: (promptId) => void deleteById.run(promptId),
+  };
+}

@@ -1,0 +1,85 @@
+import type { CreateElicitationResponse } from '@agentclientprotocol/sdk';
+import {
+  CommandError,
+  createUuid,
+  type Question,
+  type QuestionField,
+} from '@voice-coding/protocol';
+import type { AgentPool } from '../agent-pool/index.ts';
+import type { FeatureContext } from '../feature-context.ts';
+import type { MessageService } from '../messages/index.ts';
+import type { SessionService } from '../sessions/index.ts';
+import { encodeAnswers, parseForm, type FormField } from './question-form.ts';
+
+interface OpenQuestion {
+  question: Question;
+  formFields: FormField[];
+  respond: (response: CreateElicitationResponse) => void;
+}
+
+interface QuestionDependencies {
+  sessions: SessionService;
+  agentPool: AgentPool;
+  messages: MessageService;
+}
+
+function formatAnswer({ text, options }: QuestionField, values: string[] = []): string {
+  const labels = values.map(
+    (value) => options.find((option) => option.value === value)?.label ?? value,
+  );
+  return `${text} ${labels.join(', ') || 'Not answered.'}`;
+}
+
+/** Questions are not stored, because none outlives the agent process that asked it. */
+export function registerQuestions(
+  { storage, eventLog, commands, random }: FeatureContext,
+  { sessions, agentPool, messages }: QuestionDependencies,
+): void {
+  const openQuestions = new Map<string, OpenQuestion>();
+
+  function closeQuestion({ id, sessionId }: Question, response: CreateElicitationResponse): void {
+    openQuestions.get(id)?.respond(response);
+    if (openQuestions.delete(id)) eventLog.publish({ type: 'question.resolved', sessionId, id });
+  }
+
+  eventLog.registerSnapshot('questions', () =>
+    Array.from(openQuestions.values(), ({ question }) => question),
+  );
+  agentPool.setHooks({
+    async askQuestion({ id: sessionId }, request, signal) {
+      const formFields = parseForm(request);
+      if (signal.aborted || formFields.length === 0) return { action: 'cancel' };
+      const question = {
+        id: createUuid(random),
+        sessionId,
+        fields: formFields.map(({ field }) => field),
+      };
+      sessions.recordActivity(sessionId, { type: 'questionAsked' });
+      return new Promise((respond) => {
+        openQuestions.set(question.id, { question, formFields, respond });
+        signal.addEventListener('abort', () => closeQuestion(question, { action: 'cancel' }));
+        eventLog.publish({ type: 'question.request', sessionId, question });
+      });
+    },
+  });
+
+  commands.registerTransaction('question.answer', (input) => {
+    const openQuestion = openQuestions.get(input.id);
+    if (!openQuestion) {
+      throw new CommandError(
+        'conflict',
+        `question.answer rejected: question ${input.id} is not open`,
+        'This question was already answered or withdrawn.',
+      );
+    }
+    const { question, formFields } = openQuestion;
+    const answers = new Map(Object.entries(input.answers ?? {}));
+    const response = input.answers
+      ? { action: 'accept', content: encodeAnswers(formFields, answers) }
+      : { action: 'decline' };
+    const lines = question.fields.map((field) => formatAnswer(field, answers.get(field.name)));
+    messages.addNotice(question.sessionId, 'info', lines.join('\n'));
+    storage.runAfterCommit(() => closeQuestion(question, response));
+    return {};
+  });
+}

@@ -1,0 +1,149 @@
+import type { CreateElicitationRequest, ElicitationContentValue } from '@agentclientprotocol/sdk';
+import { CommandError, type QuestionField } from '@voice-coding/protocol';
+import * as z from 'zod';
+
+const BOOLEAN_OPTIONS = [
+  { value: 'true', label: 'Yes', description: null },
+  { value: 'false', label: 'No', description: null },
+];
+
+const titledOptions = z.array(
+  z.object({ const: z.string(), title: z.string(), description: z.string().nullish() }),
+);
+const choicesSchema = z.object({
+  enum: z.array(z.string()).nullish(),
+  oneOf: titledOptions.nullish(),
+  anyOf: titledOptions.nullish(),
+});
+const propertySchema = choicesSchema.extend({
+  type: z.string(),
+  title: z.string().nullish(),
+  description: z.string().nullish(),
+  items: choicesSchema.nullish(),
+});
+type Property = z.infer<typeof propertySchema>;
+
+const formSchema = z.object({
+  requestedSchema: z.object({
+    properties: z.record(z.string(), propertySchema),
+    required: z.array(z.string()).nullish(),
+  }),
+});
+
+/** A field as the app shows it, with what is needed to encode its answer. */
+export interface FormField {
+  field: QuestionField;
+  valueType: string;
+  /** The property that receives an answer which is not one of the options. */
+  freeTextName?: string;
+}
+
+function getOptions(property: Property): QuestionField['options'] {
+  if (property.type === 'boolean') return BOOLEAN_OPTIONS;
+  const choices = property.items ?? property;
+  return (
+    (choices.oneOf ?? choices.anyOf)?.map((option) => ({
+      value: option.const,
+      label: option.title,
+      description: option.description ?? null,
+    })) ??
+    choices.enum?.map((value) => ({ value, label: value, description: null })) ??
+    []
+  );
+}
+
+/** Agents put the question in the form's message, or in the property's title or description. */
+function getQuestionText({ title, description }: Property, message: string): string {
+  const candidates = [title ?? '', description ?? ''].sort(
+    (first, second) => second.length - first.length,
+  );
+  candidates.push(message);
+  return (
+    candidates.find((text) => /[?？]/.test(text)) ??
+    candidates.find((text) => text.includes(' ')) ??
+    message
+  );
+}
+
+/** Converts an elicitation form to fields. Returns none for a request that is not a form. */
+export function parseForm(request: CreateElicitationRequest): FormField[] {
+  const schema = formSchema.safeParse(request).data?.requestedSchema;
+  const formFields: FormField[] = [];
+  for (const [name, property] of Object.entries(schema?.properties ?? {})) {
+    const options = getOptions(property);
+    const isRequired = schema?.required?.includes(name) ?? false;
+    const previous = formFields.at(-1);
+    // Agents express "or type your own answer" as an optional text property named after the choice.
+    const isOwnAnswer = property.type === 'string' && options.length === 0 && !isRequired;
+    if (
+      isOwnAnswer &&
+      previous?.field.options.length &&
+      name.startsWith(`${previous.field.name}_`)
+    ) {
+      previous.field.allowsFreeText = true;
+      previous.freeTextName = name;
+      continue;
+    }
+    const text = getQuestionText(property, request.message);
+    const allowsMultiple = property.type === 'array';
+    formFields.push({
+      field: {
+        name,
+        text,
+        options,
+        allowsMultiple,
+        allowsFreeText: options.length === 0,
+        isRequired,
+      },
+      valueType: property.type,
+    });
+  }
+  return formFields;
+}
+
+function rejectAnswer({ name }: QuestionField, cause: string, userMessage: string): never {
+  throw new CommandError(
+    'invalid_input',
+    `question.answer rejected: field ${name} ${cause}`,
+    userMessage,
+  );
+}
+
+function encodeValue({ field, valueType }: FormField, values: string[]): ElicitationContentValue {
+  if (field.allowsMultiple) return values;
+  if (values.length > 1) rejectAnswer(field, 'takes one value', 'Choose only one option.');
+  const [value = ''] = values;
+  if (valueType === 'boolean') return value === 'true';
+  if (valueType !== 'number' && valueType !== 'integer') return value;
+  const number = Number(value);
+  if (valueType === 'number' ? Number.isFinite(number) : Number.isInteger(number)) return number;
+  return rejectAnswer(
+    field,
+    `takes a value of type ${valueType}`,
+    `Answer with a ${valueType === 'integer' ? 'whole ' : ''}number.`,
+  );
+}
+
+/** Converts the app's answers to the content of an accepted elicitation. Throws `invalid_input`. */
+export function encodeAnswers(
+  formFields: FormField[],
+  answers: ReadonlyMap<string, string[]>,
+): Record<string, ElicitationContentValue> {
+  const entries: [string, ElicitationContentValue][] = [];
+  for (const formField of formFields) {
+    const { field, freeTextName } = formField;
+    const values = answers.get(field.name)?.filter((value) => value.trim() !== '') ?? [];
+    const { choices = [], texts = [] } = Object.groupBy(values, (value) =>
+      field.options.some((option) => option.value === value) ? 'choices' : 'texts',
+    );
+    if (field.isRequired && values.length === 0)
+      rejectAnswer(field, 'is required', 'This question needs an answer.');
+    if (!field.allowsFreeText && texts.length > 0) {
+      rejectAnswer(field, 'takes only its options', 'Choose one of the options.');
+    }
+    const ownValues = freeTextName ? choices : values;
+    if (ownValues.length > 0) entries.push([field.name, encodeValue(formField, ownValues)]);
+    if (freeTextName && texts.length > 0) entries.push([freeTextName, texts.join(', ')]);
+  }
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,131 @@
+import {
+  createEmitter,
+  createUuid,
+  type Dispose,
+  type Session,
+  type SessionStats,
+} from '@voice-coding/protocol';
+import type { AgentService } from '../../agents/index.ts';
+import type { ProcessSupervisor } from '../../processes/index.ts';
+import type { FeatureContext } from '../feature-context.ts';
+import type { ProjectService } from '../projects/index.ts';
+import { createSessionStore, type SessionStore } from './session-store.ts';
+import { createWorktree, removeWorktree } from './worktrees.ts';
+
+type TokenCounts = Pick<SessionStats, 'tokensIn' | 'tokensOut'>;
+type ConversationImporter = (sessionId: string, conversationId: string) => Promise<unknown>;
+
+export interface SessionService extends Pick<
+  SessionStore,
+  'getSession' | 'findSession' | 'listSessions' | 'recordActivity'
+> {
+  updateGitStats: (sessionId: string, stats: Omit<SessionStats, keyof TokenCounts>) => void;
+  addTokens: (sessionId: string, tokens: TokenCounts) => void;
+  /** Resets the status and the token counters, and publishes `session.cleared`. */
+  clearSession: (sessionId: string) => void;
+  /** `listener` runs when a session is created and whenever a device opens it. */
+  onOpened: (listener: (session: Session) => void) => Dispose;
+  /** `importer` attaches a conversation from the agent's own CLI to a new session. */
+  setConversationImporter: (importer: ConversationImporter) => void;
+}
+
+interface SessionDependencies {
+  projects: ProjectService;
+  agents: AgentService;
+  processes: ProcessSupervisor;
+}
+
+export function registerSessions(
+  context: FeatureContext,
+  { projects, agents, processes }: SessionDependencies,
+): SessionService {
+  const { eventLog, commands, random, dataDirectory } = context;
+  const store = createSessionStore(context);
+  const { getSession, findSession, listSessions, recordActivity, updateStats } = store;
+  const opened = createEmitter<[Session]>();
+  let importConversation: ConversationImporter | undefined;
+
+  const listProjectSessions = (projectId: string): Session[] =>
+    listSessions().filter((session) => session.projectId === projectId);
+
+  eventLog.registerSnapshot('sessions', listSessions);
+  projects.onRemoving((project) => {
+    for (const session of listProjectSessions(project.id)) store.removeSession(session.id);
+  });
+
+  commands.registerEffect('session.create', async (input) => {
+    const { projectId, label, conversationId } = input;
+    const projectPath = projects.getProject(projectId).path;
+    const agentId = input.agentId
+      ? agents.getProfile(input.agentId).id
+      : await agents.selectDefaultAgentId(listProjectSessions(projectId).at(-1)?.agentId);
+    const sessionId = createUuid(random);
+    // An agent finds a conversation only in the directory where it was started.
+    const location =
+      input.useWorktree && !conversationId
+        ? await createWorktree(
+            { projectPath, dataDirectory, sessionId, label },
+            await processes.getEnvironment(),
+          )
+        : { workDir: projectPath, worktreePath: null };
+    const session = store.saveSession({ id: sessionId, projectId, agentId, label, ...location });
+    try {
+      if (conversationId) await importConversation?.(sessionId, conversationId);
+    } catch (error) {
+      store.removeSession(sessionId);
+      throw error;
+    }
+    opened.emit(session);
+    return { session };
+  });
+
+  commands.registerRequest('session.open', ({ sessionId }) => {
+    opened.emit(getSession(sessionId));
+    return {};
+  });
+
+  commands.registerRequest('session.read', ({ sessionId }) => {
+    recordActivity(sessionId, { type: 'read' });
+    return {};
+  });
+
+  commands.registerTransaction('session.rename', ({ sessionId, label }) => {
+    store.saveSession({ ...store.getIdentity(sessionId), label });
+    return {};
+  });
+
+  commands.registerEffect('session.delete', async ({ sessionId }) => {
+    const { projectId, worktreePath } = store.getIdentity(sessionId);
+    const projectPath = projects.getProject(projectId).path;
+    store.removeSession(sessionId);
+    if (worktreePath === null) return { retainedWorktreePath: null };
+    // A running process could write to the worktree after git has found it clean.
+    await processes.terminateSessionTrees(sessionId);
+    const isRemoved = await removeWorktree(
+      projectPath,
+      worktreePath,
+      await processes.getEnvironment(),
+    );
+    return { retainedWorktreePath: isRemoved ? null : worktreePath };
+  });
+
+  return {
+    getSession,
+    findSession,
+    listSessions,
+    recordActivity,
+    onOpened: opened.subscribe,
+    setConversationImporter: (importer) => void (importConversation = importer),
+    updateGitStats: (sessionId, stats) => updateStats(sessionId, () => stats),
+    addTokens: (sessionId, tokens) =>
+      updateStats(sessionId, ({ tokensIn, tokensOut }) => ({
+        tokensIn: tokensIn + tokens.tokensIn,
+        tokensOut: tokensOut + tokens.tokensOut,
+      })),
+    clearSession(sessionId) {
+      updateStats(sessionId, () => ({ tokensIn: 0, tokensOut: 0 }));
+      recordActivity(sessionId, { type: 'cleared' });
+      eventLog.publish({ type: 'session.cleared', sessionId });
+    },
+  };
+}

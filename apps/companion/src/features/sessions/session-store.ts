@@ -1,0 +1,79 @@
+import { isDeepStrictEqual } from 'node:util';
+import { CommandError, type Session, type SessionStats } from '@voice-coding/protocol';
+import type { FeatureContext } from '../feature-context.ts';
+import { createSessionRepository, type SessionIdentity } from './session-repository.ts';
+import { applyActivity, toStatusFields, type SessionActivity } from './session-state.ts';
+
+/** Stores each change of a session and publishes it. `get…` functions throw `not_found`. */
+export interface SessionStore {
+  getIdentity: (sessionId: string) => SessionIdentity;
+  getSession: (sessionId: string) => Session;
+  findSession: (sessionId: string) => Session | undefined;
+  listSessions: () => Session[];
+  saveSession: (identity: SessionIdentity) => Session;
+  removeSession: (sessionId: string) => void;
+  /** Has no effect on a removed session. */
+  recordActivity: (sessionId: string, activity: SessionActivity) => void;
+  /** Has no effect on a removed session. */
+  updateStats: (
+    sessionId: string,
+    getChanges: (stats: SessionStats) => Partial<SessionStats>,
+  ) => void;
+}
+
+function throwNotFound(sessionId: string): never {
+  throw new CommandError(
+    'not_found',
+    `sessionId ${sessionId} does not exist`,
+    'This session was deleted.',
+  );
+}
+
+export function createSessionStore({ storage, eventLog, clock }: FeatureContext): SessionStore {
+  const repository = createSessionRepository(storage);
+
+  function findSession(sessionId: string): Session | undefined {
+    const identity = repository.findIdentity(sessionId);
+    const state = repository.findState(sessionId);
+    const stats = repository.findStats(sessionId);
+    if (!identity || !state || !stats) return undefined;
+    const { worktreePath, ...fields } = identity;
+    return { ...fields, hasWorktree: worktreePath !== null, ...toStatusFields(state), ...stats };
+  }
+
+  const getSession = (sessionId: string): Session =>
+    findSession(sessionId) ?? throwNotFound(sessionId);
+
+  return {
+    getIdentity: (sessionId) => repository.findIdentity(sessionId) ?? throwNotFound(sessionId),
+    getSession,
+    findSession,
+    listSessions: () => repository.listSessionIds().map(getSession),
+    saveSession(identity) {
+      repository.saveIdentity(identity, clock.now());
+      const session = getSession(identity.id);
+      eventLog.publish({ type: 'session.update', sessionId: session.id, session });
+      return session;
+    },
+    removeSession(sessionId) {
+      repository.deleteSession(sessionId);
+      eventLog.publish({ type: 'session.removed', sessionId });
+    },
+    recordActivity(sessionId, activity) {
+      const previousState = repository.findState(sessionId);
+      if (!previousState) return;
+      const state = applyActivity(previousState, activity, clock.now());
+      if (isDeepStrictEqual(state, previousState)) return;
+      repository.saveState(sessionId, state);
+      eventLog.publish({ type: 'session.status', sessionId, ...toStatusFields(state) });
+    },
+    updateStats(sessionId, getChanges) {
+      const previousStats = repository.findStats(sessionId);
+      if (!previousStats) return;
+      const stats = { ...previousStats, ...getChanges(previousStats) };
+      if (isDeepStrictEqual(stats, previousStats)) return;
+      repository.saveStats(sessionId, stats);
+      eventLog.publish({ type: 'stats', sessionId, ...stats });
+    },
+  };
+}
