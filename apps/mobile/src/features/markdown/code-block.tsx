@@ -1,6 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Text as NativeText, ScrollView, View } from 'react-native';
 import { createStyles, radius, spacing, Text } from '../../design-system/index.ts';
+import { useTokenStyles } from '../files/code/use-token-styles.ts';
+import { useTokenizer } from '../files/code/use-tokenizer.ts';
+
+/** A block is not virtualised, so its further lines are one plain string. */
+const MAX_HIGHLIGHTED_LINE_COUNT = 150;
 
 export function CodeBlock({ text, language = '' }: { text: string; language?: string }): ReactNode {
   const styles = useStyles();
@@ -13,12 +18,43 @@ export function CodeBlock({ text, language = '' }: { text: string; language?: st
       )}
       <ScrollView horizontal role="group" aria-label="Code" tabIndex={0} style={styles.scroller}>
         <Text selectable variant="code" style={styles.code}>
-          {text}
+          {language === '' ? text : <HighlightedCode language={language} text={text} />}
         </Text>
       </ScrollView>
     </View>
   );
 }
+
+interface CodeProps {
+  language: string;
+  text: string;
+}
+
+function HighlightedCode({ language, text }: CodeProps): ReactNode {
+  const lines = text.split(/^/m, MAX_HIGHLIGHTED_LINE_COUNT);
+  return (
+    <>
+      {lines.map((line, index) => (
+        <HighlightedLine key={index} language={language} text={line} />
+      ))}
+      {text.slice(lines.join('').length)}
+    </>
+  );
+}
+
+const HighlightedLine = memo(function HighlightedLine({ language, text }: CodeProps): ReactNode {
+  const tokenStyles = useTokenStyles();
+  const tokenizeLine = useTokenizer();
+  return tokenizeLine(language, text).map((token, index) =>
+    token.kind === 'plain' ? (
+      token.text
+    ) : (
+      <NativeText key={index} style={tokenStyles[token.kind]}>
+        {token.text}
+      </NativeText>
+    ),
+  );
+});
 
 const useStyles = createStyles(({ colors }) => ({
   well: {

@@ -4,6 +4,7 @@ import { Pressable, Text, View } from 'react-native';
 import { applyOpacity, createStyles, spacing, typography } from '../../../design-system/index.ts';
 import { getCodeSpans } from './code-spans.ts';
 import { findChangedRanges } from './find-changed-ranges.ts';
+import { useTokenStyles } from './use-token-styles.ts';
 import { useTokenizer } from './use-tokenizer.ts';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -38,6 +39,7 @@ export const CodeLine = memo(function CodeLine({
 }: CodeLineProps): ReactNode {
   const { path, lineNumber, kind } = line;
   const styles = useStyles();
+  const tokenStyles = useTokenStyles();
   const tokenizeLine = useTokenizer();
   const text = line.text.slice(0, MAX_DISPLAYED_LINE_LENGTH);
   const changedRanges =
@@ -55,7 +57,9 @@ export const CodeLine = memo(function CodeLine({
       </Text>
       <Text style={styles.code}>
         {getCodeSpans(tokenizeLine(path, text), changedRanges).map((span, index) => {
-          const style = span.isChanged ? changedStyle : span.kind !== 'plain' && styles[span.kind];
+          const style = span.isChanged
+            ? changedStyle
+            : span.kind !== 'plain' && tokenStyles[span.kind];
           return style ? (
             <Text key={index} style={style}>
               {span.text}
@@ -102,9 +106,5 @@ const useStyles = createStyles(({ colors }) => ({
   // Over the line's tint, these add up to 36%.
   addedWords: { backgroundColor: applyOpacity(colors.success, 0.27) },
   removedWords: { backgroundColor: applyOpacity(colors.danger, 0.27) },
-  comment: { color: colors.textMuted },
-  keyword: { color: colors.codeKeyword },
-  literal: { color: colors.codeLiteral },
-  name: { color: colors.accent },
   notice: { color: colors.warning, fontWeight: '600' },
 }));

@@ -71,10 +71,12 @@ function flattenNode(node: SyntaxNode, parentKind: TokenKind): Token[] {
   return node.children.flatMap((child) => flattenNode(child, kind));
 }
 
-/** The texts of the returned tokens concatenate to `text`. */
+/** `path` may also be a language name. The texts of the returned tokens concatenate to `text`. */
 export function tokenizeLine(path: string, text: string): Token[] {
   const extension = splitPath(path).fileName.toLowerCase().split('.').at(-1) ?? '';
-  const grammar = GRAMMAR_EXTENSIONS.find(([, extensions]) => extensions.includes(extension))?.[0];
+  const grammar = GRAMMAR_EXTENSIONS.find(
+    ([{ displayName }, extensions]) => displayName === extension || extensions.includes(extension),
+  )?.[0];
   if (!grammar || text.length > MAX_TOKENIZED_LENGTH) return [{ text, kind: 'plain' }];
   if (grammar !== markdown && BLOCK_COMMENT_LINE.test(text)) return [{ text, kind: 'comment' }];
   refractor.register(grammar);
