@@ -1,5 +1,6 @@
 import { createClient } from '@voice-coding/client';
 import { showHostNotices } from './features/connection/host-notices.ts';
+import { persistedMemoryDrafts } from './features/memory/memory-drafts.ts';
 import { pairDesktopWindow } from './features/pairing/desktop-window-pairing.ts';
 import { persistedLayouts, pruneLayoutsOnRemoval } from './features/panels/layout-store.ts';
 import { persistedSettings } from './features/settings/settings-store.ts';
@@ -14,6 +15,7 @@ export async function startServices(platform: PlatformServices): Promise<Service
     createClient(platform),
     persistStore(persistedSettings, platform),
     persistStore(persistedLayouts, platform),
+    persistStore(persistedMemoryDrafts, platform),
   ]);
   await pairDesktopWindow(client);
   const services = { ...platform, client, queryClient: createQueryClient(client) };

@@ -8,11 +8,16 @@ import { contentKind, filePath, textPage } from './files.ts';
 const scope = z.enum(['workingTree', 'session']);
 export type DiffScope = z.infer<typeof scope>;
 
+/** Relative to the session's directory and inside it, with `/` as the separator. */
+const relativePath = filePath.refine(
+  (path) => !/^([a-z]:)?[/\\]|(^|[/\\])\.\.($|[/\\])/i.test(path),
+  'path is absolute or has a .. segment',
+);
+
 const changedFile = z.object({
-  /** Relative to the session's directory, with `/` as the separator. */
-  path: filePath,
+  path: z.string(),
   /** The path before a rename. */
-  oldPath: filePath.nullable(),
+  oldPath: z.string().nullable(),
   status: z.enum(['added', 'modified', 'deleted', 'renamed']),
   contentKind,
   linesAdded: count,
@@ -32,14 +37,20 @@ export const commands = {
   ),
   /** One page of a file's unified diff, without the file header. A hunk can span pages. */
   'git.diff': defineCommand(
-    { sessionId: id, scope, path: filePath, oldPath: filePath.nullable(), pageIndex: count },
+    {
+      sessionId: id,
+      scope,
+      path: relativePath,
+      oldPath: relativePath.nullable(),
+      pageIndex: count,
+    },
     textPage.shape,
   ),
   /** Commits the current content of `paths` and nothing else. A rename needs both of its paths. */
   'git.commit': defineCommand(
     {
       sessionId: id,
-      paths: z.array(filePath).min(1),
+      paths: z.array(relativePath).min(1),
       message: z.string().trim().min(1).max(MAX_COMMIT_MESSAGE_LENGTH),
     },
     { shortHash: z.string() },

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { createLazyComponent } from '../../design-system/index.ts';
 import { ChatPanel } from '../messages/chat-panel.tsx';
 import type { Tab } from './session-layout.ts';
 
@@ -17,4 +18,10 @@ export const TAB_LABELS: Record<Tab, string> = {
 
 export const PANEL_COMPONENTS: Partial<Record<Tab, ComponentType<PanelProps>>> = {
   chat: ChatPanel,
+  diff: createLazyComponent(() =>
+    import('../git/diff-panel.tsx').then((module) => module.DiffPanel),
+  ),
+  memory: createLazyComponent(() =>
+    import('../memory/memory-panel.tsx').then((module) => module.MemoryPanel),
+  ),
 };

@@ -1,0 +1,96 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Divider,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Sheet,
+  spacing,
+  TextField,
+  Touchable,
+} from '../../design-system/index.ts';
+import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { openFile } from './file-viewer-store.ts';
+import { PathLabel } from './path-label.tsx';
+
+export function FileFinderSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const [query, setQuery] = useState('');
+  const { data, error, refetch } = useCommandQuery(
+    host,
+    'file.find',
+    { sessionId, query },
+    { placeholderData: keepPreviousData, gcTime: 0 },
+  );
+
+  function selectFile(path: string | undefined): void {
+    if (path === undefined) return;
+    onClose();
+    openFile({ sessionId, path });
+  }
+
+  /** The list on screen can still belong to an earlier keystroke. */
+  async function selectBestMatch(): Promise<void> {
+    const result = await refetch({ cancelRefetch: false });
+    selectFile(result.data?.paths[0]);
+  }
+
+  function renderResults(): ReactNode {
+    if (error) return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
+    if (!data) return <LoadingState label="Listing files…" />;
+    if (data.paths.length === 0) {
+      return (
+        <EmptyState
+          icon={FileSearch}
+          title="No matching files"
+          message="Try a shorter part of the name."
+        />
+      );
+    }
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {data.paths.map((path) => (
+          <Touchable key={path} label={path} onPress={() => selectFile(path)} style={styles.result}>
+            <PathLabel path={path} />
+          </Touchable>
+        ))}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Sheet title="Find a file" isScrollable={false} onClose={onClose}>
+      <TextField
+        label="File name"
+        isLabelHidden
+        isCode
+        autoFocus
+        placeholder="File name or path"
+        returnKeyType="go"
+        submitBehavior="submit"
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => void selectBestMatch()}
+        containerStyle={styles.field}
+      />
+      <Divider />
+      <View style={styles.results}>{renderResults()}</View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { padding: spacing.lg, paddingTop: spacing.xs },
+  // A constant height keeps the field still while the results change.
+  results: { height: 420, flexShrink: 1 },
+  result: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    outlineOffset: -2,
+  },
+});

@@ -1,0 +1,105 @@
+import type { CommandResult, DiffScope } from '@voice-coding/protocol';
+import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Banner,
+  Button,
+  createStyles,
+  IconButton,
+  spacing,
+  Text,
+} from '../../design-system/index.ts';
+import { ChangedFileList } from './changed-file-list.tsx';
+import type { HunkPosition } from './diff/diff-rows.ts';
+import { formatFileCount, LineCounts } from './diff/file-summary.tsx';
+import { useFileExpansion } from './use-file-expansion.ts';
+
+interface ChangeReviewProps extends CommandResult<'git.changes'> {
+  scope: DiffScope;
+  focus: HunkPosition | null;
+  /** There is room for two columns of code. */
+  isWide: boolean;
+  /** Absent outside a repository. */
+  onCommit: (() => void) | undefined;
+}
+
+export function ChangeReview({
+  scope,
+  files,
+  omittedFileCount,
+  focus,
+  isWide,
+  onCommit,
+}: ChangeReviewProps): ReactNode {
+  const styles = useStyles();
+  const expansion = useFileExpansion(files, focus?.path);
+  const [prefersSideBySide, setPrefersSideBySide] = useState(true);
+  const hasExpandedFile = files.some((file) => expansion.isExpanded(file.path));
+  return (
+    <>
+      {omittedFileCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatFileCount(omittedFileCount)} not shown`}
+          detail="There are too many untracked files. Add generated ones to .gitignore."
+          style={styles.banner}
+        />
+      )}
+      <ChangedFileList
+        scope={scope}
+        files={files}
+        layout={isWide && prefersSideBySide ? 'sideBySide' : 'unified'}
+        expansion={expansion}
+        focus={focus}
+      />
+      <View style={styles.bar}>
+        <View style={styles.totals}>
+          <Text variant="label" color="textSecondary">
+            {formatFileCount(files.length)}
+          </Text>
+          <LineCounts
+            linesAdded={files.reduce((sum, file) => sum + file.linesAdded, 0)}
+            linesRemoved={files.reduce((sum, file) => sum + file.linesRemoved, 0)}
+          />
+        </View>
+        {isWide && (
+          <IconButton
+            label={prefersSideBySide ? 'Show unified diff' : 'Show side-by-side diff'}
+            icon={prefersSideBySide ? Rows2 : Columns2}
+            onPress={() => setPrefersSideBySide(!prefersSideBySide)}
+          />
+        )}
+        <IconButton
+          label={hasExpandedFile ? 'Collapse all files' : 'Expand all files'}
+          icon={hasExpandedFile ? ChevronsDownUp : ChevronsUpDown}
+          onPress={() => expansion.setAllExpanded(!hasExpandedFile)}
+        />
+        {onCommit && <Button label="Commit…" isCompact onPress={onCommit} />}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: { margin: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  totals: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { ChangedFile, DiffScope } from '@voice-coding/protocol';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useSessionScope } from '../../services/index.ts';
+import type { SourceLine } from '../files/code/code-line.tsx';
+import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
+import { DiffList } from './diff/diff-list.tsx';
+import type { DiffLayout, HunkPosition } from './diff/diff-rows.ts';
+import { createFileDiffLoader } from './file-diff-loader.ts';
+import { FileFooter } from './file-footer.tsx';
+import { FileHeader } from './file-header.tsx';
+import type { FileExpansion } from './use-file-expansion.ts';
+
+interface ChangedFileListProps {
+  scope: DiffScope;
+  files: ChangedFile[];
+  layout: DiffLayout;
+  expansion: FileExpansion;
+  focus: HunkPosition | null;
+}
+
+export function ChangedFileList({
+  scope,
+  files,
+  layout,
+  expansion: { isExpanded, setExpanded },
+  focus,
+}: ChangedFileListProps): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const [commentedLine, setCommentedLine] = useState<SourceLine | null>(null);
+  const { store, loadDiff } = useMemo(
+    () =>
+      createFileDiffLoader(({ path, oldPath }, pageIndex) =>
+        host.channel.request('git.diff', { sessionId, scope, path, oldPath, pageIndex }),
+      ),
+    [host, sessionId, scope],
+  );
+  const diffs = useStore(store);
+
+  const sections = useMemo(
+    () =>
+      files.map((file) => {
+        const { path } = file;
+        const diff = isExpanded(path) && file.contentKind === 'text' ? diffs.get(path) : undefined;
+        const hunks = diff?.hunks ?? [];
+        const hasFooter = isExpanded(path) && (!diff?.isComplete || hunks.length === 0);
+        return { path, file, diff, hunks, hasFooter };
+      }),
+    [files, diffs, isExpanded],
+  );
+
+  // Footers load what scrolls into view. Stale diffs and the focused one load here, one at a time.
+  const outdatedSection = sections.find(({ file, diff, hasFooter }) =>
+    diff
+      ? diff.revision !== file.revision
+      : hasFooter && file.contentKind === 'text' && file.path === focus?.path,
+  );
+  useEffect(() => {
+    if (outdatedSection) void loadDiff(outdatedSection.file);
+  }, [outdatedSection, loadDiff]);
+
+  return (
+    <>
+      <DiffList
+        sections={sections}
+        layout={layout}
+        focus={focus}
+        renderHeader={({ file, path }) => (
+          <FileHeader
+            file={file}
+            isExpanded={isExpanded(path)}
+            onToggle={() => setExpanded(path, !isExpanded(path))}
+          />
+        )}
+        renderFooter={({ file, diff }) => (
+          <FileFooter file={file} diff={diff} loadDiff={loadDiff} />
+        )}
+        onPressLine={setCommentedLine}
+      />
+      {commentedLine && (
+        <LineCommentSheet line={commentedLine} onClose={() => setCommentedLine(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import type { DiffScope } from '@voice-coding/protocol';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import {
+  createStyles,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  LoadingState,
+  SegmentedControl,
+  spacing,
+} from '../../design-system/index.ts';
+import { getErrorText, useSessionScope } from '../../services/index.ts';
+import { FileFinderSheet } from '../files/file-finder-sheet.tsx';
+import type { PanelProps } from '../panels/panel-registry.ts';
+import { ChangeReview } from './change-review.tsx';
+import { CommitSheet } from './commit-sheet.tsx';
+import { diffFocusStore, type DiffFocus } from './diff-navigation.ts';
+import { useChangedFiles } from './use-changed-files.ts';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 800;
+
+const SCOPE_OPTIONS = [
+  { value: 'workingTree', label: 'Working tree' },
+  { value: 'session', label: 'This session' },
+] as const;
+
+const EMPTY_STATE_TEXTS = {
+  workingTree: {
+    title: 'No uncommitted changes',
+    message: 'Ask the agent for a change, then review it here.',
+  },
+  session: {
+    title: 'No edits in this session',
+    message: 'Files appear here as this session’s agent edits them.',
+  },
+};
+
+export function DiffPanel({ isVisible }: PanelProps): ReactNode {
+  const styles = useStyles();
+  const { host, sessionId } = useSessionScope();
+  const isRepository = useStore(host.stores.sessions, (sessions) =>
+    Boolean(sessions.get(sessionId)?.branch),
+  );
+  const [selectedScope, setSelectedScope] = useState<DiffScope>('workingTree');
+  const [openSheet, setOpenSheet] = useState<'finder' | 'commit' | null>(null);
+  const [isWide, setIsWide] = useState(false);
+
+  const focus = useStore(diffFocusStore, (value) =>
+    value?.sessionId === sessionId ? value : null,
+  );
+  const [lastFocus, setLastFocus] = useState<DiffFocus | null>(null);
+  if (focus !== lastFocus) {
+    setLastFocus(focus);
+    if (focus) setSelectedScope(focus.scope);
+  }
+
+  const scope = isRepository ? selectedScope : 'session';
+  const { data: changes, error, refetch } = useChangedFiles(scope, isVisible);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function renderChanges(): ReactNode {
+    if (!changes) {
+      if (!error) return <LoadingState label="Reading changes…" />;
+      return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
+    }
+    if (changes.files.length === 0)
+      return <EmptyState icon={FileCheck} {...EMPTY_STATE_TEXTS[scope]} />;
+    return (
+      <ChangeReview
+        key={scope}
+        {...changes}
+        scope={scope}
+        focus={focus?.scope === scope ? focus : null}
+        isWide={isWide}
+        onCommit={isRepository ? () => setOpenSheet('commit') : undefined}
+      />
+    );
+  }
+
+  return (
+    <View
+      style={styles.panel}
+      onLayout={(event) => setIsWide(event.nativeEvent.layout.width >= MIN_SIDE_BY_SIDE_WIDTH)}
+    >
+      <View style={styles.toolbar}>
+        <SegmentedControl
+          label="Changes to show"
+          options={isRepository ? SCOPE_OPTIONS : SCOPE_OPTIONS.slice(1)}
+          value={scope}
+          onChange={setSelectedScope}
+          style={styles.scopes}
+        />
+        <IconButton label="Find a file" icon={FileSearch} onPress={() => setOpenSheet('finder')} />
+      </View>
+      {renderChanges()}
+      {openSheet === 'finder' && <FileFinderSheet onClose={closeSheet} />}
+      {openSheet === 'commit' && (
+        <CommitSheet suggestedFiles={changes?.files ?? []} onClose={closeSheet} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  panel: { flex: 1 },
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingRight: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  scopes: { flex: 1, maxWidth: 320 },
+}));

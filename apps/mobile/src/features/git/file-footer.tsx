@@ -1,0 +1,59 @@
+import type { ChangedFile } from '@voice-coding/protocol';
+import { useEffect, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Button, createStyles, spacing, Text, useTheme } from '../../design-system/index.ts';
+import { getErrorText } from '../../services/index.ts';
+import { describeContent } from '../files/describe-content.ts';
+import { ESTIMATED_LINE_HEIGHT_PX } from './diff/diff-list.tsx';
+import type { FileDiffLoader, LoadedDiff } from './file-diff-loader.ts';
+
+const MAX_PLACEHOLDER_LINE_COUNT = 20;
+
+interface FileFooterProps {
+  file: ChangedFile;
+  diff: LoadedDiff | undefined;
+  loadDiff: FileDiffLoader['loadDiff'];
+}
+
+function getNotice(file: ChangedFile, diff: LoadedDiff | undefined): string | null {
+  if (file.contentKind !== 'text') return describeContent(file);
+  if (diff?.error) return getErrorText(diff.error);
+  if (!diff?.isComplete) return null;
+  return file.byteCount === 0 ? 'Empty file' : 'No lines changed';
+}
+
+/** Says why a file has no lines, or loads its next page once the list has scrolled near it. */
+export function FileFooter({ file, diff, loadDiff }: FileFooterProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const notice = getNotice(file, diff);
+  useEffect(() => {
+    if (notice === null) void loadDiff(file);
+  }, [notice, file, diff, loadDiff]);
+
+  if (notice !== null) {
+    return (
+      <View style={[styles.footer, styles.notice]}>
+        <Text variant="label" color="textMuted" style={styles.text}>
+          {notice}
+        </Text>
+        {Boolean(diff?.error) && (
+          <Button label="Try again" variant="plain" isCompact onPress={() => void loadDiff(file)} />
+        )}
+      </View>
+    );
+  }
+  // The placeholder's height limits how many files load at once.
+  const lineCount = Math.min(file.linesAdded + file.linesRemoved, MAX_PLACEHOLDER_LINE_COUNT);
+  return (
+    <View style={[styles.footer, { minHeight: lineCount * ESTIMATED_LINE_HEIGHT_PX }]}>
+      <ActivityIndicator aria-label={`Loading ${file.path}`} color={colors.accent} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  footer: { padding: spacing.md },
+  notice: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,63 @@
+import { sendMessage, type Host } from '@voice-coding/client';
+import type { Task } from '@voice-coding/protocol';
+import type { ReactNode } from 'react';
+import {
+  ListRow,
+  Section,
+  Sheet,
+  showToast,
+  StatusIndicator,
+  Text,
+} from '../../design-system/index.ts';
+import { openSession } from '../../navigation/navigation.ts';
+import { useItems } from '../../services/index.ts';
+import { describeRefusal } from '../prompts/describe-refusal.ts';
+import { getSessionIndicator } from '../sessions/session-status.ts';
+
+interface SendTaskSheetProps {
+  host: Host;
+  task: Task;
+  onClose: () => void;
+}
+
+function formatTaskPrompt({ id, description }: Task): string {
+  return `${description}\n\nWhen this is done, call resolve_task with the id ${id}.`;
+}
+
+export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): ReactNode {
+  const sessions = useItems(
+    host.stores.sessions,
+    (session) => session.projectId === task.projectId,
+  );
+  const questions = useItems(host.stores.questions);
+
+  function sendTask(sessionId: string): void {
+    const result = sendMessage(host, { sessionId, text: formatTaskPrompt(task) });
+    if (result.ok) {
+      onClose();
+      openSession({ hostId: host.id, sessionId });
+    } else showToast(describeRefusal(result.reason), 'danger');
+  }
+
+  return (
+    <Sheet title="Send to a session" onClose={onClose}>
+      <Text color="textSecondary" numberOfLines={3}>
+        {sessions.length > 0
+          ? task.description
+          : 'This project has no sessions yet. Start one, then send the task to it.'}
+      </Text>
+      {sessions.length > 0 && (
+        <Section title="Sessions">
+          {sessions.map((session) => (
+            <ListRow
+              key={session.id}
+              title={session.label}
+              accessory={<StatusIndicator {...getSessionIndicator(session, questions)} />}
+              onPress={() => sendTask(session.id)}
+            />
+          ))}
+        </Section>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import { useLocalSearchParams, Redirect } from 'expo-router';
+import type { Host } from '@voice-coding/client';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button, EmptyState, Header, Screen } from '../../design-system/index.ts';
+import { goBack } from '../../navigation/navigation.ts';
+import { useHost, useItems } from '../../services/index.ts';
+import { TaskList } from './task-list.tsx';
+import { NewTaskSheet } from './task-sheet.tsx';
+
+function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): ReactNode {
+  const projectName = useStore(host.stores.projects, (projects) => projects.get(projectId)?.name);
+  const tasks = useItems(host.stores.tasks, (task) => task.projectId === projectId);
+  const [isCreating, setIsCreating] = useState(false);
+  const newTaskButton = (
+    <Button
+      label="New task"
+      icon={Plus}
+      variant="plain"
+      isCompact
+      onPress={() => setIsCreating(true)}
+    />
+  );
+  return (
+    <Screen
+      layout="column"
+      header={
+        <Header title="Tasks" subtitle={projectName} onBack={goBack} actions={newTaskButton} />
+      }
+    >
+      {tasks.length > 0 ? (
+        <TaskList host={host} tasks={tasks} />
+      ) : (
+        <EmptyState
+          icon={ListTodo}
+          title="No tasks yet"
+          message="Add one here, or say “add to tasks” in a session. Agents can add and resolve tasks too."
+        />
+      )}
+      {isCreating && (
+        <NewTaskSheet host={host} projectId={projectId} onClose={() => setIsCreating(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function TasksScreen(): ReactNode {
+  const { hostId, projectId } = useLocalSearchParams<{ hostId: string; projectId: string }>();
+  const host = useHost(hostId);
+  return host ? <ProjectTasks host={host} projectId={projectId} /> : <Redirect href="/" />;
+}
