@@ -9,12 +9,17 @@ import { registerAgentPool } from './features/agent-pool/index.ts';
 import { registerApprovals } from './features/approvals/index.ts';
 import { registerControls } from './features/controls/index.ts';
 import type { FeatureContext } from './features/feature-context.ts';
+import { registerFiles } from './features/files/index.ts';
+import { registerGit } from './features/git/index.ts';
+import { registerMcp } from './features/mcp/index.ts';
+import { registerMemory } from './features/memory/index.ts';
 import { registerMessages } from './features/messages/index.ts';
 import { registerPairing } from './features/pairing/index.ts';
 import { registerProjects } from './features/projects/index.ts';
 import { registerPrompts } from './features/prompts/index.ts';
 import { registerQuestions } from './features/questions/index.ts';
 import { registerSessions } from './features/sessions/index.ts';
+import { registerTasks } from './features/tasks/index.ts';
 import type { Logger } from './logging/logger.ts';
 import type { Environment } from './processes/environment.ts';
 import { registerProcesses } from './processes/index.ts';
@@ -77,6 +82,11 @@ export function createCompanion(options: CompanionOptions): Companion {
   const prompts = registerPrompts(context, { sessions, agentPool, messages, controls });
   registerApprovals(context, { agents, sessions, agentPool, messages, prompts });
   registerQuestions(context, { sessions, agentPool, messages });
+  const mcp = registerMcp(context, agentPool);
+  registerTasks(context, { projects, sessions, mcp });
+  registerMemory(context, { projects, sessions, agents });
+  registerFiles(context, { sessions, processes });
+  registerGit(context, { sessions, processes, agentPool });
   // Disposed first, so that no command reaches a feature that has shut down.
   resources.defer(transport.close);
 

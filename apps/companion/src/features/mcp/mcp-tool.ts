@@ -1,6 +1,9 @@
 import type { CallToolResult } from '@modelcontextprotocol/sdk/types.js';
 import type * as z from 'zod';
 
+/** Agents prefix each tool name with it. */
+export const MCP_SERVER_NAME = 'companion';
+
 export interface McpToolContext {
   /** The session whose token authenticated the call. */
   sessionId: string;

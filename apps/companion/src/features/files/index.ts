@@ -1,0 +1,71 @@
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { CommandError, MAX_FILE_CONTENT_BYTES, type ContentKind } from '@voice-coding/protocol';
+import type { ProcessSupervisor } from '../../processes/index.ts';
+import type { FeatureContext } from '../feature-context.ts';
+import type { SessionService } from '../sessions/index.ts';
+import { createExpiringCache } from './expiring-cache.ts';
+import { listProjectFiles } from './list-project-files.ts';
+import { findProjectFile } from './project-path.ts';
+import { rankPaths } from './rank-paths.ts';
+import { createTextPager } from './text-pager.ts';
+
+/** Long enough for typing one query. */
+const FILE_LIST_LIFETIME_MS = 10_000;
+/** As in git, a file is binary if it has a NUL byte within this prefix. */
+const BINARY_PROBE_BYTES = 8000;
+
+async function getContentKind(realPath: string, byteCount: number): Promise<ContentKind> {
+  if (byteCount > MAX_FILE_CONTENT_BYTES) return 'oversized';
+  const prefix = await buffer(createReadStream(realPath, { end: BINARY_PROBE_BYTES - 1 }));
+  return prefix.includes(0) ? 'binary' : 'text';
+}
+
+export function registerFiles(
+  context: FeatureContext,
+  { sessions, processes }: { sessions: SessionService; processes: ProcessSupervisor },
+): void {
+  const { commands, clock, onShutdown } = context;
+  const readTextPage = createTextPager(context);
+  const fileLists = createExpiringCache<string[]>(clock, FILE_LIST_LIFETIME_MS);
+  onShutdown(fileLists.clear);
+
+  commands.registerRequest('file.read', async ({ sessionId, path, pageIndex }) => {
+    const file = findProjectFile(sessions.getSession(sessionId).workDir, path);
+    if (!file) {
+      throw new CommandError(
+        'forbidden',
+        `file.read rejected: path ${path} is outside the directory of sessionId ${sessionId}`,
+        'This file is outside the project, so it can’t be opened here.',
+      );
+    }
+    const { realPath, stats } = file;
+    if (!stats?.isFile()) {
+      throw new CommandError(
+        'not_found',
+        `file.read rejected: path ${path} is not a regular file`,
+        `There is no file at ${path}.`,
+      );
+    }
+    const contentKind = await getContentKind(realPath, stats.size);
+    const page = await readTextPage(realPath, pageIndex, async () =>
+      contentKind === 'text' ? new TextDecoder().decode(await readFile(realPath)) : '',
+    );
+    return { contentKind, byteCount: stats.size, ...page };
+  });
+
+  commands.registerRequest('file.find', async ({ sessionId, query }) => {
+    const { workDir } = sessions.getSession(sessionId);
+    // The finder opens with an empty query, which therefore lists the files again.
+    let paths = query === '' ? undefined : fileLists.get(workDir);
+    if (!paths) {
+      paths = await listProjectFiles({
+        directory: workDir,
+        environment: await processes.getEnvironment(),
+      });
+      fileLists.set(workDir, paths);
+    }
+    return { paths: rankPaths(paths, query) };
+  });
+}

@@ -1,0 +1,9 @@
+-- Each file's content before a session first edited it.
+CREATE TABLE baselines (
+  session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+  -- Relative to the session's directory.
+  path TEXT NOT NULL,
+  -- NULL if the session created the file.
+  content BLOB,
+  PRIMARY KEY (session_id, path)
+) STRICT;

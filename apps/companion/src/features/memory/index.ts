@@ -1,0 +1,97 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { CommandError, type MemoryTarget } from '@voice-coding/protocol';
+import type { AgentService } from '../../agents/index.ts';
+import type { FeatureContext } from '../feature-context.ts';
+import type { ProjectService } from '../projects/index.ts';
+import type { SessionService } from '../sessions/index.ts';
+import {
+  assertMemorySize,
+  readMemoryFile,
+  writeMemoryFile,
+  type StoredMemory,
+} from './memory-file.ts';
+import { createMemorySubscriber, type MemoryLocation } from './memory-subscriptions.ts';
+import { toEditorText } from './text-format.ts';
+
+interface MemoryDependencies {
+  projects: ProjectService;
+  sessions: SessionService;
+  agents: AgentService;
+}
+
+/** Without a session or a name, selects the first memory file that exists in the project. */
+function locateMemoryFile(
+  { projects, sessions, agents }: MemoryDependencies,
+  { projectId, sessionId, fileName }: MemoryTarget,
+): MemoryLocation {
+  const project = projects.getProject(projectId);
+  const session = sessionId === undefined ? undefined : sessions.getSession(sessionId);
+  if (session && session.projectId !== projectId) {
+    throw new CommandError(
+      'invalid_input',
+      `sessionId ${session.id} is not in projectId ${projectId}`,
+    );
+  }
+  const directory = session?.workDir ?? project.path;
+  const allowedNames = agents.listMemoryFileNames();
+  fileName ??= session
+    ? agents.getMemoryFileName(session.agentId)
+    : (allowedNames.find((name) => existsSync(join(directory, name))) ?? allowedNames[0] ?? '');
+  if (!allowedNames.includes(fileName)) {
+    throw new CommandError(
+      'invalid_input',
+      `fileName ${fileName} is not one of ${allowedNames.join(', ')}`,
+    );
+  }
+  return { projectId, directory, fileName };
+}
+
+export function registerMemory({ commands }: FeatureContext, services: MemoryDependencies): void {
+  const subscribeToChanges = createMemorySubscriber();
+  let previousUpdate: Promise<unknown> = Promise.resolve();
+
+  /** Updates run one at a time, so that each one sees what the previous one wrote. */
+  function updateMemoryFile(
+    input: MemoryTarget & { text: string },
+    getNewText: (currentText: string, memory: StoredMemory) => string,
+  ): Promise<{ memoryVersion: number }> {
+    const { directory, fileName } = locateMemoryFile(services, input);
+    assertMemorySize(fileName, Buffer.byteLength(input.text));
+    const update = previousUpdate.then(async () => {
+      const memory = await readMemoryFile(directory, fileName);
+      const newText = getNewText(toEditorText(memory.fileText), memory);
+      return { memoryVersion: await writeMemoryFile(memory, newText) };
+    });
+    previousUpdate = Promise.allSettled([update]);
+    return update;
+  }
+
+  commands.registerRequest('memory.read', async (target, { device }) => {
+    const location = locateMemoryFile(services, target);
+    if (device) subscribeToChanges(device.connection, location);
+    const { directory, fileName } = location;
+    const { fileText, memoryVersion } = await readMemoryFile(directory, fileName);
+    return { fileName, memoryText: toEditorText(fileText), memoryVersion };
+  });
+
+  commands.registerEffect('memory.save', (input, { device }) =>
+    updateMemoryFile(input, (_currentText, { fileName, memoryVersion }) => {
+      const { projectId, text, baseVersion } = input;
+      if (baseVersion === memoryVersion) return text;
+      device?.connection.sendEvent({ type: 'memory.conflict', projectId, fileName, memoryVersion });
+      throw new CommandError(
+        'conflict',
+        `memory.save rejected: baseVersion ${baseVersion} does not match memoryVersion ${memoryVersion}`,
+        'This file changed on your desktop.',
+      );
+    }),
+  );
+
+  commands.registerEffect('memory.append', (input) =>
+    updateMemoryFile(input, (currentText) => {
+      const separator = currentText === '' || currentText.endsWith('\n') ? '' : '\n';
+      return `${currentText}${separator}- ${input.text}\n`;
+    }),
+  );
+}
