@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
-import { ctx as routeContext } from 'expo-router/_ctx';
 import { useEffect, useState, type ComponentType } from 'react';
 import { ErrorState, ThemeContext, useSystemTheme } from './design-system/index.ts';
 import { KeyboardProvider } from './platform/keyboard';
 import { getPageUrl } from './platform/page-location';
+import { routeContext } from './route-context.ts';
 import { ServicesContext, type PlatformServices, type Services } from './services/services.ts';
 import { startServices } from './start-services.ts';
 
