@@ -6,9 +6,11 @@ import { startReplyReader } from '../announcements/reply-reader.ts';
 import { createReadoutPlayer } from '../playback/readout-player.ts';
 import { correctTranscript } from '../vocabulary/correct-transcript.ts';
 import { startVocabularyLoader } from '../vocabulary/vocabulary-loader.ts';
+import { cancelTurn } from './cancel-turn.ts';
 import { createConversationContext } from './conversation-context.ts';
 import { startDictation } from './dictation.ts';
 import { createFollowUp } from './follow-up.ts';
+import { getVisibleSession } from './hosted-session.ts';
 import { startMicrophone, type Microphone } from './microphone.ts';
 import type { ConversationPorts } from './ports.ts';
 import { createUtteranceRouter } from './utterance-router.ts';
@@ -17,7 +19,11 @@ import { startVoiceCheck } from './voice-check.ts';
 /** What the user can do by touch. Everything else follows from the ports. */
 export interface Conversation {
   stopSpeaking: () => void;
+  /** Also stops speaking. */
+  stopAgent: () => void;
   resumeReadout: () => void;
+  /** Demonstrates the selected voice. */
+  speakSample: () => void;
   setListeningPaused: (isPaused: boolean) => void;
   /** Opens the recognizer again, after a tap, a permission change or a download. */
   restartListening: () => void;
@@ -66,6 +72,12 @@ export function startConversation(ports: ConversationPorts): Conversation {
 
   return {
     stopSpeaking: player.stopSpeaking,
+    stopAgent() {
+      player.stopSpeaking();
+      const target = getVisibleSession(ports);
+      if (target) void cancelTurn(context, target);
+    },
+    speakSample: () => context.sayAnswer(['This is how replies will sound.']),
     resumeReadout: () => player.setPaused(false),
     setListeningPaused,
     restartListening: microphone.restart,

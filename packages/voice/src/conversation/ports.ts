@@ -117,6 +117,7 @@ export interface ConversationPorts {
   diffs: DiffPort;
   /** Returns the user's text for a refusal, or null once the message is in the outbox. */
   sendMessage: (hostId: string, message: CommandInput<'user.message'>) => string | null;
+  /** Clamps `rate` to the range of the setting. */
   setSpeechRate: (rate: number) => void;
   getErrorText: (error: unknown) => string;
   updateStatus: (changes: Partial<ConversationStatus>) => void;

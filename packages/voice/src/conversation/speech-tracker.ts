@@ -4,7 +4,7 @@ import type { ConversationContext } from './conversation-context.ts';
 import type { SessionKey } from './ports.ts';
 
 /** The state of the app when the user began to speak. */
-export interface SpeechOrigin {
+interface SpeechOrigin {
   session: SessionKey | null;
   isInListeningInterval: boolean;
 }
@@ -20,29 +20,22 @@ export function createSpeechTracker(
   { player, screen, updateStatus }: ConversationContext,
   handlers: SpeechHandlers,
 ): (event: Exclude<ListenerEvent, { type: 'availability' }>) => void {
-  /** Oldest first: the next utterance can begin while the previous one is being recognised. */
-  let speech: { origin: SpeechOrigin; isConfirmed: boolean; releaseHold: Dispose }[] = [];
+  let speech: { origin: SpeechOrigin; releaseHold: Dispose } | null = null;
 
-  function setOnset(isActive: boolean): void {
-    const candidate = speech.find(({ isConfirmed }) => !isConfirmed);
-    if (isActive && !candidate) {
-      const origin = {
-        session: screen.visibleSession.getState(),
-        isInListeningInterval: player.output.isInListeningInterval(),
-      };
-      speech.push({ origin, isConfirmed: false, releaseHold: player.hold() });
-    } else if (!isActive && candidate) {
-      speech = speech.filter((item) => item !== candidate);
-      candidate.releaseHold();
-    }
+  function startSpeech(): void {
+    const session = screen.visibleSession.getState();
+    const isInListeningInterval = player.output.isInListeningInterval();
+    speech ??= { origin: { session, isInListeningInterval }, releaseHold: player.hold() };
   }
 
-  function endSpeech(deliver: (origin: SpeechOrigin) => void): void {
-    const endedSpeech = speech.shift();
-    if (!endedSpeech) return;
-    deliver(endedSpeech.origin);
+  function endSpeech(deliver?: (origin: SpeechOrigin) => void): void {
+    if (!speech) return;
+    const { origin, releaseHold } = speech;
+    speech = null;
+    // The onset of speech that began during this recognition is delivered next, in the same tick.
+    void Promise.resolve().then(releaseHold);
+    deliver?.(origin);
     updateStatus({ partialTranscript: '' });
-    endedSpeech.releaseHold();
   }
 
   return (event) => {
@@ -54,11 +47,11 @@ export function createSpeechTracker(
         updateStatus({ partialTranscript: event.transcript });
         break;
       case 'onset':
-        setOnset(event.isActive);
+        if (event.isActive) startSpeech();
+        else endSpeech();
         break;
       case 'speechStart':
-        setOnset(true);
-        speech = speech.map((item) => ({ ...item, isConfirmed: true }));
+        startSpeech();
         break;
       case 'utterance':
         endSpeech((origin) => handlers.onUtterance(event.utterance, origin));

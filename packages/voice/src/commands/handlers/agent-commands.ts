@@ -1,5 +1,6 @@
+import { cancelTurn } from '../../conversation/cancel-turn.ts';
 import { getDraft } from '../../conversation/dictation.ts';
-import { hasActiveTurn, type HostedSession } from '../../conversation/hosted-session.ts';
+import { hasActiveTurn } from '../../conversation/hosted-session.ts';
 import type { CommandContext, CommandHandlers, CommandRequest } from './command-handler.ts';
 
 const STOP_READOUT_WINDOW_MS = 3000;
@@ -34,25 +35,12 @@ async function withdrawLastMessage(request: CommandRequest): Promise<boolean> {
 export function createAgentCommands(context: CommandContext): CommandHandlers<'Agent'> {
   const { player } = context;
 
-  async function cancelTurn({ host, session }: HostedSession): Promise<void> {
-    try {
-      const { wasRunning } = await host.channel.request('session.cancel', {
-        sessionId: session.id,
-      });
-      player.remove((readout) => readout.priority === 'reply' && readout.sessionId === session.id);
-      context.sayFeedback(wasRunning ? 'The agent has stopped.' : 'The agent is not running.');
-    } catch (error) {
-      context.sayError(error);
-      context.sayFeedback('The agent may still be running.');
-    }
-  }
-
   return {
-    'stop the agent': cancelTurn,
+    'stop the agent': (request) => cancelTurn(context, request),
     async stop(request) {
       const readoutEndedAt = player.getLastReadout()?.endedAt ?? -Infinity;
       if (request.startedAt - readoutEndedAt > STOP_READOUT_WINDOW_MS) {
-        await cancelTurn(request);
+        await cancelTurn(context, request);
       } else if (player.getQueue().some(player.isControllable)) {
         player.remove(player.isControllable);
       } else if (hasActiveTurn(request.session)) {
@@ -62,7 +50,7 @@ export function createAgentCommands(context: CommandContext): CommandHandlers<'A
     async 'scratch that'(request) {
       if (removeFromDraft(request)) context.sayFeedback('Removed from the draft.');
       else if (await withdrawLastMessage(request)) context.sayFeedback('Message withdrawn.');
-      else await cancelTurn(request);
+      else await cancelTurn(context, request);
     },
   };
 }

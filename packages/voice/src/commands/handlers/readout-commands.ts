@@ -1,18 +1,15 @@
 import { findFirstReadout } from '../../playback/readout-queue.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 
-const MIN_SPEECH_RATE = 0.5;
-const MAX_SPEECH_RATE = 2;
-const SPEECH_RATE_STEP = 0.25;
+const SPEECH_RATE_STEP = 0.2;
 
 export function createReadoutCommands(context: CommandContext): CommandHandlers<'Readout'> {
   const { player, settings } = context;
 
   function changeRate(step: number, confirmation: string, limitText: string): void {
     const { speechRate } = settings.getState();
-    const rate = Math.min(MAX_SPEECH_RATE, Math.max(MIN_SPEECH_RATE, speechRate + step));
-    context.setSpeechRate(rate);
-    context.sayFeedback(rate === speechRate ? limitText : confirmation);
+    context.setSpeechRate(speechRate + step);
+    context.sayFeedback(settings.getState().speechRate === speechRate ? limitText : confirmation);
     player.setPaused(false);
   }
 

@@ -1,0 +1,1 @@
+export { VoiceHelpScreen as default } from '../features/voice/voice-help-screen.tsx';

@@ -1,0 +1,101 @@
+import type { ConversationStatus } from '@voice-coding/voice';
+import type { LucideIcon } from 'lucide-react-native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useStore } from 'zustand';
+import type { ColorName } from '../../design-system/index.ts';
+import { useServices } from '../../services/index.ts';
+import { updateSettings } from '../settings/settings-store.ts';
+import type { VoiceService } from './voice-service.ts';
+
+interface VoiceState {
+  label: string;
+  icon: LucideIcon;
+  color: ColorName;
+  /** Shown while there is no caption. */
+  hint: string;
+  /** What a tap on the indicator does. */
+  action?: { label: string; run: (voice: VoiceService) => void };
+}
+
+const IDLE = { label: 'Idle', icon: MicOff, color: 'textMuted' } as const;
+const LISTENING = { label: 'Listening', icon: Mic, color: 'accent' } as const;
+
+const VOICE_STATES = {
+  speaking: {
+    label: 'Speaking',
+    icon: Volume2,
+    color: 'text',
+    hint: 'Tap to stop.',
+    action: { label: 'Stop speaking', run: (voice) => voice.stopSpeaking() },
+  },
+  listening: { ...LISTENING, hint: 'Just talk, or say “voice help”.' },
+  readoutPaused: {
+    ...LISTENING,
+    hint: 'Readout paused. Tap or say “keep reading”.',
+    action: { label: 'Keep reading', run: (voice) => voice.resumeReadout() },
+  },
+  listeningPaused: {
+    label: 'Paused',
+    icon: Pause,
+    color: 'warning',
+    hint: 'Tap or say “resume listening”.',
+    action: { label: 'Resume listening', run: (voice) => voice.setListeningPaused(false) },
+  },
+  off: {
+    ...IDLE,
+    hint: 'The microphone is off. Tap to talk.',
+    action: { label: 'Start listening', run: () => updateSettings({ microphone: true }) },
+  },
+  needsGesture: {
+    label: 'Tap to start',
+    icon: Play,
+    color: 'warning',
+    hint: 'Your browser needs one tap before it can listen and speak.',
+    action: { label: 'Start listening', run: (voice) => voice.restartListening() },
+  },
+  loading: { label: 'Loading', icon: Hourglass, color: 'textMuted', hint: 'Preparing speech on this device…' },
+  suspended: { ...IDLE, hint: 'Audio was interrupted. Listening resumes by itself.' },
+  unavailable: { ...IDLE, hint: 'Voice input isn’t available.' },
+} satisfies Record<string, VoiceState>;
+
+type VoiceStateName = keyof typeof VOICE_STATES;
+
+function getStateName(status: ConversationStatus): VoiceStateName {
+  if (status.isSpeaking) return 'speaking';
+  switch (status.availability?.status) {
+    case undefined:
+      return 'off';
+    case 'ready':
+      if (status.isListeningPaused) return 'listeningPaused';
+      return status.hasPausedReadout ? 'readoutPaused' : 'listening';
+    case 'loading':
+    case 'needsGesture':
+    case 'suspended':
+      return status.availability.status;
+    default:
+      return 'unavailable';
+  }
+}
+
+export function useVoiceStatus<Value>(select: (status: ConversationStatus) => Value): Value {
+  return useStore(useServices().voice.status, select);
+}
+
+export function useVoiceState(): VoiceState & { name: VoiceStateName } {
+  const name = useVoiceStatus(getStateName);
+  return { ...VOICE_STATES[name], name };
+}
+
+/** Returns the sentence being read, or the last `maxLength` characters of what the user is saying. */
+export function useCaption(maxLength: number): string {
+  return useVoiceStatus(({ isSpeaking, sentence, partialTranscript, isListeningPaused }) => {
+    if (isSpeaking || isListeningPaused) return sentence;
+    if (partialTranscript.length <= maxLength) return partialTranscript;
+    return `…${partialTranscript.slice(-maxLength).replace(/^\S* /, '')}`;
+  });
+}

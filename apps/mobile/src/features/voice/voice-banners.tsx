@@ -1,0 +1,75 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ComponentProps, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '../../design-system/index.ts';
+import { showErrorToast, useServices } from '../../services/index.ts';
+import { updateSettings } from '../settings/settings-store.ts';
+import { useVoiceStatus } from './use-voice-state.ts';
+
+const VOICE_INSTALLATION_TEXT = Platform.select({
+  ios: 'Download one in Settings › Accessibility › Spoken Content › Voices.',
+  android: 'Install one in Settings › Accessibility › Text-to-speech output.',
+  default:
+    'Add one in your system’s speech settings (on Linux, install speech-dispatcher and espeak-ng), then restart the browser.',
+});
+
+function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
+  const { speech, voice } = useServices();
+  const { openSystemSettings, downloadOfflineModel } = speech.recognizer;
+  const retryAction = { label: 'Try again', onPress: voice.restartListening };
+
+  function downloadModel(): void {
+    downloadOfflineModel?.(voice.settings.getState().language).then(voice.restartListening, showErrorToast);
+  }
+
+  switch (useVoiceStatus(({ availability }) => availability?.status)) {
+    case 'permissionDenied': {
+      const message = 'Microphone access is denied';
+      if (!openSystemSettings) {
+        const detail = 'Allow it in the site settings beside the address bar, or type instead.';
+        return { message, detail, actions: [retryAction] };
+      }
+      return {
+        message,
+        detail: 'Allow the microphone and speech recognition, or type instead.',
+        actions: [{ label: 'Open settings', onPress: () => void openSystemSettings().catch(showErrorToast) }],
+      };
+    }
+    case 'unsupported':
+      return { message: 'On-device speech not supported; use text' };
+    case 'needsModelDownload':
+      return {
+        message: 'On-device speech not supported; use text',
+        detail: 'This phone can add it with a one-time language download.',
+        actions: [{ label: 'Download', onPress: downloadModel }],
+      };
+    case 'noMicrophone':
+      return { message: 'No microphone found', detail: 'Connect one, or type instead.', actions: [retryAction] };
+    default:
+      return null;
+  }
+}
+
+/** Says why the app cannot listen or speak. */
+export function VoiceBanners(): ReactNode {
+  const problem = useRecognizerProblem();
+  const readouts = useStore(useServices().voice.settings, (settings) => settings.readouts);
+  const hasOfflineVoice = useVoiceStatus((status) => status.hasOfflineVoice);
+  return (
+    <>
+      {problem && (
+        <Banner {...problem} tone="warning" icon={MicOff} onDismiss={() => updateSettings({ microphone: false })} />
+      )}
+      {readouts && !hasOfflineVoice && (
+        <Banner
+          icon={VolumeX}
+          message="No offline voice, so replies aren’t read aloud"
+          detail={VOICE_INSTALLATION_TEXT}
+          actions={[{ label: 'Turn off readouts', onPress: () => updateSettings({ readouts: false }) }]}
+        />
+      )}
+    </>
+  );
+}

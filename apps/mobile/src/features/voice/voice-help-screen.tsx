@@ -1,0 +1,35 @@
+import { COMMAND_GROUPS } from '@voice-coding/voice';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Banner, Header, ListRow, Screen, Section, Text } from '../../design-system/index.ts';
+import { goBack } from '../../navigation/navigation.ts';
+import { settingsStore, updateSettings } from '../settings/settings-store.ts';
+
+export function VoiceHelpScreen(): ReactNode {
+  const areCommandsOn = useStore(settingsStore, ({ voiceCommands }) => voiceCommands);
+  return (
+    <Screen header={<Header title="What you can say" onBack={goBack} />}>
+      <Text color="textSecondary">
+        Speak, then pause for a second. A command counts only when you say it on its own. Everything
+        else goes to the agent.
+      </Text>
+      {!areCommandsOn && (
+        <Banner
+          message="Voice commands are off. Approvals and answers still work."
+          actions={[{ label: 'Turn on', onPress: () => updateSettings({ voiceCommands: true }) }]}
+        />
+      )}
+      <Section title="Approvals">
+        <ListRow title="“approve”" subtitle="Allows the request that you just heard, once." />
+        <ListRow title="“reject”" subtitle="Refuses it." />
+      </Section>
+      {COMMAND_GROUPS.map(({ title, commands }) => (
+        <Section key={title} title={title}>
+          {commands.map(({ phrase, description }) => (
+            <ListRow key={phrase} title={`“${phrase}”`} subtitle={description} />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}

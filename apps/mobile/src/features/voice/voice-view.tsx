@@ -1,0 +1,80 @@
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Square from 'lucide-react-native/icons/square';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import {
+  createStyles, Header, Icon, IconButton, radius, Screen, spacing, Text, Touchable,
+} from '../../design-system/index.ts';
+import { openVoiceHelp, setVoiceViewOpen, useIsVoiceViewOpen } from '../../navigation/navigation.ts';
+import { useServices, useSessionScope } from '../../services/index.ts';
+import { ConnectionBanner } from '../connection/connection-banner.tsx';
+import { TouchLock } from './touch-lock.tsx';
+import { VoiceBanners } from './voice-banners.tsx';
+import { VoiceDisplay } from './voice-display.tsx';
+import { MicrophoneButton } from './voice-indicator.tsx';
+
+/** Outside React, because a spoken session switch mounts the view again. */
+const useIsTouchLocked = create(() => false);
+
+/** The full-screen view for a car mount or a kitchen counter. It must follow the session's sheets. */
+export function VoiceView(): ReactNode {
+  const styles = useStyles();
+  const { voice } = useServices();
+  const { host } = useSessionScope();
+  const isTouchLocked = useIsTouchLocked();
+  const isOpen = useIsVoiceViewOpen();
+  if (isTouchLocked) return <TouchLock onUnlock={() => useIsTouchLocked.setState(false)} />;
+  if (!isOpen) return null;
+
+  const header = (
+    <Header
+      title={null}
+      leading={<IconButton label="Close voice view" icon={X} onPress={() => setVoiceViewOpen(false)} />}
+      actions={
+        <>
+          <IconButton label="What you can say" icon={MessageCircleQuestionMark} onPress={openVoiceHelp} />
+          <MicrophoneButton />
+          <IconButton label="Lock touch" icon={Lock} onPress={() => useIsTouchLocked.setState(true)} />
+        </>
+      }
+    />
+  );
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Screen header={header} layout="column">
+        <VoiceDisplay />
+        <View style={styles.footer}>
+          <ConnectionBanner host={host} />
+          <VoiceBanners />
+          <Touchable label="Stop the agent" onPress={voice.stopAgent} style={styles.stopButton}>
+            <Icon icon={Square} color="danger" size={26} />
+            <Text variant="heading" color="danger">
+              Stop the agent
+            </Text>
+          </Touchable>
+        </View>
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: { gap: spacing.sm, padding: spacing.lg },
+  stopButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 520,
+    minHeight: 80,
+    borderWidth: 2,
+    borderColor: colors.danger,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+}));
