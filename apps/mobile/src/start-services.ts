@@ -4,6 +4,8 @@ import { persistedMemoryDrafts } from './features/memory/memory-drafts.ts';
 import { pairDesktopWindow } from './features/pairing/desktop-window-pairing.ts';
 import { persistedLayouts, pruneLayoutsOnRemoval } from './features/panels/layout-store.ts';
 import { persistedSettings } from './features/settings/settings-store.ts';
+import { startVoiceService } from './features/voice/voice-service.ts';
+import { openSession } from './navigation/navigation.ts';
 import { createQueryClient } from './services/commands.ts';
 import { observeHosts } from './services/observe-hosts.ts';
 import { persistStore } from './services/persist-store.ts';
@@ -18,7 +20,8 @@ export async function startServices(platform: PlatformServices): Promise<Service
     persistStore(persistedMemoryDrafts, platform),
   ]);
   await pairDesktopWindow(client);
-  const services = { ...platform, client, queryClient: createQueryClient(client) };
+  const voice = startVoiceService({ ...platform, client, openSession });
+  const services = { ...platform, client, voice, queryClient: createQueryClient(client) };
 
   observeHosts(client, showHostNotices);
   observeHosts(client, pruneLayoutsOnRemoval);

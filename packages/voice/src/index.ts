@@ -9,3 +9,7 @@ export { matchApprovalDecision, type ApprovalDecision } from './approvals/approv
 export { parseMarkdown, type MarkdownToken } from './readout/markdown-parser.ts';
 export { getReadoutSentences } from './readout/sentence-stream.ts';
 export { correctTranscript } from './vocabulary/correct-transcript.ts';
+export { COMMAND_GROUPS } from './commands/command-table.ts';
+export { startConversation, type Conversation } from './conversation/conversation.ts';
+export * from './conversation/conversation-status.ts';
+export type { ConversationSettings, ReviewFocus } from './conversation/ports.ts';

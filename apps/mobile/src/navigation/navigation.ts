@@ -41,6 +41,10 @@ export function openSession({ hostId, sessionId }: SessionKey): void {
     router.push(`/hosts/${hostId}/sessions/${sessionId}`, { dangerouslySingular: (name) => name });
 }
 
+export function openVoiceHelp(): void {
+  router.push('/voice-help');
+}
+
 export function setVoiceViewOpen(isOpen: boolean): void {
   router.setParams({ view: isOpen ? 'voice' : undefined });
 }

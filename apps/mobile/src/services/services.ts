@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Client, ClientOptions } from '@voice-coding/client';
 import type { SpeechEngines } from '@voice-coding/voice';
 import { createContext, use } from 'react';
+import type { VoiceService } from '../features/voice/voice-service.ts';
 import type { Lifecycle } from '../platform/lifecycle.ts';
 
 /** What an entry passes to `createRootComponent`. */
@@ -13,6 +14,7 @@ export interface PlatformServices extends ClientOptions {
 export interface Services extends PlatformServices {
   client: Client;
   queryClient: QueryClient;
+  voice: VoiceService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

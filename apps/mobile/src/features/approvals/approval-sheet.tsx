@@ -85,7 +85,7 @@ function DecisionSheet({ approval, remainingCount }: ApprovalProps): ReactNode {
 
   const footer = (
     <>
-      <RequestStatus remainingCount={remainingCount} />
+      <RequestStatus remainingCount={remainingCount} voiceHint="Say “approve” or “reject”." />
       <ButtonRow>
         <Button label="Reject" icon={X} variant="danger" {...getButtonProps(false)} />
         <Button label="Approve" icon={Check} variant="primary" {...getButtonProps(true)} />

@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
 import { Banner, Text } from '../../design-system/index.ts';
 import { useIsConnected, useSessionScope } from '../../services/index.ts';
+import { VoiceIndicator } from '../voice/voice-indicator.tsx';
+
+interface RequestStatusProps {
+  remainingCount: number;
+  /** How to answer by voice. */
+  voiceHint: string;
+}
 
 /** Repeats, in a sheet that waits for an answer, the states that the sheet covers. */
-export function RequestStatus({ remainingCount }: { remainingCount: number }): ReactNode {
+export function RequestStatus({ remainingCount, voiceHint }: RequestStatusProps): ReactNode {
   const isConnected = useIsConnected(useSessionScope().host);
   return (
     <>
+      <VoiceIndicator isCompact listeningHint={voiceHint} />
       {!isConnected && (
         <Banner tone="warning" message="You can answer once your desktop is connected again." />
       )}

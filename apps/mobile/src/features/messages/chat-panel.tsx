@@ -4,6 +4,8 @@ import { MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
 import { PlanChecklist } from '../controls/plan-checklist.tsx';
 import { Composer } from '../prompts/composer.tsx';
 import { PromptQueue } from '../prompts/prompt-queue.tsx';
+import { VoiceBanners } from '../voice/voice-banners.tsx';
+import { VoiceIndicator } from '../voice/voice-indicator.tsx';
 import { Conversation } from './conversation.tsx';
 import { StatusBar } from './status-bar.tsx';
 
@@ -17,6 +19,8 @@ export function ChatPanel(): ReactNode {
       </View>
       <View style={styles.controls}>
         <PromptQueue />
+        <VoiceBanners />
+        <VoiceIndicator />
         <Composer />
       </View>
     </>

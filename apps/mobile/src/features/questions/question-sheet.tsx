@@ -77,7 +77,7 @@ function AnswerSheet({ question, remainingCount, answers, onChange }: AnswerShee
     !unansweredFields.some(({ isRequired }) => isRequired);
   const footer = (
     <>
-      <RequestStatus remainingCount={remainingCount} />
+      <RequestStatus remainingCount={remainingCount} voiceHint="Say your answer." />
       <ButtonRow>
         <Button
           label="Skip"

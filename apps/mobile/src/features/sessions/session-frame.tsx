@@ -10,6 +10,7 @@ import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { useSessionLayout } from '../panels/layout-store.ts';
 import { MIN_PANEL_WIDTH } from '../panels/panel-grid.ts';
 import { Panels } from '../panels/panels.tsx';
+import { VoiceBar } from '../voice/voice-bar.tsx';
 import { SessionHeader } from './session-header.tsx';
 import { SessionOverlays } from './session-overlays.tsx';
 import { SessionsSidebar, SIDEBAR_WIDTH } from './sessions-sidebar.tsx';
@@ -57,6 +58,7 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
               availableWidth={isDocked ? width - SIDEBAR_WIDTH : width}
               isScreenVisible={isFocused && !isVoiceViewOpen}
             />
+            <VoiceBar />
           </View>
         </Hideable>
       </Screen>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Header, ListRow, Screen, Section, Text } from '../../design-system/index.ts';
 import { goBack, openPairing } from '../../navigation/navigation.ts';
 import { useHosts } from '../../services/index.ts';
+import { VoiceSettings } from '../voice/voice-settings.tsx';
 import { HostRow } from './host-row.tsx';
 import { SpeechSettings } from './speech-settings.tsx';
 
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
         ))}
         <ListRow title="Pair a desktop" icon={Plus} onPress={() => openPairing()} />
       </Section>
+      <VoiceSettings />
       <SpeechSettings />
       <Text variant="caption" color="textMuted" isCentered>
         Voice Coding Assistant {Constants.expoConfig?.version}

@@ -23,7 +23,13 @@ export function LevelMeter({ height }: { height: number }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  well: { flexDirection: 'row', gap: 2, padding: 3, borderRadius: radius.inset, backgroundColor: colors.inset },
+  well: {
+    flexDirection: 'row',
+    gap: 2,
+    padding: 3,
+    borderRadius: radius.inset,
+    backgroundColor: colors.inset,
+  },
   segment: { flex: 1, borderRadius: 2, backgroundColor: colors.border },
   active: { backgroundColor: colors.accent },
 }));

@@ -5,7 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { palettes } from '../../design-system/colors.ts';
-import { Button, MIN_TOUCH_SIZE, Overlay, spacing, Text, ThemeContext } from '../../design-system/index.ts';
+import {
+  Button,
+  MIN_TOUCH_SIZE,
+  Overlay,
+  spacing,
+  Text,
+  ThemeContext,
+} from '../../design-system/index.ts';
 import { useItems, useServices, useSessionScope } from '../../services/index.ts';
 import { approvalSheetStore } from '../approvals/approval-sheet-store.ts';
 import { VoiceDisplay } from './voice-display.tsx';
@@ -35,13 +42,16 @@ function LockedScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
   useEffect(() => {
-    if (isConfirming) return clock.setTimeout(() => setIsConfirming(false), CONFIRMATION_TIMEOUT_MS);
+    if (isConfirming)
+      return clock.setTimeout(() => setIsConfirming(false), CONFIRMATION_TIMEOUT_MS);
   }, [clock, isConfirming]);
 
   return (
     <View style={[styles.screen, { marginTop: top, marginBottom: bottom }]}>
       <View style={styles.controls}>
-        {isConfirming && <Button label="Confirm unlock" icon={LockOpen} variant="primary" onPress={onUnlock} />}
+        {isConfirming && (
+          <Button label="Confirm unlock" icon={LockOpen} variant="primary" onPress={onUnlock} />
+        )}
       </View>
       <View style={styles.display}>
         <VoiceDisplay />

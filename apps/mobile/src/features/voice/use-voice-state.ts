@@ -58,7 +58,12 @@ const VOICE_STATES = {
     hint: 'Your browser needs one tap before it can listen and speak.',
     action: { label: 'Start listening', run: (voice) => voice.restartListening() },
   },
-  loading: { label: 'Loading', icon: Hourglass, color: 'textMuted', hint: 'Preparing speech on this device…' },
+  loading: {
+    label: 'Loading',
+    icon: Hourglass,
+    color: 'textMuted',
+    hint: 'Preparing speech on this device…',
+  },
   suspended: { ...IDLE, hint: 'Audio was interrupted. Listening resumes by itself.' },
   unavailable: { ...IDLE, hint: 'Voice input isn’t available.' },
 } satisfies Record<string, VoiceState>;

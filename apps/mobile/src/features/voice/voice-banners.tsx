@@ -21,7 +21,10 @@ function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
   const retryAction = { label: 'Try again', onPress: voice.restartListening };
 
   function downloadModel(): void {
-    downloadOfflineModel?.(voice.settings.getState().language).then(voice.restartListening, showErrorToast);
+    downloadOfflineModel?.(voice.settings.getState().language).then(
+      voice.restartListening,
+      showErrorToast,
+    );
   }
 
   switch (useVoiceStatus(({ availability }) => availability?.status)) {
@@ -34,7 +37,12 @@ function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
       return {
         message,
         detail: 'Allow the microphone and speech recognition, or type instead.',
-        actions: [{ label: 'Open settings', onPress: () => void openSystemSettings().catch(showErrorToast) }],
+        actions: [
+          {
+            label: 'Open settings',
+            onPress: () => void openSystemSettings().catch(showErrorToast),
+          },
+        ],
       };
     }
     case 'unsupported':
@@ -46,7 +54,11 @@ function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
         actions: [{ label: 'Download', onPress: downloadModel }],
       };
     case 'noMicrophone':
-      return { message: 'No microphone found', detail: 'Connect one, or type instead.', actions: [retryAction] };
+      return {
+        message: 'No microphone found',
+        detail: 'Connect one, or type instead.',
+        actions: [retryAction],
+      };
     default:
       return null;
   }
@@ -60,14 +72,21 @@ export function VoiceBanners(): ReactNode {
   return (
     <>
       {problem && (
-        <Banner {...problem} tone="warning" icon={MicOff} onDismiss={() => updateSettings({ microphone: false })} />
+        <Banner
+          {...problem}
+          tone="warning"
+          icon={MicOff}
+          onDismiss={() => updateSettings({ microphone: false })}
+        />
       )}
       {readouts && !hasOfflineVoice && (
         <Banner
           icon={VolumeX}
           message="No offline voice, so replies aren’t read aloud"
           detail={VOICE_INSTALLATION_TEXT}
-          actions={[{ label: 'Turn off readouts', onPress: () => updateSettings({ readouts: false }) }]}
+          actions={[
+            { label: 'Turn off readouts', onPress: () => updateSettings({ readouts: false }) },
+          ]}
         />
       )}
     </>

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_COLUMN_WIDTH, radius, spacing, StatusIndicator, Text } from '../../design-system/index.ts';
+import {
+  MAX_COLUMN_WIDTH,
+  radius,
+  spacing,
+  StatusIndicator,
+  Text,
+} from '../../design-system/index.ts';
 import { useItems, useSession, useSessionScope } from '../../services/index.ts';
 import { getSessionIndicator } from '../sessions/session-status.ts';
 import { LevelMeter } from './level-meter.tsx';

@@ -3,7 +3,14 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { createStyles, IconButton, MIN_TOUCH_SIZE, radius, spacing, Text } from '../../design-system/index.ts';
+import {
+  createStyles,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  Text,
+} from '../../design-system/index.ts';
 import { useServices } from '../../services/index.ts';
 import { updateSettings } from '../settings/settings-store.ts';
 import { LevelMeter } from './level-meter.tsx';
@@ -20,7 +27,11 @@ interface VoiceIndicatorProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function VoiceIndicator({ isCompact = false, listeningHint, style }: VoiceIndicatorProps): ReactNode {
+export function VoiceIndicator({
+  isCompact = false,
+  listeningHint,
+  style,
+}: VoiceIndicatorProps): ReactNode {
   const styles = useStyles();
   const { name, label, color, hint } = useVoiceState();
   const lineCount = isCompact ? 1 : 2;

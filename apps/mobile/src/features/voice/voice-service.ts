@@ -12,13 +12,22 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { visibleSessionStore, type SessionKey } from '../../navigation/visible-session.ts';
 import { getErrorText } from '../../services/error-text.ts';
 import type { PlatformServices } from '../../services/services.ts';
-import { approvalSheetStore, openApprovalSheet, setReviewPosition } from '../approvals/approval-sheet-store.ts';
+import {
+  approvalSheetStore,
+  openApprovalSheet,
+  setReviewPosition,
+} from '../approvals/approval-sheet-store.ts';
 import { focusDiffHunk } from '../git/diff-navigation.ts';
 import { parseUnifiedDiff } from '../git/diff/parse-unified-diff.ts';
 import { readFileHunks } from '../git/read-file-hunks.ts';
 import { selectTab } from '../panels/layout-store.ts';
 import { describeRefusal } from '../prompts/describe-refusal.ts';
-import { MAX_SPEECH_RATE, MIN_SPEECH_RATE, settingsStore, updateSettings } from '../settings/settings-store.ts';
+import {
+  MAX_SPEECH_RATE,
+  MIN_SPEECH_RATE,
+  settingsStore,
+  updateSettings,
+} from '../settings/settings-store.ts';
 
 export interface VoiceService extends Conversation {
   status: StoreApi<ConversationStatus>;

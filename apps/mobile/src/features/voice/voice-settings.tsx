@@ -11,7 +11,9 @@ import { ChoiceSetting } from './choice-setting.tsx';
 /** Hermes has no `Intl.DisplayNames`, so phones show the tag. */
 function getLanguageName(tag: string): string {
   if (!('DisplayNames' in Intl)) return tag;
-  return new Intl.DisplayNames('en', { type: 'language', languageDisplay: 'standard' }).of(tag) ?? tag;
+  return (
+    new Intl.DisplayNames('en', { type: 'language', languageDisplay: 'standard' }).of(tag) ?? tag
+  );
 }
 
 export function VoiceSettings(): ReactNode {
@@ -25,7 +27,8 @@ export function VoiceSettings(): ReactNode {
   const voices = useQuery({
     queryKey: ['speech', 'voices', language],
     queryFn: () => speech.synthesizer.listVoices(language),
-    select: (items) => items.map((item) => ({ value: item.id, label: item.name, description: item.language })),
+    select: (items) =>
+      items.map((item) => ({ value: item.id, label: item.name, description: item.language })),
   });
   const selectedVoice = voices.data?.find(({ value }) => value === voiceId) ?? voices.data?.[0];
 
@@ -54,7 +57,11 @@ export function VoiceSettings(): ReactNode {
         value={voiceCommands}
         onChange={(value) => updateSettings({ voiceCommands: value })}
       />
-      <ListRow title="What you can say" accessory={<Icon icon={ChevronRight} />} onPress={openVoiceHelp} />
+      <ListRow
+        title="What you can say"
+        accessory={<Icon icon={ChevronRight} />}
+        onPress={openVoiceHelp}
+      />
       <ChoiceSetting
         title="Language"
         options={languages}

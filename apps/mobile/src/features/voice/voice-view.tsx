@@ -6,9 +6,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import {
-  createStyles, Header, Icon, IconButton, radius, Screen, spacing, Text, Touchable,
+  createStyles,
+  Header,
+  Icon,
+  IconButton,
+  radius,
+  Screen,
+  spacing,
+  Text,
+  Touchable,
 } from '../../design-system/index.ts';
-import { openVoiceHelp, setVoiceViewOpen, useIsVoiceViewOpen } from '../../navigation/navigation.ts';
+import {
+  openVoiceHelp,
+  setVoiceViewOpen,
+  useIsVoiceViewOpen,
+} from '../../navigation/navigation.ts';
 import { useServices, useSessionScope } from '../../services/index.ts';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { TouchLock } from './touch-lock.tsx';
@@ -32,12 +44,22 @@ export function VoiceView(): ReactNode {
   const header = (
     <Header
       title={null}
-      leading={<IconButton label="Close voice view" icon={X} onPress={() => setVoiceViewOpen(false)} />}
+      leading={
+        <IconButton label="Close voice view" icon={X} onPress={() => setVoiceViewOpen(false)} />
+      }
       actions={
         <>
-          <IconButton label="What you can say" icon={MessageCircleQuestionMark} onPress={openVoiceHelp} />
+          <IconButton
+            label="What you can say"
+            icon={MessageCircleQuestionMark}
+            onPress={openVoiceHelp}
+          />
           <MicrophoneButton />
-          <IconButton label="Lock touch" icon={Lock} onPress={() => useIsTouchLocked.setState(true)} />
+          <IconButton
+            label="Lock touch"
+            icon={Lock}
+            onPress={() => useIsTouchLocked.setState(true)}
+          />
         </>
       }
     />
