@@ -8,6 +8,7 @@ import { createEventLog, type EventLog } from './event-log/event-log.ts';
 import { registerAgentPool } from './features/agent-pool/index.ts';
 import { registerApprovals } from './features/approvals/index.ts';
 import { registerControls } from './features/controls/index.ts';
+import { registerDesktop } from './features/desktop/index.ts';
 import type { FeatureContext } from './features/feature-context.ts';
 import { registerFiles } from './features/files/index.ts';
 import { registerGit } from './features/git/index.ts';
@@ -21,6 +22,7 @@ import { registerQuestions } from './features/questions/index.ts';
 import { registerSessions } from './features/sessions/index.ts';
 import { registerTasks } from './features/tasks/index.ts';
 import type { Logger } from './logging/logger.ts';
+import type { SleepInhibitor } from './power/sleep-inhibitor.ts';
 import type { Environment } from './processes/environment.ts';
 import { registerProcesses } from './processes/index.ts';
 import { openStorage } from './storage/storage.ts';
@@ -39,6 +41,8 @@ export interface CompanionOptions {
   agentProfiles?: AgentProfile[];
   /** Defaults to spawning the profile's command. */
   launchAgent?: AgentLauncher;
+  /** Without it, the computer sleeps as usual. */
+  inhibitSleep?: SleepInhibitor;
 }
 
 /** Every feature, without a listener: an entry point attaches those. */
@@ -87,6 +91,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   registerMemory(context, { projects, sessions, agents });
   registerFiles(context, { sessions, processes });
   registerGit(context, { sessions, processes, agentPool });
+  registerDesktop(context, options.inhibitSleep);
   // Disposed first, so that no command reaches a feature that has shut down.
   resources.defer(transport.close);
 

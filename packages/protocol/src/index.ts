@@ -10,6 +10,7 @@ export * from './command-error.ts';
 export * from './emitter.ts';
 export * from './host-address.ts';
 export * from './limits.ts';
+export * from './pairing-link.ts';
 export type { KeyConfirmation, KeyExchange } from './pairing/key-exchange.ts';
 export * from './pairing/load-key-exchange.ts';
 export * from './pairing/messages.ts';

@@ -4,9 +4,8 @@ import { findExecutable } from '../processes/environment.ts';
 import type { ProcessSupervisor } from '../processes/index.ts';
 import type { AgentProfile } from './agent-profile.ts';
 import { createCustomAgentRepository } from './custom-agent-repository.ts';
+import { DEFAULT_MEMORY_FILE_NAME, detectAgent } from './detect-agent.ts';
 import { BUILT_IN_PROFILES } from './profiles/index.ts';
-
-const DEFAULT_MEMORY_FILE_NAME = 'AGENTS.md';
 
 export interface AgentService {
   listProfiles: () => AgentProfile[];
@@ -60,27 +59,19 @@ export function registerAgents(
     return command ? findExecutable(command, await processes.getEnvironment()) : null;
   }
 
-  async function detectAgent(profile: AgentProfile): Promise<Agent> {
-    return {
-      id: profile.id,
-      name: profile.name,
-      isCustom: !fixedProfiles.includes(profile),
-      isInstalled: (await findCommand(profile.command)) !== null,
-      hasCli: (await findCommand(profile.cliCommand)) !== null,
-      memoryFileName: profile.memoryFileName ?? DEFAULT_MEMORY_FILE_NAME,
-      installCommand: profile.installCommand ?? null,
-      signInCommand: profile.signInCommand ?? null,
-    };
+  async function describeAgent(profile: AgentProfile): Promise<Agent> {
+    const agent = await detectAgent(profile, await processes.getEnvironment());
+    return { ...agent, isCustom: !fixedProfiles.includes(profile) };
   }
 
   commands.registerRequest('agent.list', async () => ({
-    agents: await Promise.all(listProfiles().map(detectAgent)),
+    agents: await Promise.all(listProfiles().map(describeAgent)),
   }));
 
   commands.registerEffect('agent.add', async (input) => {
     const profile = { ...input, id: toAgentId(input.name) };
     assertCustomId(profile.id);
-    const agent = await detectAgent(profile);
+    const agent = await describeAgent(profile);
     repository.saveProfile(profile);
     eventLog.publish({ type: 'agent.added', agent });
     return { agent };

@@ -21,6 +21,7 @@ export interface SocketOptions {
 
 /** Everything between a socket of any listener and the command dispatcher. */
 export interface Transport extends Pick<PairingService, 'setAddressSource'> {
+  hostId: string;
   /** The listener bounds the size, lifetime and number of unauthenticated sockets. */
   acceptSocket: (socket: MessageSocket, options: SocketOptions) => void;
   close: () => void;
@@ -85,6 +86,7 @@ export function createTransport(
   }
 
   return {
+    hostId: identity.id,
     acceptSocket,
     setAddressSource: pairing.setAddressSource,
     close() {

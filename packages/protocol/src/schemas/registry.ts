@@ -2,6 +2,7 @@ import * as z from 'zod';
 import * as agents from './agents.ts';
 import * as approvals from './approvals.ts';
 import * as controls from './controls.ts';
+import * as desktop from './desktop.ts';
 import * as files from './files.ts';
 import * as git from './git.ts';
 import * as memory from './memory.ts';
@@ -18,6 +19,7 @@ const FEATURES = [
   agents,
   approvals,
   controls,
+  desktop,
   files,
   git,
   memory,

@@ -22,6 +22,7 @@ export function registerProjects({
   eventLog,
   commands,
   random,
+  environment,
 }: FeatureContext): ProjectService {
   const repository = createProjectRepository(storage);
   const removing = createEmitter<[Project]>();
@@ -42,7 +43,7 @@ export function registerProjects({
   commands.registerRequest('project.list', () => ({ projects: repository.listProjects() }));
 
   commands.registerTransaction('project.add', (input) => {
-    const path = resolveDirectory(input.path);
+    const path = resolveDirectory(input.path, environment);
     const existingProject = repository.listProjects().find((project) => project.path === path);
     const id = existingProject?.id ?? createUuid(random);
     return { project: saveProject({ id, name: basename(path) || path, path, active: true }) };

@@ -2,10 +2,11 @@ import { realpathSync, statSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { isAbsolute } from 'node:path';
 import { CommandError } from '@voice-coding/protocol';
+import type { Environment } from '../../processes/environment.ts';
 
 /** Expands a leading `~` and resolves symbolic links, so that one directory has one path. */
-export function resolveDirectory(path: string): string {
-  const expandedPath = path.replace(/^~(?=$|[/\\])/, homedir);
+export function resolveDirectory(path: string, environment: Environment): string {
+  const expandedPath = path.replace(/^~(?=$|[/\\])/, () => environment.HOME ?? homedir());
   if (!isAbsolute(expandedPath)) {
     throw new CommandError(
       'invalid_input',

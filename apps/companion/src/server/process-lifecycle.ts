@@ -1,0 +1,26 @@
+import { describeError } from '../logging/logger.ts';
+import type { CompanionServer } from './start-server.ts';
+
+/** Closes the server and exits on a termination signal, and logs unexpected errors. */
+export function handleProcessEvents({ logger, close }: CompanionServer): void {
+  let shutdown: Promise<never> | undefined;
+  function exitProcess(): void {
+    // Ctrl-C arrives twice under npm: from the terminal, and forwarded by npm.
+    shutdown ??= close().then(
+      () => process.exit(0),
+      (error: unknown) => {
+        logger.error('shutdown failed', describeError(error));
+        process.exit(1);
+      },
+    );
+  }
+
+  process.on('SIGINT', exitProcess).on('SIGTERM', exitProcess).on('SIGHUP', exitProcess);
+  process.on('uncaughtExceptionMonitor', (error) =>
+    logger.error('uncaught exception', describeError(error)),
+  );
+  // Exiting, which is Node's default, would interrupt the turn of every agent.
+  process.on('unhandledRejection', (error) =>
+    logger.error('unhandled rejection', describeError(error)),
+  );
+}

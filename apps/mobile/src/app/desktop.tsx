@@ -1,0 +1,1 @@
+export { DesktopScreen as default } from '../features/desktop/desktop-screen.tsx';

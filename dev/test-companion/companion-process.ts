@@ -1,0 +1,53 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { LOOPBACK_HOST } from './driver.ts';
+import type { TestWorkspace } from './workspace.ts';
+
+export const COMPANION_ENTRY_PATH = join(import.meta.dirname, '../../apps/companion/bin.js');
+
+export interface CompanionProcess {
+  child: ChildProcess;
+  ready: Promise<{ port: number; webUrl: string }>;
+  /** Sends `signal` and resolves when the process has exited. */
+  stop: (signal?: NodeJS.Signals) => Promise<void>;
+}
+
+/** Runs the production entry on loopback. It first rebuilds the production web app if that is stale. */
+export function spawnCompanion(
+  { dataDirectory, environment }: TestWorkspace,
+  { port = 0, webPort = 0 } = {},
+): CompanionProcess {
+  const args = [
+    COMPANION_ENTRY_PATH,
+    'start',
+    `--data-directory=${dataDirectory}`,
+    `--host=${LOOPBACK_HOST}`,
+    `--port=${port}`,
+    `--web-port=${webPort}`,
+    '--no-window',
+    '--json',
+  ];
+  const child = spawn(process.execPath, args, {
+    env: environment,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+
+  async function readReadyLine(): CompanionProcess['ready'] {
+    for await (const line of createInterface({ input: child.stdout })) {
+      return JSON.parse(line) as Awaited<CompanionProcess['ready']>;
+    }
+    throw new Error(`the companion with dataDirectory ${dataDirectory} exited before it was ready`);
+  }
+
+  return {
+    child,
+    ready: readReadyLine(),
+    async stop(signal) {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
