@@ -47,7 +47,7 @@ function batchUpdates(lines: string[]): AnyMessage[] {
   return messages;
 }
 
-async function* readMessages(stdout: Readable): AsyncGenerator<AnyMessage> {
+async function* readMessages(stdout: Readable): AsyncGenerator<AnyMessage, void> {
   for await (const lines of readLineBatches(stdout)) yield* batchUpdates(lines);
 }
 
@@ -58,8 +58,15 @@ async function* readMessages(stdout: Readable): AsyncGenerator<AnyMessage> {
 export function createMessageStream({ stdin, stdout }: AgentProcess): Stream {
   // A write fails only when the agent is exiting, and its exit status is the better explanation.
   stdin.on('error', () => undefined);
+  const messages = readMessages(stdout);
   return {
-    readable: ReadableStream.from(readMessages(stdout)),
+    readable: new ReadableStream({
+      async pull(controller) {
+        const { done, value } = await messages.next();
+        if (done) controller.close();
+        else controller.enqueue(value);
+      },
+    }),
     writable: new WritableStream({
       write: (message) => void stdin.write(`${JSON.stringify(message)}\n`),
     }),
