@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import type { Direction } from './memory-link.ts';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
-type Direction = 'toCompanion' | 'toClient';
 const DIRECTIONS: Direction[] = ['toCompanion', 'toClient'];
 
 interface ProxiedConnection {

@@ -61,7 +61,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   const storage = openStorage(join(dataDirectory, 'companion.sqlite'), logger);
   resources.defer(() => void storage.database.close());
   const eventLog = createEventLog(storage);
-  const commands = createCommandDispatcher(createCommandJournal(storage, clock), logger);
+  const commands = createCommandDispatcher(createCommandJournal(storage), logger);
   const context: FeatureContext = {
     storage,
     eventLog,

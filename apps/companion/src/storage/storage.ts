@@ -1,3 +1,4 @@
+import { chmodSync } from 'node:fs';
 import SqliteDatabase, { type Database } from 'better-sqlite3';
 import { describeError, type Logger } from '../logging/logger.ts';
 import { applyMigrations } from './migrations.ts';
@@ -14,6 +15,8 @@ export interface Storage {
 
 export function openStorage(databasePath: string, logger: Logger): Storage {
   const database = new SqliteDatabase(databasePath);
+  // The WAL files inherit this mode. An existing data directory may be readable by other users.
+  if (!database.memory) chmodSync(databasePath, 0o600);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = NORMAL');
   database.pragma('foreign_keys = ON');

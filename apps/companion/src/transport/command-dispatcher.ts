@@ -53,7 +53,10 @@ export function createCommandDispatcher(
     }
     const { handler, runOnce } = registration;
     const runOperation = (): unknown => handler(parsedInput.data as never, context);
-    return runOnce ? runOnce(type, context.commandId, runOperation) : runOperation();
+    if (!runOnce) return runOperation();
+    const { commandId, role, device } = context;
+    const caller = device && role === 'device' ? device.id : role;
+    return runOnce({ id: commandId, caller, type }, runOperation);
   }
 
   function toCommandError(type: string, error: unknown): CommandError {

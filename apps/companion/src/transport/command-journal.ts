@@ -1,9 +1,21 @@
-import { CommandError, type Clock, type CommandType } from '@voice-coding/protocol';
+import { CommandError, type CommandType } from '@voice-coding/protocol';
 import type { Storage } from '../storage/storage.ts';
 
-export type RunOnce = (type: CommandType, commandId: string, operation: () => unknown) => unknown;
+/**
+ * The journal keeps this many commands per caller and type, however old they are. An outbox
+ * resends in order and holds 20 messages, so none of its entries can have been evicted.
+ */
+export const JOURNAL_LENGTH = 1000;
 
-/** Runs each `commandId` at most once, across reconnects and restarts. */
+export interface CommandKey {
+  id: string;
+  caller: string;
+  type: CommandType;
+}
+
+export type RunOnce = (command: CommandKey, operation: () => unknown) => unknown;
+
+/** Runs each command id at most once, across reconnects and restarts. */
 export interface CommandJournal {
   runTransaction: RunOnce;
   runEffect: RunOnce;
@@ -14,68 +26,81 @@ interface CommandRow {
   result: string | null;
 }
 
-export function createCommandJournal(storage: Storage, clock: Clock): CommandJournal {
+export function createCommandJournal(storage: Storage): CommandJournal {
   storage.applyMigrations(import.meta.dirname);
   const { database } = storage;
   const selectCommand = database.prepare<[string], CommandRow>(
     'SELECT type, result FROM commands WHERE id = ?',
   );
-  const replaceCommand = database.prepare<[string, string, string | null, number]>(
-    'REPLACE INTO commands (id, type, result, created_at) VALUES (?, ?, ?, ?)',
+  const selectLastOrdinal = database
+    .prepare<[string, string], number | null>(
+      'SELECT max(ordinal) FROM commands WHERE caller = ? AND type = ?',
+    )
+    .pluck();
+  const insertCommand = database.prepare<[string, string, string, number, string | null]>(
+    'INSERT INTO commands (id, caller, type, ordinal, result) VALUES (?, ?, ?, ?, ?)',
+  );
+  const deleteOldCommands = database.prepare<[string, string, number]>(
+    'DELETE FROM commands WHERE caller = ? AND type = ? AND ordinal <= ?',
+  );
+  const updateResult = database.prepare<[string, string]>(
+    'UPDATE commands SET result = ? WHERE id = ?',
   );
   const deleteCommand = database.prepare<[string]>('DELETE FROM commands WHERE id = ?');
   const runningEffects = new Map<string, Promise<unknown>>();
 
-  function getRecordedResult(type: CommandType, commandId: string, row: CommandRow): unknown {
+  function recordCommand({ id, caller, type }: CommandKey, resultJson: string | null): void {
+    const ordinal = (selectLastOrdinal.get(caller, type) ?? 0) + 1;
+    deleteOldCommands.run(caller, type, ordinal - JOURNAL_LENGTH);
+    insertCommand.run(id, caller, type, ordinal, resultJson);
+  }
+
+  function getRecordedResult({ id, type }: CommandKey, row: CommandRow): unknown {
     if (row.type !== type) {
       throw new CommandError(
         'conflict',
-        `${type} rejected: commandId ${commandId} belongs to ${row.type}`,
+        `${type} rejected: commandId ${id} belongs to ${row.type}`,
       );
     }
     if (row.result !== null) return JSON.parse(row.result);
-    const runningEffect = runningEffects.get(commandId);
+    const runningEffect = runningEffects.get(id);
     if (runningEffect) return runningEffect;
     throw new CommandError(
       'interrupted',
-      `${type} interrupted: the companion exited while commandId ${commandId} was running`,
+      `${type} interrupted: the companion exited while commandId ${id} was running`,
     );
   }
 
-  async function recordEffect(
-    type: CommandType,
-    commandId: string,
-    operation: () => unknown,
-  ): Promise<unknown> {
-    replaceCommand.run(commandId, type, null, clock.now());
+  async function recordEffect(command: CommandKey, operation: () => unknown): Promise<unknown> {
+    storage.runTransaction(() => recordCommand(command, null));
     let result: unknown;
     try {
       result = await operation();
     } catch (error) {
-      deleteCommand.run(commandId);
+      deleteCommand.run(command.id);
       throw error;
     }
-    replaceCommand.run(commandId, type, JSON.stringify(result), clock.now());
+    updateResult.run(JSON.stringify(result), command.id);
     return result;
   }
 
   return {
-    runTransaction(type, commandId, operation) {
-      const row = selectCommand.get(commandId);
-      if (row) return getRecordedResult(type, commandId, row);
+    runTransaction(command, operation) {
+      const row = selectCommand.get(command.id);
+      if (row) return getRecordedResult(command, row);
       return storage.runTransaction(() => {
         const result = operation();
-        replaceCommand.run(commandId, type, JSON.stringify(result), clock.now());
+        recordCommand(command, JSON.stringify(result));
         return result;
       });
     },
-    runEffect(type, commandId, operation) {
-      const row = selectCommand.get(commandId);
-      if (row) return getRecordedResult(type, commandId, row);
-      const effect = recordEffect(type, commandId, operation).finally(() =>
-        runningEffects.delete(commandId),
+    runEffect(command, operation) {
+      const row = selectCommand.get(command.id);
+      if (row) return getRecordedResult(command, row);
+      const effect = recordEffect(command, operation).finally(() =>
+        runningEffects.delete(command.id),
       );
-      runningEffects.set(commandId, effect);
+      runningEffects.set(command.id, effect);
       return effect;
     },
   };

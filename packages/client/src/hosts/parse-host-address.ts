@@ -86,7 +86,7 @@ export function parseHostAddress(input: string): HostAddress {
     throw new HostAddressError('An address cannot contain a user name or password.');
   }
   const [hostText, portText] = splitAuthority(authority.trim());
-  const isSecure = /s$/i.test(scheme);
+  const isSecure = /^(https|wss)$/i.test(scheme);
   const host = parseHost(hostText.trim());
   const defaultPort = isSecure ? HTTPS_PORT : DEFAULT_DEVICE_PORT;
   const port = portText === undefined ? defaultPort : parsePort(portText.trim());

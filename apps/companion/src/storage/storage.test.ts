@@ -1,0 +1,76 @@
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { openStorage } from './storage.ts';
+
+function createStorage() {
+  const directory = mkdtempSync(join(tmpdir(), 'storage-'));
+  const logger = { error: vi.fn() };
+  const storage = openStorage(join(directory, 'test.sqlite'), logger);
+  onTestFinished(() => {
+    storage.database.close();
+    rmSync(directory, { recursive: true });
+  });
+  mkdirSync(join(directory, 'migrations'));
+  const getMigrationPath = (name) => join(directory, 'migrations', `${name}.sql`);
+  return { ...storage, directory, logger, getMigrationPath };
+}
+
+function throwError() {
+  throw new Error('expected failure');
+}
+
+test('runs callbacks after the outermost commit, except those of a rolled-back savepoint', () => {
+  const { runTransaction, runAfterCommit } = createStorage();
+  const calls = [];
+  runTransaction(() => {
+    runTransaction(() => runAfterCommit(() => calls.push('committed')));
+    expect(() =>
+      runTransaction(() => {
+        runAfterCommit(() => calls.push('rolled back'));
+        throwError();
+      }),
+    ).toThrow();
+    expect(calls).toEqual([]);
+  });
+  expect(calls).toEqual(['committed']);
+});
+
+test('keeps commit order when a callback commits or throws', () => {
+  const { runTransaction, runAfterCommit, logger } = createStorage();
+  const calls = [];
+  runTransaction(() => {
+    runAfterCommit(() => runTransaction(() => runAfterCommit(() => calls.push('second'))));
+    runAfterCommit(throwError);
+    runAfterCommit(() => calls.push('first'));
+  });
+  expect(calls).toEqual(['first', 'second']);
+  expect(logger.error).toHaveBeenCalledOnce();
+});
+
+test('applies each migration once and atomically, and refuses a newer database', () => {
+  const { database, applyMigrations, directory, getMigrationPath } = createStorage();
+  const selectValues = () => database.prepare('SELECT value FROM items').pluck().all();
+  writeFileSync(getMigrationPath('001-create'), 'CREATE TABLE items (value)');
+  applyMigrations(directory);
+
+  writeFileSync(getMigrationPath('002-insert'), 'INSERT INTO items VALUES (1); INVALID');
+  expect(() => applyMigrations(directory)).toThrow(/syntax error/);
+  writeFileSync(getMigrationPath('002-insert'), 'INSERT INTO items VALUES (2)');
+  applyMigrations(directory);
+  applyMigrations(directory);
+  expect(selectValues()).toEqual([2]);
+
+  rmSync(getMigrationPath('002-insert'));
+  expect(() => applyMigrations(directory)).toThrow(/update the companion/);
+});
+
+test.skipIf(process.platform === 'win32')('gives the database files mode 0600', () => {
+  const { database, directory } = createStorage();
+  database.exec('CREATE TABLE items (value)');
+  const modes = readdirSync(directory)
+    .filter((name) => name.startsWith('test.sqlite'))
+    .map((name) => statSync(join(directory, name)).mode & 0o777);
+  expect(modes).toEqual([0o600, 0o600, 0o600]);
+});
