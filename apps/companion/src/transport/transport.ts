@@ -16,7 +16,7 @@ import { nodePrimitives } from './node-primitives.ts';
 export interface SocketOptions {
   /** Whether a desktop token may replace the PIN. */
   allowsToken: boolean;
-  onAuthenticated: () => void;
+  onAuthenticated?: () => void;
 }
 
 /** Everything between a socket of any listener and the command dispatcher. */
@@ -64,7 +64,7 @@ export function createTransport(
         socket,
         ...accepted,
         onAuthenticated(instanceId) {
-          options.onAuthenticated();
+          options.onAuthenticated?.();
           connections.authenticate(connection, instanceId);
         },
       });

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import { MAX_MESSAGE_PAGE_LENGTH, type Message } from '@voice-coding/protocol';
+import type { SimulationState } from './simulation-state.ts';
+
+function checkDelivery(
+  { agents, devices }: SimulationState,
+  sessionId: string,
+  history: Message[],
+): void {
+  const promptTexts = agents.prompts
+    .filter((prompt) => prompt.sessionId === sessionId)
+    .map(({ text }) => text);
+  const userMessages = history.filter(({ role }) => role === 'user');
+  assert(new Set(promptTexts).size === promptTexts.length, 'a prompt reached the agent twice');
+
+  let sentCount = 0;
+  for (const device of devices) {
+    const sentMessages = device.sentMessages.filter((message) => message.sessionId === sessionId);
+    sentCount += sentMessages.length;
+    for (const { id, text } of sentMessages) {
+      const message = userMessages.find((candidate) => candidate.id === id);
+      assert(message?.text === text, `message ${id} is lost from the history`);
+      const isInterrupted = message.detail.kind === 'prompt' && message.detail.isInterrupted;
+      assert(isInterrupted || promptTexts.includes(text), `message ${id} never reached the agent`);
+    }
+    const indexes = sentMessages
+      .map(({ text }) => promptTexts.indexOf(text))
+      .filter((index) => index >= 0);
+    const sortedIndexes = indexes.toSorted((first, second) => first - second);
+    assert.deepEqual(indexes, sortedIndexes, 'prompts reached the agent out of order');
+  }
+  assert.equal(userMessages.length, sentCount, 'the history has a message that nobody sent');
+}
+
+async function checkEdits(
+  { agents, desktop, approvedFileNames }: SimulationState,
+  messages: Message[],
+): Promise<void> {
+  const recordedFileNames = new Set<string>();
+  for (const { detail } of messages) {
+    if (detail.kind !== 'approval') continue;
+    const { approval } = await desktop.request('approval.get', { id: detail.approvalId });
+    if (approval.state === 'approved') recordedFileNames.add(approval.filePath);
+  }
+  for (const fileName of agents.editedFileNames) {
+    const isApproved = approvedFileNames.has(fileName) && recordedFileNames.has(fileName);
+    assert(isApproved, `${fileName} was edited without its approval`);
+  }
+}
+
+function assertConverged(storeName: string, actual: unknown, expected: unknown): void {
+  if (isDeepStrictEqual(actual, expected)) return;
+  throw new Error(`a device's ${storeName} did not converge`, { cause: { actual, expected } });
+}
+
+function checkConvergence(
+  { desktop, devices }: SimulationState,
+  histories: Map<string, Message[]>,
+): void {
+  const snapshot = desktop.start().eventLog.readSnapshot();
+  for (const device of devices) {
+    const { stores } = device.getHost();
+    for (const name of ['projects', 'sessions', 'approvals', 'devices'] as const) {
+      assertConverged(name, [...stores[name].getState().values()], snapshot[name]);
+    }
+    const queues = [...stores.promptQueues.getState().values()];
+    assertConverged(
+      'promptQueues',
+      queues.flatMap(({ prompts }) => prompts),
+      [],
+    );
+    for (const [sessionId, history] of histories) {
+      const { messages, hasOlder } = stores.messages.getHistory(sessionId).store.getState();
+      assertConverged('messages', messages, hasOlder ? history.slice(-messages.length) : history);
+    }
+  }
+}
+
+/** Call once the faults have stopped and all work has finished. */
+export async function checkInvariants(state: SimulationState): Promise<void> {
+  const histories = new Map<string, Message[]>();
+  for (const sessionId of state.sessionIds) {
+    const input = { sessionId, limit: MAX_MESSAGE_PAGE_LENGTH };
+    const { messages } = await state.desktop.request('message.list', input);
+    histories.set(sessionId, messages);
+    checkDelivery(state, sessionId, messages);
+  }
+  await checkEdits(state, [...histories.values()].flat());
+  checkConvergence(state, histories);
+
+  const expectedWarnings = new Set(['integrity error', 'sequence gap', 'heartbeat timeout']);
+  assert.deepEqual([...state.clientWarnings.difference(expectedWarnings)], []);
+  assert.deepEqual(state.desktop.loggedErrors, []);
+}

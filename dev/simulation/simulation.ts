@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { HEARTBEAT_TIMEOUT_MS } from '@voice-coding/protocol';
+import { decideApproval, runRandomAction } from './actions.ts';
+import { createInitialData } from './initial-data.ts';
+import { checkInvariants } from './invariants.ts';
+import {
+  createSimulationState,
+  type InitialData,
+  type SimulationState,
+} from './simulation-state.ts';
+
+const ACTION_COUNT = 40;
+const FAULT_RATES = [0, 0.005, 0.02, 0.05];
+const RECOVERY_STEP_MS = 1000;
+const MAX_RECOVERY_MS = 600_000;
+
+export interface RunSummary {
+  seed: number;
+  promptCount: number;
+  editCount: number;
+  /** Two executions that give the same value drew the same number of random bytes. */
+  finalRandomValue: number;
+}
+
+function isQuiescent({ desktop, devices }: SimulationState): boolean {
+  const { sessions } = desktop.start().eventLog.readSnapshot();
+  return (
+    sessions.every(({ status }) => status !== 'running' && status !== 'awaitingApproval') &&
+    devices.every(({ getHost }) => {
+      const { connection, outbox } = getHost();
+      return connection.getState().status === 'connected' && outbox.entries.getState().length === 0;
+    })
+  );
+}
+
+/** Ends the faults. The only remaining user action is deciding approvals: no Retry, no wake. */
+async function waitForRecovery(state: SimulationState): Promise<void> {
+  const { clock, network, desktop, devices } = state;
+  const deadline = clock.now() + MAX_RECOVERY_MS;
+  network.faultRate = 0;
+  desktop.start();
+  // A half-open socket looks connected until its heartbeat times out.
+  for (let quiescentMs = 0; quiescentMs <= HEARTBEAT_TIMEOUT_MS + RECOVERY_STEP_MS;) {
+    assert(clock.now() < deadline, `no recovery within ${MAX_RECOVERY_MS} ms`);
+    for (const device of devices) decideApproval(state, device);
+    await clock.advance(RECOVERY_STEP_MS);
+    quiescentMs = isQuiescent(state) ? quiescentMs + RECOVERY_STEP_MS : 0;
+  }
+}
+
+async function runSeed(seed: number, initialData: InitialData): Promise<RunSummary> {
+  const state = await createSimulationState(seed, initialData);
+  const { random, agents, desktop, network } = state;
+  try {
+    network.faultRate = random.pickItem(FAULT_RATES) ?? 0;
+    for (let index = 0; index < ACTION_COUNT; index++) await runRandomAction(state);
+    await waitForRecovery(state);
+    await checkInvariants(state);
+  } catch (error) {
+    throw new Error(`seed ${seed} failed: ${String(error)}`, { cause: error });
+  } finally {
+    await desktop.stop();
+    rmSync(desktop.dataDirectory, { recursive: true });
+  }
+  return {
+    seed,
+    promptCount: agents.prompts.length,
+    editCount: agents.editedFileNames.length,
+    finalRandomValue: random.getInteger(2 ** 32),
+  };
+}
+
+/** Runs `runCount` consecutive seeds. Throws at the first violated invariant. */
+export async function* runSimulation(
+  firstSeed: number,
+  runCount: number,
+): AsyncGenerator<RunSummary> {
+  const rootDirectory = mkdtempSync(join(tmpdir(), 'simulation-'));
+  try {
+    const initialData = await createInitialData(rootDirectory);
+    for (let index = 0; index < runCount; index++)
+      yield await runSeed(firstSeed + index, initialData);
+  } finally {
+    rmSync(rootDirectory, { recursive: true });
+  }
+}
