@@ -73,7 +73,12 @@ export function createMessageHistory(
     const events: MessageEvent[] = [];
     concurrentEvents = events;
     store.setState({ isLoading: true, error: null });
-    const outcome = await channel.request('message.list', { sessionId, ...range }).then(
+    // A late page is still applied. Otherwise a stall would leave the history without events.
+    const onTimeout = (error: CommandError): void => {
+      if (concurrentEvents === events) store.setState({ error });
+    };
+    const input = { sessionId, ...range };
+    const outcome = await channel.request('message.list', input, { onTimeout }).then(
       (page) => ({ page }),
       (error: unknown) => ({ error: error as CommandError }),
     );
@@ -91,7 +96,8 @@ export function createMessageHistory(
       (result, event) => result && applyMessageEvent(result, event),
       mergePage(window, { ...outcome.page, hasNewer }),
     );
-    if (mergedWindow) store.setState({ ...mergedWindow, isSynchronized: true, isLoading: false });
+    if (mergedWindow)
+      store.setState({ ...mergedWindow, isSynchronized: true, isLoading: false, error: null });
     else await replaceWindow(getCurrentRange());
   }
 
