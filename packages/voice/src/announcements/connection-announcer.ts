@@ -3,34 +3,42 @@ import type { ConversationContext } from '../conversation/conversation-context.t
 import type { ConversationHost } from '../conversation/ports.ts';
 import { hasId } from '../playback/readout-queue.ts';
 
-function observeConnection(
-  { hosts, player }: ConversationContext,
-  host: ConversationHost,
-): Dispose {
-  const id = `connection:${host.id}`;
-  /** A host that has not been reached since the start is not reported as lost. */
-  let state: 'unknown' | 'connected' | 'lost' | 'lossAnnounced' =
-    host.connection.getState().status === 'connected' ? 'connected' : 'unknown';
+/** A sleeping phone always drops its socket. That is reported only if it lasts this long after a wake. */
+const WAKE_GRACE_PERIOD_MS = 3000;
 
-  return host.connection.subscribe(({ status }) => {
+function observeConnection(context: ConversationContext, host: ConversationHost): Dispose[] {
+  const { clock, hosts, player, screen } = context;
+  /** What the user believes. A host that has not been reached since the start is not "lost". */
+  let announcedState: 'unknown' | 'connected' | 'lost' = 'unknown';
+  let isAwake = screen.isForeground.getState();
+  let cancelTimeout: Dispose | undefined;
+
+  function announceChange(): void {
+    const { status } = host.connection.getState();
+    const state = status === 'connected' ? 'connected' : 'lost';
+    if (announcedState === 'unknown' && state === 'connected') announcedState = state;
+    if (!isAwake || status === 'connecting' || [state, 'unknown'].includes(announcedState)) return;
+    announcedState = state;
     const name = hosts.getState().size > 1 ? host.record.getState().name : 'the desktop';
-    if (status === 'connected') {
-      // A loss that ended before the user heard of it, such as during a sleep, needs no words.
-      if (state === 'lost') player.remove(hasId(id));
-      if (state === 'lossAnnounced') {
-        player.enqueue({ id, priority: 'connection', parts: [`Connected to ${name} again.`] });
-      }
-      state = 'connected';
-    } else if (status !== 'connecting' && state === 'connected') {
-      state = 'lost';
-      player.enqueue({
-        id,
-        priority: 'connection',
-        parts: [`Lost the connection to ${name}.`],
-        onEnd: () => (state = 'lossAnnounced'),
-      });
-    }
-  });
+    const sentence =
+      state === 'lost' ? `Lost the connection to ${name}.` : `Connected to ${name} again.`;
+    player.enqueue({ id: `connection:${host.id}`, priority: 'connection', parts: [sentence] });
+  }
+
+  announceChange();
+  return [
+    host.connection.subscribe(announceChange),
+    screen.isForeground.subscribe((isForeground) => {
+      isAwake = false;
+      cancelTimeout?.();
+      if (!isForeground) return;
+      cancelTimeout = clock.setTimeout(() => {
+        isAwake = true;
+        announceChange();
+      }, WAKE_GRACE_PERIOD_MS);
+    }),
+    () => cancelTimeout?.(),
+  ];
 }
 
 function observeDeliveries({ player }: ConversationContext, host: ConversationHost): Dispose {
@@ -55,7 +63,7 @@ function observeDeliveries({ player }: ConversationContext, host: ConversationHo
 /** Speaks a lost connection, its return and an undelivered message, once each. */
 export function startConnectionAnnouncer(context: ConversationContext): void {
   context.observeHosts((host) => [
-    observeConnection(context, host),
+    ...observeConnection(context, host),
     observeDeliveries(context, host),
   ]);
 }

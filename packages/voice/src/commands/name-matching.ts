@@ -4,6 +4,7 @@ import { getSpokenWords } from './spoken-words.ts';
 const MIN_CONSONANT_COUNT = 4;
 const MIN_PREFIX_RATIO = 0.7;
 const FUNCTION_WORDS = new Set('a an the my to of for in on and it that this'.split(' '));
+const NEGATIONS = new Set(['no', 'not', 'dont', 'never', 'without', 'skip']);
 
 /** English spellings of one sound, applied in order. */
 const SOUND_RULES: [RegExp, string][] = [
@@ -20,19 +21,15 @@ const SOUND_RULES: [RegExp, string][] = [
   [/[aeiouy]+/g, 'a'],
 ];
 
-function removeRepeats(key: string): string {
-  return key.replace(/(\D)\1+/g, '$1');
-}
-
 function getSoundKey(words: readonly string[]): string {
   const keys = words.map((word) =>
     SOUND_RULES.reduce((key, [spelling, sound]) => key.replace(spelling, sound), word),
   );
-  return removeRepeats(keys.join(''));
+  return keys.join('').replace(/(\D)\1+/g, '$1');
 }
 
 function getConsonantKey(words: readonly string[]): string {
-  return removeRepeats(getSoundKey(words).replaceAll('a', ''));
+  return getSoundKey(words).replace(/(?!^)a/g, '');
 }
 
 function getSingularKey(words: readonly string[]): string {
@@ -55,9 +52,10 @@ const hasSameConsonants: Comparison = (spoken, name) => {
   );
 };
 
-/** "login" for "Fix the login page". */
+/** "login" for "Fix the login page", but never "delete" for "Don't delete". */
 const isPartOfName: Comparison = (spoken, name) => {
   if (spoken.every((word) => FUNCTION_WORDS.has(word))) return false;
+  if (name.some((word) => NEGATIONS.has(word) && !spoken.includes(word))) return false;
   const spokenKey = getSingularKey(spoken);
   return name.some((_, start) =>
     [spoken.length - 1, spoken.length, spoken.length + 1].some(

@@ -54,6 +54,7 @@ export function createSpeechTracker(
         startSpeech();
         break;
       case 'utterance':
+        player.output.noteUtterance();
         endSpeech((origin) => handlers.onUtterance(event.utterance, origin));
         break;
       case 'discarded':

@@ -16,6 +16,8 @@ export interface AudioOutput {
   /** `onEnd` is not called after `stop`. */
   play: (part: ReadoutPart, onEnd?: (result: PlaybackResult) => void) => void;
   stop: () => void;
+  /** An utterance has served the purpose of a listening interval. */
+  noteUtterance: () => void;
   isReady: () => boolean;
   isInListeningInterval: () => boolean;
   /** Returns the current time while audio is audible. */
@@ -84,6 +86,7 @@ export function createAudioOutput(
       playback = null;
       applyEvent('ended');
     },
+    noteUtterance: () => applyEvent('userSpoke'),
     isReady: () => phase.name !== 'playing' && !isInListeningInterval(phase),
     isInListeningInterval: () => isInListeningInterval(phase),
     getLastAudibleTime: () => (isAudible(phase) ? clock.now() : lastAudibleAt),

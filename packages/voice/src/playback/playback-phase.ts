@@ -11,7 +11,7 @@ export type PlaybackPhase =
   | { name: 'playing'; mutedSince: number }
   | { name: 'draining' | 'listening'; mutedSince: number; isListeningInterval: boolean };
 
-export type PlaybackEvent = 'started' | 'ended' | 'timeout';
+export type PlaybackEvent = 'started' | 'ended' | 'timeout' | 'userSpoke';
 
 export function getNextPhase(
   phase: PlaybackPhase,
@@ -26,6 +26,8 @@ export function getNextPhase(
       const isListeningInterval = now - mutedSince >= MAX_MUTED_DURATION_MS;
       return { name: 'draining', mutedSince, isListeningInterval };
     }
+    case 'userSpoke':
+      return phase.name === 'listening' ? { name: 'idle' } : phase;
     case 'timeout':
       return phase.name === 'draining' ? { ...phase, name: 'listening' } : { name: 'idle' };
   }

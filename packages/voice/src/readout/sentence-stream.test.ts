@@ -106,14 +106,14 @@ describe('createSentenceStream', () => {
     expect(stream.end()).toEqual(['And']);
   });
 
-  test('gives the same sentences for any chunking', () => {
+  test('gives the same sentences for any chunking', async () => {
     const fragment = fc.oneof(
       fc.constantFrom(...EXAMPLES.map(([markdown]) => markdown)),
       fc.constantFrom('\n', '\r\n', '\n\n', ' ', '. ', '**', '`', '```', '|', '[', '- ', '    '),
       fc.string({ unit: 'grapheme', maxLength: 6 }),
     );
     const chunkLengths = fc.array(fc.integer({ min: 1, max: 12 }), { minLength: 1 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(fragment, { maxLength: 20 }), chunkLengths, (fragments, lengths) => {
         const markdown = fragments.join('');
         const stream = createSentenceStream();

@@ -65,8 +65,8 @@ test.each([
   expect(correctTranscript(transcript, VOCABULARY)).toBe(transcript);
 });
 
-test('leaves any text unchanged without a vocabulary', () => {
-  fc.assert(
+test('leaves any text unchanged without a vocabulary', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) => correctTranscript(text, []) === text),
     { seed: 1 },
   );

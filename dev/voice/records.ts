@@ -1,0 +1,65 @@
+import type { Approval, QuestionField, Session } from '@voice-coding/protocol';
+
+const DIFF = `--- a/src/parser.ts
++++ b/src/parser.ts
+@@ -10,2 +10,2 @@ export function parseHeader(text: string) {
+   const header = text.trim();
+-  const timeout = 30;
++  const timeout = 60;
+`;
+
+export function createSession(id: string): Session {
+  return {
+    id,
+    projectId: 'project',
+    agentId: 'agent',
+    label: id,
+    workDir: '/project',
+    hasWorktree: false,
+    status: 'idle',
+    statusText: null,
+    unread: false,
+    lastMessageAt: null,
+    updatedAt: 0,
+    branch: '',
+    linesAdded: 0,
+    linesRemoved: 0,
+    tokensIn: 0,
+    tokensOut: 0,
+  };
+}
+
+export function createApproval(changes: Partial<Approval>): Approval {
+  return {
+    id: 'approval',
+    sessionId: 'session',
+    kind: 'edit',
+    title: 'Edit src/parser.ts',
+    filePath: 'src/parser.ts',
+    files: [{ path: 'src/parser.ts', isNew: false, linesAdded: 1, linesRemoved: 1, warning: null }],
+    diff: DIFF,
+    command: null,
+    workDir: '/project',
+    createdAt: 0,
+    state: 'pending',
+    expiryReason: null,
+    decidedAt: null,
+    decidedByDeviceId: null,
+    ...changes,
+  };
+}
+
+export function createQuestionField({
+  labels = ['SQLite', 'PostgreSQL'],
+  ...changes
+}: Partial<QuestionField> & { labels?: string[] }): QuestionField {
+  return {
+    name: 'database',
+    text: 'Which database?',
+    options: labels.map((label) => ({ value: label, label, description: null })),
+    allowsMultiple: false,
+    allowsFreeText: false,
+    isRequired: true,
+    ...changes,
+  };
+}
