@@ -7,6 +7,7 @@ import { registerAgents } from './agents/index.ts';
 import { createEventLog, type EventLog } from './event-log/event-log.ts';
 import { registerAgentPool } from './features/agent-pool/index.ts';
 import { registerApprovals } from './features/approvals/index.ts';
+import { registerBrowser, type BrowserService } from './features/browser/index.ts';
 import { registerControls } from './features/controls/index.ts';
 import { registerDesktop } from './features/desktop/index.ts';
 import type { FeatureContext } from './features/feature-context.ts';
@@ -21,6 +22,7 @@ import { registerPrompts } from './features/prompts/index.ts';
 import { registerQuestions } from './features/questions/index.ts';
 import { registerSessions } from './features/sessions/index.ts';
 import { registerTasks } from './features/tasks/index.ts';
+import { registerTerminals } from './features/terminals/index.ts';
 import type { Logger } from './logging/logger.ts';
 import type { SleepInhibitor } from './power/sleep-inhibitor.ts';
 import type { Environment } from './processes/environment.ts';
@@ -50,6 +52,7 @@ export interface Companion {
   dispatchCommand: CommandDispatcher['dispatchCommand'];
   eventLog: EventLog;
   transport: Transport;
+  browser: BrowserService;
   clock: Clock;
   close: () => Promise<void>;
 }
@@ -84,13 +87,15 @@ export function createCompanion(options: CompanionOptions): Companion {
   const messages = registerMessages(context, { sessions, agentPool });
   const controls = registerControls(context, { sessions, agents, agentPool });
   const prompts = registerPrompts(context, { sessions, agentPool, messages, controls });
-  registerApprovals(context, { agents, sessions, agentPool, messages, prompts });
+  const approvals = registerApprovals(context, { agents, sessions, agentPool, messages, prompts });
   registerQuestions(context, { sessions, agentPool, messages });
   const mcp = registerMcp(context, agentPool);
   registerTasks(context, { projects, sessions, mcp });
   registerMemory(context, { projects, sessions, agents });
   registerFiles(context, { sessions, processes });
   registerGit(context, { sessions, processes, agentPool });
+  registerTerminals(context, { sessions, agents, processes });
+  const browser = registerBrowser(context, { sessions, processes, approvals, mcp });
   registerDesktop(context, options.inhibitSleep);
   // Disposed first, so that no command reaches a feature that has shut down.
   resources.defer(transport.close);
@@ -99,6 +104,7 @@ export function createCompanion(options: CompanionOptions): Companion {
     dispatchCommand: commands.dispatchCommand,
     eventLog,
     transport,
+    browser,
     clock,
     close: () => resources.disposeAsync(),
   };

@@ -1,4 +1,8 @@
+export { createPageInputQueue } from './browser/page-input-queue.ts';
+export { parsePageAddress } from './browser/parse-page-address.ts';
+export { serveWebView } from './browser/serve-web-view.ts';
 export type { EventOrigin, HostChannel, RequestOptions } from './connection/host-channel.ts';
+export { sendNotification } from './connection/send-notification.ts';
 export type { Collection, CollectionStore } from './stores/collection-store.ts';
 export type { HostStores } from './stores/host-stores.ts';
 export type { MessageHistory } from './stores/messages/message-history.ts';
@@ -16,3 +20,7 @@ export type { PairingFailure } from './pairing/pairing-failure.ts';
 export type { PairingCredential } from './pairing/pairing-initiator.ts';
 export type { KeyValueStorage } from './storage/key-value-storage.ts';
 export { sendMessage } from './outbox/send-message.ts';
+export {
+  subscribeToTerminal,
+  type TerminalSubscription,
+} from './terminals/terminal-subscription.ts';

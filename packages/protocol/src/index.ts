@@ -1,3 +1,5 @@
+export * from './browser/execute-action.ts';
+export * from './browser/page-tracker.ts';
 export * from './byte-length.ts';
 export { deriveId, PROTOCOL_VERSION } from './channel/handshake-fields.ts';
 export { answerHello, createHello } from './channel/hello.ts';
@@ -18,6 +20,17 @@ export * from './pairing/pin-attempts.ts';
 export type * from './runtime.ts';
 export type { Agent } from './schemas/agents.ts';
 export type { Approval, ApprovalFile, ApprovalState } from './schemas/approvals.ts';
+export {
+  browserActionParameters,
+  isWebUrl,
+  type BrowserAction,
+  type BrowserResult,
+  type BrowserView,
+  type PageImage,
+  type PageInput,
+  type PageState,
+  type Viewport,
+} from './schemas/browser.ts';
 export type { SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';
@@ -36,5 +49,12 @@ export type {
   SessionStatus,
 } from './schemas/sessions.ts';
 export type { Task } from './schemas/tasks.ts';
+export {
+  TERMINAL_ACKNOWLEDGE_LENGTH,
+  type Terminal,
+  type TerminalKey,
+  type TerminalOutput,
+  type TerminalSize,
+} from './schemas/terminals.ts';
 export * from './system-runtime.ts';
 export * from './uuid.ts';

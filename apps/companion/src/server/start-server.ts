@@ -47,12 +47,20 @@ export async function startServer(options: ServerOptions): Promise<CompanionServ
     const webListener = await startWebListener(companion, options.webListener);
     resources.defer(webListener.close);
 
+    const { publicOrigin } = options.webListener;
+    companion.browser.blockEndpoint(`*:${deviceListener.port}`);
+    companion.browser.blockEndpoint(`*:${new URL(webListener.url).port}`);
+    if (publicOrigin) {
+      const { hostname, port } = new URL(publicOrigin);
+      companion.browser.blockEndpoint(`${hostname}:${port || '443'}`);
+    }
+
     const getStatus = (): ServerStatus => ({
       pid: process.pid,
       dataDirectory,
       port: deviceListener.port,
       webUrl: webListener.url,
-      publicOrigin: options.webListener.publicOrigin ?? null,
+      publicOrigin: publicOrigin ?? null,
       addresses: deviceListener.listAddresses(),
     });
     const controlServer = await startControlServer(dataDirectory, companion, getStatus);

@@ -1,5 +1,6 @@
 import type {
   Approval,
+  BrowserView,
   Device,
   Project,
   PromptQueue,
@@ -7,9 +8,11 @@ import type {
   Session,
   SessionControls,
   Task,
+  Terminal,
 } from '@voice-coding/protocol';
 import type { HostChannel } from '../connection/host-channel.ts';
 import { approvalCollection } from './approvals.ts';
+import { browserViewCollection } from './browser.ts';
 import { createCollectionStore, type CollectionStore } from './collection-store.ts';
 import { controlsCollection } from './controls.ts';
 import { createMessageStore, type MessageStore } from './messages/message-store.ts';
@@ -19,6 +22,7 @@ import { promptQueueCollection } from './prompts.ts';
 import { questionCollection } from './questions.ts';
 import { sessionCollection } from './sessions.ts';
 import { taskCollection } from './tasks.ts';
+import { terminalCollection } from './terminals.ts';
 
 /** The companion's state as this device knows it. */
 export interface HostStores {
@@ -35,6 +39,9 @@ export interface HostStores {
   controls: CollectionStore<SessionControls>;
   tasks: CollectionStore<Task>;
   devices: CollectionStore<Device>;
+  terminals: CollectionStore<Terminal>;
+  /** By `sessionId`. */
+  browserViews: CollectionStore<BrowserView>;
 }
 
 export function createHostStores(channel: HostChannel): HostStores {
@@ -48,5 +55,7 @@ export function createHostStores(channel: HostChannel): HostStores {
     controls: createCollectionStore(channel, controlsCollection),
     tasks: createCollectionStore(channel, taskCollection),
     devices: createCollectionStore(channel, deviceCollection),
+    terminals: createCollectionStore(channel, terminalCollection),
+    browserViews: createCollectionStore(channel, browserViewCollection),
   };
 }

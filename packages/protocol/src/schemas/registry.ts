@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import * as agents from './agents.ts';
 import * as approvals from './approvals.ts';
+import * as browser from './browser.ts';
 import * as controls from './controls.ts';
 import * as desktop from './desktop.ts';
 import * as files from './files.ts';
@@ -13,11 +14,13 @@ import * as prompts from './prompts.ts';
 import * as questions from './questions.ts';
 import * as sessions from './sessions.ts';
 import * as tasks from './tasks.ts';
+import * as terminals from './terminals.ts';
 
 /** Each module exports `commands` and, where it has any, `events` and `snapshot`. */
 const FEATURES = [
   agents,
   approvals,
+  browser,
   controls,
   desktop,
   files,
@@ -30,6 +33,7 @@ const FEATURES = [
   questions,
   sessions,
   tasks,
+  terminals,
 ] as const;
 
 type Section = 'commands' | 'events' | 'snapshot';

@@ -4,6 +4,7 @@ import { MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
 import { PlanChecklist } from '../controls/plan-checklist.tsx';
 import { Composer } from '../prompts/composer.tsx';
 import { PromptQueue } from '../prompts/prompt-queue.tsx';
+import { TerminalDock } from '../terminals/terminal-dock.tsx';
 import { VoiceBanners } from '../voice/voice-banners.tsx';
 import { VoiceIndicator } from '../voice/voice-indicator.tsx';
 import { Conversation } from './conversation.tsx';
@@ -22,6 +23,7 @@ export function ChatPanel(): ReactNode {
         <VoiceBanners />
         <VoiceIndicator />
         <Composer />
+        <TerminalDock />
       </View>
     </>
   );

@@ -21,6 +21,12 @@ export const PANEL_COMPONENTS: Partial<Record<Tab, ComponentType<PanelProps>>> =
   diff: createLazyComponent(() =>
     import('../git/diff-panel.tsx').then((module) => module.DiffPanel),
   ),
+  terminal: createLazyComponent(() =>
+    import('../terminals/terminal-panel.tsx').then((module) => module.TerminalPanel),
+  ),
+  browser: createLazyComponent(() =>
+    import('../browser/browser-panel.tsx').then((module) => module.BrowserPanel),
+  ),
   memory: createLazyComponent(() =>
     import('../memory/memory-panel.tsx').then((module) => module.MemoryPanel),
   ),

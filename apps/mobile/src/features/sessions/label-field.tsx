@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 import { TextField } from '../../design-system/index.ts';
 
 const labelSchema = commandDefinitions['session.create'].input.shape.label;
+const SESSION_GUIDANCE = {
+  placeholder: 'Fix the login bug',
+  hint: 'Short and easy to say, so you can switch to it by voice.',
+};
 
 export function getLabelError(label: string): string | null {
   if (labelSchema.safeParse(label).success) return null;
@@ -10,6 +14,7 @@ export function getLabelError(label: string): string | null {
 }
 
 interface LabelFieldProps {
+  subject?: 'session' | 'terminal';
   value: string;
   /** Errors appear only after the first attempt to submit. */
   isValidated: boolean;
@@ -17,12 +22,17 @@ interface LabelFieldProps {
   onSubmit: () => void;
 }
 
-export function LabelField({ value, isValidated, onChange, onSubmit }: LabelFieldProps): ReactNode {
+export function LabelField({
+  subject = 'session',
+  value,
+  isValidated,
+  onChange,
+  onSubmit,
+}: LabelFieldProps): ReactNode {
   return (
     <TextField
       label="Label"
-      placeholder="Fix the login bug"
-      hint="Short and easy to say, so you can switch to it by voice."
+      {...(subject === 'session' && SESSION_GUIDANCE)}
       value={value}
       error={isValidated ? getLabelError(value) : null}
       autoFocus

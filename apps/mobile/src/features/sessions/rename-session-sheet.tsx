@@ -1,9 +1,8 @@
 import type { Host } from '@voice-coding/client';
 import type { Session } from '@voice-coding/protocol';
-import { useState, type ReactNode } from 'react';
-import { Button, Sheet } from '../../design-system/index.ts';
+import type { ReactNode } from 'react';
 import { useCommand } from '../../services/index.ts';
-import { getLabelError, LabelField } from './label-field.tsx';
+import { RenameSheet } from './rename-sheet.tsx';
 
 export interface SessionDialogProps {
   host: Host;
@@ -12,23 +11,14 @@ export interface SessionDialogProps {
 }
 
 export function RenameSessionSheet({ host, session, onClose }: SessionDialogProps): ReactNode {
-  const [label, setLabel] = useState(session.label);
   const rename = useCommand(host, 'session.rename', { onSuccess: onClose });
-
-  function submitForm(): void {
-    if (getLabelError(label) === null) rename.mutate({ sessionId: session.id, label });
-  }
-
   return (
-    <Sheet
-      title="Rename session"
+    <RenameSheet
+      subject="session"
+      initialLabel={session.label}
+      isSaving={rename.isPending}
+      onSave={(label) => rename.mutate({ sessionId: session.id, label })}
       onClose={onClose}
-      hasUnsavedInput={label !== session.label}
-      footer={
-        <Button label="Save" variant="primary" isLoading={rename.isPending} onPress={submitForm} />
-      }
-    >
-      <LabelField value={label} isValidated onChange={setLabel} onSubmit={submitForm} />
-    </Sheet>
+    />
   );
 }

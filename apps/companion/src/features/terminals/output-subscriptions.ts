@@ -1,0 +1,98 @@
+import {
+  MAX_SCROLLBACK_LINES,
+  TERMINAL_ACKNOWLEDGE_LENGTH,
+  type Clock,
+  type Dispose,
+  type Terminal,
+  type TerminalOutput,
+} from '@voice-coding/protocol';
+import type { DeviceConnection } from '../../transport/command-registry.ts';
+import type { TerminalProcess } from './terminal-process.ts';
+
+/** Under a second at 1 Mbit/s: the longest that a flood can delay chat on the same socket. */
+const WINDOW_LENGTH = 4 * TERMINAL_ACKNOWLEDGE_LENGTH;
+const RECENT_SCROLLBACK_LINE_COUNT = 500;
+/** Limits how often a flood makes the companion serialize the screen. */
+const RESYNCHRONIZE_DELAY_MS = 25;
+
+interface Subscription {
+  connection: DeviceConnection;
+  unacknowledgedLength: number;
+  /** Extends the window, so that a large screen does not itself cause the next one. */
+  screenLength: number;
+  /** Output was skipped, so the next thing to send is the whole screen. */
+  isStale: boolean;
+  cancelResynchronization?: Dispose;
+  removeCloseListener: Dispose;
+}
+
+/** Streams one terminal to its subscribers. A slow one skips ahead and never slows the process. */
+export interface OutputSubscriptions {
+  subscribe: (connection: DeviceConnection, includesOlderLines: boolean) => void;
+  acknowledge: (connection: DeviceConnection, dataLength: number) => void;
+  unsubscribe: (connection: DeviceConnection) => void;
+  unsubscribeAll: () => void;
+}
+
+export function createOutputSubscriptions(
+  { id: terminalId, sessionId }: Terminal,
+  terminalProcess: TerminalProcess,
+  clock: Clock,
+): OutputSubscriptions {
+  const subscriptions = new Map<DeviceConnection, Subscription>();
+
+  function sendOutput(subscription: Subscription, output: TerminalOutput): void {
+    if (output.kind === 'screen') subscription.screenLength = output.data.length;
+    if (output.kind !== 'resize') subscription.unacknowledgedLength += output.data.length;
+    subscription.connection.sendEvent({ type: 'terminal.output', sessionId, terminalId, output });
+  }
+
+  function unsubscribe(connection: DeviceConnection): void {
+    const subscription = subscriptions.get(connection);
+    subscription?.cancelResynchronization?.();
+    subscription?.removeCloseListener();
+    subscriptions.delete(connection);
+  }
+
+  terminalProcess.onOutput((output) => {
+    for (const subscription of subscriptions.values()) {
+      subscription.isStale ||=
+        subscription.unacknowledgedLength > WINDOW_LENGTH + subscription.screenLength;
+      if (!subscription.isStale) sendOutput(subscription, output);
+    }
+  });
+
+  return {
+    subscribe(connection, includesOlderLines) {
+      unsubscribe(connection);
+      const removeCloseListener = connection.onClose(() => unsubscribe(connection));
+      const subscription = {
+        connection,
+        unacknowledgedLength: 0,
+        screenLength: 0,
+        isStale: false,
+        removeCloseListener,
+      };
+      subscriptions.set(connection, subscription);
+      const lineCount = includesOlderLines ? MAX_SCROLLBACK_LINES : RECENT_SCROLLBACK_LINE_COUNT;
+      sendOutput(subscription, terminalProcess.readScreen(lineCount));
+    },
+    acknowledge(connection, dataLength) {
+      const subscription = subscriptions.get(connection);
+      if (!subscription) return;
+      subscription.unacknowledgedLength = Math.max(
+        0,
+        subscription.unacknowledgedLength - dataLength,
+      );
+      if (!subscription.isStale || subscription.unacknowledgedLength >= TERMINAL_ACKNOWLEDGE_LENGTH)
+        return;
+      subscription.cancelResynchronization?.();
+      subscription.cancelResynchronization = clock.setTimeout(() => {
+        subscription.isStale = false;
+        sendOutput(subscription, terminalProcess.readScreen(RECENT_SCROLLBACK_LINE_COUNT));
+      }, RESYNCHRONIZE_DELAY_MS);
+    },
+    unsubscribe,
+    unsubscribeAll: () => subscriptions.keys().forEach(unsubscribe),
+  };
+}

@@ -1,0 +1,149 @@
+import type { PageImage } from '@voice-coding/protocol';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Monitor from 'lucide-react-native/icons/monitor';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import {
+  Banner,
+  Divider,
+  Hideable,
+  IconButton,
+  MIN_TOUCH_SIZE,
+  spacing,
+  useTheme,
+} from '../../design-system/index.ts';
+import { DeviceWebView } from '../../platform/web-view/device-web-view';
+import { showErrorToast, useCommand, useSessionScope } from '../../services/index.ts';
+import type { PanelProps } from '../panels/panel-registry.ts';
+import { AddressBar } from './address-bar.tsx';
+import { DrawMode } from './draw-mode.tsx';
+import { PageContent } from './page-content.tsx';
+
+/** Longer than the companion's own timeout for an action, so that its error arrives first. */
+const REQUEST_TIMEOUT_MS = 50_000;
+const DEFAULT_LOCATION: 'device' | 'desktop' = DeviceWebView ? 'device' : 'desktop';
+
+export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
+  const { colors } = useTheme();
+  const { host, sessionId } = useSessionScope();
+  const view = useStore(host.stores.browserViews, (views) => views.get(sessionId));
+  const [snapshot, setSnapshot] = useState<{ image: PageImage; pageUrl: string } | null>(null);
+  const [showsKeyboard, setShowsKeyboard] = useState(false);
+  const close = useCommand(host, 'browser.close');
+  const run = useCommand(host, 'browser.run', {
+    timeoutMs: REQUEST_TIMEOUT_MS,
+    onSuccess: ({ image, page }) => image && setSnapshot({ image, pageUrl: page.url }),
+  });
+
+  function runAction(name: 'back' | 'forward' | 'reload' | 'snapshot'): void {
+    run.mutate({ sessionId, action: { name } });
+  }
+
+  function openUrl(url: string, location = DEFAULT_LOCATION): Promise<unknown> {
+    return host.channel.request(
+      'browser.open',
+      { sessionId, url, location },
+      { timeoutMs: REQUEST_TIMEOUT_MS },
+    );
+  }
+
+  return (
+    <View style={styles.page}>
+      <Hideable isHidden={snapshot !== null} style={StyleSheet.absoluteFill}>
+        <View style={styles.toolbar}>
+          <AddressBar url={view?.page.url ?? ''} onOpen={openUrl} />
+          {view && (
+            <View style={styles.actions}>
+              <IconButton
+                label="Previous page"
+                icon={ArrowLeft}
+                disabled={!view.page.canGoBack}
+                onPress={() => runAction('back')}
+              />
+              <IconButton
+                label="Next page"
+                icon={ArrowRight}
+                disabled={!view.page.canGoForward}
+                onPress={() => runAction('forward')}
+              />
+              {view.page.isLoading ? (
+                <ActivityIndicator
+                  aria-label="Loading the page"
+                  color={colors.accent}
+                  style={styles.spinner}
+                />
+              ) : (
+                <IconButton label="Reload" icon={RotateCw} onPress={() => runAction('reload')} />
+              )}
+              {view.ownerDeviceId === null ? (
+                <IconButton
+                  label={showsKeyboard ? 'Hide keyboard' : 'Show keyboard'}
+                  icon={Keyboard}
+                  isActive={showsKeyboard}
+                  onPress={() => setShowsKeyboard(!showsKeyboard)}
+                />
+              ) : (
+                <IconButton
+                  label="Open on the desktop"
+                  icon={Monitor}
+                  onPress={() => void openUrl(view.page.url, 'desktop').catch(showErrorToast)}
+                />
+              )}
+              <IconButton
+                label="Draw"
+                icon={PenLine}
+                variant="secondary"
+                onPress={() => runAction('snapshot')}
+              />
+              <IconButton label="Close page" icon={X} onPress={() => close.mutate({ sessionId })} />
+            </View>
+          )}
+        </View>
+        <Divider />
+        <View style={styles.page}>
+          <PageContent
+            view={view}
+            isVisible={isVisible && !snapshot}
+            showsKeyboard={showsKeyboard}
+            onOpenHere={(url) => void openUrl(url).catch(showErrorToast)}
+          />
+          {view?.page.loadError ? (
+            <Banner
+              tone="danger"
+              message="This page didn’t load. Check the address, and that its server is running."
+              detail={view.page.loadError}
+              style={styles.error}
+            />
+          ) : null}
+        </View>
+      </Hideable>
+      {snapshot && <DrawMode {...snapshot} onClose={() => setSnapshot(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
+  actions: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  spinner: { width: MIN_TOUCH_SIZE },
+  page: { flex: 1 },
+  error: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,78 @@
+import { createPageInputQueue, sendNotification } from '@voice-coding/client';
+import type { PageImage, Viewport } from '@voice-coding/protocol';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { PageInputSurface } from '../../platform/web-view/page-input-surface';
+import { useSessionScope } from '../../services/index.ts';
+import { FittedPage, getImageUri } from './fitted-page.tsx';
+import { PageKeyboard } from './page-keyboard.tsx';
+
+interface Frame {
+  index: number;
+  image: PageImage;
+}
+
+/** The screencast of the desktop's Chromium. */
+export function DesktopPage({
+  isVisible,
+  showsKeyboard,
+}: {
+  isVisible: boolean;
+  showsKeyboard: boolean;
+}): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const { channel } = host;
+  const [viewport, setViewport] = useState<Viewport>();
+  // The previous frame stays beneath the latest one while that is decoded.
+  const [frames, setFrames] = useState<Frame[]>([]);
+  const sendInput = useMemo(
+    () => createPageInputQueue((input) => channel.request('browser.input', { sessionId, input })),
+    [channel, sessionId],
+  );
+  const acknowledgeFrame = useCallback(
+    () => sendNotification(channel, 'browser.acknowledge', { sessionId }),
+    [channel, sessionId],
+  );
+
+  useEffect(() => {
+    if (!isVisible || !viewport) return;
+    const subscribe = (): void =>
+      sendNotification(channel, 'browser.subscribe', { sessionId, viewport });
+    const removeConnectedListener = channel.onConnected(subscribe);
+    const removeEventListener = channel.onEvent((event) => {
+      if (event.type !== 'browser.frame' || event.sessionId !== sessionId) return;
+      setFrames((shown) => [
+        ...shown.slice(-1),
+        { index: (shown.at(-1)?.index ?? 0) + 1, image: event.image },
+      ]);
+    });
+    subscribe();
+    return () => {
+      removeConnectedListener();
+      removeEventListener();
+      sendNotification(channel, 'browser.unsubscribe', { sessionId });
+    };
+  }, [isVisible, viewport, channel, sessionId]);
+
+  return (
+    <>
+      <FittedPage pageSize={frames.at(-1)?.image} onResize={setViewport}>
+        {(pageScale) => (
+          <PageInputSurface pageScale={pageScale} onInput={sendInput}>
+            {frames.map(({ index, image }) => (
+              <Image
+                key={index}
+                aria-hidden
+                source={{ uri: getImageUri(image) }}
+                fadeDuration={0}
+                style={StyleSheet.absoluteFill}
+                onLoadEnd={acknowledgeFrame}
+              />
+            ))}
+          </PageInputSurface>
+        )}
+      </FittedPage>
+      {showsKeyboard && <PageKeyboard onInput={sendInput} />}
+    </>
+  );
+}

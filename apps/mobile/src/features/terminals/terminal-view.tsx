@@ -1,0 +1,90 @@
+import { MAX_SCROLLBACK_LINES, type Terminal } from '@voice-coding/protocol';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Banner,
+  Button,
+  Divider,
+  MONOSPACE_FONT_FAMILY,
+  spacing,
+  useTheme,
+} from '../../design-system/index.ts';
+import { TerminalInput } from './terminal-input.tsx';
+import { applyControlKey, TerminalKeys } from './terminal-keys.tsx';
+import { useTerminalConnection } from './use-terminal-connection.ts';
+import XtermView, { type XtermHandle } from './xterm-view.tsx';
+
+export function TerminalView({
+  terminal,
+  isVisible,
+}: {
+  terminal: Terminal;
+  isVisible: boolean;
+}): ReactNode {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const xtermRef = useRef<XtermHandle>(null);
+  const [isControlLatched, setIsControlLatched] = useState(false);
+  const [isAtTop, setIsAtTop] = useState(false);
+  const connection = useTerminalConnection(terminal.id, isVisible, (output) =>
+    xtermRef.current?.showOutput(output),
+  );
+
+  function sendInput(data: string): void {
+    connection.sendInput(isControlLatched ? applyControlKey(data) : data);
+    setIsControlLatched(false);
+  }
+
+  return (
+    <>
+      <View role="group" aria-label={`Output of ${terminal.label}`} style={styles.output}>
+        <XtermView
+          ref={xtermRef}
+          dom={{ scrollEnabled: false, hideKeyboardAccessoryView: true }}
+          colors={colors}
+          fontFamily={MONOSPACE_FONT_FAMILY}
+          fontScale={fontScale}
+          scrollback={MAX_SCROLLBACK_LINES}
+          onInput={sendInput}
+          onMeasure={connection.setFittingSize}
+          onRender={connection.acknowledge}
+          onScrollTopChange={setIsAtTop}
+        />
+        {isAtTop && connection.hasOlderLines && (
+          <View style={styles.olderLines}>
+            <Button
+              label="Load earlier output"
+              variant="secondary"
+              isCompact
+              onPress={connection.loadOlderLines}
+            />
+          </View>
+        )}
+      </View>
+      {terminal.state === 'running' ? (
+        <>
+          <Divider />
+          <TerminalKeys
+            isControlLatched={isControlLatched}
+            onControlPress={() => setIsControlLatched(!isControlLatched)}
+            onInput={sendInput}
+            onArrowPress={(finalByte) => xtermRef.current?.pressArrowKey(finalByte)}
+          />
+          <TerminalInput isControlLatched={isControlLatched} onInput={sendInput} />
+        </>
+      ) : (
+        <Banner
+          tone={terminal.exitCode === 0 ? 'info' : 'danger'}
+          message={`Exited with code ${String(terminal.exitCode)}`}
+          style={styles.exitBanner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  output: { flex: 1, marginLeft: spacing.sm, marginVertical: spacing.xs },
+  olderLines: { position: 'absolute', top: 0, alignSelf: 'center' },
+  exitBanner: { margin: spacing.sm },
+});
