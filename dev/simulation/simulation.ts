@@ -14,7 +14,7 @@ import {
 
 const ACTION_COUNT = 40;
 const FAULT_RATES = [0, 0.005, 0.02, 0.05];
-const RECOVERY_STEP_MS = 1000;
+const RECOVERY_STEP_MS = 5000;
 const MAX_RECOVERY_MS = 600_000;
 
 export interface RunSummary {
@@ -43,7 +43,7 @@ async function waitForRecovery(state: SimulationState): Promise<void> {
   network.faultRate = 0;
   desktop.start();
   // A half-open socket looks connected until its heartbeat times out.
-  for (let quiescentMs = 0; quiescentMs <= HEARTBEAT_TIMEOUT_MS + RECOVERY_STEP_MS;) {
+  for (let quiescentMs = 0; quiescentMs <= HEARTBEAT_TIMEOUT_MS;) {
     assert(clock.now() < deadline, `no recovery within ${MAX_RECOVERY_MS} ms`);
     for (const device of devices) decideApproval(state, device);
     await clock.advance(RECOVERY_STEP_MS);

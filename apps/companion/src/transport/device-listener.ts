@@ -37,7 +37,7 @@ export async function startDeviceListener(
     response.writeHead(404, { connection: 'close' }).end();
   });
   server.on('connection', (socket: Socket) => {
-    if (!admission.admit(socket)) socket.destroy();
+    if (!admission.admitSocket(socket)) socket.destroy();
   });
   const detach = attachSocketServer(server, target, checkOrigin, admission);
   await once(server.listen({ host, port }), 'listening');

@@ -3,7 +3,6 @@ import type { Socket as TcpSocket } from 'node:net';
 import {
   createMessageSocket,
   MAX_FRAME_BYTES,
-  MAX_UNAUTHENTICATED_MESSAGE_BYTES,
   type Clock,
   type Dispose,
 } from '@voice-coding/protocol';
@@ -27,7 +26,7 @@ export function attachSocketServer(
   checkOrigin: OriginPolicy,
   admission = createAdmissionControl(clock),
 ): Dispose {
-  const maxMessageBytes = new Map<TcpSocket, number>();
+  const tcpSockets = new Set<TcpSocket>();
   let isDetached = false;
   const server = new Server(httpServer, {
     transports: ['websocket'],
@@ -35,10 +34,11 @@ export function attachSocketServer(
     maxHttpBufferSize: MAX_FRAME_BYTES,
     allowRequest(request, decide) {
       const { socket } = request;
-      const isAllowed = !isDetached && checkOrigin(request) !== 'denied' && admission.admit(socket);
+      const isAllowed =
+        !isDetached && checkOrigin(request) !== 'denied' && admission.admitSocket(socket);
       if (isAllowed) {
-        maxMessageBytes.set(socket, MAX_UNAUTHENTICATED_MESSAGE_BYTES);
-        socket.once('close', () => maxMessageBytes.delete(socket));
+        tcpSockets.add(socket);
+        socket.once('close', () => tcpSockets.delete(socket));
       }
       decide(null, isAllowed);
     },
@@ -47,8 +47,9 @@ export function attachSocketServer(
   server.engine.on('connection', (connection: Socket['conn']) => {
     const tcpSocket = connection.request.socket;
     connection.prependListener('data', (data: unknown) => {
-      const maxBytes = maxMessageBytes.get(tcpSocket) ?? 0;
-      if (typeof data !== 'string' || Buffer.byteLength(data) > maxBytes) tcpSocket.destroy();
+      if (typeof data === 'string' && admission.admitMessage(tcpSocket, data)) return;
+      connection.close(true);
+      tcpSocket.destroy();
     });
   });
 
@@ -59,15 +60,12 @@ export function attachSocketServer(
     messageSocket.onClose(() => setImmediate(() => tcpSocket.destroy()));
     transport.acceptSocket(messageSocket, {
       allowsToken: checkOrigin(socket.request) === 'pinOrToken',
-      onAuthenticated() {
-        admission.release(tcpSocket);
-        if (!tcpSocket.destroyed) maxMessageBytes.set(tcpSocket, MAX_FRAME_BYTES);
-      },
+      onAuthenticated: () => admission.release(tcpSocket),
     });
   });
 
   return () => {
     isDetached = true;
-    for (const tcpSocket of maxMessageBytes.keys()) tcpSocket.destroy();
+    for (const tcpSocket of tcpSockets) tcpSocket.destroy();
   };
 }

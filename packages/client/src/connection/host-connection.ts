@@ -119,8 +119,11 @@ export function createHostConnection(
     state,
     channel: {
       request: (type, input, requestOptions) =>
-        currentSocket?.request(type, input, requestOptions) ??
-        Promise.reject(new CommandError('offline', `${type} rejected: the host is not connected`)),
+        currentSocket?.isAuthenticated()
+          ? currentSocket.request(type, input, requestOptions)
+          : Promise.reject(
+              new CommandError('offline', `${type} rejected: the host is not connected`),
+            ),
       onEvent: events.onEvent,
       onSnapshot: events.onSnapshot,
       onConnected: (listener) =>

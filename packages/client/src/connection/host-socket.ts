@@ -22,6 +22,8 @@ export interface HostSocketOptions extends AcceptedSocket {
 }
 
 export interface HostSocket {
+  /** False until the companion has answered `resume`. Before that it accepts only small frames. */
+  isAuthenticated: () => boolean;
   request: HostChannel['request'];
   close: () => void;
 }
@@ -31,6 +33,7 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
   const { primitives, clock, random, logWarning } = context;
   const { socket, keys, instanceId, events } = options;
   let origin: EventOrigin = { isReplay: true };
+  let isAuthenticated = false;
 
   function routePayload(payload: Payload): void {
     const parsed = isEventType(payload.type)
@@ -67,6 +70,7 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
     maxPayloadBytes: Infinity,
     scheduleFlush: (flush) => void Promise.resolve().then(flush),
     onPayload(payload) {
+      isAuthenticated = true;
       try {
         routePayload(payload);
       } catch (error) {
@@ -85,5 +89,9 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
   const resume: Resume = { type: 'resume', instanceId, ...events.getCursor() };
   channel.send(serializePayload(resume));
 
-  return { request: commands.request, close: channel.close };
+  return {
+    isAuthenticated: () => isAuthenticated,
+    request: commands.request,
+    close: channel.close,
+  };
 }

@@ -91,12 +91,16 @@ export function createOutbox(
   return {
     entries,
     send(message) {
-      const reason = findRefusal(message, entries.getState().length);
+      // No screen can discard the entries of a deleted session, so they would fill the outbox.
+      const retainedEntries = entries
+        .getState()
+        .filter(({ failure }) => failure?.code !== 'not_found');
+      const reason = findRefusal(message, retainedEntries.length);
       if (reason) return { ok: false, reason };
       const entry = { ...message, id: createUuid(random), createdAt: clock.now(), ...QUEUED };
       if (entry.image) entry.imageRef ??= createUuid(random);
       Object.assign(entry, transmitEntry(entry));
-      entries.setState((current) => [...current, entry], true);
+      entries.setState([...retainedEntries, entry], true);
       return { ok: true, entry };
     },
     retry: (entryId) =>

@@ -1,0 +1,148 @@
+import {
+  ACK_TIMEOUT_MS,
+  MAX_IMAGE_BYTES,
+  MAX_MESSAGE_TEXT_BYTES,
+  MAX_OUTBOX_LENGTH,
+} from '@voice-coding/protocol';
+import { expect, test } from 'vitest';
+import { createMemoryLink } from '../../../../dev/network/memory-link.ts';
+import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
+import { waitForStatus } from '../../../../dev/network/test-client.ts';
+import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
+import { openSocketIoSocket } from '../connection/socket-io-socket.ts';
+
+function createImage(byteCount) {
+  const bytes = Buffer.alloc(byteCount, '89504e470d0a1a0a', 'hex');
+  return { mimeType: 'image/png', data: bytes.toString('base64'), pageUrl: 'http://localhost/' };
+}
+
+async function setUpOutbox(clientOptions) {
+  const companion = await startTestCompanion();
+  const session = await companion.createSession();
+  const device = await pairProxiedDevice(companion, clientOptions);
+  return {
+    companion,
+    session,
+    device,
+    send: (text, fields) => device.host.outbox.send({ sessionId: session.id, text, ...fields }),
+    getEntries: () => device.host.outbox.entries.getState(),
+    getImageKeys: () => [...device.storedItems.keys()].filter((key) => key.includes('.image.')),
+  };
+}
+
+test('C2: keeps 20 messages, drafts and sessions across an offline relaunch, then delivers in order', async () => {
+  const { companion, session, device, send, getEntries } = await setUpOutbox();
+  const texts = Array.from({ length: MAX_OUTBOX_LENGTH }, (_, index) => `message ${index}`);
+  await companion.stop();
+  for (const text of texts) send(text);
+  expect(send('one too many')).toEqual({ ok: false, reason: 'outboxFull' });
+  device.host.drafts.setDraft(session.id, 'one too many');
+
+  await device.relaunch();
+  await waitForStatus(device.host, 'reconnecting');
+  const { stores, drafts } = device.host;
+  expect(getEntries()).toMatchObject(texts.map((text) => ({ text, state: 'queued' })));
+  expect(drafts.texts.getState().get(session.id)).toBe('one too many');
+  expect(stores.projects.getState().get(session.projectId)).toEqual(companion.project);
+  expect(stores.sessions.getState().get(session.id).label).toBe(session.label);
+
+  await companion.start();
+  await device.goOnline();
+  await expect.poll(companion.agent.getPromptTexts).toEqual(texts);
+  expect(getEntries()).toEqual([]);
+});
+
+test('C3: creates one session for two requests with the same commandId', async () => {
+  const { session, device } = await setUpOutbox();
+  const input = { projectId: session.projectId, label: 'Second' };
+  const createSession = () =>
+    device.host.channel.request('session.create', input, { commandId: 'form' });
+
+  const [first, second] = await Promise.all([createSession(), createSession()]);
+  expect(second).toEqual(first);
+  expect(device.host.stores.sessions.getState().size).toBe(2);
+});
+
+test('C3: marks a message without an ack at 10 s, and Retry does not repeat it', async () => {
+  const { companion, device, send, getEntries } = await setUpOutbox();
+  device.proxy.blackhole('toClient');
+  const { entry } = send('run the tests');
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['run the tests']);
+  await device.clock.advance(ACK_TIMEOUT_MS - 1);
+  expect(getEntries()).toMatchObject([{ state: 'sending' }]);
+  await device.clock.advance(1);
+  expect(getEntries()).toMatchObject([{ state: 'notDelivered', failure: { code: 'timeout' } }]);
+
+  device.host.outbox.retry(entry.id);
+  expect(getEntries()).toMatchObject([{ id: entry.id, state: 'sending' }]);
+  await device.goOffline();
+  send('next');
+  await device.goOnline();
+  await expect.poll(getEntries).toEqual([]);
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['run the tests', 'next']);
+});
+
+test('reports a message for a deleted session, which blocks neither the next one nor a slot', async () => {
+  const { companion, send, getEntries } = await setUpOutbox();
+  send('refused', { sessionId: 'deleted' });
+  send('next');
+
+  await expect
+    .poll(getEntries)
+    .toMatchObject([{ text: 'refused', failure: { code: 'not_found' } }]);
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['next']);
+  send('last');
+  expect(getEntries()).toMatchObject([{ text: 'last' }]);
+});
+
+test('H4: delivers a queued image of the maximum size with one message, and refuses larger input', async () => {
+  const { companion, device, send, getEntries, getImageKeys } = await setUpOutbox();
+  await device.goOffline();
+  expect(send('large', { image: createImage(MAX_IMAGE_BYTES + 1) }).reason).toBe('imageTooLarge');
+  expect(send('é'.repeat(MAX_MESSAGE_TEXT_BYTES / 2 + 1)).reason).toBe('textTooLarge');
+  send('look', { image: createImage(MAX_IMAGE_BYTES) });
+  send('next');
+  await device.relaunch();
+  await waitForStatus(device.host, 'reconnecting');
+  expect(getImageKeys()).toHaveLength(1);
+
+  await device.goOnline();
+  await expect
+    .poll(() => companion.agent.getPrompts().map(({ images }) => images.length))
+    .toEqual([1, 0]);
+  expect(getEntries()).toEqual([]);
+  expect(getImageKeys()).toEqual([]);
+  expect(device.warnings).toEqual([]);
+});
+
+test('waits for Retry when the image of a queued message is missing from storage', async () => {
+  const { device, send, getEntries, getImageKeys } = await setUpOutbox();
+  await device.goOffline();
+  send('look', { image: createImage(100) });
+  await expect.poll(getImageKeys).toHaveLength(1);
+  device.storedItems.delete(getImageKeys()[0]);
+
+  await device.relaunch();
+  expect(getEntries()).toMatchObject([
+    { text: 'look', state: 'notDelivered', imageRef: undefined },
+  ]);
+});
+
+test('restarts the ack timeout while the chunks of an image are acknowledged', async () => {
+  let openSocket = openSocketIoSocket;
+  const { companion, device, send, getEntries } = await setUpOutbox({
+    openSocket: (address) => openSocket(address),
+  });
+  openSocket = () => {
+    const link = createMemoryLink(device.clock, (json) => [{ json, delayMs: 2000 }]);
+    companion.getCompanion().transport.acceptSocket(link.companionSocket, { allowsToken: false });
+    return link.clientSocket;
+  };
+  device.host.reconnect();
+  send('look', { image: createImage(2_000_000) });
+
+  await device.clock.advance(3 * ACK_TIMEOUT_MS);
+  expect(getEntries()).toMatchObject([{ state: 'sending' }]);
+  await device.clock.advance(6 * ACK_TIMEOUT_MS);
+  expect(getEntries()).toEqual([]);
+});
