@@ -8,7 +8,8 @@ export const PROTOCOL_VERSION = 1;
 /** Every protocol version keeps this refusal, so that any two releases can name the outdated one. */
 export const versionMismatchSchema = z.object({
   error: z.literal('version_mismatch'),
-  v: z.int(),
+  // A peer that names this very version has received a damaged request.
+  v: z.int().refine((version) => version !== PROTOCOL_VERSION),
 });
 
 /** Base64 on the wire, bytes in the program. */

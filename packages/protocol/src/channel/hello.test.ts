@@ -53,6 +53,7 @@ test('reports a host with other keys as refused, whatever its version', () => {
 test('names its version to a hello of another version, whatever the proof format', () => {
   const { response } = answerAsHost({ ...startHello().message, v: 2, proof: [] });
   expect(response).toEqual({ error: 'version_mismatch', v: 1 });
+  expect(startHello().readResponse(response)).toEqual({ status: 'invalid' });
 });
 
 test('refuses an arbitrary hello', async () => {
