@@ -46,6 +46,8 @@ export function attachSocketServer(
 
   server.engine.on('connection', (connection: Socket['conn']) => {
     const tcpSocket = connection.request.socket;
+    // The frames of one flush share a system call.
+    connection.on('flush', () => tcpSocket.cork()).on('drain', () => tcpSocket.uncork());
     connection.prependListener('data', (data: unknown) => {
       if (typeof data === 'string' && admission.admitMessage(tcpSocket, data)) return;
       connection.close(true);

@@ -7,7 +7,7 @@ import {
   type FrameCipher,
 } from './frame.ts';
 import { createPayloadQueue } from './payload-queue.ts';
-import type { SerializedPayload } from './payloads.ts';
+import { serializePayload, type SerializedPayload } from './payloads.ts';
 
 /** At 3 bytes per UTF-16 code unit, this still fits one frame. */
 const MAX_URGENT_LENGTH = CHUNK_BYTES / 4;
@@ -17,6 +17,8 @@ export interface FrameSender {
   send: (payload: SerializedPayload) => void;
   /** Overtakes the payloads that are waiting for the send window. */
   sendUrgent: (payload: SerializedPayload) => void;
+  /** Urgent, and replaces a receipt that has not been sent yet. */
+  sendReceipt: (receivedByteCount: number) => void;
   flush: () => void;
   /** Opens the send window. Returns whether the peer was still receiving chunks. */
   acknowledge: (receivedByteCount: number) => boolean;
@@ -32,6 +34,7 @@ export function createFrameSender(
   const queue = createPayloadQueue();
   const urgentPayloads: SerializedPayload[] = [];
   let unsentChunkBytes: Uint8Array = new Uint8Array();
+  let receiptByteCount: number | null = null;
   let nextSeq = 1;
   let sentByteCount = 0;
   let acknowledgedByteCount = 0;
@@ -68,6 +71,10 @@ export function createFrameSender(
 
   function flush(): void {
     isFlushScheduled = false;
+    if (receiptByteCount !== null) {
+      urgentPayloads.push(serializePayload({ type: 'receipt', byteCount: receiptByteCount }));
+      receiptByteCount = null;
+    }
     fillWindow();
     for (const payload of urgentPayloads.splice(0)) {
       sendFrame(encodePlaintext(nextSeq, payload), payload.type, payload.sessionId);
@@ -87,6 +94,10 @@ export function createFrameSender(
     },
     sendUrgent(payload) {
       (payload.json.length > MAX_URGENT_LENGTH ? queue : urgentPayloads).push(payload);
+      requestFlush();
+    },
+    sendReceipt(receivedByteCount) {
+      receiptByteCount = receivedByteCount;
       requestFlush();
     },
     flush,

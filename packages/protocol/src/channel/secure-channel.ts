@@ -29,7 +29,7 @@ export interface SecureChannelOptions {
 }
 
 /** Ordered, sealed and flow-controlled payloads over one socket. The same on both sides. */
-export interface SecureChannel extends Omit<FrameSender, 'acknowledge'> {
+export interface SecureChannel extends Omit<FrameSender, 'acknowledge' | 'sendReceipt'> {
   /** Discards unsent payloads and calls `onClose` synchronously. */
   close: () => void;
 }
@@ -37,7 +37,7 @@ export interface SecureChannel extends Omit<FrameSender, 'acknowledge'> {
 export function createSecureChannel(options: SecureChannelOptions): SecureChannel {
   const { socket, keys, primitives, random } = options;
   let isClosed = false;
-  const { acknowledge, ...sender } = createFrameSender(
+  const { acknowledge, sendReceipt, ...sender } = createFrameSender(
     { key: keys.sendKey, primitives, random },
     (frame) => socket.send(frame.type, frame),
     options.scheduleFlush,
@@ -98,7 +98,7 @@ export function createSecureChannel(options: SecureChannelOptions): SecureChanne
     } else {
       const { payloads, isChunk, receiptByteCount } = reception;
       heartbeat.recordActivity();
-      if (receiptByteCount !== null) sendControl({ type: 'receipt', byteCount: receiptByteCount });
+      if (receiptByteCount !== null) sendReceipt(receiptByteCount);
       if (isChunk) options.onProgress?.();
       payloads.forEach(handlePayload);
     }
