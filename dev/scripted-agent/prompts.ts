@@ -19,7 +19,16 @@ export function recordPrompt(
     block.type === 'image' ? { mimeType: block.mimeType, data: block.data } : [],
   );
   const { id: conversationId, workDir, modeId, modelId } = conversation;
-  state.prompts.append({ conversationId, text, images, isSteering, workDir, modeId, modelId });
+  state.prompts.append({
+    conversationId,
+    text,
+    images,
+    isSteering,
+    workDir,
+    modeId,
+    modelId,
+    receivedAt: Date.now(),
+  });
   appendTranscript(state, conversation, 'user', text);
   return text;
 }

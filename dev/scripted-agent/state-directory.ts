@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Step } from './script.ts';
 
 export interface ReceivedPrompt {
+  receivedAt: number;
   /** The agent's own session id, which differs from the companion's. */
   conversationId: string;
   text: string;

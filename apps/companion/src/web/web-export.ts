@@ -34,10 +34,7 @@ export function spawnExpo(project: WebProject, args: string[]): ChildProcess {
 
 export async function generateWebAssets(project: WebProject): Promise<void> {
   for (const script of project.assetScripts) {
-    const args = [
-      '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
-      join(REPOSITORY_DIRECTORY, script),
-    ];
+    const args = [join(REPOSITORY_DIRECTORY, script)];
     await waitForSuccess(spawnNode(project, args));
   }
 }

@@ -11,8 +11,8 @@ interface Thresholds {
 
 const PROBABILITY_THRESHOLDS: Record<Sensitivity, Thresholds> = {
   low: { above: 0.8, near: 0.35 },
-  medium: { above: 0.5, near: 0.12 },
-  high: { above: 0.3, near: 0.08 },
+  medium: { above: 0.5, near: 0.06 },
+  high: { above: 0.3, near: 0.04 },
 };
 
 /** In dB above the noise floor. */

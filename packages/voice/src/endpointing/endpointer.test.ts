@@ -71,10 +71,10 @@ describe('with frames', () => {
     expect(runFrames([below(500), above(400)], 10, state).phase.speech.startedAt).toBe(2000);
   });
 
-  test('joins any speech whose pauses are under 900 ms, at any frame duration', () => {
+  test('joins any speech whose pauses are under 900 ms, at any frame duration', async () => {
     const phrase = fc.tuple(fc.integer({ min: 1, max: 899 }), fc.integer({ min: 1, max: 900 }));
     const frameDuration = fc.integer({ min: 10, max: 200 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(phrase, { maxLength: 4 }), frameDuration, (phrases, frameMs) => {
         const runs = [above(300), ...phrases.flatMap(([a, b]) => [below(a), above(b)])];
         const endedAt = runs.reduce((sum, [, durationMs]) => sum + durationMs, 0);
@@ -91,9 +91,9 @@ describe('with frames', () => {
     );
   });
 
-  test('ignores any series of bursts under 200 ms', () => {
+  test('ignores any series of bursts under 200 ms', async () => {
     const burst = fc.tuple(fc.integer({ min: 1, max: 199 }), fc.integer({ min: 1, max: 2000 }));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(burst), (bursts) => {
         const runs = bursts.flatMap(([burstMs, gapMs]) => [above(burstMs), below(gapMs)]);
         expect(runFrames(runs).phase.name).toBe('waiting');
@@ -102,9 +102,9 @@ describe('with frames', () => {
     );
   });
 
-  test('leaves the speech phase after any signal that is followed by 900 ms of silence', () => {
+  test('leaves the speech phase after any signal that is followed by 900 ms of silence', async () => {
     const run = fc.tuple(fc.constantFrom('above', 'near', 'below'), fc.nat(1500));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(run), (runs) => {
         expect(runFrames([...runs, below(900)]).phase.name).not.toBe('speech');
       }),

@@ -7,6 +7,9 @@ export const MIN_UTTERANCE_MS = 300;
 export const NEW_WORD_TIMEOUT_MS = 10_000;
 /** Silence after which recognition of the speech so far begins. */
 const PAUSE_MS = 190;
+/** The limits of the hysteresis band before and after speech, since noise can stay in it. */
+const MAX_LEADING_HYSTERESIS_MS = 130;
+const MAX_TRAILING_HYSTERESIS_MS = 300;
 /** With older frames than this, the detector is behind and the unseen audio may hold speech. */
 const MAX_FRAME_DELAY_MS = 150;
 /** Upper estimate of the time from the onset of a word to its first transcript. */
@@ -98,16 +101,19 @@ function applyFrame(phase: Phase, frame: TimeRange & { activity: Activity }): Ph
       return { ...phase, speech, silenceStartedAt: endedAt, isPaused: false };
     }
     if (phase.isPaused) return phase;
-    if (activity === 'near') return { ...phase, speech };
-    return endedAt - phase.silenceStartedAt < PAUSE_MS ? phase : { ...phase, isPaused: true };
+    const silenceMs = endedAt - phase.silenceStartedAt;
+    if (activity === 'near' && silenceMs <= MAX_TRAILING_HYSTERESIS_MS) return { ...phase, speech };
+    return silenceMs < PAUSE_MS ? phase : { ...phase, isPaused: true };
   }
 
   if (activity === 'below') return { ...phase, onset: null };
   const startedAt = phase.onset?.startedAt ?? frame.startedAt;
   const lastAboveAt = activity === 'above' ? endedAt : (phase.onset?.lastAboveAt ?? null);
-  if (lastAboveAt === null || endedAt - startedAt < SPEECH_START_MS) {
-    return { ...phase, onset: { startedAt, lastAboveAt } };
+  if (lastAboveAt === null) {
+    const earliestStart = endedAt - MAX_LEADING_HYSTERESIS_MS;
+    return { ...phase, onset: { startedAt: Math.max(startedAt, earliestStart), lastAboveAt } };
   }
+  if (endedAt - startedAt < SPEECH_START_MS) return { ...phase, onset: { startedAt, lastAboveAt } };
   // The transcript contains the quiet words, so the utterance begins with them.
   const firstWordAt = Math.min(startedAt, phase.quietWords?.startedAt ?? Infinity);
   return createSpeechPhase({ startedAt: firstWordAt, endedAt }, lastAboveAt);

@@ -1,5 +1,6 @@
 import type { TimeRange } from '@voice-coding/voice';
-import { concatenateSamples, FRAME_DURATION_MS, type AudioFrame } from './audio-format.ts';
+import { concatenateSamples, FRAME_DURATION_MS } from './audio-format.ts';
+import { containsClearSpeech, findQuietestTime, type MeasuredFrame } from './measured-frames.ts';
 import type { SpeechModels } from './speech-models.ts';
 
 const PRE_ROLL_MS = 200;
@@ -9,13 +10,9 @@ const IDLE_BUFFER_FRAME_COUNT = Math.ceil(3000 / FRAME_DURATION_MS);
 /** A pause closes a segment of this length. Shorter ones give the model too little context. */
 const MIN_SEGMENT_MS = 4000;
 /** Bounds the audio that remains to be recognised during the final silence. */
-const MAX_SEGMENT_MS = 9000;
+const MAX_SEGMENT_MS = 8000;
 const CAPTION_INTERVAL_MS = 1200;
 const MAX_DECISION_MS = 1600;
-
-interface MeasuredFrame extends AudioFrame {
-  volumeDb: number;
-}
 
 interface Job {
   speechEndedAt: number;
@@ -64,6 +61,7 @@ export function createSegmentedTranscription(
     const isShort = speech.endedAt - speech.startedAt <= MAX_DECISION_MS;
     const request = {
       samples: concatenateSamples(audio.map(({ samples }) => samples)),
+      isClearSpeech: containsClearSpeech(audio),
       expectsDecision: options.expectsDecision && isShort && !isCaption,
     };
     segment.job?.controller.abort();
@@ -124,17 +122,6 @@ export function createSegmentedTranscription(
     },
     abort: () => segments.forEach(({ job }) => job?.controller.abort()),
   };
-}
-
-/** The likeliest gap between words: the centre of the three quietest consecutive frames. */
-function findQuietestTime(frames: MeasuredFrame[], earliest: number, latest: number): number {
-  let quietest = { time: latest, volumeDb: Infinity };
-  frames.forEach(({ endedAt: time }, index) => {
-    if (time < earliest || time > latest) return;
-    const volumeDb = Math.max(...frames.slice(index - 1, index + 2).map((frame) => frame.volumeDb));
-    if (volumeDb < quietest.volumeDb) quietest = { time, volumeDb };
-  });
-  return quietest.time;
 }
 
 function joinSegments(segments: Segment[]): string {

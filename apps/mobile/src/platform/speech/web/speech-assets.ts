@@ -6,7 +6,8 @@ export const MODEL_FILE_NAMES = {
   silero: 'silero.onnx',
   encoder: 'moonshine-encoder.onnx',
   decoder: 'moonshine-decoder.onnx',
-  carrier: 'decision-carrier.pcm',
+  shortCarrier: 'short-carrier.pcm',
+  longCarrier: 'long-carrier.pcm',
 } as const;
 
 export type ModelFiles = Record<keyof typeof MODEL_FILE_NAMES, Uint8Array<ArrayBuffer>>;

@@ -1,5 +1,7 @@
 export interface TranscriptionRequest {
   samples: Float32Array;
+  /** False if the audio could also be a cough or a sneeze. */
+  isClearSpeech: boolean;
   /** Checks the audio for "approve" and "reject" with a second pass. */
   expectsDecision: boolean;
 }

@@ -40,7 +40,7 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
         if (!isActive) return;
         const volumeDb = measureVolumeDb(samples);
         const startedAt = endedAt - FRAME_DURATION_MS;
-        transcription.addFrame({ samples, endedAt, volumeDb });
+        transcription.addFrame({ samples, endedAt, volumeDb, speechProbability });
         onEvent({ type: 'frame', frame: { startedAt, endedAt, volumeDb, speechProbability } });
       }, onError);
       isFirstFrame = false;

@@ -60,20 +60,21 @@ export async function loadMoonshine(
 }
 
 export function findBestToken(logits: Float32Array): number {
-  let bestToken = 0;
   let bestLogit = -Infinity;
-  logits.forEach((logit, token) => {
-    if (logit <= bestLogit) return;
-    bestLogit = logit;
-    bestToken = token;
-  });
-  return bestToken;
+  for (const logit of logits) if (logit > bestLogit) bestLogit = logit;
+  return logits.indexOf(bestLogit);
 }
 
 /** The log-probability that the next token is one of `tokens`. */
 export function getLogProbability(logits: Float32Array, tokens: readonly number[]): number {
-  const total = logits.reduce((sum, logit) => sum + Math.exp(logit), 0);
-  return Math.log(
-    tokens.reduce((sum, token) => sum + Math.exp(logits[token] ?? -Infinity), 0) / total,
-  );
+  let totalWeight = 0;
+  for (const logit of logits) totalWeight += Math.exp(logit);
+  const weight = tokens.reduce((sum, token) => sum + Math.exp(logits[token] ?? -Infinity), 0);
+  return Math.log(weight / totalWeight);
+}
+
+export function excludeNextTokens(state: DecoderState, tokens: readonly number[]): DecoderState {
+  const logits = state.logits.slice();
+  for (const token of tokens) logits[token] = -Infinity;
+  return { ...state, logits };
 }

@@ -1,0 +1,67 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { FRAME_DURATION_MS } from './audio-format.ts';
+import { createSegmentedTranscription } from './segmented-transcription.ts';
+
+const PAUSE_FRAME_COUNT = 6;
+
+/** Each speech frame holds its own number as its only sample, and the fake model lists them. */
+function createSpeaker() {
+  const requests = [];
+  const words = [];
+  const transcription = createSegmentedTranscription({
+    async transcribe(request) {
+      requests.push(request);
+      return request.samples.filter(Boolean).join(' ');
+    },
+    expectsDecision: true,
+    onTranscript: () => undefined,
+  });
+  const speech = { startedAt: 0, endedAt: 0 };
+  let endedAt = 0;
+
+  async function speak(speechFrameCount, silentFrameCount) {
+    for (let index = 0; index < speechFrameCount + silentFrameCount; index++) {
+      endedAt += FRAME_DURATION_MS;
+      const word = index < speechFrameCount ? words.push(words.length + 1) : 0;
+      if (word) speech.endedAt = endedAt;
+      transcription.addFrame({
+        samples: Float32Array.of(word),
+        endedAt,
+        volumeDb: word ? -20 : -70,
+      });
+      transcription.trackSpeech({ ...speech }, index >= speechFrameCount + PAUSE_FRAME_COUNT);
+      await Promise.resolve();
+    }
+  }
+  return { requests, words, speak, finish: () => transcription.finish(speech) };
+}
+
+test('transcribes every frame of any speech once, in segments of bounded length', async () => {
+  const phrase = fc.tuple(fc.integer({ min: 1, max: 600 }), fc.nat(28));
+  await fc.assert(
+    fc.property(fc.array(phrase, { minLength: 1 }), async (phrases) => {
+      const { requests, words, speak, finish } = createSpeaker();
+      for (const frameCounts of phrases) await speak(...frameCounts);
+      expect(await finish()).toBe(words.join(' '));
+      const frameCount = Math.max(...requests.map(({ samples }) => samples.length));
+      expect(frameCount * FRAME_DURATION_MS).toBeLessThan(9000);
+    }),
+    { seed: 7, numRuns: 100 },
+  );
+});
+
+test('recognises during the final silence, so that finishing needs no inference', async () => {
+  const { requests, speak, finish } = createSpeaker();
+  await speak(20, 28);
+  expect(requests).toMatchObject([{ expectsDecision: true }]);
+  await finish();
+  expect(requests).toHaveLength(1);
+});
+
+test('does not search the last word of a long utterance for a decision', async () => {
+  const { requests, speak } = createSpeaker();
+  await speak(150, 20);
+  await speak(15, 28);
+  expect(requests.at(-1).expectsDecision).toBe(false);
+});
