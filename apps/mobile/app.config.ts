@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { palettes } from './src/design-system/colors.ts';
 
 const MICROPHONE_PERMISSION =
   'The microphone lets you talk to your coding agent. Audio never leaves this device.';
@@ -8,6 +9,7 @@ const config: ExpoConfig = {
   slug: 'voice-coding-assistant',
   version: '0.1.0',
   scheme: 'voicecoding',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: 'dev.voicecoding.assistant',
@@ -19,11 +21,37 @@ const config: ExpoConfig = {
       NSLocalNetworkUsageDescription: 'The app connects directly to your desktop on this network.',
     },
   },
-  android: { package: 'dev.voicecoding.assistant' },
+  android: {
+    package: 'dev.voicecoding.assistant',
+    adaptiveIcon: {
+      foregroundImage: './assets/mark-dark.png',
+      monochromeImage: './assets/mark-dark.png',
+      backgroundColor: palettes.dark.surface,
+    },
+    // A backup would upload drafts and unsent messages, and cannot restore the pairing keys.
+    allowBackup: false,
+    // Expo's project template and expo-file-system declare these.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
   web: { name: 'Voice Coding Assistant', output: 'single' },
   plugins: [
     // Routes stay in the entry script so that every screen opens while the desktop is unreachable.
     ['expo-router', { asyncRoutes: false, sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark-light.png',
+        imageWidth: 200,
+        backgroundColor: palettes.light.background,
+        dark: { image: './assets/mark-dark.png', backgroundColor: palettes.dark.background },
+      },
+    ],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [
       'expo-speech-recognition',

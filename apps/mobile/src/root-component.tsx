@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState, type ComponentType } from 'react';
-import { ErrorState, ThemeContext, useSystemTheme } from './design-system/index.ts';
+import { ErrorBoundary, ErrorState, ThemeContext, useSystemTheme } from './design-system/index.ts';
 import { KeyboardProvider } from './platform/keyboard';
 import { getPageUrl } from './platform/page-location';
 import { routeContext } from './route-context.ts';
@@ -32,8 +32,10 @@ export function createRootComponent(platform: PlatformServices): ComponentType {
           <ServicesContext value={services}>
             <QueryClientProvider client={services.queryClient}>
               <KeyboardProvider>
-                {/* The default location is read at import, while it still has the pairing token. */}
-                <ExpoRoot context={routeContext} location={getPageUrl()} />
+                <ErrorBoundary>
+                  {/* The default location is read at import, while it still has the pairing token. */}
+                  <ExpoRoot context={routeContext} location={getPageUrl()} />
+                </ErrorBoundary>
               </KeyboardProvider>
             </QueryClientProvider>
           </ServicesContext>

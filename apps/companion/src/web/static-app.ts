@@ -7,6 +7,8 @@ const CONTENT_SECURITY_POLICY = [
   "script-src 'self' 'wasm-unsafe-eval'",
   // React Native for Web and xterm.js insert style elements.
   "style-src 'self' 'unsafe-inline'",
+  // A page can also pair with another companion on this machine, or one behind an SSH tunnel.
+  "connect-src 'self' ws://127.0.0.1:* ws://localhost:*",
   "img-src 'self' data: blob:",
   "object-src 'none'",
   "frame-src 'none'",

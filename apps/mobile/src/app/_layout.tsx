@@ -1,21 +1,21 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ToastViewport, useTheme } from '../design-system/index.ts';
+import { ToastViewport, useIsWideWindow, useTheme } from '../design-system/index.ts';
 import { usePairingRedirect } from '../features/connection/use-pairing-redirect.ts';
 import { useDesktopShortcuts } from '../features/desktop/use-desktop-shortcuts.ts';
 
 export default function RootLayout(): ReactNode {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
+  // The sidebar is part of two screens and must appear to stay in position between them.
+  const animation = useIsWideWindow() ? 'none' : 'default';
   usePairingRedirect();
   useDesktopShortcuts();
   return (
-    <>
+    <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
+      <Stack screenOptions={{ headerShown: false, animation }} />
       <ToastViewport />
-    </>
+    </ThemeProvider>
   );
 }

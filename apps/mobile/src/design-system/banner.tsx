@@ -11,6 +11,7 @@ import { IconButton } from './icon-button.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { createStyles, radius, spacing, useTheme } from './theme.ts';
+import { scaleWithFontSize } from './typography.ts';
 
 const TONES = {
   info: { color: 'accent', icon: Info },
@@ -87,7 +88,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.surface,
   },
-  icon: { padding: spacing.md, paddingRight: spacing.sm, marginTop: 1 },
+  // As tall as the first line of the message.
+  icon: {
+    justifyContent: 'center',
+    height: scaleWithFontSize(20, 3),
+    margin: spacing.md,
+    marginRight: spacing.sm,
+  },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, padding: spacing.md, paddingLeft: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },

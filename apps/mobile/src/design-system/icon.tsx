@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from './colors.ts';
 import { useTheme } from './theme.ts';
+import { scaleWithFontSize } from './typography.ts';
+
+const MAX_SCALE = 1.4;
 
 interface IconProps {
   icon: LucideIcon;
@@ -22,9 +25,10 @@ export function Icon({
   const accessibilityProps = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
+  const scaledSize = scaleWithFontSize(size, MAX_SCALE);
   return (
-    <View {...accessibilityProps}>
-      <Glyph color={colors[color]} size={size} />
+    <View {...accessibilityProps} style={{ width: scaledSize, height: scaledSize }}>
+      <Glyph color={colors[color]} size="100%" />
     </View>
   );
 }

@@ -33,4 +33,4 @@ export { Text } from './text.tsx';
 export * from './theme.ts';
 export { showToast, ToastViewport } from './toast.tsx';
 export { Touchable } from './touchable.tsx';
-export { MONOSPACE_FONT_FAMILY, typography } from './typography.ts';
+export { MONOSPACE_FONT_FAMILY, scaleWithFontSize, typography } from './typography.ts';

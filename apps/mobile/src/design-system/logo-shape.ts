@@ -1,11 +1,11 @@
 export const LOGO_VIEW_BOX_SIZE = 100;
 export const LOGO_CORNER_RADIUS = 24;
 
-const SEGMENT_COUNTS = [1, 3, 5, 2, 3];
-const SEGMENT_WIDTH = 9;
-const SEGMENT_HEIGHT = 8;
-const COLUMN_PITCH = 13;
-const ROW_PITCH = 11.5;
+const SEGMENT_COUNTS = [1, 5, 7, 3, 5, 1];
+const SEGMENT_WIDTH = 7;
+const SEGMENT_HEIGHT = 7;
+const COLUMN_PITCH = 11.5;
+const ROW_PITCH = 8.25;
 
 /** Returns the coordinate of item `index` when `count` items are centred in the view box. */
 function getCenteredOffset(index: number, count: number, pitch: number, size: number): number {
@@ -19,6 +19,6 @@ export const LOGO_SEGMENTS = SEGMENT_COUNTS.flatMap((segmentCount, column) =>
     y: getCenteredOffset(row, segmentCount, ROW_PITCH, SEGMENT_HEIGHT),
     width: SEGMENT_WIDTH,
     height: SEGMENT_HEIGHT,
-    rx: 2,
+    rx: 1.5,
   })),
 );

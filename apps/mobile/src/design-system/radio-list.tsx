@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Fragment, type ReactNode } from 'react';
 import { Card, Divider } from './card.tsx';
 import { ListRow } from './list-row.tsx';
@@ -22,7 +22,7 @@ export function RadioList({ label, options, value, onChange }: RadioListProps): 
             role="radio"
             title={option.label}
             subtitle={option.description}
-            icon={option.value === value ? CircleDot : Circle}
+            icon={option.value === value ? CircleCheck : Circle}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />

@@ -5,6 +5,7 @@ import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { createStyles, radius, spacing } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { scaleWithFontSize } from './typography.ts';
 
 interface Segment<Value> {
   value: Value;
@@ -81,7 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: scaleWithFontSize(spacing.xs, 2),
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radius.full,

@@ -1,10 +1,16 @@
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 const ROOT_FONT_SIZE_PX = 16;
 
 /** Phones scale text themselves. Browsers apply the user's font size only to relative units. */
 function toFontUnits(sizePx: number): number {
   return Platform.OS === 'web' ? (`${sizePx / ROOT_FONT_SIZE_PX}rem` as unknown as number) : sizePx;
+}
+
+/** Returns a length that grows with the user's font size, by a factor of at most `maxScale`. */
+export function scaleWithFontSize(length: number, maxScale: number): number {
+  if (Platform.OS !== 'web') return length * Math.min(PixelRatio.getFontScale(), maxScale);
+  return `min(${toFontUnits(length)}, ${length * maxScale}px)` as unknown as number;
 }
 
 function createFontMetrics(

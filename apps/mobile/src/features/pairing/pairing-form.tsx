@@ -1,4 +1,4 @@
-import { HostAddressError, parseHostAddress } from '@voice-coding/client';
+import { HostAddressError } from '@voice-coding/client';
 import { DEFAULT_DEVICE_PORT } from '@voice-coding/protocol';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Banner, Button, Card, spacing, TextField, typography } from '../../design-system/index.ts';
 import { openProjects } from '../../navigation/navigation.ts';
 import { useCountdown, useServices } from '../../services/index.ts';
+import { parseDesktopAddress } from './desktop-address.ts';
 import { getPairingErrors, type PairingErrors } from './pairing-errors.ts';
 
 interface PairingFormProps {
@@ -29,7 +30,7 @@ export function PairingForm({ initialAddress, initialPin }: PairingFormProps): R
     setErrors({});
     setIsPairing(true);
     try {
-      const address = parseHostAddress(addressText);
+      const address = parseDesktopAddress(addressText);
       const result = await client.pair(address, { pin });
       if (result.ok) openProjects();
       else setErrors(getPairingErrors(result.failure, address));

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { Header, Icon, Logo, Screen, spacing, Text } from '../../design-system/index.ts';
 import { goBack } from '../../navigation/navigation.ts';
 import { useHosts } from '../../services/index.ts';
-import { getPageAddress } from './desktop-window-pairing.ts';
+import { getPageAddress } from './desktop-address.ts';
 import { PairingForm } from './pairing-form.tsx';
 import { RefusalBanner } from './refusal-banner.tsx';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../design-system/index.ts';
+import { MIN_TOUCH_SIZE, scaleWithFontSize, spacing } from '../../design-system/index.ts';
 import { useSessionScope } from '../../services/index.ts';
 import { useSessionLayout } from './layout-store.ts';
 import { panelCellStyle, PanelContent } from './panel-content.tsx';
@@ -35,7 +35,7 @@ export function Panels({ availableWidth, isScreenVisible }: PanelsProps): ReactN
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.scrollContent}
     >
-      <View style={[styles.grid, { minHeight }]}>
+      <View style={[styles.grid, { minHeight: scaleWithFontSize(minHeight, 1.75) }]}>
         {visiblePanels.map((panelIndex, index) => (
           <View key={panelIndex} style={[panelCellStyle, bounds[index]]}>
             <PanelTabs panelIndex={panelIndex} onHeightChange={setTabBarHeight} />

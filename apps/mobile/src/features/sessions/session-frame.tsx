@@ -1,9 +1,9 @@
 import type { Project } from '@voice-coding/protocol';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer, Hideable, Screen, spacing, useIsWideWindow } from '../../design-system/index.ts';
-import { useIsVoiceViewOpen } from '../../navigation/navigation.ts';
+import { setVoiceViewOpen, useIsVoiceViewOpen } from '../../navigation/navigation.ts';
 import { useSession, useSessionScope } from '../../services/index.ts';
 import { DismissedRequestBanner } from '../approvals/dismissed-request-banner.tsx';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
@@ -22,6 +22,15 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
   const isFocused = useIsFocused();
   const isVoiceViewOpen = useIsVoiceViewOpen();
   useVisibleSession(host, useSession(), isFocused);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused || !isVoiceViewOpen) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setVoiceViewOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, isVoiceViewOpen]);
 
   // On a portrait tablet the sidebar becomes a drawer so that two panels fit side by side.
   const { width } = useWindowDimensions();

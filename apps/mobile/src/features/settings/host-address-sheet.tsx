@@ -1,8 +1,9 @@
-import { HostAddressError, parseHostAddress, type Host } from '@voice-coding/client';
+import { HostAddressError, type Host } from '@voice-coding/client';
 import { formatHostAddress } from '@voice-coding/protocol';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button, Sheet, TextField } from '../../design-system/index.ts';
+import { parseDesktopAddress } from '../pairing/desktop-address.ts';
 
 export function HostAddressSheet({
   host,
@@ -17,7 +18,7 @@ export function HostAddressSheet({
 
   function submitForm(): void {
     try {
-      host.setAddress(parseHostAddress(text));
+      host.setAddress(parseDesktopAddress(text));
       onClose();
     } catch (error) {
       if (!(error instanceof HostAddressError)) throw error;

@@ -1,0 +1,95 @@
+import { execFile } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { beforeAll, describe, expect, test } from 'vitest';
+
+const NODE_MODULES_DIRECTORY = join(import.meta.dirname, '../../node_modules');
+
+let infoPlist, entitlements, manifest;
+
+beforeAll(async () => {
+  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [expoCli, 'config', '--type', 'introspect', '--json'],
+    {
+      cwd: import.meta.dirname,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+  ({ infoPlist, entitlements } = ios);
+  ({ manifest } = android.manifest);
+});
+
+/** Gradle merges these into the app's manifest. */
+function listLibraryPermissions() {
+  return globSync('{*,@*/*}/android/src/main/AndroidManifest.xml', { cwd: NODE_MODULES_DIRECTORY })
+    .map((path) => readFileSync(join(NODE_MODULES_DIRECTORY, path), 'utf8'))
+    .flatMap((xml) => [...xml.matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)])
+    .map(([, name]) => name);
+}
+
+describe('Info.plist', () => {
+  test('asks for the microphone, speech recognition and the local network only', () => {
+    expect(
+      Object.keys(infoPlist)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
+    ).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSMicrophoneUsageDescription',
+      'NSSpeechRecognitionUsageDescription',
+    ]);
+    expect(infoPlist.NSMicrophoneUsageDescription).toContain('Audio never leaves this device');
+    expect(infoPlist.NSLocalNetworkUsageDescription).toContain('your desktop');
+    expect(infoPlist).not.toHaveProperty('UIBackgroundModes');
+    expect(entitlements).toEqual({});
+  });
+
+  test('P2: permits ws:// to LAN and private network addresses', () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
+  });
+
+  test('registers the scheme of the pairing link', () => {
+    expect(infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(
+      'voicecoding',
+    );
+  });
+});
+
+describe('AndroidManifest.xml', () => {
+  test('asks for audio and network permissions only, libraries included', () => {
+    const entries = manifest['uses-permission'].map((element) => element.$);
+    const permissions = new Set([
+      ...listLibraryPermissions(),
+      ...entries.map((entry) => entry['android:name']),
+    ]);
+    for (const entry of entries) {
+      if (entry['tools:node'] === 'remove') permissions.delete(entry['android:name']);
+    }
+    expect([...permissions].sort()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.INTERNET',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.RECORD_AUDIO',
+    ]);
+  });
+
+  test('P2: permits ws:// to LAN and private network addresses', () => {
+    expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
+  });
+
+  test('excludes the app’s data from cloud backups', () => {
+    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  test('registers the scheme of the pairing link', () => {
+    const filters = manifest.application[0].activity[0]['intent-filter'];
+    const schemes = filters.flatMap(({ data = [] }) => data.map(({ $ }) => $['android:scheme']));
+    expect(schemes).toContain('voicecoding');
+  });
+});

@@ -1,0 +1,41 @@
+import { expect, test, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import { createMemoryStorage } from '../../../../dev/network/test-client.ts';
+import { persistedSettings, settingsStore } from '../features/settings/settings-store.ts';
+import { persistStore } from './persist-store.ts';
+
+async function loadSettings(storage) {
+  const store = createStore(settingsStore.getInitialState);
+  const logWarning = vi.fn();
+  await persistStore({ ...persistedSettings, store }, { storage, logWarning });
+  return { store, logWarning };
+}
+
+test('restores a change at the next start', async () => {
+  const storage = createMemoryStorage();
+  (await loadSettings(storage)).store.setState({ speechRate: 1.5 });
+
+  expect((await loadSettings(storage)).store.getState().speechRate).toBe(1.5);
+});
+
+test('supplies the defaults of fields that the stored document lacks', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('settings', '{"version":1,"state":{"chime":false}}');
+
+  const { store } = await loadSettings(storage);
+
+  expect(store.getState()).toEqual({ ...settingsStore.getInitialState(), chime: false });
+});
+
+test.each(['{', '{"version":1,"state":{"speechRate":9}}'])(
+  'starts with the defaults when the stored text is %s',
+  async (text) => {
+    const storage = createMemoryStorage();
+    await storage.setItem('settings', text);
+
+    const { store, logWarning } = await loadSettings(storage);
+
+    expect(store.getState()).toEqual(settingsStore.getInitialState());
+    expect(logWarning).toHaveBeenCalledWith(expect.stringContaining('storageKey "settings"'));
+  },
+);
