@@ -1,0 +1,88 @@
+import { appendFileSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from './fixtures/index.ts';
+
+/** Waits for `expectedText` among the sentences that follow the utterance. */
+async function sayAndHear(speech, text, expectedText) {
+  const previousCount = (await speech.getSpokenTexts()).length;
+  await speech.say(text);
+  await expect
+    .poll(async () => (await speech.getSpokenTexts()).slice(previousCount).join(' '))
+    .toContain(expectedText);
+}
+
+test('withdraws a queued message, stops the agent and clears the session', async ({
+  page,
+  companion,
+  chat,
+  speech,
+}) => {
+  companion.agent.setScript('Refactor', [{ type: 'reply', text: 'On it. ' }, { type: 'wait' }]);
+  await sayAndHear(speech, 'Refactor everything', 'On it.');
+  await speech.say('Then delete the tests');
+  await expect(page.getByRole('list', { name: 'Queued messages' })).toContainText(
+    'delete the tests',
+  );
+
+  await sayAndHear(speech, 'Scratch that.', 'Message withdrawn.');
+  await sayAndHear(speech, 'Stop the agent.', 'The agent has stopped.');
+  await sayAndHear(speech, 'Clear session.', 'Yes or no?');
+  await sayAndHear(speech, 'Yes.', 'Session cleared.');
+  await expect(chat.getBubbles('Notice').filter({ hasText: /cleared/i })).toBeVisible();
+  expect(companion.agent.getPromptTexts()).toEqual([
+    expect.stringContaining('Refactor everything'),
+  ]);
+});
+
+test('reviews the working tree, with the Diff tab following', async ({
+  page,
+  companion,
+  session,
+  speech,
+}) => {
+  appendFileSync(join(companion.projectDirectory, 'README.md'), 'Supports hours.\n');
+  await sayAndHear(speech, 'Status.', `${session.label} is idle.`);
+  await sayAndHear(speech, 'What changed?', '1 file changed. README.md: 1 line added.');
+  await speech.say('Show diff.');
+  await sayAndHear(speech, 'Read the diff.', 'adds 1 line: Supports hours.');
+  await expect(page.getByRole('tabpanel', { name: 'Diff' })).toContainText('Supports hours.');
+});
+
+test('starts a session, and adds a task and a memory', async ({
+  page,
+  companion,
+  chat,
+  speech,
+}) => {
+  await sayAndHear(speech, 'New session called Search.', 'Started the session Search.');
+  await expect(page.getByRole('heading', { name: 'Search' })).toBeVisible();
+  await sayAndHear(speech, 'Add to tasks, support days.', 'Added the task: support days.');
+  await sayAndHear(speech, 'List tasks.', '1 open task. 1: support days');
+  await sayAndHear(speech, 'Add to memory, use tabs.', 'Added to memory: use tabs.');
+  expect(readFileSync(join(companion.projectDirectory, 'AGENTS.md'), 'utf8')).toContain(
+    '- use tabs',
+  );
+  await expect(chat.getBubbles('You')).toHaveCount(0);
+});
+
+test('Settings selects a voice, turns commands off and opens the generated help', async ({
+  page,
+  chat,
+  speech,
+}) => {
+  const sessionUrl = page.url();
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Voice, / }).click();
+  await page.getByRole('radio', { name: 'Scripted voice (UK)' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('switch', { name: 'Voice commands' }).click();
+  await page.getByRole('button', { name: 'What you can say' }).click();
+  await expect(page.getByText('“what needs me”')).toBeVisible();
+
+  await page.goto(sessionUrl);
+  await expect(chat.input).toBeVisible();
+  await sayAndHear(speech, 'What needs me?', 'You said: What needs me?');
+  expect(await page.evaluate(() => globalThis.scriptedSpeech.speaker.sentences)).toMatchObject([
+    { voiceId: 'scripted-gb' },
+  ]);
+});
