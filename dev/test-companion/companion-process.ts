@@ -1,11 +1,27 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { LOOPBACK_HOST } from './driver.ts';
 import type { TestWorkspace } from './workspace.ts';
 
-export const COMPANION_ENTRY_PATH = join(import.meta.dirname, '../../apps/companion/bin.js');
+const COMPANION_ENTRY_PATH = join(import.meta.dirname, '../../apps/companion/bin.js');
+const CLI_TIMEOUT_MS = 60_000;
+
+/** Runs a subcommand from the workspace's home directory, and resolves when it has exited. */
+export function runCli(
+  { dataDirectory, homeDirectory, environment }: TestWorkspace,
+  ...args: string[]
+): Promise<{ exitCode: number | null; stdout: string; stderr: string }> {
+  return new Promise((resolve) => {
+    const child = execFile(
+      process.execPath,
+      [COMPANION_ENTRY_PATH, `--data-directory=${dataDirectory}`, ...args],
+      { cwd: homeDirectory, env: environment, timeout: CLI_TIMEOUT_MS },
+      (_error, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
+    );
+  });
+}
 
 export interface CompanionProcess {
   child: ChildProcess;
@@ -16,9 +32,11 @@ export interface CompanionProcess {
 
 /** Runs the production entry on loopback. It first rebuilds the production web app if that is stale. */
 export function spawnCompanion(
-  { dataDirectory, environment }: TestWorkspace,
+  { dataDirectory, environment, installProgram }: TestWorkspace,
   { port = 0, webPort = 0 } = {},
 ): CompanionProcess {
+  // Keeps tests away from the machine's power management.
+  for (const name of ['caffeinate', 'systemd-inhibit']) installProgram(name, 'exit 0');
   const args = [
     COMPANION_ENTRY_PATH,
     'start',

@@ -1,7 +1,7 @@
-import { mkdirSync, mkdtempSync, realpathSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, realpathSync, writeFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import type { Environment } from '@voice-coding/companion';
 import { createAgentController, type AgentController } from '../scripted-agent/controller.ts';
 import { createSampleRepository } from '../scripted-agent/sample-repository.ts';
@@ -19,6 +19,8 @@ export interface TestWorkspace {
   environment: Environment;
   /** Replies "You said: …" to a prompt without a script. */
   agent: AgentController;
+  /** Adds a POSIX shell script as the first program of that name on `PATH`. */
+  installProgram: (name: string, script: string) => void;
   removeFiles: () => Promise<void>;
 }
 
@@ -27,7 +29,9 @@ export function createTestWorkspace(): TestWorkspace {
   const homeDirectory = join(rootDirectory, 'home');
   const projectDirectory = join(homeDirectory, 'duration-parser');
   const agentStateDirectory = join(rootDirectory, 'agent');
+  const programDirectory = join(rootDirectory, 'programs');
   mkdirSync(homeDirectory);
+  mkdirSync(programDirectory);
   createSampleRepository(projectDirectory);
   const agent = createAgentController(agentStateDirectory);
   agent.setScript('', [{ type: 'echo' }]);
@@ -39,12 +43,14 @@ export function createTestWorkspace(): TestWorkspace {
     projectDirectory,
     agentStateDirectory,
     environment: {
-      PATH: process.env.PATH,
+      PATH: [programDirectory, process.env.PATH].join(delimiter),
       HOME: homeDirectory,
       USERPROFILE: homeDirectory,
       LANG: 'C.UTF-8',
     },
     agent,
+    installProgram: (name, script) =>
+      writeFileSync(join(programDirectory, name), `#!/bin/sh\n${script}\n`, { mode: 0o755 }),
     removeFiles: () => rm(rootDirectory, { recursive: true, force: true, maxRetries: 5 }),
   };
 }

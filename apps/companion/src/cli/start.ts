@@ -1,6 +1,8 @@
 import { flushCompileCache } from 'node:module';
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Dispose } from '@voice-coding/protocol';
 import type { Command } from 'commander';
+import type { ControlClient } from '../control/control-client.ts';
 import type { ServerStatus } from '../control/control-server.ts';
 import { DEFAULT_PORTS } from '../server/default-ports.ts';
 import { handleProcessEvents } from '../server/process-lifecycle.ts';
@@ -11,6 +13,9 @@ import type { CliContext } from './context.ts';
 import { formatTable } from './format.ts';
 import { addListenerOptions, tryStartServer, type ListenerOptions } from './listener-options.ts';
 import { toListenerRows } from './status.ts';
+
+const STATUS_RETRY_DELAY_MS = 200;
+const MAX_STATUS_RETRIES = 50;
 
 /** Returns a function that closes the window, if one was opened. */
 async function showServer(
@@ -30,13 +35,22 @@ async function showServer(
   return openDesktopWindow(await createWindowUrl(context.control), context);
 }
 
+/** The instance that holds the lock may still be starting. */
+async function waitForStatus(control: ControlClient): Promise<ServerStatus> {
+  for (let retryCount = 0; retryCount < MAX_STATUS_RETRIES; retryCount++) {
+    const status = await control.getStatus().catch(() => delay(STATUS_RETRY_DELAY_MS, null));
+    if (status) return status;
+  }
+  return control.getStatus();
+}
+
 async function runCompanion(context: CliContext, options: ListenerOptions): Promise<void> {
   // Phones can connect while the web app is being built.
   const buildDirectory = Promise.withResolvers<string>();
   const app = createStaticApp(buildDirectory.promise);
   const server = await tryStartServer(context, options, { app });
   if (!server) {
-    await showServer(context, options, await context.control.getStatus());
+    await showServer(context, options, await waitForStatus(context.control));
     return;
   }
 

@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
-import type { Companion } from '../companion.ts';
 import { closeHttpServer } from '../server/close-http-server.ts';
-import { attachSocketServer } from '../transport/socket-server.ts';
+import { attachSocketServer, type ListenerTarget } from '../transport/socket-server.ts';
 import { classifyRequest } from './request-policy.ts';
 
 const WEB_HOST = '127.0.0.1';
@@ -27,7 +26,7 @@ export interface WebListenerOptions {
 }
 
 export async function startWebListener(
-  companion: Companion,
+  target: ListenerTarget,
   { port, publicOrigin, app }: WebListenerOptions,
 ): Promise<{ url: string; close: () => Promise<void> }> {
   const isAllowed = ({ headers }: IncomingMessage): boolean =>
@@ -45,7 +44,7 @@ export async function startWebListener(
   await once(server.listen(port, WEB_HOST), 'listening');
   const detachSockets = attachSocketServer(
     server,
-    companion,
+    target,
     ({ headers }) => SOCKET_ACCESS[classifyRequest(headers, publicOrigin)],
   );
 
