@@ -37,16 +37,16 @@ export function ApprovalBubble({ approvalId, title, state }: ApprovalBubbleProps
     <>
       <Card role="article" aria-label="Approval" style={styles.card}>
         <Touchable
-          label={`${title}, ${indicator.label}`}
+          label={`${indicator.label}: ${title}`}
           onPress={state === 'pending' ? openApprovalSheet : () => setIsOpen(true)}
           style={styles.content}
         >
-          <View style={styles.text}>
-            <Text variant="label" isBold numberOfLines={2}>
-              {title}
-            </Text>
+          <View>
             <StatusIndicator {...indicator} />
           </View>
+          <Text variant="label" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
           <Icon icon={ChevronRight} color="textMuted" size={16} />
         </Touchable>
       </Card>
@@ -77,10 +77,10 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     outlineOffset: -2,
   },
-  text: { flexShrink: 1, gap: 2 },
+  title: { flexShrink: 1 },
 });

@@ -1,87 +1,87 @@
 import type { SessionControls } from '@voice-coding/protocol';
-import Bot from 'lucide-react-native/icons/bot';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Menu, Pill, spacing } from '../../design-system/index.ts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Menu, Pill, spacing, type MenuItem } from '../../design-system/index.ts';
 import { useCommand, useCommandQuery, useSession, useSessionScope } from '../../services/index.ts';
 import { useControls } from './use-controls.ts';
 
-/** The mode comes first, so that one that acts without asking never scrolls out of view. */
+type Choices = SessionControls['modes'];
+
+function getChoiceName(choices: Choices, choiceId: string | null): string | null {
+  return choices.find(({ id }) => id === choiceId)?.name ?? choiceId;
+}
+
+function createMenuItems(
+  choices: Choices,
+  selectedId: string | null,
+  onSelect: (choiceId: string) => void,
+): MenuItem[] {
+  return choices.map(({ id, name, description }) => ({
+    label: name,
+    description,
+    isSelected: id === selectedId,
+    onSelect: () => onSelect(id),
+  }));
+}
+
+/** Only the agent's pill shrinks, so that a mode that acts without asking stays readable. */
 export function ControlPills(): ReactNode {
-  const { host, sessionId } = useSessionScope();
-  const { agentId } = useSession();
-  const controls = useControls();
-  const agents = useCommandQuery(host, 'agent.list', {}).data?.agents;
-  const setMode = useCommand(host, 'controls.setMode');
-  const setModel = useCommand(host, 'controls.setModel');
-  const agentName = agents?.find(({ id }) => id === agentId)?.name;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.pills}
-    >
-      {controls && (
-        <ChoicePill
-          title={controls.asksBeforeActing ? 'Mode' : 'Mode, acts without asking'}
-          icon={controls.asksBeforeActing ? ShieldCheck : ShieldOff}
-          color={controls.asksBeforeActing ? undefined : 'warning'}
-          choices={controls.modes}
-          selectedId={controls.modeId}
-          onSelect={(modeId) => setMode.mutate({ sessionId, modeId })}
-        />
-      )}
-      {controls && (
-        <ChoicePill
-          title="Model"
-          trailingIcon={ChevronDown}
-          choices={controls.models}
-          selectedId={controls.modelId}
-          onSelect={(modelId) => setModel.mutate({ sessionId, modelId })}
-        />
-      )}
-      {agentName !== undefined && <Pill label={agentName} icon={Bot} color="textMuted" />}
-    </ScrollView>
+    <View style={styles.pills}>
+      <ModePill />
+      <View style={styles.agent}>
+        <AgentPill />
+      </View>
+    </View>
   );
 }
 
-interface ChoicePillProps extends Pick<
-  ComponentProps<typeof Pill>,
-  'icon' | 'trailingIcon' | 'color'
-> {
-  title: string;
-  choices: SessionControls['modes'];
-  selectedId: string | null;
-  onSelect: (choiceId: string) => void;
+function ModePill(): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const { modes = [], modeId = null, asksBeforeActing = true } = useControls() ?? {};
+  const setMode = useCommand(host, 'controls.setMode');
+  const label = getChoiceName(modes, modeId);
+  if (label === null) return null;
+  return (
+    <View style={styles.mode}>
+      <Menu
+        label="Mode"
+        items={createMenuItems(modes, modeId, (id) => setMode.mutate({ sessionId, modeId: id }))}
+        renderTrigger={(openMenu) => (
+          <Pill
+            label={label}
+            accessibilityLabel={`Mode: ${label}${asksBeforeActing ? '' : ', acts without asking'}`}
+            icon={asksBeforeActing ? ShieldCheck : ShieldOff}
+            color={asksBeforeActing ? undefined : 'warning'}
+            onPress={openMenu}
+          />
+        )}
+      />
+    </View>
+  );
 }
 
-function ChoicePill({
-  title,
-  choices,
-  selectedId,
-  onSelect,
-  ...pillProps
-}: ChoicePillProps): ReactNode {
-  if (choices.length === 0) return null;
-  const label = choices.find(({ id }) => id === selectedId)?.name ?? selectedId ?? 'Default';
+function AgentPill(): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const { agentId } = useSession();
+  const { models = [], modelId = null } = useControls() ?? {};
+  const agents = useCommandQuery(host, 'agent.list', {}).data?.agents;
+  const setModel = useCommand(host, 'controls.setModel');
+  const agentName = agents?.find(({ id }) => id === agentId)?.name;
+  const label = [agentName, getChoiceName(models, modelId)].filter(Boolean).join(' · ');
+  if (models.length === 0) return label !== '' && <Pill label={label} />;
   return (
     <Menu
-      label={title}
-      items={choices.map(({ id, name, description }) => ({
-        label: name,
-        description,
-        isSelected: id === selectedId,
-        onSelect: () => onSelect(id),
-      }))}
+      label="Model"
+      items={createMenuItems(models, modelId, (id) => setModel.mutate({ sessionId, modelId: id }))}
       renderTrigger={(openMenu) => (
         <Pill
-          {...pillProps}
           label={label}
-          accessibilityLabel={`${title}: ${label}`}
+          accessibilityLabel={`Model: ${label}`}
+          trailingIcon={ChevronDown}
           onPress={openMenu}
         />
       )}
@@ -89,4 +89,8 @@ function ChoicePill({
   );
 }
 
-const styles = StyleSheet.create({ pills: { alignItems: 'center', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  pills: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  mode: { maxWidth: '70%' },
+  agent: { flexShrink: 1 },
+});

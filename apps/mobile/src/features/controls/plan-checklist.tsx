@@ -23,20 +23,21 @@ export function PlanChecklist(): ReactNode {
 
   const openSteps = steps.filter(({ status }) => status !== 'completed');
   const currentStep = openSteps.find(({ status }) => status === 'in_progress') ?? openSteps[0];
-  const completedCount = steps.length - openSteps.length;
+  const progress = `Plan ${steps.length - openSteps.length}/${steps.length}`;
+  const summary = currentStep?.text ?? 'All steps done';
   return (
     <View role="group" aria-label="Plan" style={styles.plan}>
       <Touchable
-        label={`Plan, ${completedCount} of ${steps.length} done`}
+        label={`${progress}, ${summary}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.summary}
       >
         <Text variant="section" color={currentStep ? 'accent' : 'success'}>
-          Plan {completedCount}/{steps.length}
+          {progress}
         </Text>
         <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.text}>
-          {!isExpanded && (currentStep?.text ?? 'All steps done')}
+          {!isExpanded && summary}
         </Text>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={16} />
       </Touchable>

@@ -40,7 +40,11 @@ export function InlineText({ spans, ...textProps }: InlineTextProps): ReactNode 
 
 function createLinkProps(onPress: () => void): object {
   // Browsers activate a link with Enter only when it has an `href`.
-  const onKeyDown = ({ key }: { key: string }): void => (key === 'Enter' ? onPress() : undefined);
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    onPress();
+  }
   return { role: 'link', onPress, onKeyDown };
 }
 

@@ -67,7 +67,7 @@ test.each(['A paragraph.\n\n', '- an item\n'])(
   },
 );
 
-test('gives the same blocks for any chunking of the stream', () => {
+test('gives the same blocks for any chunking of the stream', async () => {
   const line = fc.constantFrom(
     ...['', '', 'text **bold**', '# Title', '#tag', '---', '===', '> quote', '    indented'],
     ...['- item', '  - nested', '1. first', '2. second', '```', '```ts', '| a | b |', '|-|-|'],
@@ -80,5 +80,5 @@ test('gives the same blocks for any chunking of the stream', () => {
     for (let length = 0; length < text.length; length += chunkLength) parse(text.slice(0, length));
     expect(parse(text)).toEqual(parseBlocks(text));
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });

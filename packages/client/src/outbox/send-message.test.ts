@@ -1,0 +1,32 @@
+import { MAX_MESSAGE_TEXT_BYTES } from '@voice-coding/protocol';
+import { expect, test } from 'vitest';
+import { createMemoryStorage, createTestClient } from '../../../../dev/network/test-client.ts';
+import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
+import { sendMessage } from './send-message.ts';
+
+const image = { mimeType: 'image/png', data: 'iVBORw0KGgo=', pageUrl: 'http://localhost/' };
+
+test('a pending image survives a restart and reaches the agent with exactly one message', async ({
+  onTestFinished,
+}) => {
+  const companion = await startTestCompanion();
+  const { id: sessionId } = await companion.createSession();
+  const { id: otherSessionId } = await companion.createSession('Other');
+  const storages = { storage: createMemoryStorage(), secretStorage: createMemoryStorage() };
+  const firstLaunch = await companion.pairClient(storages);
+  firstLaunch.host.attachments.setImage(sessionId, image);
+  await firstLaunch.client.close();
+
+  const client = await createTestClient(storages);
+  onTestFinished(client.close);
+  const host = client.hosts.getState().get(firstLaunch.host.id);
+  const oversizedText = 'x'.repeat(MAX_MESSAGE_TEXT_BYTES + 1);
+  expect(sendMessage(host, { sessionId, text: oversizedText }).ok).toBe(false);
+  sendMessage(host, { sessionId: otherSessionId, text: 'other session' });
+  for (const text of ['/clear', 'first', 'second']) sendMessage(host, { sessionId, text });
+
+  await expect.poll(companion.agent.getPrompts).toHaveLength(3);
+  const promptsWithImage = companion.agent.getPrompts().filter(({ images }) => images.length > 0);
+  expect(promptsWithImage).toMatchObject([{ text: expect.stringContaining('first') }]);
+  expect(host.attachments.images.getState().size).toBe(0);
+});
