@@ -1,5 +1,12 @@
 import type { Environment } from '../processes/environment.ts';
 
+interface LaunchContext {
+  /** The location of `cliCommand`. */
+  cliPath: string | null;
+  /** Runs `command` with `args` in the session's directory and resolves to its standard output. */
+  readOutput: (args: string[]) => Promise<string>;
+}
+
 /** Everything that differs between agents. Other modules never test for a particular agent. */
 export interface AgentProfile {
   id: string;
@@ -21,6 +28,6 @@ export interface AgentProfile {
   hiddenChunkPattern?: RegExp;
   /** The tool argument that, when true, applies a reported replacement to every occurrence. */
   replaceAllArgument?: string;
-  /** Returns variables to add to `environment`. `cliPath` is the location of `cliCommand`. */
-  getVariables?: (cliPath: string | null, environment: Environment) => Environment;
+  /** Returns variables to add to the environment of each agent process. */
+  getVariables?: (context: LaunchContext) => Environment | Promise<Environment>;
 }

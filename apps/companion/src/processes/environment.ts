@@ -34,11 +34,27 @@ function readLoginVariables(shell: string, environment: Environment): Promise<st
   return promise.finally(() => child.stdout.destroy());
 }
 
+/** `npm start` exports the companion's own npm configuration and puts its dependencies on `PATH`. */
+function removeNpmAdditions(environment: Environment): Environment {
+  if (environment.npm_lifecycle_event === undefined) return environment;
+  const entries = Object.entries(environment).filter(([name]) => !name.startsWith('npm_'));
+  return Object.fromEntries(
+    entries.map(([name, value = '']) => {
+      if (name.toUpperCase() !== 'PATH') return [name, value];
+      const directories = value.split(delimiter);
+      // This directory is the last one that npm prepends.
+      const lastAddedIndex = directories.findLastIndex((path) => path.endsWith('node-gyp-bin'));
+      return [name, directories.slice(lastAddedIndex + 1).join(delimiter)];
+    }),
+  );
+}
+
 /**
- * Adds the variables of the user's login shell to `environment`, which takes precedence.
+ * Adds the variables of the user's login shell to `startEnvironment`, which takes precedence.
  * A companion started by a launcher or service manager otherwise has only the system's `PATH`.
  */
-export async function resolveLoginEnvironment(environment: Environment): Promise<Environment> {
+export async function resolveLoginEnvironment(startEnvironment: Environment): Promise<Environment> {
+  const environment = removeNpmAdditions(startEnvironment);
   if (process.platform === 'win32' || !environment.SHELL) return environment;
   const output = await readLoginVariables(environment.SHELL, environment);
   const loginVariables = Object.fromEntries(

@@ -16,5 +16,5 @@ export const claudeProfile: AgentProfile = {
   settingsNames: ['.claude', '.claude.json', '.mcp.json'],
   replaceAllArgument: 'replace_all',
   // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.
-  getVariables: (cliPath) => (cliPath ? { CLAUDE_CODE_EXECUTABLE: cliPath } : {}),
+  getVariables: ({ cliPath }) => (cliPath ? { CLAUDE_CODE_EXECUTABLE: cliPath } : {}),
 };

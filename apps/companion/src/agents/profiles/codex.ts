@@ -12,5 +12,5 @@ export const codexProfile: AgentProfile = {
   askingModeIds: ['read-only'],
   settingsNames: ['.codex'],
   // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.
-  getVariables: (cliPath) => (cliPath ? { CODEX_PATH: cliPath } : {}),
+  getVariables: ({ cliPath }) => (cliPath ? { CODEX_PATH: cliPath } : {}),
 };

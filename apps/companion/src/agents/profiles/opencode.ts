@@ -1,7 +1,7 @@
+import * as z from 'zod';
 import type { AgentProfile } from '../agent-profile.ts';
 
-/** Subagents (`task`) are denied because their permission requests are not known to reach ACP. */
-const PERMISSIONS = { edit: 'ask', bash: 'ask', task: 'deny' };
+const configSchema = z.object({ permission: z.record(z.string(), z.unknown()).catch({}) });
 
 export const opencodeProfile: AgentProfile = {
   id: 'opencode',
@@ -13,5 +13,19 @@ export const opencodeProfile: AgentProfile = {
   signInCommand: 'opencode auth login',
   askingModeIds: ['build', 'plan'],
   settingsNames: ['.opencode', 'opencode.json', 'opencode.jsonc'],
-  getVariables: () => ({ OPENCODE_PERMISSION: JSON.stringify(PERMISSIONS) }),
+  async getVariables({ readOutput }) {
+    const output = await readOutput(['debug', 'config']);
+    // Plugins may print before the JSON.
+    const { permission } = configSchema.parse(JSON.parse(output.slice(output.search(/^\{/m))));
+    const rules = {
+      edit: 'ask',
+      bash: 'ask',
+      // The permission requests of subagents are not known to reach ACP.
+      task: 'deny',
+      // The keys above replace the user's rules, so those are repeated last, where they win.
+      'edit*': permission.edit,
+      'bash*': permission.bash,
+    };
+    return { OPENCODE_PERMISSION: JSON.stringify(rules) };
+  },
 };

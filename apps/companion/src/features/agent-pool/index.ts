@@ -1,4 +1,4 @@
-import { createEmitter, type Dispose, type Session } from '@voice-coding/protocol';
+import { CommandError, createEmitter, type Dispose, type Session } from '@voice-coding/protocol';
 import type { Conversation } from '../../agents/acp/conversation.ts';
 import { isFileEdit, type ToolCall } from '../../agents/acp/tool-call.ts';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
@@ -78,6 +78,10 @@ export function registerAgentPool(
   // A failure of this early start is reported when the first prompt repeats it.
   sessions.onOpened((session) => void getInstance(session.id));
   sessions.setConversationImporter((sessionId, conversationId) => {
+    if (repository.listConversationIds().includes(conversationId)) {
+      const message = `conversationId ${conversationId} belongs to another session`;
+      throw new CommandError('conflict', message, 'That conversation already has a session.');
+    }
     repository.saveConversationId(sessionId, conversationId);
     return getInstance(sessionId, true).conversation;
   });

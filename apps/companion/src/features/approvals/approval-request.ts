@@ -2,6 +2,9 @@ import type { Approval, Session } from '@voice-coding/protocol';
 import type { ToolCall } from '../../agents/acp/tool-call.ts';
 import type { FileSnapshot } from './file-snapshot.ts';
 
+/** A system shell with one literal script, which alone says what will run. */
+const SHELL_WRAPPER_PATTERN = /^(?:\/usr)?\/bin\/(?:ba|z)?sh -l?c '([^']*)'$/;
+
 export interface ApprovalRequest
   extends
     Pick<Approval, 'sessionId' | 'kind' | 'title'>,
@@ -29,7 +32,7 @@ export function describeToolCall(
     : findString(input.command, input.cmd);
   if (kind === 'execute' && (commandLine !== undefined || !hasArguments)) {
     const workDir = findString(input.cwd, input.workdir, input.dir_path);
-    const command = commandLine ?? title;
+    const command = (commandLine ?? title).replace(SHELL_WRAPPER_PATTERN, '$1');
     return { sessionId: session.id, kind: 'command', title, command, workDir };
   }
   const command = hasArguments ? JSON.stringify(input, null, 2) : output;

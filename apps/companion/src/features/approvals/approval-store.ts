@@ -80,7 +80,8 @@ export function createApprovalStore(
     };
     sessions.recordActivity(sessionId, { type: 'approvalResolved' });
     eventLog.publish({ type: 'approval.resolved', sessionId, id, ...outcome });
-    saveApproval({ ...approval, ...outcome });
+    // The rows of a removed session are gone, but devices still close the sheet on the event.
+    if (sessions.findSession(sessionId)) saveApproval({ ...approval, ...outcome });
   }
 
   return {

@@ -5,6 +5,10 @@ const CONTEXT_LINE_COUNT = 3;
 /** The diff algorithm is quadratic in this count. A larger change is shown as one replacement. */
 const MAX_CHANGED_LINE_COUNT = 2000;
 
+/** Git's default for the line that starts a function. */
+const HEADING_PATTERN = /^[A-Za-z_$]/;
+const MAX_HEADING_LENGTH = 80;
+
 type TextChange = Omit<FileChange, 'path'>;
 
 export interface FileEdit {
@@ -65,6 +69,20 @@ function createHunks({ oldText, newText }: TextChange): StructuredPatchHunk[] {
   ];
 }
 
+/** Appends the enclosing function to each hunk header, as git does. */
+function addHunkHeadings(diff: string, fileText: string): string {
+  const lines = fileText.split('\n');
+  let searchedLineCount = 0;
+  let heading = '';
+  return diff.replaceAll(/(?<=\n)@@ -(\d+).*/g, (header, oldStart: string) => {
+    const precedingLineCount = Math.max(0, Number(oldStart) - 1);
+    const precedingLines = lines.slice(searchedLineCount, precedingLineCount);
+    heading = precedingLines.findLast((line) => HEADING_PATTERN.test(line)) ?? heading;
+    searchedLineCount = precedingLineCount;
+    return `${header} ${heading.slice(0, MAX_HEADING_LENGTH)}`.trimEnd();
+  });
+}
+
 /** Creates a unified diff whose line numbers and context come from the file, also for a fragment. */
 export function createEditDiff(edit: FileEdit): {
   diff: string;
@@ -88,7 +106,7 @@ export function createEditDiff(edit: FileEdit): {
     hunks,
   };
   return {
-    diff: hunks.length > 0 ? formatPatch(patch, FILE_HEADERS_ONLY) : '',
+    diff: hunks.length > 0 ? addHunkHeadings(formatPatch(patch, FILE_HEADERS_ONLY), oldText) : '',
     linesAdded: lines.filter((line) => line.startsWith('+')).length,
     linesRemoved: lines.filter((line) => line.startsWith('-')).length,
   };

@@ -54,10 +54,7 @@ export function registerApprovals(
 
   function expireApproval(approval: Approval, expiryReason: ExpiryReason): void {
     requesters.get(approval.id)?.settle('expired');
-    writeWithRetry(() => {
-      if (sessions.findSession(approval.sessionId))
-        store.resolveApproval(approval, { state: 'expired', expiryReason });
-    });
+    writeWithRetry(() => store.resolveApproval(approval, { state: 'expired', expiryReason }));
   }
 
   const requestApproval: ApprovalService['requestApproval'] = async (request, signal) => {
@@ -84,8 +81,8 @@ export function registerApprovals(
   eventLog.registerSnapshot('approvals', store.listPendingApprovals);
   eventLog.subscribe((event) => {
     if (event.type !== 'session.removed') return;
-    for (const { approval, settle } of requesters.values()) {
-      if (approval.sessionId === event.sessionId) settle('expired');
+    for (const { approval } of requesters.values()) {
+      if (approval.sessionId === event.sessionId) expireApproval(approval, 'withdrawn');
     }
   });
   agentPool.setHooks({

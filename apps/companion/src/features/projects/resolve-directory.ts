@@ -6,7 +6,11 @@ import type { Environment } from '../../processes/environment.ts';
 
 /** Expands a leading `~` and resolves symbolic links, so that one directory has one path. */
 export function resolveDirectory(path: string, environment: Environment): string {
-  const expandedPath = path.replace(/^~(?=$|[/\\])/, () => environment.HOME ?? homedir());
+  // File managers put quotes around a copied path.
+  const expandedPath = path
+    .trim()
+    .replace(/^(["'])(.+)\1$/, '$2')
+    .replace(/^~(?=$|[/\\])/, () => environment.HOME ?? homedir());
   if (!isAbsolute(expandedPath)) {
     throw new CommandError(
       'invalid_input',

@@ -65,7 +65,10 @@ export function startTurn(
     const failureKind = error instanceof AgentFailure ? error.kind : undefined;
     // Some agents answer a cancelled prompt with an error.
     if (controller.signal.aborted && failureKind === 'requestFailed') return { type: 'cancelled' };
-    logger.warn('turn failed', { sessionId, failureKind, ...describeError(error) });
+    // The companion aborts an agent when it shuts down or the session is deleted.
+    const wasAborted = error instanceof Error && error.name === 'AbortError';
+    if (!wasAborted)
+      logger.warn('turn failed', { sessionId, failureKind, ...describeError(error) });
     // An agent reads its credentials when it starts.
     if (failureKind === 'signedOut') agentPool.stopAgent(sessionId);
     return { type: 'failed', userMessage: describeFailure(error) };

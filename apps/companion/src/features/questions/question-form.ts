@@ -53,52 +53,52 @@ function getOptions(property: Property): QuestionField['options'] {
 }
 
 /** Agents put the question in the form's message, or in the property's title or description. */
-function getQuestionText({ title, description }: Property, message: string): string {
-  const candidates = [title ?? '', description ?? ''].sort(
-    (first, second) => second.length - first.length,
-  );
-  candidates.push(message);
-  return (
-    candidates.find((text) => /[?？]/.test(text)) ??
-    candidates.find((text) => text.includes(' ')) ??
-    message
-  );
+function getQuestionText(
+  { title, description }: Property,
+  message: string,
+  isOnlyField: boolean,
+): string {
+  const labels = [description, title].filter((label) => label !== null && label !== undefined);
+  const candidates = isOnlyField ? [message, ...labels] : labels;
+  return candidates.find((text) => /[?？]/.test(text)) ?? candidates[0] ?? message;
 }
 
 /** Converts an elicitation form to fields. Returns none for a request that is not a form. */
 export function parseForm(request: CreateElicitationRequest): FormField[] {
   const schema = formSchema.safeParse(request).data?.requestedSchema;
-  const formFields: FormField[] = [];
-  for (const [name, property] of Object.entries(schema?.properties ?? {})) {
-    const options = getOptions(property);
-    const isRequired = schema?.required?.includes(name) ?? false;
-    const previous = formFields.at(-1);
-    // Agents express "or type your own answer" as an optional text property named after the choice.
-    const isOwnAnswer = property.type === 'string' && options.length === 0 && !isRequired;
-    if (
-      isOwnAnswer &&
-      previous?.field.options.length &&
-      name.startsWith(`${previous.field.name}_`)
-    ) {
-      previous.field.allowsFreeText = true;
-      previous.freeTextName = name;
-      continue;
-    }
-    const text = getQuestionText(property, request.message);
-    const allowsMultiple = property.type === 'array';
-    formFields.push({
-      field: {
+  const properties = Object.entries(schema?.properties ?? {}).map(([name, property]) => ({
+    ...property,
+    name,
+    options: getOptions(property),
+    isRequired: schema?.required?.includes(name) ?? false,
+  }));
+  // Agents express "or type your own answer" as an optional text property named after the choice.
+  const freeTextNames = new Map(
+    properties.flatMap(({ name, options }, index) => {
+      const next = properties[index + 1];
+      const isOptionalText =
+        next?.type === 'string' && next.options.length === 0 && !next.isRequired;
+      return options.length > 0 && isOptionalText && next.name.startsWith(`${name}_`)
+        ? [[name, next.name]]
+        : [];
+    }),
+  );
+  const hiddenNames = new Set(freeTextNames.values());
+
+  return properties
+    .filter(({ name }) => !hiddenNames.has(name))
+    .map((property, _index, { length: fieldCount }) => {
+      const { name, type, options, isRequired } = property;
+      const field = {
         name,
-        text,
+        text: getQuestionText(property, request.message, fieldCount === 1),
         options,
-        allowsMultiple,
-        allowsFreeText: options.length === 0,
+        allowsMultiple: type === 'array',
+        allowsFreeText: options.length === 0 || freeTextNames.has(name),
         isRequired,
-      },
-      valueType: property.type,
+      };
+      return { field, valueType: type, freeTextName: freeTextNames.get(name) };
     });
-  }
-  return formFields;
 }
 
 function rejectAnswer({ name }: QuestionField, cause: string, userMessage: string): never {

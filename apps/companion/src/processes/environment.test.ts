@@ -1,0 +1,27 @@
+import { delimiter, join } from 'node:path';
+import { expect, test } from 'vitest';
+import { resolveLoginEnvironment } from './environment.ts';
+
+test('keeps the environment when the login shell cannot be run', async () => {
+  const environment = { SHELL: join(import.meta.dirname, 'missing-shell'), PATH: '/bin' };
+
+  expect(await resolveLoginEnvironment(environment)).toEqual(environment);
+});
+
+test('removes what `npm start` added, which would configure npm in the projects of the user', async () => {
+  const directories = [
+    '/app/node_modules/.bin',
+    '/npm/run-script/lib/node-gyp-bin',
+    '/own/node_modules/.bin',
+    '/bin',
+  ];
+
+  const environment = await resolveLoginEnvironment({
+    PATH: directories.join(delimiter),
+    HOME: '/home/user',
+    npm_lifecycle_event: 'start',
+    npm_config_save_exact: 'true',
+  });
+
+  expect(environment).toEqual({ PATH: directories.slice(2).join(delimiter), HOME: '/home/user' });
+});
