@@ -26,7 +26,7 @@ import { DrawMode } from './draw-mode.tsx';
 import { PageContent } from './page-content.tsx';
 
 /** Longer than the companion's own timeout for an action, so that its error arrives first. */
-const REQUEST_TIMEOUT_MS = 50_000;
+const REQUEST_OPTIONS = { timeoutMs: 50_000 };
 const DEFAULT_LOCATION: 'device' | 'desktop' = DeviceWebView ? 'device' : 'desktop';
 
 export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
@@ -37,7 +37,7 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
   const [showsKeyboard, setShowsKeyboard] = useState(false);
   const close = useCommand(host, 'browser.close');
   const run = useCommand(host, 'browser.run', {
-    timeoutMs: REQUEST_TIMEOUT_MS,
+    ...REQUEST_OPTIONS,
     onSuccess: ({ image, page }) => image && setSnapshot({ image, pageUrl: page.url }),
   });
 
@@ -46,10 +46,16 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
   }
 
   function openUrl(url: string, location = DEFAULT_LOCATION): Promise<unknown> {
+    return host.channel.request('browser.open', { sessionId, url, location }, REQUEST_OPTIONS);
+  }
+
+  /** A page that is open on a phone stays there. */
+  function navigate(url: string): Promise<unknown> {
+    if (!view?.ownerDeviceId) return openUrl(url);
     return host.channel.request(
-      'browser.open',
-      { sessionId, url, location },
-      { timeoutMs: REQUEST_TIMEOUT_MS },
+      'browser.run',
+      { sessionId, action: { name: 'navigate', url } },
+      REQUEST_OPTIONS,
     );
   }
 
@@ -57,7 +63,7 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
     <View style={styles.page}>
       <Hideable isHidden={snapshot !== null} style={StyleSheet.absoluteFill}>
         <View style={styles.toolbar}>
-          <AddressBar url={view?.page.url ?? ''} onOpen={openUrl} />
+          <AddressBar url={view?.page.url ?? ''} onOpen={navigate} />
           {view && (
             <View style={styles.actions}>
               <IconButton

@@ -38,7 +38,7 @@ export function TerminalInput({ isControlLatched, onInput }: TerminalInputProps)
   return (
     <View style={styles.row}>
       <TextField
-        label="Terminal input"
+        label="Command"
         isLabelHidden
         isCode
         placeholder="Type a command"

@@ -1,0 +1,29 @@
+import { serveWebView, type Host } from '@voice-coding/client';
+import { createPageTracker, systemClock } from '@voice-coding/protocol';
+
+/** Takes the place of a phone's web view, which loads nothing and records the calls that it gets. */
+export async function openFakeWebView(
+  { channel }: Host,
+  sessionId: string,
+  url: string,
+): Promise<{ calls: string[] }> {
+  const calls: string[] = [];
+  const tracker = createPageTracker(url, systemClock);
+  tracker.updatePage({ isLoading: false, canGoBack: true });
+  await channel.request('browser.open', { sessionId, url, location: 'device' });
+  serveWebView(channel, sessionId, {
+    tracker,
+    navigate(nextUrl) {
+      calls.push(`navigate ${nextUrl}`);
+      tracker.updatePage({ url: nextUrl });
+    },
+    goBack: () => void calls.push('goBack'),
+    goForward: () => void calls.push('goForward'),
+    reload: () => void calls.push('reload'),
+    evaluateScript: () => Promise.resolve({ text: 'Text on the phone' }),
+    captureImage: () => Promise.reject(new Error('the fake web view has no image')),
+  });
+  // Commands are handled in order, so this ack follows the first `browser.report`.
+  await channel.request('project.list', {});
+  return { calls };
+}
