@@ -8,11 +8,7 @@ import type { ClientContext, ClientOptions } from './client-context.ts';
 import { loadHostRegistry } from './hosts/host-registry.ts';
 import type { Host } from './hosts/host.ts';
 import { describeRefusal, type PairingFailure } from './pairing/pairing-failure.ts';
-import {
-  initiatePairing,
-  type Pairing,
-  type PairingCredential,
-} from './pairing/pairing-initiator.ts';
+import { initiatePairing, type PairingCredential } from './pairing/pairing-initiator.ts';
 import { HostUnreachableError } from './pairing/pairing-socket.ts';
 import { loadPinLimiter } from './pairing/pin-limiter.ts';
 import { createDocumentStorage } from './storage/document-storage.ts';
@@ -50,13 +46,14 @@ export async function createClient(options: ClientOptions): Promise<Client> {
     await Promise.all([documents.flush(), secrets.flush()]);
   }
 
-  async function savePairing({ record, secretKey }: Pairing): Promise<PairingResult> {
-    return { ok: true, host: await registry.addHost(record, secretKey) };
-  }
-
-  async function pair(address: HostAddress, credential: PairingCredential): Promise<PairingResult> {
-    if ('token' in credential)
-      return savePairing(await initiatePairing(context, address, credential));
+  async function pairHost(
+    address: HostAddress,
+    credential: PairingCredential,
+  ): Promise<PairingResult> {
+    if ('token' in credential) {
+      const pairing = await initiatePairing(context, address, credential);
+      return { ok: true, host: await registry.addHost(pairing) };
+    }
     const pin = credential.pin.normalize('NFKC').replace(/[\s-]/g, '');
     if (pin.length !== PIN_LENGTH || /\D/.test(pin)) {
       return { ok: false, failure: { reason: 'malformedPin' } };
@@ -64,7 +61,7 @@ export async function createClient(options: ClientOptions): Promise<Client> {
     limiter.assertUnlocked();
     const pairing = await initiatePairing(context, address, { pin }, limiter.beginAttempt);
     limiter.reset();
-    return savePairing(pairing);
+    return { ok: true, host: await registry.addHost(pairing) };
   }
 
   function describeFailure(error: unknown): PairingFailure {
@@ -79,7 +76,7 @@ export async function createClient(options: ClientOptions): Promise<Client> {
   return {
     hosts: registry.hosts,
     pair: (address, credential) =>
-      pair(address, credential).catch((error: unknown) => ({
+      pairHost(address, credential).catch((error: unknown) => ({
         ok: false,
         failure: describeFailure(error),
       })),

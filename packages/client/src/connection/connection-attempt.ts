@@ -56,9 +56,10 @@ export function startConnectionAttempt(
     onResult(result);
   }
 
+  // X25519 is slow on Hermes, so all addresses get the same message. Only one answer is used.
+  const ephemeralKeyPair = primitives.createKeyPair(random.getBytes(KEY_BYTES));
+  const hello = createHello({ staticKeyPair: deviceKeyPair, ephemeralKeyPair }, hostPublicKey);
   for (const [socket, address] of pendingSockets) {
-    const ephemeralKeyPair = primitives.createKeyPair(random.getBytes(KEY_BYTES));
-    const hello = createHello({ staticKeyPair: deviceKeyPair, ephemeralKeyPair }, hostPublicKey);
     socket.onClose(() => {
       if (pendingSockets.delete(socket) && pendingSockets.size === 0) finishAttempt(failure);
     });

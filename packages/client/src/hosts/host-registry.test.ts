@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
 import { startTcpProxy } from '../../../../dev/network/tcp-proxy.ts';
-import { waitForStatus } from '../../../../dev/network/test-client.ts';
+import { createMemoryStorage, waitForStatus } from '../../../../dev/network/test-client.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { openSocketIoSocket } from '../connection/socket-io-socket.ts';
 
@@ -112,4 +112,30 @@ test('unpairs on both sides, and deletes all that is stored for the host', async
   expect(device.client.hosts.getState().size).toBe(0);
   expect(listHostKeys(device)).toEqual([]);
   expect(await companion.request('device.list', {})).toEqual({ devices: [] });
+});
+
+test("keeps another window's pairing, messages and drafts in the storage that they share", async () => {
+  const companion = await startTestCompanion();
+  const oldWindow = await pairProxiedDevice(companion);
+  const storage = createMemoryStorage(oldWindow.storedItems);
+  const newWindow = await companion.pairClient({ storage, secretStorage: storage });
+  newWindow.host.outbox.send({ sessionId: 's1', text: 'first message' });
+  newWindow.host.drafts.setDraft('s1', 'first draft');
+  await newWindow.client.close();
+
+  await companion.request('device.revoke', { deviceId: oldWindow.host.record.getState().deviceId });
+  await waitForStatus(oldWindow.host, 'revoked');
+  oldWindow.host.outbox.send({ sessionId: 's2', text: 'second message' });
+  oldWindow.host.drafts.setDraft('s2', 'second draft');
+  await oldWindow.relaunch();
+
+  await waitForStatus(oldWindow.host, 'connected');
+  expect([...oldWindow.host.drafts.texts.getState().values()]).toEqual([
+    'first draft',
+    'second draft',
+  ]);
+  expect(oldWindow.host.outbox.entries.getState()).toMatchObject([
+    { text: 'first message', failure: { code: 'interrupted' } },
+    { text: 'second message', failure: { code: 'interrupted' } },
+  ]);
 });

@@ -1,92 +1,71 @@
+import type { Dispose } from '@voice-coding/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { ClientContext } from '../client-context.ts';
-import { getHostKey, HOSTS_KEY } from '../storage/document-keys.ts';
+import type { Pairing } from '../pairing/pairing-initiator.ts';
 import {
   removeItem,
   setItem,
   type Collection,
   type CollectionStore,
 } from '../stores/collection-store.ts';
-import type { HostRecord } from './host-record.ts';
 import type { Host } from './host.ts';
 import { openHost } from './open-host.ts';
+import { createPairingRepository } from './pairing-repository.ts';
 
 const UNPAIR_TIMEOUT_MS = 2000;
 
-/** The paired hosts, and their records and keys in storage. */
+/** One connected `Host` per stored pairing. */
 export interface HostRegistry {
   hosts: CollectionStore<Host>;
-  /** Replaces a host with the same id. Throws if `secretKey` cannot be stored. */
-  addHost: (record: HostRecord, secretKey: string) => Promise<Host>;
+  /** Replaces a host with the same id. Throws if `pairing` cannot be stored. */
+  addHost: (pairing: Pairing) => Promise<Host>;
   removeHost: (hostId: string) => Promise<void>;
   closeHosts: () => void;
 }
 
 export async function loadHostRegistry(context: ClientContext): Promise<HostRegistry> {
-  const { documents, secrets, logWarning } = context;
+  const repository = createPairingRepository(context);
   const hosts = createStore<Collection<Host>>(() => new Map());
-  const closeFunctions = new Map<string, () => void>();
+  const entries = new Map<string, { host: Host; pairing: Pairing; close: Dispose }>();
 
-  function saveRecords(): void {
-    const records = [...hosts.getState().values()]
-      .filter(({ connection }) => connection.getState().status !== 'revoked')
-      .map(({ record }) => record.getState());
-    documents.write(HOSTS_KEY, records);
-  }
-
-  // The outbox and drafts stay: a desktop window is revoked by every restart of the companion.
-  function deletePairing(hostId: string): void {
-    secrets.remove(getHostKey(hostId, 'secret-key'));
-    documents.remove(getHostKey(hostId, 'cache'));
-    saveRecords();
-  }
-
-  async function startHost(record: HostRecord, secretKey: string): Promise<Host> {
-    const { close, ...host } = await openHost(context, record, secretKey);
-    closeFunctions.set(host.id, close);
-    host.record.subscribe(saveRecords);
+  async function startHost(pairing: Pairing): Promise<Host> {
+    entries.get(pairing.record.id)?.close();
+    const { close, ...host } = await openHost(context, pairing);
+    entries.set(host.id, { host, pairing, close });
+    host.record.subscribe(repository.updateRecord);
     host.connection.subscribe(({ status }) => {
-      if (status === 'revoked') deletePairing(host.id);
+      // The outbox and drafts stay: a desktop window is revoked by every restart of the companion.
+      if (status === 'revoked') repository.deletePairing(pairing);
     });
     host.reconnect();
     hosts.setState(setItem(hosts.getState(), host.id, host), true);
     return host;
   }
 
-  for (const record of (await documents.read<HostRecord[]>(HOSTS_KEY)) ?? []) {
-    const secretKey = await secrets.read<string>(getHostKey(record.id, 'secret-key'));
-    // A backup that is restored to another phone has the records but not the keystore.
-    if (secretKey) await startHost(record, secretKey);
-    else logWarning(`host ${record.id} has no secret key`);
-  }
+  for (const pairing of await repository.listPairings()) await startHost(pairing);
 
   return {
     hosts,
-    async addHost(record, secretKey) {
-      // First, or a revocation of the old pairing could delete the new key.
-      closeFunctions.get(record.id)?.();
-      secrets.write(getHostKey(record.id, 'secret-key'), secretKey);
-      if (!(await secrets.flush())) throw new Error(`the key for host ${record.id} was not stored`);
-      const host = await startHost(record, secretKey);
-      saveRecords();
-      await documents.flush();
-      return host;
+    async addHost(pairing) {
+      await repository.addPairing(pairing);
+      return startHost(pairing);
     },
     async removeHost(hostId) {
-      const host = hosts.getState().get(hostId);
-      const close = closeFunctions.get(hostId);
-      if (!host) return;
+      const entry = entries.get(hostId);
+      if (!entry) return;
+      const { outbox, drafts, attachments, channel } = entry.host;
+      entries.delete(hostId);
       hosts.setState(removeItem(hosts.getState(), hostId), true);
-      host.outbox.entries.setState([], true);
-      host.drafts.texts.setState(new Map(), true);
-      host.attachments.images.setState(new Map(), true);
+      outbox.entries.setState([], true);
+      drafts.texts.setState(new Map(), true);
+      attachments.images.setState(new Map(), true);
       // The companion confirms by closing the socket, and the key is deleted in any case.
       await Promise.allSettled([
-        host.channel.request('device.unpair', {}, { timeoutMs: UNPAIR_TIMEOUT_MS }),
+        channel.request('device.unpair', {}, { timeoutMs: UNPAIR_TIMEOUT_MS }),
       ]);
-      close?.();
-      deletePairing(hostId);
+      entry.close();
+      repository.deletePairing(entry.pairing);
     },
-    closeHosts: () => closeFunctions.forEach((close) => close()),
+    closeHosts: () => entries.forEach(({ close }) => close()),
   };
 }

@@ -5,8 +5,9 @@ import { loadAttachments } from '../outbox/attachments.ts';
 import { loadDrafts } from '../outbox/drafts.ts';
 import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
 import { createOutbox } from '../outbox/outbox.ts';
+import type { Pairing } from '../pairing/pairing-initiator.ts';
 import { createHostStores } from '../stores/host-stores.ts';
-import { listCandidateAddresses, mergeReportedAddresses, type HostRecord } from './host-record.ts';
+import { listCandidateAddresses, mergeReportedAddresses } from './host-record.ts';
 import type { Host } from './host.ts';
 import { attachOfflineCache } from './offline-cache.ts';
 
@@ -17,8 +18,7 @@ export interface OpenHost extends Host {
 /** Restores what is stored for a host. It connects at the first call of `reconnect`. */
 export async function openHost(
   context: ClientContext,
-  initialRecord: HostRecord,
-  secretKey: string,
+  { record: initialRecord, secretKey }: Pairing,
 ): Promise<OpenHost> {
   const { documents, primitives, clock } = context;
   const { id } = initialRecord;

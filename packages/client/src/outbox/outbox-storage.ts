@@ -6,11 +6,10 @@ import type { DocumentStorage } from '../storage/document-storage.ts';
 import type { OutboxEntry } from './outbox-entry.ts';
 import type { Outbox } from './outbox.ts';
 
-interface OutboxDocument {
-  /** The pairing under which the entries were written. */
-  deviceId: string;
-  /** Each image has its own document, so that it is written once. */
-  entries: Omit<OutboxEntry, 'image'>[];
+/** An image has its own document, so that it is written once. */
+interface StoredEntry extends Omit<OutboxEntry, 'image'> {
+  /** The pairing that may resend the entry unasked. Null once another window has written. */
+  deviceId: string | null;
 }
 
 const IMAGE_MISSING: CommandFailure = {
@@ -19,46 +18,57 @@ const IMAGE_MISSING: CommandFailure = {
   userMessage: 'The drawing was not saved. Retry sends the text alone.',
 };
 
-const PAIRING_CHANGED: CommandFailure = {
+const OTHER_WRITER: CommandFailure = {
   code: 'interrupted',
-  message: 'this outbox entry was written under another deviceId',
-  userMessage: 'You wrote this before pairing again. Retry sends it now.',
+  message: 'this outbox entry belongs to another window or an earlier pairing',
+  userMessage: 'You wrote this in another window or before pairing again. Retry sends it now.',
 };
+
+function subtractEntries<Entry extends { id: string }>(
+  entries: readonly Entry[],
+  others: readonly { id: string }[],
+): Entry[] {
+  return entries.filter((entry) => !others.some(({ id }) => id === entry.id));
+}
 
 /** Returns the stored entries, in a store that writes every change back. */
 export async function loadOutboxEntries(
   documents: DocumentStorage,
-  { id: hostId, deviceId }: HostRecord,
+  record: HostRecord,
 ): Promise<Outbox['entries']> {
-  const outboxKey = getHostKey(hostId, 'outbox');
-  const getImageKey = ({ id }: OutboxEntry): string => getHostKey(hostId, `image.${id}`);
-  const stored = await documents.read<OutboxDocument>(outboxKey);
+  const outboxKey = getHostKey(record.id, 'outbox');
+  const getImageKey = ({ id }: OutboxEntry): string => getHostKey(record.id, `image.${id}`);
 
-  async function restoreEntry(entry: OutboxEntry): Promise<OutboxEntry> {
+  async function restoreEntry({ deviceId, ...entry }: StoredEntry): Promise<OutboxEntry> {
     const image = entry.imageRef
       ? await documents.read<ImageAttachment>(getImageKey(entry))
       : undefined;
     if (entry.imageRef && !image) {
       return { ...entry, imageRef: undefined, state: 'notDelivered', failure: IMAGE_MISSING };
     }
-    const failure = stored?.deviceId === deviceId ? entry.failure : PAIRING_CHANGED;
+    const failure = deviceId === record.deviceId ? entry.failure : OTHER_WRITER;
     return { ...entry, image, state: failure ? 'notDelivered' : 'queued', failure };
   }
 
-  const restoredEntries = await Promise.all(stored?.entries.map(restoreEntry) ?? []);
+  function saveEntries(entries: readonly OutboxEntry[], previous: readonly OutboxEntry[]): void {
+    documents.update<StoredEntry[]>(outboxKey, (stored = []) => {
+      const mergedEntries = [
+        ...subtractEntries(stored, previous).map((entry) => ({ ...entry, deviceId: null })),
+        ...entries.map(({ image, ...entry }) => ({ ...entry, deviceId: record.deviceId })),
+      ];
+      return mergedEntries.length > 0 ? mergedEntries : undefined;
+    });
+    for (const entry of subtractEntries(entries, previous)) {
+      if (entry.image) documents.write(getImageKey(entry), entry.image);
+    }
+    for (const entry of subtractEntries(previous, entries)) {
+      if (entry.image) documents.remove(getImageKey(entry));
+    }
+  }
+
+  const storedEntries = (await documents.read<StoredEntry[]>(outboxKey)) ?? [];
+  const restoredEntries = await Promise.all(storedEntries.map(restoreEntry));
   const store = createStore<readonly OutboxEntry[]>(() => restoredEntries);
-  store.subscribe((entries, previousEntries) => {
-    const document = { deviceId, entries: entries.map(({ image, ...entry }) => entry) };
-    if (entries.length > 0) documents.write(outboxKey, document satisfies OutboxDocument);
-    else documents.remove(outboxKey);
-    for (const entry of entries) {
-      const isNew = !previousEntries.some(({ id }) => id === entry.id);
-      if (isNew && entry.image) documents.write(getImageKey(entry), entry.image);
-    }
-    for (const entry of previousEntries) {
-      const isRemoved = !entries.some(({ id }) => id === entry.id);
-      if (isRemoved && entry.image) documents.remove(getImageKey(entry));
-    }
-  });
+  store.subscribe(saveEntries);
   return store;
 }

@@ -30,10 +30,18 @@ export async function loadSessionValues<Value>(
     );
   }
 
-  values.subscribe((items) => {
-    if (items.size > 0) documents.write(key, [...items]);
-    else documents.remove(key);
-  });
+  values.subscribe((items, previousItems) =>
+    documents.update<typeof storedValues>(key, (stored) => {
+      const mergedItems = new Map(stored);
+      for (const [sessionId, value] of items) {
+        if (value !== previousItems.get(sessionId)) mergedItems.set(sessionId, value);
+      }
+      for (const sessionId of previousItems.keys()) {
+        if (!items.has(sessionId)) mergedItems.delete(sessionId);
+      }
+      return mergedItems.size > 0 ? [...mergedItems] : undefined;
+    }),
+  );
   channel.onEvent((event) => {
     if (event.type === 'session.removed') setValue(event.sessionId, null);
   });

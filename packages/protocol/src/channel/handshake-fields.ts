@@ -26,7 +26,7 @@ export function createBytesCodec(
         return base64.decode(text);
       } catch {
         context.issues.push({ code: 'invalid_format', format: 'base64', input: text });
-        return z.NEVER;
+        return new Uint8Array();
       }
     },
   });

@@ -68,10 +68,12 @@ test('refuses an arbitrary hello', async () => {
   );
 });
 
-test('treats an arbitrary response as invalid', async () => {
+test('treats an arbitrary response as invalid, and still accepts the real one', async () => {
+  const hello = startHello();
   await fc.assert(
     fc.property(fc.oneof(fc.anything(), fc.record({ proof: arbitraryProof(49) })), (value) => {
-      expect(startHello().readResponse(value)).toEqual({ status: 'invalid' });
+      expect(hello.readResponse(value)).toEqual({ status: 'invalid' });
     }),
   );
+  expect(hello.readResponse(answerAsHost(hello.message).response).status).toBe('accepted');
 });

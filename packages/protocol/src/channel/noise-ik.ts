@@ -32,7 +32,7 @@ interface CompletedHandshake {
 
 export interface InitiatedHandshake {
   message: Uint8Array;
-  /** Throws unless `response` is authentic. */
+  /** Throws unless `response` is authentic. A failed call does not affect a later one. */
   readResponse: (response: Uint8Array) => CompletedHandshake & { payload: Uint8Array };
 }
 
@@ -47,6 +47,10 @@ class SymmetricState {
   private chainingKey = this.hash;
   private key: Uint8Array = EMPTY;
   private messageCount = 0;
+
+  clone(): SymmetricState {
+    return Object.assign(new SymmetricState(), this);
+  }
 
   mixHash(data: Uint8Array): void {
     this.hash = sha256(concatBytes(this.hash, data));
@@ -82,11 +86,26 @@ class SymmetricState {
   }
 }
 
+function readResponse(
+  state: SymmetricState,
+  { staticKeyPair, ephemeralKeyPair }: HandshakeOptions,
+  response: Uint8Array,
+): ReturnType<InitiatedHandshake['readResponse']> {
+  const remoteEphemeralKey = response.subarray(0, KEY_BYTES);
+  state.mixHash(remoteEphemeralKey);
+  state.mixKey(ephemeralKeyPair.getSharedSecret(remoteEphemeralKey));
+  state.mixKey(staticKeyPair.getSharedSecret(remoteEphemeralKey));
+  const payload = state.decryptAndHash(response.subarray(KEY_BYTES));
+  const [sendKey, receiveKey] = state.deriveKeys(EMPTY);
+  return { payload, keys: { sendKey, receiveKey }, handshakeHash: state.hash };
+}
+
 export function initiateHandshake(
-  { prologue, staticKeyPair, ephemeralKeyPair }: HandshakeOptions,
+  options: HandshakeOptions,
   remoteStaticKey: Uint8Array,
   payload: Uint8Array = EMPTY,
 ): InitiatedHandshake {
+  const { prologue, staticKeyPair, ephemeralKeyPair } = options;
   const state = new SymmetricState();
   state.mixHash(prologue);
   state.mixHash(remoteStaticKey);
@@ -98,15 +117,7 @@ export function initiateHandshake(
 
   return {
     message: concatBytes(ephemeralKeyPair.publicKey, encryptedStaticKey, encryptedPayload),
-    readResponse(response) {
-      const remoteEphemeralKey = response.subarray(0, KEY_BYTES);
-      state.mixHash(remoteEphemeralKey);
-      state.mixKey(ephemeralKeyPair.getSharedSecret(remoteEphemeralKey));
-      state.mixKey(staticKeyPair.getSharedSecret(remoteEphemeralKey));
-      const responsePayload = state.decryptAndHash(response.subarray(KEY_BYTES));
-      const [sendKey, receiveKey] = state.deriveKeys(EMPTY);
-      return { payload: responsePayload, keys: { sendKey, receiveKey }, handshakeHash: state.hash };
-    },
+    readResponse: (response) => readResponse(state.clone(), options, response),
   };
 }
 
