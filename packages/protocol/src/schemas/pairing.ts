@@ -13,7 +13,7 @@ export const reportedAddress = z.object({
 });
 export type ReportedAddress = z.infer<typeof reportedAddress>;
 
-export const deviceRole = z.enum(['device', 'desktop']);
+const deviceRole = z.enum(['device', 'desktop']);
 export type DeviceRole = z.infer<typeof deviceRole>;
 
 const device = z.object({
