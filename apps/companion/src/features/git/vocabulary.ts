@@ -7,6 +7,7 @@ import { readWorkingTree, type GitLocation, type WorkingTree } from './working-t
 const MAX_BRANCH_COUNT = 20;
 const MAX_TERM_COUNT = 2000;
 const MAX_SEARCHED_FILE_COUNT = 200;
+const MAX_SYMBOLS_PER_FILE = 30;
 const RECENT_COMMIT_COUNT = 30;
 const SOURCE_FILE = /\.([cm]?[jt]sx?|py|go|rs|java|kt|swift|rb|php|cs|[ch](pp)?|vue|svelte)$/;
 /** POSIX extended syntax. A constant counts only at the top level of its file. */
@@ -32,17 +33,30 @@ async function listRecentPaths(tree: WorkingTree): Promise<string[]> {
   return [...files.map((file) => file.path), ...splitRecords(output)];
 }
 
+/** Returns the names that `paths` declare, in the order of `paths`. */
 async function listSymbols({ git }: WorkingTree, paths: string[]): Promise<string[]> {
-  const sourcePaths = paths.filter((path) => SOURCE_FILE.test(path));
+  const sourcePaths = paths
+    .filter((path) => SOURCE_FILE.test(path))
+    .slice(0, MAX_SEARCHED_FILE_COUNT);
   if (sourcePaths.length === 0) return [];
   const output = await git(
     [
-      ...['grep', '--untracked', '--no-recurse-submodules', '--no-color', '-hoIE'],
-      ...[DECLARATION_PATTERN, '--', ...sourcePaths.slice(0, MAX_SEARCHED_FILE_COUNT)],
+      ...[
+        'grep',
+        '--untracked',
+        '--no-recurse-submodules',
+        '--no-color',
+        '--no-full-name',
+        '-zoIE',
+      ],
+      ...[DECLARATION_PATTERN, '--', ...sourcePaths],
     ],
     { successExitCodes: [0, 1] },
   );
-  return output.match(/\w+$/gm) ?? [];
+  const matchesByPath = Map.groupBy(output.matchAll(/^(.+?)\0.* (\w+)$/gm), (match) => match[1]);
+  return sourcePaths
+    .flatMap((path) => matchesByPath.get(path)?.slice(0, MAX_SYMBOLS_PER_FILE) ?? [])
+    .flatMap((match) => match[2] ?? []);
 }
 
 /** Branches come first. File and symbol names alternate, so that any prefix has both. */

@@ -1,11 +1,11 @@
-const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK = /^\uFEFF+/;
 const LINE_ENDING = /\r\n?|\n/g;
 /** Bounds the quadratic cost of matching lines. Past it, the text counts as rewritten. */
 const MAX_EDITED_LINE_COUNT = 1000;
 
 /** Returns `fileText` as text inputs hold it: with `\n` line endings and no byte order mark. */
 export function toEditorText(fileText: string): string {
-  return fileText.slice(fileText.startsWith(BYTE_ORDER_MARK) ? 1 : 0).replace(LINE_ENDING, '\n');
+  return fileText.replace(BYTE_ORDER_MARK, '').replace(LINE_ENDING, '\n');
 }
 
 /** Returns the ending in `oldEndings` of each line in `newLines` that is also in `oldLines`. */
@@ -29,7 +29,7 @@ async function matchLineEndings(
  * `previousFileText`, and other lines get its most frequent one.
  */
 export async function toFileText(editorText: string, previousFileText: string): Promise<string> {
-  const prefix = previousFileText.startsWith(BYTE_ORDER_MARK) ? BYTE_ORDER_MARK : '';
+  const prefix = BYTE_ORDER_MARK.exec(previousFileText)?.[0] ?? '';
   const oldEndings = previousFileText.match(LINE_ENDING) ?? [];
   const groups = [...Map.groupBy(oldEndings, (ending) => ending).values()];
   const defaultEnding =

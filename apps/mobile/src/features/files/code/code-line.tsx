@@ -1,5 +1,5 @@
 import { MAX_DISPLAYED_LINE_LENGTH } from '@voice-coding/protocol';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { applyOpacity, createStyles, spacing, typography } from '../../../design-system/index.ts';
 import { getCodeSpans } from './code-spans.ts';
@@ -7,6 +7,8 @@ import { findChangedRanges } from './find-changed-ranges.ts';
 import { useTokenStyles } from './use-token-styles.ts';
 import { useTokenizer } from './use-tokenizer.ts';
 
+/** A line over the limit is generated code, whose start is enough to recognise it. */
+const PREVIEW_LENGTH = 80;
 const NO_BREAK_SPACE = '\u00A0';
 const MARKERS = { context: NO_BREAK_SPACE, added: '+', removed: '−' };
 const LINE_LABELS = { context: 'Line', added: 'Added line', removed: 'Removed line' };
@@ -29,6 +31,10 @@ interface CodeLineProps extends SourceLine {
   onPress?: (line: SourceLine) => void;
 }
 
+function truncateLine(text: string): string {
+  return text.length > MAX_DISPLAYED_LINE_LENGTH ? text.slice(0, PREVIEW_LENGTH) : text;
+}
+
 /** Wraps instead of scrolling sideways, so that a narrow panel hides nothing. */
 export const CodeLine = memo(function CodeLine({
   digitCount,
@@ -41,11 +47,13 @@ export const CodeLine = memo(function CodeLine({
   const styles = useStyles();
   const tokenStyles = useTokenStyles();
   const tokenizeLine = useTokenizer();
-  const text = line.text.slice(0, MAX_DISPLAYED_LINE_LENGTH);
+  // Holds the text instead of a flag, because the list reuses this component for other lines.
+  const [expandedText, setExpandedText] = useState<string>();
+  const text = expandedText === line.text ? line.text : truncateLine(line.text);
   const changedRanges =
     kind === 'context' || counterpartText === undefined
       ? []
-      : findChangedRanges(kind, text, counterpartText);
+      : findChangedRanges(kind, text, truncateLine(counterpartText));
   const changedStyle = kind === 'added' ? styles.addedWords : styles.removedWords;
 
   const content = (
@@ -68,7 +76,17 @@ export const CodeLine = memo(function CodeLine({
             span.text
           );
         })}
-        {text !== line.text && <Text style={styles.notice}>{'\n… Long line truncated'}</Text>}
+        {text !== line.text && (
+          <Text style={styles.notice}>
+            {'\n… Long line truncated '}
+            {/* The lines of an approval take no comments, and arrive complete. */}
+            {!onPress && (
+              <Text role="button" onPress={() => setExpandedText(line.text)} style={styles.link}>
+                Show all
+              </Text>
+            )}
+          </Text>
+        )}
       </Text>
     </>
   );
@@ -106,5 +124,6 @@ const useStyles = createStyles(({ colors }) => ({
   // Over the line's tint, these add up to 36%.
   addedWords: { backgroundColor: applyOpacity(colors.success, 0.27) },
   removedWords: { backgroundColor: applyOpacity(colors.danger, 0.27) },
+  link: { color: colors.accent, textDecorationLine: 'underline' },
   notice: { color: colors.warning, fontWeight: '600' },
 }));

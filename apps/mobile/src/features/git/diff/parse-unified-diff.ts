@@ -14,6 +14,8 @@ export interface DiffLine {
 export interface DiffHunk {
   /** The enclosing declaration that follows `@@`, or empty. */
   heading: string;
+  /** The numbers of the lines that precede the hunk. */
+  offset: Pick<DiffLine, 'oldLineNumber' | 'newLineNumber'>;
   lines: DiffLine[];
 }
 
@@ -42,7 +44,7 @@ export function parseHunks(diffLines: string[], previousHunks: DiffHunk[] = []):
   const hunks = previousHunks.slice(0, -1);
   const openHunk = previousHunks.at(-1);
   if (openHunk) hunks.push({ ...openHunk, lines: [...openHunk.lines] });
-  let { oldLineNumber = 0, newLineNumber = 0 } = openHunk?.lines.at(-1) ?? {};
+  let { oldLineNumber = 0, newLineNumber = 0 } = openHunk?.lines.at(-1) ?? openHunk?.offset ?? {};
 
   for (const diffLine of diffLines) {
     const kind = LINE_KINDS[diffLine.charAt(0)];
@@ -50,7 +52,11 @@ export function parseHunks(diffLines: string[], previousHunks: DiffHunk[] = []):
     if (header) {
       oldLineNumber = getPrecedingLineNumber(header[1], header[2]);
       newLineNumber = getPrecedingLineNumber(header[3], header[4]);
-      hunks.push({ heading: header[5]?.trim() ?? '', lines: [] });
+      hunks.push({
+        heading: header[5]?.trim() ?? '',
+        offset: { oldLineNumber, newLineNumber },
+        lines: [],
+      });
     } else if (kind) {
       if (kind !== 'added') oldLineNumber++;
       if (kind !== 'removed') newLineNumber++;

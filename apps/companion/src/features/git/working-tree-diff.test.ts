@@ -1,0 +1,91 @@
+import { renameSync, rmSync, symlinkSync } from 'node:fs';
+import { MAX_DISPLAYED_LINE_LENGTH, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
+import { expect, test } from 'vitest';
+import { createSourceText } from '../../../../../dev/test-repository/index.ts';
+import { startRepositoryTest } from '../../../../../dev/test-repository/vitest.ts';
+
+async function startDiffTest(subdirectory = '') {
+  const { companion, repository, openSession } = await startRepositoryTest();
+  const key = {
+    sessionId: (await openSession(repository.getPath(subdirectory))).id,
+    scope: 'workingTree',
+  };
+  return {
+    repository,
+    listChanges: async () => (await companion.request('git.changes', key)).files,
+    readDiff: (path, options = {}) =>
+      companion.request('git.diff', { ...key, path, oldPath: null, pageIndex: 0, ...options }),
+  };
+}
+
+test('lists new, deleted, renamed, binary and oversized files', async () => {
+  const { repository, listChanges, readDiff } = await startDiffTest();
+  repository.commitFiles({ 'before.ts': createSourceText(20) });
+  renameSync(repository.getPath('before.ts'), repository.getPath('moved.ts'));
+  rmSync(repository.getPath('src/index.ts'));
+  repository.writeFiles({
+    'empty.txt': '',
+    'huge.log': 'x\n'.repeat(MAX_FILE_CONTENT_BYTES / 2 + 1),
+    'logo.png': Buffer.from([0x89, 0, 1]),
+    'moved.ts': createSourceText(21),
+  });
+
+  expect(await listChanges()).toMatchObject([
+    { path: 'empty.txt', status: 'added', contentKind: 'text', linesAdded: 0 },
+    { path: 'huge.log', contentKind: 'oversized', byteCount: MAX_FILE_CONTENT_BYTES + 2 },
+    { path: 'logo.png', status: 'added', contentKind: 'binary', byteCount: 3 },
+    { path: 'moved.ts', oldPath: 'before.ts', status: 'renamed', linesAdded: 1, linesRemoved: 0 },
+    { path: 'src/index.ts', status: 'deleted', linesRemoved: 1 },
+  ]);
+  const { lines } = await readDiff('moved.ts', { oldPath: 'before.ts' });
+  expect(lines.filter((line) => /^[+-]/.test(line))).toEqual([
+    "+export const item21 = createItem('value', 21);",
+  ]);
+  expect(await readDiff('huge.log')).toEqual({ lines: [], pageCount: 0 });
+});
+
+test.each(['[id].ts', '--help', ':(top)x', '项目 "démo".ts', 'tab\there'])(
+  'treats the file name %j literally in a subdirectory',
+  async (path) => {
+    const { repository, listChanges, readDiff } = await startDiffTest('src');
+    repository.writeFiles({
+      [`src/${path}`]: 'diff --git a b\r\n-- text\r\n',
+      'src/i.ts': 'other\n',
+    });
+    expect((await listChanges()).map((file) => file.path)).toContain(path);
+    expect((await readDiff(path)).lines).toEqual([
+      '@@ -0,0 +1,2 @@',
+      '+diff --git a b',
+      '+-- text',
+    ]);
+  },
+);
+
+test('reads nothing outside the project', async () => {
+  const { repository, readDiff } = await startDiffTest('src');
+  repository.writeFiles({ 'secret.txt': 'password\n' });
+  symlinkSync('../secret.txt', repository.getPath('src/link'));
+  expect((await readDiff('link')).lines).toContain('+../secret.txt');
+  for (const path of ['../secret.txt', repository.getPath('secret.txt')]) {
+    await expect(readDiff(path)).rejects.toMatchObject({ cause: { code: 'invalid_input' } });
+  }
+});
+
+test('pages a large diff without losing a line, and truncates a long line', async () => {
+  const { repository, readDiff } = await startDiffTest();
+  const text = createSourceText(3000);
+  repository.writeFiles({ 'large.ts': text, 'bundle.json': 'x'.repeat(600_000) });
+
+  const { pageCount, lines } = await readDiff('large.ts');
+  expect(pageCount).toBeGreaterThan(2);
+  for (let pageIndex = 1; pageIndex < pageCount; pageIndex++) {
+    lines.push(...(await readDiff('large.ts', { pageIndex })).lines);
+  }
+  expect(
+    lines
+      .slice(1)
+      .map((line) => `${line.slice(1)}\n`)
+      .join(''),
+  ).toBe(text);
+  expect((await readDiff('bundle.json')).lines[1]).toHaveLength(MAX_DISPLAYED_LINE_LENGTH + 2);
+});
