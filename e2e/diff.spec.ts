@@ -118,7 +118,7 @@ test('follows the spoken review', async ({ page, session, speech }) => {
   const text = createSourceText(200);
   repository.commitFiles({ 'a.ts': text });
   const changedText = createSourceText(60, 'new') + text.replace('item190', 'renamed');
-  repository.writeFiles({ 'a.ts': changedText, 'b.ts': 'export {};\n' });
+  repository.writeFiles({ 'a.ts': changedText, 'b.ts': createSourceText(100, 'other') });
   const panel = await openDiffPanel(page);
   await expect(panel.getByRole('button', { name: /^a\.ts/, expanded: false })).toBeVisible();
 

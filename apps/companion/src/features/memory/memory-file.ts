@@ -50,7 +50,7 @@ export async function readMemoryFile(directory: string, fileName: string): Promi
     throw new CommandError(
       'invalid_input',
       `${fileName} is not UTF-8 text`,
-      `${fileName} is not UTF-8 text, so saving it here would damage it. Convert it to UTF-8 on your desktop.`,
+      `${fileName} is not UTF-8 text${bytes.includes(0) ? ' (it has NUL bytes)' : ''}, so saving it here would damage it. Convert it to UTF-8 on your desktop.`,
     );
   }
   const fileText = bytes.toString();

@@ -39,7 +39,7 @@ test.each([
   ['LF', '# Notes\n\nold\n'],
   ['CRLF and a byte order mark', '\uFEFF# Notes\r\n\r\nold\r\n'],
   ['CR', '# Notes\r\rold\r'],
-  ['mixed line endings', '# Notes\n\r\nold\r\n'],
+  ['mixed line endings', '# Notes\n\nold\r\n'],
   ['trailing spaces and no final newline', '# Notes  \n\told'],
   ['other scripts and decomposed accents', '项目 עברית cafe\u0301 👩‍💻\u00A0\u2028\nold\n'],
 ])('an edit keeps every other byte of a file with %s', async (_name, fileText) => {

@@ -8,7 +8,7 @@ export function toEditorText(fileText: string): string {
   return fileText.replace(BYTE_ORDER_MARK, '').replace(LINE_ENDING, '\n');
 }
 
-/** Returns the ending in `oldEndings` of each line in `newLines` that is also in `oldLines`. */
+/** For each of `newLines`, returns the ending of the old line that it repeats or replaces. */
 async function matchLineEndings(
   oldLines: string[],
   oldEndings: string[],
@@ -17,16 +17,19 @@ async function matchLineEndings(
   const { diffArrays } = await import('diff');
   const changes = diffArrays(oldLines, newLines, { maxEditLength: MAX_EDITED_LINE_COUNT }) ?? [];
   let oldLineIndex = 0;
+  let replacedEndings: string[] = [];
   return changes.flatMap(({ added, removed, value }) => {
-    if (added) return value.map(() => undefined);
+    if (added) return value.map((_line, index) => replacedEndings[index]);
+    const endings = oldEndings.slice(oldLineIndex, oldLineIndex + value.length);
     oldLineIndex += value.length;
-    return removed ? [] : oldEndings.slice(oldLineIndex - value.length, oldLineIndex);
+    replacedEndings = removed ? endings : [];
+    return removed ? [] : endings;
   });
 }
 
 /**
- * The inverse of `toEditorText`. Unchanged lines keep the ending that they have in
- * `previousFileText`, and other lines get its most frequent one.
+ * The inverse of `toEditorText`. Existing lines keep the ending that they have in
+ * `previousFileText`, and new lines get its most frequent one.
  */
 export async function toFileText(editorText: string, previousFileText: string): Promise<string> {
   const prefix = BYTE_ORDER_MARK.exec(previousFileText)?.[0] ?? '';
