@@ -33,8 +33,13 @@ export function startReplyReader(context: ConversationContext): void {
     const { messageId: id, isComplete } = reply;
     const stream = reply.stream ?? createSentenceStream();
     const parts = [...stream.write(reply.unparsedText), ...(isComplete ? stream.end() : [])];
-    if (reply.stream) player.append(id, parts, isComplete);
-    else player.enqueue({ id, priority: 'reply', sessionId, parts, isComplete });
+    if (reply.stream) {
+      player.append(id, parts, isComplete);
+    } else {
+      // A new reply supersedes what the user has paused.
+      player.remove((readout) => readout.isPaused && player.isControllable(readout));
+      player.enqueue({ id, priority: 'reply', sessionId, parts, isComplete });
+    }
     reply.stream = stream;
     reply.unparsedText = '';
   }

@@ -48,6 +48,7 @@ export function startSpokenApprovals(context: ConversationContext): SpokenApprov
       priority: 'attention',
       sessionId: item.approval.sessionId,
       parts: item[part],
+      expectsAnswer: true,
       onEnd({ hasFailed }) {
         if (hasFailed && !isRetry) announce(item, part, true);
         else item.gate = { phase, announcedAt: clock.now() };

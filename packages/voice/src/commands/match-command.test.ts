@@ -11,6 +11,11 @@ test.each([
   [' What needs me? ', 'what needs me', ''],
   ['Red, the dif.', 'read the diff', ''],
   ['What’s changed?', 'what changed', ''],
+  ['Speaks lower.', 'speak slower', ''],
+  ['Showed if.', 'show diff', ''],
+  ['Scratched that.', 'scratch that', ''],
+  ['Retrice ending.', 'retry sending', ''],
+  ['Switched to back-end,', 'switch to NAME', 'back-end'],
   ['Switch two back end.', 'switch to NAME', 'back end'],
   ['New session called, API v2.', 'new session called NAME', 'API v2'],
   [
@@ -32,6 +37,11 @@ test.each([
   'Add to tasks ...',
   'git status',
   'Stopping',
+  'Stopped.',
+  'Step.',
+  'Last task.',
+  'Next fail.',
+  'Added to memory usage',
   '',
 ])('leaves %j to the agent', (transcript) => expect(matchCommand(transcript)).toBeNull());
 

@@ -1,20 +1,25 @@
 import { COMMANDS, type CommandPhrase } from './command-table.ts';
 
-/** How recognizers spell the words of a phrase. */
-const SPELLINGS: Partial<Record<string, string>> = {
-  add: 'add?',
-  changed: 'changed?',
-  diff: 'diff?s?|def',
-  new: 'k?new',
-  pause: 'pause|paws',
-  read: 'read|reed|red',
-  retry: 're-?try',
-  tasks: 'tasks?',
-  to: 'too?|two|2',
-  whats: "what['’]?s",
-};
-const GAP = '[\\s,.:;!?…–—-]';
-const ARGUMENT = /^[A-Z]+$/;
+/** What recognizers write for the words of a phrase. */
+const MISHEARD_WORDS = new Map(
+  Object.entries({
+    2: 'to',
+    two: 'to',
+    and: 'add',
+    boys: 'voice',
+    def: 'diff',
+    diffs: 'diff',
+    knew: 'new',
+    paws: 'pause',
+    red: 'read',
+    reed: 'read',
+    resumed: 'resume',
+    task: 'tasks',
+  }),
+);
+const WORD = /[\p{L}\p{N}]+(?:['’]\p{L}+)?/gu;
+const ARGUMENT = / [A-Z]+$/;
+const MAX_PHRASE_WORD_COUNT = 4;
 
 export interface CommandMatch {
   phrase: CommandPhrase;
@@ -22,29 +27,44 @@ export interface CommandMatch {
   argument: string;
 }
 
-function compilePhrase(phrase: string): RegExp {
-  const words = phrase.split(' ').map((word, index) => {
-    // The argument keeps a leading dot or dash: ".env", "--force".
-    if (ARGUMENT.test(word)) return `[,.:;!?…]*\\s+(.*[\\p{L}\\p{N}].*?)`;
-    return `${GAP}${index === 0 ? '*' : '+'}(?:${SPELLINGS[word] ?? word})`;
-  });
-  return new RegExp(`^${words.join('')}${GAP}*$`, 'iu');
+/**
+ * Ignores where one word ends and the next begins, which speech does not mark: "speaks lower",
+ * "showed if", "switched to". Unlike name matching it keeps the vowels, so "step" is not "stop".
+ */
+function getPhraseKey(text: string): string {
+  return (text.toLowerCase().match(WORD) ?? [])
+    .map((word) =>
+      (MISHEARD_WORDS.get(word) ?? word).replace(/(?<![td])ed$/, 'd').replace(/ce$/, 's'),
+    )
+    .join('')
+    .replace(/['’]|d(?=t)/g, '')
+    .replaceAll('y', 'i')
+    .replace(/(.)\1+/g, '$1');
 }
 
-const PATTERNS = COMMANDS.flatMap(({ phrase, aliases = [] }) =>
-  [phrase, ...aliases].map((wording) => ({ phrase, pattern: compilePhrase(wording) })),
+const PHRASES_BY_KEY = new Map(
+  COMMANDS.flatMap(({ phrase, aliases = [] }) =>
+    [phrase, ...aliases].map(
+      (wording) => [getPhraseKey(wording.replace(ARGUMENT, '')), phrase] as const,
+    ),
+  ),
 );
 
 /** A command is a whole utterance, in any case and with any punctuation. */
 export function matchCommand(transcript: string): CommandMatch | null {
-  for (const { phrase, pattern } of PATTERNS) {
-    const match = pattern.exec(transcript);
-    if (match) return { phrase, argument: match[1] ?? '' };
+  const wordEnds = [...transcript.matchAll(WORD)].map((word) => word.index + word[0].length);
+  for (const end of wordEnds.slice(0, MAX_PHRASE_WORD_COUNT)) {
+    const phrase = PHRASES_BY_KEY.get(getPhraseKey(transcript.slice(0, end)));
+    const hasMoreWords = end !== wordEnds.at(-1);
+    if (!phrase || ARGUMENT.test(phrase) !== hasMoreWords) continue;
+    // The argument keeps a leading dot or dash: ".env", "--force".
+    const argument = transcript.slice(end).replace(/^[,.:;!?…]*\s*|[\s,.:;!?…]+$/g, '');
+    return { phrase, argument: hasMoreWords ? argument : '' };
   }
   return null;
 }
 
 /** True for an utterance that takes itself back: "delete the tests, no, scratch that". */
 export function endsWithRetraction(transcript: string): boolean {
-  return /[\p{L}\p{N}][^\p{L}\p{N}]+scratch[\s,]+that[\s,.!…]*$/iu.test(transcript);
+  return /[\p{L}\p{N}][^\p{L}\p{N}]+scratch(?:ed)?[\s,]+that[\s,.!…]*$/iu.test(transcript);
 }

@@ -42,7 +42,7 @@ describe('dictation', () => {
     expect(host.getRequests('user.message')[1].isContinuation).toBe(false);
   });
 
-  test('V2: sends nothing and cancels nothing for a burst, noise or a filler', async () => {
+  test('V2a, V2b: sends nothing and cancels nothing for a burst, noise or a filler', async () => {
     const { host, say, getSentTexts, hearSentences } = await startTestConversation();
     host.updateSession('backend', { status: 'running' });
     await say('stop', 250);

@@ -32,6 +32,7 @@ export function createFollowUp(context: ConversationContext): FollowUp {
     context.player.enqueue({
       priority: 'feedback',
       parts: sentences,
+      expectsAnswer: true,
       onEnd: () => (question = { matchAnswer, askedAt: context.clock.now() }),
     });
   }

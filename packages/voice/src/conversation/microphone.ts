@@ -68,7 +68,9 @@ export function startMicrophone(
     releaseBackground = isForeground ? undefined : player.hold({ interrupts: true });
     reconcile();
     release?.();
-    if (wasListening && !isForeground) player.output.play({ soundName: 'paused' });
+    if (wasListening && !isForeground && settings.getState().readouts) {
+      player.output.play({ soundName: 'paused' });
+    }
   });
   context.observe(screen.visibleSession, reconcile);
   context.observe(settings, ({ language, vadSensitivity }) => {

@@ -13,8 +13,8 @@ import {
 import type { ReadoutPart } from './readout-queue.ts';
 
 export interface AudioOutput {
-  /** `onEnd` is not called after `stop`. */
-  play: (part: ReadoutPart, onEnd?: (result: PlaybackResult) => void) => void;
+  /** `onEnd` returns true to start a listening interval. It is not called after `stop`. */
+  play: (part: ReadoutPart, onEnd?: (result: PlaybackResult) => boolean) => void;
   stop: () => void;
   /** An utterance has served the purpose of a listening interval. */
   noteUtterance: () => void;
@@ -75,8 +75,7 @@ export function createAudioOutput(
         playback = null;
         if (typeof part === 'string')
           updateStatus({ hasOfflineVoice: result !== 'noOfflineVoice' });
-        onEnd?.(result);
-        applyEvent('ended');
+        applyEvent(onEnd?.(result) ? 'answerExpected' : 'ended');
         onReady();
       });
     },

@@ -11,7 +11,7 @@ export type PlaybackPhase =
   | { name: 'playing'; mutedSince: number }
   | { name: 'draining' | 'listening'; mutedSince: number; isListeningInterval: boolean };
 
-export type PlaybackEvent = 'started' | 'ended' | 'timeout' | 'userSpoke';
+export type PlaybackEvent = 'started' | 'ended' | 'answerExpected' | 'timeout' | 'userSpoke';
 
 export function getNextPhase(
   phase: PlaybackPhase,
@@ -22,8 +22,10 @@ export function getNextPhase(
   switch (event) {
     case 'started':
       return { name: 'playing', mutedSince };
-    case 'ended': {
-      const isListeningInterval = now - mutedSince >= MAX_MUTED_DURATION_MS;
+    case 'ended':
+    case 'answerExpected': {
+      const isListeningInterval =
+        event === 'answerExpected' || now - mutedSince >= MAX_MUTED_DURATION_MS;
       return { name: 'draining', mutedSince, isListeningInterval };
     }
     case 'userSpoke':

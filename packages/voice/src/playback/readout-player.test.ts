@@ -34,9 +34,20 @@ test('applies the priorities at sentence boundaries', async () => {
     'Lost the connection to the desktop.',
     'backend wants to edit parser.ts: 1 line added, 1 removed.',
     'Approve or reject this request?',
-    'Two.',
-    'docs finished: Docs are done.',
   ]);
+  await vi.advanceTimersByTimeAsync(1500);
+  expect(await hearSentences()).toEqual(['Two.', 'docs finished: Docs are done.']);
+});
+
+test('listens for a decision before the rest of a reply, which the next reply then supersedes', async () => {
+  const { host, getStatus, hearSentences, sayAndHear } = await startTestConversation();
+  host.streamReply('backend', 'I found it. I will edit the file.');
+  host.requestApproval('backend');
+  await hearSentences();
+  expect(await sayAndHear('Approve.')).toEqual(['Approved.']);
+  host.streamReply('backend', 'Done.');
+  expect(await hearSentences()).toEqual(['Done.']);
+  expect(getStatus().hasPausedReadout).toBe(false);
 });
 
 test("stops at the sentence boundary on a switch, reads the other session's reply, and resumes", async () => {

@@ -14,7 +14,10 @@ import {
   type ReadoutQueue,
 } from './readout-queue.ts';
 
-export type ReadoutRequest = Pick<Readout, 'priority' | 'parts' | 'sessionId' | 'onEnd'> &
+type ReadoutRequest = Pick<
+  Readout,
+  'priority' | 'parts' | 'sessionId' | 'expectsAnswer' | 'onEnd'
+> &
   Partial<Pick<Readout, 'id' | 'isComplete'>>;
 
 export interface ReadoutPlayer {
@@ -79,6 +82,8 @@ export function createReadoutPlayer(
         hasFailed: hasFailed || (typeof part === 'string' && result !== 'completed'),
       }));
       recordReadout(readout.id);
+      const isLastPart = readout.nextIndex === readout.parts.length - 1;
+      return readout.expectsAnswer === true && isLastPart && queue.some(isPlayable);
     });
   }
 

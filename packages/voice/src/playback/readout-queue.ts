@@ -29,6 +29,8 @@ export interface Readout {
   parts: readonly ReadoutPart[];
   /** False while more parts can be appended. */
   isComplete: boolean;
+  /** A listening interval separates this readout from any that is waiting behind it. */
+  expectsAnswer?: boolean;
   /** Called after the last part or a tap, and not for a readout that is removed. */
   onEnd?: (result: { hasFailed: boolean }) => void;
   nextIndex: number;

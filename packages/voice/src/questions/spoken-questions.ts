@@ -45,6 +45,7 @@ export function startSpokenQuestions(context: ConversationContext): SpokenQuesti
       priority: 'attention',
       sessionId: item.session.id,
       parts: [introduction, ...describeField(field)],
+      expectsAnswer: true,
       onEnd: () => (item.askedAt = clock.now()),
     });
   }

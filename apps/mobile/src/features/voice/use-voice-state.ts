@@ -36,14 +36,14 @@ const VOICE_STATES = {
   listening: { ...LISTENING, hint: 'Just talk, or say “voice help”.' },
   readoutPaused: {
     ...LISTENING,
-    hint: 'Readout paused. Tap or say “keep reading”.',
+    hint: 'Say “keep reading” for the rest.',
     action: { label: 'Keep reading', run: (voice) => voice.resumeReadout() },
   },
   listeningPaused: {
     label: 'Paused',
     icon: Pause,
     color: 'warning',
-    hint: 'Tap or say “resume listening”.',
+    hint: 'Say “resume listening”.',
     action: { label: 'Resume listening', run: (voice) => voice.setListeningPaused(false) },
   },
   off: {
@@ -62,15 +62,13 @@ const VOICE_STATES = {
     label: 'Loading',
     icon: Hourglass,
     color: 'textMuted',
-    hint: 'Preparing speech on this device…',
+    hint: 'Preparing speech…',
   },
   suspended: { ...IDLE, hint: 'Audio was interrupted. Listening resumes by itself.' },
   unavailable: { ...IDLE, hint: 'Voice input isn’t available.' },
 } satisfies Record<string, VoiceState>;
 
-type VoiceStateName = keyof typeof VOICE_STATES;
-
-function getStateName(status: ConversationStatus): VoiceStateName {
+function getStateName(status: ConversationStatus): keyof typeof VOICE_STATES {
   if (status.isSpeaking) return 'speaking';
   switch (status.availability?.status) {
     case undefined:
@@ -91,9 +89,12 @@ export function useVoiceStatus<Value>(select: (status: ConversationStatus) => Va
   return useStore(useServices().voice.status, select);
 }
 
-export function useVoiceState(): VoiceState & { name: VoiceStateName } {
-  const name = useVoiceStatus(getStateName);
-  return { ...VOICE_STATES[name], name };
+/** `listeningHint` replaces the hint while the app listens. */
+export function useVoiceState(listeningHint?: string): VoiceState {
+  const state = VOICE_STATES[useVoiceStatus(getStateName)];
+  return listeningHint && state.label === LISTENING.label
+    ? { ...state, hint: listeningHint }
+    : state;
 }
 
 /** Returns the sentence being read, or the last `maxLength` characters of what the user is saying. */

@@ -1,19 +1,24 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ComponentProps, ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { useStore } from 'zustand';
-import { Banner } from '../../design-system/index.ts';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { create, useStore } from 'zustand';
+import { Banner, spacing } from '../../design-system/index.ts';
 import { showErrorToast, useServices } from '../../services/index.ts';
 import { updateSettings } from '../settings/settings-store.ts';
 import { useVoiceStatus } from './use-voice-state.ts';
 
+/** Of the window. The rest stays free for the text input, which is the fallback. */
+const MAX_HEIGHT_RATIO = 0.35;
+const UNSUPPORTED_TEXT = 'On-device speech not supported; use text';
 const VOICE_INSTALLATION_TEXT = Platform.select({
   ios: 'Download one in Settings › Accessibility › Spoken Content › Voices.',
   android: 'Install one in Settings › Accessibility › Text-to-speech output.',
   default:
     'Add one in your system’s speech settings (on Linux, install speech-dispatcher and espeak-ng), then restart the browser.',
 });
+
+const useIsVoiceBannerDismissed = create(() => false);
 
 function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
   const { speech, voice } = useServices();
@@ -46,10 +51,10 @@ function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
       };
     }
     case 'unsupported':
-      return { message: 'On-device speech not supported; use text' };
+      return { message: UNSUPPORTED_TEXT };
     case 'needsModelDownload':
       return {
-        message: 'On-device speech not supported; use text',
+        message: UNSUPPORTED_TEXT,
         detail: 'This phone can add it with a one-time language download.',
         actions: [{ label: 'Download', onPress: downloadModel }],
       };
@@ -66,11 +71,17 @@ function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
 
 /** Says why the app cannot listen or speak. */
 export function VoiceBanners(): ReactNode {
+  const { height } = useWindowDimensions();
   const problem = useRecognizerProblem();
   const readouts = useStore(useServices().voice.settings, (settings) => settings.readouts);
   const hasOfflineVoice = useVoiceStatus((status) => status.hasOfflineVoice);
+  const isVoiceMissing = !useIsVoiceBannerDismissed() && readouts && !hasOfflineVoice;
+  if (!problem && !isVoiceMissing) return null;
   return (
-    <>
+    <ScrollView
+      style={[styles.scroller, { maxHeight: height * MAX_HEIGHT_RATIO }]}
+      contentContainerStyle={styles.banners}
+    >
       {problem && (
         <Banner
           {...problem}
@@ -79,16 +90,16 @@ export function VoiceBanners(): ReactNode {
           onDismiss={() => updateSettings({ microphone: false })}
         />
       )}
-      {readouts && !hasOfflineVoice && (
+      {isVoiceMissing && (
         <Banner
           icon={VolumeX}
-          message="No offline voice, so replies aren’t read aloud"
+          message="No offline voice to read replies"
           detail={VOICE_INSTALLATION_TEXT}
-          actions={[
-            { label: 'Turn off readouts', onPress: () => updateSettings({ readouts: false }) },
-          ]}
+          onDismiss={() => useIsVoiceBannerDismissed.setState(true)}
         />
       )}
-    </>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ scroller: { flexGrow: 0 }, banners: { gap: spacing.sm } });

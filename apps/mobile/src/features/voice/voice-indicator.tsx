@@ -1,5 +1,4 @@
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
+import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
@@ -33,7 +32,7 @@ export function VoiceIndicator({
   style,
 }: VoiceIndicatorProps): ReactNode {
   const styles = useStyles();
-  const { name, label, color, hint } = useVoiceState();
+  const { label, color, hint } = useVoiceState(listeningHint);
   const lineCount = isCompact ? 1 : 2;
   const caption = useCaption(lineCount * CAPTION_LINE_LENGTH);
   return (
@@ -51,7 +50,7 @@ export function VoiceIndicator({
             </View>
           </View>
           <Text variant="label" color={caption ? 'text' : 'textMuted'} numberOfLines={lineCount}>
-            {caption || (name === 'listening' ? (listeningHint ?? hint) : hint)}
+            {caption || hint}
           </Text>
         </View>
       </VoiceStateControl>
@@ -65,7 +64,8 @@ export function MicrophoneButton(): ReactNode {
   return (
     <IconButton
       label={isOn ? 'Turn off the microphone' : 'Turn on the microphone'}
-      icon={isOn ? MicOff : Mic}
+      icon={Power}
+      isActive={isOn}
       onPress={() => updateSettings({ microphone: !isOn })}
     />
   );
@@ -75,7 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
   indicator: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.panel,
@@ -87,7 +87,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.sm,
-    paddingRight: 0,
     borderRadius: radius.panel,
   },
   text: { flex: 1, justifyContent: 'center', gap: 2 },

@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect } from '../fixtures/index.ts';
+import { test } from './fixtures.ts';
+
+const EDIT = { type: 'edit', path: 'src/parser.ts', oldText: 'seconds = Number' };
+
+test('a whole task is finished by voice, with no pointer or key event', async ({
+  page,
+  companion,
+  session,
+  audio,
+  sayClip,
+  getSpokenTexts,
+}) => {
+  const readSource = () => readFileSync(join(companion.projectDirectory, EDIT.path), 'utf8');
+  const originalSource = readSource();
+  await companion.request('session.rename', { sessionId: session.id, label: 'Backend' });
+  companion.agent.setScript('service', [
+    { type: 'question', text: 'Which fix?', options: ['Rewrite it', 'Change one line'] },
+    {
+      ...EDIT,
+      newText: 'seconds -= Number',
+      onRejected: [
+        { ...EDIT, newText: 'seconds += Number' },
+        { type: 'wait' },
+        { type: 'reply', text: 'The parser is fixed. All tests pass. Nothing else changed.' },
+      ],
+    },
+  ]);
+  const inputEvents = await page.evaluateHandle(() => {
+    const types = [];
+    for (const type of ['pointerdown', 'keydown'])
+      addEventListener(type, () => types.push(type), true);
+    return types;
+  });
+
+  /** Runs `action`, and expects the app's audible response to match `pattern`. */
+  async function expectResponse(action, pattern) {
+    const previousCount = getSpokenTexts().length;
+    await action();
+    using monitor = audio.speaker.startMonitor();
+    await expect.poll(() => getSpokenTexts().slice(previousCount).join(' ')).toMatch(pattern);
+    await expect.poll(() => monitor.audibleDurationMs).toBeGreaterThan(200);
+  }
+  const sayAndHear = (clipName, pattern) => expectResponse(() => sayClip(clipName), pattern);
+
+  await sayAndHear('fix-the-type-error-in-the-user-service', /Which fix\?.*Change one line\.$/);
+  await sayAndHear('option-two', /^You chose Change one line\. Backend wants to edit.*request\?$/);
+  await sayAndHear(
+    'read-the-diff',
+    /In parseDuration, seconds equals becomes minus equals.*last change\.$/,
+  );
+  await sayAndHear('reject', /^Rejected\. Backend wants to edit.*request\?$/);
+  expect(readSource()).toBe(originalSource);
+  await sayAndHear('approve', /^Approved\.$/);
+  await expect.poll(readSource).toContain('seconds += Number');
+
+  await sayAndHear('new-session-called-search', /^Started the session search\.$/i);
+  await expect(page.getByRole('heading', { name: 'search' })).toBeVisible();
+  await expectResponse(
+    () => companion.agent.releaseGate(),
+    /^Backend finished: The parser is fixed\. All tests pass\.$/,
+  );
+  await sayAndHear('what-needs-me', /^Backend has an unread result\.$/);
+  await sayAndHear('switch-to-backend', /^Switched to Backend\..*Nothing else changed\.$/);
+  await sayAndHear('add-to-tasks-update-the-documentation', /^Added the task/);
+
+  const { host } = await companion.pairClient();
+  expect([...host.stores.tasks.getState().values()]).toMatchObject([
+    { description: expect.stringMatching(/documentation/i) },
+  ]);
+  expect(companion.agent.getOutcomes()).toMatchObject([
+    { answer: 'Change one line' },
+    { decision: 'rejected' },
+    { decision: 'approved' },
+  ]);
+  expect(companion.agent.getPromptTexts()).toHaveLength(1);
+  expect(await inputEvents.jsonValue()).toEqual([]);
+});
