@@ -1,12 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, useState, type ComponentType } from 'react';
+import { memo, useEffect, useState, type ComponentType } from 'react';
 import { ErrorBoundary, ErrorState, ThemeContext, useSystemTheme } from './design-system/index.ts';
 import { KeyboardProvider } from './platform/keyboard';
 import { getPageUrl } from './platform/page-location';
 import { routeContext } from './route-context.ts';
 import { ServicesContext, type PlatformServices, type Services } from './services/services.ts';
 import { startServices } from './start-services.ts';
+
+/** Rendering `ExpoRoot` again, as a change of the colour scheme would, remounts every screen. */
+const AppRouter = memo(function AppRouter() {
+  // The default location is read at import, while it still has the pairing token.
+  return <ExpoRoot context={routeContext} location={getPageUrl()} />;
+});
 
 export function createRootComponent(platform: PlatformServices): ComponentType {
   const startup = startServices(platform).catch((error: unknown) => {
@@ -33,8 +39,7 @@ export function createRootComponent(platform: PlatformServices): ComponentType {
             <QueryClientProvider client={services.queryClient}>
               <KeyboardProvider>
                 <ErrorBoundary>
-                  {/* The default location is read at import, while it still has the pairing token. */}
-                  <ExpoRoot context={routeContext} location={getPageUrl()} />
+                  <AppRouter />
                 </ErrorBoundary>
               </KeyboardProvider>
             </QueryClientProvider>
