@@ -145,7 +145,7 @@ test('H2: a long line is truncated, a PNG is binary and a small change stays rea
   });
 
   const panel = await openDiffPanel(page);
-  await expect(panel.getByRole('button', { name: 'photo.png, Binary' })).toBeInViewport();
+  await expect(panel.getByText('Binary file, 3 MB')).toBeInViewport();
   await expect(panel.getByRole('button', { name: /^Added line [234]:/ })).toHaveCount(3);
   await expect(panel.getByText('Long line truncated')).toHaveCount(2);
 

@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { CommandError, MAX_FILE_CONTENT_BYTES, type ContentKind } from '@voice-coding/protocol';
 import type { ProcessSupervisor } from '../../processes/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
+import { readWorkingTree } from '../git/working-tree.ts';
 import type { SessionService } from '../sessions/index.ts';
 import { createExpiringCache } from './expiring-cache.ts';
 import { listProjectFiles } from './list-project-files.ts';
@@ -60,10 +61,9 @@ export function registerFiles(
     // The finder opens with an empty query, which therefore lists the files again.
     let paths = query === '' ? undefined : fileLists.get(workDir);
     if (!paths) {
-      paths = await listProjectFiles({
-        directory: workDir,
-        environment: await processes.getEnvironment(),
-      });
+      const environment = await processes.getEnvironment();
+      const tree = await readWorkingTree({ directory: workDir, environment });
+      paths = await listProjectFiles(workDir, tree);
       fileLists.set(workDir, paths);
     }
     return { paths: rankPaths(paths, query) };

@@ -1,7 +1,8 @@
+import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import { splitRecords } from '../git/git-runner.ts';
-import { readWorkingTree, type GitLocation } from '../git/working-tree.ts';
+import type { WorkingTree } from '../git/working-tree.ts';
 
 /** Bounds the cost of a project such as a home directory. */
 const MAX_SCANNED_ENTRY_COUNT = 50_000;
@@ -25,12 +26,15 @@ async function scanDirectory(rootDirectory: string): Promise<string[]> {
   return filePaths;
 }
 
-/** Paths relative to `location.directory`, without the files that git ignores. */
-export async function listProjectFiles(location: GitLocation): Promise<string[]> {
-  const tree = await readWorkingTree(location);
-  if (!tree) return scanDirectory(location.directory);
-  const listPaths = async (filter: string): Promise<Set<string>> =>
-    new Set(splitRecords(await tree.git(['ls-files', '-z', filter])));
-  const trackedPaths = (await listPaths('--cached')).difference(await listPaths('--deleted'));
+/** Paths relative to `directory`. With its working `tree`, omits the files that git ignores. */
+export async function listProjectFiles(
+  directory: string,
+  tree: WorkingTree | null,
+): Promise<string[]> {
+  if (!tree) return scanDirectory(directory);
+  const trackedPaths = new Set(splitRecords(await tree.git(['ls-files', '-z'])));
+  for (const path of tree.modifiedPaths) {
+    if (!existsSync(join(directory, path))) trackedPaths.delete(path);
+  }
   return [...trackedPaths, ...tree.untrackedPaths];
 }

@@ -1,11 +1,10 @@
 import { COMMIT_TIMEOUT_MS, CommandError } from '@voice-coding/protocol';
 import { GitError, runGit } from './git-runner.ts';
-import { createWorkingTreeDiff } from './working-tree-diff.ts';
 import type { WorkingTree } from './working-tree.ts';
 
 const MAX_OUTPUT_LENGTH = 2000;
 
-async function assertCanCommit(tree: WorkingTree, paths: string[]): Promise<void> {
+function assertCanCommit(tree: WorkingTree, paths: string[]): void {
   if (tree.operation) {
     throw new CommandError(
       'conflict',
@@ -13,8 +12,7 @@ async function assertCanCommit(tree: WorkingTree, paths: string[]): Promise<void
       `The repository is still ${tree.operation}. Finish or abort that first, or ask the agent to.`,
     );
   }
-  const { files } = await createWorkingTreeDiff(tree).listChanges();
-  const changedPaths = new Set(files.flatMap((file) => [file.path, file.oldPath]));
+  const changedPaths = new Set([...tree.modifiedPaths, ...tree.untrackedPaths]);
   const unchangedPath = paths.find((path) => !changedPaths.has(path));
   if (unchangedPath !== undefined) {
     throw new CommandError(
@@ -44,7 +42,7 @@ export async function commitFiles(
     });
   }
 
-  await assertCanCommit(tree, paths);
+  assertCanCommit(tree, paths);
   const untrackedPaths = [...new Set(paths).intersection(new Set(tree.untrackedPaths))];
   try {
     await runOnPaths(['add', '--intent-to-add'], untrackedPaths);

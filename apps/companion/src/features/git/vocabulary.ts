@@ -1,7 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { posix } from 'node:path';
 import { listProjectFiles } from '../files/list-project-files.ts';
+import { findProjectFile } from '../files/project-path.ts';
 import { splitRecords } from './git-runner.ts';
-import { createWorkingTreeDiff } from './working-tree-diff.ts';
 import { readWorkingTree, type GitLocation, type WorkingTree } from './working-tree.ts';
 
 const MAX_BRANCH_COUNT = 20;
@@ -10,10 +11,10 @@ const MAX_SEARCHED_FILE_COUNT = 200;
 const MAX_SYMBOLS_PER_FILE = 30;
 const RECENT_COMMIT_COUNT = 30;
 const SOURCE_FILE = /\.([cm]?[jt]sx?|py|go|rs|java|kt|swift|rb|php|cs|[ch](pp)?|vue|svelte)$/;
-/** POSIX extended syntax. A constant counts only at the top level of its file. */
-const DECLARATION_PATTERN =
-  '^((export )?const|[[:space:]]*((export|default|pub|public|private|static|final|abstract|async|data) )*' +
-  '(function|class|interface|type|enum|struct|trait|def|fn|func|fun)) [A-Za-z_][A-Za-z0-9_]{3,60}';
+const MAX_SEARCHED_FILE_BYTES = 256 * 1024;
+/** A constant counts only at the top level of its file. */
+const DECLARATION =
+  /^(?:(?:export )?const|[ \t]*(?:(?:export|default|pub|public|private|static|final|abstract|async|data) )*(?:function|class|interface|type|enum|struct|trait|def|fn|func|fun)) ([A-Za-z_]\w{3,60})\b/gm;
 
 async function listBranches({ git }: WorkingTree): Promise<string[]> {
   const output = await git([
@@ -25,49 +26,35 @@ async function listBranches({ git }: WorkingTree): Promise<string[]> {
 
 /** Changed files, then those of the latest commits. */
 async function listRecentPaths(tree: WorkingTree): Promise<string[]> {
-  const { files } = await createWorkingTreeDiff(tree).listChanges();
   const output = await tree.git([
     ...['log', '-z', '--format=', '--name-only', '--relative', '--no-renames'],
     ...['--no-show-signature', `--max-count=${RECENT_COMMIT_COUNT}`, tree.baseObjectId],
   ]);
-  return [...files.map((file) => file.path), ...splitRecords(output)];
+  return [...tree.modifiedPaths, ...tree.untrackedPaths, ...splitRecords(output)];
 }
 
-/** Returns the names that `paths` declare, in the order of `paths`. */
-async function listSymbols({ git }: WorkingTree, paths: string[]): Promise<string[]> {
-  const sourcePaths = paths
-    .filter((path) => SOURCE_FILE.test(path))
-    .slice(0, MAX_SEARCHED_FILE_COUNT);
-  if (sourcePaths.length === 0) return [];
-  const output = await git(
-    [
-      ...[
-        'grep',
-        '--untracked',
-        '--no-recurse-submodules',
-        '--no-color',
-        '--no-full-name',
-        '-zoIE',
-      ],
-      ...[DECLARATION_PATTERN, '--', ...sourcePaths],
-    ],
-    { successExitCodes: [0, 1] },
-  );
-  const matchesByPath = Map.groupBy(output.matchAll(/^(.+?)\0.* (\w+)$/gm), (match) => match[1]);
-  return sourcePaths
-    .flatMap((path) => matchesByPath.get(path)?.slice(0, MAX_SYMBOLS_PER_FILE) ?? [])
-    .flatMap((match) => match[2] ?? []);
+async function listSymbols(directory: string, paths: string[]): Promise<string[]> {
+  const symbols: string[] = [];
+  const sourcePaths = paths.values().filter((path) => SOURCE_FILE.test(path));
+  for (const path of sourcePaths.take(MAX_SEARCHED_FILE_COUNT)) {
+    const file = findProjectFile(directory, path);
+    if (!file?.stats?.isFile() || file.stats.size > MAX_SEARCHED_FILE_BYTES) continue;
+    const text = await readFile(file.realPath, 'utf8').catch(() => '');
+    const matches = text.matchAll(DECLARATION).take(MAX_SYMBOLS_PER_FILE);
+    symbols.push(...matches.map(([, name = '']) => name));
+  }
+  return symbols;
 }
 
 /** Branches come first. File and symbol names alternate, so that any prefix has both. */
 export async function readVocabulary(location: GitLocation): Promise<string[]> {
   const tree = await readWorkingTree(location);
-  const projectPaths = new Set(await listProjectFiles(location));
+  const projectPaths = new Set(await listProjectFiles(location.directory, tree));
   const recentPaths = tree ? await listRecentPaths(tree) : [];
   const paths = [
     ...new Set(recentPaths.filter((path) => projectPaths.has(path))).union(projectPaths),
   ];
-  const symbols = tree ? await listSymbols(tree, paths) : [];
+  const symbols = await listSymbols(location.directory, paths);
   const fileNames = paths.map((path) => posix.basename(path));
 
   const terms = new Set(tree ? await listBranches(tree) : []);

@@ -36,7 +36,7 @@ async function writeExtendedIndex(tree: WorkingTree, indexPath: string): Promise
 }
 
 async function runDiff(tree: WorkingTree, formatArgs: string[]): Promise<string> {
-  if (tree.isClean) return '';
+  if (tree.modifiedPaths.length + tree.untrackedPaths.length === 0) return '';
   const args = [
     ...[...DIFF_CONFIG_ARGS, 'diff-index', ...DIFF_ARGS, ...formatArgs],
     ...['--relative', '--ignore-submodules=dirty', tree.baseObjectId, '--', ...tree.pathspecs],

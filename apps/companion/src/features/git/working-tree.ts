@@ -5,6 +5,8 @@ import { dirname, join } from 'node:path';
 import { createBackgroundGit, GitError, splitRecords, type BackgroundGit } from './git-runner.ts';
 
 const SHORT_HASH_LENGTH = 7;
+/** An ordinary or an unmerged entry of `status --porcelain=v2`. The path is the last field. */
+const MODIFIED_ENTRY = /^(?:1(?: \S+){7}|u(?: \S+){9}) (.+)/s;
 
 /** Entries of the git directory that mark an unfinished operation. */
 const OPERATION_MARKERS = {
@@ -33,7 +35,8 @@ export interface WorkingTree extends GitLocation {
   /** The abbreviated commit hash while HEAD is detached. */
   branch: string;
   operation: (typeof OPERATION_MARKERS)[keyof typeof OPERATION_MARKERS] | undefined;
-  isClean: boolean;
+  /** Tracked files that differ from HEAD in the index or on disk. */
+  modifiedPaths: string[];
   untrackedPaths: string[];
   /** An ignored directory is listed without its content. */
   ignoredPaths: Set<string>;
@@ -98,7 +101,9 @@ export async function readWorkingTree(
     baseObjectId: commitId === '(initial)' ? getEmptyObjectId(objectFormat, 'tree') : commitId,
     branch: head === '(detached)' ? commitId.slice(0, SHORT_HASH_LENGTH) : head,
     operation: Object.entries(OPERATION_MARKERS).find(([name]) => entryNames.includes(name))?.[1],
-    isClean: records.every((record) => /^[#!]/.test(record)),
+    modifiedPaths: records.flatMap(
+      (record) => MODIFIED_ENTRY.exec(record)?.[1]?.slice(prefix.length) ?? [],
+    ),
     // With `--untracked-files=all`, only a nested repository is listed as a directory.
     untrackedPaths: getValues(`? ${prefix}`).filter((path) => !path.endsWith('/')),
     ignoredPaths: new Set(getValues(`! ${prefix}`).map((path) => path.replace(/\/$/, ''))),

@@ -1,4 +1,4 @@
-import { MAX_FILE_CONTENT_BYTES, type ContentKind } from '@voice-coding/protocol';
+import type { ContentKind } from '@voice-coding/protocol';
 
 function formatByteCount(byteCount: number): string {
   if (byteCount < 1024) return `${byteCount} B`;
@@ -9,8 +9,6 @@ function formatByteCount(byteCount: number): string {
 /** Says why a file that is not `text` has no lines to show. */
 export function describeContent(file: { contentKind: ContentKind; byteCount: number }): string {
   const size = formatByteCount(file.byteCount);
-  if (file.contentKind === 'oversized') {
-    return `Too large to show: ${size} (limit ${formatByteCount(MAX_FILE_CONTENT_BYTES)})`;
-  }
+  if (file.contentKind === 'oversized') return `Too large to show, ${size}`;
   return file.byteCount > 0 ? `Binary file, ${size}` : 'Binary file';
 }

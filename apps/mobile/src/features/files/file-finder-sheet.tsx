@@ -14,7 +14,7 @@ import {
 } from '../../design-system/index.ts';
 import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
 import { openFile } from './file-viewer-store.ts';
-import { PathLabel } from './path-label.tsx';
+import { describePath, PathLabel } from './path-label.tsx';
 
 export function FileFinderSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { host, sessionId } = useSessionScope();
@@ -53,7 +53,12 @@ export function FileFinderSheet({ onClose }: { onClose: () => void }): ReactNode
     return (
       <ScrollView keyboardShouldPersistTaps="handled">
         {data.paths.map((path) => (
-          <Touchable key={path} label={path} onPress={() => selectFile(path)} style={styles.result}>
+          <Touchable
+            key={path}
+            label={describePath(path)}
+            onPress={() => selectFile(path)}
+            style={styles.result}
+          >
             <PathLabel path={path} />
           </Touchable>
         ))}

@@ -8,7 +8,7 @@ import { DiffList } from './diff/diff-list.tsx';
 import type { DiffLayout, HunkPosition } from './diff/diff-rows.ts';
 import { createFileDiffLoader } from './file-diff-loader.ts';
 import { FileFooter } from './file-footer.tsx';
-import { FileHeader } from './file-header.tsx';
+import { FileHeader, hasChangedLines } from './file-header.tsx';
 import type { FileExpansion } from './use-file-expansion.ts';
 
 interface ChangedFileListProps {
@@ -41,19 +41,22 @@ export function ChangedFileList({
     () =>
       files.map((file) => {
         const { path } = file;
-        const diff = isExpanded(path) && file.contentKind === 'text' ? diffs.get(path) : undefined;
-        const hunks = diff?.hunks ?? [];
-        const hasFooter = isExpanded(path) && (!diff?.isComplete || hunks.length === 0);
-        return { path, file, diff, hunks, hasFooter };
+        const showsLines = isExpanded(path) && hasChangedLines(file);
+        const diff = showsLines ? diffs.get(path) : undefined;
+        return {
+          path,
+          file,
+          diff,
+          hunks: diff?.hunks ?? [],
+          hasFooter: showsLines && !diff?.isComplete,
+        };
       }),
     [files, diffs, isExpanded],
   );
 
   // Footers load what scrolls into view. Stale diffs and the focused one load here, one at a time.
   const outdatedSection = sections.find(({ file, diff, hasFooter }) =>
-    diff
-      ? diff.revision !== file.revision
-      : hasFooter && file.contentKind === 'text' && file.path === focus?.path,
+    diff ? diff.revision !== file.revision : hasFooter && file.path === focus?.path,
   );
   useEffect(() => {
     if (outdatedSection) void loadDiff(outdatedSection.file);

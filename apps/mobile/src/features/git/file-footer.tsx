@@ -3,7 +3,6 @@ import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, createStyles, spacing, Text, useTheme } from '../../design-system/index.ts';
 import { getErrorText } from '../../services/index.ts';
-import { describeContent } from '../files/describe-content.ts';
 import { ESTIMATED_LINE_HEIGHT_PX } from './diff/diff-list.tsx';
 import type { FileDiffLoader, LoadedDiff } from './file-diff-loader.ts';
 
@@ -15,31 +14,21 @@ interface FileFooterProps {
   loadDiff: FileDiffLoader['loadDiff'];
 }
 
-function getNotice(file: ChangedFile, diff: LoadedDiff | undefined): string | null {
-  if (file.contentKind !== 'text') return describeContent(file);
-  if (diff?.error) return getErrorText(diff.error);
-  if (!diff?.isComplete) return null;
-  return file.byteCount === 0 ? 'Empty file' : 'No lines changed';
-}
-
-/** Says why a file has no lines, or loads its next page once the list has scrolled near it. */
+/** Loads a file's next page once the list has scrolled near it. */
 export function FileFooter({ file, diff, loadDiff }: FileFooterProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const notice = getNotice(file, diff);
   useEffect(() => {
-    if (notice === null) void loadDiff(file);
-  }, [notice, file, diff, loadDiff]);
+    if (!diff?.error) void loadDiff(file);
+  }, [file, diff, loadDiff]);
 
-  if (notice !== null) {
+  if (diff?.error) {
     return (
       <View style={[styles.footer, styles.notice]}>
         <Text variant="label" color="textMuted" style={styles.text}>
-          {notice}
+          {getErrorText(diff.error)}
         </Text>
-        {Boolean(diff?.error) && (
-          <Button label="Try again" variant="plain" isCompact onPress={() => void loadDiff(file)} />
-        )}
+        <Button label="Try again" variant="plain" isCompact onPress={() => void loadDiff(file)} />
       </View>
     );
   }

@@ -9,6 +9,13 @@ import { useSessionScope } from '../../services/index.ts';
 import { openFile } from '../files/file-viewer-store.ts';
 import { describeFileChange, FileSummary, useFileHeaderStyles } from './diff/file-summary.tsx';
 
+const CHEVRON_SIZE = 16;
+
+/** False for a binary, oversized or empty file, and for a change of only the name or mode. */
+export function hasChangedLines(file: ChangedFile): boolean {
+  return file.linesAdded + file.linesRemoved > 0;
+}
+
 interface FileHeaderProps {
   file: ChangedFile;
   isExpanded: boolean;
@@ -18,17 +25,29 @@ interface FileHeaderProps {
 export function FileHeader({ file, isExpanded, onToggle }: FileHeaderProps): ReactNode {
   const styles = useFileHeaderStyles();
   const { sessionId } = useSessionScope();
+  const summaryStyle = [styles.summary, { paddingRight: 0 }];
   return (
     <View style={styles.header}>
-      <Touchable
-        label={describeFileChange(file)}
-        aria-expanded={isExpanded}
-        onPress={onToggle}
-        style={[styles.summary, { paddingRight: 0 }]}
-      >
-        <Icon icon={isExpanded ? ChevronDown : ChevronRight} color="textMuted" size={16} />
-        <FileSummary file={file} />
-      </Touchable>
+      {hasChangedLines(file) ? (
+        <Touchable
+          label={describeFileChange(file)}
+          aria-expanded={isExpanded}
+          onPress={onToggle}
+          style={summaryStyle}
+        >
+          <Icon
+            icon={isExpanded ? ChevronDown : ChevronRight}
+            color="textMuted"
+            size={CHEVRON_SIZE}
+          />
+          <FileSummary file={file} />
+        </Touchable>
+      ) : (
+        <View style={summaryStyle}>
+          <View style={{ width: CHEVRON_SIZE }} />
+          <FileSummary file={file} />
+        </View>
+      )}
       <IconButton
         label={`Open ${file.path}`}
         icon={FileText}

@@ -95,7 +95,7 @@ export const CodeLine = memo(function CodeLine({
   return (
     <Pressable
       role="button"
-      aria-label={`${LINE_LABELS[kind]} ${lineNumber}: ${text.trim()}`}
+      aria-label={`${LINE_LABELS[kind]} ${gutterNumber ?? lineNumber}: ${text.trim()}`}
       accessibilityHint="Writes a comment to the agent"
       onPress={() => onPress(line)}
       style={({ pressed }) => [lineStyle, pressed && styles.pressed]}

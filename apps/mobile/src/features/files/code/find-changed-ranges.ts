@@ -28,6 +28,6 @@ export function findChangedRanges(
     else unchangedLength += change.value.trim().length;
     offset += change.value.length;
   }
-  const longerLength = Math.max(oldText.trim().length, newText.trim().length);
-  return unchangedLength >= longerLength * MIN_UNCHANGED_RATIO ? ranges : [];
+  const meanLength = (oldText.trim().length + newText.trim().length) / 2;
+  return unchangedLength >= meanLength * MIN_UNCHANGED_RATIO ? ranges : [];
 }

@@ -1,30 +1,36 @@
-import type { ContentKind } from '@voice-coding/protocol';
+import type { ChangedFile } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
 import { createStyles, MIN_TOUCH_SIZE, spacing, Text } from '../../../design-system/index.ts';
-import { PathLabel } from '../../files/path-label.tsx';
+import { describeContent } from '../../files/describe-content.ts';
+import { splitPath } from '../../files/file-names.ts';
+import { describePath, PathLabel } from '../../files/path-label.tsx';
 import type { FileDiff } from './parse-unified-diff.ts';
 
-type FileChange = Omit<FileDiff, 'hunks'> & { contentKind?: ContentKind };
-
-const CONTENT_LABELS = { text: undefined, binary: 'Binary', oversized: 'Too large' };
+type FileChange = ChangedFile | FileDiff;
 
 export function formatFileCount(fileCount: number): string {
   return fileCount === 1 ? '1 file' : `${fileCount} files`;
 }
 
-function describeStatus({ status, oldPath }: FileChange): string | undefined {
-  return {
-    added: 'New',
-    deleted: 'Deleted',
-    renamed: `Renamed from ${oldPath ?? ''}`,
-    modified: undefined,
-  }[status];
+function describeStatus({ status, path, oldPath }: FileChange): string {
+  if (oldPath === null) return status === 'added' ? 'New' : status === 'deleted' ? 'Deleted' : '';
+  const { directory, fileName } = splitPath(oldPath);
+  return `Renamed from ${directory === splitPath(path).directory ? fileName : oldPath}`;
+}
+
+function getNote(file: FileChange): string {
+  const content = 'contentKind' in file && file.contentKind !== 'text' && describeContent(file);
+  return [describeStatus(file), content].filter(Boolean).join(' · ');
 }
 
 /** The accessible name of a control that shows a `FileSummary`. */
 export function describeFileChange(file: FileChange): string {
-  const counts = `${file.linesAdded} added, ${file.linesRemoved} removed`;
-  return [file.path, describeStatus(file), CONTENT_LABELS[file.contentKind ?? 'text'] ?? counts]
+  const { path, linesAdded, linesRemoved } = file;
+  return [
+    describePath(path, getNote(file)),
+    linesAdded && `+${linesAdded}`,
+    linesRemoved && `−${linesRemoved}`,
+  ]
     .filter(Boolean)
     .join(', ');
 }
@@ -43,17 +49,10 @@ export function LineCounts({
 
 /** The name, status and counts of a file, for a parent that lays them out in a row. */
 export function FileSummary({ file }: { file: FileChange }): ReactNode {
-  const contentLabel = CONTENT_LABELS[file.contentKind ?? 'text'];
   return (
     <>
-      <PathLabel path={file.path} note={describeStatus(file)} />
-      {contentLabel ? (
-        <Text variant="caption" color="textMuted">
-          {contentLabel}
-        </Text>
-      ) : (
-        <LineCounts {...file} />
-      )}
+      <PathLabel path={file.path} note={getNote(file)} />
+      <LineCounts {...file} />
     </>
   );
 }
@@ -62,6 +61,9 @@ export const useFileHeaderStyles = createStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    // Merges the top border with the one above it.
+    marginTop: -1,
+    borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
