@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { startTestConversation } from '../../../../dev/voice/test-conversation.ts';
 
 const ANNOUNCEMENT = [
