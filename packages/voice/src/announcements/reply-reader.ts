@@ -18,16 +18,20 @@ interface Reply {
   unparsedText: string;
 }
 
-/** A reply that began before the app connected, or behind a snapshot, has no events to read. */
-function hasMissedFinalReply({ statusText }: Session, reply: Reply | undefined): boolean {
-  const finalText = statusText?.trim().slice(0, COMPARED_PREFIX_LENGTH) ?? '';
-  return !(reply?.text.trimStart() ?? '').startsWith(finalText);
+export interface ReplyReader {
+  /** False if the final reply began before the app connected, or a snapshot replaced its events. */
+  hasFinalReply: (session: Session) => boolean;
 }
 
 /** Reads the visible session's replies as they stream, and another session's latest when it opens. */
-export function startReplyReader(context: ConversationContext): void {
+export function startReplyReader(context: ConversationContext): ReplyReader {
   const { player, screen, settings } = context;
   const replies = new Map<string, Reply>();
+
+  function hasFinalReply({ id, statusText }: Session): boolean {
+    const finalText = statusText?.trim().slice(0, COMPARED_PREFIX_LENGTH) ?? '';
+    return (replies.get(id)?.text.trimStart() ?? '').startsWith(finalText);
+  }
 
   function readReply(sessionId: string, reply: Reply): void {
     const { messageId: id, isComplete } = reply;
@@ -95,7 +99,7 @@ export function startReplyReader(context: ConversationContext): void {
         ...readout,
         parts: [{ soundName: 'failed' }, ...summarizeOutcome(session)],
       });
-    } else if (hasMissedFinalReply(session, replies.get(session.id))) {
+    } else if (!hasFinalReply(session)) {
       player.enqueue({ ...readout, parts: summarizeOutcome(session) });
     }
   }
@@ -109,4 +113,5 @@ export function startReplyReader(context: ConversationContext): void {
     if (reply && !reply.stream) readReply(session.sessionId, reply);
     player.refresh();
   });
+  return { hasFinalReply };
 }

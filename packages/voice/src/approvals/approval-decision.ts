@@ -1,4 +1,4 @@
-export const APPROVAL_DECISIONS = ['approve', 'reject'] as const;
+const APPROVAL_DECISIONS = ['approve', 'reject'] as const;
 export type ApprovalDecision = (typeof APPROVAL_DECISIONS)[number];
 
 /** Exact by design: no synonym or near miss may authorise an edit or a command. */

@@ -136,6 +136,15 @@ describe('session commands', () => {
     expect(getSentTexts()).toEqual(['Switch to TypeScript.']);
   });
 
+  test('"switch to" summarizes an unread result that arrived before the app started', async () => {
+    const { host, sayAndHear } = await startTestConversation();
+    host.updateSession('nightly', { status: 'finished', statusText: 'All green.', unread: true });
+    expect(await sayAndHear('Switch to nightly.')).toEqual([
+      'Switched to nightly.',
+      'nightly finished: All green.',
+    ]);
+  });
+
   test('"new session called" and "open project" open a session', async () => {
     const { host, ports, sayAndHear } = await startTestConversation();
     host.emit({

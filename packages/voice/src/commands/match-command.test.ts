@@ -11,6 +11,8 @@ test.each([
   [' What needs me? ', 'what needs me', ''],
   ['Red, the dif.', 'read the diff', ''],
   ['What’s changed?', 'what changed', ''],
+  ['Stop, stop, stop!', 'stop', ''],
+  ['Resumelessening,', 'resume listening', ''],
   ['Speaks lower.', 'speak slower', ''],
   ['Showed if.', 'show diff', ''],
   ['Scratched that.', 'scratch that', ''],

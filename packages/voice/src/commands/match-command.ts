@@ -38,6 +38,7 @@ function getPhraseKey(text: string): string {
     )
     .join('')
     .replace(/['’]|d(?=t)/g, '')
+    .replace('lessening', 'listening')
     .replaceAll('y', 'i')
     .replace(/(.)\1+/g, '$1');
 }
@@ -52,7 +53,12 @@ const PHRASES_BY_KEY = new Map(
 
 /** A command is a whole utterance, in any case and with any punctuation. */
 export function matchCommand(transcript: string): CommandMatch | null {
-  const wordEnds = [...transcript.matchAll(WORD)].map((word) => word.index + word[0].length);
+  const words = [...transcript.matchAll(WORD)];
+  // People say "stop, stop, stop", and recognizers repeat an isolated word.
+  const isOneWord = new Set(words.map(([word]) => word.toLowerCase())).size === 1;
+  const wordEnds = (isOneWord ? words.slice(0, 1) : words).map(
+    (word) => word.index + word[0].length,
+  );
   for (const end of wordEnds.slice(0, MAX_PHRASE_WORD_COUNT)) {
     const phrase = PHRASES_BY_KEY.get(getPhraseKey(transcript.slice(0, end)));
     const hasMoreWords = end !== wordEnds.at(-1);

@@ -55,8 +55,10 @@ export function createConversationContext(
     observeHosts,
     onDispose: (dispose) => void disposers.push(dispose),
     sayFeedback,
-    sayAnswer: (sentences) =>
-      player.enqueue({ id: 'answer', priority: 'answer', parts: sentences }),
+    sayAnswer(sentences) {
+      const sessionId = ports.screen.visibleSession.getState()?.sessionId;
+      player.enqueue({ id: 'answer', priority: 'answer', sessionId, parts: sentences });
+    },
     sayError: (error) => sayFeedback({ soundName: 'failed' }, ports.getErrorText(error)),
     dispose() {
       for (const dispose of disposers.splice(0)) dispose();

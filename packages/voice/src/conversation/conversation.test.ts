@@ -1,6 +1,18 @@
 import { describe, expect, test, vi } from 'vitest';
 import { startTestConversation } from '../../../../dev/voice/test-conversation.ts';
 
+/** Passes the recognizer's events through `transform(event, elapsedMs)`. */
+async function startWithTransformedEvents(transform) {
+  const testConversation = await startTestConversation();
+  const { recognizer } = testConversation.speech.engines;
+  const { startCapture } = recognizer;
+  const startedAt = Date.now();
+  recognizer.startCapture = (hints, onEvent) =>
+    startCapture(hints, (event) => onEvent(transform(event, Date.now() - startedAt)));
+  testConversation.conversation.restartListening();
+  return testConversation;
+}
+
 describe('dictation', () => {
   test('sends an utterance with its project names corrected, and confirms it with an earcon', async () => {
     const { host, speech, say } = await startTestConversation();
@@ -16,8 +28,14 @@ describe('dictation', () => {
     expect(speech.speaker.sounds).toEqual(['sent', 'queued']);
   });
 
-  test('V1: sends 40 s of speech as one message, and speech 500 ms later as a continuation', async () => {
-    const { host, speech, say } = await startTestConversation();
+  test('V1: sends 40 s with 800 ms pauses as one message, and speech 500 ms later as a continuation', async () => {
+    const { host, speech, say } = await startWithTransformedEvents((event, elapsedMs) => {
+      const isPause = [5000, 20_000, 35_000].some(
+        (start) => elapsedMs > start && elapsedMs <= start + 800,
+      );
+      if (event.type !== 'frame' || !isPause) return event;
+      return { ...event, frame: { ...event.frame, volumeDb: -60, speechProbability: 0 } };
+    });
     const longText = Array.from({ length: 100 }, (_, index) => `word${index}`).join(' ');
     await say(longText, 40_000);
     host.updateSession('backend', { status: 'running' });
@@ -52,6 +70,17 @@ describe('dictation', () => {
     expect(host.getRequests('session.cancel')).toEqual([]);
     host.streamReply('backend', 'Still here.');
     expect(await hearSentences()).toEqual(['Still here.']);
+  });
+
+  test('V2c: sends a sentence in constant noise within 10 s of its last word', async () => {
+    const { speech, getSentTexts } = await startWithTransformedEvents((event, elapsedMs) =>
+      event.type === 'transcript'
+        ? { ...event, transcript: elapsedMs < 5000 ? '' : 'show the diff' }
+        : event,
+    );
+    void speech.microphone.say('show the diff', 120_000);
+    await vi.advanceTimersByTimeAsync(15_000);
+    expect(getSentTexts()).toEqual(['show the diff']);
   });
 
   test('moves speech to the draft once three utterances wait, and says so once', async () => {

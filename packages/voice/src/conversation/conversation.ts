@@ -43,10 +43,16 @@ export function startConversation(ports: ConversationPorts): Conversation {
   // Nothing may play before there is a microphone to mute.
   const releaseHold = player.hold();
   const context = createConversationContext(ports, player);
+  // Several parts react to a session switch. Their readouts compete by priority once all have.
+  context.observe(ports.screen.visibleSession, () => {
+    const releaseSwitchHold = player.hold();
+    void Promise.resolve().then(releaseSwitchHold);
+  });
   const commandContext = {
     ...context,
     dictation: startDictation(context),
     followUp: createFollowUp(context),
+    replyReader: startReplyReader(context),
     getActivity: startProgressAnnouncer(context),
     setListeningPaused,
   };
@@ -56,7 +62,6 @@ export function startConversation(ports: ConversationPorts): Conversation {
   });
   const microphone: Microphone = startMicrophone(context, router);
 
-  startReplyReader(context);
   startBackgroundAnnouncer(context);
   startConnectionAnnouncer(context);
   startVoiceCheck(context);

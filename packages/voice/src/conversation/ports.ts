@@ -84,7 +84,7 @@ export interface ConversationSettings {
   voiceId: string | null;
 }
 
-export type TabName = 'chat' | 'diff' | 'terminal' | 'browser' | 'memory';
+type TabName = 'chat' | 'diff' | 'terminal' | 'browser' | 'memory';
 
 /** The hunk that a spoken review is reading. */
 export type ReviewFocus =

@@ -65,6 +65,15 @@ test("stops at the sentence boundary on a switch, reads the other session's repl
   expect(await hearSentences()).toEqual([]);
 });
 
+test("asks an opened session's question before it reads that session's reply", async () => {
+  const { host, hearSentences, showSession } = await startTestConversation();
+  host.streamReply('docs', 'I need to know more.');
+  host.askQuestion('docs', {});
+  await hearSentences();
+  showSession('docs');
+  expect((await hearSentences())[0]).toBe('docs asks:');
+});
+
 test('stops at once on a tap, and continues on request', async () => {
   const { conversation, host, getStatus, hearSentences, sayAndHear } =
     await startTestConversation();
@@ -128,6 +137,15 @@ describe('the listening interval', () => {
     expect(await hearSentences()).toEqual([]);
     expect(getSentTexts()).toEqual(['That is wrong']);
     expect(await sayAndHear('keep reading')).toEqual(SENTENCES.slice(20));
+  });
+
+  test('resumes at the next sentence after a spoken switch away and back', async () => {
+    const { sayAndHear } = await reachListeningInterval();
+    expect(await sayAndHear('Switch to docs')).toEqual(['Switched to docs.']);
+    expect(await sayAndHear('Switch to backend')).toEqual([
+      'Switched to backend.',
+      ...SENTENCES.slice(20),
+    ]);
   });
 
   test.each([

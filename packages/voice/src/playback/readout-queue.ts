@@ -13,7 +13,7 @@ const PRIORITIES = [
   'background',
   'progress',
 ] as const;
-export type ReadoutPriority = (typeof PRIORITIES)[number];
+type ReadoutPriority = (typeof PRIORITIES)[number];
 
 /** An agent can write faster than anyone listens. Past this, the oldest waiting reply is dropped. */
 const MAX_QUEUE_LENGTH = 50;

@@ -1,4 +1,5 @@
 import type { ActivityReader } from '../../announcements/progress-announcer.ts';
+import type { ReplyReader } from '../../announcements/reply-reader.ts';
 import type { ConversationContext } from '../../conversation/conversation-context.ts';
 import type { Dictation } from '../../conversation/dictation.ts';
 import type { FollowUp } from '../../conversation/follow-up.ts';
@@ -9,6 +10,7 @@ import type { CommandGroupTitle, CommandPhrase } from '../command-table.ts';
 export interface CommandContext extends ConversationContext {
   dictation: Dictation;
   followUp: FollowUp;
+  replyReader: ReplyReader;
   getActivity: ActivityReader;
   setListeningPaused: (isPaused: boolean) => void;
 }

@@ -1,5 +1,9 @@
 import type { Project } from '@voice-coding/protocol';
-import { describeNeeds } from '../../announcements/session-summary.ts';
+import {
+  describeNeeds,
+  getSessionNeed,
+  summarizeOutcome,
+} from '../../announcements/session-summary.ts';
 import { describeStatus } from '../../announcements/session-status.ts';
 import {
   getSessionKey,
@@ -16,7 +20,7 @@ interface HostedProject {
 }
 
 export function createSessionCommands(context: CommandContext): CommandHandlers<'Sessions'> {
-  const { followUp, hosts } = context;
+  const { followUp, hosts, player, replyReader } = context;
 
   function describeProject({ host, project }: HostedProject): string {
     return hosts.getState().size > 1
@@ -34,7 +38,20 @@ export function createSessionCommands(context: CommandContext): CommandHandlers<
     confirmation = `Switched to ${target.session.label}.`,
   ): void {
     context.sayFeedback(confirmation);
+    player.remove(({ priority }) => priority === 'answer');
+    // The command itself paused the readout, which is to resume when the user comes back.
+    player.setPaused(false);
     context.screen.openSession(getSessionKey(target));
+
+    const { session } = target;
+    const need = getSessionNeed(target);
+    if (need === 'error' || (need === 'result' && !replyReader.hasFinalReply(session))) {
+      player.enqueue({
+        priority: 'reply',
+        sessionId: session.id,
+        parts: summarizeOutcome(session),
+      });
+    }
   }
 
   async function createSession(
