@@ -1,0 +1,17 @@
+import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// `require.context` exists only under Metro.
+jest.mock('../../apps/mobile/src/route-context.ts', () => ({
+  routeContext: jest.requireActual('expo-router/testing-library').getMockContext('src/app'),
+}));
+
+// These packages load native code that jest-expo does not mock.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-sqlite/kv-store', () => ({}));
+jest.mock('react-native-view-shot', () => ({}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
