@@ -1,22 +1,6 @@
-import { startTlsProxy } from '../dev/network/tls-proxy.ts';
 import { createChatDriver } from './fixtures/chat-driver.ts';
-import { test as baseTest, expect, openSession, pairPage } from './fixtures/index.ts';
-
-const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async tlsProxy({}, use) {
-    const proxy = await startTlsProxy();
-    await use(proxy);
-    proxy.close();
-  },
-  // Chromium resolves every name under `localhost` to loopback.
-  companionOptions: ({ tlsProxy }, use) =>
-    use({ publicOrigin: `https://desk.localhost:${tlsProxy.port}` }),
-  async publicOrigin({ tlsProxy, companion, companionOptions }, use) {
-    tlsProxy.setTargetPort(Number(new URL(companion.webUrl).port));
-    await use(companionOptions.publicOrigin);
-  },
-});
+import { expect, openSession, pairPage } from './fixtures/index.ts';
+import { test } from './fixtures/public-origin.ts';
 
 test.use({ ignoreHTTPSErrors: true });
 
