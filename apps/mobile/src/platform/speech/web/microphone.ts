@@ -12,6 +12,7 @@ export interface MicrophoneListener {
 
 /** A context that may start without a gesture runs within this time. */
 const AUTOPLAY_TIMEOUT_MS = 1500;
+const MIN_DEVICE_LATENCY_MS = 10;
 
 const STATUS_BY_ERROR_NAME: Partial<Record<string, MicrophoneStatus>> = {
   NotAllowedError: 'permissionDenied',
@@ -63,7 +64,11 @@ async function captureAudio(
     channelCount: 1,
     channelCountMode: 'explicit',
   });
-  worklet.port.addEventListener('message', ({ data }) => onFrame(data as AudioFrame), { signal });
+  // Audio passes the device's buffer and the context's buffer before it reaches the worklet.
+  const inputLatencyMs = MIN_DEVICE_LATENCY_MS + Math.round(context.baseLatency * 1000);
+  const forwardFrame = ({ data }: MessageEvent<AudioFrame>): void =>
+    onFrame({ samples: data.samples, endedAt: data.endedAt - inputLatencyMs });
+  worklet.port.addEventListener('message', forwardFrame, { signal });
   worklet.port.start();
   context.createMediaStreamSource(stream).connect(worklet);
 

@@ -38,7 +38,8 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
     addFrame({ samples, endedAt }) {
       models.detectSpeech(samples, isFirstFrame).then((speechProbability) => {
         if (!isActive) return;
-        const volumeDb = measureVolumeDb(samples);
+        // The second half rounds the end of a sound to the nearest frame boundary, not the next.
+        const volumeDb = measureVolumeDb(samples.subarray(samples.length / 2));
         const startedAt = endedAt - FRAME_DURATION_MS;
         transcription.addFrame({ samples, endedAt, volumeDb, speechProbability });
         onEvent({ type: 'frame', frame: { startedAt, endedAt, volumeDb, speechProbability } });

@@ -59,18 +59,17 @@ export async function loadMoonshine(
   };
 }
 
-export function findBestToken(logits: Float32Array): number {
-  let bestLogit = -Infinity;
-  for (const logit of logits) if (logit > bestLogit) bestLogit = logit;
-  return logits.indexOf(bestLogit);
+/** The value that turns a logit into a log-probability when subtracted from it. */
+export function getLogNormalizer(logits: Float32Array): number {
+  let totalWeight = 0;
+  for (const logit of logits) totalWeight += Math.exp(logit);
+  return Math.log(totalWeight);
 }
 
 /** The log-probability that the next token is one of `tokens`. */
 export function getLogProbability(logits: Float32Array, tokens: readonly number[]): number {
-  let totalWeight = 0;
-  for (const logit of logits) totalWeight += Math.exp(logit);
   const weight = tokens.reduce((sum, token) => sum + Math.exp(logits[token] ?? -Infinity), 0);
-  return Math.log(weight / totalWeight);
+  return Math.log(weight) - getLogNormalizer(logits);
 }
 
 export function excludeNextTokens(state: DecoderState, tokens: readonly number[]): DecoderState {

@@ -2,14 +2,9 @@ import tokenizer from 'llama-tokenizer-js';
 import { SAMPLE_RATE } from '../audio-format.ts';
 import type { ModelFiles } from '../speech-assets.ts';
 import type { TranscriptionRequest } from '../speech-models.ts';
+import { searchBestHypothesis } from './beam-search.ts';
 import { createDecisionSpotter } from './decision-spotter.ts';
-import {
-  END_TOKEN,
-  excludeNextTokens,
-  findBestToken,
-  getLogProbability,
-  loadMoonshine,
-} from './moonshine.ts';
+import { END_TOKEN, excludeNextTokens, loadMoonshine } from './moonshine.ts';
 import { serializeCalls } from './onnx-runtime.ts';
 
 /** `shouldContinue` is awaited before each inference step; false ends the transcript there. */
@@ -26,6 +21,8 @@ const MAX_TOKENS_PER_SECOND = 6.5;
 const MIN_SAMPLE_COUNT = 0.1 * SAMPLE_RATE;
 /** Mean log-probability per token. Below it, the model has invented words for a noise. */
 const MIN_CONFIDENCE = -0.8;
+/** After a carrier phrase, the model can overlook these short words. */
+const WORD_BEFORE_DECISION = /^(I|no|not|don't|never)\b/i;
 
 export async function loadTranscriber(
   files: Omit<ModelFiles, 'runtime' | 'silero'>,
@@ -33,21 +30,16 @@ export async function loadTranscriber(
   const startDecoding = await loadMoonshine(files.encoder, files.decoder);
   const spotDecision = createDecisionSpotter(startDecoding, files);
 
-  const decodeGreedily: Transcriber = async ({ samples, isClearSpeech }, shouldContinue) => {
+  const decodeText: Transcriber = async ({ samples, isClearSpeech }, shouldContinue) => {
     if (samples.length < MIN_SAMPLE_COUNT || !(await shouldContinue())) return '';
     const maxTokenCount = Math.ceil((MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) + 4;
-    const tokens: number[] = [];
-    let logProbability = 0;
-    let state = await startDecoding(samples, []);
-    // The model sometimes ends at once on clear speech.
-    if (isClearSpeech) state = excludeNextTokens(state, [END_TOKEN]);
-    while (tokens.length < maxTokenCount && (await shouldContinue())) {
-      const token = findBestToken(state.logits);
-      if (token === END_TOKEN) break;
-      tokens.push(token);
-      logProbability += getLogProbability(state.logits, [token]);
-      state = await state.appendToken(token);
-    }
+    const state = await startDecoding(samples, []);
+    const { tokens, logProbability } = await searchBestHypothesis(
+      // The model sometimes ends at once on clear speech.
+      isClearSpeech ? excludeNextTokens(state, [END_TOKEN]) : state,
+      maxTokenCount,
+      shouldContinue,
+    );
     const textTokens = tokens.filter((token) => token < TEXT_TOKEN_COUNT);
     if (!isClearSpeech && logProbability / tokens.length < MIN_CONFIDENCE) return '';
     return tokenizer.decode(textTokens, false).trim();
@@ -59,12 +51,11 @@ export async function loadTranscriber(
     isClearSpeech: true,
     expectsDecision: false,
   };
-  await decodeGreedily(silence, () => Promise.resolve(true));
+  await decodeText(silence, () => Promise.resolve(true));
 
   return serializeCalls(async (request, shouldContinue) => {
-    const decision = request.expectsDecision
-      ? await spotDecision(request.samples, shouldContinue)
-      : null;
-    return decision ?? decodeGreedily(request, shouldContinue);
+    const transcript = await decodeText(request, shouldContinue);
+    if (!request.expectsDecision || WORD_BEFORE_DECISION.test(transcript)) return transcript;
+    return (await spotDecision(request.samples, shouldContinue)) ?? transcript;
   });
 }
