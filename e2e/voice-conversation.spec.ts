@@ -138,7 +138,7 @@ test('the indicator shows the sentence being read, and a tap stops it', async ({
   await chat.sendMessage('Wrap <Button> in <Suspense/>');
   await expect(getVoiceIndicator(page)).toContainText('You said: Wrap <Button> in <Suspense/>');
   await page.getByRole('button', { name: 'Stop speaking' }).click();
-  await expect(getVoiceIndicator(page)).toContainText('Readout paused');
+  await expect(getVoiceIndicator(page)).toContainText('keep reading');
 });
 
 test('the desktop window neither listens nor speaks until its microphone is turned on', async ({

@@ -1,24 +1,19 @@
 import { COMMAND_GROUPS } from '@voice-coding/voice';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { Banner, Header, ListRow, Screen, Section, Text } from '../../design-system/index.ts';
+import { Card, Header, ListRow, Screen, Section, Text } from '../../design-system/index.ts';
 import { goBack } from '../../navigation/navigation.ts';
-import { settingsStore, updateSettings } from '../settings/settings-store.ts';
+import { VoiceCommandsSwitch } from './voice-settings.tsx';
 
 export function VoiceHelpScreen(): ReactNode {
-  const areCommandsOn = useStore(settingsStore, ({ voiceCommands }) => voiceCommands);
   return (
     <Screen header={<Header title="What you can say" onBack={goBack} />}>
       <Text color="textSecondary">
         Speak, then pause for a second. A command counts only when you say it on its own. Everything
         else goes to the agent.
       </Text>
-      {!areCommandsOn && (
-        <Banner
-          message="Voice commands are off. Approvals and answers still work."
-          actions={[{ label: 'Turn on', onPress: () => updateSettings({ voiceCommands: true }) }]}
-        />
-      )}
+      <Card>
+        <VoiceCommandsSwitch />
+      </Card>
       <Section title="Approvals">
         <ListRow title="“approve”" subtitle="Allows the request that you just heard, once." />
         <ListRow title="“reject”" subtitle="Refuses it." />

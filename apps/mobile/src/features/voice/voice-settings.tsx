@@ -16,9 +16,21 @@ function getLanguageName(tag: string): string {
   );
 }
 
+export function VoiceCommandsSwitch(): ReactNode {
+  const { voiceCommands } = useStore(useServices().voice.settings);
+  return (
+    <Switch
+      label="Voice commands"
+      description="When off, phrases like “stop” go to the agent."
+      value={voiceCommands}
+      onChange={(value) => updateSettings({ voiceCommands: value })}
+    />
+  );
+}
+
 export function VoiceSettings(): ReactNode {
   const { speech, voice } = useServices();
-  const { microphone, readouts, voiceCommands, language, voiceId } = useStore(voice.settings);
+  const { microphone, readouts, language, voiceId } = useStore(voice.settings);
   const languages = useQuery({
     queryKey: ['speech', 'languages'],
     queryFn: () => speech.recognizer.listLanguages(),
@@ -51,12 +63,7 @@ export function VoiceSettings(): ReactNode {
         value={readouts}
         onChange={(value) => updateSettings({ readouts: value })}
       />
-      <Switch
-        label="Voice commands"
-        description="When off, phrases like “stop” go to the agent."
-        value={voiceCommands}
-        onChange={(value) => updateSettings({ voiceCommands: value })}
-      />
+      <VoiceCommandsSwitch />
       <ListRow
         title="What you can say"
         accessory={<Icon icon={ChevronRight} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { applyOpacity, Icon, radius, Touchable, useTheme } from '../../design-system/index.ts';
 import { useServices } from '../../services/index.ts';
@@ -22,18 +22,32 @@ interface VoiceStateControlProps {
   children: ReactNode;
 }
 
-/** A button in the states that have an action, and plain content in the others. */
+/** In a state with an action, a button covers `children`, which stay readable to a screen reader. */
 export function VoiceStateControl({ style, children }: VoiceStateControlProps): ReactNode {
   const { voice } = useServices();
-  const { label, action } = useVoiceState();
-  if (!action) return <View style={style}>{children}</View>;
+  const [isPressed, setIsPressed] = useState(false);
+  const { action } = useVoiceState();
   return (
-    <Touchable label={`${label}. ${action.label}`} onPress={() => action.run(voice)} style={style}>
+    <View style={[style, action && isPressed && styles.pressed]}>
       {children}
-    </Touchable>
+      {action && (
+        <Touchable
+          label={action.label}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
+          onPress={() => {
+            setIsPressed(false);
+            action.run(voice);
+          }}
+          style={[StyleSheet.absoluteFill, styles.button]}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   icon: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  button: { borderRadius: radius.panel },
+  pressed: { opacity: 0.6 },
 });
