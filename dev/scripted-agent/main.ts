@@ -8,6 +8,9 @@ if (!stateDirectory) throw new Error('usage: node main.ts STATE_DIRECTORY');
 
 const state = openAgentState(stateDirectory);
 state.processes.append({ kind: 'agent', pid: process.pid });
-const stream = ndJsonStream(Writable.toWeb(process.stdout), Readable.toWeb(process.stdin));
+const stream = ndJsonStream(
+  Writable.toWeb(process.stdout),
+  Readable.toWeb(process.stdin) as ReadableStream<Uint8Array>,
+);
 await createScriptedAgent(state).connect(stream).closed;
 process.exit();
