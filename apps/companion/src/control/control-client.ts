@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request as createRequest, type IncomingMessage } from 'node:http';
+import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type {
   CommandInput,
@@ -7,6 +7,7 @@ import type {
   CommandResult,
   CommandType,
 } from '@voice-coding/protocol';
+import { createRequest } from '../node-http.ts';
 import type { ServerStatus } from './control-server.ts';
 import { prepareControlSocketPath } from './socket-path.ts';
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
-import { createServer, type IncomingMessage } from 'node:http';
+import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { ReportedAddress } from '@voice-coding/protocol';
 import type { Companion } from '../companion.ts';
+import { createServer } from '../node-http.ts';
 import { closeHttpServer } from '../server/close-http-server.ts';
 import { prepareControlSocketPath } from './socket-path.ts';
 

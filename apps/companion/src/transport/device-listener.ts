@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { DEVICE_HEADER_NAME, isLoopbackHost, type ReportedAddress } from '@voice-coding/protocol';
+import { createServer } from '../node-http.ts';
 import { createAdmissionControl } from './admission-control.ts';
 import { listReachableAddresses, type NetworkInterfaces } from './network-addresses.ts';
 import { attachSocketServer, type ListenerTarget, type OriginPolicy } from './socket-server.ts';

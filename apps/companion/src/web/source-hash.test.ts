@@ -11,7 +11,7 @@ test.each([
   ['src/a.test.ts', 'two', false],
   ['dist/web/index.html', 'two', false],
   ['public/speech/worker.js', 'two', false],
-])('writing %s with %j changes the hash: %s', (path, content, isChanged) => {
+])('writing %s with %j changes the hash: %s', async (path, content, isChanged) => {
   using root = mkdtempDisposableSync(join(tmpdir(), 'source-hash-'));
   function hashAfterWrite(sourcePath, text) {
     const filePath = join(root.path, 'app', sourcePath);
@@ -19,5 +19,7 @@ test.each([
     writeFileSync(filePath, text);
     return hashSources(root.path, ['app']);
   }
-  expect(hashAfterWrite('src/a.ts', 'one') !== hashAfterWrite(path, content)).toBe(isChanged);
+  expect((await hashAfterWrite('src/a.ts', 'one')) !== (await hashAfterWrite(path, content))).toBe(
+    isChanged,
+  );
 });

@@ -11,7 +11,7 @@ const LOCK_RETRY_DELAY_MS = 2000;
 /** Returns the directory of the project's web build, after building it if its sources have changed. */
 export async function ensureWebBuild(project: WebProject): Promise<string> {
   const buildDirectory = join(REPOSITORY_DIRECTORY, project.directory, 'dist', 'web');
-  const sourceHash = hashSources(REPOSITORY_DIRECTORY, project.sourcePaths);
+  const sourceHash = await hashSources(REPOSITORY_DIRECTORY, project.sourcePaths);
   const builtHash = await readFile(join(buildDirectory, HASH_FILE_NAME), 'utf8').catch(() => null);
   if (builtHash === sourceHash) return buildDirectory;
 

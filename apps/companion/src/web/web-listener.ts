@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
+import { createServer } from '../node-http.ts';
 import { closeHttpServer } from '../server/close-http-server.ts';
 import { attachSocketServer, type ListenerTarget } from '../transport/socket-server.ts';
 import { classifyRequest } from './request-policy.ts';

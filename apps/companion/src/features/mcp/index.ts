@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { describeError } from '../../logging/logger.ts';
+import { createServer } from '../../node-http.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import { MCP_SERVER_NAME, type McpTool } from './mcp-tool.ts';
