@@ -7,11 +7,20 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { REPOSITORY_DIRECTORY, type WebProject } from './web-project.ts';
 
+const EXPO_VARIABLES = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Otherwise the development server announces itself over mDNS and downloads a debugger.
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Expo sets it per command, unless a test runner already has.
+  NODE_ENV: undefined,
+};
+
 /** Its output goes to stderr, which keeps stdout free for `--json`. It ends when this process exits. */
 function spawnNode(project: WebProject, args: string[]): ChildProcess {
   const child = spawn(process.execPath, args, {
     cwd: join(REPOSITORY_DIRECTORY, project.directory),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: undefined },
+    env: { ...process.env, ...EXPO_VARIABLES },
     stdio: ['ignore', process.stderr.fd, process.stderr.fd],
   });
   const killChild = (): void => void child.kill();
