@@ -51,7 +51,8 @@ export function describeTable(rowCount: number, columnCount: number): string {
   return `Table, ${formatCount(rowCount, 'row')}, ${formatCount(columnCount, 'column')}`;
 }
 
-const URL_PATTERN = /\bhttps?:\/\/(?:[^\s/@]{1,200}@)?(?:www\.)?([\w.-]*\w)(?:[^\s<>"]*[\w/=#])?/gi;
+const URL_PATTERN =
+  /\b(?:https?:\/\/(?:[^\s/@]{1,200}@)?(?:www\.)?|www\.)([\w.-]*\w)(?:[^\s<>"]*[\w/=#])?/gi;
 const OPAQUE_VALUE = /[!-~]{200,}/g;
 
 /** Replaces what cannot be followed by ear: URLs, and encoded or minified data. */

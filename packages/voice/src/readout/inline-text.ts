@@ -3,16 +3,25 @@ import type { MarkdownToken } from './markdown-parser.ts';
 import { getBoundaryAfter, startsWithCapital } from './sentence-boundary.ts';
 import { splitWords } from './word-stream.ts';
 
-/** Follows each terminator inside a code span, so that it ends no sentence. */
+/** Follows each terminator inside a code span or a tag, so that it ends no sentence. */
 const WORD_JOINER = '\u2060';
 const EMOJI = /\p{Extended_Pictographic}|\uFE0F|\u200D|[✓✗]/gu;
-const UNCLOSED_MARKUP =
-  /`|\[[^[\]]*$|\]\([^()]*$|(?:^|[\s(])(?:\*{1,3}|_{1,2}(?!\w+__)|~~)[^\s*_./]/;
+const TAG = /<[!a-z][^<>]*>/gi;
+const UNCLOSED_MARKUP = [
+  /`/,
+  /<[!a-z][^<>]*$/i,
+  /\[[^[\]]*$|\]\([^()]*$/,
+  /(?:^|[\s(])(?:\*{1,3}|_{1,2}(?!\w+__)|~~)[^\s*_./]/,
+];
+
+function maskTerminators(code: string): string {
+  return code.replace(/[.?!…](?!\w)/g, `$&${WORD_JOINER}`);
+}
 
 function getPlainText(token: MarkdownToken): string {
   switch (token.type) {
     case 'code_inline':
-      return token.content.replace(/[.?!…](?!\w)/g, `$&${WORD_JOINER}`);
+      return maskTerminators(token.content);
     case 'softbreak':
     case 'hardbreak':
       return ' ';
@@ -23,16 +32,17 @@ function getPlainText(token: MarkdownToken): string {
   }
 }
 
-/** True if later text could still turn a marker in `tokens` into emphasis, code or a link. */
+/** True if later text could still turn a marker in `tokens` into emphasis, code, a tag or a link. */
 export function hasUnclosedMarkup(tokens: readonly MarkdownToken[]): boolean {
-  return UNCLOSED_MARKUP.test(
-    tokens.map((token) => (token.type === 'text' ? token.content : 'x')).join(''),
-  );
+  const text = tokens.map((token) => (token.type === 'text' ? token.content : 'x')).join('');
+  return UNCLOSED_MARKUP.some((pattern) => pattern.test(text));
 }
 
 export function getInlineSentences(tokens: readonly MarkdownToken[]): string[] {
   const text = describeUnreadableText(tokens.map(getPlainText).join(''));
-  const words = splitWords(text.replace(EMOJI, '').replace(/\s+/g, ' '));
+  const words = splitWords(
+    text.replace(TAG, maskTerminators).replace(EMOJI, '').replace(/\s+/g, ' '),
+  );
   const sentences: string[] = [];
   let sentence = '';
   words.forEach((word, index) => {

@@ -40,6 +40,11 @@ const EXAMPLES = [
     ['Steps:', 'Install it', 'Run it.', 'Wait', 'nested', 'More text.'],
   ],
   ['**1. Install** it first.', ['1. Install it first.']],
+  [
+    'Keep <a title="A. B"> and <!-- C. D -->. OK.',
+    ['Keep <a title="A. B"> and <!-- C. D -->.', 'OK.'],
+  ],
+  ['Title\n=====\nSee www.example.com/a.', ['Title', 'See a link to example.com.']],
   ['42.', ['42.']],
   [
     'See [the guide. Now](https://a.example/x) or https://www.example.com/a_b?c=1.',

@@ -11,6 +11,7 @@ import { getBoundaryAfter } from './sentence-boundary.ts';
 import { createWordStream, splitWords } from './word-stream.ts';
 
 const TASK_MARKER = /^\[[ xX]\] /;
+const HEADING_UNDERLINE = /^=+\s*$/;
 const FENCE_MARKER = /```|~~~/;
 
 /** Both functions return the sentences that the call completed. */
@@ -74,7 +75,7 @@ export function createSentenceStream(): SentenceStream {
   }
 
   function readLine(text: string): void {
-    if (parseLine(text) === 'heading') endParagraph();
+    if (HEADING_UNDERLINE.test(text) || parseLine(text) === 'heading') endParagraph();
   }
 
   function releaseHeaderCandidate(): void {

@@ -35,6 +35,7 @@ test.each([
     'Compare src slash parser dot t s and readme dot m d, please',
     'Compare src/parser.ts and README.md, please',
   ],
+  ['Open Parser, dot spec, dot T.S.', 'Open parser.spec.ts.'],
   ['Update Readme.md', 'Update README.md'],
   ['Open package dot Jason and upgrade', 'Open package.json and upgrade'],
   ['Add it to the dot env file', 'Add it to the .env file'],

@@ -7,8 +7,8 @@ const SPOKEN_SEPARATORS = new Map(
 const SPOKEN_EXTENSIONS = new Map(
   Object.entries({ jason: 'json', pie: 'py', pi: 'py', yamel: 'yaml', text: 'txt' }),
 );
-/** A word, a separator inside a written name, or any other punctuation. */
-const TOKEN = /([\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)?)|([./_-](?=\S)|_)|\S/gu;
+/** Spelled letters ("T.S"), a word, a separator inside a written name, or other punctuation. */
+const TOKEN = /((?:[A-Z]\.)+[A-Z]\b)|([\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)?|[./-](?=\S)|_)|\S/gu;
 
 interface TranscriptToken {
   /** A lower-case word or a separator. Null for punctuation, which no name spans. */
@@ -22,8 +22,11 @@ interface TranscriptToken {
 export function tokenizeTranscript(transcript: string): TranscriptToken[] {
   const tokens: TranscriptToken[] = [];
   for (const match of transcript.matchAll(TOKEN)) {
-    const text = (match[1] ?? match[2])?.toLowerCase();
+    const text = (match[1]?.replaceAll('.', '') ?? match[2])?.toLowerCase();
     const part = text === undefined ? null : (SPOKEN_SEPARATORS.get(text) ?? text);
+    // Recognizers write a comma for a hesitation: "parser, dot spec".
+    const followsComma = transcript.endsWith(', ', match.index);
+    if (followsComma && SPOKEN_SEPARATORS.has(text ?? '')) tokens.pop();
     const extension = tokens.at(-1)?.part === '.' ? SPOKEN_EXTENSIONS.get(part ?? '') : undefined;
     tokens.push({
       part,
