@@ -44,7 +44,11 @@ async function waitForRecovery(state: SimulationState): Promise<void> {
   desktop.start();
   // A half-open socket looks connected until its heartbeat times out.
   for (let quiescentMs = 0; quiescentMs <= HEARTBEAT_TIMEOUT_MS;) {
-    assert(clock.now() < deadline, `no recovery within ${MAX_RECOVERY_MS} ms`);
+    const statuses = devices.map(({ getHost }) => getHost().connection.getState().status).join();
+    assert(
+      clock.now() < deadline,
+      `no recovery within ${MAX_RECOVERY_MS} ms; devices: ${statuses}`,
+    );
     for (const device of devices) decideApproval(state, device);
     await clock.advance(RECOVERY_STEP_MS);
     quiescentMs = isQuiescent(state) ? quiescentMs + RECOVERY_STEP_MS : 0;

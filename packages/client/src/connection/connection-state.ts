@@ -12,7 +12,7 @@ export type ConnectionState =
   | { status: 'refused' }
   /** The companion ended this pairing, and the keys are deleted. Final. */
   | { status: 'revoked' }
-  /** No further attempt is made until `reconnect` or a wake. */
+  /** The next attempt is at `reconnect`, or after 5 minutes. */
   | { status: 'incompatible'; outdatedSide: OutdatedSide };
 
 export function getOutdatedSide(hostVersion: number): OutdatedSide {

@@ -136,18 +136,18 @@ test.each([
   [2, 'app'],
   [0, 'companion'],
 ])(
-  'C5: stops at a companion with envelope v:%i, and names the %s as outdated',
+  'C5: pauses for 5 minutes at a companion with envelope v:%i, and names the %s as outdated',
   async (v, outdatedSide) => {
     const { host, clock, openSocket, mockHost, getState } = await setUpConnection();
     const handleHello = vi.fn(({ respond }) => respond({ error: 'version_mismatch', v }));
     mockHost(handleHello);
     host.reconnect();
-    await clock.advance(600_000);
+    await clock.advance(299_999);
     expect(getState()).toEqual({ status: 'incompatible', outdatedSide });
     expect(handleHello).toHaveBeenCalledOnce();
 
     openSocket.mockReset();
-    host.reconnect();
+    await clock.advance(1);
     await expect.poll(getState).toMatchObject({ status: 'connected' });
   },
 );

@@ -20,6 +20,8 @@ import { startHostSocket, type HostSocket } from './host-socket.ts';
 
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
+/** A version mismatch ends when the companion is updated, and its report is not authenticated. */
+const VERSION_RECHECK_MS = 300_000;
 
 export interface HostConnectionOptions extends PairingKeys {
   listAddresses: () => HostAddress[];
@@ -83,6 +85,7 @@ export function createHostConnection(
         setState(result);
         break;
       case 'incompatible':
+        cancelAttempt = clock.setTimeout(startAttempt, VERSION_RECHECK_MS);
         setState(result);
         break;
       case 'refused':
