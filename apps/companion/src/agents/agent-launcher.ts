@@ -77,6 +77,7 @@ export function createProcessLauncher(processes: ProcessSupervisor): AgentLaunch
 
     async function readOutput(args: string[]): Promise<string> {
       const child = await spawnProcess(processes, request, args, { timeout: OUTPUT_TIMEOUT_MS });
+      child.stdin.destroy();
       const [output, exit] = await Promise.all([
         text(child.stdout),
         child.exited.finally(child.terminate),

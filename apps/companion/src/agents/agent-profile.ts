@@ -24,8 +24,8 @@ export interface AgentProfile {
   askingModeIds?: string[];
   /** Names of the files and directories that hold the agent's settings, such as its allow rules. */
   settingsNames?: string[];
-  /** Matches message chunks that are protocol details and not part of a reply. */
-  hiddenChunkPattern?: RegExp;
+  /** Removes protocol details from a message chunk. An empty result drops the chunk. */
+  normalizeChunk?: (text: string) => string;
   /** The tool argument that, when true, applies a reported replacement to every occurrence. */
   replaceAllArgument?: string;
   /** Returns variables to add to the environment of each agent process. */

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { FeatureContext } from '../features/feature-context.ts';
 import { describeError } from '../logging/logger.ts';
 import { resolveLoginEnvironment, type Environment } from './environment.ts';
-import { readBootId, readProcessTable, TREE_TAG_VARIABLE } from './process-table.ts';
+import { findProcess, readBootId, TREE_TAG_VARIABLE } from './process-table.ts';
 import { terminateTrees, type TreeRecord } from './terminate-trees.ts';
 import { createTreeRepository } from './tree-repository.ts';
 import { startWatchdog } from './watchdog.ts';
@@ -53,10 +53,10 @@ export function registerProcesses(context: FeatureContext): ProcessSupervisor {
   }
 
   async function identifyRoot(record: TreeRecord, pid: number): Promise<void> {
-    const table = await readProcessTable(environment);
-    record.root =
-      table.find((entry) => entry.pid === pid && entry.parentPid === process.pid) ?? null;
-    if (record.root) repository.saveRoot(record.tag, record.root);
+    const entry = await findProcess(pid, environment);
+    if (entry?.parentPid !== process.pid) return;
+    record.root = entry;
+    repository.saveRoot(record.tag, entry);
   }
 
   async function createProcessTree(sessionId: string | null): Promise<ProcessTree> {
@@ -89,6 +89,7 @@ export function registerProcesses(context: FeatureContext): ProcessSupervisor {
     await Promise.all(trees.map((tree) => tree.terminate()));
   }
 
+  if (repository.hasTrees()) supervision = startSupervision();
   eventLog.subscribe((event) => {
     if (event.type === 'session.removed') void terminateSessionTrees(event.sessionId);
   });

@@ -34,21 +34,18 @@ function readProcFile(path: string): Promise<string> {
   return readFile(`/proc/${path}`, 'latin1').catch(() => '');
 }
 
+async function readLinuxEntry(pid: number): Promise<ProcessEntry | undefined> {
+  const stat = await readProcFile(`${pid}/stat`);
+  // The fields after the command name, starting with field 3 of proc_pid_stat(5).
+  const fields = stat.slice(stat.lastIndexOf(')') + 2).split(' ');
+  if (!stat || fields[0] === 'Z') return undefined;
+  const treeTag = TREE_TAG_PATTERN.exec(await readProcFile(`${pid}/environ`))?.[1];
+  return { pid, parentPid: Number(fields[1]), startTime: Number(fields[19]), treeTag };
+}
+
 async function readLinuxTable(): Promise<ProcessEntry[]> {
-  const pids = (await readdir('/proc')).filter((name) => /^\d+$/.test(name));
-  const entries = pids.map(async (pid) => {
-    const stat = await readProcFile(`${pid}/stat`);
-    // The fields after the command name, starting with field 3 of proc_pid_stat(5).
-    const fields = stat.slice(stat.lastIndexOf(')') + 2).split(' ');
-    if (!stat || fields[0] === 'Z') return [];
-    return {
-      pid: Number(pid),
-      parentPid: Number(fields[1]),
-      startTime: Number(fields[19]),
-      treeTag: TREE_TAG_PATTERN.exec(await readProcFile(`${pid}/environ`))?.[1],
-    };
-  });
-  return (await Promise.all(entries)).flat();
+  const pids = (await readdir('/proc')).map(Number).filter(Number.isInteger);
+  return (await Promise.all(pids.map(readLinuxEntry))).filter((entry) => entry !== undefined);
 }
 
 /** Parses the columns `pid`, `ppid`, `state`, `lstart` (in UTC) and `command` of BSD `ps -E`. */
@@ -89,6 +86,14 @@ async function readWindowsTable(environment: Environment): Promise<ProcessEntry[
 export function readProcessTable(environment: Environment): Promise<ProcessEntry[]> {
   if (process.platform === 'linux') return readLinuxTable();
   return process.platform === 'win32' ? readWindowsTable(environment) : readMacTable();
+}
+
+export async function findProcess(
+  pid: number,
+  environment: Environment,
+): Promise<ProcessEntry | undefined> {
+  if (process.platform === 'linux') return readLinuxEntry(pid);
+  return (await readProcessTable(environment)).find((entry) => entry.pid === pid);
 }
 
 /** Linux counts `startTime` from boot, so it identifies a process only together with this id. */

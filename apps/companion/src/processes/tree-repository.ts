@@ -4,6 +4,7 @@ import type { TreeRecord } from './terminate-trees.ts';
 
 export interface TreeRepository {
   listTrees: (bootId: string) => (TreeRecord & { runId: string })[];
+  hasTrees: () => boolean;
   insertTree: (tag: string, runId: string, bootId: string) => void;
   saveRoot: (tag: string, root: ProcessIdentity) => void;
   deleteTree: (tag: string) => void;
@@ -36,6 +37,7 @@ export function createTreeRepository(database: Database): TreeRepository {
         ...tree,
         root: pid === null || startTime === null ? null : { pid, startTime },
       })),
+    hasTrees: () => database.prepare('SELECT 1 FROM process_trees').get() !== undefined,
     insertTree: (tag, runId, bootId) => void insert.run(tag, runId, bootId),
     saveRoot: (tag, root) => void updateRoot.run(root.pid, root.startTime, tag),
     deleteTree: (tag) => void deleteByTag.run(tag),

@@ -83,7 +83,9 @@ export function mergeToolCall(
   const paths = [...changes, ...(update.locations ?? [])].map(({ path }) => resolve(workDir, path));
   const text = content
     .flatMap((item) => (item?.type === 'content' ? (item.content.text ?? []) : []))
-    .join('\n');
+    .join('\n')
+    // Output is displayed literally, so a Markdown fence around all of it is removed.
+    .replace(/^(`{3,})\w*\n(.*)\n\1\n?$/s, '$2');
   const outputDelta = update._meta?.terminal_output_delta?.data ?? '';
   return {
     id: toolCall.id,

@@ -64,19 +64,27 @@ export function createUpdateDecoder(
   random: RandomSource,
 ): UpdateDecoder {
   const toolCalls = new Map<string, ToolCall>();
+  // Ids with a common prefix are adjacent in an index, so a batch of them changes few pages.
+  const idPrefix = createUuid(random);
+  let toolCallCount = 0;
   let lastMessageId: string | undefined;
 
   function updateToolCall(update: ToolCallUpdate): ToolCallChange {
     const previous = toolCalls.get(update.toolCallId);
-    const toolCall = mergeToolCall(previous ?? createToolCall(createUuid(random)), update, workDir);
+    const toolCall = mergeToolCall(
+      previous ?? createToolCall(`${idPrefix}-${toolCallCount++}`),
+      update,
+      workDir,
+    );
     toolCalls.set(update.toolCallId, toolCall);
     return { type: 'toolCall', toolCall, startsMessage: !previous };
   }
 
   function decodeChunk(role: 'user' | 'agent', update: unknown): AgentUpdate | undefined {
     const chunk = chunkSchema.safeParse(update).data;
-    const text = chunk?.content.text;
-    if (!text || profile.hiddenChunkPattern?.test(text)) return undefined;
+    if (!chunk?.content.text) return undefined;
+    const text = profile.normalizeChunk?.(chunk.content.text) ?? chunk.content.text;
+    if (text === '') return undefined;
     const messageId = chunk.messageId ?? lastMessageId;
     const startsMessage = messageId !== lastMessageId;
     lastMessageId = messageId;

@@ -11,6 +11,9 @@ export const codexProfile: AgentProfile = {
   signInCommand: 'codex login',
   askingModeIds: ['read-only'],
   settingsNames: ['.codex'],
+  // The provider's error response arrives as a chunk of JSON.
+  normalizeChunk: (text) =>
+    text.replace(/^\{\s*"error":\s*\{\s*"message":\s*"([^"]+)".*\}\n\n$/s, '$1'),
   // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.
   getVariables: ({ cliPath }) => (cliPath ? { CODEX_PATH: cliPath } : {}),
 };

@@ -11,5 +11,5 @@ export const geminiProfile: AgentProfile = {
   memoryFileName: 'GEMINI.md',
   askingModeIds: ['default', 'plan'],
   settingsNames: ['.gemini'],
-  hiddenChunkPattern: /^\[MODE_UPDATE\] \w+$/,
+  normalizeChunk: (text) => text.replace(/^\[MODE_UPDATE\] \w+$/, ''),
 };

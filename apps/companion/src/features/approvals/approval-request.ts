@@ -35,6 +35,7 @@ export function describeToolCall(
     const command = (commandLine ?? title).replace(SHELL_WRAPPER_PATTERN, '$1');
     return { sessionId: session.id, kind: 'command', title, command, workDir };
   }
-  const command = hasArguments ? JSON.stringify(input, null, 2) : output;
+  // The content of a request to leave plan mode is the plan.
+  const command = hasArguments && kind !== 'switch_mode' ? JSON.stringify(input, null, 2) : output;
   return { sessionId: session.id, kind: 'tool', title, command: command || null };
 }

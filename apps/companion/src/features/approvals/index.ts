@@ -47,7 +47,7 @@ export function registerApprovals(
   dependencies: ApprovalDependencies,
 ): ApprovalService {
   const { storage, eventLog, commands } = context;
-  const { agents, sessions, agentPool, prompts } = dependencies;
+  const { agents, agentPool, prompts } = dependencies;
   const store = createApprovalStore(context, dependencies);
   const writeWithRetry = createRetryingWriter(context);
   const requesters = new Map<string, Requester>();

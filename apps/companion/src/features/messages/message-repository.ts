@@ -3,8 +3,8 @@ import type { Storage } from '../../storage/storage.ts';
 
 /** The last message of a session. */
 export interface TimelineEnd extends Pick<Message, 'id' | 'position' | 'createdAt'> {
-  /** The length of the text so far if it is a streaming reply, otherwise `null`. */
-  streamedLength: number | null;
+  /** The length of the text so far if it is a streaming reply, otherwise 0. */
+  streamedLength: number;
 }
 
 export interface MessageRepository {
@@ -39,8 +39,9 @@ export function createMessageRepository(storage: Storage): MessageRepository {
   storage.applyMigrations(import.meta.dirname);
   const { database } = storage;
   const selectById = database.prepare<[string], MessageRow>(`${SELECT_MESSAGES} WHERE id = ?`);
+  // A unary plus keeps SQLite from planning a query again for each bound value.
   const selectBefore = database.prepare<[string, number], MessageRow>(
-    `${SELECT_MESSAGES} WHERE session_id = ? AND position < ? ORDER BY position DESC`,
+    `${SELECT_MESSAGES} WHERE session_id = +? AND position < +? ORDER BY position DESC`,
   );
   const selectOpen = database.prepare<[string | null], MessageRow>(
     `${SELECT_MESSAGES} INDEXED BY unindexed_messages
@@ -48,8 +49,8 @@ export function createMessageRepository(storage: Storage): MessageRepository {
   );
   const selectEnd = database.prepare<[string], TimelineEnd>(
     `SELECT id, position, created_at AS createdAt,
-       (SELECT max(end_offset) FROM reply_chunks WHERE message_id = id) AS streamedLength
-     FROM messages WHERE session_id = ? ORDER BY position DESC LIMIT 1`,
+       ifnull((SELECT max(end_offset) FROM reply_chunks WHERE message_id = id), 0) AS streamedLength
+     FROM messages WHERE session_id = +? ORDER BY position DESC LIMIT 1`,
   );
   const insert = database.prepare<[MessageRow, string]>(
     `INSERT INTO messages

@@ -1,10 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
-import { createUuid, type Message } from '@voice-coding/protocol';
+import type { Message } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
-import type { MessageRepository } from './message-repository.ts';
+import type { MessageRepository, TimelineEnd } from './message-repository.ts';
 
 export type MessageDraft = Pick<Message, 'id' | 'sessionId' | 'role' | 'text' | 'detail'> &
   Partial<Pick<Message, 'imageRef' | 'spoken'>>;
+
+interface ReplyChunk {
+  sessionId: string;
+  text: string;
+  isComplete: boolean;
+}
 
 /** Stores and publishes messages. Only the last message of a session can be a streaming reply. */
 export interface Timeline {
@@ -14,52 +20,40 @@ export interface Timeline {
   appendReplyText: (sessionId: string, text: string, isComplete: boolean) => void;
 }
 
+const getNextPosition = (end: TimelineEnd | undefined): number => (end ? end.position + 1 : 0);
+
 export function createTimeline(
-  { eventLog, clock, random }: FeatureContext,
+  { eventLog, clock }: FeatureContext,
   repository: MessageRepository,
 ): Timeline {
-  function insertMessage(draft: MessageDraft, lastPosition = -1): Message {
+  function insertMessage(draft: MessageDraft, position: number): Message {
+    const { id, sessionId, role, text, imageRef = null, spoken = false, detail } = draft;
     const message = {
-      imageRef: null,
-      spoken: false,
-      ...draft,
-      position: lastPosition + 1,
+      id,
+      sessionId,
+      position,
+      role,
+      text,
+      imageRef,
+      spoken,
       createdAt: clock.now(),
+      detail,
     };
     repository.insertMessage(message);
     return message;
   }
 
-  function appendReplyText(
-    sessionId: string,
-    text: string,
-    isComplete: boolean,
-    end = repository.findTimelineEnd(sessionId),
+  function publishChunk(
+    reply: Omit<TimelineEnd, 'streamedLength'>,
+    offset: number,
+    chunk: ReplyChunk,
   ): void {
-    const offset = end?.streamedLength ?? 0;
-    const streamingReply = offset > 0 ? end : undefined;
-    if (!streamingReply && text === '') return;
-    const { id, position, createdAt } =
-      streamingReply ??
-      insertMessage(
-        {
-          id: createUuid(random),
-          sessionId,
-          role: 'agent',
-          text: isComplete ? text : '',
-          detail: { kind: 'reply', isComplete },
-        },
-        end?.position,
-      );
-    // A reply that arrives whole needs no chunk.
-    if (streamingReply || !isComplete) {
-      if (text !== '') repository.insertChunk(id, offset + text.length, text);
-      if (isComplete) repository.completeReply(id);
-    }
+    const { id: messageId, position, createdAt } = reply;
+    const { sessionId, text, isComplete } = chunk;
     eventLog.publish({
       type: 'agent.message',
       sessionId,
-      messageId: id,
+      messageId,
       position,
       createdAt,
       offset,
@@ -68,10 +62,36 @@ export function createTimeline(
     });
   }
 
+  function startReply(position: number, chunk: ReplyChunk): void {
+    const { sessionId, text, isComplete } = chunk;
+    const id = `${sessionId}-${position}`;
+    const detail = { kind: 'reply', isComplete } as const;
+    const reply = insertMessage(
+      { id, sessionId, role: 'agent', text: isComplete ? text : '', detail },
+      position,
+    );
+    if (!isComplete) repository.insertChunk(id, text.length, text);
+    publishChunk(reply, 0, chunk);
+  }
+
+  function extendReply(reply: TimelineEnd, chunk: ReplyChunk): void {
+    const { text, isComplete } = chunk;
+    if (text !== '') repository.insertChunk(reply.id, reply.streamedLength + text.length, text);
+    if (isComplete) repository.completeReply(reply.id);
+    publishChunk(reply, reply.streamedLength, chunk);
+  }
+
+  function appendReplyText(sessionId: string, text: string, isComplete: boolean): void {
+    const end = repository.findTimelineEnd(sessionId);
+    if (end?.streamedLength) extendReply(end, { sessionId, text, isComplete });
+    else if (text !== '') startReply(getNextPosition(end), { sessionId, text, isComplete });
+  }
+
   function appendMessage(draft: MessageDraft): Message {
-    const end = repository.findTimelineEnd(draft.sessionId);
-    appendReplyText(draft.sessionId, '', true, end);
-    return insertMessage(draft, end?.position);
+    const { sessionId } = draft;
+    const end = repository.findTimelineEnd(sessionId);
+    if (end?.streamedLength) extendReply(end, { sessionId, text: '', isComplete: true });
+    return insertMessage(draft, getNextPosition(end));
   }
 
   function saveMessage(draft: MessageDraft): void {

@@ -31,8 +31,9 @@ export function createPromptRepository(storage: Storage): PromptRepository {
   storage.applyMigrations(import.meta.dirname);
   const { database } = storage;
   const selectById = database.prepare<[string], PromptRow>(`${SELECT_PROMPTS} WHERE id = ?`);
+  // A unary plus keeps SQLite from planning a query again for each bound value.
   const selectBySession = database.prepare<[string, string], PromptRow>(
-    `${SELECT_PROMPTS} WHERE session_id = ? AND state = ? ORDER BY author = 'user', queue_order`,
+    `${SELECT_PROMPTS} WHERE session_id = +? AND state = +? ORDER BY author = 'user', queue_order`,
   );
   const selectSessionIds = database
     .prepare<[string], string>('SELECT DISTINCT session_id FROM prompts WHERE state = ?')

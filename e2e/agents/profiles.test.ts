@@ -1,0 +1,110 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { startAgentSession } from './agent-session.ts';
+import { callTool, writeSettings } from './setups/agent-setup.ts';
+import { claudeSetup } from './setups/claude.ts';
+import { codexSetup } from './setups/codex.ts';
+import { geminiSetup } from './setups/gemini.ts';
+import { opencodeSetup } from './setups/opencode.ts';
+
+test.each([claudeSetup, codexSetup, geminiSetup])('$agentId says how to sign in', async (setup) => {
+  const { session } = await startAgentSession({ ...setup, configureAgent: () => ({}) });
+
+  await expect(session.runTurn('hello')).rejects.toThrow(
+    `Sign in on your desktop with "${setup.agentId}`,
+  );
+});
+
+test.each([claudeSetup, codexSetup, geminiSetup, opencodeSetup])(
+  '$agentId reports a provider error without JSON',
+  async (setup) => {
+    const { model, session } = await startAgentSession(setup);
+    model.enqueueResponses(
+      ...Array(50).fill({ error: { message: 'The model is retired' }, status: 400 }),
+    );
+
+    await session.sendMessage('hello');
+    await session.waitForStatus('error');
+
+    const texts = (await session.listMessages()).map(({ text }) => text);
+    expect(texts.join(' ')).toMatch(/^[^{]*The model is retired[^}]*$/);
+  },
+);
+
+test.each([
+  {
+    ...claudeSetup,
+    path: '.claude/settings.json',
+    settings: { permissions: { allow: ['Bash(touch allowed.txt)'], defaultMode: 'acceptEdits' } },
+  },
+  {
+    ...opencodeSetup,
+    path: '.config/opencode/opencode.json',
+    settings: { permission: { bash: { 'touch allowed*': 'allow' } } },
+  },
+])(
+  "$agentId applies the user's allow rules and asks for the rest",
+  async ({ path, settings, ...setup }) => {
+    const { model, companion, session } = await startAgentSession({
+      ...setup,
+      configureAgent(homeDirectory, modelUrl) {
+        writeSettings(join(homeDirectory, path), JSON.stringify(settings));
+        return setup.configureAgent(homeDirectory, modelUrl);
+      },
+    });
+    model.enqueueResponses(
+      setup.runCommand('touch allowed.txt'),
+      setup.runCommand('touch other.txt'),
+    );
+
+    await session.sendMessage('create the files');
+
+    expect((await session.waitForApproval()).command).toBe('touch other.txt');
+    expect(existsSync(join(companion.projectDirectory, 'allowed.txt'))).toBe(true);
+  },
+);
+
+test('claude asks a question and receives a free-text answer', async () => {
+  const { model, session } = await startAgentSession(claudeSetup);
+  const options = ['SQLite', 'PostgreSQL'].map((label) => ({ label, description: label }));
+  const questions = [
+    { question: 'Which database?', header: 'Database', options, multiSelect: false },
+  ];
+  model.enqueueResponses(callTool('AskUserQuestion', { questions }));
+  await session.sendMessage('add storage');
+
+  const { id, fields } = await session.waitForQuestion();
+  await session.request('question.answer', { id, answers: { [fields[0].name]: ['DuckDB'] } });
+
+  await session.waitForStatus('finished');
+  expect(fields).toMatchObject([{ text: 'Which database?', options, allowsFreeText: true }]);
+  expect(model.requestBodies.at(-1)).toContain('DuckDB');
+});
+
+test('claude still asks after its plan is approved', async () => {
+  const { model, session, requestEdit } = await startAgentSession(claudeSetup);
+  await session.request('controls.setMode', { sessionId: session.sessionId, modeId: 'plan' });
+  model.enqueueResponses({ content: 'I will edit the notes.', ...callTool('ExitPlanMode', {}) });
+  await requestEdit();
+
+  expect(await session.decideApproval(true)).toMatchObject({ kind: 'tool' });
+
+  expect((await session.waitForApproval()).filePath).toBe('notes.txt');
+  expect(session.getControls()).toMatchObject({ modeId: 'default', asksBeforeActing: true });
+});
+
+test('gemini asks in a directory that the user has not trusted', async () => {
+  const { session, requestEdit } = await startAgentSession({
+    ...geminiSetup,
+    configureAgent: (...args) => ({
+      ...geminiSetup.configureAgent(...args),
+      GEMINI_CLI_TRUST_WORKSPACE: undefined,
+    }),
+  });
+
+  await requestEdit();
+
+  await session.waitForStatus('awaitingApproval');
+  expect((await session.waitForApproval()).filePath).toBe('notes.txt');
+});
