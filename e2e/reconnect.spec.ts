@@ -1,0 +1,123 @@
+import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
+import { test as baseTest, expect } from './fixtures/index.ts';
+
+/** The page loads from the web listener, and its socket passes through `tcpProxy` to the device listener. */
+const test = baseTest.extend({
+  async tcpProxy({ companion }, use) {
+    const tcpProxy = await startTcpProxy(companion.port);
+    await use(tcpProxy);
+    await tcpProxy.close();
+  },
+  async pairedPage({ page, companion, tcpProxy }, use) {
+    await page.goto(`/pair?host=127.0.0.1:${tcpProxy.port}&pin=${await companion.createPin()}`);
+    await page.getByRole('button', { name: 'Pair', exact: true }).click();
+    await expect(page.getByRole('heading', { name: 'Projects', exact: true })).toBeVisible();
+    await use(page);
+  },
+  banner: ({ page }, use) => use(page.getByRole('alert').getByText('Reconnecting…')),
+});
+
+test.beforeEach(async ({ page, session }) => {
+  await expect(page.getByText('No messages yet'), `${session.label} is loaded`).toBeVisible();
+});
+
+test('acceptance 11: messages queued offline are delivered in order after the reconnect', async ({
+  chat,
+  companion,
+  tcpProxy,
+  banner,
+}) => {
+  const texts = ['one', 'two', 'three'];
+  tcpProxy.cut();
+  await expect(banner).toBeVisible();
+  for (const text of texts) await chat.sendMessage(text);
+  await expect(chat.getBubbles('You').getByText('Waiting for connection')).toHaveCount(3);
+  expect(companion.agent.getPromptTexts()).toEqual([]);
+
+  tcpProxy.restore();
+  await expect(banner).toBeHidden();
+  await expect(chat.getBubbles('Agent')).toHaveCount(3);
+  expect(await chat.getBubbleTexts('You')).toEqual(texts);
+  expect(companion.agent.getPromptTexts()).toEqual(texts);
+});
+
+test('C1: a reply that continues offline appears once, in order', async ({
+  page,
+  session,
+  chat,
+  speech,
+  companion,
+  tcpProxy,
+  banner,
+}) => {
+  const texts = Array.from({ length: 10 }, (_, index) => `part ${index + 1}`);
+  const replies = texts.map((text) => ({ type: 'reply', text }));
+  companion.agent.setScript('', replies.toSpliced(3, 0, { type: 'wait' }));
+  const { host } = await companion.pairClient();
+  await chat.sendMessage('count');
+  await expect(chat.getBubbles('Agent')).toHaveCount(3);
+
+  tcpProxy.cut();
+  await expect(banner).toBeVisible();
+  companion.agent.releaseGate();
+  await expect.poll(() => host.stores.sessions.getState().get(session.id).status).toBe('finished');
+  tcpProxy.restore();
+
+  await expect.poll(() => chat.getBubbleTexts('Agent')).toEqual(texts);
+  await expect(page.getByText('Finished', { exact: true })).toBeVisible();
+  const spokenParts = (await speech.getSpokenTexts()).filter((text) => text.startsWith('part'));
+  expect(spokenParts).toContain('part 1');
+  expect(spokenParts).toEqual([...new Set(spokenParts)]);
+});
+
+test('C2: 20 queued messages survive a relaunch, and the 21st is refused', async ({
+  page,
+  chat,
+  companion,
+  tcpProxy,
+  banner,
+}) => {
+  test.slow();
+  const texts = Array.from({ length: 20 }, (_, index) => `message ${index + 1}`);
+  tcpProxy.cut();
+  await companion.stop();
+  await expect(banner).toBeVisible();
+  for (const text of [...texts, 'message 21']) await chat.sendMessage(text);
+  await expect(page.getByText('20 messages are already waiting')).toBeVisible();
+  await expect(chat.input).toHaveValue('message 21');
+
+  // The companion serves the page again, while the proxy still keeps the socket from it.
+  await companion.start();
+  await page.reload();
+  await expect(chat.getBubbles('You')).toContainText(texts);
+  await expect(page.getByText('message 20', { exact: true })).toBeInViewport();
+  await expect(chat.input).toHaveValue('message 21');
+
+  tcpProxy.restore();
+  await expect(chat.getBubbles('Agent').getByText('You said: message 20')).toBeInViewport();
+  expect(companion.agent.getPromptTexts()).toEqual(texts);
+});
+
+test('C3b: Retry after a lost ack delivers the message once', async ({
+  page,
+  chat,
+  companion,
+  tcpProxy,
+}) => {
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  tcpProxy.blackhole('toClient');
+  await chat.sendMessage('run the tests');
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['run the tests']);
+
+  await page.clock.fastForward(10_000);
+  await expect(chat.getBubbles('You')).toContainText('Not delivered');
+  await chat.getBubbles('You').getByRole('button', { name: 'Retry' }).click();
+  tcpProxy.restore();
+  await page.clock.fastForward(30_000);
+
+  await expect(chat.getBubbles('Agent')).toHaveText(['You said: run the tests']);
+  await expect(chat.getBubbles('You')).toHaveText(['run the tests']);
+  expect(companion.agent.getPromptTexts()).toEqual(['run the tests']);
+});
