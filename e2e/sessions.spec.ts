@@ -2,6 +2,9 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, openSession, TABLET_VIEWPORT, test } from './fixtures/index.ts';
 
+const FINISHED_READ = /, Finished, [^,]+$/;
+const FINISHED_UNREAD = /, Finished, [^,]+, unread$/;
+
 const getRow = (page, label) => page.getByRole('button', { name: new RegExp(`^${label},`) });
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 const openProject = (page, companion) => getRow(page, companion.project.name).click();
@@ -143,8 +146,8 @@ test('reading a session on one device clears its bell on the other', async ({
   await openSession(tablet, companion, session);
   await companion.request('user.message', { sessionId: background.id, text: 'hello' });
   await companion.request('user.message', { sessionId: session.id, text: 'hello' });
-  await expect(getRow(tablet, 'Tests')).toHaveAccessibleName('Tests, Finished, unread');
-  await expect(getRow(tablet, session.label)).toHaveAccessibleName(`${session.label}, Finished`);
+  await expect(getRow(tablet, 'Tests')).toHaveAccessibleName(FINISHED_UNREAD);
+  await expect(getRow(tablet, session.label)).toHaveAccessibleName(FINISHED_READ);
   await expect(page.getByRole('img', { name: 'Another session is unread' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Sessions' }).click();
@@ -152,7 +155,7 @@ test('reading a session on one device clears its bell on the other', async ({
 
   await expect(getHeading(page, 'Tests')).toBeVisible();
   await expect(page).toHaveURL(new RegExp(`/sessions/${background.id}$`));
-  await expect(getRow(tablet, 'Tests')).toHaveAccessibleName('Tests, Finished');
+  await expect(getRow(tablet, 'Tests')).toHaveAccessibleName(FINISHED_READ);
 });
 
 test('an unattended desktop window leaves the bell until the next input', async ({
@@ -166,9 +169,32 @@ test('an unattended desktop window leaves the bell until the next input', async 
   await page.clock.setSystemTime(Date.now() + 120_000);
 
   await companion.request('user.message', { sessionId: session.id, text: 'hello' });
-  await expect(getRow(page, 'Parser')).toHaveAccessibleName('Parser, Finished, unread');
+  await expect(getRow(page, 'Parser')).toHaveAccessibleName(FINISHED_UNREAD);
   expect(await listSessions(companion)).toMatchObject([{ unread: true }]);
 
   await page.keyboard.press('Shift');
-  await expect(getRow(page, 'Parser')).toHaveAccessibleName('Parser, Finished');
+  await expect(getRow(page, 'Parser')).toHaveAccessibleName(FINISHED_READ);
+});
+
+test('a session opened from Search replaces the earlier session screen', async ({
+  page,
+  companion,
+  session,
+}) => {
+  const other = await companion.createSession('Docs');
+  await companion.request('user.message', { sessionId: other.id, text: 'changelog' });
+  await page.getByRole('button', { name: 'Sessions' }).click();
+  await page.getByRole('button', { name: 'More', exact: true }).click();
+  await page.getByRole('menuitem', { name: 'Search' }).click();
+  await page.getByLabel('Search messages').fill('changelog');
+
+  await page
+    .getByRole('button', { name: /changelog/ })
+    .first()
+    .click();
+
+  await expect(getHeading(page, 'Docs')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: session.label, exact: true, includeHidden: true }),
+  ).toHaveCount(0);
 });

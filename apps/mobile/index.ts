@@ -4,9 +4,11 @@ import 'react-native-get-random-values';
 
 import { registerRootComponent } from 'expo';
 import { createPlatformServices } from './src/platform/platform-services.ts';
+import { registerServiceWorker } from './src/platform/service-worker.ts';
 import { createSpeechEngines } from './src/platform/speech/speech-engines';
 import { createRootComponent } from './src/root-component.tsx';
 
 registerRootComponent(
   createRootComponent({ ...createPlatformServices(), speech: createSpeechEngines() }),
 );
+registerServiceWorker();

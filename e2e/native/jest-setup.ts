@@ -5,7 +5,11 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // `require.context` exists only under Metro.
 jest.mock('../../apps/mobile/src/route-context.ts', () => ({
-  routeContext: jest.requireActual('expo-router/testing-library').getMockContext('src/app'),
+  routeContext: jest
+    .requireActual<{ getMockContext: (directory: string) => unknown }>(
+      'expo-router/testing-library',
+    )
+    .getMockContext('src/app'),
 }));
 
 // These packages load native code that jest-expo does not mock.

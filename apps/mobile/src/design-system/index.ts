@@ -2,7 +2,7 @@ export { Banner } from './banner.tsx';
 export { ButtonRow } from './button-row.tsx';
 export { Button } from './button.tsx';
 export { Card, Divider, Section } from './card.tsx';
-export { applyOpacity, type ColorName, type Colors } from './colors.ts';
+export { applyOpacity, type ColorName } from './colors.ts';
 export { ConfirmDialog } from './confirm-dialog.tsx';
 export { Drawer } from './drawer.tsx';
 export { ErrorBoundary } from './error-boundary.tsx';

@@ -7,6 +7,16 @@ import { Text } from './text.tsx';
 import { createStyles, radius, spacing } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
+export const ROW_STYLE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  paddingHorizontal: spacing.lg,
+  paddingVertical: spacing.md,
+  borderRadius: radius.panel,
+  outlineOffset: -2,
+} as const;
+
 interface ListRowProps {
   title: string;
   /** Defaults to `title`. Set it when `subtitle` or `accessory` carries state. */
@@ -79,16 +89,7 @@ export function ListRow({
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   selected: { backgroundColor: applyOpacity(colors.accent, 0.1) },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.panel,
-    outlineOffset: -2,
-  },
+  content: { ...ROW_STYLE, flex: 1 },
   text: { flex: 1, gap: 2 },
   actions: {
     flexDirection: 'row',

@@ -28,6 +28,8 @@ export function Screen({ header, layout = 'scroll', children }: ScreenProps): Re
           <View style={column}>{header}</View>
           {layout === 'scroll' ? (
             <ScrollView
+              // Lets the keyboard scroll a screen that has no controls.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[column, styles.scrollContent]}
             >

@@ -76,8 +76,8 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   well: { overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.inset },
-  segments: { flexGrow: 1 },
-  segment: { flexGrow: 1, padding: 3, borderRadius: radius.full, outlineOffset: -2 },
+  segments: { flexGrow: 1, paddingHorizontal: 3 },
+  segment: { flexGrow: 1, paddingVertical: 3, borderRadius: radius.full, outlineOffset: -2 },
   thumb: {
     flexGrow: 1,
     alignItems: 'center',

@@ -17,7 +17,7 @@ export function SlideIn({ from, style, children }: SlideInProps): ReactNode {
     Animated.timing(offset, {
       toValue: 0,
       duration: DURATION_MS,
-      easing: Easing.out(Easing.cubic),
+      easing: Easing.out(Easing.poly(3)),
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [offset]);

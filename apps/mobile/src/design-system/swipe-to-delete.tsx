@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Platform, View, type ViewStyle } from 'react-native';
+import { Animated, PanResponder, Platform, View } from 'react-native';
 import { Icon } from './icon.tsx';
 import { createStyles, spacing } from './theme.ts';
 
@@ -59,8 +59,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container:
-    Platform.OS === 'web' ? ({ touchAction: 'pan-y', userSelect: 'none' } as ViewStyle) : {},
+  container: Platform.OS === 'web' ? { touchAction: 'pan-y', userSelect: 'none' } : {},
   underlay: {
     position: 'absolute',
     inset: 0,

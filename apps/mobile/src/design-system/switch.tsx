@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ROW_STYLE } from './list-row.tsx';
 import { Text } from './text.tsx';
-import { createStyles, radius, spacing } from './theme.ts';
+import { createStyles, radius } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 interface SwitchProps {
@@ -49,15 +50,7 @@ export function Switch({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.panel,
-    outlineOffset: -2,
-  },
+  row: ROW_STYLE,
   text: { flex: 1, gap: 2 },
   track: {
     width: 46,

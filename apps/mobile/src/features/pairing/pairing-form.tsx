@@ -53,7 +53,7 @@ export function PairingForm({ initialAddress, initialPin }: PairingFormProps): R
         isCode
         inputMode="url"
         enterKeyHint="next"
-        blurOnSubmit={false}
+        submitBehavior="submit"
         onSubmitEditing={() => pinField.current?.focus()}
       />
       <TextField

@@ -1,6 +1,9 @@
 /** Fits the five tabs and the maximize button. */
 export const MIN_PANEL_WIDTH = 360;
-const MIN_STACKED_PANEL_HEIGHT = 340;
+/** Fits the tabs, the voice indicator and the composer. */
+const MIN_PANEL_HEIGHT = 280;
+/** Leaves room for messages as well. */
+const MIN_STACKED_PANEL_HEIGHT = 390;
 
 type Percentage = `${number}%`;
 export type PanelBounds = Record<'left' | 'top' | 'width' | 'height', Percentage>;
@@ -29,5 +32,8 @@ export function computePanelGrid(panelCount: number, availableWidth: number): Pa
       height: `${100 / rowCount}%`,
     };
   });
-  return { bounds, minHeight: stackedCount > 1 ? stackedCount * MIN_STACKED_PANEL_HEIGHT : 0 };
+  return {
+    bounds,
+    minHeight: stackedCount > 1 ? stackedCount * MIN_STACKED_PANEL_HEIGHT : MIN_PANEL_HEIGHT,
+  };
 }

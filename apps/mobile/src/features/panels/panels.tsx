@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, scaleWithFontSize, spacing } from '../../design-system/index.ts';
 import { useSessionScope } from '../../services/index.ts';
@@ -22,15 +22,10 @@ export function Panels({ availableWidth, isScreenVisible }: PanelsProps): ReactN
   const [tabBarHeight, setTabBarHeight] = useState(MIN_TOUCH_SIZE);
   const visiblePanels = getVisiblePanels(sessionLayout);
   const visibleTabs = visiblePanels.map((panelIndex) => sessionLayout.tabs[panelIndex]);
-  const panelCount = visiblePanels.length;
-  const { bounds, minHeight } = useMemo(
-    () => computePanelGrid(panelCount, availableWidth),
-    [panelCount, availableWidth],
-  );
+  const { bounds, minHeight } = computePanelGrid(visiblePanels.length, availableWidth);
 
   return (
     <ScrollView
-      scrollEnabled={minHeight > 0}
       bounces={false}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.scrollContent}

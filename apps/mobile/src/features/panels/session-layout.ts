@@ -4,7 +4,6 @@ export const TABS = ['chat', 'diff', 'terminal', 'browser', 'memory'] as const;
 export type Tab = (typeof TABS)[number];
 
 const PANEL_INDEXES = { single: [0], split2: [0, 1], split3: [0, 1, 2] } as const;
-export type LayoutName = keyof typeof PANEL_INDEXES;
 export type PanelIndex = 0 | 1 | 2;
 
 const tabSchema = z.enum(TABS);

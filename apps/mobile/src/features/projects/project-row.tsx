@@ -12,7 +12,7 @@ export function ProjectRow({ host, project }: HostProject): ReactNode {
   const sessions = useItems(host.stores.sessions, ({ projectId }) => projectId === project.id);
   const indicators = summarizeSessions(sessions, useItems(host.stores.questions));
   const unreadCount = sessions.filter(({ unread }) => unread).length;
-  const descriptions = indicators.map(({ label }) => label);
+  const descriptions = [...indicators.map(({ label }) => label), project.path];
   if (unreadCount > 0) descriptions.push(`${unreadCount} unread`);
 
   return (
@@ -22,14 +22,14 @@ export function ProjectRow({ host, project }: HostProject): ReactNode {
       onPress={() => openProject({ hostId: host.id, projectId: project.id })}
       subtitle={
         <>
-          <Text variant="code" color="textMuted" numberOfLines={1} ellipsizeMode="head">
-            {project.path}
-          </Text>
           <View style={styles.indicators}>
             {indicators.map((indicator) => (
               <StatusIndicator key={indicator.label} {...indicator} />
             ))}
           </View>
+          <Text variant="code" color="textMuted" numberOfLines={1} ellipsizeMode="head">
+            {project.path}
+          </Text>
         </>
       }
       accessory={
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
-    marginTop: spacing.xs,
+    marginBottom: spacing.xs,
   },
   accessory: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -40,6 +40,9 @@ export const SessionRow = memo(function SessionRow({
   const styles = useStyles();
   const { clock } = useServices();
   const indicator = getSessionIndicator(session, useItems(host.stores.questions));
+  const time =
+    session.lastMessageAt === null ? null : formatTimestamp(session.lastMessageAt, clock.now());
+  const nameParts = [session.label, indicator.label, time, session.unread && 'unread'];
   const menuItems = [
     { label: 'Rename', icon: Pencil, onSelect: () => onRename(session) },
     { label: 'Delete', icon: Trash, isDestructive: true, onSelect: () => onDelete(session) },
@@ -49,15 +52,15 @@ export const SessionRow = memo(function SessionRow({
       <SwipeToDelete onDelete={() => onDelete(session)}>
         <ListRow
           title={session.label}
-          accessibilityLabel={`${session.label}, ${indicator.label}${session.unread ? ', unread' : ''}`}
+          accessibilityLabel={nameParts.filter(Boolean).join(', ')}
           isSelected={isSelected}
           onPress={() => onOpen(session)}
           subtitle={
             <View style={styles.details}>
               <StatusIndicator {...indicator} />
-              {session.lastMessageAt !== null && (
+              {time !== null && (
                 <Text variant="caption" color="textMuted">
-                  {formatTimestamp(session.lastMessageAt, clock.now())}
+                  {time}
                 </Text>
               )}
             </View>

@@ -1,0 +1,43 @@
+// Lets the installed web app start while its companion is unreachable.
+/* global self, caches, fetch, AbortSignal, Response */
+
+const CACHE_NAME = 'entry';
+const PAGE_PATH = '/';
+/** A VPN that is off can leave a connection attempt pending instead of refusing it. */
+const PAGE_TIMEOUT_MS = 3000;
+
+/** Replaces the cache's content with `response` and the scripts that it references. */
+async function cacheEntry(response) {
+  const cache = await caches.open(CACHE_NAME);
+  const html = await response.clone().text();
+  if (html === (await (await cache.match(PAGE_PATH))?.text())) return;
+
+  const scriptPaths = [...html.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
+  await cache.addAll(scriptPaths);
+  await cache.put(PAGE_PATH, response);
+  for (const request of await cache.keys()) {
+    const isCurrent = [PAGE_PATH, ...scriptPaths].some((path) => request.url.endsWith(path));
+    if (!isCurrent) await cache.delete(request);
+  }
+}
+
+/** Every route has the same page. The network comes first, so a reachable companion always serves its own build. */
+async function loadPage(event) {
+  const signal = AbortSignal.timeout(PAGE_TIMEOUT_MS);
+  const response = await fetch(PAGE_PATH, { signal }).catch(() => Response.error());
+  if (!response.ok) return (await caches.match(PAGE_PATH)) ?? response;
+  event.waitUntil(cacheEntry(response.clone()));
+  return response;
+}
+
+async function loadScript(request) {
+  return (await caches.match(request)) ?? fetch(request);
+}
+
+self.addEventListener('install', (event) => event.waitUntil(loadPage(event)));
+
+self.addEventListener('fetch', (event) => {
+  const { request } = event;
+  if (request.mode === 'navigate') event.respondWith(loadPage(event));
+  else if (request.destination === 'script') event.respondWith(loadScript(request));
+});
