@@ -17,7 +17,6 @@ interface OverlayProps {
   label: string;
   /** Called for Escape, Android's back button and a press on the backdrop. */
   onClose?: () => void;
-  closesOnBackdropPress?: boolean;
   isDimmed?: boolean;
   /** Positions `children` in the window. */
   style?: StyleProp<ViewStyle>;
@@ -28,17 +27,16 @@ interface OverlayProps {
 export function Overlay({
   label,
   onClose,
-  closesOnBackdropPress = true,
   isDimmed = true,
   style,
   children,
 }: OverlayProps): ReactNode {
-  const onBackdropPress = closesOnBackdropPress ? () => onClose?.() : undefined;
+  const requestClose = (): void => onClose?.();
   // A `Pressable` backdrop would receive the dialog's initial keyboard focus.
   const backdropProps: ViewProps =
     Platform.OS === 'web'
-      ? { onClick: onBackdropPress }
-      : { onStartShouldSetResponder: () => true, onResponderRelease: onBackdropPress };
+      ? { onClick: requestClose }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: requestClose };
   const content = (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <View {...backdropProps} style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]} />
@@ -57,7 +55,7 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => onClose?.()}
+      onRequestClose={requestClose}
     >
       {content}
     </Modal>

@@ -20,8 +20,6 @@ interface SheetProps {
   title: string;
   /** Omit it for a sheet that only its own actions close. */
   onClose?: () => void;
-  /** Ignores presses on the backdrop, so that a stray tap discards no typed text. */
-  hasUnsavedInput?: boolean;
   /** Stays visible below the content, usually a `ButtonRow`. */
   footer?: ReactNode;
   /** Widens the sheet on tablets, for code. */
@@ -35,7 +33,6 @@ interface SheetProps {
 export function Sheet({
   title,
   onClose,
-  hasUnsavedInput = false,
   footer,
   isLarge = false,
   isScrollable = true,
@@ -50,7 +47,6 @@ export function Sheet({
     <Overlay
       label={title}
       onClose={onClose}
-      closesOnBackdropPress={!hasUnsavedInput}
       style={isWideWindow ? styles.centerPosition : bottomPosition}
     >
       <SlideIn

@@ -7,7 +7,7 @@ import {
   type Session,
 } from '@voice-coding/protocol';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, Card, Divider, Sheet, Switch } from '../../design-system/index.ts';
+import { Banner, Button, Card, Divider, FormSheet, Switch } from '../../design-system/index.ts';
 import {
   getErrorText,
   useCommand,
@@ -94,7 +94,7 @@ export function NewSessionSheet({
     </>
   );
   return (
-    <Sheet
+    <FormSheet
       title="New session"
       onClose={onClose}
       hasUnsavedInput={Boolean(typedLabel)}
@@ -131,6 +131,6 @@ export function NewSessionSheet({
           onChange={setSelectedConversation}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button, Sheet } from '../../design-system/index.ts';
+import { Button, FormSheet } from '../../design-system/index.ts';
 import { getLabelError, LabelField } from './label-field.tsx';
 
 interface RenameSheetProps {
@@ -24,7 +24,7 @@ export function RenameSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={`Rename ${subject}`}
       onClose={onClose}
       hasUnsavedInput={label !== initialLabel}
@@ -37,6 +37,6 @@ export function RenameSheet({
         onChange={setLabel}
         onSubmit={submitForm}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { HostAddressError, type Host } from '@voice-coding/client';
 import { formatHostAddress } from '@voice-coding/protocol';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button, Sheet, TextField } from '../../design-system/index.ts';
+import { Button, FormSheet, TextField } from '../../design-system/index.ts';
 import { parseDesktopAddress } from '../pairing/desktop-address.ts';
 
 export function HostAddressSheet({
@@ -27,7 +27,7 @@ export function HostAddressSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title="Edit address"
       onClose={onClose}
       hasUnsavedInput={text !== savedText}
@@ -45,6 +45,6 @@ export function HostAddressSheet({
         onChangeText={setText}
         onSubmitEditing={submitForm}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
