@@ -17,6 +17,7 @@ import { createDemoAgentProfile } from './scripted-agent/profile.ts';
 import { createSampleRepository } from './scripted-agent/sample-repository.ts';
 
 const DEV_PORTS = { port: 7433, webPort: 7434 };
+const PROGRESS_INTERVAL_MS = 10_000;
 
 const { program, context, runProgram } = createCli(
   'dev',
@@ -34,6 +35,15 @@ async function addSampleProject(): Promise<void> {
   if (!existsSync(path)) createSampleRepository(path);
   const { project } = await context.control.request('project.add', { path });
   await context.control.request('session.create', { projectId: project.id, label: 'Demo' });
+}
+
+async function showBuildProgress(build: Promise<void>): Promise<void> {
+  console.error('Building the app. The first build takes a minute or two.');
+  const timer = setInterval(
+    () => console.error(`Still building (${process.uptime().toFixed()} s)`),
+    PROGRESS_INTERVAL_MS,
+  );
+  await build.finally(() => clearInterval(timer));
 }
 
 async function printPairing(): Promise<void> {
@@ -60,7 +70,7 @@ async function runDevCompanion(options: ListenerOptions): Promise<void> {
   handleProcessEvents(server);
 
   if (server.companion.eventLog.readSnapshot().sessions.length === 0) await addSampleProject();
-  await app.startMetro();
+  await showBuildProgress(app.startMetro());
   await printPairing();
   if (options.window && hasDisplay(context.environment)) {
     process.once('exit', await openDesktopWindow(await createVoiceWindowUrl(), context));

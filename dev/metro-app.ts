@@ -34,12 +34,9 @@ export async function createMetroApp(): Promise<MetroApp> {
   return {
     async startMetro() {
       await generateWebAssets(PRODUCTION_WEB_PROJECT);
-      const metro = spawnExpo(PRODUCTION_WEB_PROJECT, [
-        'start',
-        '--localhost',
-        '--port',
-        String(metroAddress.port),
-      ]);
+      const args = ['start', '--localhost', '--port', String(metroAddress.port)];
+      // Unless headless, Expo announces the server over mDNS and downloads a debugger.
+      const metro = spawnExpo(PRODUCTION_WEB_PROJECT, args, { EXPO_UNSTABLE_HEADLESS: '1' });
       let page: Response | undefined;
       while (!page) {
         const exitStatus = metro.exitCode ?? metro.signalCode;

@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { systemClock, type Clock, type Dispose } from '@voice-coding/protocol';
+import { systemClock, type Dispose } from '@voice-coding/protocol';
 import type { Environment } from '../processes/environment.ts';
 import { getInhibitCommand, type InhibitScope } from './inhibit-command.ts';
 import { readPowerSource, type PowerSource } from './power-source.ts';
@@ -27,7 +27,7 @@ function spawnInhibitProcess(scope: InhibitScope, environment: Environment): Dis
 
 export function createSleepInhibitor(
   environment: Environment,
-  clock: Clock = systemClock,
+  clock = systemClock,
   getPowerSource: () => PowerSource = readPowerSource,
 ): SleepInhibitor {
   let inhibition: { scope: InhibitScope; release: Dispose } | null = null;

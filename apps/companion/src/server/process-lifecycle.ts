@@ -1,3 +1,4 @@
+import { setInterval } from 'node:timers';
 import { describeError } from '../logging/logger.ts';
 import type { CompanionServer } from './start-server.ts';
 

@@ -2,6 +2,7 @@ import type { Server as HttpServer, IncomingMessage } from 'node:http';
 import type { Socket as TcpSocket } from 'node:net';
 import {
   createMessageSocket,
+  HANDSHAKE_TIMEOUT_MS,
   MAX_FRAME_BYTES,
   type Clock,
   type Dispose,
@@ -31,6 +32,8 @@ export function attachSocketServer(
   const server = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
+    // Applies to upgrades of other paths, which another listener may answer.
+    destroyUpgradeTimeout: HANDSHAKE_TIMEOUT_MS,
     maxHttpBufferSize: MAX_FRAME_BYTES,
     allowRequest(request, decide) {
       const { socket } = request;

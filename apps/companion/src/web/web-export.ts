@@ -5,22 +5,21 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import type { Environment } from '../processes/environment.ts';
 import { REPOSITORY_DIRECTORY, type WebProject } from './web-project.ts';
 
 const EXPO_VARIABLES = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  // Otherwise the development server announces itself over mDNS and downloads a debugger.
-  EXPO_UNSTABLE_HEADLESS: '1',
   // Expo sets it per command, unless a test runner already has.
   NODE_ENV: undefined,
 };
 
 /** Its output goes to stderr, which keeps stdout free for `--json`. It ends when this process exits. */
-function spawnNode(project: WebProject, args: string[]): ChildProcess {
+function spawnNode(project: WebProject, args: string[], variables?: Environment): ChildProcess {
   const child = spawn(process.execPath, args, {
     cwd: join(REPOSITORY_DIRECTORY, project.directory),
-    env: { ...process.env, ...EXPO_VARIABLES },
+    env: { ...process.env, ...EXPO_VARIABLES, ...variables },
     stdio: ['ignore', process.stderr.fd, process.stderr.fd],
   });
   const killChild = (): void => void child.kill();
@@ -34,11 +33,15 @@ async function waitForSuccess(child: ChildProcess): Promise<void> {
     throw new Error(`${child.spawnargs.join(' ')} exited with ${exitCode ?? signal}`);
 }
 
-export function spawnExpo(project: WebProject, args: string[]): ChildProcess {
+export function spawnExpo(
+  project: WebProject,
+  args: string[],
+  variables?: Environment,
+): ChildProcess {
   const projectRequire = createRequire(
     join(REPOSITORY_DIRECTORY, project.directory, 'package.json'),
   );
-  return spawnNode(project, [projectRequire.resolve('expo/bin/cli'), ...args]);
+  return spawnNode(project, [projectRequire.resolve('expo/bin/cli'), ...args], variables);
 }
 
 export async function generateWebAssets(project: WebProject): Promise<void> {
