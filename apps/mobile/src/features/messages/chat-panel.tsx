@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
 import { PlanChecklist } from '../controls/plan-checklist.tsx';
@@ -9,21 +9,29 @@ import { VoiceBanners } from '../voice/voice-banners.tsx';
 import { VoiceIndicator } from '../voice/voice-indicator.tsx';
 import { Conversation } from './conversation.tsx';
 import { StatusBar } from './status-bar.tsx';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible.ts';
 
 export function ChatPanel(): ReactNode {
+  const [isComposerFocused, setIsComposerFocused] = useState(false);
+  // The on-screen keyboard would otherwise leave no room for the messages.
+  const isCompact = useIsKeyboardVisible() && isComposerFocused;
   return (
     <>
       <StatusBar />
-      <PlanChecklist />
+      {!isCompact && <PlanChecklist />}
       <View style={styles.conversation}>
         <Conversation />
       </View>
       <View style={styles.controls}>
         <PromptQueue />
-        <VoiceBanners />
-        <VoiceIndicator />
-        <Composer />
-        <TerminalDock />
+        {!isCompact && <VoiceBanners />}
+        <VoiceIndicator isCompact={isCompact} />
+        <Composer isFocused={isComposerFocused} onFocusChange={setIsComposerFocused} />
+        {!isCompact && (
+          <View style={styles.dock}>
+            <TerminalDock />
+          </View>
+        )}
       </View>
     </>
   );
@@ -31,7 +39,10 @@ export function ChatPanel(): ReactNode {
 
 const styles = StyleSheet.create({
   conversation: { flex: 1 },
+  // The dock's touch targets already extend beyond its pills.
+  dock: { marginVertical: -spacing.sm },
   controls: {
+    flexShrink: 1,
     alignSelf: 'center',
     gap: spacing.sm,
     width: '100%',

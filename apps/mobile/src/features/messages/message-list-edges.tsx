@@ -3,8 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, spacing, StatusIndicator, Text } from '../../design-system/index.ts';
-import { getErrorText, useItems, useSession, useSessionScope } from '../../services/index.ts';
+import {
+  getErrorText,
+  useCommand,
+  useItems,
+  useSession,
+  useSessionScope,
+} from '../../services/index.ts';
 import { OutboxBubble } from './outbox-bubble.tsx';
+
+/** A prompt among this many latest messages is probably on screen, with its own Retry. */
+const NEARBY_MESSAGE_COUNT = 3;
 
 interface EdgeProps {
   history: MessageHistory;
@@ -31,10 +40,29 @@ export function MessageListFooter({ history }: EdgeProps): ReactNode {
           <StatusIndicator label="Working…" color="accent" />
         </View>
       )}
+      {!hasNewer && status === 'error' && <RetryButton history={history} />}
       {entries.map((entry) => (
         <OutboxBubble key={entry.id} entry={entry} />
       ))}
     </>
+  );
+}
+
+function RetryButton({ history }: EdgeProps): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const retry = useCommand(host, 'prompt.retry');
+  const messages = useStore(history.store, (state) => state.messages);
+  const prompt = messages.findLast(({ role }) => role === 'user');
+  if (prompt?.detail.kind !== 'prompt' || !prompt.detail.isInterrupted) return null;
+  if (messages.includes(prompt, -NEARBY_MESSAGE_COUNT)) return null;
+  return (
+    <Button
+      label="Retry last message"
+      isCompact
+      isLoading={retry.isPending}
+      onPress={() => retry.mutate({ sessionId, messageId: prompt.id })}
+      style={styles.retry}
+    />
   );
 }
 
@@ -67,5 +95,6 @@ function PageButton({ history, label, load }: PageButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   pageButton: { alignItems: 'center' },
+  retry: { alignSelf: 'center' },
   activity: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

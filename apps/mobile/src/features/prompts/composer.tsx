@@ -20,14 +20,18 @@ import { ComposerInput } from './composer-input.tsx';
 import { describeRefusal } from './describe-refusal.ts';
 import { SlashSuggestions } from './slash-suggestions.tsx';
 
-export function Composer(): ReactNode {
+interface ComposerProps {
+  isFocused: boolean;
+  onFocusChange: (isFocused: boolean) => void;
+}
+
+export function Composer({ isFocused, onFocusChange }: ComposerProps): ReactNode {
   const styles = useStyles();
   const { host, sessionId } = useSessionScope();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useStore(host.drafts.texts, (texts) => texts.get(sessionId) ?? '');
   const hasImage = useStore(host.attachments.images, (images) => images.has(sessionId));
   const [refusal, setRefusal] = useState<OutboxRefusal | null>(null);
-  const [isFocused, setIsFocused] = useState(false);
 
   function setDraft(text: string): void {
     setRefusal(null);
@@ -77,8 +81,8 @@ export function Composer(): ReactNode {
           placeholder="Type a message, or / for commands"
           onChangeText={setDraft}
           onSend={sendDraft}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
         />
         <View style={styles.toolbar}>
           <ControlPills />

@@ -26,8 +26,7 @@ export function SlashSuggestions({ draft, onSelect }: SlashSuggestionsProps): Re
         {commands.map(({ name, description }) => (
           <Touchable
             key={name}
-            label={`/${name}`}
-            accessibilityHint={description}
+            label={`/${name}, ${description}`}
             onPress={() => onSelect(`/${name} `)}
             style={styles.command}
           >

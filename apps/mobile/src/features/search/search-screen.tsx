@@ -62,7 +62,7 @@ function SearchResults({ query }: { query: string }): ReactNode {
           style={styles.item}
         />
       ))}
-      {outcome.results.length === 0 ? (
+      {outcome.results.length === 0 && outcome.failures.length === 0 ? (
         <EmptyState
           icon={SearchX}
           title="No matching messages"

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Host } from '@voice-coding/client';
 import type { MessageSearchResult } from '@voice-coding/protocol';
+import { useEffect } from 'react';
 import { useHosts } from '../../services/index.ts';
 
 export interface HostSearchResult extends MessageSearchResult {
@@ -36,5 +37,9 @@ export function useMessageSearch(query: string): { outcome?: SearchOutcome; retr
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  useEffect(() => {
+    const disposers = hosts.map(({ channel }) => channel.onConnected(() => void refetch()));
+    return () => disposers.forEach((dispose) => dispose());
+  }, [hosts, refetch]);
   return { outcome: data, retry: () => void refetch() };
 }

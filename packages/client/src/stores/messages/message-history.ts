@@ -30,7 +30,7 @@ export interface MessageHistory {
   loadNewer: () => Promise<void>;
   /** Replaces the window with the page around `position`, or with the latest page for `null`. */
   jumpTo: (position: number | null) => Promise<void>;
-  /** Reloads the window unless it is synchronized. */
+  /** Reloads the window unless it is synchronized or a request is pending within its timeout. */
   synchronize: () => Promise<void>;
 }
 
@@ -142,7 +142,8 @@ export function createMessageHistory(
       return replaceWindow({ beforePosition, limit: PAGE_LENGTH });
     },
     async synchronize() {
-      if (!store.getState().isSynchronized) await replaceWindow(reloadRange);
+      const { isSynchronized, isLoading, error } = store.getState();
+      if (!isSynchronized && (!isLoading || error)) await replaceWindow(reloadRange);
     },
     applyEvent(event) {
       concurrentEvents?.push(event);

@@ -81,7 +81,8 @@ function createFakeHost(initialMessageCount = 0) {
         reject(new CommandError('offline', 'message.list failed: socket closed'));
       }
     },
-    connect({ hasSnapshot }) {
+    async connect({ hasSnapshot }) {
+      await flushPromises();
       isConnected = true;
       if (hasSnapshot) {
         pendingEvents.length = 0;
@@ -155,7 +156,7 @@ test('opens at a position, also when that was requested offline, and pages to th
   await host.settle();
   expect(host.getState().error).toMatchObject({ code: 'offline' });
 
-  host.connect({ hasSnapshot: true });
+  await host.connect({ hasSnapshot: true });
   await host.settle();
   expect(host.getState()).toMatchObject({ hasOlder: true, hasNewer: true, error: null });
   expect(host.getState().messages[PAGE_LENGTH / 2].position).toBe(60);
@@ -171,7 +172,7 @@ test('keeps the messages readable while it reloads after a snapshot', async () =
   const { host } = await openSession(3);
   host.disconnect();
   host.addNotice();
-  host.connect({ hasSnapshot: true });
+  await host.connect({ hasSnapshot: true });
   expect(host.getState().messages).toHaveLength(3);
 
   await host.settle();
@@ -228,7 +229,7 @@ test('converges on the host for any interleaving of pages, events and reconnects
       if (name in host) await host[name](...values);
       else void host.history[name](...values);
     }
-    host.connect({ hasSnapshot: false });
+    await host.connect({ hasSnapshot: false });
     await host.settle();
 
     const { messages, hasOlder, hasNewer, isSynchronized } = host.getState();

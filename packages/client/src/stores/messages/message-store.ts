@@ -68,7 +68,7 @@ export function createMessageStore(channel: HostChannel): MessageStore {
       const handle = { sessionId };
       openHandles.add(handle);
       closedHistories.delete(history);
-      if (!history.store.getState().isLoading) void history.synchronize();
+      void history.synchronize();
       return () => {
         const wasOpen = openHandles.delete(handle);
         if (wasOpen && !getOpenSessionIds().has(sessionId)) closeHistory(history);
