@@ -1,4 +1,4 @@
-import type { Clock, Dispose } from '@voice-coding/protocol';
+import type { Clock } from '@voice-coding/protocol';
 import type {
   CaptureEvent,
   RecognitionHints,
@@ -46,7 +46,7 @@ export function createScriptedRecognizer(clock: Clock): {
     let spokenMs = 0;
     let isAudible = false;
     let hasSpeechStarted = false;
-    let cancelTimer: Dispose = clock.setTimeout(emitFrame, FRAME_DURATION_MS);
+    let cancelTimer = clock.setTimeout(emitFrame, FRAME_DURATION_MS);
     activeCapture = { hints, emit };
 
     function emitFrame(): void {

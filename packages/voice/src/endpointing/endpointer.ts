@@ -1,10 +1,10 @@
 import type { TimeRange } from '../engines/speech-recognizer.ts';
 import type { Activity } from './activity-classifier.ts';
 
-export const SPEECH_START_MS = 200;
-export const SPEECH_END_SILENCE_MS = 900;
-export const MIN_UTTERANCE_MS = 300;
-export const NEW_WORD_TIMEOUT_MS = 10_000;
+const SPEECH_START_MS = 200;
+const SPEECH_END_SILENCE_MS = 900;
+const MIN_UTTERANCE_MS = 300;
+const NEW_WORD_TIMEOUT_MS = 10_000;
 /** Silence after which recognition of the speech so far begins. */
 const PAUSE_MS = 190;
 /** The limits of the hysteresis band before and after speech, since noise can stay in it. */

@@ -6,8 +6,8 @@ export const MODEL_FILE_NAMES = {
   silero: 'silero.onnx',
   encoder: 'moonshine-encoder.onnx',
   decoder: 'moonshine-decoder.onnx',
-  shortCarrier: 'short-carrier.pcm',
-  longCarrier: 'long-carrier.pcm',
+  maleCarrier: 'male-carrier.pcm',
+  femaleCarrier: 'female-carrier.pcm',
 } as const;
 
 export type ModelFiles = Record<keyof typeof MODEL_FILE_NAMES, Uint8Array<ArrayBuffer>>;

@@ -1,79 +1,92 @@
 import tokenizer from 'llama-tokenizer-js';
-import { concatenateSamples, decodePcm, normalizePeak, SAMPLE_RATE } from '../audio-format.ts';
-import type { ModelFiles } from '../speech-assets.ts';
-import {
-  END_TOKEN,
-  excludeNextTokens,
-  getLogProbability,
-  type DecoderState,
-  type StartDecoding,
-} from './moonshine.ts';
+import { END_TOKEN, excludeNextTokens, getLogProbability, type DecoderState } from './moonshine.ts';
 
-const DECISION_WORDS = ['approve', 'reject'];
-const MIN_MEAN_LOG_PROBABILITY = -2.5;
-const MIN_LOG_PROBABILITY = -4;
+/** A decision word must score higher than each phrase that sounds like it and that users may say. */
+const DECISIONS = [
+  {
+    word: 'approve',
+    competitors: [
+      'I approve',
+      'approval',
+      'improve',
+      'prove',
+      'remove',
+      'a group',
+      'group',
+      'reject',
+    ],
+  },
+  { word: 'reject', competitors: ['eject', 'inject', 'object', 'project'] },
+];
+
+// Scores are log-probabilities.
+/** Limits the effect of one context in which the model has not heard the word at all. */
+const SCORE_FLOOR = -12;
+const MIN_MEAN_SCORE = -6;
+const MIN_BEST_SCORE = -2.5;
+/** Below it, more syllables follow the word, as in "approve what". */
+const MIN_MEAN_END_SCORE = -0.5;
 /** The end token, then `.`, `,`, `!`, `?` and `...`. */
 const SENTENCE_END_TOKENS = [END_TOKEN, 29889, 29892, 29991, 29973, 856];
 
-/** The peak level of the carrier recordings. */
-const CARRIER_PEAK = 0.7;
-const ONSET_AMPLITUDE = 0.03;
-const LEADING_SAMPLE_COUNT = 0.03 * SAMPLE_RATE;
-const TRAILING_SILENCE = new Float32Array(0.15 * SAMPLE_RATE);
+/** The decoder at the start of one utterance: on its own, and after each carrier phrase. */
+interface DecodingContexts {
+  isolated: DecoderState;
+  afterCarriers: DecoderState[];
+}
+
+interface PhraseScore {
+  /** Of the phrase followed by the end of the sentence. */
+  score: number;
+  /** Of the end of the sentence, given the phrase. */
+  endScore: number;
+}
 
 /** Resolves with the decision word that is the whole utterance, or null. */
-type DecisionSpotter = (
-  samples: Float32Array,
-  shouldContinue: () => Promise<boolean>,
-) => Promise<string | null>;
-
-/**
- * Moonshine Tiny mishears isolated words, but not the last word of a sentence. So the utterance is
- * appended to recordings of an unfinished sentence, and each decision word is scored as the
- * sentence's ending. Two voices and sentences must agree, since each has its own confusions.
- */
-export function createDecisionSpotter(
-  startDecoding: StartDecoding,
-  files: Pick<ModelFiles, 'shortCarrier' | 'longCarrier'>,
-): DecisionSpotter {
-  const carriers = [
-    { samples: decodePcm(files.shortCarrier), text: 'I would like to' },
-    { samples: decodePcm(files.longCarrier), text: 'My decision on this change is to' },
-  ];
-
-  return async (samples, shouldContinue) => {
-    const utterance = trimLeadingSilence(normalizePeak(samples, CARRIER_PEAK));
-    const meanScores = new Map(DECISION_WORDS.map((word) => [word, 0]));
-
-    for (const carrier of carriers) {
-      if (meanScores.size === 0 || !(await shouldContinue())) return null;
-      const sentence = concatenateSamples([carrier.samples, utterance, TRAILING_SILENCE]);
-      const state = await startDecoding(sentence, tokenizer.encode(carrier.text, false));
-      for (const [word, meanScore] of meanScores) {
-        const score = await scoreEnding(excludeNextTokens(state, SENTENCE_END_TOKENS), word);
-        if (score < MIN_LOG_PROBABILITY) meanScores.delete(word);
-        else meanScores.set(word, meanScore + score / carriers.length);
-      }
-    }
-
-    const [best] = [...meanScores].sort((first, second) => second[1] - first[1]);
-    return best && best[1] >= MIN_MEAN_LOG_PROBABILITY ? best[0] : null;
-  };
+export async function spotDecision(contexts: DecodingContexts): Promise<string | null> {
+  for (const { word, competitors } of DECISIONS) {
+    if (await matchesWord(contexts, word, competitors)) return word;
+  }
+  return null;
 }
 
-/** The log-probability that `word` follows `initialState` and ends the sentence. */
-async function scoreEnding(initialState: DecoderState, word: string): Promise<number> {
-  let state = initialState;
+async function matchesWord(
+  contexts: DecodingContexts,
+  word: string,
+  competitors: string[],
+): Promise<boolean> {
+  const scores = await scoreInAllContexts(contexts, word);
+  const meanScore = getMean(scores, 'score');
+  if (meanScore < MIN_MEAN_SCORE || getMean(scores, 'endScore') < MIN_MEAN_END_SCORE) return false;
+  if (scores.every(({ score }) => score < MIN_BEST_SCORE)) return false;
+  for (const competitor of competitors) {
+    if (getMean(await scoreInAllContexts(contexts, competitor), 'score') >= meanScore) return false;
+  }
+  return true;
+}
+
+async function scoreInAllContexts(
+  contexts: DecodingContexts,
+  phrase: string,
+): Promise<PhraseScore[]> {
+  const sentence = phrase.charAt(0).toUpperCase() + phrase.slice(1);
+  const scores = [await scorePhrase(contexts.isolated, sentence)];
+  for (const state of contexts.afterCarriers) scores.push(await scorePhrase(state, phrase));
+  return scores;
+}
+
+async function scorePhrase(initialState: DecoderState, phrase: string): Promise<PhraseScore> {
+  let state = excludeNextTokens(initialState, SENTENCE_END_TOKENS);
   let score = 0;
-  for (const token of tokenizer.encode(word, false)) {
+  for (const token of tokenizer.encode(phrase, false)) {
     score += getLogProbability(state.logits, [token]);
-    if (score < MIN_LOG_PROBABILITY) return score;
+    if (score < SCORE_FLOOR) return { score: SCORE_FLOOR, endScore: 0 };
     state = await state.appendToken(token);
   }
-  return score + getLogProbability(state.logits, SENTENCE_END_TOKENS);
+  const endScore = getLogProbability(state.logits, SENTENCE_END_TOKENS);
+  return { score: Math.max(SCORE_FLOOR, score + endScore), endScore };
 }
 
-function trimLeadingSilence(samples: Float32Array): Float32Array {
-  const onsetIndex = samples.findIndex((sample) => Math.abs(sample) > ONSET_AMPLITUDE);
-  return samples.subarray(Math.max(0, onsetIndex - LEADING_SAMPLE_COUNT));
+function getMean(scores: PhraseScore[], key: keyof PhraseScore): number {
+  return scores.reduce((sum, phraseScore) => sum + phraseScore[key], 0) / scores.length;
 }

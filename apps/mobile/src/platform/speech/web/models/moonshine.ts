@@ -47,9 +47,10 @@ export async function loadMoonshine(
       nextCache[name] = getOutput(outputs, name.replace(CACHE_INPUT_PREFIX, 'present'));
     }
     const logits = getOutput(outputs, 'logits').data as Float32Array;
+    const nextStates: Partial<Record<number, Promise<DecoderState>>> = {};
     return {
       logits: logits.subarray(-logits.length / tokens.length),
-      appendToken: (token) => runDecoder(audio, [token], nextCache),
+      appendToken: (token) => (nextStates[token] ??= runDecoder(audio, [token], nextCache)),
     };
   }
 
