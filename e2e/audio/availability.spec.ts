@@ -12,7 +12,6 @@ test('shows progress while the models load, and recovers from a failed download'
   await openSession(page, companion, await companion.createSession());
   await expect(page.getByRole('progressbar', { name: /speech/i })).toBeVisible();
 
-  await page.screenshot({ path: '/tmp/speech/loading.png' });
   failDownload();
   await sayClip('run-the-tests');
   await expect

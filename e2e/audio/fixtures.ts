@@ -12,7 +12,7 @@ interface AudioFixtures {
 
 export async function waitUntilListening(page: Page): Promise<void> {
   const indicator = page.getByRole('group', { name: 'Voice', exact: true }).last();
-  await expect(indicator).toContainText('Listening', { timeout: 90_000 });
+  await expect(indicator.getByText('Listening', { exact: true })).toBeVisible({ timeout: 90_000 });
 }
 
 /** The production web build on a virtual microphone and speaker. */
