@@ -1,4 +1,3 @@
-import { setInterval } from 'node:timers';
 import { describeError } from '../logging/logger.ts';
 import type { CompanionServer } from './start-server.ts';
 
@@ -13,7 +12,7 @@ function watchScriptShell(onExit: () => void): void {
   const shellPid = process.ppid;
   setInterval(() => {
     if (process.ppid !== shellPid) onExit();
-  }, PARENT_POLL_INTERVAL_MS).unref();
+  }, PARENT_POLL_INTERVAL_MS);
 }
 
 /** Closes the server and exits on a termination signal, and logs unexpected errors. */
