@@ -1,5 +1,5 @@
 // npm run test:simulation -- --seed N --run-count M
-import { parseArgs } from 'node:util';
+import { inspect, parseArgs } from 'node:util';
 import { runSimulation } from './simulation.ts';
 
 const REPORT_INTERVAL = 100;
@@ -26,11 +26,11 @@ try {
     editCount += summary.editCount;
     if (passedCount % REPORT_INTERVAL === 0 || passedCount === runCount) {
       console.log(
-        `${passedCount} of ${runCount} runs passed: ${promptCount} prompts, ${editCount} edits`,
+        `${passedCount} of ${runCount} runs passed: ${promptCount} prompts, ${editCount} edits, last checksum ${summary.checksum}`,
       );
     }
   }
 } catch (error) {
-  console.dir(error, { depth: 6, maxStringLength: 80 });
+  console.error(inspect(error, { depth: 6, maxStringLength: 80 }));
   process.exitCode = 1;
 }

@@ -1,32 +1,50 @@
-import { afterEach, expect, test, vi } from 'vitest';
-import { createReplayBuffer } from '../../apps/companion/src/event-log/replay-buffer.ts';
-import { createCommandJournal } from '../../apps/companion/src/transport/command-journal.ts';
-import { runSimulation } from './simulation.ts';
-
-vi.mock('../../apps/companion/src/event-log/replay-buffer.ts', { spy: true });
-vi.mock('../../apps/companion/src/transport/command-journal.ts', { spy: true });
-afterEach(() => vi.resetAllMocks());
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
 
 const RUN_COUNT = 25;
-const collectRuns = (seed, runCount) => Array.fromAsync(runSimulation(seed, runCount));
 
-test('keeps every invariant under faults, and repeats a run exactly from its seed', async () => {
-  const runs = await collectRuns(1, RUN_COUNT);
-  expect(runs.some(({ promptCount, editCount }) => promptCount > 0 && editCount > 0)).toBe(true);
-  expect(await collectRuns(RUN_COUNT - 2, 3)).toEqual(runs.slice(-3));
+/** Uses its own process, because the virtual clock cannot wait for Vitest's module loader. */
+function runSimulation(seed, runCount, nodeArgs = []) {
+  const entryPath = join(import.meta.dirname, 'main.ts');
+  const args = [...nodeArgs, entryPath, `--seed=${seed}`, `--run-count=${runCount}`];
+  return spawnSync(process.execPath, args, { encoding: 'utf8' });
+}
+
+/** Replaces the module `fileName` by `source`. */
+function runWithStub(fileName, source) {
+  const hook = `
+    process.getBuiltinModule('node:module').registerHooks({
+      load: (url, context, loadNext) =>
+        url.endsWith('/${fileName}')
+          ? { format: 'module', source: ${JSON.stringify(source)}, shortCircuit: true }
+          : loadNext(url, context),
+    });`;
+  return runSimulation(1, RUN_COUNT, [`--import=data:text/javascript,${encodeURIComponent(hook)}`]);
+}
+
+test('keeps every invariant under faults, and repeats a run exactly from its seed', () => {
+  const { status, stdout, stderr } = runSimulation(1, RUN_COUNT);
+  expect(status, stderr).toBe(0);
+  expect(stdout).toMatch(/[1-9]\d* prompts, [1-9]\d* edits/);
+  expect(runSimulation(RUN_COUNT, 1).stdout).toContain(/checksum \d+\n/.exec(stdout)[0]);
 });
 
-test('fails when commands are not deduplicated', async () => {
-  const runAlways = (_command, operation) => operation();
-  createCommandJournal.mockReturnValue({ runTransaction: runAlways, runEffect: runAlways });
-  await expect(collectRuns(1, RUN_COUNT)).rejects.toThrow('a prompt reached the agent twice');
+test('fails when commands are not deduplicated', () => {
+  const { status, stderr } = runWithStub(
+    'command-journal.ts',
+    `const runAlways = (command, operation) => operation();
+     export const createCommandJournal = () => ({ runTransaction: runAlways, runEffect: runAlways });`,
+  );
+  expect(stderr).toContain('a prompt reached the agent twice');
+  expect(status).toBe(1);
 });
 
-test('fails when resume skips the missed events', async () => {
-  createReplayBuffer.mockReturnValue({
-    append: () => undefined,
-    getLastSeq: () => 0,
-    readAfter: () => [],
-  });
-  await expect(collectRuns(1, RUN_COUNT)).rejects.toThrow(/did not converge|no recovery/);
+test('fails when resume skips the missed events', () => {
+  const { status, stderr } = runWithStub(
+    'replay-buffer.ts',
+    'export const createReplayBuffer = () => ({ append() {}, getLastSeq: () => 0, readAfter: () => [] });',
+  );
+  expect(stderr).toMatch(/did not converge|no recovery/);
+  expect(status).toBe(1);
 });

@@ -21,8 +21,8 @@ export interface RunSummary {
   seed: number;
   promptCount: number;
   editCount: number;
-  /** Two executions that give the same value drew the same number of random bytes. */
-  finalRandomValue: number;
+  /** The next random value. It differs if two executions of one seed have diverged. */
+  checksum: number;
 }
 
 function isQuiescent({ desktop, devices }: SimulationState): boolean {
@@ -73,7 +73,7 @@ async function runSeed(seed: number, initialData: InitialData): Promise<RunSumma
     seed,
     promptCount: agents.prompts.length,
     editCount: agents.editedFileNames.length,
-    finalRandomValue: random.getInteger(2 ** 32),
+    checksum: random.getInteger(2 ** 32),
   };
 }
 
