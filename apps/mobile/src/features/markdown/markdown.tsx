@@ -6,12 +6,32 @@ import { InlineText } from './inline-text.tsx';
 import { createIncrementalParser, type MarkdownBlock } from './markdown-blocks.ts';
 import { MarkdownTable } from './markdown-table.tsx';
 
+/** A chunk renders and lays out only the last group of a long reply. */
+const BLOCKS_PER_GROUP = 32;
+
 /** `text` may only grow. Give the component a new `key` for another text. */
 export function Markdown({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
   const [parseBlocks] = useState(createIncrementalParser);
   const blocks = useMemo(() => parseBlocks(text), [parseBlocks, text]);
-  return <BlockList blocks={blocks} />;
+  return (
+    <View style={styles.blocks}>
+      {Array.from({ length: Math.ceil(blocks.length / BLOCKS_PER_GROUP) }, (_, index) => (
+        <BlockGroup
+          key={index}
+          blocks={blocks.slice(index * BLOCKS_PER_GROUP, (index + 1) * BLOCKS_PER_GROUP)}
+        />
+      ))}
+    </View>
+  );
 }
+
+const BlockGroup = memo(
+  BlockList,
+  (previous, next) =>
+    previous.blocks.length === next.blocks.length &&
+    previous.blocks.every((block, index) => block === next.blocks[index]),
+);
 
 function BlockList({ blocks }: { blocks: readonly MarkdownBlock[] }): ReactNode {
   const styles = useStyles();

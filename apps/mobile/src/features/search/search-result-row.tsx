@@ -24,6 +24,9 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
   const project = useStore(host.stores.projects, (items) => items.get(session?.projectId ?? ''));
   if (!session) return null;
 
+  const time = formatTimestamp(createdAt, clock.now());
+  const origin = [AUTHORS[role], project?.name, host.record.getState().name].join(' · ');
+
   function openResult(): void {
     void host.stores.messages.getHistory(sessionId).jumpTo(position);
     openSession({ hostId: host.id, sessionId });
@@ -32,7 +35,7 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`${session.label}, ${AUTHORS[role]}: ${excerpt.map(({ text }) => text).join('')}`}
+        label={`${session.label}, ${time}: ${excerpt.map(({ text }) => text).join('')}, ${origin}`}
         onPress={openResult}
         style={styles.content}
       >
@@ -41,7 +44,7 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
             {session.label}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatTimestamp(createdAt, clock.now())}
+            {time}
           </Text>
         </View>
         <Text variant="label" color="textSecondary" numberOfLines={4}>
@@ -52,7 +55,7 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
           ))}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {AUTHORS[role]} · {project?.name} · {host.record.getState().name}
+          {origin}
         </Text>
       </Touchable>
     </Card>
