@@ -21,7 +21,10 @@ test.each([claudeSetup, codexSetup, geminiSetup, opencodeSetup])(
   async (setup) => {
     const { model, session } = await startAgentSession(setup);
     model.enqueueResponses(
-      ...Array(50).fill({ error: { message: 'The model is retired' }, status: 400 }),
+      ...Array(50).fill({
+        error: { message: 'The model is retired', type: 'invalid_request_error' },
+        status: 400,
+      }),
     );
 
     await session.sendMessage('hello');

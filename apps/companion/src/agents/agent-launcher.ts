@@ -1,14 +1,12 @@
-import type { ChildProcessWithoutNullStreams, SpawnOptions } from 'node:child_process';
+import type { ChildProcessWithoutNullStreams } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import type { Readable, Writable } from 'node:stream';
-import { text } from 'node:stream/consumers';
 import { stripVTControlCharacters } from 'node:util';
 import { findExecutable } from '../processes/environment.ts';
 import type { ProcessSupervisor } from '../processes/index.ts';
 import { AgentFailure, type AgentExit } from './agent-failure.ts';
 import type { AgentProfile } from './agent-profile.ts';
 
-const OUTPUT_TIMEOUT_MS = 60_000;
 const MAX_ERROR_OUTPUT_LENGTH = 4096;
 /** The exit code by which shells report a command that could not be executed. */
 const SPAWN_FAILURE_EXIT_CODE = 127;
@@ -45,53 +43,32 @@ function waitForExit(child: ChildProcessWithoutNullStreams): Promise<AgentExit> 
   });
 }
 
-async function spawnProcess(
-  processes: ProcessSupervisor,
-  { profile, sessionId, workDir }: LaunchRequest,
-  args: string[],
-  { env, timeout }: Pick<SpawnOptions, 'env' | 'timeout'>,
-): Promise<AgentProcess> {
-  const executablePath = await findExecutable(profile.command, await processes.getEnvironment());
-  if (!executablePath) throw new AgentFailure(profile, { kind: 'missingExecutable' });
-  if (!existsSync(workDir)) throw new AgentFailure(profile, { kind: 'missingDirectory', workDir });
-
-  // Unlike `node:child_process`, it can run the `.cmd` files that npm installs on Windows.
-  const { default: spawn } = await import('cross-spawn');
-  const tree = await processes.createProcessTree(sessionId);
-  const child = spawn(executablePath, args, {
-    cwd: workDir,
-    env: { ...tree.environment, PWD: workDir, ...env },
-    timeout,
-    // Its own process group keeps Ctrl-C in the companion's terminal from reaching the agent.
-    detached: process.platform !== 'win32',
-    windowsHide: true,
-  }) as ChildProcessWithoutNullStreams;
-  if (child.pid !== undefined) tree.attachRoot(child.pid);
-  const { stdin, stdout } = child;
-  return { stdin, stdout, exited: waitForExit(child), terminate: tree.terminate };
-}
-
 export function createProcessLauncher(processes: ProcessSupervisor): AgentLauncher {
-  return async (request) => {
-    const { profile } = request;
-
-    async function readOutput(args: string[]): Promise<string> {
-      const child = await spawnProcess(processes, request, args, { timeout: OUTPUT_TIMEOUT_MS });
-      child.stdin.destroy();
-      const [output, exit] = await Promise.all([
-        text(child.stdout),
-        child.exited.finally(child.terminate),
-      ]);
-      if (exit.exitCode !== 0) throw new AgentFailure(profile, { kind: 'exited', ...exit });
-      return output;
+  return async ({ profile, sessionId, workDir }) => {
+    const environment = await processes.getEnvironment();
+    const executablePath = await findExecutable(profile.command, environment);
+    if (!executablePath) throw new AgentFailure(profile, { kind: 'missingExecutable' });
+    if (!existsSync(workDir)) {
+      throw new AgentFailure(profile, { kind: 'missingDirectory', workDir });
     }
-
     // An adapter spawns the CLI without a shell, which on Windows excludes `.cmd` files.
-    const searchEnvironment = { ...(await processes.getEnvironment()), PATHEXT: '.EXE' };
     const cliPath = profile.cliCommand
-      ? await findExecutable(profile.cliCommand, searchEnvironment)
+      ? await findExecutable(profile.cliCommand, { ...environment, PATHEXT: '.EXE' })
       : null;
-    const env = await profile.getVariables?.({ cliPath, readOutput });
-    return spawnProcess(processes, request, profile.args, { env });
+    const variables = await profile.getVariables?.({ cliPath, workDir, environment });
+
+    // Unlike `node:child_process`, it can run the `.cmd` files that npm installs on Windows.
+    const { default: spawn } = await import('cross-spawn');
+    const tree = await processes.createProcessTree(sessionId);
+    const child = spawn(executablePath, profile.args, {
+      cwd: workDir,
+      env: { ...tree.environment, PWD: workDir, ...variables },
+      // Its own process group keeps Ctrl-C in the companion's terminal from reaching the agent.
+      detached: process.platform !== 'win32',
+      windowsHide: true,
+    }) as ChildProcessWithoutNullStreams;
+    if (child.pid !== undefined) tree.attachRoot(child.pid);
+    const { stdin, stdout } = child;
+    return { stdin, stdout, exited: waitForExit(child), terminate: tree.terminate };
   };
 }

@@ -3,8 +3,8 @@ import type { Environment } from '../processes/environment.ts';
 interface LaunchContext {
   /** The location of `cliCommand`. */
   cliPath: string | null;
-  /** Runs `command` with `args` in the session's directory and resolves to its standard output. */
-  readOutput: (args: string[]) => Promise<string>;
+  workDir: string;
+  environment: Environment;
 }
 
 /** Everything that differs between agents. Other modules never test for a particular agent. */

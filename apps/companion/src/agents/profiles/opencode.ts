@@ -1,7 +1,4 @@
-import * as z from 'zod';
 import type { AgentProfile } from '../agent-profile.ts';
-
-const configSchema = z.object({ permission: z.record(z.string(), z.unknown()).catch({}) });
 
 export const opencodeProfile: AgentProfile = {
   id: 'opencode',
@@ -13,10 +10,9 @@ export const opencodeProfile: AgentProfile = {
   signInCommand: 'opencode auth login',
   askingModeIds: ['build', 'plan'],
   settingsNames: ['.opencode', 'opencode.json', 'opencode.jsonc'],
-  async getVariables({ readOutput }) {
-    const output = await readOutput(['debug', 'config']);
-    // Plugins may print before the JSON.
-    const { permission } = configSchema.parse(JSON.parse(output.slice(output.search(/^\{/m))));
+  async getVariables({ workDir, environment }) {
+    const { readPermissionRules } = await import('./opencode-rules.ts');
+    const permission = await readPermissionRules(workDir, environment);
     const rules = {
       edit: 'ask',
       bash: 'ask',
