@@ -1,3 +1,4 @@
+export { FIXED_COMMAND_PHRASES, matchCommand } from './commands/match-command.ts';
 export type * from './endpointing/listener-types.ts';
 export { createUtteranceListener } from './endpointing/utterance-listener.ts';
 export { createPlayback } from './engines/playback.ts';

@@ -21,6 +21,11 @@ const WORD = /[\p{L}\p{N}]+(?:['’]\p{L}+)?/gu;
 const ARGUMENT = / [A-Z]+$/;
 const MAX_PHRASE_WORD_COUNT = 4;
 
+/** The commands without an argument. */
+export const FIXED_COMMAND_PHRASES = COMMANDS.map(({ phrase }) => phrase).filter(
+  (phrase) => !ARGUMENT.test(phrase),
+);
+
 export interface CommandMatch {
   phrase: CommandPhrase;
   /** The words in place of NAME, TEXT or NUMBER, as they were recognised. */

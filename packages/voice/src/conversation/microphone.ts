@@ -1,4 +1,5 @@
 import type { Dispose } from '@voice-coding/protocol';
+import { FIXED_COMMAND_PHRASES } from '../commands/match-command.ts';
 import type { UtteranceListener } from '../endpointing/listener-types.ts';
 import { createUtteranceListener } from '../endpointing/utterance-listener.ts';
 import type { RecognizerAvailability } from '../engines/speech-recognizer.ts';
@@ -73,8 +74,9 @@ export function startMicrophone(
     }
   });
   context.observe(screen.visibleSession, reconcile);
-  context.observe(settings, ({ language, vadSensitivity }) => {
-    listener.updateSettings({ language, sensitivity: vadSensitivity });
+  context.observe(settings, ({ language, vadSensitivity, voiceCommands }) => {
+    const expectedPhrases = voiceCommands ? FIXED_COMMAND_PHRASES : undefined;
+    listener.updateSettings({ language, sensitivity: vadSensitivity, expectedPhrases });
     reconcile();
   });
   context.onDispose(() => {

@@ -6,6 +6,8 @@ import type { ListenerEvent, ListenerSettings, UtteranceListener } from './liste
 import { createOrderedEmitter } from './ordered-emitter.ts';
 import { startUtteranceCapture, type UtteranceCapture } from './utterance-capture.ts';
 
+const HINT_NAMES = ['vocabulary', 'expectsDecision', 'expectedPhrases'] as const;
+
 interface UtteranceListenerOptions {
   recognizer: SpeechRecognizer;
   clock: Clock;
@@ -86,11 +88,10 @@ export function createUtteranceListener(options: UtteranceListenerOptions): Utte
       reconcileCapture();
     },
     updateSettings(changes) {
-      const { language, vocabulary, expectsDecision } = settings;
+      const previous = settings;
       settings = { ...settings, ...changes };
-      const haveHintsChanged =
-        settings.vocabulary !== vocabulary || settings.expectsDecision !== expectsDecision;
-      if (settings.language !== language && closeRecognizer) {
+      const haveHintsChanged = HINT_NAMES.some((name) => settings[name] !== previous[name]);
+      if (settings.language !== previous.language && closeRecognizer) {
         start();
       } else if (haveHintsChanged && capture && !capture.hasSignal()) {
         abortCapture();

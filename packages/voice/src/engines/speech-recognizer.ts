@@ -20,6 +20,8 @@ export interface RecognitionHints {
   vocabulary: readonly string[];
   /** True while "approve" and "reject" are likely utterances. */
   expectsDecision: boolean;
+  /** Likely whole utterances, such as commands. */
+  expectedPhrases?: readonly string[];
 }
 
 /** One measurement of the microphone signal. Times are `Clock.now()` values. */

@@ -86,16 +86,17 @@ export function createNativeRecognizer(
 
 function getRecognitionOptions(
   language: string,
-  { vocabulary, expectsDecision }: RecognitionHints,
+  { vocabulary, expectsDecision, expectedPhrases = [] }: RecognitionHints,
 ): ExpoSpeechRecognitionOptions {
   const decisionWords = expectsDecision ? ['approve', 'reject'] : [];
+  const phrases = [...decisionWords, ...expectedPhrases, ...vocabulary];
   return {
     lang: language,
     requiresOnDeviceRecognition: true,
     continuous: true,
     interimResults: true,
     maxAlternatives: 1,
-    contextualStrings: [...decisionWords, ...vocabulary].slice(0, MAX_CONTEXTUAL_STRING_COUNT),
+    contextualStrings: phrases.slice(0, MAX_CONTEXTUAL_STRING_COUNT),
     volumeChangeEventOptions: { enabled: true, intervalMillis: VOLUME_INTERVAL_MS },
     // The library's default mode, `measurement`, lowers the volume of readouts.
     iosCategory: {

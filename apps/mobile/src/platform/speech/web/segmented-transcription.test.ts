@@ -14,7 +14,7 @@ function createSpeaker() {
       requests.push(request);
       return request.samples.filter(Boolean).join(' ');
     },
-    expectsDecision: true,
+    expectations: { expectsDecision: true, expectedPhrases: [] },
     onTranscript: () => undefined,
   });
   const speech = { startedAt: 0, endedAt: 0 };

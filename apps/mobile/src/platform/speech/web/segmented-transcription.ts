@@ -1,7 +1,7 @@
 import type { TimeRange } from '@voice-coding/voice';
 import { concatenateSamples, FRAME_DURATION_MS } from './audio-format.ts';
 import { containsClearSpeech, findQuietestTime, type MeasuredFrame } from './measured-frames.ts';
-import type { SpeechModels } from './speech-models.ts';
+import type { Expectations, SpeechModels } from './speech-models.ts';
 
 const PRE_ROLL_MS = 200;
 const POST_ROLL_MS = 200;
@@ -12,7 +12,9 @@ const MIN_SEGMENT_MS = 4000;
 /** Bounds the audio that remains to be recognised during the final silence. */
 const MAX_SEGMENT_MS = 8000;
 const CAPTION_INTERVAL_MS = 1200;
-const MAX_DECISION_MS = 1600;
+/** A longer utterance is neither a decision nor a command. */
+const MAX_SHORT_UTTERANCE_MS = 1600;
+const NO_EXPECTATIONS: Expectations = { expectsDecision: false, expectedPhrases: [] };
 
 interface Job {
   speechEndedAt: number;
@@ -29,7 +31,7 @@ interface Segment {
 
 interface SegmentedTranscriptionOptions {
   transcribe: SpeechModels['transcribe'];
-  expectsDecision: boolean;
+  expectations: Expectations;
   onTranscript: (transcript: string) => void;
   onError: (error: unknown) => void;
 }
@@ -58,11 +60,11 @@ export function createSegmentedTranscription(
     const segment = openSegment;
     const controller = new AbortController();
     const audio = frames.filter(({ endedAt }) => endedAt <= audioEndedAt);
-    const isShort = speech.endedAt - speech.startedAt <= MAX_DECISION_MS;
+    const isShort = speech.endedAt - speech.startedAt <= MAX_SHORT_UTTERANCE_MS;
     const request = {
       samples: concatenateSamples(audio.map(({ samples }) => samples)),
       isClearSpeech: containsClearSpeech(audio),
-      expectsDecision: options.expectsDecision && isShort && !isCaption,
+      ...(isShort && !isCaption ? options.expectations : NO_EXPECTATIONS),
     };
     segment.job?.controller.abort();
     const result = options.transcribe(request, controller.signal).then((text) => {

@@ -1,9 +1,12 @@
-export interface TranscriptionRequest {
+import type { RecognitionHints } from '@voice-coding/voice';
+
+/** What a second pass checks the audio for. */
+export type Expectations = Omit<Required<RecognitionHints>, 'vocabulary'>;
+
+export interface TranscriptionRequest extends Expectations {
   samples: Float32Array;
   /** False if the audio could also be a cough or a sneeze. */
   isClearSpeech: boolean;
-  /** Checks the audio for "approve" and "reject" with a second pass. */
-  expectsDecision: boolean;
 }
 
 export interface SpeechModels {

@@ -1,7 +1,7 @@
 import type { Capture, CaptureEvent } from '@voice-coding/voice';
 import { FRAME_DURATION_MS, measureVolumeDb, type AudioFrame } from './audio-format.ts';
 import { createSegmentedTranscription } from './segmented-transcription.ts';
-import type { SpeechModels } from './speech-models.ts';
+import type { Expectations, SpeechModels } from './speech-models.ts';
 
 export interface WebCapture extends Capture {
   addFrame: (frame: AudioFrame) => void;
@@ -9,20 +9,20 @@ export interface WebCapture extends Capture {
 
 interface WebCaptureOptions {
   models: SpeechModels;
-  expectsDecision: boolean;
+  expectations: Expectations;
   onEvent: (event: CaptureEvent) => void;
   onEnd: () => void;
   onError: (error: unknown) => void;
 }
 
 export function startWebCapture(options: WebCaptureOptions): WebCapture {
-  const { models, expectsDecision, onEvent, onEnd, onError } = options;
+  const { models, expectations, onEvent, onEnd, onError } = options;
   let isActive = true;
   let isFirstFrame = true;
 
   const transcription = createSegmentedTranscription({
     transcribe: models.transcribe,
-    expectsDecision,
+    expectations,
     onError,
     onTranscript(transcript) {
       if (isActive) onEvent({ type: 'transcript', transcript });

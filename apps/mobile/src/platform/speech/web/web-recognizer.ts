@@ -71,7 +71,7 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
         closeMicrophone();
       };
     },
-    startCapture({ expectsDecision }, onEvent) {
+    startCapture({ expectsDecision, expectedPhrases = [] }, onEvent) {
       const stateAtStart = modelState;
       if (stateAtStart.status !== 'loaded') {
         throw new Error(`startCapture requires loaded models, but they are ${stateAtStart.status}`);
@@ -80,7 +80,7 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
       if (clock.now() - captureEndedAt > FRAME_DURATION_MS) unmutedAt = clock.now();
       capture = startWebCapture({
         models: stateAtStart.models,
-        expectsDecision,
+        expectations: { expectsDecision, expectedPhrases },
         onEvent,
         onEnd() {
           capture = null;

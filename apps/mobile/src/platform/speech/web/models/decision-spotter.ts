@@ -1,5 +1,5 @@
-import tokenizer from 'llama-tokenizer-js';
-import { END_TOKEN, excludeNextTokens, getLogProbability, type DecoderState } from './moonshine.ts';
+import type { DecoderState } from './moonshine.ts';
+import { capitalizePhrase, scorePhrase, type PhraseScore } from './phrase-scoring.ts';
 
 /** A decision word must score higher than each phrase that sounds like it and that users may say. */
 const DECISIONS = [
@@ -26,20 +26,11 @@ const MIN_MEAN_SCORE = -6;
 const MIN_BEST_SCORE = -2.5;
 /** Below it, more syllables follow the word, as in "approve what". */
 const MIN_MEAN_END_SCORE = -0.5;
-/** The end token, then `.`, `,`, `!`, `?` and `...`. */
-const SENTENCE_END_TOKENS = [END_TOKEN, 29889, 29892, 29991, 29973, 856];
 
 /** The decoder at the start of one utterance: on its own, and after each carrier phrase. */
 interface DecodingContexts {
   isolated: DecoderState;
   afterCarriers: DecoderState[];
-}
-
-interface PhraseScore {
-  /** Of the phrase followed by the end of the sentence. */
-  score: number;
-  /** Of the end of the sentence, given the phrase. */
-  endScore: number;
 }
 
 /** Resolves with the decision word that is the whole utterance, or null. */
@@ -69,22 +60,11 @@ async function scoreInAllContexts(
   contexts: DecodingContexts,
   phrase: string,
 ): Promise<PhraseScore[]> {
-  const sentence = phrase.charAt(0).toUpperCase() + phrase.slice(1);
-  const scores = [await scorePhrase(contexts.isolated, sentence)];
-  for (const state of contexts.afterCarriers) scores.push(await scorePhrase(state, phrase));
-  return scores;
-}
-
-async function scorePhrase(initialState: DecoderState, phrase: string): Promise<PhraseScore> {
-  let state = excludeNextTokens(initialState, SENTENCE_END_TOKENS);
-  let score = 0;
-  for (const token of tokenizer.encode(phrase, false)) {
-    score += getLogProbability(state.logits, [token]);
-    if (score < SCORE_FLOOR) return { score: SCORE_FLOOR, endScore: 0 };
-    state = await state.appendToken(token);
+  const scores = [await scorePhrase(contexts.isolated, capitalizePhrase(phrase), SCORE_FLOOR)];
+  for (const state of contexts.afterCarriers) {
+    scores.push(await scorePhrase(state, phrase, SCORE_FLOOR));
   }
-  const endScore = getLogProbability(state.logits, SENTENCE_END_TOKENS);
-  return { score: Math.max(SCORE_FLOOR, score + endScore), endScore };
+  return scores;
 }
 
 function getMean(scores: PhraseScore[], key: keyof PhraseScore): number {

@@ -7,6 +7,7 @@ import { createCarrierPhrases } from './carrier-phrases.ts';
 import { spotDecision } from './decision-spotter.ts';
 import { END_TOKEN, excludeNextTokens, loadMoonshine, type DecoderState } from './moonshine.ts';
 import { serializeCalls } from './onnx-runtime.ts';
+import { spotExpectedPhrase } from './phrase-scoring.ts';
 
 /** `shouldContinue` is awaited before each inference step; false ends the transcript there. */
 export type Transcriber = (
@@ -22,7 +23,7 @@ const MAX_TOKENS_PER_SECOND = 6.5;
 const MIN_SAMPLE_COUNT = 0.1 * SAMPLE_RATE;
 /** Mean log-probability per token. Below it, the model has invented words for a noise. */
 const MIN_CONFIDENCE = -0.8;
-/** A transcript with one of these words never becomes a decision. */
+/** A transcript with one of these words never becomes a decision or a command. */
 const NEGATION = /\b(no|not|don't|never)\b/i;
 
 export async function loadTranscriber(
@@ -32,39 +33,34 @@ export async function loadTranscriber(
   const carrierPhrases = createCarrierPhrases(files);
 
   const transcribe: Transcriber = async (request, shouldContinue) => {
-    const { samples, expectsDecision } = request;
+    const { samples, expectsDecision, expectedPhrases, isClearSpeech } = request;
     if (samples.length < MIN_SAMPLE_COUNT || !(await shouldContinue())) return '';
     const isolated = await startDecoding(samples, []);
-    const transcript = await decodeText(isolated, request, shouldContinue);
-    if (!expectsDecision || NEGATION.test(transcript)) return transcript;
+    const { tokens, logProbability } = await searchBestHypothesis(
+      // The model sometimes ends at once on clear speech.
+      isClearSpeech ? excludeNextTokens(isolated, [END_TOKEN]) : isolated,
+      Math.ceil((MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) + 4,
+      shouldContinue,
+    );
+    const textTokens = tokens.filter((token) => token < TEXT_TOKEN_COUNT);
+    const transcript = tokenizer.decode(textTokens, false).trim();
 
-    const afterCarriers: DecoderState[] = [];
-    for (const { text, appendUtterance } of carrierPhrases) {
-      if (!(await shouldContinue())) return transcript;
-      afterCarriers.push(
-        await startDecoding(appendUtterance(samples), tokenizer.encode(text, false)),
-      );
+    if (expectsDecision && !NEGATION.test(transcript)) {
+      const afterCarriers: DecoderState[] = [];
+      for (const { text, appendUtterance } of carrierPhrases) {
+        if (!(await shouldContinue())) return transcript;
+        const prefixTokens = tokenizer.encode(text, false);
+        afterCarriers.push(await startDecoding(appendUtterance(samples), prefixTokens));
+      }
+      const decision = await spotDecision({ isolated, afterCarriers });
+      if (decision) return decision;
     }
-    return (await spotDecision({ isolated, afterCarriers })) ?? transcript;
+    if (!isClearSpeech) return logProbability / tokens.length < MIN_CONFIDENCE ? '' : transcript;
+    if (NEGATION.test(transcript)) return transcript;
+    return (await spotExpectedPhrase(isolated, expectedPhrases, logProbability)) ?? transcript;
   };
 
   // The first run is several times slower than the rest.
   await (await startDecoding(new Float32Array(SAMPLE_RATE), [])).appendToken(END_TOKEN);
   return serializeCalls(transcribe);
-}
-
-async function decodeText(
-  state: DecoderState,
-  { samples, isClearSpeech }: TranscriptionRequest,
-  shouldContinue: () => Promise<boolean>,
-): Promise<string> {
-  const { tokens, logProbability } = await searchBestHypothesis(
-    // The model sometimes ends at once on clear speech.
-    isClearSpeech ? excludeNextTokens(state, [END_TOKEN]) : state,
-    Math.ceil((MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) + 4,
-    shouldContinue,
-  );
-  if (!isClearSpeech && logProbability / tokens.length < MIN_CONFIDENCE) return '';
-  const textTokens = tokens.filter((token) => token < TEXT_TOKEN_COUNT);
-  return tokenizer.decode(textTokens, false).trim();
 }
