@@ -65,6 +65,22 @@ test('shows a changed line beside its replacement when the panel is wide', async
   await expect.poll(isSideBySide).toBe(false);
 });
 
+test('keeps its position when a rotation changes the layout', async ({ page, session }) => {
+  const repository = createRepositoryDriver(session.workDir);
+  repository.commitFiles({ 'a.ts': createSourceText(200, 'old') });
+  repository.writeFiles({ 'a.ts': createSourceText(200, 'new') });
+  const panel = await openDiffPanel(page);
+  const line = panel.getByRole('button', { name: 'Added line 60:' });
+  await expect(async () => {
+    await panel.getByRole('group', { name: 'Changes' }).evaluate((list) => (list.scrollTop += 250));
+    await expect(line).toBeInViewport({ timeout: 50 });
+  }).toPass({ intervals: [0] });
+
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await expect(panel.getByRole('button', { name: 'Removed line 60:' })).toBeInViewport();
+  await expect(line).toBeInViewport();
+});
+
 test('commits the session’s edits and a selected file, and leaves the rest', async ({
   page,
   companion,

@@ -66,6 +66,8 @@ test('reads nothing outside the project', async () => {
   repository.writeFiles({ 'secret.txt': 'password\n' });
   symlinkSync('../secret.txt', repository.getPath('src/link'));
   expect((await readDiff('link')).lines).toContain('+../secret.txt');
+  symlinkSync('..', repository.getPath('src/parent'));
+  expect((await readDiff('parent/secret.txt')).lines).toEqual([]);
   for (const path of ['../secret.txt', repository.getPath('secret.txt')]) {
     await expect(readDiff(path)).rejects.toMatchObject({ cause: { code: 'invalid_input' } });
   }

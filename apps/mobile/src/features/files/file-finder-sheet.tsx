@@ -1,11 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import FileSearch from 'lucide-react-native/icons/file-search';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Divider,
   EmptyState,
   ErrorState,
+  Icon,
   LoadingState,
   Sheet,
   spacing,
@@ -59,6 +61,7 @@ export function FileFinderSheet({ onClose }: { onClose: () => void }): ReactNode
             onPress={() => selectFile(path)}
             style={styles.result}
           >
+            <Icon icon={FileText} color="textMuted" />
             <PathLabel path={path} />
           </Touchable>
         ))}
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
   result: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     outlineOffset: -2,

@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
 } from '../../design-system/index.ts';
+import type { SourceLine } from '../files/code/code-line.tsx';
 import { ChangedFileList } from './changed-file-list.tsx';
 import type { HunkPosition } from './diff/diff-rows.ts';
 import { formatFileCount, LineCounts } from './diff/file-summary.tsx';
@@ -23,6 +24,7 @@ interface ChangeReviewProps extends CommandResult<'git.changes'> {
   focus: HunkPosition | null;
   /** There is room for two columns of code. */
   isWide: boolean;
+  onPressLine: (line: SourceLine) => void;
   /** Absent outside a repository. */
   onCommit: (() => void) | undefined;
 }
@@ -33,6 +35,7 @@ export function ChangeReview({
   omittedFileCount,
   focus,
   isWide,
+  onPressLine,
   onCommit,
 }: ChangeReviewProps): ReactNode {
   const styles = useStyles();
@@ -55,6 +58,7 @@ export function ChangeReview({
         layout={isWide && prefersSideBySide ? 'sideBySide' : 'unified'}
         expansion={expansion}
         focus={focus}
+        onPressLine={onPressLine}
       />
       <View style={styles.bar}>
         <View style={styles.totals}>

@@ -1,9 +1,8 @@
 import type { ChangedFile, DiffScope } from '@voice-coding/protocol';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSessionScope } from '../../services/index.ts';
 import type { SourceLine } from '../files/code/code-line.tsx';
-import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
 import { DiffList } from './diff/diff-list.tsx';
 import type { DiffLayout, HunkPosition } from './diff/diff-rows.ts';
 import { createFileDiffLoader } from './file-diff-loader.ts';
@@ -17,6 +16,7 @@ interface ChangedFileListProps {
   layout: DiffLayout;
   expansion: FileExpansion;
   focus: HunkPosition | null;
+  onPressLine: (line: SourceLine) => void;
 }
 
 export function ChangedFileList({
@@ -25,9 +25,9 @@ export function ChangedFileList({
   layout,
   expansion: { isExpanded, setExpanded },
   focus,
+  onPressLine,
 }: ChangedFileListProps): ReactNode {
   const { host, sessionId } = useSessionScope();
-  const [commentedLine, setCommentedLine] = useState<SourceLine | null>(null);
   const { store, loadDiff } = useMemo(
     () =>
       createFileDiffLoader(({ path, oldPath }, pageIndex) =>
@@ -63,26 +63,19 @@ export function ChangedFileList({
   }, [outdatedSection, loadDiff]);
 
   return (
-    <>
-      <DiffList
-        sections={sections}
-        layout={layout}
-        focus={focus}
-        renderHeader={({ file, path }) => (
-          <FileHeader
-            file={file}
-            isExpanded={isExpanded(path)}
-            onToggle={() => setExpanded(path, !isExpanded(path))}
-          />
-        )}
-        renderFooter={({ file, diff }) => (
-          <FileFooter file={file} diff={diff} loadDiff={loadDiff} />
-        )}
-        onPressLine={setCommentedLine}
-      />
-      {commentedLine && (
-        <LineCommentSheet line={commentedLine} onClose={() => setCommentedLine(null)} />
+    <DiffList
+      sections={sections}
+      layout={layout}
+      focus={focus}
+      renderHeader={({ file, path }) => (
+        <FileHeader
+          file={file}
+          isExpanded={isExpanded(path)}
+          onToggle={() => setExpanded(path, !isExpanded(path))}
+        />
       )}
-    </>
+      renderFooter={({ file, diff }) => <FileFooter file={file} diff={diff} loadDiff={loadDiff} />}
+      onPressLine={onPressLine}
+    />
   );
 }

@@ -14,7 +14,9 @@ import {
   spacing,
 } from '../../design-system/index.ts';
 import { getErrorText, useSessionScope } from '../../services/index.ts';
+import type { SourceLine } from '../files/code/code-line.tsx';
 import { FileFinderSheet } from '../files/file-finder-sheet.tsx';
+import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
 import type { PanelProps } from '../panels/panel-registry.ts';
 import { ChangeReview } from './change-review.tsx';
 import { CommitSheet } from './commit-sheet.tsx';
@@ -47,6 +49,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   );
   const [selectedScope, setSelectedScope] = useState<DiffScope>('workingTree');
   const [openSheet, setOpenSheet] = useState<'finder' | 'commit' | null>(null);
+  const [commentedLine, setCommentedLine] = useState<SourceLine | null>(null);
   const [isWide, setIsWide] = useState(false);
 
   const focus = useStore(diffFocusStore, (value) =>
@@ -76,6 +79,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
         scope={scope}
         focus={focus?.scope === scope ? focus : null}
         isWide={isWide}
+        onPressLine={setCommentedLine}
         onCommit={isRepository ? () => setOpenSheet('commit') : undefined}
       />
     );
@@ -97,6 +101,9 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
         <IconButton label="Find a file" icon={FileSearch} onPress={() => setOpenSheet('finder')} />
       </View>
       {renderChanges()}
+      {commentedLine && (
+        <LineCommentSheet line={commentedLine} onClose={() => setCommentedLine(null)} />
+      )}
       {openSheet === 'finder' && <FileFinderSheet onClose={closeSheet} />}
       {openSheet === 'commit' && (
         <CommitSheet suggestedFiles={changes?.files ?? []} onClose={closeSheet} />

@@ -15,9 +15,9 @@ export function useChangedFiles(
       host.channel.onEvent((event, { isReplay }) => {
         // Every query is fetched again after a replay.
         if (isReplay || event.type !== 'git.changed' || event.sessionId !== sessionId) return;
-        void queryClient.invalidateQueries({
-          queryKey: [host.id, 'git.changes', { sessionId, scope }],
-        });
+        const query = { queryKey: [host.id, 'git.changes', { sessionId, scope }] };
+        // Invalidation alone would keep a first request that is still in flight.
+        void queryClient.cancelQueries(query).then(() => queryClient.invalidateQueries(query));
       }),
     [host, sessionId, scope, queryClient],
   );

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import {
   Button,
   ButtonRow,
+  Card,
   ConfirmDialog,
   FormSheet,
   Switch,
@@ -96,11 +97,15 @@ export function EditTaskSheet({ host, task, onClose }: TaskSheetProps & { task: 
           value={resolution ?? ''}
           onChangeText={(text) => setEdits({ ...edits, resolution: text })}
         />
-        <Switch
-          label="Resolved"
-          value={state === 'resolved'}
-          onChange={(isResolved) => setEdits({ ...edits, state: isResolved ? 'resolved' : 'open' })}
-        />
+        <Card>
+          <Switch
+            label="Resolved"
+            value={state === 'resolved'}
+            onChange={(isResolved) =>
+              setEdits({ ...edits, state: isResolved ? 'resolved' : 'open' })
+            }
+          />
+        </Card>
       </FormSheet>
       {isConfirmingDelete && (
         <ConfirmDialog

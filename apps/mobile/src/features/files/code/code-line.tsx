@@ -9,6 +9,7 @@ import { useTokenizer } from './use-tokenizer.ts';
 
 /** A line over the limit is generated code, whose start is enough to recognise it. */
 const PREVIEW_LENGTH = 80;
+const MIN_DIGIT_COUNT = 2;
 const NO_BREAK_SPACE = '\u00A0';
 const MARKERS = { context: NO_BREAK_SPACE, added: '+', removed: '−' };
 const LINE_LABELS = { context: 'Line', added: 'Added line', removed: 'Removed line' };
@@ -59,7 +60,10 @@ export const CodeLine = memo(function CodeLine({
   const content = (
     <>
       <Text style={[styles.gutter, kind !== 'context' && styles.changedGutter]}>
-        {String(gutterNumber ?? lineNumber).padStart(digitCount, NO_BREAK_SPACE) +
+        {String(gutterNumber ?? lineNumber).padStart(
+          Math.max(digitCount, MIN_DIGIT_COUNT),
+          NO_BREAK_SPACE,
+        ) +
           NO_BREAK_SPACE +
           MARKERS[kind]}
       </Text>

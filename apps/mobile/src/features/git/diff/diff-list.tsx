@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -10,6 +11,7 @@ import {
 } from 'react';
 import type { SourceLine } from '../../files/code/code-line.tsx';
 import {
+  findEquivalentRowIndex,
   getDiffRows,
   type DiffLayout,
   type DiffRow,
@@ -59,6 +61,14 @@ export function DiffList<Section extends DiffSection>({
     if (isLoaded && focusKey !== undefined) void scrollToFocus();
   }, [isLoaded, focusKey]);
 
+  // The layouts have different rows, so a rotation restores the position by content.
+  const topRowRef = useRef<DiffRow<Section>>(undefined);
+  const scrollToTopRow = useEffectEvent(() => {
+    const index = topRowRef.current ? findEquivalentRowIndex(rows, topRowRef.current) : -1;
+    if (index > 0) void listRef.current?.scrollToIndex({ index });
+  });
+  useLayoutEffect(() => scrollToTopRow(), [layout]);
+
   function renderRow({ item: row }: { item: DiffRow<Section> }): ReactElement | null {
     if ('path' in row)
       return <HunkRowView row={row} isFocused={isFocused(row)} onPressLine={onPressLine} />;
@@ -77,7 +87,10 @@ export function DiffList<Section extends DiffSection>({
       getItemType={(row) => row.type}
       stickyHeaderIndices={isScrolled ? headerIndices : undefined}
       onLoad={() => setIsLoaded(true)}
-      onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      onScroll={(event) => {
+        topRowRef.current = rows[listRef.current?.getFirstVisibleIndex() ?? 0];
+        setIsScrolled(event.nativeEvent.contentOffset.y > 0);
+      }}
       onContentSizeChange={onContentSizeChange}
     />
   );

@@ -29,8 +29,6 @@ export type HunkRow = HunkContent & HunkPosition & { key: string; digitCount: nu
 export type DiffRow<Section> =
   HunkRow | { type: 'header' | 'footer'; key: string; section: Section };
 
-const MIN_DIGIT_COUNT = 3;
-
 /** Splits `lines` into blocks: one unchanged line, or a run of changes paired in order. */
 function pairLines(lines: DiffLine[]): LinePair[][] {
   const blocks: LinePair[][] = [];
@@ -66,16 +64,13 @@ function getSideBySideContent(block: LinePair[]): HunkContent[] {
 
 function createHunkRows({ path, hunks }: DiffSection, layout: DiffLayout): HunkRow[] {
   const { oldLineNumber = 0, newLineNumber = 0 } = hunks.at(-1)?.lines.at(-1) ?? {};
-  const digitCount = Math.max(
-    MIN_DIGIT_COUNT,
-    String(Math.max(oldLineNumber, newLineNumber)).length,
-  );
+  const digitCount = String(Math.max(oldLineNumber, newLineNumber)).length;
   const getContent = layout === 'unified' ? getUnifiedContent : getSideBySideContent;
   return hunks.flatMap((hunk, hunkIndex) =>
     [{ type: 'hunk', hunk } as const, ...pairLines(hunk.lines).flatMap(getContent)].map(
       (content, rowIndex) => ({
         ...content,
-        key: `${hunkIndex}:${rowIndex}:${path}`,
+        key: `${layout}:${hunkIndex}:${rowIndex}:${path}`,
         path,
         hunkIndex,
         digitCount,
@@ -108,4 +103,15 @@ export function getDiffRows<Section extends DiffSection>(
     if (section.hasFooter) rows.push({ type: 'footer', key: `footer:${section.path}`, section });
   }
   return { rows, headerIndices };
+}
+
+function getRowContents(row: DiffRow<unknown>): unknown[] {
+  if (row.type === 'pair') return [row.oldLine ?? row.newLine, row.newLine];
+  return [row.type === 'line' ? row.line : row.type === 'hunk' ? row.hunk : row.key];
+}
+
+/** Returns the index of the row in `rows` that shows what `row` shows in another layout, or -1. */
+export function findEquivalentRowIndex(rows: DiffRow<unknown>[], row: DiffRow<unknown>): number {
+  const [content] = getRowContents(row);
+  return rows.findIndex((candidate) => getRowContents(candidate).includes(content));
 }
