@@ -75,6 +75,8 @@ test('keeps its position when a rotation changes the layout', async ({ page, ses
     await panel.getByRole('group', { name: 'Changes' }).evaluate((list) => (list.scrollTop += 250));
     await expect(line).toBeInViewport({ timeout: 50 });
   }).toPass({ intervals: [0] });
+  await line.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await expect(panel.getByRole('button', { name: 'Added line 63:' })).toBeInViewport();
 
   await page.setViewportSize(WIDE_VIEWPORT);
   await expect(panel.getByRole('button', { name: 'Removed line 60:' })).toBeInViewport();
@@ -194,4 +196,9 @@ test('a diff of 300 files and 5 MB loads and renders only what is near the scree
 
   expect(await panel.getByRole('button').count()).toBeLessThan(300);
   expect(receivedByteCount).toBeLessThan(1024 ** 2);
+
+  await panel.getByRole('button', { name: 'Collapse all files' }).click();
+  await expect(
+    panel.getByRole('button', { name: /^module-399/, expanded: false }),
+  ).toBeInViewport();
 });

@@ -75,7 +75,7 @@ export function recordBaselines(
   function handleEdit(edit: FileEdit): void {
     const { sessionId, toolCallId, status } = edit;
     const sessionEdits = pendingEdits.get(sessionId) ?? new Map<string, Snapshots>();
-    const before: Snapshots = sessionEdits.get(toolCallId) ?? new Map<never, never>();
+    const before = sessionEdits.get(toolCallId) ?? new Map<never, never>();
     sessionEdits.delete(toolCallId);
     if (status === 'failed') return;
     const current = readSnapshots(edit);

@@ -12,7 +12,11 @@ function createTestLoader() {
     const { hunks, error } = diffs.get('a.ts');
     shownTexts.push(error ? 'error' : hunks[0].lines.map((line) => line.text).join());
   });
-  return { readPage, shownTexts, loadRevision: (revision) => loadDiff({ path: 'a.ts', revision }) };
+  return {
+    readPage,
+    shownTexts,
+    loadRevision: (revision, signal) => loadDiff({ path: 'a.ts', revision }, signal),
+  };
 }
 
 test('loads each page once, and replaces the loaded pages of a changed file in one step', async () => {
@@ -21,6 +25,15 @@ test('loads each page once, and replaces the loaded pages of a changed file in o
   await loadRevision('a');
   await loadRevision('b');
   expect(shownTexts).toEqual(['a0', 'a0,a1', 'b0,b1']);
+});
+
+test('sends no request for a load that is cancelled while it waits', async () => {
+  const { readPage, loadRevision } = createTestLoader();
+  const controller = new AbortController();
+  const load = loadRevision('a', controller.signal);
+  controller.abort();
+  await load;
+  expect(readPage).not.toHaveBeenCalled();
 });
 
 test('continues with the page that failed', async () => {

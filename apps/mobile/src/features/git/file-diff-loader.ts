@@ -14,15 +14,19 @@ export interface LoadedDiff {
 export interface FileDiffLoader {
   /** By path. */
   store: StoreApi<ReadonlyMap<string, LoadedDiff>>;
-  /** Adds the next page. For a new revision, replaces the loaded pages in one step instead. */
-  loadDiff: (file: ChangedFile) => Promise<void>;
+  /**
+   * Adds the next page. For a new revision, replaces the loaded pages in one step instead.
+   * Loads run one at a time, and `signal` cancels one that has not started, so that scrolling past
+   * many files does not delay the visible ones.
+   */
+  loadDiff: (file: ChangedFile, signal?: AbortSignal) => Promise<void>;
 }
 
 export function createFileDiffLoader(
   readPage: (file: ChangedFile, pageIndex: number) => Promise<TextPage>,
 ): FileDiffLoader {
   const store = createStore<ReadonlyMap<string, LoadedDiff>>(() => new Map());
-  const loadingPaths = new Set<string>();
+  let previousLoad = Promise.resolve();
 
   async function appendPage(file: ChangedFile, diff: LoadedDiff): Promise<LoadedDiff> {
     const { lines, pageCount } = await readPage(file, diff.loadedPageCount);
@@ -37,11 +41,8 @@ export function createFileDiffLoader(
     };
   }
 
-  async function loadDiff(file: ChangedFile): Promise<void> {
+  async function loadPages(file: ChangedFile, previous: LoadedDiff | undefined): Promise<void> {
     const { path, revision } = file;
-    if (loadingPaths.has(path)) return;
-    loadingPaths.add(path);
-    const previous = store.getState().get(path);
     let diff: LoadedDiff =
       previous?.revision === revision
         ? previous
@@ -52,8 +53,16 @@ export function createFileDiffLoader(
     } catch (error) {
       diff = { ...diff, error };
     }
-    loadingPaths.delete(path);
     store.setState(new Map(store.getState()).set(path, diff), true);
+  }
+
+  function loadDiff(file: ChangedFile, signal?: AbortSignal): Promise<void> {
+    const diff = store.getState().get(file.path);
+    previousLoad = previousLoad.then(async () => {
+      const isDuplicate = store.getState().get(file.path) !== diff;
+      if (!isDuplicate && !signal?.aborted) await loadPages(file, diff);
+    });
+    return previousLoad;
   }
 
   return { store, loadDiff };

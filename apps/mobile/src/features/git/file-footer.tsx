@@ -19,7 +19,9 @@ export function FileFooter({ file, diff, loadDiff }: FileFooterProps): ReactNode
   const styles = useStyles();
   const { colors } = useTheme();
   useEffect(() => {
-    if (!diff?.error) void loadDiff(file);
+    const controller = new AbortController();
+    if (!diff?.error) void loadDiff(file, controller.signal);
+    return () => controller.abort();
   }, [file, diff, loadDiff]);
 
   if (diff?.error) {

@@ -66,7 +66,7 @@ type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];
 function flattenNode(node: SyntaxNode, parentKind: TokenKind): Token[] {
   if (node.type === 'text') return [{ text: node.value, kind: parentKind }];
   if (node.type !== 'element') return [];
-  const [, tokenType = ''] = node.properties.className as string[];
+  const [, tokenType = ''] = node.properties.className ?? [];
   const kind = KIND_PATTERNS.find(([, pattern]) => pattern.test(tokenType))?.[0] ?? parentKind;
   return node.children.flatMap((child) => flattenNode(child, kind));
 }

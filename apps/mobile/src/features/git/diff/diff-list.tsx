@@ -1,14 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { SourceLine } from '../../files/code/code-line.tsx';
 import {
   findEquivalentRowIndex,
@@ -19,10 +10,9 @@ import {
   type HunkPosition,
 } from './diff-rows.ts';
 import { HunkRowView } from './hunk-row-view.tsx';
+import { useScrollTarget } from './use-scroll-target.ts';
 
 export const ESTIMATED_LINE_HEIGHT_PX = 24;
-/** Leaves room for the file header above a focused hunk. */
-const FOCUS_OFFSET_PX = 56;
 
 interface DiffListProps<Section> extends Pick<FlashListProps<unknown>, 'onContentSizeChange'> {
   sections: readonly Section[];
@@ -52,22 +42,12 @@ export function DiffList<Section extends DiffSection>({
 
   const isFocused = (row: DiffRow<Section>): boolean =>
     'path' in row && row.path === focus?.path && row.hunkIndex === focus.hunkIndex;
-  const focusIndex = focus ? rows.findIndex(isFocused) : -1;
-  const focusKey = rows[focusIndex]?.key;
-  const scrollToFocus = useEffectEvent(() =>
-    listRef.current?.scrollToIndex({ index: focusIndex, viewOffset: -FOCUS_OFFSET_PX }),
-  );
-  useEffect(() => {
-    if (isLoaded && focusKey !== undefined) void scrollToFocus();
-  }, [isLoaded, focusKey]);
-
-  // The layouts have different rows, so a rotation restores the position by content.
+  const focusedRow = focus && isLoaded ? rows.find(isFocused) : undefined;
   const topRowRef = useRef<DiffRow<Section>>(undefined);
-  const scrollToTopRow = useEffectEvent(() => {
-    const index = topRowRef.current ? findEquivalentRowIndex(rows, topRowRef.current) : -1;
-    if (index > 0) void listRef.current?.scrollToIndex({ index });
-  });
-  useLayoutEffect(() => scrollToTopRow(), [layout]);
+  const getRowIndex = (row: DiffRow<Section>): number => findEquivalentRowIndex(rows, row);
+  useScrollTarget(listRef, focusedRow?.key, () => focusedRow, getRowIndex);
+  // The layouts have different rows, so a rotation restores the position by content.
+  useScrollTarget(listRef, layout, () => focusedRow ?? topRowRef.current, getRowIndex);
 
   function renderRow({ item: row }: { item: DiffRow<Section> }): ReactElement | null {
     if ('path' in row)
