@@ -1,17 +1,21 @@
 import { once } from 'node:events';
 import { request as createRequest, type IncomingMessage } from 'node:http';
 import { connect, createServer, type AddressInfo } from 'node:net';
+import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import {
+  createStaticApp,
   generateWebAssets,
   PRODUCTION_WEB_PROJECT,
   spawnExpo,
   type WebApp,
 } from '@voice-coding/companion';
+import { SPEECH_ASSET_PATH } from '../apps/mobile/src/platform/speech/web/speech-assets.ts';
 
 const METRO_HOST = '127.0.0.1';
 const START_POLL_INTERVAL_MS = 250;
+const ASSET_DIRECTORY = join(import.meta.dirname, 'dist/web-assets');
 
 /** Serves the production app from Metro's development server, which reloads it when its source changes. */
 export interface MetroApp extends WebApp {
@@ -30,10 +34,11 @@ async function findFreePort(): Promise<number> {
 export async function createMetroApp(): Promise<MetroApp> {
   const metroAddress = { host: METRO_HOST, port: await findFreePort() };
   const metroUrl = `http://${METRO_HOST}:${metroAddress.port}`;
+  const assetApp = createStaticApp(Promise.resolve(ASSET_DIRECTORY));
 
   return {
     async startMetro() {
-      await generateWebAssets(PRODUCTION_WEB_PROJECT);
+      await generateWebAssets(PRODUCTION_WEB_PROJECT, ASSET_DIRECTORY);
       const args = ['start', '--localhost', '--port', String(metroAddress.port)];
       // Unless headless, Expo announces the server over mDNS and downloads a debugger.
       const metro = spawnExpo(PRODUCTION_WEB_PROJECT, args, { EXPO_UNSTABLE_HEADLESS: '1' });
@@ -49,6 +54,7 @@ export async function createMetroApp(): Promise<MetroApp> {
 
     async handleRequest(request, response) {
       const { method, url: path, headers } = request;
+      if (path?.startsWith(SPEECH_ASSET_PATH)) return assetApp.handleRequest(request, response);
       const metroRequest = request.pipe(createRequest({ ...metroAddress, method, path, headers }));
       const [metroResponse] = (await once(metroRequest, 'response')) as [IncomingMessage];
       await pipeline(

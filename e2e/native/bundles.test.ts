@@ -60,3 +60,7 @@ test.each(['ios', 'android', 'web'])('the %s bundle contains no development modu
     [],
   );
 });
+
+test('the export has no web speech model, which the phone builds would also receive', () => {
+  expect(globSync('**/*.{onnx,wasm}', { cwd: OUTPUT_DIRECTORY })).toEqual([]);
+});

@@ -1,5 +1,6 @@
-// Writes the web build's speech workers and model files to `public/speech`, which Expo serves and
-// exports unchanged. Metro cannot bundle an audio worklet or the ONNX runtime's ES module.
+// Writes the speech workers and model files below the web root that the first argument names. Metro
+// cannot bundle an audio worklet or the ONNX runtime's ES module, and Expo would copy files in
+// `public` into the phone builds too.
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'rolldown';
@@ -10,9 +11,10 @@ import {
 } from '../src/platform/speech/web/speech-assets.ts';
 import { MODEL_SOURCE_PATHS } from './model-source-paths.ts';
 
-const appDirectory = path.join(import.meta.dirname, '..');
-const sourceDirectory = path.join(appDirectory, 'src/platform/speech/web');
-const outputDirectory = path.join(appDirectory, 'public', SPEECH_ASSET_PATH);
+const webRootDirectory = process.argv[2];
+if (!webRootDirectory) throw new Error('usage: build-speech-assets.ts WEB_ROOT_DIRECTORY');
+const sourceDirectory = path.join(import.meta.dirname, '../src/platform/speech/web');
+const outputDirectory = path.join(webRootDirectory, SPEECH_ASSET_PATH);
 
 await Promise.all([
   ...['detection-worker', 'recognition-worker', 'microphone-worklet'].map((name) =>

@@ -10,7 +10,6 @@ test.each([
   ['src/a.ts', 'one', false],
   ['src/a.test.ts', 'two', false],
   ['dist/web/index.html', 'two', false],
-  ['public/speech/worker.js', 'two', false],
 ])('writing %s with %j changes the hash: %s', async (path, content, isChanged) => {
   using root = mkdtempDisposableSync(join(tmpdir(), 'source-hash-'));
   function hashAfterWrite(sourcePath, text) {

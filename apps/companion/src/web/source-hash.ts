@@ -5,7 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 
 /** Dependencies, generated files and tests. */
 const IGNORED_PATH =
-  /\/(\.[^/]*|node_modules|dist|android|ios|public\/speech|expo-env\.d\.ts)$|\.(test\.tsx?|tsbuildinfo)$/;
+  /\/(\.[^/]*|node_modules|dist|android|ios|expo-env\.d\.ts)$|\.(test\.tsx?|tsbuildinfo)$/;
 
 /** Hashes the names and contents of the files in `sourcePaths`, which are relative to `rootDirectory`. */
 export async function hashSources(

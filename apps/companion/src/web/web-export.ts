@@ -44,9 +44,12 @@ export function spawnExpo(
   return spawnNode(project, [projectRequire.resolve('expo/bin/cli'), ...args], variables);
 }
 
-export async function generateWebAssets(project: WebProject): Promise<void> {
+export async function generateWebAssets(
+  project: WebProject,
+  outputDirectory: string,
+): Promise<void> {
   for (const script of project.assetScripts) {
-    const args = [join(REPOSITORY_DIRECTORY, script)];
+    const args = [join(REPOSITORY_DIRECTORY, script), outputDirectory];
     await waitForSuccess(spawnNode(project, args));
   }
 }
@@ -55,10 +58,10 @@ export async function exportWebApp(project: WebProject, outputDirectory: string)
   console.error(
     `Building the web app in ${project.directory}. The first build takes a minute or two.`,
   );
-  await generateWebAssets(project);
   await waitForSuccess(
     spawnExpo(project, ['export', '--platform', 'web', '--output-dir', outputDirectory]),
   );
+  await generateWebAssets(project, outputDirectory);
 
   for await (const fileName of glob('**/*.{css,js,mjs,wasm}', { cwd: outputDirectory })) {
     const path = join(outputDirectory, fileName);

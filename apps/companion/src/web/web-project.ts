@@ -7,7 +7,7 @@ export interface WebProject {
   directory: string;
   /** Everything that the build depends on. */
   sourcePaths: readonly string[];
-  /** Node scripts that generate files in the project's `public` directory. */
+  /** Node scripts that add files to the web root, which is their first argument. */
   assetScripts: readonly string[];
 }
 
