@@ -52,7 +52,7 @@ export function describeTable(rowCount: number, columnCount: number): string {
 }
 
 const URL_PATTERN =
-  /\b(?:https?:\/\/(?:[^\s/@]{1,200}@)?(?:www\.)?|www\.)([\w.-]*\w)(?:[^\s<>"]*[\w/=#])?/gi;
+  /\b(?:[a-z][a-z\d+]{1,15}:\/\/(?:[^\s/@]{1,200}@)?(?:www\.)?|www\.)([\w.-]*\w)(?:[^\s<>"]*[\w/=#])?/gi;
 const OPAQUE_VALUE = /[!-~]{200,}/g;
 
 /** Replaces what cannot be followed by ear: URLs, and encoded or minified data. */

@@ -3,9 +3,15 @@ import type { MarkdownToken } from './markdown-parser.ts';
 import { getBoundaryAfter, startsWithCapital } from './sentence-boundary.ts';
 import { splitWords } from './word-stream.ts';
 
-/** Follows each terminator inside a code span or a tag, so that it ends no sentence. */
+/** Follows punctuation inside a code span or a tag, so that it ends no sentence and forms no link. */
 const WORD_JOINER = '\u2060';
-const EMOJI = /\p{Extended_Pictographic}|\uFE0F|\u200D|[✓✗]/gu;
+/** The one emoji that is spoken: without it, a failed item in a list sounds like a passed one. */
+const CROSS_MARK = /[❌✖✗✘]/gu;
+const EMOJI = /\p{Extended_Pictographic}|\uFE0F|\u200D|\u20E3|✓/gu;
+/** `[the docs][1]`, but not `matrix[row][column]` or `[a-z][0-9]`. Its definition may come later. */
+const REFERENCE_LINK = /(?<![\w\])])!?\[(?=[^[\]]*\p{L}{3})([^[\]]+)\]\[[^[\]]*\]/gu;
+const FOOTNOTE_MARKER = /\[\^\d+\](?!\u2060):?/g;
+const ALERT_MARKER = /^\[!([A-Z]+)\]/;
 const TAG = /<[!a-z][^<>]*>/gi;
 const UNCLOSED_MARKUP = [
   /`/,
@@ -14,14 +20,14 @@ const UNCLOSED_MARKUP = [
   /(?:^|[\s(])(?:\*{1,3}|_{1,2}(?!\w+__)|~~)[^\s*_./]/,
 ];
 
-function maskTerminators(code: string): string {
-  return code.replace(/[.?!…](?!\w)/g, `$&${WORD_JOINER}`);
+function maskPunctuation(code: string): string {
+  return code.replace(/[.?!…\]](?!\w)/g, `$&${WORD_JOINER}`);
 }
 
 function getPlainText(token: MarkdownToken): string {
   switch (token.type) {
     case 'code_inline':
-      return maskTerminators(token.content);
+      return maskPunctuation(token.content);
     case 'softbreak':
     case 'hardbreak':
       return ' ';
@@ -41,7 +47,14 @@ export function hasUnclosedMarkup(tokens: readonly MarkdownToken[]): boolean {
 export function getInlineSentences(tokens: readonly MarkdownToken[]): string[] {
   const text = describeUnreadableText(tokens.map(getPlainText).join(''));
   const words = splitWords(
-    text.replace(TAG, maskTerminators).replace(EMOJI, '').replace(/\s+/g, ' '),
+    text
+      .replace(TAG, maskPunctuation)
+      .replace(REFERENCE_LINK, '$1')
+      .replace(FOOTNOTE_MARKER, '')
+      .replace(ALERT_MARKER, '$1:')
+      .replace(CROSS_MARK, '(cross mark)')
+      .replace(EMOJI, '')
+      .replace(/\s+/g, ' '),
   );
   const sentences: string[] = [];
   let sentence = '';

@@ -6,8 +6,11 @@ export type MarkdownToken = Token;
 const BARE_CODE = new RegExp(
   [
     /__[a-z][a-z\d]*(?:_[a-z\d]+)*__/, // __init__.py
+    /__[A-Z]+(?:_[A-Z]+)*__/, // __DEV__
     /\*\*\/(?=\*)|(?<=\/)\*{1,2}(?=\/)|\*(?=\.\w)/, // src/**/*.ts
     /(?<=\d)\*{1,2}(?=\d)/, // 2*3*4
+    /(?<=\w)\*(?=\w)/, // width*height*depth
+    /\*{1,2}(?=(?:kw)?args[,):])/, // f(*args, **kwargs)
     /<(?!https?:\/\/)/, // <svg:rect>, which is a valid autolink
   ]
     .map((pattern) => pattern.source)

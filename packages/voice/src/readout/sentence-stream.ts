@@ -12,6 +12,9 @@ import { createWordStream, splitWords } from './word-stream.ts';
 
 const TASK_MARKER = /^\[[ xX]\] /;
 const HEADING_UNDERLINE = /^=+\s*$/;
+/** Agents write a heading as a bold line, often with no blank line after it. */
+const BOLD_LINE = /^\*\*[^*]+\*\*:?\s*$/;
+const LINK_DEFINITION = /^ {0,3}\[[^[\]]+\]: +<?(?:[a-z]+:\/\/|[./#])\S*(?: +["'(].*)?\s*$/;
 const FENCE_MARKER = /```|~~~/;
 
 /** Both functions return the sentences that the call completed. */
@@ -75,7 +78,8 @@ export function createSentenceStream(): SentenceStream {
   }
 
   function readLine(text: string): void {
-    if (HEADING_UNDERLINE.test(text) || parseLine(text) === 'heading') endParagraph();
+    const isSilent = HEADING_UNDERLINE.test(text) || LINK_DEFINITION.test(text);
+    if (isSilent || parseLine(text) === 'heading' || BOLD_LINE.test(text)) endParagraph();
   }
 
   function releaseHeaderCandidate(): void {

@@ -25,6 +25,8 @@ const VOCABULARY = [
   'main.go',
   'loadConfig',
   'load_config',
+  'shouldNotBeNull',
+  'createUser',
 ];
 
 test.each([
@@ -47,6 +49,8 @@ test.each([
   ['Add a timeout in parse header', 'Add a timeout in parseHeader'],
   ['The parse header function is slow', 'The parseHeader function is slow'],
   ['Why is get user by ID slow?', 'Why is getUserById slow?'],
+  ['Look at parse header', 'Look at parseHeader'],
+  ['Open source slash parser dot speck dot t s', 'Open src/parser.spec.ts'],
   ['Rename load underscore config', 'Rename load_config'],
 ])('corrects %j', (transcript, expected) => {
   expect(correctTranscript(transcript, VOCABULARY)).toBe(expected);
@@ -57,6 +61,8 @@ test.each([
   'Run the tests and list a couple of use cases.',
   'Users cannot sign in.  Built-in checks fail!',
   'Merge it into main. Go ahead.',
+  'The result should not be null.',
+  'Invite people instead of create user accounts.',
   'Put a red dot next to the slash.',
   'Open parser dot spec dot t s x',
   'Open old dot parser dot t s',

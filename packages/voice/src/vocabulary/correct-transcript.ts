@@ -11,10 +11,13 @@ import { tokenizeTranscript } from './transcript-tokens.ts';
 const MAX_NAME_TOKEN_COUNT = 24;
 const MIN_UNAMBIGUOUS_WORD_COUNT = 4;
 const ARTICLE = /^(?:a|an|the)$/;
+/** A long name that has one of these is often a phrase too: "should not be null". */
+const FUNCTION_WORD =
+  /^(?:is|are|be|has|can|should|not|no|it|of|to|in|on|for|with|and|or|if|when)$/;
 const SYMBOL_KIND = /^(?:function|method|class|variable|constant|component|hook|interface|branch)$/;
 const NAMING_WORD = /^(?:called|named|rename)$/;
 /** In prose, no verb follows one of `NOUN_POSITION`: "in parse header" names a symbol. */
-const NOUN_POSITION = /^(?:in|inside|from|of|calls?|fix|refactor|update|explain|test|does)$/;
+const NOUN_POSITION = /^(?:in|inside|at|from|calls?|fix|change|refactor|update|explain|test|does)$/;
 const SYMBOL_VERB = /^(?:get|parse|handle|create|validate|fetch|calculate|compute|resolve)$/;
 
 interface NameMatch {
@@ -37,11 +40,13 @@ function isUsedAsName(parts: string[], previousPart: string, nextPart: string): 
   if (isSeparator(previousPart) || isSeparator(nextPart) || continuesSpelling) return false;
   if (parts.some(isSeparator)) return true;
   if (parts.length === 1 || parts.some((part) => ARTICLE.test(part))) return false;
+  const startsWithVerb = SYMBOL_VERB.test(parts[0] ?? '');
+  const isPhrase = !startsWithVerb && parts.some((part) => FUNCTION_WORD.test(part));
   return (
-    parts.length >= MIN_UNAMBIGUOUS_WORD_COUNT ||
+    (parts.length >= MIN_UNAMBIGUOUS_WORD_COUNT && !isPhrase) ||
     [previousPart, nextPart].some((part) => SYMBOL_KIND.test(part)) ||
     NAMING_WORD.test(previousPart) ||
-    (NOUN_POSITION.test(previousPart) && SYMBOL_VERB.test(parts[0] ?? ''))
+    (NOUN_POSITION.test(previousPart) && startsWithVerb)
   );
 }
 

@@ -5,7 +5,15 @@ const SPOKEN_SEPARATORS = new Map(
 );
 /** File extensions that recognizers write as the word they sound like. */
 const SPOKEN_EXTENSIONS = new Map(
-  Object.entries({ jason: 'json', pie: 'py', pi: 'py', yamel: 'yaml', text: 'txt' }),
+  Object.entries({
+    jason: 'json',
+    pie: 'py',
+    pi: 'py',
+    yamel: 'yaml',
+    text: 'txt',
+    see: 'c',
+    speck: 'spec',
+  }),
 );
 /** Spelled letters ("T.S"), a word, a separator inside a written name, or other punctuation. */
 const TOKEN = /((?:[A-Z]\.)+[A-Z]\b)|([\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)?|[./-](?=\S)|_)|\S/gu;
@@ -13,7 +21,7 @@ const TOKEN = /((?:[A-Z]\.)+[A-Z]\b)|([\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)?|[./-](
 interface TranscriptToken {
   /** A lower-case word or a separator. Null for punctuation, which no name spans. */
   part: string | null;
-  /** What `part` may stand for: a numeral or a file extension. */
+  /** What `part` may stand for: a numeral, a file extension or `src`. */
   alternativePart: string | null;
   start: number;
   end: number;
@@ -30,7 +38,7 @@ export function tokenizeTranscript(transcript: string): TranscriptToken[] {
     const extension = tokens.at(-1)?.part === '.' ? SPOKEN_EXTENSIONS.get(part ?? '') : undefined;
     tokens.push({
       part,
-      alternativePart: extension ?? (part && normalizeNumber(part)),
+      alternativePart: extension ?? (part === 'source' ? 'src' : part && normalizeNumber(part)),
       start: match.index,
       end: match.index + match[0].length,
     });
