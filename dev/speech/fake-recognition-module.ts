@@ -43,14 +43,17 @@ export const SYSTEM_BEHAVIORS = {
 interface FakeDevice {
   isPermitted: boolean;
   supportsOnDevice: boolean;
-  installedLocales: string[];
+  /** Null for an Android service that cannot list its languages. */
+  installedLocales: string[] | null;
   /** The error with which each session fails at its start. */
   startError: ExpoSpeechRecognitionErrorCode | null;
   isCapturing: boolean;
   startCalls: ExpoSpeechRecognitionOptions[];
   /** Speaks `text` from now on, and returns its duration in ms. */
   speak: (text: string) => number;
-  failSession: (errorCode: ExpoSpeechRecognitionErrorCode) => void;
+  failSession: (errorCode: ExpoSpeechRecognitionErrorCode, message?: string) => void;
+  /** The second `end` of a session that ended by itself while it was being aborted. */
+  emitDuplicateEnd: () => void;
 }
 
 /** Emits the event sequences of the library's native code. */
@@ -80,6 +83,8 @@ export function createFakeRecognitionModule(
       device.failSession(device.startError);
       return;
     }
+    // iOS ends a session that is still running, and reports that after the new one has started.
+    if (isIos && device.isCapturing) endSession();
     device.isCapturing = true;
     words = [];
     hasSeenFinalResult = false;
@@ -122,10 +127,11 @@ export function createFakeRecognitionModule(
       speechEndsAt = clock.now() + spokenWords.length * WORD_DURATION_MS;
       return speechEndsAt - clock.now();
     },
-    failSession(error) {
+    failSession(error, message) {
       endSession();
-      emitter.emit('error', { error });
+      emitter.emit('error', { error, message });
     },
+    emitDuplicateEnd: () => void emitter.emit('end'),
   };
 
   const getPermissions = (): Promise<unknown> => Promise.resolve({ granted: device.isPermitted });
@@ -133,7 +139,12 @@ export function createFakeRecognitionModule(
     addListener: emitter.addListener.bind(emitter),
     supportsOnDeviceRecognition: () => device.supportsOnDevice,
     getSupportedLocales: () =>
-      Promise.resolve({ locales: ['de-DE', 'en-US'], installedLocales: device.installedLocales }),
+      device.installedLocales
+        ? Promise.resolve({
+            locales: ['de-DE', 'en-US'],
+            installedLocales: device.installedLocales,
+          })
+        : Promise.reject(new Error('Failed to retrieve supported locales with error: 14')),
     requestPermissionsAsync: getPermissions,
     getPermissionsAsync: getPermissions,
     start(options: ExpoSpeechRecognitionOptions) {

@@ -28,16 +28,47 @@ test.each([
   ['Android 12', { ...ANDROID, androidApiLevel: 32 }, {}, 'en-US', 'unsupported'],
   [
     'a device without an on-device recognizer',
-    IOS,
+    ANDROID,
     { supportsOnDevice: false },
     'en-US',
     'unsupported',
   ],
+  ['an iOS language without an on-device model', IOS, {}, 'de-DE', 'unsupported'],
   ['an unknown language', ANDROID, {}, 'cy-GB', 'unsupported'],
   ['a language that is not installed', ANDROID, {}, 'de-DE', 'needsModelDownload'],
 ])('fails closed for %s', async (_name, behavior, deviceState, language, expectedStatus) => {
   const { statuses } = await openRecognizer(behavior, deviceState, language);
   expect(statuses).toEqual([expectedStatus]);
+});
+
+test.each([
+  ['iOS has no model for the system language only', IOS, { supportsOnDevice: false }],
+  ['the Android service cannot list its languages', ANDROID, { installedLocales: null }],
+])('is ready when %s', async (_name, behavior, deviceState) => {
+  expect((await openRecognizer(behavior, deviceState)).statuses).toEqual(['ready']);
+});
+
+test('reports a temporarily unavailable iOS recognizer as a failure, which is retried', async () => {
+  const { clock, device, statuses, events, startCapture } = await openRecognizer(IOS);
+  startCapture();
+  await clock.advance(100);
+  device.failSession('service-not-allowed', 'Recognizer is unavailable');
+  expect(events).toEqual([{ type: 'failure' }]);
+  expect(statuses).toEqual(['ready']);
+});
+
+test('aborts a session that a duplicate end event orphaned, so that the next one runs', async () => {
+  const { clock, device, events, startCapture } = await openRecognizer(IOS);
+  startCapture();
+  device.emitDuplicateEnd();
+  await clock.advance(250);
+  expect(events.splice(0)).toEqual([{ type: 'failure' }]);
+  expect(device.isCapturing).toBe(false);
+
+  const capture = startCapture();
+  await clock.advance(1000);
+  await clock.advance(device.speak('run the tests'));
+  expect(await capture.finish()).toBe('run the tests');
 });
 
 test('reports the error of the iOS patch as unsupported, without a retry', async () => {

@@ -36,15 +36,21 @@ export function createNativeRecognizer(
   let reportAvailability: ((availability: RecognizerAvailability) => void) | null = null;
   let permissionRequest: Promise<unknown> | undefined;
 
+  async function checkModel(): Promise<'ready' | 'unsupported' | 'needsModelDownload'> {
+    // On iOS, `supportsOnDeviceRecognition` describes the system's language instead of `language`.
+    const lacksRecognizer =
+      isAndroid &&
+      (androidApiLevel < MIN_ANDROID_API_LEVEL || !recognitionModule.supportsOnDeviceRecognition());
+    if (lacksRecognizer) return 'unsupported';
+    // Some Android services cannot list their languages. A session without a model fails by itself.
+    const support = await recognitionModule.getSupportedLocales({}).catch(() => null);
+    if (!support || support.installedLocales.includes(language)) return 'ready';
+    return isAndroid && support.locales.includes(language) ? 'needsModelDownload' : 'unsupported';
+  }
+
   async function checkAvailability(): Promise<RecognizerAvailability> {
-    const isTooOld = isAndroid && androidApiLevel < MIN_ANDROID_API_LEVEL;
-    if (isTooOld || !recognitionModule.supportsOnDeviceRecognition())
-      return { status: 'unsupported' };
-    if (isAndroid) {
-      const { locales, installedLocales } = await recognitionModule.getSupportedLocales({});
-      if (!locales.includes(language)) return { status: 'unsupported' };
-      if (!installedLocales.includes(language)) return { status: 'needsModelDownload' };
-    }
+    const status = await checkModel();
+    if (status !== 'ready') return { status };
     // The system dialog takes the app out of the foreground, and returning reopens the recognizer:
     // asking on every `open` would loop after a denial.
     await (permissionRequest ??= recognitionModule.requestPermissionsAsync());

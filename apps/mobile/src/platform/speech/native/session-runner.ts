@@ -20,6 +20,8 @@ type NativeState =
 
 const START_TIMEOUT_MS = 5000;
 const STOP_TIMEOUT_MS = 2000;
+/** On iOS this temporary condition has the same error code as Dictation being turned off. */
+const TEMPORARY_ERROR_MESSAGE = 'Recognizer is unavailable';
 
 /**
  * Returns a function that runs a session until it ends or is disposed. The module's events carry
@@ -53,9 +55,13 @@ export function createSessionRunner(
       setState({ status: 'starting', session: requestedSession });
       recognitionModule.start(requestedSession.options);
     } else if (state.status === 'running' && state.session !== requestedSession) {
-      setState({ status: 'stopping' });
-      recognitionModule.abort();
+      abortSession();
     }
+  }
+
+  function abortSession(): void {
+    setState({ status: 'stopping' });
+    recognitionModule.abort();
   }
 
   function getActiveSession(): RecognitionSession | null {
@@ -72,6 +78,13 @@ export function createSessionRunner(
     session?.onEnd(errorCode);
   }
 
+  // A session is orphaned when a duplicate `end` or a timeout arrives during its start. It keeps the
+  // microphone open, and on iOS its `end` would in turn orphan each following session.
+  for (const eventName of ['audiostart', 'volumechange', 'result'] as const) {
+    recognitionModule.addListener(eventName, () => {
+      if (state.status === 'idle') abortSession();
+    });
+  }
   recognitionModule.addListener('audiostart', () => {
     if (state.status === 'starting') setState({ status: 'running', session: state.session });
   });
@@ -79,8 +92,9 @@ export function createSessionRunner(
     getActiveSession()?.onResult(results[0]?.transcript.trim() ?? '', isFinal);
   });
   recognitionModule.addListener('volumechange', ({ value }) => getActiveSession()?.onVolume(value));
-  recognitionModule.addListener('error', ({ error }) => {
-    if (error !== 'aborted' && 'session' in state) endSession('stopping', error);
+  recognitionModule.addListener('error', ({ error, message }) => {
+    if (error === 'aborted' || !('session' in state)) return;
+    endSession('stopping', message === TEMPORARY_ERROR_MESSAGE ? 'busy' : error);
   });
   recognitionModule.addListener('end', () => endSession('idle', null));
 
