@@ -4,6 +4,9 @@ import { expect, test as baseTest } from '../fixtures/index.ts';
 import { recordSpeakCalls } from './readout-log.ts';
 import { startVirtualAudio, type VirtualAudio } from './virtual-audio.ts';
 
+/** Speech that begins as the microphone opens decides no approval. */
+const LEADING_SILENCE_MS = 200;
+
 interface AudioFixtures {
   /** Plays a clip of `dev/speech/clips` into the microphone, once the app listens. */
   sayClip: (clipName: string) => Promise<void>;
@@ -30,6 +33,7 @@ export const test = baseTest.extend<AudioFixtures, { audio: VirtualAudio }>({
   sayClip: ({ page, audio }, use) =>
     use(async (clipName) => {
       await waitUntilListening(page);
+      await page.waitForTimeout(LEADING_SILENCE_MS);
       await audio.microphone.playSamples(readClip(clipName));
     }),
   getSpokenTexts: [

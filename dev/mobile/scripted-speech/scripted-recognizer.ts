@@ -8,10 +8,13 @@ import type {
 
 const FRAME_DURATION_MS = 50;
 const DEFAULT_PHRASE_DURATION_MS = 400;
+const LEADING_SILENCE_MS = 100;
 
 interface Phrase {
   text: string;
   durationMs: number;
+  /** The earliest position in a capture at which the phrase begins. */
+  minOffsetMs: number;
   onEnd: () => void;
 }
 
@@ -21,6 +24,8 @@ export interface ScriptedMicrophone {
    * off. An empty `text` is noise.
    */
   say: (text: string, durationMs?: number) => Promise<void>;
+  /** Like `say`, for the rest of a phrase that began while the microphone was muted. */
+  continueSpeech: (text: string) => Promise<void>;
   /** Delivers a result to the most recent capture that has already ended. */
   emitLateTranscript: (transcript: string) => void;
   /** Fails the running capture, as a call or an engine error does. */
@@ -42,7 +47,8 @@ export function createScriptedRecognizer(clock: Clock): {
   let emitToEndedCapture: ((event: CaptureEvent) => void) | null = null;
 
   const startCapture: SpeechRecognizer['startCapture'] = (hints, emit) => {
-    let frameStartedAt = clock.now();
+    const captureStartedAt = clock.now();
+    let frameStartedAt = captureStartedAt;
     let spokenMs = 0;
     let isAudible = false;
     let hasSpeechStarted = false;
@@ -61,7 +67,8 @@ export function createScriptedRecognizer(clock: Clock): {
         phrases.shift()?.onEnd();
       }
       // A phrase begins with the next frame, so that its onset is never earlier than `say`.
-      isAudible = spokenMs < (phrases[0]?.durationMs ?? 0);
+      const { durationMs = 0, minOffsetMs = 0 } = phrases[0] ?? {};
+      isAudible = spokenMs < durationMs && range.endedAt - captureStartedAt >= minOffsetMs;
 
       const signal = { volumeDb: phrase ? -20 : -60, speechProbability: phrase ? 1 : 0 };
       emit({ type: 'frame', frame: { ...range, ...signal } });
@@ -87,6 +94,10 @@ export function createScriptedRecognizer(clock: Clock): {
     };
   };
 
+  function queuePhrase(text: string, durationMs: number, minOffsetMs: number): Promise<void> {
+    return new Promise((onEnd) => phrases.push({ text, durationMs, minOffsetMs, onEnd }));
+  }
+
   return {
     recognizer: {
       open(_language, onAvailability) {
@@ -102,7 +113,8 @@ export function createScriptedRecognizer(clock: Clock): {
     },
     microphone: {
       say: (text, durationMs = DEFAULT_PHRASE_DURATION_MS) =>
-        new Promise((onEnd) => phrases.push({ text, durationMs, onEnd })),
+        queuePhrase(text, durationMs, LEADING_SILENCE_MS),
+      continueSpeech: (text) => queuePhrase(text, DEFAULT_PHRASE_DURATION_MS, 0),
       emitLateTranscript: (transcript) => emitToEndedCapture?.({ type: 'transcript', transcript }),
       failCapture: () => activeCapture?.emit({ type: 'failure' }),
       setAvailability(newAvailability) {

@@ -14,15 +14,17 @@ export type ApprovalGate =
 export interface SpokenDecision {
   decision: ApprovalDecision;
   startedAt: number;
+  /** "Don't approve" is transcribed as "approve" if its first word falls in the muted period. */
+  isStartClipped: boolean;
   /** When the app's own audio was last audible. */
   lastAudibleAt: number;
 }
 
 export function evaluateDecision(
   gate: ApprovalGate,
-  { decision, startedAt, lastAudibleAt }: SpokenDecision,
+  { decision, startedAt, isStartClipped, lastAudibleAt }: SpokenDecision,
 ): 'decide' | 'readRemainder' | 'refuse' {
   if (gate.phase === 'announcing' || gate.phase === 'deciding') return 'refuse';
-  if (startedAt < gate.announcedAt || startedAt < lastAudibleAt) return 'refuse';
+  if (isStartClipped || startedAt < gate.announcedAt || startedAt < lastAudibleAt) return 'refuse';
   return gate.phase === 'shortened' && decision === 'approve' ? 'readRemainder' : 'decide';
 }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startTestConversation } from '../../../../dev/voice/test-conversation.ts';
 
 const ANNOUNCEMENT = [
@@ -77,7 +77,7 @@ test.each([
 test('never decides an approval that replaces the announced one at any time in the utterance', async () => {
   await fc.assert(
     fc.asyncProperty(
-      fc.integer({ min: 101, max: 1340 }),
+      fc.integer({ min: 151, max: 1390 }),
       fc.boolean(),
       async (delayMs, readouts) => {
         const { conversation, host, settings, say } = await hearApproval();
@@ -91,6 +91,20 @@ test('never decides an approval that replaces the announced one at any time in t
     ),
     { seed: 1, numRuns: 20 },
   );
+});
+
+test('decides nothing on speech that was in progress when the microphone opened', async () => {
+  const { host, speech, hearSentences, sayAndHear } = await hearApproval();
+  await Promise.all([
+    speech.microphone.continueSpeech('approve'),
+    vi.advanceTimersByTimeAsync(1400),
+  ]);
+  expect(host.getRequests('approval.decide')).toEqual([]);
+  expect(await hearSentences()).toEqual([
+    'Please wait a moment before you answer.',
+    'The approval is still waiting.',
+  ]);
+  expect(await sayAndHear('approve')).toEqual(['Approved.']);
 });
 
 test('decides nothing while the sheet is closed, and opens it again', async () => {
@@ -121,6 +135,7 @@ test('repeats a failed announcement once', async () => {
   const { host, speech, hearSentences } = await startTestConversation();
   speech.configure({ sentenceResult: 'failed' });
   host.requestApproval('backend');
+  await vi.advanceTimersByTimeAsync(60_000);
   expect(await hearSentences()).toEqual([...ANNOUNCEMENT, ...ANNOUNCEMENT]);
 });
 

@@ -102,20 +102,22 @@ export function startSpokenApprovals(context: ConversationContext): SpokenApprov
   ]);
 
   return {
-    handleDecision({ transcript, startedAt }) {
-      const decision = matchApprovalDecision(transcript);
+    handleDecision(utterance) {
+      const decision = matchApprovalDecision(utterance.transcript);
       if (!decision || !shown) return false;
       const lastAudibleAt = player.output.getLastAudibleTime();
-      const action = evaluateDecision(shown.gate, { decision, startedAt, lastAudibleAt });
+      const action = evaluateDecision(shown.gate, { ...utterance, decision, lastAudibleAt });
       if (action === 'decide') void sendDecision(shown, decision === 'approve');
       if (action === 'readRemainder') announce(shown, 'remainder');
       return action !== 'refuse';
     },
     sayReminder({ host, session }, transcript) {
       if (!findOldestItem(host.stores.approvals, session.id)) return;
-      if (!shown && matchApprovalDecision(transcript)) {
+      const isDecisionWord = matchApprovalDecision(transcript) !== null;
+      if (!shown && isDecisionWord) {
         screen.openApprovalSheet();
       } else if (!shown || 'announcedAt' in shown.gate) {
+        if (isDecisionWord) context.sayFeedback('Please wait a moment before you answer.');
         context.sayFeedback('The approval is still waiting.');
       }
     },

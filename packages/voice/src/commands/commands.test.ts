@@ -62,6 +62,8 @@ describe('agent commands', () => {
   test('"scratch that" at the end of an utterance discards only that utterance', async () => {
     const { host, sayAndHear, getSentTexts } = await startTestConversation();
     expect(await sayAndHear('Delete everything, scratch that.')).toEqual(['Discarded.']);
+    expect(await sayAndHear('Add to memory use tabs, scratch that.')).toEqual(['Discarded.']);
+    expect(host.getRequests('memory.append')).toEqual([]);
     expect(getSentTexts()).toEqual([]);
     expect(host.getRequests('session.cancel')).toEqual([]);
   });

@@ -164,6 +164,30 @@ describe('microphone', () => {
     expect(await hearSentences()).toEqual(['Two.', 'Three.']);
   });
 
+  test('opens the microphone after a failed sentence, so that a call suspends the rest', async () => {
+    const { host, speech, hearSentences } = await startTestConversation();
+    speech.configure({ sentenceResult: 'failed' });
+    host.streamReply('backend', 'One. Two. Three.');
+    expect(await hearSentences()).toEqual(['One.']);
+    speech.configure({ availability: 'suspended' });
+    await vi.advanceTimersByTimeAsync(30_000);
+    expect(await hearSentences()).toEqual([]);
+    speech.configure({ availability: 'ready', sentenceResult: 'completed' });
+    await vi.advanceTimersByTimeAsync(10_000);
+    expect(await hearSentences()).toEqual(['Two.', 'Three.']);
+  });
+
+  test('holds an announcement until the tap that the browser demands', async () => {
+    const { conversation, host, speech, hearSentences } = await startTestConversation();
+    speech.configure({ availability: 'needsGesture' });
+    host.requestApproval('backend');
+    await vi.advanceTimersByTimeAsync(60_000);
+    expect(await hearSentences()).toEqual([]);
+    conversation.restartListening();
+    speech.configure({ availability: 'ready' });
+    expect(await hearSentences()).toContain('Approve or reject this request?');
+  });
+
   test('listens only while a session is visible and the setting is on', async () => {
     const { speech, settings, showSession } = await startTestConversation();
     showSession(null);

@@ -68,11 +68,11 @@ export function createUtteranceRouter(
     const followUpAction = followUp.takeAction(utterance);
     if (followUpAction) {
       void runAction(followUpAction);
-    } else if (command) {
-      handleCommand(target, utterance, command);
     } else if (allowsCommands && endsWithRetraction(transcript)) {
       lastUtterance = { transcript, session: getSessionKey(target), wasCommand: true };
       context.sayFeedback('Discarded.');
+    } else if (command) {
+      handleCommand(target, utterance, command);
     } else if (approvals.handleDecision(utterance)) {
       lastUtterance = { transcript, session: getSessionKey(target), wasCommand: false };
     } else {

@@ -5,7 +5,7 @@ function classifyLast(signals, sensitivity = 'medium') {
   const { classifyFrame } = createActivityClassifier();
   return signals
     .map((signal, index) => ({ startedAt: index * 100, endedAt: index * 100 + 100, ...signal }))
-    .map((frame) => classifyFrame(frame, sensitivity))
+    .map((frame) => classifyFrame(frame, sensitivity, frame.offsetMs ?? Infinity))
     .at(-1);
 }
 
@@ -20,6 +20,16 @@ test('follows noise that rises slowly, but not continuous speech', () => {
   const risingNoise = Array.from({ length: 300 }, (_, index) => ({ volumeDb: -55 + index / 10 }));
   expect(classifyLast(risingNoise)).toBe('below');
   expect(classifyLast([...createVolumes(-55, 5), ...createVolumes(-25, 400)])).toBe('above');
+});
+
+test('does not take digital silence at the start of a capture as the noise floor', () => {
+  const capture = [-60, -60, -30, -30, -30].map((volumeDb, index) => ({
+    volumeDb,
+    offsetMs: index * 100,
+  }));
+  expect(classifyLast(capture)).toBe('below');
+  expect(classifyLast([...capture, ...capture])).toBe('below');
+  expect(classifyLast([...capture, { volumeDb: -15, offsetMs: 0 }])).toBe('above');
 });
 
 test.each([

@@ -27,9 +27,17 @@ const SPEECH_DYNAMIC_RANGE_DB = 30;
 const PEAK_DECAY_DB_PER_MS = 0.01;
 const NOISE_FLOOR_FALL_TIME_MS = 300;
 const NOISE_FLOOR_RISE_TIME_MS = 1500;
+/**
+ * A microphone that has just opened can deliver digital silence. As the noise floor, that would
+ * put all background noise above the threshold, where the floor no longer adapts.
+ */
+const CAPTURE_WARM_UP_MS = 300;
+/** The lowest volume that the phones' recognizers report. */
+export const MIN_VOLUME_DB = -60;
 
 export interface ActivityClassifier {
-  classifyFrame: (frame: ActivityFrame, sensitivity: Sensitivity) => Activity;
+  /** `offsetMs` is the position of `frame` in its capture. */
+  classifyFrame: (frame: ActivityFrame, sensitivity: Sensitivity, offsetMs: number) => Activity;
   /** Takes the next frame as the noise floor. */
   resetNoiseFloor: () => void;
 }
@@ -45,7 +53,12 @@ export function createActivityClassifier(): ActivityClassifier {
     return frame.volumeDb < speechPeakDb - SPEECH_DYNAMIC_RANGE_DB ? 'near' : 'above';
   }
 
-  function classifyVolume(frame: ActivityFrame, thresholds: Thresholds): Activity {
+  function classifyVolume(
+    frame: ActivityFrame,
+    thresholds: Thresholds,
+    offsetMs: number,
+  ): Activity {
+    if (offsetMs < CAPTURE_WARM_UP_MS && frame.volumeDb <= MIN_VOLUME_DB) return 'below';
     noiseFloorDb ??= frame.volumeDb;
     const excessDb = frame.volumeDb - noiseFloorDb;
     const activity = applyThresholds(excessDb, thresholds);
@@ -57,9 +70,9 @@ export function createActivityClassifier(): ActivityClassifier {
   }
 
   return {
-    classifyFrame(frame, sensitivity) {
+    classifyFrame(frame, sensitivity, offsetMs) {
       if (frame.speechProbability === undefined) {
-        return classifyVolume(frame, VOLUME_THRESHOLDS[sensitivity]);
+        return classifyVolume(frame, VOLUME_THRESHOLDS[sensitivity], offsetMs);
       }
       const thresholds = PROBABILITY_THRESHOLDS[sensitivity];
       return classifyProbability(frame, applyThresholds(frame.speechProbability, thresholds));

@@ -15,6 +15,8 @@ export interface ListenerSettings extends RecognitionHints {
 /** `endedAt` is the end of the speech, not of the silence after it. */
 export interface Utterance extends TimeRange {
   transcript: string;
+  /** The speech may have begun before the microphone opened, so `transcript` may lack its start. */
+  isStartClipped: boolean;
 }
 
 /** Each `speechStart` is followed by exactly one `utterance` or `discarded`, in order. */

@@ -1,6 +1,6 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
 import type { CaptureEvent, SpeechRecognizer } from '../engines/speech-recognizer.ts';
-import type { ActivityClassifier } from './activity-classifier.ts';
+import { MIN_VOLUME_DB, type ActivityClassifier } from './activity-classifier.ts';
 import {
   advanceEndpointer,
   createEndpointerState,
@@ -11,8 +11,9 @@ import {
 } from './endpointer.ts';
 import type { ListenerEvent, ListenerSettings } from './listener-types.ts';
 
-const LEVEL_FLOOR_DB = -60;
 const LEVEL_RANGE_DB = 50;
+/** A shorter silence at the start of a capture can be the gap between two words. */
+const MIN_LEADING_SILENCE_MS = 100;
 /** "Uh-huh" and "mm-hmm" are answers, so a hyphen joins no fillers. */
 const FILLERS_ONLY = /^[\s.,!?…-]*((u+h+m*|u+m+|e+r+m*|[aeo]+h+|h+m+|m{2,}|huh)\b[\s.,!?…]*)*$/i;
 const NOISE: ListenerEvent = { type: 'discarded', reason: 'noise', transcript: '' };
@@ -38,6 +39,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   const { recognizer, classifier, clock, getSettings, emit, onEnd } = options;
   let state = createEndpointerState(clock.now());
   let transcript = '';
+  let firstFrameAt: number | undefined;
   let isAborted = false;
   let cancelTimer: Dispose | undefined;
   const capture = recognizer.startCapture(getSettings(), handleCaptureEvent);
@@ -45,9 +47,11 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   function handleCaptureEvent(event: CaptureEvent): void {
     if (event.type === 'frame') {
       const { frame } = event;
-      const level = (frame.volumeDb - LEVEL_FLOOR_DB) / LEVEL_RANGE_DB;
+      const level = (frame.volumeDb - MIN_VOLUME_DB) / LEVEL_RANGE_DB;
       emit({ type: 'level', level: Math.min(1, Math.max(0, level)) });
-      const activity = classifier.classifyFrame(frame, getSettings().sensitivity);
+      firstFrameAt ??= frame.startedAt;
+      const offsetMs = frame.startedAt - firstFrameAt;
+      const activity = classifier.classifyFrame(frame, getSettings().sensitivity, offsetMs);
       advance({ type: 'frame', activity, startedAt: frame.startedAt, endedAt: frame.endedAt });
     } else if (event.type === 'transcript' && event.transcript !== transcript) {
       const wasSpeaking = state.phase.name === 'speech';
@@ -97,11 +101,16 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
     }
     // A signal that stays above the threshold without words is the new background noise.
     if (reason === 'newWordTimeout') classifier.resetNoiseFloor();
+    const leadingSilenceMs = speech.startedAt - (firstFrameAt ?? state.captureStartedAt);
+    const isStartClipped = leadingSilenceMs < MIN_LEADING_SILENCE_MS;
     return capture.finish(speech).then(
       (text): ListenerEvent =>
         FILLERS_ONLY.test(text)
           ? NOISE
-          : { type: 'utterance', utterance: { ...speech, transcript: text.trim() } },
+          : {
+              type: 'utterance',
+              utterance: { ...speech, isStartClipped, transcript: text.trim() },
+            },
       (): ListenerEvent => ({ type: 'discarded', reason: 'interrupted', transcript }),
     );
   }

@@ -39,9 +39,17 @@ test('reports the onset, partial transcripts and the utterance', async () => {
   expect(events.filter(({ type }) => type !== 'level')).toEqual([
     { type: 'availability', availability: { status: 'ready' } },
     { type: 'onset', isActive: true },
-    { type: 'speechStart', startedAt: 50 },
+    { type: 'speechStart', startedAt: 100 },
     ...['run', 'run the', 'run the tests'].map((transcript) => ({ type: 'partial', transcript })),
-    { type: 'utterance', utterance: { transcript: 'run the tests', startedAt: 50, endedAt: 950 } },
+    {
+      type: 'utterance',
+      utterance: {
+        transcript: 'run the tests',
+        startedAt: 100,
+        endedAt: 1000,
+        isStartClipped: false,
+      },
+    },
   ]);
 });
 

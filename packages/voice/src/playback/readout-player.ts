@@ -83,7 +83,10 @@ export function createReadoutPlayer(
       }));
       recordReadout(readout.id);
       const isLastPart = readout.nextIndex === readout.parts.length - 1;
-      return readout.expectsAnswer === true && isLastPart && queue.some(isPlayable);
+      const isAnswerDue = readout.expectsAnswer === true && isLastPart;
+      // A call would fail every following sentence too, and only an open microphone detects one.
+      const wasInterrupted = typeof part === 'string' && ['failed', 'stopped'].includes(result);
+      return (isAnswerDue || wasInterrupted) && queue.some(isPlayable);
     });
   }
 

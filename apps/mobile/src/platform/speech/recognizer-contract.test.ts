@@ -122,6 +122,21 @@ describe.each(PLATFORMS)('%s', (_name, createPlatform) => {
     expect(getTranscripts()).toEqual(['run the tests']);
   });
 
+  test('marks an utterance that began while muted', async () => {
+    const { say, speak, listener, clock, events } = await startListening({ expectsDecision: true });
+    await clock.advance(1000);
+    await say('approve');
+    listener.setMuted(true);
+    speak('run the tests');
+    await clock.advance(150);
+    listener.setMuted(false);
+    await clock.advance(2500);
+    expect(events.flatMap(({ utterance }) => utterance?.isStartClipped ?? [])).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   test('suspends during a call and resumes by itself', async () => {
     const { say, clock, setCallActive, getStatus, getTranscripts } = await startListening();
     setCallActive(true);
