@@ -67,6 +67,19 @@ test.each(['A paragraph.\n\n', '- an item\n'])(
   },
 );
 
+test('parses a streamed code block at linear cost, and whole once it is complete', () => {
+  const markdown = '```\n'.padEnd(50_000, 'const value = 1;\n');
+  const parse = createIncrementalParser();
+  const codeBlocks = new Set();
+  for (let length = 4; length < markdown.length; length += 4) {
+    codeBlocks.add(parse(markdown.slice(0, length), true)[0]);
+  }
+  const parsedLength = [...codeBlocks].reduce((sum, { text }) => sum + text.length, 0);
+  expect(parsedLength).toBeLessThan(200 * markdown.length);
+  expect([...codeBlocks].at(-1).text.length).toBeGreaterThan(0.99 * markdown.length);
+  expect(parse(markdown)).toEqual(parseBlocks(markdown));
+});
+
 test('gives the same blocks for any chunking of the stream', async () => {
   const line = fc.constantFrom(
     ...['', '', 'text **bold**', '# Title', '#tag', '---', '===', '> quote', '    indented'],

@@ -15,6 +15,9 @@ export type MarkdownBlock =
 
 /** An incomplete line can start a block and then turn out to continue the block before it. */
 const UNSTABLE_BLOCK_COUNT = 2;
+const LARGE_BLOCK_LENGTH = 2000;
+/** A large block is parsed again once it has grown by this fraction, so its total cost is linear. */
+const MIN_GROWTH_FRACTION = 1 / 128;
 const LINE_ENDING = /\r\n?|\n/g;
 
 function createBlock(token: MarkdownToken, sibling?: MarkdownBlock): MarkdownBlock | null {
@@ -74,14 +77,23 @@ function getLineOffset(text: string, lineIndex: number): number {
 
 /**
  * Returns a parser for successive prefixes of one text. Each call parses only the last blocks;
- * the earlier ones keep their identity, so they are not rendered again either.
+ * the earlier ones keep their identity, so they are not rendered again either. While `isStreaming`,
+ * the result can lack the latest characters of a very large block.
  */
-export function createIncrementalParser(): (markdown: string) => MarkdownBlock[] {
+export function createIncrementalParser(): (
+  markdown: string,
+  isStreaming?: boolean,
+) => MarkdownBlock[] {
+  let blocks: MarkdownBlock[] = [];
+  let parsedLength = 0;
   let stableBlocks: MarkdownBlock[] = [];
   let stableLength = 0;
 
-  return (markdown) => {
-    const blocks = [...stableBlocks];
+  return (markdown, isStreaming) => {
+    const minGrowth = (parsedLength - stableLength - LARGE_BLOCK_LENGTH) * MIN_GROWTH_FRACTION;
+    if (isStreaming && markdown.length - parsedLength < minGrowth) return blocks;
+    parsedLength = markdown.length;
+    blocks = [...stableBlocks];
     const unstableText = markdown.slice(stableLength);
     const lineIndexes = appendBlocks(blocks, unstableText);
     if (lineIndexes.length > UNSTABLE_BLOCK_COUNT) {

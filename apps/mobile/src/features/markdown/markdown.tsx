@@ -9,11 +9,16 @@ import { MarkdownTable } from './markdown-table.tsx';
 /** A chunk renders and lays out only the last group of a long reply. */
 const BLOCKS_PER_GROUP = 32;
 
+export interface MarkdownProps {
+  text: string;
+  isStreaming: boolean;
+}
+
 /** `text` may only grow. Give the component a new `key` for another text. */
-export function Markdown({ text }: { text: string }): ReactNode {
+export function Markdown({ text, isStreaming }: MarkdownProps): ReactNode {
   const styles = useStyles();
   const [parseBlocks] = useState(createIncrementalParser);
-  const blocks = useMemo(() => parseBlocks(text), [parseBlocks, text]);
+  const blocks = useMemo(() => parseBlocks(text, isStreaming), [parseBlocks, text, isStreaming]);
   return (
     <View style={styles.blocks}>
       {Array.from({ length: Math.ceil(blocks.length / BLOCKS_PER_GROUP) }, (_, index) => (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../../design-system/index.ts';
-import { Markdown } from '../markdown/markdown.tsx';
+import { Markdown, type MarkdownProps } from '../markdown/markdown.tsx';
 
-export function AgentBubble({ text }: { text: string }): ReactNode {
+export function AgentBubble(props: MarkdownProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="article" aria-label="Agent" style={styles.bubble}>
-      <Markdown text={text} />
+      <Markdown {...props} />
     </View>
   );
 }

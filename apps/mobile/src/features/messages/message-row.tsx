@@ -26,7 +26,7 @@ export function MessageRow({ history, position }: MessageRowProps): ReactNode {
     case 'prompt':
       return <PromptBubble message={message} isInterrupted={detail.isInterrupted} />;
     case 'reply':
-      return /\S/.test(text) && <AgentBubble text={text} />;
+      return /\S/.test(text) && <AgentBubble text={text} isStreaming={!detail.isComplete} />;
     case 'toolCall':
       return <ToolLine sessionId={sessionId} title={text} call={detail} />;
     case 'approval':
