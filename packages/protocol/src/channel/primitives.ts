@@ -1,6 +1,9 @@
 import { base64 } from '@scure/base';
 import nacl from 'tweetnacl';
 
+// Node, browsers and Hermes all provide it, but the ECMAScript library does not declare it.
+declare function atob(text: string): string;
+
 export const KEY_BYTES = 32;
 
 /** An X25519 key pair. */
@@ -33,5 +36,11 @@ export const portablePrimitives: Primitives = {
     return plaintext;
   },
   encodeBase64: (bytes) => base64.encode(bytes),
-  decodeBase64: (text) => base64.decode(text),
+  // Without `Uint8Array.fromBase64`, `base64.decode` takes longer than opening the box.
+  decodeBase64(text) {
+    const byteString = atob(text);
+    const bytes = new Uint8Array(byteString.length);
+    for (let index = 0; index < bytes.length; index++) bytes[index] = byteString.charCodeAt(index);
+    return bytes;
+  },
 };

@@ -62,13 +62,13 @@ export function createMessageRepository(storage: Storage): MessageRepository {
   );
   const selectChunks = database
     .prepare<[string], Buffer>(
-      'SELECT text FROM reply_chunks WHERE message_id = ? ORDER BY end_offset',
+      'SELECT text FROM reply_chunks WHERE message_id = +? ORDER BY end_offset',
     )
     .pluck();
   const insertChunk = database.prepare<[string, number, Buffer]>(
     'INSERT INTO reply_chunks VALUES (?, ?, ?)',
   );
-  const deleteChunks = database.prepare<[string]>('DELETE FROM reply_chunks WHERE message_id = ?');
+  const deleteChunks = database.prepare<[string]>('DELETE FROM reply_chunks WHERE message_id = +?');
 
   const joinChunks = (messageId: string): string =>
     Buffer.concat(selectChunks.all(messageId)).toString('utf16le');
