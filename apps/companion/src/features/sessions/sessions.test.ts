@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { openSession } from '../../../../../dev/test-companion/session-driver.ts';
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
+import { createRepositoryDriver } from '../../../../../dev/test-repository/index.ts';
 
 const deleteSession = (companion, { id }) => companion.request('session.delete', { sessionId: id });
 
@@ -112,6 +113,10 @@ test('gives a session its own worktree and removes it when it is clean', async (
     workDir: expect.stringMatching(/fix-the-parser-\w+.src$/),
   });
   expect(existsSync(join(session.workDir, 'parser.ts'))).toBe(true);
+  createRepositoryDriver(session.workDir).commitFiles({
+    '.gitignore': 'node_modules\n',
+    'node_modules/library/index.js': 'installed',
+  });
   expect(await deleteSession(companion, session)).toEqual({ retainedWorktreePath: null });
   expect(existsSync(session.workDir)).toBe(false);
 });
@@ -125,6 +130,17 @@ test.each([
       writeFileSync(join(cwd, 'new.txt'), 'work');
     },
   ],
+  [
+    'an ignored file',
+    (cwd) => createRepositoryDriver(cwd).commitFiles({ '.gitignore': '.env\n', '.env': 'work' }),
+  ],
+  ...['--assume-unchanged', '--skip-worktree'].map((flag) => [
+    `a modified file that is marked ${flag}`,
+    (cwd) => {
+      execFileSync('git', ['update-index', flag, 'README.md'], { cwd });
+      writeFileSync(join(cwd, 'README.md'), 'work');
+    },
+  ]),
   ['a detached HEAD', (cwd) => execFileSync('git', ['checkout', '--quiet', '--detach'], { cwd })],
 ])('keeps the worktree of a deleted session with %s', async (_title, changeWorktree) => {
   const companion = await startTestCompanion();
