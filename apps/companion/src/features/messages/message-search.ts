@@ -2,6 +2,7 @@ import type { Dispose, MessageSearchResult } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import { createExcerpt } from './search-excerpt.ts';
+import { toSearchText } from './search-text.ts';
 
 const MAX_RESULT_COUNT = 50;
 const TRIGRAM_LENGTH = 3;
@@ -15,12 +16,13 @@ const RESULT_COLUMNS =
   'id, session_id AS sessionId, position, role, created_at AS createdAt, messages.text';
 /** The index cannot match terms that are shorter than a trigram. The parameter is a JSON array. */
 const HAS_SHORT_TERMS =
-  'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(lower(messages.text), lower(value)) = 0)';
+  'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(to_search_text(messages.text), value) = 0)';
 
 /** Finds the newest messages that contain every term of a query. Each message is indexed once. */
 export function registerMessageSearch(context: FeatureContext): void {
   const { storage, eventLog, commands, clock, logger } = context;
   const { database } = storage;
+  database.function('to_search_text', { deterministic: true }, toSearchText);
   const markBatchIndexed = database.prepare<[], { rowId: number; text: string }>(
     `UPDATE messages SET stage = 'indexed' WHERE row_id IN (
        SELECT row_id FROM messages WHERE stage != 'indexed' AND stage = 'final'
@@ -28,7 +30,7 @@ export function registerMessageSearch(context: FeatureContext): void {
      ) RETURNING row_id AS rowId, text`,
   );
   const insertIntoIndex = database.prepare<[bigint, string]>(
-    'INSERT INTO message_index (rowid, text) VALUES (?, ?)',
+    'INSERT INTO message_index (rowid, text) VALUES (?, to_search_text(?))',
   );
   const selectByIndex = database.prepare<[string, string], SearchRow>(
     `SELECT ${RESULT_COLUMNS} FROM message_index JOIN messages ON row_id = message_index.rowid
@@ -81,9 +83,8 @@ export function registerMessageSearch(context: FeatureContext): void {
   });
 
   commands.registerRequest('message.search', ({ query }) => {
-    const terms = query
-      .normalize()
-      .matchAll(/["“]([^"”\0]+)["”]|[^\s\0]+/g)
+    const terms = toSearchText(query)
+      .matchAll(/"([^"\0]+)"|[^\s\0]+/g)
       .map(([word, phrase]) => phrase ?? word)
       .toArray();
     if (terms.length === 0) return { results: [] };

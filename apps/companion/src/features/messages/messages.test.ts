@@ -44,6 +44,8 @@ test('searches inside words and in any script, and treats operators as text', as
     'I changed parseConfig in the Café module.',
     '请运行测试用例',
     'a AND b* is "quoted" (100%)',
+    "Да, I don't use ΟΔΟΣ\n  or où.",
+    'Opened ガイド.md and 한글.md'.normalize('NFD'),
   ];
   const session = await openScriptedSession(texts.map((text) => ({ type: 'reply', text })));
   await session.runTurn('go');
@@ -60,6 +62,10 @@ test('searches inside words and in any script, and treats operators as text', as
   expect(await findMatches('"the café"')).toEqual(['I changed parseConfig in [the Café] module.']);
   expect(await findMatches('测试')).toEqual(['请运行[测试]用例']);
   expect(await findMatches('b* AND (100%')).toEqual(['a [AND] [b*] is "quoted" [(100%])']);
+  expect(await findMatches('да don’t “οδός or” OU')).toEqual([
+    "[Да], I [don't] use [ΟΔΟΣ or] [où].",
+  ]);
+  expect(await findMatches('ガイド 한글')).toEqual(['Opened [ガイド].md and [한글].md']);
   for (const query of ['', 'config 测试', 'NEAR("', 'x\0yz'])
     expect(await findMatches(query)).toEqual([]);
 
