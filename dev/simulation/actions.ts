@@ -28,11 +28,15 @@ export const decideApproval: Action = ({ random, approvedFileNames }, device) =>
   void Promise.allSettled([channel.request('approval.decide', { id: approval.id, approved })]);
 };
 
-/** After a power loss, the devices get no close event. */
-const crashCompanion: Action = ({ random, network, desktop }) => {
-  const fault = random.getBoolean(0.5) ? 'cut' : 'blackhole';
-  for (const link of network.links) link[fault]();
+const crashCompanion: Action = ({ network, desktop }) => {
+  for (const link of network.links) link.cut();
   return desktop.crash();
+};
+
+/** The devices get no close event. */
+const cutPower: Action = ({ network, desktop }) => {
+  for (const link of network.links) link.blackhole();
+  return desktop.cutPower();
 };
 
 const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
@@ -44,6 +48,7 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [3, (_state, device) => device.client.reconnect()],
   [2, (_state, device) => device.restart()],
   [1, crashCompanion],
+  [1, cutPower],
   [1, ({ desktop }) => desktop.stop()],
   [12, ({ desktop }) => desktop.start()],
 ];

@@ -1,6 +1,6 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { createCompanion, type AgentLauncher, type Companion } from '@voice-coding/companion';
+import { createCompanion, type Companion } from '@voice-coding/companion';
 import {
   createUuid,
   type Clock,
@@ -9,6 +9,8 @@ import {
   type CommandType,
   type RandomSource,
 } from '@voice-coding/protocol';
+import type { SimulatedAgents } from './simulated-agent.ts';
+import { createSimulatedDisk, type SimulatedDisk } from './simulated-disk.ts';
 
 export const AGENT_ID = 'simulated';
 
@@ -17,7 +19,7 @@ interface DesktopOptions {
   dataDirectory: string;
   clock: Clock;
   random: RandomSource;
-  launchAgent: AgentLauncher;
+  agents: SimulatedAgents;
 }
 
 /** The real companion on real SQLite files, without a listener. */
@@ -26,10 +28,14 @@ export interface SimulatedDesktop {
   companion: Companion | undefined;
   dataDirectory: string;
   loggedErrors: unknown[];
+  /** With 0, a sync completes without the clock advancing. */
+  syncDurationMs: number;
   start: () => Companion;
   stop: () => Promise<void>;
   /** Keeps the files as they are at this instant, so nothing that a shutdown writes survives. */
   crash: () => Promise<void>;
+  /** Like `crash`, but the commits after the last completed sync are lost too. */
+  cutPower: () => Promise<void>;
   request: <Type extends CommandType>(
     type: Type,
     input: CommandInput<Type>,
@@ -44,23 +50,40 @@ function copyDirectory(directory: string): string {
 
 export function createSimulatedDesktop(options: DesktopOptions): SimulatedDesktop {
   const rootDirectory = dirname(options.dataDirectory);
+  const { clock, random, agents } = options;
+  let disk: SimulatedDisk | undefined;
+
+  async function waitForDisk(): Promise<void> {
+    if (desktop.syncDurationMs === 0) return;
+    await new Promise<void>((resolve) => clock.setTimeout(resolve, desktop.syncDurationMs));
+  }
+
+  function startCompanion(): Companion {
+    const { dataDirectory } = desktop;
+    disk = createSimulatedDisk(dataDirectory, agents, waitForDisk);
+    return createCompanion({
+      dataDirectory,
+      clock,
+      random,
+      launchAgent: agents.launchAgent,
+      syncFile: disk.syncFile,
+      // No program is on this PATH, so nothing runs outside the virtual clock.
+      environment: { PATH: rootDirectory, HOME: rootDirectory },
+      agentProfiles: [{ id: AGENT_ID, name: 'Simulated agent', command: AGENT_ID, args: [] }],
+      logger: {
+        info: () => undefined,
+        warn: () => undefined,
+        error: (...entry) => desktop.loggedErrors.push(entry),
+      },
+    });
+  }
+
   const desktop: SimulatedDesktop = {
     companion: undefined,
     dataDirectory: copyDirectory(options.dataDirectory),
     loggedErrors: [],
-    start: () =>
-      (desktop.companion ??= createCompanion({
-        ...options,
-        dataDirectory: desktop.dataDirectory,
-        // No program is on this PATH, so nothing runs outside the virtual clock.
-        environment: { PATH: rootDirectory, HOME: rootDirectory },
-        agentProfiles: [{ id: AGENT_ID, name: 'Simulated agent', command: AGENT_ID, args: [] }],
-        logger: {
-          info: () => undefined,
-          warn: () => undefined,
-          error: (...entry) => desktop.loggedErrors.push(entry),
-        },
-      })),
+    syncDurationMs: 0,
+    start: () => (desktop.companion ??= startCompanion()),
     async stop() {
       const { companion } = desktop;
       desktop.companion = undefined;
@@ -71,6 +94,11 @@ export function createSimulatedDesktop(options: DesktopOptions): SimulatedDeskto
       desktop.dataDirectory = copyDirectory(dataDirectory);
       await desktop.stop();
       rmSync(dataDirectory, { recursive: true });
+    },
+    async cutPower() {
+      if (!desktop.companion) return;
+      await desktop.crash();
+      disk?.restoreSyncedState(desktop.dataDirectory);
     },
     async request<Type extends CommandType>(type: Type, input: CommandInput<Type>) {
       const context = { role: 'control', commandId: createUuid(options.random) } as const;

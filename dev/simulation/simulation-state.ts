@@ -43,8 +43,7 @@ export async function createSimulationState(
   const clock = createVirtualClock(waitUntilIdle);
   const random = createSeededRandom(seed);
   const agents = createSimulatedAgents(clock, random);
-  const { launchAgent } = agents;
-  const desktop = createSimulatedDesktop({ dataDirectory, clock, random, launchAgent });
+  const desktop = createSimulatedDesktop({ dataDirectory, clock, random, agents });
   const network = createSimulatedNetwork(clock, random, () => desktop.companion);
   const clientWarnings = new Set<string>();
   const logWarning = (message: string): void => void clientWarnings.add(message);

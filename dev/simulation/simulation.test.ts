@@ -48,3 +48,12 @@ test('fails when resume skips the missed events', () => {
   expect(stderr).toMatch(/did not converge|no recovery/);
   expect(status).toBe(1);
 });
+
+test('fails when an ack does not wait for the disk', () => {
+  const { status, stderr } = runWithStub(
+    'disk-sync.ts',
+    'export const createDiskSync = () => async () => {};',
+  );
+  expect(stderr).toMatch(/is lost from the history|reached the agent twice/);
+  expect(status).toBe(1);
+});

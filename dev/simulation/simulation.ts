@@ -14,6 +14,7 @@ import {
 
 const ACTION_COUNT = 40;
 const FAULT_RATES = [0, 0.005, 0.02, 0.05];
+const SYNC_DURATIONS_MS = [0, 5, 50, 500];
 const RECOVERY_STEP_MS = 5000;
 const MAX_RECOVERY_MS = 600_000;
 
@@ -60,6 +61,7 @@ async function runSeed(seed: number, initialData: InitialData): Promise<RunSumma
   const { random, agents, desktop, network } = state;
   try {
     network.faultRate = random.pickItem(FAULT_RATES) ?? 0;
+    desktop.syncDurationMs = random.pickItem(SYNC_DURATIONS_MS) ?? 0;
     for (let index = 0; index < ACTION_COUNT; index++) await runRandomAction(state);
     await waitForRecovery(state);
     await checkInvariants(state);

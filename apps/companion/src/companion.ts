@@ -27,6 +27,7 @@ import type { Logger } from './logging/logger.ts';
 import type { SleepInhibitor } from './power/sleep-inhibitor.ts';
 import type { Environment } from './processes/environment.ts';
 import { registerProcesses } from './processes/index.ts';
+import type { SyncFile } from './storage/disk-sync.ts';
 import { openStorage } from './storage/storage.ts';
 import { createCommandDispatcher, type CommandDispatcher } from './transport/command-dispatcher.ts';
 import { createCommandJournal } from './transport/command-journal.ts';
@@ -45,6 +46,8 @@ export interface CompanionOptions {
   launchAgent?: AgentLauncher;
   /** Without it, the computer sleeps as usual. */
   inhibitSleep?: SleepInhibitor;
+  /** Defaults to `fdatasync`. */
+  syncFile?: SyncFile;
 }
 
 /** Every feature, without a listener: an entry point attaches those. */
@@ -61,7 +64,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   const { dataDirectory, clock, random, logger } = options;
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   const resources = new AsyncDisposableStack();
-  const storage = openStorage(join(dataDirectory, 'companion.sqlite'), logger);
+  const storage = openStorage(join(dataDirectory, 'companion.sqlite'), logger, options.syncFile);
   resources.defer(() => void storage.database.close());
   const eventLog = createEventLog(storage);
   const commands = createCommandDispatcher(createCommandJournal(storage), logger);

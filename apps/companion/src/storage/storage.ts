@@ -1,6 +1,7 @@
 import { chmodSync } from 'node:fs';
 import SqliteDatabase, { type Database } from 'better-sqlite3';
 import { describeError, type Logger } from '../logging/logger.ts';
+import { createDiskSync, type SyncFile } from './disk-sync.ts';
 import { applyMigrations } from './migrations.ts';
 
 export interface Storage {
@@ -11,14 +12,18 @@ export interface Storage {
   runTransaction: <Result>(operation: () => Result) => Result;
   /** Runs `callback` when the outermost transaction commits, or at once outside one. A rollback discards it. */
   runAfterCommit: (callback: () => void) => void;
+  /** A commit survives `kill -9` at once, and a power loss when a later call of this has resolved. */
+  syncToDisk: () => Promise<void>;
 }
 
-export function openStorage(databasePath: string, logger: Logger): Storage {
+export function openStorage(databasePath: string, logger: Logger, syncFile?: SyncFile): Storage {
   const database = new SqliteDatabase(databasePath);
   // The WAL files inherit this mode. An existing data directory may be readable by other users.
   if (!database.memory) chmodSync(databasePath, 0o600);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = NORMAL');
+  // On macOS, a plain fsync leaves the data in the drive's cache.
+  database.pragma('checkpoint_fullfsync = ON');
   database.pragma('foreign_keys = ON');
 
   const runAtomically = database.transaction((operation: () => unknown) => operation());
@@ -62,5 +67,6 @@ export function openStorage(databasePath: string, logger: Logger): Storage {
       pendingCallbacks.push(callback);
       drainCallbacks();
     },
+    syncToDisk: createDiskSync(database, syncFile),
   };
 }

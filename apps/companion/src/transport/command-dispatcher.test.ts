@@ -1,3 +1,7 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { CommandError } from '@voice-coding/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openStorage } from '../storage/storage.ts';
@@ -71,6 +75,38 @@ test.each(['registerTransaction', 'registerEffect'])(
 
     expect(await dispatch('session.read', 'c1')).toEqual(getFailure('unavailable'));
     expect(await dispatch('session.read', 'c1')).toEqual(getSuccess(1));
+  },
+);
+
+test.each(['registerTransaction', 'registerEffect'])(
+  '%s takes effect at once, and answers only after a sync that began after its commit',
+  async (register) => {
+    const directory = mkdtempSync(join(tmpdir(), 'dispatcher-'));
+    onTestFinished(() => rmSync(directory, { recursive: true }));
+    const syncs = [];
+    const syncFile = (path) =>
+      new Promise((resolve, reject) => syncs.push({ path, resolve, reject }));
+    const storage = openStorage(join(directory, 'test.sqlite'), logger, syncFile);
+    const { commands, dispatch, countCall } = createDispatcher(storage);
+    const handler = vi.fn(countCall);
+    commands[register]('session.read', handler);
+    const outcomes = [];
+    for (const commandId of ['c1', 'c1', 'c2']) {
+      void dispatch('session.read', commandId).then((outcome) => outcomes.push(outcome));
+      await setImmediate();
+    }
+    expect(handler).toHaveBeenCalledTimes(2);
+    expect(syncs).toMatchObject([{ path: join(directory, 'test.sqlite-wal') }]);
+    expect(outcomes).toEqual([]);
+
+    syncs[0].reject(Object.assign(new Error('fdatasync failed'), { code: 'ENOSPC' }));
+    await setImmediate();
+    expect(outcomes).toEqual([getFailure('storage_full')]);
+
+    syncs[1].resolve();
+    await setImmediate();
+    expect(outcomes.slice(1)).toEqual([getSuccess(1), getSuccess(2)]);
+    expect(syncs).toHaveLength(2);
   },
 );
 

@@ -15,7 +15,10 @@ export interface CommandKey {
 
 export type RunOnce = (command: CommandKey, operation: () => unknown) => unknown;
 
-/** Runs each command id at most once, across reconnects and restarts. */
+/**
+ * Runs each command id at most once, across reconnects and restarts. The operation starts
+ * synchronously, and its result is returned once it is on disk.
+ */
 export interface CommandJournal {
   runTransaction: RunOnce;
   runEffect: RunOnce;
@@ -32,16 +35,17 @@ export function createCommandJournal(storage: Storage): CommandJournal {
   const selectCommand = database.prepare<[string], CommandRow>(
     'SELECT type, result FROM commands WHERE id = ?',
   );
+  // A unary plus keeps SQLite from planning a query again for each bound value.
   const selectLastOrdinal = database
     .prepare<[string, string], number | null>(
-      'SELECT max(ordinal) FROM commands WHERE caller = ? AND type = ?',
+      'SELECT max(ordinal) FROM commands WHERE caller = +? AND type = +?',
     )
     .pluck();
   const insertCommand = database.prepare<[string, string, string, number, string | null]>(
     'INSERT INTO commands (id, caller, type, ordinal, result) VALUES (?, ?, ?, ?, ?)',
   );
   const deleteOldCommands = database.prepare<[string, string, number]>(
-    'DELETE FROM commands WHERE caller = ? AND type = ? AND ordinal <= ?',
+    'DELETE FROM commands WHERE caller = +? AND type = +? AND ordinal <= +?',
   );
   const updateResult = database.prepare<[string, string]>(
     'UPDATE commands SET result = ? WHERE id = ?',
@@ -84,24 +88,34 @@ export function createCommandJournal(storage: Storage): CommandJournal {
     return result;
   }
 
-  return {
-    runTransaction(command, operation) {
-      const row = selectCommand.get(command.id);
-      if (row) return getRecordedResult(command, row);
-      return storage.runTransaction(() => {
-        const result = operation();
-        recordCommand(command, JSON.stringify(result));
-        return result;
-      });
-    },
-    runEffect(command, operation) {
-      const row = selectCommand.get(command.id);
-      if (row) return getRecordedResult(command, row);
-      const effect = recordEffect(command, operation).finally(() =>
-        runningEffects.delete(command.id),
-      );
-      runningEffects.set(command.id, effect);
-      return effect;
-    },
+  const runTransaction: RunOnce = (command, operation) => {
+    const row = selectCommand.get(command.id);
+    if (row) return getRecordedResult(command, row);
+    return storage.runTransaction(() => {
+      const result = operation();
+      recordCommand(command, JSON.stringify(result));
+      return result;
+    });
   };
+
+  const runEffect: RunOnce = (command, operation) => {
+    const row = selectCommand.get(command.id);
+    if (row) return getRecordedResult(command, row);
+    const effect = recordEffect(command, operation).finally(() =>
+      runningEffects.delete(command.id),
+    );
+    runningEffects.set(command.id, effect);
+    return effect;
+  };
+
+  // A device deletes its copy of a message at the ack, which may be that of a repeat.
+  function addDiskSync(runOnce: RunOnce): RunOnce {
+    return async (command, operation) => {
+      const result = await runOnce(command, operation);
+      await storage.syncToDisk();
+      return result;
+    };
+  }
+
+  return { runTransaction: addDiskSync(runTransaction), runEffect: addDiskSync(runEffect) };
 }

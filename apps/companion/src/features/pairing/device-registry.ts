@@ -8,7 +8,8 @@ type DeviceRow = Omit<DeviceRecord, 'role' | 'isConnected'>;
 export interface DeviceRegistry {
   listDevices: () => Device[];
   findDevice: (publicKey: Uint8Array) => Device | undefined;
-  addDevice: (fields: Pick<DeviceRecord, 'name' | 'role' | 'publicKey'>) => void;
+  /** Resolves once the pairing is on disk. */
+  addDevice: (fields: Pick<DeviceRecord, 'name' | 'role' | 'publicKey'>) => Promise<void>;
   /** Throws `not_found`. */
   removeDevice: (deviceId: string) => void;
   setConnected: (deviceId: string, isConnected: boolean) => void;
@@ -54,6 +55,7 @@ export function createDeviceRegistry(context: FeatureContext): DeviceRegistry {
       records.set(id, record);
       logger.info('device paired', { deviceId: id, role: record.role });
       eventLog.publish({ type: 'device.paired', device: toDevice(record) });
+      return storage.syncToDisk();
     },
     removeDevice(deviceId) {
       if (!records.has(deviceId)) {

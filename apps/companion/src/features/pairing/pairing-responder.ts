@@ -65,16 +65,16 @@ export function createPairingResponder(
     return response.encode(exchange.keyShare);
   }
 
-  function answerConfirm(
+  async function answerConfirm(
     message: unknown,
     secret: PairingSecret,
     confirmation: KeyConfirmation,
-  ): unknown {
+  ): Promise<unknown> {
     const { request, response } = pairingSteps['pair.confirm'];
     const deviceConfirmation = request.parse(message);
     if (!confirmation.verifyConfirmation(deviceConfirmation)) secrets.refuseAttempt();
     secrets.consumeSecret(secret);
-    devices.addDevice({
+    await devices.addDevice({
       // The CLI prints this name, so it must not hold terminal escape sequences.
       name: deviceConfirmation.name.replace(/\p{Cc}/gu, ' '),
       role: secret.tokenId ? 'desktop' : 'device',

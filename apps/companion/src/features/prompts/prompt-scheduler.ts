@@ -1,5 +1,6 @@
 import type { ContentBlock } from '@agentclientprotocol/sdk';
 import type { PromptQueue } from '@voice-coding/protocol';
+import { describeError } from '../../logging/logger.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { MessageService } from '../messages/index.ts';
@@ -90,6 +91,10 @@ export function createPromptScheduler(
     storage.runAfterCommit(() => {
       const turn = startTurn({ sessions, agentPool, logger }, sessionId, readContent(prompt));
       turns.set(sessionId, turn);
+      // A power loss would otherwise return the prompt to the queue, and it would run again.
+      storage
+        .syncToDisk()
+        .catch((error: unknown) => logger.error('syncToDisk failed', describeError(error)));
       void turn.outcome.then((outcome) => {
         turns.delete(sessionId);
         writeWithRetry(() => endTurn(sessionId, outcome));
