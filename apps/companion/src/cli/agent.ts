@@ -1,6 +1,6 @@
 import type { Agent } from '@voice-coding/protocol';
 import type { Command } from 'commander';
-import { resolveUserPath, selectItem } from './arguments.ts';
+import { resolveFileArgument, resolveUserPath, selectItem } from './arguments.ts';
 import type { CliContext } from './context.ts';
 import { formatTable } from './format.ts';
 
@@ -23,7 +23,8 @@ export function registerAgentCommand(program: Command, context: CliContext): voi
       const result = await context.control.request('agent.add', {
         name,
         command: /[/\\]/.test(executable) ? resolveUserPath(executable) : executable,
-        args,
+        // The agent starts in the project's directory.
+        args: args.map(resolveFileArgument),
       });
       const warning = result.agent.isInstalled
         ? ''

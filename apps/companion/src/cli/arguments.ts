@@ -1,3 +1,4 @@
+import { existsSync, statSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { resolve } from 'node:path';
 import { InvalidArgumentError } from 'commander';
@@ -8,6 +9,13 @@ const MAX_PORT = 65_535;
 export function resolveUserPath(path: string): string {
   if (path === '') throw new InvalidArgumentError('Expected a path.');
   return resolve(process.env.INIT_CWD ?? '', path.replace(/^~(?=$|[/\\])/, homedir));
+}
+
+/** Makes `argument` absolute if it is the path of an existing file. A bare word such as `acp` is not a path. */
+export function resolveFileArgument(argument: string): string {
+  if (!/[./\\]/.test(argument)) return argument;
+  const path = resolveUserPath(argument);
+  return existsSync(path) && statSync(path).isFile() ? path : argument;
 }
 
 export function parsePort(text: string): number {

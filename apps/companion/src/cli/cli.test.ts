@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 import { renderUnicodeCompact } from 'uqr';
@@ -95,9 +95,10 @@ test('device lists names as plain text, and revoke closes the open socket', asyn
   });
 });
 
-test('agent add registers an ACP command that then receives prompts', async () => {
+test('agent add registers an ACP command with a relative script path, which then receives prompts', async () => {
   const companion = await startTestCompanion();
   const { command, args } = getScriptedAgentCommand(companion.agentStateDirectory);
+  symlinkSync(args[0], join(companion.homeDirectory, 'agent.ts'));
   const { agent } = await readJson(
     companion,
     'agent',
@@ -106,7 +107,7 @@ test('agent add registers an ACP command that then receives prompts', async () =
     '--',
     command,
     '--no-warnings',
-    ...args,
+    ...args.with(0, 'agent.ts'),
   );
 
   const session = await companion.createSession('Custom', { agentId: agent.id });
