@@ -57,4 +57,5 @@ export {
   type TerminalSize,
 } from './schemas/terminals.ts';
 export * from './system-runtime.ts';
+export * from './task-queue.ts';
 export * from './uuid.ts';

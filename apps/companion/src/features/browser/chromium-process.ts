@@ -1,4 +1,4 @@
-import { CommandError } from '@voice-coding/protocol';
+import { CommandError, createTaskQueue } from '@voice-coding/protocol';
 import type { BrowserContext, Page } from 'playwright-core';
 import type { ProcessSupervisor } from '../../processes/index.ts';
 
@@ -15,14 +15,8 @@ export function createChromiumProcess(
 ): ChromiumProcess {
   let context: BrowserContext | undefined;
   let pageCount = 0;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** A profile admits one process, so a launch must not overlap the previous exit. */
-  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  // A profile admits one process, so a launch must not overlap the previous exit.
+  const { enqueueTask } = createTaskQueue();
 
   async function launchContext(): Promise<BrowserContext> {
     const { launchChromium } = await import('./launch-chromium.ts');
@@ -35,7 +29,7 @@ export function createChromiumProcess(
       });
       return launchedContext.once('close', () => {
         context = undefined;
-        void runExclusively(terminate);
+        void enqueueTask(terminate);
       });
     } catch (error) {
       await terminate();
@@ -50,15 +44,15 @@ export function createChromiumProcess(
 
   return {
     openPage: () =>
-      runExclusively(async () => {
+      enqueueTask(async () => {
         context ??= await launchContext();
         const page = await context.newPage();
         pageCount++;
         return page.once('close', () => {
           pageCount--;
-          void runExclusively(async () => (pageCount === 0 ? context?.close() : undefined));
+          void enqueueTask(async () => (pageCount === 0 ? context?.close() : undefined));
         });
       }),
-    close: () => runExclusively(async () => context?.close()),
+    close: () => enqueueTask(async () => context?.close()),
   };
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
-import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
+import { createTaskQueue, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
 import type { FileEdit } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
@@ -28,7 +28,7 @@ export function recordBaselines(
 ): void {
   /** By `sessionId` and then by `toolCallId`. */
   const pendingEdits = new Map<string, Map<string, Snapshots>>();
-  let previousWrite = Promise.resolve();
+  const writeQueue = createTaskQueue();
   const logFailure = (error: unknown): void =>
     logger.warn('recording a baseline failed', describeError(error));
 
@@ -82,9 +82,7 @@ export function recordBaselines(
     if (status === 'running') {
       pendingEdits.set(sessionId, sessionEdits.set(toolCallId, new Map([...current, ...before])));
     } else {
-      previousWrite = previousWrite
-        .then(() => saveBaselines(sessionId, before, current))
-        .catch(logFailure);
+      writeQueue.enqueueTask(() => saveBaselines(sessionId, before, current)).catch(logFailure);
     }
   }
 
@@ -99,5 +97,5 @@ export function recordBaselines(
   eventLog.subscribe((event) => {
     if (event.type === 'session.removed' || isTurnEnd(event)) pendingEdits.delete(event.sessionId);
   });
-  onShutdown(() => previousWrite);
+  onShutdown(writeQueue.waitForTasks);
 }

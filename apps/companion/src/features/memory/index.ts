@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { CommandError, type MemoryTarget } from '@voice-coding/protocol';
+import { CommandError, createTaskQueue, type MemoryTarget } from '@voice-coding/protocol';
 import type { AgentService } from '../../agents/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { ProjectService } from '../projects/index.ts';
@@ -49,7 +49,7 @@ function locateMemoryFile(
 
 export function registerMemory({ commands }: FeatureContext, services: MemoryDependencies): void {
   const subscribeToChanges = createMemorySubscriber();
-  let previousUpdate: Promise<unknown> = Promise.resolve();
+  const updateQueue = createTaskQueue();
 
   /** Updates run one at a time, so that each one sees what the previous one wrote. */
   function updateMemoryFile(
@@ -58,13 +58,11 @@ export function registerMemory({ commands }: FeatureContext, services: MemoryDep
   ): Promise<{ memoryVersion: number }> {
     const { directory, fileName } = locateMemoryFile(services, input);
     assertMemorySize(fileName, Buffer.byteLength(input.text));
-    const update = previousUpdate.then(async () => {
+    return updateQueue.enqueueTask(async () => {
       const memory = await readMemoryFile(directory, fileName);
       const newText = getNewText(toEditorText(memory.fileText), memory);
       return { memoryVersion: await writeMemoryFile(memory, newText) };
     });
-    previousUpdate = Promise.allSettled([update]);
-    return update;
   }
 
   commands.registerRequest('memory.read', async (target, { device }) => {

@@ -1,4 +1,4 @@
-import type { ChangedFile, TextPage } from '@voice-coding/protocol';
+import { createTaskQueue, type ChangedFile, type TextPage } from '@voice-coding/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseHunks, type DiffHunk } from './diff/parse-unified-diff.ts';
 
@@ -26,7 +26,7 @@ export function createFileDiffLoader(
   readPage: (file: ChangedFile, pageIndex: number) => Promise<TextPage>,
 ): FileDiffLoader {
   const store = createStore<ReadonlyMap<string, LoadedDiff>>(() => new Map());
-  let previousLoad = Promise.resolve();
+  const loadQueue = createTaskQueue();
 
   async function appendPage(file: ChangedFile, diff: LoadedDiff): Promise<LoadedDiff> {
     const { lines, pageCount } = await readPage(file, diff.loadedPageCount);
@@ -58,11 +58,10 @@ export function createFileDiffLoader(
 
   function loadDiff(file: ChangedFile, signal?: AbortSignal): Promise<void> {
     const diff = store.getState().get(file.path);
-    previousLoad = previousLoad.then(async () => {
+    return loadQueue.enqueueTask(async () => {
       const isDuplicate = store.getState().get(file.path) !== diff;
       if (!isDuplicate && !signal?.aborted) await loadPages(file, diff);
     });
-    return previousLoad;
   }
 
   return { store, loadDiff };
