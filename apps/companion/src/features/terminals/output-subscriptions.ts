@@ -12,8 +12,9 @@ import type { TerminalProcess } from './terminal-process.ts';
 /** Under a second at 1 Mbit/s: the longest that a flood can delay chat on the same socket. */
 const WINDOW_LENGTH = 4 * TERMINAL_ACKNOWLEDGE_LENGTH;
 const RECENT_SCROLLBACK_LINE_COUNT = 500;
-/** Limits how often a flood makes the companion serialize the screen. */
-const RESYNCHRONIZE_DELAY_MS = 25;
+/** Serializing a screen takes milliseconds, so a flood gets one per interval and one at its end. */
+const FLOOD_SCREEN_INTERVAL_MS = 100;
+const FLOOD_END_SILENCE_MS = 10;
 
 interface Subscription {
   connection: DeviceConnection;
@@ -40,6 +41,7 @@ export function createOutputSubscriptions(
   clock: Clock,
 ): OutputSubscriptions {
   const subscriptions = new Map<DeviceConnection, Subscription>();
+  let outputCount = 0;
 
   function sendOutput(subscription: Subscription, output: TerminalOutput): void {
     if (output.kind === 'screen') subscription.screenLength = output.data.length;
@@ -54,7 +56,21 @@ export function createOutputSubscriptions(
     subscriptions.delete(connection);
   }
 
+  function scheduleResynchronization(subscription: Subscription, maxDelayMs: number): void {
+    const previousOutputCount = outputCount;
+    subscription.cancelResynchronization?.();
+    subscription.cancelResynchronization = clock.setTimeout(() => {
+      if (outputCount > previousOutputCount && maxDelayMs > FLOOD_END_SILENCE_MS) {
+        scheduleResynchronization(subscription, maxDelayMs - FLOOD_END_SILENCE_MS);
+        return;
+      }
+      subscription.isStale = false;
+      sendOutput(subscription, terminalProcess.readScreen(RECENT_SCROLLBACK_LINE_COUNT));
+    }, FLOOD_END_SILENCE_MS);
+  }
+
   terminalProcess.onOutput((output) => {
+    outputCount++;
     for (const subscription of subscriptions.values()) {
       subscription.isStale ||=
         subscription.unacknowledgedLength > WINDOW_LENGTH + subscription.screenLength;
@@ -86,11 +102,7 @@ export function createOutputSubscriptions(
       );
       if (!subscription.isStale || subscription.unacknowledgedLength >= TERMINAL_ACKNOWLEDGE_LENGTH)
         return;
-      subscription.cancelResynchronization?.();
-      subscription.cancelResynchronization = clock.setTimeout(() => {
-        subscription.isStale = false;
-        sendOutput(subscription, terminalProcess.readScreen(RECENT_SCROLLBACK_LINE_COUNT));
-      }, RESYNCHRONIZE_DELAY_MS);
+      scheduleResynchronization(subscription, FLOOD_SCREEN_INTERVAL_MS);
     },
     unsubscribe,
     unsubscribeAll: () => subscriptions.keys().forEach(unsubscribe),
