@@ -1,6 +1,7 @@
 import type { ServerEvent, Session } from '@voice-coding/protocol';
 import type { ConversationContext } from '../conversation/conversation-context.ts';
 import { isSessionVisible } from '../conversation/hosted-session.ts';
+import type { Readout } from '../playback/readout-queue.ts';
 import { createSentenceStream, type SentenceStream } from '../readout/sentence-stream.ts';
 import { summarizeOutcome } from './session-summary.ts';
 import { observeTurnEnds } from './turn-ends.ts';
@@ -23,6 +24,11 @@ export interface ReplyReader {
   hasFinalReply: (session: Session) => boolean;
 }
 
+/** A new reply supersedes what the user has paused, except a summary that has not started. */
+function isSuperseded({ isPaused, priority, nextIndex }: Readout): boolean {
+  return isPaused && (priority !== 'background' || nextIndex > 0);
+}
+
 /** Reads the visible session's replies as they stream, and another session's latest when it opens. */
 export function startReplyReader(context: ConversationContext): ReplyReader {
   const { player, screen, settings } = context;
@@ -40,9 +46,9 @@ export function startReplyReader(context: ConversationContext): ReplyReader {
     if (reply.stream) {
       player.append(id, parts, isComplete);
     } else {
-      // A new reply supersedes what the user has paused.
-      player.remove((readout) => readout.isPaused && player.isControllable(readout));
+      player.remove((readout) => isSuperseded(readout) && player.isControllable(readout));
       player.enqueue({ id, priority: 'reply', sessionId, parts, isComplete });
+      player.setPaused(false);
     }
     reply.stream = stream;
     reply.unparsedText = '';

@@ -152,6 +152,23 @@ describe('microphone', () => {
     expect(getSentTexts()).toEqual(requests);
   });
 
+  test('V5: continues after an audio route change ends a readout and the next capture', async () => {
+    const { host, speech, say, getStatus, hearSentences, getSentTexts } =
+      await startTestConversation();
+    await say('Request 1');
+    speech.configure({ sentenceResult: 'failed' });
+    host.finishTurn('backend', 'Reply 1.');
+    await hearSentences();
+    speech.microphone.failCapture();
+    expect(getStatus().availability.status).toBe('suspended');
+
+    speech.configure({ sentenceResult: 'completed' });
+    await say('Request 2');
+    host.finishTurn('backend', 'Reply 2.');
+    expect(await hearSentences()).toEqual(['Reply 2.']);
+    expect(getSentTexts()).toEqual(['Request 1', 'Request 2']);
+  });
+
   test('suspends a readout during a call, and then repeats the interrupted sentence', async () => {
     const { host, speech, hearSentences } = await startTestConversation();
     host.streamReply('backend', 'One. Two. Three.');

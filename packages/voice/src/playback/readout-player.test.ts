@@ -50,6 +50,16 @@ test('listens for a decision before the rest of a reply, which the next reply th
   expect(getStatus().hasPausedReadout).toBe(false);
 });
 
+test('speaks a background summary that was waiting when the user decided an approval', async () => {
+  const { host, hearSentences, sayAndHear } = await startTestConversation();
+  host.requestApproval('backend');
+  host.finishTurn('docs', 'Docs are done.');
+  await hearSentences();
+  await sayAndHear('Approve.');
+  host.streamReply('backend', 'Done.');
+  expect(await hearSentences()).toEqual(['Done.', 'docs finished: Docs are done.']);
+});
+
 test("stops at the sentence boundary on a switch, reads the other session's reply, and resumes", async () => {
   const { host, hearSentences, showSession } = await startTestConversation();
   host.streamReply('docs', 'An outdated remark.');
