@@ -106,6 +106,101 @@ test('chat, approvals and Ctrl-C work while yes floods a terminal', async ({
   await expect(output).toContainText('status 130');
 });
 
+test('Tab completes the text in the command field', async ({ page, session }) => {
+  const { output, input, runCommand } = await launchShell(page);
+  await runCommand(`exec bash --norc`);
+  await expect(output).toContainText('bash-');
+  await input.fill(`ls ${session.workDir}/READ`);
+  await page.getByRole('button', { name: 'Tab', exact: true }).click();
+  await expect(output).toContainText('README.md');
+  await expect(input).toHaveValue('');
+});
+
+test.describe('with an installed agent CLI', () => {
+  const profile = {
+    id: 'stub',
+    name: 'Stub agent',
+    command: 'stub-acp',
+    args: [],
+    cliCommand: 'stub-cli',
+  };
+  test.use({ companionOptions: { agentProfiles: [profile] } });
+
+  test("the dock launches it in the session's directory", async ({ pairedPage, companion }) => {
+    companion.installProgram('stub-cli', 'test -t 0 && echo "interactive in ${PWD##*/}"; exit 5');
+    await openSession(
+      pairedPage,
+      companion,
+      await companion.createSession('Parser', { agentId: 'demo' }),
+    );
+    await pairedPage.getByRole('button', { name: 'New terminal' }).click();
+    await pairedPage.getByRole('menuitem', { name: 'Stub agent' }).click();
+    await expect(pairedPage.getByRole('group', { name: 'Output of Stub agent' })).toContainText(
+      'interactive in duration-parser',
+    );
+    await expect(pairedPage.getByText('Exited with code 5')).toBeVisible();
+  });
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  async function dragOutput(page, distance) {
+    const devTools = await page.context().newCDPSession(page);
+    const box = await page.getByRole('group', { name: /^Output of/ }).boundingBox();
+    const startY = box.y + (box.height - distance) / 2;
+    for (const [type, progress] of [
+      ['touchStart', 0],
+      ['touchMove', 0.5],
+      ['touchMove', 1],
+    ]) {
+      const touchPoints = [{ x: box.x + 100, y: startY + progress * distance }];
+      await devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  test('dragging scrolls to earlier output, and scrolls a full-screen program', async ({
+    page,
+    companion,
+    session,
+  }) => {
+    const sessionId = session.id;
+    const { terminal } = await companion.request('terminal.launch', { sessionId, label: 'Build' });
+    const runCommand = (command) =>
+      companion.request('terminal.input', {
+        sessionId,
+        terminalId: terminal.id,
+        data: `${command}\r`,
+      });
+    await runCommand('seq 1000; touch done');
+    await expect.poll(() => existsSync(join(session.workDir, 'done'))).toBe(true);
+    await page.getByRole('tab', { name: 'Terminal' }).click();
+    const output = page.locator('.xterm-rows');
+    const getTopNumber = async () => Number(await output.locator('div').first().textContent());
+    const loadButton = page.getByRole('button', { name: 'Load earlier output' });
+    await expect(output).toContainText('999');
+
+    await expect(async () => {
+      await dragOutput(page, 400);
+      expect(await loadButton.isVisible()).toBe(true);
+    }).toPass({ intervals: [0] });
+    await loadButton.hover();
+    const topNumber = await getTopNumber();
+    await loadButton.click();
+    await expect(loadButton).toBeHidden();
+    await expect.poll(getTopNumber).toBe(topNumber);
+    await dragOutput(page, 400);
+    await expect.poll(getTopNumber).toBeLessThan(topNumber);
+
+    await runCommand(String.raw`printf '\033[?1049h\033[Hfull%s' screen; cat`);
+    await expect(output).toContainText('fullscreen');
+    await dragOutput(page, -100);
+    await expect(output).toContainText('^[[B^[[B');
+    await expect(loadButton).toBeHidden();
+  });
+});
+
 test('D2: /clear empties the terminal input', async ({ page, chat }) => {
   const { input } = await launchShell(page);
   await input.fill('ls');
@@ -151,7 +246,7 @@ test('T2: only committed text of an input method reaches the terminal', async ({
   ).toPass();
 });
 
-test('H3: neither a reconnect nor a layout change replays 200,000 lines', async ({
+test('H3: neither a reconnect at 1 Mbit/s nor a layout change replays 200,000 lines', async ({
   page,
   companion,
 }) => {
@@ -169,13 +264,16 @@ test('H3: neither a reconnect nor a layout change replays 200,000 lines', async 
   });
 
   proxy.cut();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
   await companion.request('terminal.input', {
     sessionId: session.id,
     terminalId: terminal.id,
     data: 'seq 200000; touch done\r',
   });
   await expect.poll(() => existsSync(join(session.workDir, 'done'))).toBe(true);
+  proxy.limitBandwidth(1_000_000);
   proxy.restore();
+  await expect(page.getByText('Reconnecting…')).toBeHidden();
   await page.getByRole('tab', { name: 'Terminal' }).click();
   const output = page.getByRole('group', { name: 'Output of Build' });
   await expect(output).toContainText('199999');

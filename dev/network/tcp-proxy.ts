@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import type { Direction } from './memory-link.ts';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -20,6 +21,8 @@ export interface TcpProxy {
   blackhole: (direction?: Direction) => void;
   /** Forwards new connections again. A blackholed connection stays half-open. */
   restore: () => void;
+  /** Applies to each direction of each connection. */
+  limitBandwidth: (bitsPerSecond: number) => void;
   setTargetPort: (port: number) => void;
   /** The number of open sockets to the companion. */
   getUpstreamCount: () => number;
@@ -28,12 +31,25 @@ export interface TcpProxy {
   close: () => Promise<void>;
 }
 
+async function forwardWithDelay(
+  source: Socket,
+  destination: Socket,
+  data: Buffer,
+  bitsPerSecond: number,
+): Promise<void> {
+  source.pause();
+  await setTimeout((data.length * 8 * 1000) / bitsPerSecond);
+  destination.write(data);
+  source.resume();
+}
+
 export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy> {
   const connections = new Set<ProxiedConnection>();
   const recording: Buffer[] = [];
   let targetPort = initialTargetPort;
   let upstreamCount = 0;
   let isCut = false;
+  let maxBitsPerSecond: number | undefined;
   let discardedDirections: Direction[] = [];
 
   function proxyConnection(client: Socket): void {
@@ -46,7 +62,9 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
     function forwardTraffic(source: Socket, destination: Socket, direction: Direction): void {
       source.on('data', (data: Buffer) => {
         recording.push(data);
-        if (!connection.discardedDirections.has(direction)) destination.write(data);
+        if (connection.discardedDirections.has(direction)) return;
+        if (maxBitsPerSecond === undefined) destination.write(data);
+        else void forwardWithDelay(source, destination, data, maxBitsPerSecond);
       });
       source.on('error', () => source.destroy());
       source.on('close', () => {
@@ -85,6 +103,9 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
     restore() {
       isCut = false;
       discardedDirections = [];
+    },
+    limitBandwidth(bitsPerSecond) {
+      maxBitsPerSecond = bitsPerSecond;
     },
     setTargetPort(port) {
       targetPort = port;

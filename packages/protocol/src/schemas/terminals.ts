@@ -16,7 +16,7 @@ const terminal = z.object({
 export type Terminal = z.infer<typeof terminal>;
 
 const terminalSize = z.object({
-  columnCount: z.int().min(2).max(500),
+  columnCount: z.int().min(2).max(1000),
   rowCount: z.int().min(1).max(300),
 });
 export type TerminalSize = z.infer<typeof terminalSize>;

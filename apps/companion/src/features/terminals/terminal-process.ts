@@ -8,6 +8,7 @@ import {
 } from '@voice-coding/protocol';
 import serializeModule from '@xterm/addon-serialize';
 import headlessModule from '@xterm/headless';
+import { trackPrivateModes } from './private-modes.ts';
 
 /** The PTY is paused above this many unparsed UTF-16 code units, which bounds memory in a flood. */
 const MAX_UNPARSED_LENGTH = 256 * 1024;
@@ -54,6 +55,7 @@ export function spawnTerminalProcess({
   });
   const serializer = new serializeModule.SerializeAddon();
   screen.loadAddon(serializer);
+  const serializePrivateModes = trackPrivateModes(screen);
   const pty = spawn(command, args, {
     name: 'xterm-256color',
     cols: screen.cols,
@@ -97,6 +99,7 @@ export function spawnTerminalProcess({
       kind: 'screen',
       data:
         serializer.serialize({ scrollback: scrollbackLineCount }) +
+        serializePrivateModes() +
         (INCOMPLETE_ESCAPE_SEQUENCE.exec(lastParsedData)?.[0] ?? ''),
       size: { columnCount: screen.cols, rowCount: screen.rows },
       hasOlderLines: screen.buffer.normal.baseY > scrollbackLineCount,

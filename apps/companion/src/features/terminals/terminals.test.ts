@@ -64,6 +64,13 @@ test('answers a cursor position query while no device is subscribed', async () =
   expect(readFileSync(join(companion.projectDirectory, 'reply'), 'utf8')).toBe('\x1b[2;3R');
 });
 
+test("the screen includes a program's hidden cursor and mouse encoding", async () => {
+  const { host, key, sendInput, getExitCode } = await launchTerminal();
+  await sendInput(String.raw`printf '\033[?25l\033[?1002;1006h'; exit` + '\r');
+  await expect.poll(getExitCode).toBe(0);
+  await expect.poll(watchTerminal(host, key).getText).toContain('\x1b[?1002h\x1b[?25l\x1b[?1006h');
+});
+
 test('H3: a subscriber gets recent lines, and at most the scrollback limit on request', async () => {
   const { host, key, sendInput, getExitCode } = await launchTerminal();
   await sendInput('seq 200000; sleep 1; exit\r');

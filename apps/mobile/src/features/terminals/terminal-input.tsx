@@ -3,15 +3,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, spacing, TextField } from '../../design-system/index.ts';
 import { useIsConnected, useSessionScope } from '../../services/index.ts';
-
-interface TerminalInputProps {
-  /** The next character goes to `onInput` instead of into the field. */
-  isControlLatched: boolean;
-  onInput: (data: string) => void;
-}
+import { TerminalKeys, type TerminalKeysProps } from './terminal-keys.tsx';
 
 /** Composes a line locally, where input methods and text selection work and typing has no network delay. */
-export function TerminalInput({ isControlLatched, onInput }: TerminalInputProps): ReactNode {
+export function TerminalInput(props: TerminalKeysProps): ReactNode {
+  const { isControlLatched, onInput } = props;
   const { host, sessionId } = useSessionScope();
   const isConnected = useIsConnected(host);
   const [text, setText] = useState('');
@@ -29,35 +25,39 @@ export function TerminalInput({ isControlLatched, onInput }: TerminalInputProps)
     else setText(newText);
   }
 
-  function submitLine(): void {
+  /** The field's text goes first, so that Tab completes it and Enter runs it. */
+  function sendKey(data: string): void {
     if (!isConnected) return;
-    onInput(`${text}\r`);
+    onInput(text + data);
     setText('');
   }
 
   return (
-    <View style={styles.row}>
-      <TextField
-        label="Command"
-        isLabelHidden
-        isCode
-        placeholder="Type a command"
-        value={text}
-        onChangeText={changeText}
-        onSubmitEditing={submitLine}
-        submitBehavior="submit"
-        // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web ignores `submitBehavior`
-        blurOnSubmit={false}
-        containerStyle={styles.field}
-      />
-      <IconButton
-        label="Run"
-        icon={CornerDownLeft}
-        variant="secondary"
-        disabled={!isConnected}
-        onPress={submitLine}
-      />
-    </View>
+    <>
+      <TerminalKeys {...props} onInput={sendKey} />
+      <View style={styles.row}>
+        <TextField
+          label="Command"
+          isLabelHidden
+          isCode
+          placeholder="Type a command"
+          value={text}
+          onChangeText={changeText}
+          onSubmitEditing={() => sendKey('\r')}
+          submitBehavior="submit"
+          // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web ignores `submitBehavior`
+          blurOnSubmit={false}
+          containerStyle={styles.field}
+        />
+        <IconButton
+          label="Run"
+          icon={CornerDownLeft}
+          variant="secondary"
+          disabled={!isConnected}
+          onPress={() => sendKey('\r')}
+        />
+      </View>
+    </>
   );
 }
 

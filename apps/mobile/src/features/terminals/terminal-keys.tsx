@@ -22,7 +22,8 @@ export function applyControlKey(data: string): string {
   return /^[ @-_a-z]$/.test(data) ? String.fromCharCode(data.charCodeAt(0) & 0x1f) : data;
 }
 
-interface TerminalKeysProps {
+export interface TerminalKeysProps {
+  /** Ctrl applies to the next character. */
   isControlLatched: boolean;
   onControlPress: () => void;
   onInput: (data: string) => void;

@@ -1,6 +1,6 @@
 import { MAX_SCROLLBACK_LINES, type Terminal } from '@voice-coding/protocol';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Banner,
   Button,
@@ -10,9 +10,11 @@ import {
   useTheme,
 } from '../../design-system/index.ts';
 import { TerminalInput } from './terminal-input.tsx';
-import { applyControlKey, TerminalKeys } from './terminal-keys.tsx';
+import { applyControlKey } from './terminal-keys.tsx';
 import { useTerminalConnection } from './use-terminal-connection.ts';
 import XtermView, { type XtermHandle } from './xterm-view.tsx';
+
+const FONT_SIZE_PX = 13;
 
 export function TerminalView({
   terminal,
@@ -23,11 +25,12 @@ export function TerminalView({
 }): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const xtermRef = useRef<XtermHandle>(null);
+  // On phones, the handle has no methods until the web view has loaded.
+  const xtermRef = useRef<Partial<XtermHandle>>(null);
   const [isControlLatched, setIsControlLatched] = useState(false);
   const [isAtTop, setIsAtTop] = useState(false);
   const connection = useTerminalConnection(terminal.id, isVisible, (output) =>
-    xtermRef.current?.showOutput(output),
+    xtermRef.current?.showOutput?.(output),
   );
 
   function sendInput(data: string): void {
@@ -43,9 +46,11 @@ export function TerminalView({
           dom={{ scrollEnabled: false, hideKeyboardAccessoryView: true }}
           colors={colors}
           fontFamily={MONOSPACE_FONT_FAMILY}
-          fontScale={fontScale}
+          // Android's web view applies the system font scale by itself.
+          fontSize={Platform.select({ ios: FONT_SIZE_PX * fontScale, android: FONT_SIZE_PX })}
           scrollback={MAX_SCROLLBACK_LINES}
           onInput={sendInput}
+          onReady={connection.restartStream}
           onMeasure={connection.setFittingSize}
           onRender={connection.acknowledge}
           onScrollTopChange={setIsAtTop}
@@ -64,13 +69,12 @@ export function TerminalView({
       {terminal.state === 'running' ? (
         <>
           <Divider />
-          <TerminalKeys
+          <TerminalInput
             isControlLatched={isControlLatched}
             onControlPress={() => setIsControlLatched(!isControlLatched)}
             onInput={sendInput}
-            onArrowPress={(finalByte) => xtermRef.current?.pressArrowKey(finalByte)}
+            onArrowPress={(finalByte) => xtermRef.current?.pressArrowKey?.(finalByte)}
           />
-          <TerminalInput isControlLatched={isControlLatched} onInput={sendInput} />
         </>
       ) : (
         <Banner

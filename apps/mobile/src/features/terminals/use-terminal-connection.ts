@@ -10,6 +10,8 @@ import { showErrorToast, useIsConnected, useSessionScope } from '../../services/
 
 interface TerminalConnection {
   hasOlderLines: boolean;
+  /** Starts again from the current screen. */
+  restartStream: () => void;
   setFittingSize: (size: TerminalSize) => void;
   sendInput: (data: string) => void;
   acknowledge: (dataLength: number) => void;
@@ -30,6 +32,7 @@ export function useTerminalConnection(
   const isConnected = useIsConnected(host);
   const [fittingSize, setFittingSize] = useState<TerminalSize>();
   const [isStreaming, setIsStreaming] = useState(false);
+  const [restartCount, setRestartCount] = useState(0);
   const [hasOlderLines, setHasOlderLines] = useState(false);
   const subscriptionRef = useRef<TerminalSubscription>(null);
   const ptySizeRef = useRef<TerminalSize>(null);
@@ -57,10 +60,11 @@ export function useTerminalConnection(
       handleOutput(output),
     );
     return subscriptionRef.current.dispose;
-  }, [isStreaming, channel, sessionId, terminalId]);
+  }, [isStreaming, restartCount, channel, sessionId, terminalId]);
 
   return {
     hasOlderLines,
+    restartStream: () => setRestartCount((count) => count + 1),
     setFittingSize,
     sendInput(data) {
       resizePty();

@@ -7,9 +7,10 @@ import { Terminal } from '@xterm/xterm';
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from 'react';
 import type { Colors } from '../../design-system/colors.ts';
+import { enableTouchScrolling } from './touch-scrolling.ts';
+import { writeOutput } from './write-output.ts';
 import { createTerminalTheme, enableFocusEscape, suppressQueryReplies } from './xterm-setup.ts';
 
-const FULL_RESET_SEQUENCE = '\x1bc';
 const MIN_CONTRAST_RATIO = 4.5;
 
 export interface XtermHandle {
@@ -20,14 +21,17 @@ export interface XtermHandle {
 
 /** On phones this component runs in a web view, so its props are JSON values or callbacks. */
 interface XtermViewProps {
-  ref: Ref<XtermHandle>;
+  ref: Ref<Partial<XtermHandle>>;
   dom?: DOMProps;
   colors: Colors;
   fontFamily: string;
-  fontScale: number;
+  /** In CSS pixels. The default follows the browser's font size. */
+  fontSize?: number;
   scrollback: number;
   onInput: (data: string) => void;
-  /** Reports the size that fills the view, first when the view is ready for output. */
+  /** The view is empty and ready for output. It recurs when a phone has ended the web view's process. */
+  onReady: () => void;
+  /** Reports the size that fills the view. */
   onMeasure: (size: TerminalSize) => void;
   onRender: (dataLength: number) => void;
   onScrollTopChange: (isAtTop: boolean) => void;
@@ -37,28 +41,20 @@ export default function XtermView({
   ref,
   colors,
   fontFamily,
-  fontScale,
+  fontSize,
   scrollback,
   ...callbacks
 }: XtermViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
   const terminalRef = useRef<Terminal>(null);
   const emitInput = useEffectEvent(callbacks.onInput);
+  const emitReady = useEffectEvent(callbacks.onReady);
   const emitMeasure = useEffectEvent(callbacks.onMeasure);
   const emitScrollTopChange = useEffectEvent(callbacks.onScrollTopChange);
 
   const handle: XtermHandle = {
     showOutput(output) {
-      const terminal = terminalRef.current;
-      // Writes are parsed later, so a resize takes its turn in the same queue.
-      if (output.kind !== 'data') {
-        const { columnCount, rowCount } = output.size;
-        terminal?.write(output.kind === 'screen' ? FULL_RESET_SEQUENCE : '', () =>
-          terminal.resize(columnCount, rowCount),
-        );
-      }
-      if (output.kind !== 'resize')
-        terminal?.write(output.data, () => callbacks.onRender(output.data.length));
+      if (terminalRef.current) writeOutput(terminalRef.current, output, callbacks.onRender);
     },
     pressArrowKey(finalByte) {
       const terminal = terminalRef.current;
@@ -84,9 +80,12 @@ export default function XtermView({
     terminal.onData((data) => emitInput(data));
     let wasAtTop = false;
     terminal.onScroll((topLineIndex) => {
-      if (wasAtTop !== (topLineIndex === 0)) emitScrollTopChange((wasAtTop = !wasAtTop));
+      const isAtTop = topLineIndex === 0 && terminal.buffer.active.baseY > 0;
+      if (isAtTop !== wasAtTop) emitScrollTopChange((wasAtTop = isAtTop));
     });
     terminal.open(container);
+    enableTouchScrolling(terminal);
+    emitReady();
 
     const resizeObserver = new ResizeObserver(() => {
       const dimensions = fitAddon.proposeDimensions();
@@ -102,14 +101,13 @@ export default function XtermView({
 
   useEffect(() => {
     if (!terminalRef.current || !containerRef.current) return;
-    const fontSize = Number.parseFloat(getComputedStyle(containerRef.current).fontSize) * fontScale;
     terminalRef.current.options = {
       theme: createTerminalTheme(colors),
       fontFamily,
-      fontSize,
+      fontSize: fontSize ?? Number.parseFloat(getComputedStyle(containerRef.current).fontSize),
       scrollback,
     };
-  }, [colors, fontFamily, fontScale, scrollback]);
+  }, [colors, fontFamily, fontSize, scrollback]);
 
   return (
     <div
