@@ -11,15 +11,16 @@ export async function openFakeWebView(
   const tracker = createPageTracker(url, systemClock);
   tracker.updatePage({ isLoading: false, canGoBack: true });
   await channel.request('browser.open', { sessionId, url, location: 'device' });
+  function finishLoad(call: string, loadedUrl = tracker.getPage().url): void {
+    calls.push(call);
+    tracker.updatePage({ url: loadedUrl, isLoading: false });
+  }
   serveWebView(channel, sessionId, {
     tracker,
-    navigate(nextUrl) {
-      calls.push(`navigate ${nextUrl}`);
-      tracker.updatePage({ url: nextUrl });
-    },
-    goBack: () => void calls.push('goBack'),
-    goForward: () => void calls.push('goForward'),
-    reload: () => void calls.push('reload'),
+    navigate: (nextUrl) => finishLoad(`navigate ${nextUrl}`, nextUrl),
+    goBack: () => finishLoad('goBack'),
+    goForward: () => finishLoad('goForward'),
+    reload: () => finishLoad('reload'),
     evaluateScript: () => Promise.resolve({ text: 'Text on the phone' }),
     captureImage: () => Promise.reject(new Error('the fake web view has no image')),
   });

@@ -17,5 +17,6 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-sqlite/kv-store', () => ({}));
-jest.mock('react-native-view-shot', () => ({}));
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-webview', () => jest.requireActual('./fake-native-web-view.ts'));
+jest.mock('@expo/dom-webview', () => jest.requireActual('./fake-native-web-view.ts'));

@@ -1,5 +1,9 @@
 export { createPageInputQueue } from './browser/page-input-queue.ts';
 export { parsePageAddress } from './browser/parse-page-address.ts';
+export {
+  subscribeToScreencast,
+  type ScreencastSubscription,
+} from './browser/screencast-subscription.ts';
 export { serveWebView } from './browser/serve-web-view.ts';
 export type { EventOrigin, HostChannel, RequestOptions } from './connection/host-channel.ts';
 export { sendNotification } from './connection/send-notification.ts';

@@ -39,7 +39,13 @@ export async function executeBrowserAction(
   driver: WebViewDriver,
   action: BrowserAction,
 ): Promise<BrowserResult> {
-  const { getPage, waitForLoad } = driver.tracker;
+  const { getPage, updatePage, waitForLoad } = driver.tracker;
+  /** Android reports a load only once the server has responded. */
+  function startLoad(startNavigation: () => void): void {
+    updatePage({ isLoading: true, loadError: null });
+    startNavigation();
+  }
+
   switch (action.name) {
     case 'snapshot':
       return { image: await driver.captureImage(), page: getPage() };
@@ -50,16 +56,16 @@ export async function executeBrowserAction(
       await runPageScript(driver, action);
       break;
     case 'navigate':
-      driver.navigate(action.url);
+      startLoad(() => driver.navigate(action.url));
       break;
     case 'back':
-      driver.goBack();
+      if (getPage().canGoBack) startLoad(driver.goBack);
       break;
     case 'forward':
-      driver.goForward();
+      if (getPage().canGoForward) startLoad(driver.goForward);
       break;
     case 'reload':
-      driver.reload();
+      startLoad(driver.reload);
   }
   await waitForLoad();
   return { page: getPage() };

@@ -32,7 +32,7 @@ const browserAction = z.discriminatedUnion('name', [
 export type BrowserAction = z.infer<typeof browserAction>;
 
 /** In CSS pixels. */
-const viewport = z.object({ width: z.int().min(1).max(4096), height: z.int().min(1).max(4096) });
+const viewport = z.object({ width: z.int().min(1).max(8192), height: z.int().min(1).max(8192) });
 export type Viewport = z.infer<typeof viewport>;
 
 /** `data` is a base64 JPEG of the whole viewport, at any pixel density. */

@@ -81,12 +81,13 @@ export function createBrowserViews(
 
   function runOnOwner({ owner }: OpenView, action: BrowserAction): Promise<BrowserResult> {
     return new Promise((resolve, reject) => {
-      const message = `browser ${action.name} did not complete in ${ACTION_TIMEOUT_MS} ms`;
-      const cancelTimeout = clock.setTimeout(
-        () => reject(new CommandError('timeout', message, 'The page isn’t responding.')),
-        ACTION_TIMEOUT_MS,
-      );
-      owner.runAction(action).finally(cancelTimeout).then(resolve, reject);
+      const controller = new AbortController();
+      const cancelTimeout = clock.setTimeout(() => {
+        const message = `browser ${action.name} did not complete in ${ACTION_TIMEOUT_MS} ms`;
+        reject(new CommandError('timeout', message, 'The page isn’t responding.'));
+        controller.abort();
+      }, ACTION_TIMEOUT_MS);
+      owner.runAction(action, controller.signal).finally(cancelTimeout).then(resolve, reject);
     });
   }
 

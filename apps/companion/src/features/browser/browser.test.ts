@@ -1,6 +1,8 @@
+import { subscribeToScreencast } from '@voice-coding/client';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openFakeWebView } from '../../../../../dev/network/fake-web-view.ts';
 import { startTestSite } from '../../../../../dev/network/test-site.ts';
+import { createVirtualClock } from '../../../../../dev/simulation/virtual-clock.ts';
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
 
 /** Reports which of the ports in its query accept a request from the page. */
@@ -104,6 +106,22 @@ describe("the desktop's Chromium", () => {
     await expect.poll(() => images[1]).toMatchObject({ width: 300, height: 400 });
   });
 
+  test('continues after a frame that is never reported as rendered', async () => {
+    const { origin, host, sessionId, runAction } = await startBrowserSession();
+    const clock = createVirtualClock();
+    const images = [];
+    await runAction('navigate', { url: origin });
+    const viewport = { width: 300, height: 400 };
+    subscribeToScreencast(host.channel, clock, { sessionId, viewport }, (image) =>
+      images.push(image),
+    );
+    await expect.poll(() => images.length).toBe(1);
+    await runAction('navigate', { url: `${origin}/cart` });
+
+    await clock.advance(1000);
+    await expect.poll(() => images.length).toBe(2);
+  });
+
   test("runs an agent's tool call only after its approval", async () => {
     const { origin, companion, host, sessionId } = await startBrowserSession();
     const navigateStep = {
@@ -158,6 +176,45 @@ describe("a phone's web view", () => {
       code: 'unavailable',
       userMessage: expect.stringContaining('offline'),
     });
+  });
+
+  test('times out an action that its owner does not answer, and ignores the late response', async () => {
+    const clock = createVirtualClock();
+    const companion = await startTestCompanion({ clock });
+    const { channel, stores } = (await companion.pairClient()).host;
+    const sessionId = (await companion.createSession()).id;
+    await channel.request('browser.open', {
+      sessionId,
+      url: 'https://shop.example/',
+      location: 'device',
+    });
+    const { page } = stores.browserViews.getState().get(sessionId);
+    await channel.request('browser.report', { sessionId, page });
+    const requestIds = [];
+    channel.onEvent(
+      (event) => event.type === 'browser.request' && requestIds.push(event.requestId),
+    );
+    const readText = () =>
+      companion.request('browser.run', { sessionId, action: { name: 'readText' } });
+
+    const failure = readText().catch((error) => error.cause);
+    await expect.poll(() => requestIds.length).toBe(1);
+    for (let elapsedMs = 0; elapsedMs < 45_000; elapsedMs += 15_000) {
+      await clock.advance(15_000);
+      // Traffic from the device resets the heartbeat timeout.
+      await channel.request('project.list', {});
+    }
+    expect(await failure).toMatchObject({ code: 'timeout' });
+
+    const result = readText();
+    await expect.poll(() => requestIds.length).toBe(2);
+    for (const requestId of requestIds)
+      await channel.request('browser.respond', {
+        sessionId,
+        requestId,
+        response: { page, text: requestId },
+      });
+    expect((await result).text).toBe(requestIds[1]);
   });
 
   test('takes reports from its owner only, and hands a loopback address to the desktop', async () => {

@@ -61,21 +61,12 @@ export async function createChromiumDriver(
     runInBackground(popup.close());
   });
 
-  function trackLoad(navigation: Promise<unknown>): void {
-    tracker.updatePage({ isLoading: true });
-    runInBackground(navigation);
-  }
-
   return {
     tracker,
-    navigate: (url) => trackLoad(page.goto(url)),
-    goBack() {
-      if (tracker.getPage().canGoBack) trackLoad(page.goBack());
-    },
-    goForward() {
-      if (tracker.getPage().canGoForward) trackLoad(page.goForward());
-    },
-    reload: () => trackLoad(page.reload()),
+    navigate: (url) => runInBackground(page.goto(url)),
+    goBack: () => runInBackground(page.goBack()),
+    goForward: () => runInBackground(page.goForward()),
+    reload: () => runInBackground(page.reload()),
     evaluateScript: (expression) => page.evaluate(expression),
     async captureImage() {
       const { width, height } = page.viewportSize() ?? { width: 1, height: 1 };

@@ -45,11 +45,15 @@ export function createDeviceOwner(
 
   return {
     deviceId,
-    runAction(action) {
+    runAction(action, signal) {
       if (!attachment) return Promise.reject(createOfflineError(deviceId));
       const requestId = createUuid(random);
       const request = Promise.withResolvers<BrowserResult>();
       pendingRequests.set(requestId, request);
+      signal.addEventListener('abort', () => {
+        pendingRequests.delete(requestId);
+        request.reject(signal.reason);
+      });
       attachment.connection.sendEvent({ type: 'browser.request', sessionId, requestId, action });
       return request.promise;
     },

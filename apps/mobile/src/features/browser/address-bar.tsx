@@ -13,6 +13,16 @@ export function AddressBar({
 }): ReactNode {
   const [draft, setDraft] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [previousUrl, setPreviousUrl] = useState(url);
+  // An abandoned edit must not hide the address of the pages that follow.
+  if (url !== previousUrl) {
+    setPreviousUrl(url);
+    if (!isFocused) {
+      setDraft(null);
+      setError(null);
+    }
+  }
 
   function submitAddress(): void {
     const address = parsePageAddress(draft ?? url);
@@ -37,6 +47,8 @@ export function AddressBar({
       value={draft ?? url}
       error={error}
       onChangeText={setDraft}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       onSubmitEditing={submitAddress}
       containerStyle={styles.field}
     />

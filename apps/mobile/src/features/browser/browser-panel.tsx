@@ -14,8 +14,9 @@ import {
   Divider,
   Hideable,
   IconButton,
-  MIN_TOUCH_SIZE,
+  radius,
   spacing,
+  Touchable,
   useTheme,
 } from '../../design-system/index.ts';
 import { DeviceWebView } from '../../platform/web-view/device-web-view';
@@ -79,11 +80,13 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
                 onPress={() => runAction('forward')}
               />
               {view.page.isLoading ? (
-                <ActivityIndicator
-                  aria-label="Loading the page"
-                  color={colors.accent}
+                <Touchable
+                  label="Restart loading"
+                  onPress={() => runAction('reload')}
                   style={styles.spinner}
-                />
+                >
+                  <ActivityIndicator aria-hidden color={colors.accent} />
+                </Touchable>
               ) : (
                 <IconButton label="Reload" icon={RotateCw} onPress={() => runAction('reload')} />
               )}
@@ -149,7 +152,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  spinner: { width: MIN_TOUCH_SIZE },
+  spinner: { justifyContent: 'center', borderRadius: radius.full },
   page: { flex: 1 },
   error: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
 });

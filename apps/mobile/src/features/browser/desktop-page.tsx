@@ -1,9 +1,13 @@
-import { createPageInputQueue, sendNotification } from '@voice-coding/client';
+import {
+  createPageInputQueue,
+  subscribeToScreencast,
+  type ScreencastSubscription,
+} from '@voice-coding/client';
 import type { PageImage, Viewport } from '@voice-coding/protocol';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { PageInputSurface } from '../../platform/web-view/page-input-surface';
-import { useSessionScope } from '../../services/index.ts';
+import { useServices, useSessionScope } from '../../services/index.ts';
 import { FittedPage, getImageUri } from './fitted-page.tsx';
 import { PageKeyboard } from './page-keyboard.tsx';
 
@@ -22,6 +26,7 @@ export function DesktopPage({
 }): ReactNode {
   const { host, sessionId } = useSessionScope();
   const { channel } = host;
+  const { clock } = useServices();
   const [viewport, setViewport] = useState<Viewport>();
   // The previous frame stays beneath the latest one while that is decoded.
   const [frames, setFrames] = useState<Frame[]>([]);
@@ -29,30 +34,21 @@ export function DesktopPage({
     () => createPageInputQueue((input) => channel.request('browser.input', { sessionId, input })),
     [channel, sessionId],
   );
-  const acknowledgeFrame = useCallback(
-    () => sendNotification(channel, 'browser.acknowledge', { sessionId }),
-    [channel, sessionId],
-  );
+  const subscriptionRef = useRef<ScreencastSubscription>(null);
 
   useEffect(() => {
     if (!isVisible || !viewport) return;
-    const subscribe = (): void =>
-      sendNotification(channel, 'browser.subscribe', { sessionId, viewport });
-    const removeConnectedListener = channel.onConnected(subscribe);
-    const removeEventListener = channel.onEvent((event) => {
-      if (event.type !== 'browser.frame' || event.sessionId !== sessionId) return;
-      setFrames((shown) => [
-        ...shown.slice(-1),
-        { index: (shown.at(-1)?.index ?? 0) + 1, image: event.image },
-      ]);
-    });
-    subscribe();
-    return () => {
-      removeConnectedListener();
-      removeEventListener();
-      sendNotification(channel, 'browser.unsubscribe', { sessionId });
-    };
-  }, [isVisible, viewport, channel, sessionId]);
+    function showFrame(image: PageImage): void {
+      setFrames((shown) => [...shown.slice(-1), { index: (shown.at(-1)?.index ?? 0) + 1, image }]);
+    }
+    subscriptionRef.current = subscribeToScreencast(
+      channel,
+      clock,
+      { sessionId, viewport },
+      showFrame,
+    );
+    return subscriptionRef.current.dispose;
+  }, [isVisible, viewport, channel, clock, sessionId]);
 
   return (
     <>
@@ -66,7 +62,7 @@ export function DesktopPage({
                 source={{ uri: getImageUri(image) }}
                 fadeDuration={0}
                 style={StyleSheet.absoluteFill}
-                onLoadEnd={acknowledgeFrame}
+                onLoadEnd={() => subscriptionRef.current?.acknowledge()}
               />
             ))}
           </PageInputSurface>

@@ -12,7 +12,7 @@ import {
   showToast,
   spacing,
 } from '../../design-system/index.ts';
-import { useSessionScope } from '../../services/index.ts';
+import { showErrorToast, useSessionScope } from '../../services/index.ts';
 import { selectTab } from '../panels/layout-store.ts';
 import { DrawingCanvas, exportDrawing, type Stroke } from './drawing-canvas.tsx';
 import { PEN_COLORS, PenPicker } from './pen-picker.tsx';
@@ -84,7 +84,7 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
             label="Send"
             accessibilityLabel="Send with the next message"
             variant="primary"
-            onPress={() => void attachDrawing()}
+            onPress={() => void attachDrawing().catch(showErrorToast)}
           />
         </ButtonRow>
       </View>

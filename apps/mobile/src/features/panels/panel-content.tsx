@@ -25,7 +25,7 @@ export function PanelContent({
 
   const Panel = PANEL_COMPONENTS[tab];
   const isVisible = isScreenVisible && bounds !== undefined;
-  const panel = useMemo(() => Panel && <Panel isVisible={isVisible} />, [Panel, isVisible]);
+  const panel = useMemo(() => <Panel isVisible={isVisible} />, [Panel, isVisible]);
 
   if (!lastBounds) return null;
   return (

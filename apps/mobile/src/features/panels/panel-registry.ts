@@ -16,7 +16,7 @@ export const TAB_LABELS: Record<Tab, string> = {
   memory: 'Memory',
 };
 
-export const PANEL_COMPONENTS: Partial<Record<Tab, ComponentType<PanelProps>>> = {
+export const PANEL_COMPONENTS: Record<Tab, ComponentType<PanelProps>> = {
   chat: ChatPanel,
   diff: createLazyComponent(() =>
     import('../git/diff-panel.tsx').then((module) => module.DiffPanel),

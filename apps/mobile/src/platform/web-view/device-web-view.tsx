@@ -12,32 +12,39 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { WebView } from 'react-native-webview';
+import { BLOCK_MEDIA_SCRIPT, UNBLOCK_MEDIA_SCRIPT } from './media-scripts.ts';
 import { createScriptBridge } from './script-bridge.ts';
 import type { DeviceWebViewProps } from './web-view-types.ts';
-
-const PAUSE_MEDIA_SCRIPT =
-  "document.querySelectorAll('audio, video').forEach((media) => media.pause()); true;";
 
 function NativeWebView({ tracker, isMediaPaused, attachDriver }: DeviceWebViewProps): ReactNode {
   const containerRef = useRef<ComponentRef<typeof View>>(null);
   const sizeRef = useRef({ width: 1, height: 1 });
   const [webView, setWebView] = useState<WebView<object> | null>(null);
+  const [webViewKey, setWebViewKey] = useState(0);
   const [uri, setUri] = useState(tracker.getPage().url);
   const uriRef = useRef(uri);
+  // After a failed load, iOS still shows the previous page, or none.
+  const shownUrlRef = useRef('');
   const bridge = useMemo(
     () => createScriptBridge((script) => webView?.injectJavaScript(script)),
     [webView],
   );
 
+  // Neither an unchanged `source` nor, on Android, the address that is shown loads anything.
   const navigate = useCallback(
     (url: string) => {
-      tracker.updatePage({ isLoading: true });
-      // An unchanged `source` loads nothing, even after the user has followed links.
-      if (url !== uriRef.current) setUri((uriRef.current = url));
+      if (url === (shownUrlRef.current || uriRef.current)) webView?.reload();
+      else if (url !== uriRef.current) setUri((uriRef.current = url));
       else webView?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
     },
-    [tracker, webView],
+    [webView],
   );
+
+  /** Android cannot reuse a web view whose renderer has ended. */
+  function replaceWebView(): void {
+    setUri((uriRef.current = tracker.getPage().url));
+    setWebViewKey(webViewKey + 1);
+  }
 
   useEffect(() => {
     if (!webView) return;
@@ -46,7 +53,7 @@ function NativeWebView({ tracker, isMediaPaused, attachDriver }: DeviceWebViewPr
       navigate,
       goBack: webView.goBack,
       goForward: webView.goForward,
-      reload: webView.reload,
+      reload: () => navigate(tracker.getPage().url),
       evaluateScript: bridge.evaluateScript,
       captureImage: async () => ({
         width: Math.round(sizeRef.current.width),
@@ -57,7 +64,9 @@ function NativeWebView({ tracker, isMediaPaused, attachDriver }: DeviceWebViewPr
   }, [webView, tracker, navigate, bridge, attachDriver]);
 
   useEffect(() => {
-    if (isMediaPaused) webView?.injectJavaScript(PAUSE_MEDIA_SCRIPT);
+    if (!isMediaPaused || !webView) return;
+    webView.injectJavaScript(BLOCK_MEDIA_SCRIPT);
+    return () => webView.injectJavaScript(UNBLOCK_MEDIA_SCRIPT);
   }, [isMediaPaused, webView]);
 
   return (
@@ -68,6 +77,7 @@ function NativeWebView({ tracker, isMediaPaused, attachDriver }: DeviceWebViewPr
       onLayout={({ nativeEvent }) => (sizeRef.current = nativeEvent.layout)}
     >
       <WebView<object>
+        key={webViewKey}
         ref={setWebView}
         source={{ uri }}
         // An origin outside this list would be handed to another app, so the handler below filters.
@@ -76,10 +86,14 @@ function NativeWebView({ tracker, isMediaPaused, attachDriver }: DeviceWebViewPr
         onOpenWindow={({ nativeEvent: { targetUrl } }) =>
           isWebUrl(targetUrl) && navigate(targetUrl)
         }
+        // For iOS. On Android, the patch in `patches/` denies the microphone and the camera.
         mediaCapturePermissionGrantType="deny"
         allowsInlineMediaPlayback
+        nestedScrollEnabled
         onMessage={({ nativeEvent }) => bridge.handleMessage(nativeEvent.data)}
-        onNavigationStateChange={({ url, title, canGoBack, canGoForward, loading }) =>
+        onNavigationStateChange={({ url, title, canGoBack, canGoForward, loading }) => {
+          shownUrlRef.current = url;
+          if (isMediaPaused) webView?.injectJavaScript(BLOCK_MEDIA_SCRIPT);
           tracker.updatePage({
             title,
             canGoBack,
@@ -87,11 +101,13 @@ function NativeWebView({ tracker, isMediaPaused, attachDriver }: DeviceWebViewPr
             isLoading: loading,
             ...(isWebUrl(url) && { url }),
             ...(loading && { loadError: null }),
-          })
-        }
-        onError={({ nativeEvent }) =>
-          tracker.updatePage({ isLoading: false, loadError: nativeEvent.description })
-        }
+          });
+        }}
+        onError={({ nativeEvent: { url, description } }) => {
+          shownUrlRef.current = url;
+          tracker.updatePage({ isLoading: false, loadError: description });
+        }}
+        onRenderProcessGone={replaceWebView}
         onContentProcessDidTerminate={webView?.reload}
       />
     </View>
