@@ -8,6 +8,7 @@ import {
 } from '@voice-coding/voice';
 import { onTestFinished, vi } from 'vitest';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { observeHosts } from '../../apps/mobile/src/services/observe-hosts.ts';
 import type { ConversationPorts, SessionKey } from '../../packages/voice/src/conversation/ports.ts';
 import {
   createScriptedSpeech,
@@ -110,6 +111,7 @@ export async function startTestConversation(): Promise<TestConversation> {
     engines: { ...speech.engines, outputLatencyMs: 400 },
     clock: systemClock,
     hosts,
+    attachToHosts: (attach) => observeHosts({ hosts }, attach),
     settings,
     screen: {
       isForeground,

@@ -1,9 +1,9 @@
-import type { Client, Host } from '@voice-coding/client';
 import type { Dispose } from '@voice-coding/protocol';
+import type { StoreApi } from 'zustand/vanilla';
 
 /** Calls `attach` for every current and future host, and disposes its result when the host is removed. */
-export function observeHosts(
-  client: Pick<Client, 'hosts'>,
+export function observeHosts<Host>(
+  client: { hosts: StoreApi<ReadonlyMap<string, Host>> },
   attach: (host: Host) => Dispose,
 ): Dispose {
   const attachments = new Map<Host, Dispose>();

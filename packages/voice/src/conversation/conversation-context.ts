@@ -29,19 +29,11 @@ export function createConversationContext(
   }
 
   function observeHosts(subscribe: (host: ConversationHost) => Dispose[]): void {
-    const subscriptions = new Map<ConversationHost, Dispose[]>();
-    function setHosts(hosts: ConversationHost[]): void {
-      for (const [host, hostDisposers] of subscriptions) {
-        if (hosts.includes(host)) continue;
-        subscriptions.delete(host);
-        for (const dispose of hostDisposers) dispose();
-      }
-      for (const host of hosts) {
-        if (!subscriptions.has(host)) subscriptions.set(host, subscribe(host));
-      }
-    }
-    observe(ports.hosts, (hosts) => setHosts([...hosts.values()]));
-    disposers.push(() => setHosts([]));
+    const detachFromHosts = ports.attachToHosts((host) => {
+      const hostDisposers = subscribe(host);
+      return () => hostDisposers.forEach((dispose) => dispose());
+    });
+    disposers.push(detachFromHosts);
   }
 
   function sayFeedback(...parts: ReadoutPart[]): void {

@@ -112,6 +112,8 @@ export interface ConversationPorts {
   engines: SpeechEngines;
   clock: Clock;
   hosts: ObservableMap<ConversationHost>;
+  /** Calls `attach` for each present and future host, and its result when the host is removed. */
+  attachToHosts: (attach: (host: ConversationHost) => Dispose) => Dispose;
   settings: Observable<ConversationSettings>;
   screen: ScreenPort;
   diffs: DiffPort;

@@ -11,6 +11,7 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { visibleSessionStore, type SessionKey } from '../../navigation/visible-session.ts';
 import { getErrorText } from '../../services/error-text.ts';
+import { observeHosts } from '../../services/observe-hosts.ts';
 import type { PlatformServices } from '../../services/services.ts';
 import {
   approvalSheetStore,
@@ -79,6 +80,7 @@ export function startVoiceService(options: VoiceServiceOptions): VoiceService {
     engines: options.speech,
     clock,
     hosts: client.hosts,
+    attachToHosts: (attach) => observeHosts(client, attach),
     settings,
     screen: {
       isForeground: lifecycle.isForeground,
