@@ -11,6 +11,7 @@ const BARE_CODE = new RegExp(
     /(?<=\d)\*{1,2}(?=\d)/, // 2*3*4
     /(?<=\w)\*(?=\w)/, // width*height*depth
     /\*{1,2}(?=(?:kw)?args[,):])/, // f(*args, **kwargs)
+    /\\(?<=\b[A-Za-z]:\\\S{0,260})/, // C:\app\.env
     /<(?!https?:\/\/)/, // <svg:rect>, which is a valid autolink
   ]
     .map((pattern) => pattern.source)
@@ -30,7 +31,7 @@ function tokenizeBareCode(state: StateInline, isSilent: boolean): boolean {
 // Without reference links, a block parses the same whatever is streamed after it.
 const parser = new MarkdownIt({ html: false, linkify: true }).disable('reference');
 parser.linkify.set({ fuzzyEmail: false }).add('//', null);
-parser.inline.ruler.before('emphasis', 'bare_code', tokenizeBareCode);
+parser.inline.ruler.before('escape', 'bare_code', tokenizeBareCode);
 
 /** The Markdown dialect of bubbles and readouts: tags stay text, and only URLs with a scheme are links. */
 export function parseMarkdown(markdown: string): MarkdownToken[] {

@@ -62,5 +62,5 @@ const useStyles = createStyles(({ colors }) => ({
   summaryContent: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   command: { padding: spacing.md, borderRadius: radius.inset, backgroundColor: colors.inset },
   directory: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  directoryPath: { flex: 1 },
+  directoryPath: { flex: 1, minWidth: 0 },
 }));

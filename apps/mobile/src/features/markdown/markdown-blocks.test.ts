@@ -11,6 +11,7 @@ test.each([
   '<Button> in <Suspense/>, return Promise<string>, keep <!-- note --> and check a < b',
   '<script>alert(1)</script>',
   'Edit __init__.py and snake_case_name',
+  String.raw`Open C:\_work\app\.env now`,
   '[label]: https://example.com',
 ])('keeps %s literal', (text) => {
   expect(getText(parseSpans(text))).toBe(text);
@@ -46,7 +47,8 @@ test.each([
 });
 
 test('parses lists, code and tables', () => {
-  const markdown = '1. one\n   - nested\n1. two\n\n```ts\n  a;\n```\n\n| A | B |\n|-|-|\n| 1 | 2 |';
+  const markdown =
+    '1. one\n   - nested\n1. two\n\n```ts title=a\n  a;\n```\n\n| A | B |\n|-|-|\n| 1 | 2 |';
   const [firstItem, secondItem, code, table] = parseBlocks(markdown);
   expect(firstItem).toMatchObject({
     ordinal: 1,

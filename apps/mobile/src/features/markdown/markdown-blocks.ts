@@ -27,8 +27,10 @@ function createBlock(token: MarkdownToken, sibling?: MarkdownBlock): MarkdownBlo
     case 'heading_open':
       return { kind: 'heading', level: Number(token.tag.slice(1)), spans: [] };
     case 'fence':
-    case 'code_block':
-      return { kind: 'code', language: token.info.trim(), text: token.content.replace(/\n$/, '') };
+    case 'code_block': {
+      const language = /\S+/.exec(token.info)?.[0] ?? '';
+      return { kind: 'code', language, text: token.content.replace(/\n$/, '') };
+    }
     case 'table_open':
       return { kind: 'table', rows: [] };
     case 'blockquote_open':

@@ -38,6 +38,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.surface,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   rule: { flexGrow: 1, minWidth: spacing.lg, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.inset,
     outlineOffset: -2,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   accessories: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noOutput: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });
