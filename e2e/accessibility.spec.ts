@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { startTestSite } from '../dev/network/test-site.ts';
 import { expect, PHONE_VIEWPORT, TABLET_VIEWPORT, test } from './fixtures/index.ts';
 
 const getControl = (page, role, name) => page.getByRole(role, { name, exact: true });
@@ -25,6 +26,14 @@ async function expectNoSeriousViolation(readyLocator) {
   expect.soft(findings, `violations with ${readyLocator}`).toEqual([]);
 }
 
+/** Presses the button `name`, checks the sheet that it opens once that shows `text`, and closes it. */
+async function expectAccessibleSheet(page, name, text) {
+  await getControl(page, 'button', name).click();
+  await expectNoSeriousViolation(page.getByRole('dialog').getByText(text).first());
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 for (const options of [
   { colorScheme: 'light', viewport: PHONE_VIEWPORT },
   { colorScheme: 'dark', viewport: TABLET_VIEWPORT },
@@ -43,18 +52,32 @@ for (const options of [
       desktopPage: page,
       companion,
     }) => {
-      await companion.createSession();
+      const { id: sessionId } = await companion.createSession();
+      await companion.request('user.message', { sessionId, text: 'hello' });
       await companion.request('task.create', {
         projectId: companion.project.id,
         description: 'Add hours',
       });
       const projectRow = page.getByRole('button', { name: `${companion.project.name}, 1 session` });
       await expectNoSeriousViolation(projectRow);
-      for (const name of ['Settings', 'Search', 'Desktop']) {
-        await getControl(page, 'button', name).click();
-        await expectNoSeriousViolation(getControl(page, 'heading', name));
-        await getControl(page, 'button', 'Back').click();
-      }
+
+      await getControl(page, 'button', 'Settings').click();
+      await expectNoSeriousViolation(getControl(page, 'heading', 'Settings'));
+      await expectAccessibleSheet(page, /^Edit address/, 'Desktop address');
+      await expectAccessibleSheet(page, /^Language/, 'English');
+      await expectAccessibleSheet(page, /^Unpair/, 'Cancel');
+      await getControl(page, 'button', 'Back').click();
+
+      await getControl(page, 'button', 'Search').click();
+      await page.getByLabel('Search messages').fill('hello');
+      await expectNoSeriousViolation(page.getByRole('button', { name: 'You said: hello' }));
+      await getControl(page, 'button', 'Back').click();
+
+      await getControl(page, 'button', 'Desktop').click();
+      await expectNoSeriousViolation(page.getByText('Demo agent'));
+      await expectAccessibleSheet(page, 'Pair a device', 'Expires in');
+      await expectAccessibleSheet(page, 'Open project folder', companion.project.name);
+      await getControl(page, 'button', 'Back').click();
 
       await projectRow.click();
       await getControl(page, 'button', 'Actions for Parser').click();
@@ -66,6 +89,8 @@ for (const options of [
       await page.keyboard.press('Escape');
       await getControl(page, 'button', 'Tasks').click();
       await expectNoSeriousViolation(page.getByText('Add hours'));
+      await expectAccessibleSheet(page, /^Edit task/, 'Resolution');
+      await expectAccessibleSheet(page, 'Send to a session', 'Parser');
     });
 
     test('axe reports no serious violation in a session', async ({ page, companion, session }) => {
@@ -78,8 +103,14 @@ for (const options of [
       await getControl(page, 'button', 'Approve').click();
       await expectNoSeriousViolation(getControl(page, 'article', 'Agent'));
 
+      await getControl(page, 'tab', 'Diff').click();
+      await expectNoSeriousViolation(getControl(page, 'button', /^Added line/));
+      await expectAccessibleSheet(page, /^Added line/, 'Send to agent');
+      await expectAccessibleSheet(page, 'Commit…', 'parser.ts');
+      await expectAccessibleSheet(page, 'Find a file', 'README.md');
+      await expectAccessibleSheet(page, 'Open src/parser.ts', 'SECONDS_PER_UNIT');
+
       const contentByTab = {
-        Diff: getControl(page, 'tabpanel', 'Diff').getByText('parser.ts').first(),
         Terminal: getControl(page, 'button', 'Open a shell'),
         Browser: getControl(page, 'textbox', 'Address'),
         Memory: getControl(page, 'textbox', 'Project memory'),
@@ -92,6 +123,33 @@ for (const options of [
       await expectNoSeriousViolation(getControl(page, 'button', 'Close voice view'));
       await getControl(page, 'button', 'What you can say').click();
       await expectNoSeriousViolation(getControl(page, 'heading', 'What you can say'));
+      await getControl(page, 'button', 'Back').click();
+      await getControl(page, 'button', 'Lock touch').click();
+      await expectNoSeriousViolation(getControl(page, 'button', 'Unlock'));
+    });
+
+    test('axe reports no serious violation with a terminal, a page and a drawing', async ({
+      page,
+      chat,
+    }) => {
+      await expect(chat.input).toBeVisible();
+      await getControl(page, 'tab', 'Terminal').click();
+      await getControl(page, 'button', 'Open a shell').click();
+      await expectNoSeriousViolation(page.locator('.xterm-rows', { hasText: /[$#]/ }));
+
+      const site = await startTestSite();
+      try {
+        await getControl(page, 'tab', 'Browser').click();
+        await getControl(page, 'textbox', 'Address').fill(site.origin);
+        await page.keyboard.press('Enter');
+        const screencast = getControl(page, 'application', 'Web page');
+        await screencast.waitFor({ timeout: 60_000 });
+        await expectNoSeriousViolation(screencast);
+        await getControl(page, 'button', 'Draw').click();
+        await expectNoSeriousViolation(getControl(page, 'img', 'Drawing canvas'));
+      } finally {
+        site.close();
+      }
     });
   });
 }
@@ -134,10 +192,35 @@ test('the keyboard alone pairs, creates a session, sends a message and changes t
   await expect.poll(companion.agent.getPromptTexts).toEqual(['hello']);
 });
 
-test('text follows the browser’s font size', async ({ page }) => {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  await page.goto('/');
+test.describe('at 200% font size on a small phone', () => {
+  const viewport = { width: 360, height: 740 };
+  test.use({ viewport });
+  test.beforeEach(async ({ page }) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  });
 
-  await expect(getControl(page, 'textbox', 'Desktop address')).toHaveCSS('font-size', '32px');
+  test('every tab and the latest reply stay in view below the reconnect banner', async ({
+    page,
+    chat,
+    companion,
+  }) => {
+    await chat.sendMessage('hello');
+    await expect(chat.getBubbles('Agent')).toHaveText('You said: hello');
+    await companion.stop();
+    await expect(page.getByText('Reconnecting…')).toBeVisible();
+
+    await expect(chat.input).toHaveCSS('font-size', '32px');
+    await expect(getControl(page, 'tab', 'Memory')).toBeInViewport({ ratio: 0.9 });
+    await expect(chat.getBubbles('Agent')).toBeInViewport({ ratio: 0.9 });
+  });
+
+  test('an approval wraps a word that is wider than the screen', async ({ chat, companion }) => {
+    const word = 'x'.repeat(80);
+    companion.agent.setScript('edit', [{ type: 'edit', path: 'notes.txt', newText: `${word}\n` }]);
+    await chat.sendMessage('edit');
+
+    const { x, width } = await chat.approvalSheet.getByText(word).boundingBox();
+    expect(x + width).toBeLessThanOrEqual(viewport.width);
+  });
 });

@@ -36,6 +36,8 @@ test('each panel shows any tab, and a tab that is taken is exchanged', async ({
   await switchSession(page, session.label);
   await selectLayout(page, 'Three panels');
   await expectPanels(page, ['Chat', 'Diff', 'Terminal']);
+  const getPanelTop = async (name) => (await getPanel(page, name).boundingBox()).y;
+  expect(await getPanelTop('Terminal')).toBe(await getPanelTop('Chat'));
   await selectTab(page, 3, 'Memory');
   await selectTab(page, 1, 'Diff');
   await expectPanels(page, ['Diff', 'Chat', 'Memory']);

@@ -33,4 +33,9 @@ export { Text } from './text.tsx';
 export * from './theme.ts';
 export { showToast, ToastViewport } from './toast.tsx';
 export { Touchable } from './touchable.tsx';
-export { MONOSPACE_FONT_FAMILY, scaleWithFontSize, typography } from './typography.ts';
+export {
+  getFontScale,
+  MONOSPACE_FONT_FAMILY,
+  scaleWithFontSize,
+  typography,
+} from './typography.ts';

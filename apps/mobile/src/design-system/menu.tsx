@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState, type ComponentRef, type ReactNode } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ComponentRef, type ReactNode } from 'react';
+import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { IconButton } from './icon-button.tsx';
 import { MenuPopover, type MenuItem } from './menu-popover.tsx';
 
@@ -22,10 +22,17 @@ export function Menu({
 }: MenuProps): ReactNode {
   const [trigger, setTrigger] = useState<ComponentRef<typeof View> | null>(null);
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
+  const windowSize = useWindowDimensions();
 
   function openMenu(): void {
     trigger?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
   }
+
+  // A rotation or a resize moves the trigger.
+  const updateAnchor = useEffectEvent(() => {
+    if (anchor) openMenu();
+  });
+  useEffect(() => updateAnchor(), [windowSize]);
 
   return (
     <>

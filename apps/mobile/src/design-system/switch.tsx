@@ -35,7 +35,7 @@ export function Switch({
       style={[styles.row, style]}
     >
       <View style={styles.text}>
-        <Text>{label}</Text>
+        <Text isBold>{label}</Text>
         {description !== undefined && (
           <Text variant="label" color="textMuted">
             {description}

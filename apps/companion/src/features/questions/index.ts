@@ -27,7 +27,7 @@ function formatAnswer({ text, options }: QuestionField, values: string[] = []): 
   const labels = values.map(
     (value) => options.find((option) => option.value === value)?.label ?? value,
   );
-  return `${text} ${labels.join(', ') || 'Not answered.'}`;
+  return labels.length > 0 ? `${text}\nAnswer: ${labels.join(', ')}` : `${text}\nNot answered`;
 }
 
 /** Questions are not stored, because none outlives the agent process that asked it. */

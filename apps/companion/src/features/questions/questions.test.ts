@@ -30,7 +30,7 @@ test('passes the first valid answer to the agent and keeps it in the history', a
   await expect(sendAnswer(null)).rejects.toMatchObject({ code: 'conflict' });
   await session.waitForStatus('finished');
   expect(agent.getOutcomes()).toMatchObject([{ answer: 'SQLite' }]);
-  expect((await session.listMessages())[1].text).toBe('Which database? SQLite');
+  expect((await session.listMessages())[1].text).toBe('Which database?\nAnswer: SQLite');
 });
 
 test('closes the question when the turn is cancelled', async () => {

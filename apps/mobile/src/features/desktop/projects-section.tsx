@@ -2,7 +2,6 @@ import type { Host } from '@voice-coding/client';
 import type { Project } from '@voice-coding/protocol';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderX from 'lucide-react-native/icons/folder-x';
@@ -76,7 +75,7 @@ function ProjectRow({ host, project }: { host: Host; project: Project }): ReactN
             />
           </>
         }
-        actions={<Menu label={`Actions for ${name}`} icon={Ellipsis} items={menuItems} />}
+        actions={<Menu label={`Actions for ${name}`} items={menuItems} />}
       />
       {isConfirming && (
         <ConfirmDialog

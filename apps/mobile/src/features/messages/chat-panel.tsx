@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
+import { getFontScale, MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
 import { PlanChecklist } from '../controls/plan-checklist.tsx';
 import { Composer } from '../prompts/composer.tsx';
 import { PromptQueue } from '../prompts/prompt-queue.tsx';
@@ -11,21 +11,30 @@ import { Conversation } from './conversation.tsx';
 import { StatusBar } from './status-bar.tsx';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible.ts';
 
+/** At the default font size. A shorter panel gives the caption's second line to the messages. */
+const MIN_FULL_CAPTION_HEIGHT = 400;
+
 export function ChatPanel(): ReactNode {
   const [isComposerFocused, setIsComposerFocused] = useState(false);
+  const [isShort, setIsShort] = useState(false);
   // The on-screen keyboard would otherwise leave no room for the messages.
   const isCompact = useIsKeyboardVisible() && isComposerFocused;
   return (
-    <>
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setIsShort(layout.height < MIN_FULL_CAPTION_HEIGHT * getFontScale())
+      }
+      style={styles.fill}
+    >
       <StatusBar />
       {!isCompact && <PlanChecklist />}
-      <View style={styles.conversation}>
+      <View style={styles.fill}>
         <Conversation />
       </View>
       <View style={styles.controls}>
         <PromptQueue />
         {!isCompact && <VoiceBanners />}
-        <VoiceIndicator isCompact={isCompact} />
+        <VoiceIndicator isCompact={isCompact || isShort} />
         <Composer isFocused={isComposerFocused} onFocusChange={setIsComposerFocused} />
         {!isCompact && (
           <View style={styles.dock}>
@@ -33,12 +42,12 @@ export function ChatPanel(): ReactNode {
           </View>
         )}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  conversation: { flex: 1 },
+  fill: { flex: 1 },
   // The dock's touch targets already extend beyond its pills.
   dock: { marginVertical: -spacing.sm },
   controls: {

@@ -39,7 +39,7 @@ export function Conversation(): ReactNode {
       return <MessageList key={String(hasMessages)} history={history} />;
     }
     if (isSynchronized) {
-      const message = 'Say what you want done, or type it below.';
+      const message = 'Say what you want done, or type it below.\nType / for commands.';
       return <EmptyState icon={MessageSquare} title="No messages yet" message={message} />;
     }
     if (!error || isConnecting) return <LoadingState label="Loading messages…" />;

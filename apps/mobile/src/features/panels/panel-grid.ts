@@ -1,9 +1,11 @@
 /** Fits the five tabs and the maximize button. */
-export const MIN_PANEL_WIDTH = 360;
+const MIN_PANEL_WIDTH = 360;
 /** Fits the tabs, the voice indicator and the composer. */
 const MIN_PANEL_HEIGHT = 280;
 /** Leaves room for messages as well. */
 const MIN_STACKED_PANEL_HEIGHT = 390;
+/** The additional height of the same controls at twice the font size, where they also wrap. */
+const LARGE_FONT_EXTRA_HEIGHT = 270;
 
 type Percentage = `${number}%`;
 export type PanelBounds = Record<'left' | 'top' | 'width' | 'height', Percentage>;
@@ -14,12 +16,17 @@ interface PanelGrid {
   minHeight: number;
 }
 
+export function getColumnCount(panelCount: number, availableWidth: number): number {
+  return Math.max(1, Math.min(panelCount, Math.floor(availableWidth / MIN_PANEL_WIDTH)));
+}
+
 /** Gives each panel its own column where `availableWidth` allows, and stacks the rest in the last one. */
-export function computePanelGrid(panelCount: number, availableWidth: number): PanelGrid {
-  const columnCount = Math.max(
-    1,
-    Math.min(panelCount, Math.floor(availableWidth / MIN_PANEL_WIDTH)),
-  );
+export function computePanelGrid(
+  panelCount: number,
+  availableWidth: number,
+  fontScale = 1,
+): PanelGrid {
+  const columnCount = getColumnCount(panelCount, availableWidth);
   const lastColumn = columnCount - 1;
   const stackedCount = panelCount - lastColumn;
   const bounds = Array.from({ length: panelCount }, (_, index): PanelBounds => {
@@ -32,8 +39,7 @@ export function computePanelGrid(panelCount: number, availableWidth: number): Pa
       height: `${100 / rowCount}%`,
     };
   });
-  return {
-    bounds,
-    minHeight: stackedCount > 1 ? stackedCount * MIN_STACKED_PANEL_HEIGHT : MIN_PANEL_HEIGHT,
-  };
+  const panelHeight = stackedCount > 1 ? MIN_STACKED_PANEL_HEIGHT : MIN_PANEL_HEIGHT;
+  const extraHeight = Math.max(0, fontScale - 1) * LARGE_FONT_EXTRA_HEIGHT;
+  return { bounds, minHeight: stackedCount * (panelHeight + extraHeight) };
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, scaleWithFontSize, spacing } from '../../design-system/index.ts';
+import { getFontScale, MIN_TOUCH_SIZE, spacing } from '../../design-system/index.ts';
 import { useSessionScope } from '../../services/index.ts';
 import { useSessionLayout } from './layout-store.ts';
 import { panelCellStyle, PanelContent } from './panel-content.tsx';
@@ -22,7 +22,11 @@ export function Panels({ availableWidth, isScreenVisible }: PanelsProps): ReactN
   const [tabBarHeight, setTabBarHeight] = useState(MIN_TOUCH_SIZE);
   const visiblePanels = getVisiblePanels(sessionLayout);
   const visibleTabs = visiblePanels.map((panelIndex) => sessionLayout.tabs[panelIndex]);
-  const { bounds, minHeight } = computePanelGrid(visiblePanels.length, availableWidth);
+  const { bounds, minHeight } = computePanelGrid(
+    visiblePanels.length,
+    availableWidth,
+    getFontScale(),
+  );
 
   return (
     <ScrollView
@@ -30,7 +34,7 @@ export function Panels({ availableWidth, isScreenVisible }: PanelsProps): ReactN
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.scrollContent}
     >
-      <View style={[styles.grid, { minHeight: scaleWithFontSize(minHeight, 1.75) }]}>
+      <View style={[styles.grid, { minHeight }]}>
         {visiblePanels.map((panelIndex, index) => (
           <View key={panelIndex} style={[panelCellStyle, bounds[index]]}>
             <PanelTabs panelIndex={panelIndex} onHeightChange={setTabBarHeight} />

@@ -22,6 +22,10 @@ export const DEFAULT_LAYOUT: SessionLayout = {
   maximizedPanel: null,
 };
 
+export function getPanelCount({ layout }: SessionLayout): number {
+  return PANEL_INDEXES[layout].length;
+}
+
 export function getVisiblePanels({ layout, maximizedPanel }: SessionLayout): readonly PanelIndex[] {
   return maximizedPanel === null ? PANEL_INDEXES[layout] : [maximizedPanel];
 }

@@ -78,7 +78,7 @@ export function Composer({ isFocused, onFocusChange }: ComposerProps): ReactNode
         <ComposerInput
           ref={inputRef}
           value={draft}
-          placeholder="Type a message, or / for commands"
+          placeholder="Type a message"
           onChangeText={setDraft}
           onSend={sendDraft}
           onFocus={() => onFocusChange(true)}

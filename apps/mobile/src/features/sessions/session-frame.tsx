@@ -8,8 +8,9 @@ import { useSession, useSessionScope } from '../../services/index.ts';
 import { DismissedRequestBanner } from '../approvals/dismissed-request-banner.tsx';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { useSessionLayout } from '../panels/layout-store.ts';
-import { MIN_PANEL_WIDTH } from '../panels/panel-grid.ts';
+import { getColumnCount } from '../panels/panel-grid.ts';
 import { Panels } from '../panels/panels.tsx';
+import { getPanelCount } from '../panels/session-layout.ts';
 import { VoiceBar } from '../voice/voice-bar.tsx';
 import { SessionHeader } from './session-header.tsx';
 import { SessionOverlays } from './session-overlays.tsx';
@@ -32,10 +33,12 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
     return () => subscription.remove();
   }, [isFocused, isVoiceViewOpen]);
 
-  // On a portrait tablet the sidebar becomes a drawer so that two panels fit side by side.
+  // The sidebar becomes a drawer where that makes room for another column of panels.
   const { width } = useWindowDimensions();
-  const isSplit = useSessionLayout(sessionId).layout !== 'single';
-  const isDocked = useIsWideWindow() && (!isSplit || width - SIDEBAR_WIDTH >= 2 * MIN_PANEL_WIDTH);
+  const panelCount = getPanelCount(useSessionLayout(sessionId));
+  const isDocked =
+    useIsWideWindow() &&
+    getColumnCount(panelCount, width - SIDEBAR_WIDTH) === getColumnCount(panelCount, width);
 
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const closeDrawer = useCallback(() => setIsDrawerOpen(false), []);

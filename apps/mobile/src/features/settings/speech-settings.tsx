@@ -41,7 +41,7 @@ export function SpeechSettings(): ReactNode {
       <Section title="Listening and speaking">
         <View style={styles.row}>
           <View style={styles.cell}>
-            <Text>Voice sensitivity</Text>
+            <Text isBold>Voice sensitivity</Text>
             <Text variant="label" color="textMuted">
               Low suits a noisy street, high a quiet voice.
             </Text>
@@ -55,7 +55,7 @@ export function SpeechSettings(): ReactNode {
           />
         </View>
         <View role="group" aria-label="Speech rate" style={styles.row}>
-          <Text>Speech rate</Text>
+          <Text isBold>Speech rate</Text>
           <View style={styles.stepper}>
             <IconButton
               label="Slower"

@@ -48,14 +48,18 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
       </Text>
       {sessions.length > 0 && (
         <Section title="Sessions">
-          {sessions.map((session) => (
-            <ListRow
-              key={session.id}
-              title={session.label}
-              accessory={<StatusIndicator {...getSessionIndicator(session, questions)} />}
-              onPress={() => sendTask(session.id)}
-            />
-          ))}
+          {sessions.map((session) => {
+            const indicator = getSessionIndicator(session, questions);
+            return (
+              <ListRow
+                key={session.id}
+                title={session.label}
+                subtitle={<StatusIndicator {...indicator} />}
+                accessibilityLabel={`${session.label}, ${indicator.label}`}
+                onPress={() => sendTask(session.id)}
+              />
+            );
+          })}
         </Section>
       )}
     </Sheet>

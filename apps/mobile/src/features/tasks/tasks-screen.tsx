@@ -1,10 +1,10 @@
 import { useLocalSearchParams, Redirect } from 'expo-router';
 import type { Host } from '@voice-coding/client';
-import ListTodo from 'lucide-react-native/icons/list-todo';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button, EmptyState, Header, Screen } from '../../design-system/index.ts';
+import { Button, EmptyState, Header, Screen, spacing } from '../../design-system/index.ts';
 import { goBack } from '../../navigation/navigation.ts';
 import { useHost, useItems } from '../../services/index.ts';
 import { TaskList } from './task-list.tsx';
@@ -18,9 +18,10 @@ function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): R
     <Button
       label="New task"
       icon={Plus}
-      variant="plain"
+      variant="primary"
       isCompact
       onPress={() => setIsCreating(true)}
+      style={{ marginRight: spacing.md }}
     />
   );
   return (
@@ -34,7 +35,7 @@ function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): R
         <TaskList host={host} tasks={tasks} />
       ) : (
         <EmptyState
-          icon={ListTodo}
+          icon={ListChecks}
           title="No tasks yet"
           message="Add one here, or say “add to tasks” in a session. Agents can add and resolve tasks too."
         />

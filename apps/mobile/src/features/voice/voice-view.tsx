@@ -73,7 +73,7 @@ export function VoiceView(): ReactNode {
           <VoiceBanners />
           <Touchable label="Stop the agent" onPress={voice.stopAgent} style={styles.stopButton}>
             <Icon icon={Square} color="danger" size={26} />
-            <Text variant="heading" color="danger">
+            <Text variant="heading" color="danger" style={styles.stopLabel}>
               Stop the agent
             </Text>
           </Touchable>
@@ -94,9 +94,11 @@ const useStyles = createStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 520,
     minHeight: 80,
+    paddingHorizontal: spacing.lg,
     borderWidth: 2,
     borderColor: colors.danger,
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
+  stopLabel: { flexShrink: 1 },
 }));

@@ -124,7 +124,7 @@ const useStyles = createStyles(({ colors }) => ({
   pressed: { backgroundColor: applyOpacity(colors.accent, 0.2) },
   gutter: { ...typography.code, color: colors.textMuted, userSelect: 'none' },
   changedGutter: { color: colors.textSecondary },
-  code: { ...typography.code, flex: 1, color: colors.text, writingDirection: 'ltr' },
+  code: { ...typography.code, flex: 1, minWidth: 0, color: colors.text, writingDirection: 'ltr' },
   // Over the line's tint, these add up to 36%.
   addedWords: { backgroundColor: applyOpacity(colors.success, 0.27) },
   removedWords: { backgroundColor: applyOpacity(colors.danger, 0.27) },
