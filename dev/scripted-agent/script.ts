@@ -1,3 +1,4 @@
+import { runDemo } from './demo/index.ts';
 import { runCommand } from './steps/command.ts';
 import { editFile } from './steps/edit.ts';
 import {
@@ -19,6 +20,7 @@ import type { Turn } from './turn.ts';
 
 /** A step's fields are its handler's second parameter. A handler returns `false` for a rejected approval. */
 const STEP_HANDLERS = {
+  demo: runDemo,
   reply: sendReply,
   echo: echoPrompt,
   recall: recallPrompts,
