@@ -64,7 +64,7 @@ for (const options of [
       await getControl(page, 'button', 'Settings').click();
       await expectNoSeriousViolation(getControl(page, 'heading', 'Settings'));
       await expectAccessibleSheet(page, /^Edit address/, 'Desktop address');
-      await expectAccessibleSheet(page, /^Language/, 'English');
+      await expectAccessibleSheet(page, /^Voice, /, 'en-GB');
       await expectAccessibleSheet(page, /^Unpair/, 'Cancel');
       await getControl(page, 'button', 'Back').click();
 
@@ -102,6 +102,7 @@ for (const options of [
       await expectNoSeriousViolation(getControl(page, 'button', 'Approve'));
       await getControl(page, 'button', 'Approve').click();
       await expectNoSeriousViolation(getControl(page, 'article', 'Agent'));
+      await expectAccessibleSheet(page, /^Mode:/, 'Accept edits');
 
       await getControl(page, 'tab', 'Diff').click();
       await expectNoSeriousViolation(getControl(page, 'button', /^Added line/));

@@ -54,9 +54,10 @@ test('acceptance 2: five wrong PINs lock pairing with a 5-minute countdown', asy
   await submitPairingForm(page, wrongPin);
 
   await expect(page.getByRole('alert')).toContainText('Pairing is locked');
-  await expect(page.getByRole('button', { name: /Try again in (5:00|4:[3-5]\d)/ })).toBeDisabled();
+  await expect(page.getByRole('timer')).toHaveText(/Try again in (5:00|4:[3-5]\d)/);
+  await expect(page.getByRole('button', { name: 'Pair', exact: true })).toBeDisabled();
   await page.clock.fastForward('02:00');
-  await expect(page.getByRole('button', { name: /Try again in 2:[3-5]\d/ })).toBeDisabled();
+  await expect(page.getByRole('timer')).toHaveText(/Try again in 2:[3-5]\d/);
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('Pairing is locked');
   await page.clock.fastForward('03:01');

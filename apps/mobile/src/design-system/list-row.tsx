@@ -19,7 +19,7 @@ export const ROW_STYLE = {
 
 interface ListRowProps {
   title: string;
-  /** Defaults to `title`. Set it when `subtitle` or `accessory` carries state. */
+  /** Defaults to `title` and a string `subtitle`. Set it when other content carries state. */
   accessibilityLabel?: string;
   subtitle?: ReactNode;
   icon?: LucideIcon;
@@ -36,8 +36,8 @@ interface ListRowProps {
 
 export function ListRow({
   title,
-  accessibilityLabel = title,
   subtitle,
+  accessibilityLabel = typeof subtitle === 'string' ? `${title}, ${subtitle}` : title,
   icon,
   accessory,
   actions,

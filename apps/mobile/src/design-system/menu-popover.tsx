@@ -68,7 +68,7 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
   return (
     <Touchable
       role="menuitem"
-      label={item.label}
+      label={item.description ? `${item.label}, ${item.description}` : item.label}
       aria-current={item.isSelected}
       accessibilityState={{ selected: item.isSelected }}
       disabled={item.disabled}

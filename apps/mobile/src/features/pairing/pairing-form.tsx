@@ -3,7 +3,15 @@ import { DEFAULT_DEVICE_PORT } from '@voice-coding/protocol';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { Banner, Button, Card, spacing, TextField, typography } from '../../design-system/index.ts';
+import {
+  Banner,
+  Button,
+  Card,
+  spacing,
+  Text,
+  TextField,
+  typography,
+} from '../../design-system/index.ts';
 import { openProjects } from '../../navigation/navigation.ts';
 import { useCountdown, useServices } from '../../services/index.ts';
 import { parseDesktopAddress } from './desktop-address.ts';
@@ -73,10 +81,15 @@ export function PairingForm({ initialAddress, initialPin }: PairingFormProps): R
       />
       {errors.form !== undefined && <Banner tone="danger" message={errors.form} />}
       {lockCountdown !== null && (
-        <Banner tone="danger" icon={Lock} message="Too many wrong PINs. Pairing is locked." />
+        <>
+          <Banner tone="danger" icon={Lock} message="Too many wrong PINs. Pairing is locked." />
+          <Text role="timer" isBold isCentered>
+            Try again in {lockCountdown}
+          </Text>
+        </>
       )}
       <Button
-        label={lockCountdown === null ? 'Pair' : `Try again in ${lockCountdown}`}
+        label="Pair"
         variant="primary"
         isLoading={isPairing}
         disabled={lockCountdown !== null}

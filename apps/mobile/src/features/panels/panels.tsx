@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getFontScale, MIN_TOUCH_SIZE, spacing } from '../../design-system/index.ts';
 import { useSessionScope } from '../../services/index.ts';
@@ -17,7 +17,10 @@ interface PanelsProps {
  * Every tab's content is a sibling at a fixed index and is positioned absolutely, so that no change
  * of tab, layout or orientation mounts it again.
  */
-export function Panels({ availableWidth, isScreenVisible }: PanelsProps): ReactNode {
+export const Panels = memo(function Panels({
+  availableWidth,
+  isScreenVisible,
+}: PanelsProps): ReactNode {
   const sessionLayout = useSessionLayout(useSessionScope().sessionId);
   const [tabBarHeight, setTabBarHeight] = useState(MIN_TOUCH_SIZE);
   const visiblePanels = getVisiblePanels(sessionLayout);
@@ -52,7 +55,7 @@ export function Panels({ availableWidth, isScreenVisible }: PanelsProps): ReactN
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, padding: spacing.xs, paddingTop: 0 },
