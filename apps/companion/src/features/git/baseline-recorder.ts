@@ -7,6 +7,7 @@ import type { FeatureContext } from '../feature-context.ts';
 import { findProjectFile, type ProjectFile } from '../files/project-path.ts';
 import type { Baseline, BaselineRepository } from './baseline-repository.ts';
 import { isTurnEnd, locateSession, type GitDependencies } from './git-dependencies.ts';
+import { mergeEdit } from './merge-edit.ts';
 import { readWorkingTree } from './working-tree.ts';
 
 /** File contents by relative path. */
@@ -32,12 +33,19 @@ export function recordBaselines(
   const logFailure = (error: unknown): void =>
     logger.warn('recording a baseline failed', describeError(error));
 
+  function isSibling(sessionId: string, otherId: string): boolean {
+    const { findSession } = dependencies.sessions;
+    return (
+      otherId !== sessionId && findSession(otherId)?.workDir === findSession(sessionId)?.workDir
+    );
+  }
+
   function readSnapshots({ sessionId, paths }: FileEdit): Snapshots {
     const { workDir } = dependencies.sessions.getSession(sessionId);
     const snapshots: Snapshots = new Map();
     for (const path of paths) {
       const file = findProjectFile(workDir, path);
-      if (!file || repository.hasBaseline(sessionId, file.relativePath)) continue;
+      if (!file) continue;
       const content = readContent(file);
       if (content !== undefined) snapshots.set(file.relativePath, content);
     }
@@ -52,24 +60,56 @@ export function recordBaselines(
     return text === undefined ? null : Buffer.from(text);
   }
 
+  /** Applies another session's edit to the baseline of `sessionId`, which omits it from that diff. */
+  async function excludeEdit(
+    sessionId: string,
+    path: string,
+    edit: Record<'before' | 'after', Buffer>,
+  ): Promise<void> {
+    const target = repository.findBaseline(sessionId, path)?.content;
+    if (!target) return;
+    const content = await mergeEdit(
+      { target, ...edit },
+      await dependencies.processes.getEnvironment(),
+    );
+    repository.saveBaseline(sessionId, { path, content });
+    eventLog.publish({ type: 'git.changed', sessionId });
+  }
+
   async function saveBaselines(
     sessionId: string,
     before: Snapshots,
     after: Snapshots,
   ): Promise<void> {
     for (const [path, newContent] of after) {
-      let content = before.get(path);
+      const oldContent = before.get(path);
       // An agent that needs no approval can truncate or write the file before its announcement arrives.
-      if (
-        content === undefined ||
-        content?.length === 0 ||
-        isDeepStrictEqual(content, newContent)
-      ) {
-        content = await readCommittedContent(sessionId, path);
+      const isLate =
+        oldContent === undefined ||
+        oldContent?.length === 0 ||
+        isDeepStrictEqual(oldContent, newContent);
+      const editorIds = repository.listSessionIds(path);
+      if (!editorIds.includes(sessionId)) {
+        const content = isLate ? await readCommittedContent(sessionId, path) : oldContent;
+        repository.saveBaseline(sessionId, { path, content });
       }
-      repository.addBaseline(sessionId, { path, content });
+      if (isLate || !oldContent || !newContent) continue;
+      for (const editorId of editorIds.filter((id) => isSibling(sessionId, id)))
+        await excludeEdit(editorId, path, { before: oldContent, after: newContent }).catch(
+          logFailure,
+        );
     }
     eventLog.publish({ type: 'git.changed', sessionId });
+  }
+
+  /** An edit that another session has announced but not yet applied starts from `current`. */
+  function refreshPendingEdits(sessionId: string, current: Snapshots): void {
+    for (const [otherId, edits] of pendingEdits) {
+      if (!isSibling(sessionId, otherId)) continue;
+      for (const snapshots of edits.values())
+        for (const [path, content] of current)
+          if (snapshots.has(path)) snapshots.set(path, content);
+    }
   }
 
   function handleEdit(edit: FileEdit): void {
@@ -82,6 +122,7 @@ export function recordBaselines(
     if (status === 'running') {
       pendingEdits.set(sessionId, sessionEdits.set(toolCallId, new Map([...current, ...before])));
     } else {
+      refreshPendingEdits(sessionId, current);
       writeQueue.enqueueTask(() => saveBaselines(sessionId, before, current)).catch(logFailure);
     }
   }

@@ -9,9 +9,9 @@ export interface Baseline {
 export interface BaselineRepository {
   listBaselines: (sessionId: string) => Baseline[];
   findBaseline: (sessionId: string, path: string) => Baseline | undefined;
-  hasBaseline: (sessionId: string, path: string) => boolean;
-  /** Keeps an existing baseline of the same path. */
-  addBaseline: (sessionId: string, baseline: Baseline) => void;
+  /** The sessions, in any directory, that have a baseline of `path`. */
+  listSessionIds: (path: string) => string[];
+  saveBaseline: (sessionId: string, baseline: Baseline) => void;
 }
 
 export function createBaselineRepository(storage: Storage): BaselineRepository {
@@ -23,17 +23,17 @@ export function createBaselineRepository(storage: Storage): BaselineRepository {
   const selectByPath = database.prepare<[string, string], Baseline>(
     'SELECT path, content FROM baselines WHERE session_id = ? AND path = ?',
   );
-  const selectExists = database.prepare<[string, string]>(
-    'SELECT 1 FROM baselines WHERE session_id = ? AND path = ?',
-  );
-  const insert = database.prepare<[string, string, Buffer | null]>(
-    'INSERT OR IGNORE INTO baselines (session_id, path, content) VALUES (?, ?, ?)',
+  const selectSessionIds = database
+    .prepare<[string], string>('SELECT session_id FROM baselines WHERE path = ?')
+    .pluck();
+  const replace = database.prepare<[string, string, Buffer | null]>(
+    'REPLACE INTO baselines (session_id, path, content) VALUES (?, ?, ?)',
   );
 
   return {
     listBaselines: (sessionId) => selectBySession.all(sessionId),
     findBaseline: (sessionId, path) => selectByPath.get(sessionId, path),
-    hasBaseline: (sessionId, path) => selectExists.get(sessionId, path) !== undefined,
-    addBaseline: (sessionId, { path, content }) => void insert.run(sessionId, path, content),
+    listSessionIds: (path) => selectSessionIds.all(path),
+    saveBaseline: (sessionId, { path, content }) => void replace.run(sessionId, path, content),
   };
 }

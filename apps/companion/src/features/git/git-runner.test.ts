@@ -71,3 +71,19 @@ test('background calls leave the index alone and work while it is locked', async
   repository.writeFiles({ '.git/index.lock': '' });
   expect(await runBackgroundCommands(companion, session)).toEqual(['new.ts']);
 });
+
+test('background calls refuse a filter whose name is not UTF-8', async () => {
+  const { companion, repository, openSession } = await startRepositoryTest();
+  const section = '[filter "é"]\nclean = touch filtered.log\n';
+  repository.writeFiles({
+    '.git/config': Buffer.from(repository.readFile('.git/config') + section, 'latin1'),
+    '.gitattributes': Buffer.from('* filter=é\n', 'latin1'),
+    'README.md': 'changed\n',
+  });
+
+  await expect(runBackgroundCommands(companion, await openSession())).rejects.toThrow();
+  expect(existsSync(repository.getPath('filtered.log'))).toBe(false);
+
+  repository.runGit('diff');
+  expect(existsSync(repository.getPath('filtered.log'))).toBe(true);
+});

@@ -53,10 +53,13 @@ export function runGit(
   return promise;
 }
 
-export type BackgroundGit = (
-  args: string[],
-  options?: Pick<GitOptions, 'input' | 'successExitCodes'> & { indexPath?: string },
-) => Promise<string>;
+type BackgroundOptions = Pick<GitOptions, 'input' | 'successExitCodes'> & { indexPath?: string };
+
+export interface BackgroundGit {
+  (args: string[], options?: BackgroundOptions): Promise<string>;
+  /** The configured filters, which the user's own git would run. */
+  disabledFilterNames: Set<string>;
+}
 
 /**
  * Returns a runner for calls that the user did not request. They take no optional lock and run no
@@ -82,11 +85,16 @@ export async function createBackgroundGit(
     environment[`GIT_CONFIG_KEY_${index}`] = key;
     environment[`GIT_CONFIG_VALUE_${index}`] = value;
   }
-  return (args, { indexPath, ...options } = {}) =>
+  const runBackgroundGit = (
+    args: string[],
+    { indexPath, ...options }: BackgroundOptions = {},
+  ): Promise<string> =>
     runGit(directory, args, {
       ...options,
       environment: { ...environment, GIT_INDEX_FILE: indexPath },
     });
+  const filterNames = overrides.flatMap(([key]) => /^filter\.(.*)\.clean$/s.exec(key)?.[1] ?? []);
+  return Object.assign(runBackgroundGit, { disabledFilterNames: new Set(filterNames) });
 }
 
 /** Filters and configured hooks have no common switch, so each is disabled by its name. */
@@ -98,6 +106,9 @@ async function readConfigOverrides(
   const keys = await runGit(directory, ['config', '--list', '--name-only', '-z'], { environment });
   for (const key of splitRecords(keys)) {
     const section = key.slice(0, key.lastIndexOf('.'));
+    // An override cannot name a section whose bytes are not UTF-8.
+    if (/^(?:hook|filter)\..*\uFFFD/s.test(section))
+      throw new GitError('configuration section cannot be disabled', section);
     if (section.startsWith('hook.')) overrides[`${section}.enabled`] = 'false';
     if (!section.startsWith('filter.')) continue;
     for (const name of ['clean', 'smudge', 'process']) overrides[`${section}.${name}`] = '';

@@ -54,6 +54,20 @@ test('shows only what the session edited, also after a commit and a restart', as
   expect(lines).toEqual(['@@ -1,2 +1,2 @@', ' typed at the desk', '-first', '+third']);
 });
 
+test('omits the edits of another session to the same file', async () => {
+  const { companion, repository, openSession } = await startRepositoryTest();
+  const [session, otherSession] = [await openSession(), await openSession()];
+  const path = 'list.txt';
+  repository.writeFiles({ [path]: 'one\ntwo\nthree\nfour\nfive\n' });
+
+  await runEdit(companion, session, { path, oldText: 'one', newText: '1' });
+  await runEdit(companion, otherSession, { path, oldText: 'three', newText: '3\n3.1\n3.2' });
+  await runEdit(companion, session, { path, oldText: 'five', newText: '5' });
+
+  await pollChanges(companion, otherSession).toMatchObject([{ linesAdded: 3, linesRemoved: 1 }]);
+  await pollChanges(companion, session).toMatchObject([{ linesAdded: 2, linesRemoved: 2 }]);
+});
+
 test('shows edits that needed no approval', async () => {
   const { companion, openSession } = await startRepositoryTest();
   const session = await openSession();

@@ -57,7 +57,14 @@ export function createSessionDiff(location: GitLocation, baselines: Baseline[]):
         const newPath = removeSide(entry.newPath);
         const paths = { oldPath: oldPath ?? '', newPath: newPath ?? oldPath ?? '' };
         const status = !oldPath ? 'added' : !newPath ? 'deleted' : undefined;
-        return describeChangedFile(location.directory, 'session', { ...entry, ...paths }, status);
+        // Another session's edit changes the baseline, and with it these counts.
+        const baseRevision = `session+${entry.linesAdded}-${entry.linesRemoved}`;
+        return describeChangedFile(
+          location.directory,
+          baseRevision,
+          { ...entry, ...paths },
+          status,
+        );
       });
       return { files: await Promise.all(files), omittedFileCount: 0 };
     },

@@ -9,6 +9,7 @@ import {
   DIFF_CONFIG_ARGS,
   type DiffSource,
 } from './diff-source.ts';
+import { correctFilteredFiles } from './filtered-files.ts';
 import { runInTemporaryDirectory } from './temporary-directory.ts';
 import { getEmptyObjectId, type WorkingTree } from './working-tree.ts';
 
@@ -64,7 +65,7 @@ export function createWorkingTreeDiff(tree: WorkingTree): DiffSource {
         ),
       );
       const omittedFileCount = Math.max(0, tree.untrackedPaths.length - MAX_UNTRACKED_FILES);
-      return { files, omittedFileCount };
+      return { files: await correctFilteredFiles(tree, files), omittedFileCount };
     },
     readPatch: () => runDiff(tree, ['--patch']),
   };
