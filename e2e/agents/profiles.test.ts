@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { openSession } from '../../dev/test-companion/session-driver.ts';
+import { createRepositoryDriver } from '../../dev/test-repository/index.ts';
 import { startAgentSession } from './agent-session.ts';
 import { callTool, writeSettings } from './setups/agent-setup.ts';
 import { claudeSetup } from './setups/claude.ts';
@@ -110,4 +112,40 @@ test('gemini asks in a directory that the user has not trusted', async () => {
 
   await session.waitForStatus('awaitingApproval');
   expect((await session.waitForApproval()).filePath).toBe('notes.txt');
+});
+
+test('claude asks the user, not its classifier, after it enters plan mode by itself', async () => {
+  const { model, session } = await startAgentSession(claudeSetup);
+  model.enqueueResponses(
+    callTool('EnterPlanMode', {}),
+    claudeSetup.runCommand('touch created.txt'),
+  );
+  await session.sendMessage('plan the work');
+
+  expect(await session.decideApproval(false)).toMatchObject({ command: 'touch created.txt' });
+
+  await session.waitForStatus('finished');
+  expect(session.getControls()).toMatchObject({ modeId: 'plan', asksBeforeActing: true });
+  // The mock model has no classifier, so an attempt to use one appears as this warning.
+  expect(JSON.stringify(await session.listMessages())).not.toContain('Auto mode');
+});
+
+test.each([
+  { ...claudeSetup, files: { 'AGENTS.md': '' } },
+  { ...codexSetup, files: { 'AGENTS.md': '', 'AGENTS.override.md': '# Notes' } },
+  { ...geminiSetup, files: { '.gemini/settings.json': '{"context":{"fileName":"NOTES.md"}}' } },
+  { ...opencodeSetup, files: { 'CLAUDE.md': '' } },
+])('$agentId reads what the memory editor saves in a project with $files', async (setup) => {
+  const { model, companion } = await startAgentSession(setup);
+  const path = join(companion.rootDirectory, 'notes');
+  createRepositoryDriver(path).writeFiles(setup.files);
+  const projectId = (await companion.request('project.add', { path })).project.id;
+  const session = await openSession(companion, { projectId, agentId: setup.agentId });
+  const text = 'the build label is 4821';
+
+  await session.request('memory.append', { projectId, sessionId: session.sessionId, text });
+  await session.sendMessage('/clear');
+  await session.runTurn('hello');
+
+  expect(model.requestBodies.at(-1).includes(text)).toBe(true);
 });

@@ -14,6 +14,7 @@ type FailureCause =
   | { kind: 'missingExecutable' }
   | { kind: 'missingDirectory'; workDir: string }
   | ({ kind: 'exited' } & AgentExit)
+  | { kind: 'unsupportedVersion'; version: string }
   | { kind: 'unresponsive' }
   | { kind: 'signedOut' }
   | { kind: 'imageUnsupported' }
@@ -34,13 +35,16 @@ function describeExit({ exitCode, signal, errorOutput }: AgentExit): string {
 
 function describeCause(profile: AgentProfile, cause: FailureCause): string {
   const { name, command, installCommand, signInCommand } = profile;
+  const installHint = installCommand ? ` with "${installCommand}"` : '';
   switch (cause.kind) {
     case 'missingExecutable':
-      return `${name} could not start because "${command}" was not found on your desktop. Install it${installCommand ? ` with "${installCommand}"` : ''}, then retry.`;
+      return `${name} could not start because "${command}" was not found on your desktop. Install it${installHint}, then retry.`;
     case 'missingDirectory':
       return `${name} could not start because the folder ${cause.workDir} no longer exists. Restore it, then retry.`;
     case 'exited':
       return `${name} stopped unexpectedly (${describeExit(cause)}). Retry, or send a new message, to restart it.`;
+    case 'unsupportedVersion':
+      return `${name} version ${cause.version} is not supported, because it could edit files and run commands without asking. Uninstall it, install version ${String(profile.majorVersion)}${installHint}, then retry.`;
     case 'unresponsive':
       return `${name} stopped responding and was shut down. Retry, or send a new message, to restart it.`;
     case 'signedOut':

@@ -18,10 +18,16 @@ export interface AgentProfile {
   cliCommand?: string;
   installCommand?: string;
   signInCommand?: string;
-  /** The instruction file that the agent reads from the project. Defaults to `AGENTS.md`. */
+  /** The agent's usual instruction file in a project. Defaults to `AGENTS.md`. */
   memoryFileName?: string;
+  /** The instruction files that the agent looks for in `workDir`, in order of precedence. */
+  listMemoryFileNames?: (workDir: string, environment: Environment) => string[] | Promise<string[]>;
   /** The modes in which the agent asks before it acts. A session starts in the first. */
   askingModeIds?: string[];
+  /** Any other major version is refused, because it is not known to ask before it acts. */
+  majorVersion?: number;
+  /** The `_meta` of each request that starts or continues a conversation. */
+  conversationMeta?: Record<string, unknown>;
   /** Names of the files and directories that hold the agent's settings, such as its allow rules. */
   settingsNames?: string[];
   /** Removes protocol details from a message chunk. An empty result drops the chunk. */

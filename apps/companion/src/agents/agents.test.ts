@@ -91,3 +91,15 @@ test('reports the error output of a command that is not an ACP agent', async () 
     'Broken stopped unexpectedly (exit code 2: unknown flag)',
   );
 });
+
+test('refuses another major version of an agent', async () => {
+  const { agentStateDirectory, removeFiles } = createTestWorkspace();
+  onTestFinished(removeFiles);
+  const command = getScriptedAgentCommand(agentStateDirectory);
+  const agentProfiles = [{ id: 'pinned', name: 'Pinned', majorVersion: 3, ...command }];
+  const session = await openSession(await startTestCompanion({ agentProfiles }), {
+    agentId: 'pinned',
+  });
+
+  await expect(session.runTurn('hello')).rejects.toThrow('Pinned version 1.0.0 is not supported');
+});

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { CommandError, type Agent } from '@voice-coding/protocol';
 import type { FeatureContext } from '../features/feature-context.ts';
 import { findExecutable } from '../processes/environment.ts';
@@ -15,8 +17,8 @@ export interface AgentService {
   selectDefaultAgentId: (preferredId: string | undefined) => Promise<string>;
   /** The agent's interactive CLI. Throws `unavailable` if it is not installed. */
   getCliCommand: (agentId: string) => Promise<{ command: string; args: string[] }>;
-  getMemoryFileName: (agentId: string) => string;
-  listMemoryFileNames: () => string[];
+  /** The agent's instruction files. The first is the one that it reads, or would read, in `workDir`. */
+  listMemoryFileNames: (agentId: string, workDir: string) => Promise<string[]>;
 }
 
 function toAgentId(name: string): string {
@@ -33,8 +35,6 @@ export function registerAgents(
   const listProfiles = (): AgentProfile[] => [...fixedProfiles, ...repository.listProfiles()];
   const findProfile = (agentId: string | undefined): AgentProfile | undefined =>
     listProfiles().find((profile) => profile.id === agentId);
-  const getMemoryFileName = (agentId: string): string =>
-    findProfile(agentId)?.memoryFileName ?? DEFAULT_MEMORY_FILE_NAME;
 
   function getProfile(agentId: string): AgentProfile {
     const profile = findProfile(agentId);
@@ -88,8 +88,14 @@ export function registerAgents(
   return {
     listProfiles,
     getProfile,
-    getMemoryFileName,
-    listMemoryFileNames: () => [...new Set(listProfiles().map(({ id }) => getMemoryFileName(id)))],
+    async listMemoryFileNames(agentId, workDir) {
+      const profile = findProfile(agentId);
+      const usualName = profile?.memoryFileName ?? DEFAULT_MEMORY_FILE_NAME;
+      const environment = await processes.getEnvironment();
+      const names = (await profile?.listMemoryFileNames?.(workDir, environment)) ?? [usualName];
+      const selectedName = names.find((name) => existsSync(join(workDir, name))) ?? usualName;
+      return names.includes(selectedName) ? [...new Set([selectedName, ...names])] : names;
+    },
     async selectDefaultAgentId(preferredId) {
       if (preferredId && findProfile(preferredId)) return preferredId;
       const profiles = listProfiles();

@@ -6,7 +6,7 @@ const memoryTarget = z.object({
   projectId: id,
   /** Selects the session's directory, which can be a worktree, and its agent's file. */
   sessionId: id.optional(),
-  /** The `memoryFileName` of any agent. */
+  /** An instruction file that any of the agents looks for. */
   fileName: z.string().max(255).optional(),
 });
 export type MemoryTarget = z.infer<typeof memoryTarget>;

@@ -1,5 +1,6 @@
 import type { McpServer, NewSessionRequest } from '@agentclientprotocol/sdk';
 import { AgentFailure } from '../agent-failure.ts';
+import type { AgentProfile } from '../agent-profile.ts';
 import type { AgentConnection } from './agent-connection.ts';
 import { agentSettingsSchema, type AgentSettings } from './agent-controls.ts';
 
@@ -11,6 +12,7 @@ const VOICE_SYSTEM_PROMPT = [
 ].join(' ');
 
 export interface SetupOptions {
+  profile: AgentProfile;
   workDir: string;
   /** The ACP session to continue. With `replaysHistory`, the agent sends its messages again. */
   previous: { conversationId: string; replaysHistory: boolean } | undefined;
@@ -20,10 +22,11 @@ export interface SetupOptions {
 /** Continues `previous` if the agent can, and otherwise starts a new ACP session. */
 export async function setUpConversation(
   { capabilities, request }: AgentConnection,
-  { workDir, previous, getMcpServers }: SetupOptions,
+  { profile, workDir, previous, getMcpServers }: SetupOptions,
 ): Promise<{ conversationId: string; settings: AgentSettings }> {
   const { loadSession, mcpCapabilities, sessionCapabilities } = capabilities;
   const params: NewSessionRequest = {
+    _meta: profile.conversationMeta,
     cwd: workDir,
     mcpServers: mcpCapabilities?.http ? await getMcpServers() : [],
     ...(sessionCapabilities?.systemPrompt && {

@@ -12,7 +12,10 @@ export const claudeProfile: AgentProfile = {
   installCommand: 'npm install -g @anthropic-ai/claude-code',
   signInCommand: 'claude auth login',
   memoryFileName: 'CLAUDE.md',
+  listMemoryFileNames: () => ['CLAUDE.md', '.claude/CLAUDE.md', 'CLAUDE.local.md', 'AGENTS.md'],
   askingModeIds: ['default', 'plan'],
+  // In plan mode, which the agent enters by itself, a classifier would otherwise approve commands.
+  conversationMeta: { claudeCode: { options: { settings: { useAutoModeDuringPlan: false } } } },
   settingsNames: ['.claude', '.claude.json', '.mcp.json'],
   replaceAllArgument: 'replace_all',
   // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.

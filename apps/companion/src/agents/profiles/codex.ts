@@ -9,6 +9,7 @@ export const codexProfile: AgentProfile = {
   cliCommand: 'codex',
   installCommand: 'npm install -g @openai/codex',
   signInCommand: 'codex login',
+  listMemoryFileNames: () => ['AGENTS.override.md', 'AGENTS.md'],
   askingModeIds: ['read-only'],
   settingsNames: ['.codex'],
   // The provider's error response arrives as a chunk of JSON.

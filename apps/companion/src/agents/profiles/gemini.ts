@@ -1,5 +1,7 @@
 import type { AgentProfile } from '../agent-profile.ts';
 
+const MEMORY_FILE_NAME = 'GEMINI.md';
+
 export const geminiProfile: AgentProfile = {
   id: 'gemini',
   name: 'Gemini CLI',
@@ -8,7 +10,11 @@ export const geminiProfile: AgentProfile = {
   cliCommand: 'gemini',
   installCommand: 'npm install -g @google/gemini-cli',
   signInCommand: 'gemini',
-  memoryFileName: 'GEMINI.md',
+  memoryFileName: MEMORY_FILE_NAME,
+  async listMemoryFileNames(workDir, environment) {
+    const { readContextFileNames } = await import('./gemini-settings.ts');
+    return (await readContextFileNames(workDir, environment)) ?? [MEMORY_FILE_NAME];
+  },
   askingModeIds: ['default', 'plan'],
   settingsNames: ['.gemini'],
   normalizeChunk: (text) => text.replace(/^\[MODE_UPDATE\] \w+$/, ''),

@@ -8,6 +8,9 @@ export const opencodeProfile: AgentProfile = {
   cliCommand: 'opencode',
   installCommand: 'npm install -g opencode-ai',
   signInCommand: 'opencode auth login',
+  listMemoryFileNames: () => ['AGENTS.md', 'CLAUDE.md'],
+  // Version 2 does not apply the rules below.
+  majorVersion: 1,
   askingModeIds: ['build', 'plan'],
   settingsNames: ['.opencode', 'opencode.json', 'opencode.jsonc'],
   async getVariables({ workDir, environment }) {

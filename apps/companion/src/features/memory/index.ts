@@ -21,10 +21,10 @@ interface MemoryDependencies {
 }
 
 /** Without a session or a name, selects the first memory file that exists in the project. */
-function locateMemoryFile(
+async function locateMemoryFile(
   { projects, sessions, agents }: MemoryDependencies,
   { projectId, sessionId, fileName }: MemoryTarget,
-): MemoryLocation {
+): Promise<MemoryLocation> {
   const project = projects.getProject(projectId);
   const session = sessionId === undefined ? undefined : sessions.getSession(sessionId);
   if (session && session.projectId !== projectId) {
@@ -34,9 +34,12 @@ function locateMemoryFile(
     );
   }
   const directory = session?.workDir ?? project.path;
-  const allowedNames = agents.listMemoryFileNames();
+  const nameLists = await Promise.all(
+    agents.listProfiles().map(({ id }) => agents.listMemoryFileNames(id, directory)),
+  );
+  const allowedNames = [...new Set(nameLists.flat())];
   fileName ??= session
-    ? agents.getMemoryFileName(session.agentId)
+    ? ((await agents.listMemoryFileNames(session.agentId, directory))[0] ?? '')
     : (allowedNames.find((name) => existsSync(join(directory, name))) ?? allowedNames[0] ?? '');
   if (!allowedNames.includes(fileName)) {
     throw new CommandError(
@@ -56,9 +59,9 @@ export function registerMemory({ commands }: FeatureContext, services: MemoryDep
     input: MemoryTarget & { text: string },
     getNewText: (currentText: string, memory: StoredMemory) => string,
   ): Promise<{ memoryVersion: number }> {
-    const { directory, fileName } = locateMemoryFile(services, input);
-    assertMemorySize(fileName, Buffer.byteLength(input.text));
     return updateQueue.enqueueTask(async () => {
+      const { directory, fileName } = await locateMemoryFile(services, input);
+      assertMemorySize(fileName, Buffer.byteLength(input.text));
       const memory = await readMemoryFile(directory, fileName);
       const newText = getNewText(toEditorText(memory.fileText), memory);
       return { memoryVersion: await writeMemoryFile(memory, newText) };
@@ -66,7 +69,7 @@ export function registerMemory({ commands }: FeatureContext, services: MemoryDep
   }
 
   commands.registerRequest('memory.read', async (target, { device }) => {
-    const location = locateMemoryFile(services, target);
+    const location = await locateMemoryFile(services, target);
     if (device) subscribeToChanges(device.connection, location);
     const { directory, fileName } = location;
     const { fileText, memoryVersion } = await readMemoryFile(directory, fileName);

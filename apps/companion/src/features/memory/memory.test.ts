@@ -10,6 +10,7 @@ import {
 } from 'node:fs';
 import { MAX_MEMORY_FILE_BYTES } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
+import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
 import { createRepositoryDriver } from '../../../../../dev/test-repository/index.ts';
 import { startRepositoryTest } from '../../../../../dev/test-repository/vitest.ts';
 
@@ -141,4 +142,24 @@ test('edits the file in the worktree of a session that has one', async () => {
   await companion.request('memory.append', { projectId, sessionId: id, text: 'use pnpm' });
   expect(createRepositoryDriver(workDir).readFile('AGENTS.md')).toContain('- use pnpm\n');
   expect(repository.readFile('AGENTS.md')).not.toContain('pnpm');
+});
+
+test.each([
+  ['claude', {}, 'CLAUDE.md'],
+  ['claude', { '.claude/CLAUDE.md': '', 'AGENTS.md': '' }, '.claude/CLAUDE.md'],
+  ['codex', { 'CLAUDE.md': '' }, 'AGENTS.md'],
+  ['codex', { 'AGENTS.override.md': '', 'AGENTS.md': '' }, 'AGENTS.override.md'],
+  ['opencode', { 'CLAUDE.md': '' }, 'CLAUDE.md'],
+  ['gemini', { '.gemini/settings.json': '{"context":{"fileName":"AGENTS.md"}}' }, 'AGENTS.md'],
+  ['gemini', { '.gemini/settings.json': '{"context":{"fileName":".env"}}' }, 'GEMINI.md'],
+])('selects the file that %s reads in a project with %j', async (agentId, files, fileName) => {
+  const companion = await startTestCompanion({
+    launchAgent: () => Promise.reject(new Error('this test starts no agent')),
+  });
+  const repository = createRepositoryDriver(companion.projectDirectory);
+  repository.runGit('rm', 'AGENTS.md');
+  repository.writeFiles(files);
+  const { id: sessionId, projectId } = await companion.createSession('Notes', { agentId });
+  const file = await companion.request('memory.read', { projectId, sessionId });
+  expect(file.fileName).toBe(fileName);
 });
