@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, Section, spacing, Text } from '../../design-system/index.ts';
-import { SHORTCUTS, usesCommandKey } from './shortcuts.ts';
+import { usesCommandKey } from '../../platform/keyboard-shortcuts.ts';
+import { SHORTCUTS } from './shortcuts.ts';
 
 export function ShortcutsSection(): ReactNode {
   const styles = useStyles();

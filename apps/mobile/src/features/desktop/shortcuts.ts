@@ -1,17 +1,11 @@
 import { router } from 'expo-router';
 import { openProjects } from '../../navigation/navigation.ts';
 import { visibleSessionStore } from '../../navigation/visible-session.ts';
+import type { Shortcut } from '../../platform/keyboard-shortcuts.ts';
 import { selectTab } from '../panels/layout-store.ts';
 import { TAB_LABELS } from '../panels/panel-registry.ts';
 import { TABS, type Tab } from '../panels/session-layout.ts';
 import { openDesktop } from './desktop-navigation.ts';
-
-interface Shortcut {
-  /** Pressed with Command on Apple systems, and with Ctrl elsewhere. */
-  key: string;
-  label: string;
-  run: () => void;
-}
 
 function showTab(tab: Tab): void {
   const session = visibleSessionStore.getState();
@@ -31,7 +25,3 @@ export const SHORTCUTS: Shortcut[] = [
     run: () => showTab(tab),
   })),
 ];
-
-export function usesCommandKey(): boolean {
-  return navigator.userAgent.includes('Mac');
-}

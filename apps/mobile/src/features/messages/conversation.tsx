@@ -1,9 +1,10 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useLayoutEffect, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner, EmptyState, LoadingState, spacing } from '../../design-system/index.ts';
+import { openSystemBrowser } from '../../platform/system-browser.ts';
 import { getErrorText, showErrorToast, useSessionScope } from '../../services/index.ts';
 import { openFile } from '../files/file-viewer-store.ts';
 import { OpenLinkContext } from '../markdown/inline-text.tsx';
@@ -27,7 +28,7 @@ export function Conversation(): ReactNode {
 
   const openLink = useCallback(
     (target: LinkTarget) => {
-      if (target.kind === 'url') Linking.openURL(target.url).catch(showErrorToast);
+      if (target.kind === 'url') openSystemBrowser(target.url).catch(showErrorToast);
       else openFile({ sessionId, path: target.path, lineNumber: target.lineNumber });
     },
     [sessionId],
