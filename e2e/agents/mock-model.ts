@@ -35,10 +35,10 @@ export async function startMockModel(setup: AgentSetup): Promise<MockModel> {
   const server = new LLMock({ host: '127.0.0.1', port: 0, responsesTools: 'extended' });
   const responses: (FixtureResponse | Promise<FixtureResponse>)[] = [];
   const requestBodies: string[] = [];
-  const predicate = ({ tools = [] }: ChatCompletionRequest): boolean =>
+  const isTurnRequest = ({ tools = [] }: ChatCompletionRequest): boolean =>
     tools.some((tool) => tool.function.name === setup.shellToolName);
 
-  server.on({ predicate }, async (_request, sent) => {
+  server.on({ predicate: isTurnRequest }, async (_request, sent) => {
     requestBodies.push(sent?.raw ?? '');
     return { ...((await responses.shift()) ?? { content: 'Done.' }), usage: USAGE };
   });

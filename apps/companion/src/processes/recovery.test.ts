@@ -23,7 +23,7 @@ async function startKillableCompanion() {
   const workspace = createTestWorkspace();
   const driver = createCompanionDriver(workspace);
   let child;
-  async function start() {
+  async function startProcess() {
     const args = [workspace.dataDirectory, workspace.agentStateDirectory];
     child = fork(ENTRY_PATH, args, { env: workspace.environment, execArgv: [] });
     await once(child, 'message');
@@ -37,7 +37,7 @@ async function startKillableCompanion() {
     await expect.poll(() => filterRunning(listAgentPids(workspace.agent))).toEqual([]);
     await workspace.removeFiles();
   });
-  await start();
+  await startProcess();
   return {
     ...workspace,
     ...driver,
@@ -48,7 +48,7 @@ async function startKillableCompanion() {
       process.kill(watchdog.pid, 'SIGKILL');
     },
     async restartAndOpen({ sessionId }) {
-      await start();
+      await startProcess();
       return createSessionDriver((await driver.pairClient()).host, sessionId);
     },
   };

@@ -80,7 +80,7 @@ export function serveConnection(
   });
 
   const connection: ServedConnection = {
-    sendEvent: (event) => send(serializePayload(event)),
+    sendEvent: (event) => sendPayload(serializePayload(event)),
     onClose(listener) {
       // An asynchronous handler can subscribe after the socket has closed.
       if (isClosed) queueMicrotask(listener);
@@ -94,7 +94,7 @@ export function serveConnection(
     },
   };
 
-  function send(payload: SerializedPayload): void {
+  function sendPayload(payload: SerializedPayload): void {
     if (isClosed) return;
     if (channel.getBacklogLength() <= MAX_BACKLOG_LENGTH) {
       channel.send(payload);
@@ -108,15 +108,15 @@ export function serveConnection(
     const resume = resumeSchema.parse(payload);
     handlePayload = handleCommand;
     onAuthenticated(resume.instanceId);
-    connection.onClose(eventFeed.subscribe(resume, send));
-    send(serializePayload({ type: 'resumed', ...describeHost() } satisfies HostPayload));
+    connection.onClose(eventFeed.subscribe(resume, sendPayload));
+    sendPayload(serializePayload({ type: 'resumed', ...describeHost() } satisfies HostPayload));
   }
 
   function handleCommand(payload: Payload): void {
     const { type, commandId } = commandHeaderSchema.parse(payload);
     const context = { commandId, role, device: { id: deviceId, connection } };
     void dispatchCommand(type, payload, context).then((outcome) =>
-      send(serializePayload({ type: 'ack', commandId, outcome } satisfies HostPayload)),
+      sendPayload(serializePayload({ type: 'ack', commandId, outcome } satisfies HostPayload)),
     );
   }
 

@@ -55,7 +55,7 @@ export function createHostConnection(
     state.setState(nextState, true);
   }
 
-  function disconnect(): void {
+  function disconnectSocket(): void {
     const socket = currentSocket;
     currentSocket = undefined;
     socket?.close();
@@ -64,11 +64,11 @@ export function createHostConnection(
 
   function close(): void {
     isClosed = true;
-    disconnect();
+    disconnectSocket();
   }
 
   function startAttempt(): void {
-    disconnect();
+    disconnectSocket();
     cancelAttempt = startConnectionAttempt(context, options, options.listAddresses(), handleResult);
     const { status } = state.getState();
     if (status === 'connected') setState({ status: 'connecting' });

@@ -14,7 +14,7 @@ type Topic = 'approval' | 'question' | 'outcome';
 export function startBackgroundAnnouncer(context: ConversationContext): void {
   const { player, screen, settings } = context;
 
-  function announce(session: Session, topic: Topic, sentences: string[]): void {
+  function announceSession(session: Session, topic: Topic, sentences: string[]): void {
     if (isSessionVisible(context, session.id) || !screen.isForeground.getState()) return;
     const { chime, summaries } = settings.getState();
     const parts: ReadoutPart[] = summaries ? sentences : [];
@@ -43,13 +43,15 @@ export function startBackgroundAnnouncer(context: ConversationContext): void {
         const session = host.stores.sessions.getState().get(sessionId);
         if (!session || waitingIds.has(sessionId)) continue;
         waitingIds.add(sessionId);
-        announce(session, topic, [describeNeed(session, topic)]);
+        announceSession(session, topic, [describeNeed(session, topic)]);
       }
     });
   }
 
   context.observeHosts((host) => [
-    observeTurnEnds(host, (session) => announce(session, 'outcome', summarizeOutcome(session))),
+    observeTurnEnds(host, (session) =>
+      announceSession(session, 'outcome', summarizeOutcome(session)),
+    ),
     observeRequests(host, host.stores.approvals, 'approval'),
     observeRequests(host, host.stores.questions, 'question'),
   ]);

@@ -51,7 +51,7 @@ export function startProgressAnnouncer(context: ConversationContext): ActivityRe
     }, delayMs);
   }
 
-  function reconcile(): void {
+  function reconcileProgress(): void {
     const target = getVisibleSession(context);
     const isWorking =
       target?.session.status === 'running' &&
@@ -65,10 +65,10 @@ export function startProgressAnnouncer(context: ConversationContext): ActivityRe
     if (sessionId !== null) scheduleAnnouncement(sessionId, FIRST_INTERVAL_MS);
   }
 
-  context.observe(context.screen.visibleSession, reconcile);
+  context.observe(context.screen.visibleSession, reconcileProgress);
   context.observeHosts(({ connection, stores, channel }) => [
     ...[connection, stores.sessions, stores.questions, stores.approvals].map((store) =>
-      store.subscribe(reconcile),
+      store.subscribe(reconcileProgress),
     ),
     channel.onEvent((event) => {
       if (event.type === 'session.removed') toolCalls.delete(event.sessionId);

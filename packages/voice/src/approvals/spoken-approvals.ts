@@ -41,7 +41,11 @@ export function startSpokenApprovals(context: ConversationContext): SpokenApprov
   let shown: ShownApproval | null = null;
 
   /** A failed announcement is made once more. After a second failure, readouts do not work. */
-  function announce(item: ShownApproval, part: keyof ApprovalAnnouncement, isRetry = false): void {
+  function announceApproval(
+    item: ShownApproval,
+    part: keyof ApprovalAnnouncement,
+    isRetry = false,
+  ): void {
     const phase = part === 'sentences' && item.remainder.length > 0 ? 'shortened' : 'open';
     player.enqueue({
       id: READOUT_ID,
@@ -50,7 +54,7 @@ export function startSpokenApprovals(context: ConversationContext): SpokenApprov
       parts: item[part],
       expectsAnswer: true,
       onEnd({ hasFailed }) {
-        if (hasFailed && !isRetry) announce(item, part, true);
+        if (hasFailed && !isRetry) announceApproval(item, part, true);
         else item.gate = { phase, announcedAt: clock.now() };
       },
     });
@@ -90,7 +94,7 @@ export function startSpokenApprovals(context: ConversationContext): SpokenApprov
       shownAt: sheet.shownAt,
       gate: { phase: 'announcing' },
     };
-    announce(shown, 'sentences');
+    announceApproval(shown, 'sentences');
   });
 
   context.observeHosts((host) => [
@@ -108,7 +112,7 @@ export function startSpokenApprovals(context: ConversationContext): SpokenApprov
       const lastAudibleAt = player.output.getLastAudibleTime();
       const action = evaluateDecision(shown.gate, { ...utterance, decision, lastAudibleAt });
       if (action === 'decide') void sendDecision(shown, decision === 'approve');
-      if (action === 'readRemainder') announce(shown, 'remainder');
+      if (action === 'readRemainder') announceApproval(shown, 'remainder');
       return action !== 'refuse';
     },
     sayReminder({ host, session }, transcript) {

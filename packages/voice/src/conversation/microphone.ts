@@ -55,7 +55,7 @@ export function startMicrophone(
     }
   }
 
-  function reconcile(): void {
+  function reconcileListener(): void {
     setOpen(
       settings.getState().microphone &&
         screen.isForeground.getState() &&
@@ -67,17 +67,17 @@ export function startMicrophone(
     const wasListening = releaseScreen !== undefined;
     const release = releaseBackground;
     releaseBackground = isForeground ? undefined : player.hold({ interrupts: true });
-    reconcile();
+    reconcileListener();
     release?.();
     if (wasListening && !isForeground && settings.getState().readouts) {
       player.output.play({ soundName: 'paused' });
     }
   });
-  context.observe(screen.visibleSession, reconcile);
+  context.observe(screen.visibleSession, reconcileListener);
   context.observe(settings, ({ language, vadSensitivity, voiceCommands }) => {
     const expectedPhrases = voiceCommands ? FIXED_COMMAND_PHRASES : undefined;
     listener.updateSettings({ language, sensitivity: vadSensitivity, expectedPhrases });
-    reconcile();
+    reconcileListener();
   });
   context.onDispose(() => {
     player.hold({ interrupts: true });

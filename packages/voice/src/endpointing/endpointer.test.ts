@@ -18,36 +18,42 @@ function runFrames(runs, frameMs = 10, initialState = createEndpointerState(0)) 
   return state;
 }
 
-const above = (durationMs) => ['above', durationMs];
-const near = (durationMs) => ['near', durationMs];
-const below = (durationMs) => ['below', durationMs];
+const createAboveRun = (durationMs) => ['above', durationMs];
+const createNearRun = (durationMs) => ['near', durationMs];
+const createBelowRun = (durationMs) => ['below', durationMs];
 
 describe('with frames', () => {
   test('starts after 200 ms above the threshold', () => {
-    expect(runFrames([below(100), above(190)]).phase.name).toBe('waiting');
-    expect(runFrames([below(100), above(200)]).phase.speech).toEqual({
+    expect(runFrames([createBelowRun(100), createAboveRun(190)]).phase.name).toBe('waiting');
+    expect(runFrames([createBelowRun(100), createAboveRun(200)]).phase.speech).toEqual({
       startedAt: 100,
       endedAt: 300,
     });
   });
 
   test('ends after 900 ms below the threshold', () => {
-    expect(runFrames([above(500), below(890)]).phase.name).toBe('speech');
-    expect(runFrames([above(500), below(900)]).phase.reason).toBe('silence');
+    expect(runFrames([createAboveRun(500), createBelowRun(890)]).phase.name).toBe('speech');
+    expect(runFrames([createAboveRun(500), createBelowRun(900)]).phase.reason).toBe('silence');
   });
 
   test('discards speech under 300 ms, measured with hysteresis', () => {
-    expect(runFrames([above(290), below(900)]).phase.reason).toBe('tooShort');
-    expect(runFrames([near(40), above(200), near(60), below(900)]).phase.reason).toBe('silence');
+    expect(runFrames([createAboveRun(290), createBelowRun(900)]).phase.reason).toBe('tooShort');
+    expect(
+      runFrames([createNearRun(40), createAboveRun(200), createNearRun(60), createBelowRun(900)])
+        .phase.reason,
+    ).toBe('silence');
   });
 
   test('never starts in the hysteresis band', () => {
-    expect(runFrames([near(5000)]).phase.name).toBe('waiting');
+    expect(runFrames([createNearRun(5000)]).phase.name).toBe('waiting');
   });
 
   test('ends 10 s after the last new word although the signal continues', () => {
-    const state = advanceEndpointer(runFrames([above(5000)]), { type: 'words', time: 5000 });
-    expect(runFrames([above(60_000)], 10, state)).toMatchObject({
+    const state = advanceEndpointer(runFrames([createAboveRun(5000)]), {
+      type: 'words',
+      time: 5000,
+    });
+    expect(runFrames([createAboveRun(60_000)], 10, state)).toMatchObject({
       lastFrameAt: 15_000,
       phase: { reason: 'newWordTimeout' },
     });
@@ -56,19 +62,28 @@ describe('with frames', () => {
   test('ends at the deadline between two frames, unless the frames are behind', () => {
     const deadline = { type: 'deadline', time: 1400 };
     const getPhaseName = (silenceMs) =>
-      advanceEndpointer(runFrames([above(500), below(silenceMs)]), deadline).phase.name;
+      advanceEndpointer(runFrames([createAboveRun(500), createBelowRun(silenceMs)]), deadline).phase
+        .name;
     expect(getPhaseName(850)).toBe('ended');
     expect(getPhaseName(400)).toBe('speech');
   });
 
   test('discards words that were spoken below the threshold', () => {
-    const state = advanceEndpointer(runFrames([below(3000)]), { type: 'words', time: 3000 });
-    expect(runFrames([below(900)], 10, state).phase.reason).toBe('belowThreshold');
+    const state = advanceEndpointer(runFrames([createBelowRun(3000)]), {
+      type: 'words',
+      time: 3000,
+    });
+    expect(runFrames([createBelowRun(900)], 10, state).phase.reason).toBe('belowThreshold');
   });
 
   test('dates an utterance from the quiet words that its transcript contains', () => {
-    const state = advanceEndpointer(runFrames([below(3000)]), { type: 'words', time: 3000 });
-    expect(runFrames([below(500), above(400)], 10, state).phase.speech.startedAt).toBe(2000);
+    const state = advanceEndpointer(runFrames([createBelowRun(3000)]), {
+      type: 'words',
+      time: 3000,
+    });
+    expect(
+      runFrames([createBelowRun(500), createAboveRun(400)], 10, state).phase.speech.startedAt,
+    ).toBe(2000);
   });
 
   test('joins any speech whose pauses are under 900 ms, at any frame duration', async () => {
@@ -76,9 +91,12 @@ describe('with frames', () => {
     const frameDuration = fc.integer({ min: 10, max: 200 });
     await fc.assert(
       fc.property(fc.array(phrase, { maxLength: 4 }), frameDuration, (phrases, frameMs) => {
-        const runs = [above(300), ...phrases.flatMap(([a, b]) => [below(a), above(b)])];
+        const runs = [
+          createAboveRun(300),
+          ...phrases.flatMap(([a, b]) => [createBelowRun(a), createAboveRun(b)]),
+        ];
         const endedAt = runs.reduce((sum, [, durationMs]) => sum + durationMs, 0);
-        const { phase, lastFrameAt } = runFrames([...runs, below(2000)], frameMs);
+        const { phase, lastFrameAt } = runFrames([...runs, createBelowRun(2000)], frameMs);
         expect(phase).toEqual({
           name: 'ended',
           reason: 'silence',
@@ -95,7 +113,10 @@ describe('with frames', () => {
     const burst = fc.tuple(fc.integer({ min: 1, max: 199 }), fc.integer({ min: 1, max: 2000 }));
     await fc.assert(
       fc.property(fc.array(burst), (bursts) => {
-        const runs = bursts.flatMap(([burstMs, gapMs]) => [above(burstMs), below(gapMs)]);
+        const runs = bursts.flatMap(([burstMs, gapMs]) => [
+          createAboveRun(burstMs),
+          createBelowRun(gapMs),
+        ]);
         expect(runFrames(runs).phase.name).toBe('waiting');
       }),
       PROPERTY_OPTIONS,
@@ -106,7 +127,7 @@ describe('with frames', () => {
     const run = fc.tuple(fc.constantFrom('above', 'near', 'below'), fc.nat(1500));
     await fc.assert(
       fc.property(fc.array(run), (runs) => {
-        expect(runFrames([...runs, below(900)]).phase.name).not.toBe('speech');
+        expect(runFrames([...runs, createBelowRun(900)]).phase.name).not.toBe('speech');
       }),
       PROPERTY_OPTIONS,
     );

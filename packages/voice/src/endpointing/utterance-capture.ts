@@ -52,16 +52,16 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
       firstFrameAt ??= frame.startedAt;
       const offsetMs = frame.startedAt - firstFrameAt;
       const activity = classifier.classifyFrame(frame, getSettings().sensitivity, offsetMs);
-      advance({ type: 'frame', activity, startedAt: frame.startedAt, endedAt: frame.endedAt });
+      applyInput({ type: 'frame', activity, startedAt: frame.startedAt, endedAt: frame.endedAt });
     } else if (event.type === 'transcript' && event.transcript !== transcript) {
       const wasSpeaking = state.phase.name === 'speech';
       transcript = event.transcript;
-      advance({ type: 'words', time: clock.now() });
+      applyInput({ type: 'words', time: clock.now() });
       if (wasSpeaking) emitPartial();
     }
   }
 
-  function advance(input: EndpointerInput): void {
+  function applyInput(input: EndpointerInput): void {
     if (isAborted) return;
     const previousPhase = state.phase;
     state = advanceEndpointer(state, input);
@@ -91,7 +91,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
     cancelTimer?.();
     if (time === null) return;
     const delayMs = Math.max(0, time - clock.now());
-    cancelTimer = clock.setTimeout(() => advance({ type: 'deadline', time }), delayMs);
+    cancelTimer = clock.setTimeout(() => applyInput({ type: 'deadline', time }), delayMs);
   }
 
   function finishCapture({ reason, speech }: EndedPhase): ListenerEvent | Promise<ListenerEvent> {

@@ -115,8 +115,9 @@ test('keeps utterances in order when recognition is slower than the next utteran
   const delaysMs = [5000, 0];
   const { getSummary, say } = await startListener((startCapture, ...rest) => {
     const capture = startCapture(...rest);
-    const delay = (text) => new Promise((resolve) => setTimeout(resolve, delaysMs.shift(), text));
-    return { ...capture, finish: (speech) => capture.finish(speech).then(delay) };
+    const delayTranscript = (text) =>
+      new Promise((resolve) => setTimeout(resolve, delaysMs.shift(), text));
+    return { ...capture, finish: (speech) => capture.finish(speech).then(delayTranscript) };
   });
   await say('one');
   await say('two');

@@ -11,17 +11,17 @@ export function createPlayback(
   let resolveResult: (result: PlaybackResult) => void;
   const result = new Promise<PlaybackResult>((resolve) => (resolveResult = resolve));
 
-  function settle(playbackResult: PlaybackResult): void {
+  function settleResult(playbackResult: PlaybackResult): void {
     isSettled = true;
     resolveResult(playbackResult);
   }
 
-  const stopEngine = start(settle);
+  const stopEngine = start(settleResult);
   return {
     result,
     stop() {
       if (isSettled) return;
-      settle('stopped');
+      settleResult('stopped');
       stopEngine();
     },
   };

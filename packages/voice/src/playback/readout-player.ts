@@ -140,12 +140,12 @@ export function createReadoutPlayer(
       setPaused(true);
     },
     hold({ interrupts } = { interrupts: false }) {
-      const release = (): void => {
-        if (holds.delete(release)) playNextPart();
+      const releaseHold = (): void => {
+        if (holds.delete(releaseHold)) playNextPart();
       };
-      holds.add(release);
+      holds.add(releaseHold);
       if (interrupts) stopOutput();
-      return release;
+      return releaseHold;
     },
   };
 }

@@ -73,7 +73,7 @@ export function startSpokenQuestions(context: ConversationContext): SpokenQuesti
     }
   }
 
-  function reconcile(): void {
+  function reconcileQuestion(): void {
     const target = getVisibleSession(context);
     const question = target && findOldestItem(target.host.stores.questions, target.session.id);
     if (question?.id === current?.question.id) return;
@@ -82,8 +82,8 @@ export function startSpokenQuestions(context: ConversationContext): SpokenQuesti
     if (current && question?.fields[0]) askField(current, question.fields[0]);
   }
 
-  context.observe(context.screen.visibleSession, reconcile);
-  context.observeHosts((host) => [host.stores.questions.subscribe(reconcile)]);
+  context.observe(context.screen.visibleSession, reconcileQuestion);
+  context.observeHosts((host) => [host.stores.questions.subscribe(reconcileQuestion)]);
 
   return {
     isExactAnswer(utterance) {

@@ -38,7 +38,9 @@ export function monitorWorkingTree(
   onChange: (stats: GitStats) => void,
 ): WorkingTreeMonitor {
   const refreshTask = createThrottledTask(clock, () =>
-    refresh().catch((error: unknown) => logger.warn('git refresh failed', describeError(error))),
+    refreshWorkingTree().catch((error: unknown) =>
+      logger.warn('git refresh failed', describeError(error)),
+    ),
   );
   let treeWatcher: DirectoryTreeWatcher | undefined;
   let gitWatchers: (Dispose | null)[] = [];
@@ -72,7 +74,7 @@ export function monitorWorkingTree(
     }
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshWorkingTree(): Promise<void> {
     const tree = await readWorkingTree({ directory, environment: await getEnvironment() });
     const files = tree ? (await createWorkingTreeDiff(tree).listChanges()).files : [];
     const stats = getGitStats(tree, files);

@@ -58,18 +58,18 @@ test('encodes each property type and routes an own answer to its property', () =
     message: 'Please answer.',
     requestedSchema: { properties },
   });
-  const encode = (answers) => encodeAnswers(formFields, new Map(Object.entries(answers)));
+  const encodeForm = (answers) => encodeAnswers(formFields, new Map(Object.entries(answers)));
 
   expect(formFields.map(({ field }) => field.text)).toEqual([
     'Which targets?',
     'Use strict mode',
     'Port',
   ]);
-  expect(encode({ targets: ['web', 'desktop'], isStrict: ['false'], port: [' 80 '] })).toEqual({
+  expect(encodeForm({ targets: ['web', 'desktop'], isStrict: ['false'], port: [' 80 '] })).toEqual({
     targets: ['web'],
     targets_custom: 'desktop',
     isStrict: false,
     port: 80,
   });
-  expect(() => encode({ port: ['8.5'] })).toThrow('type integer');
+  expect(() => encodeForm({ port: ['8.5'] })).toThrow('type integer');
 });

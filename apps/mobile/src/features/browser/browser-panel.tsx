@@ -51,7 +51,7 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
   }
 
   /** A page that is open on a phone stays there. */
-  function navigate(url: string): Promise<unknown> {
+  function navigateToUrl(url: string): Promise<unknown> {
     if (!view?.ownerDeviceId) return openUrl(url);
     return host.channel.request(
       'browser.run',
@@ -64,7 +64,7 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
     <View style={styles.page}>
       <Hideable isHidden={snapshot !== null} style={StyleSheet.absoluteFill}>
         <View style={styles.toolbar}>
-          <AddressBar url={view?.page.url ?? ''} onOpen={navigate} />
+          <AddressBar url={view?.page.url ?? ''} onOpen={navigateToUrl} />
           {view && (
             <View style={styles.actions}>
               <IconButton

@@ -62,11 +62,13 @@ export function createNativeRecognizer(
     open(requestedLanguage, onAvailability) {
       let isOpen = true;
       language = requestedLanguage;
-      const report = (availability: RecognizerAvailability): void => {
+      const updateAvailability = (availability: RecognizerAvailability): void => {
         if (isOpen) onAvailability(availability);
       };
-      reportAvailability = report;
-      checkAvailability().then(report, () => report({ status: 'suspended' }));
+      reportAvailability = updateAvailability;
+      checkAvailability().then(updateAvailability, () =>
+        updateAvailability({ status: 'suspended' }),
+      );
       return () => {
         isOpen = false;
       };

@@ -35,19 +35,19 @@ export function createNativeSoundPlayer(
 
 /** Encodes `samples` as 16-bit mono PCM. */
 function encodeWavDataUri(samples: Float32Array): string {
-  const encode16 = (value: number): string =>
+  const encodeUint16 = (value: number): string =>
     String.fromCharCode(value & 0xff, (value >> 8) & 0xff);
-  const encode32 = (value: number): string => encode16(value) + encode16(value >> 16);
-  const encodeChunk = (id: string, body: string): string => id + encode32(body.length) + body;
+  const encodeUint32 = (value: number): string => encodeUint16(value) + encodeUint16(value >> 16);
+  const encodeChunk = (id: string, body: string): string => id + encodeUint32(body.length) + body;
   const format = [
-    encode16(1), // PCM
-    encode16(1), // channels
-    encode32(SOUND_SAMPLE_RATE),
-    encode32(SOUND_SAMPLE_RATE * 2), // bytes per second
-    encode16(2), // bytes per sample
-    encode16(16), // bits per sample
+    encodeUint16(1), // PCM
+    encodeUint16(1), // channels
+    encodeUint32(SOUND_SAMPLE_RATE),
+    encodeUint32(SOUND_SAMPLE_RATE * 2), // bytes per second
+    encodeUint16(2), // bytes per sample
+    encodeUint16(16), // bits per sample
   ].join('');
-  const data = Array.from(samples, (sample) => encode16(sample * 0x7fff)).join('');
+  const data = Array.from(samples, (sample) => encodeUint16(sample * 0x7fff)).join('');
   const wav = encodeChunk('RIFF', `WAVE${encodeChunk('fmt ', format)}${encodeChunk('data', data)}`);
   return `data:audio/wav;base64,${btoa(wav)}`;
 }
