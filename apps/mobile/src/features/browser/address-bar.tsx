@@ -38,7 +38,7 @@ export function AddressBar({
     <TextField
       label="Address"
       isLabelHidden
-      placeholder="localhost:3000"
+      placeholder="Address, such as localhost:3000"
       inputMode="url"
       enterKeyHint="go"
       autoCapitalize="none"
