@@ -10,10 +10,11 @@ import {
 } from './steps/faults.ts';
 import { sendHistory } from './steps/history.ts';
 import { callMcpTool } from './steps/mcp-tool.ts';
+import { switchMode } from './steps/mode.ts';
 import { sendPlan } from './steps/plan.ts';
 import { askQuestion } from './steps/question.ts';
 import { readProjectFile } from './steps/read.ts';
-import { echoPrompt, recallPrompts, sendReply } from './steps/reply.ts';
+import { echoPrompt, recallPrompts, scheduleReply, sendReply } from './steps/reply.ts';
 import { setUsage } from './steps/usage.ts';
 import { waitForRelease } from './steps/wait.ts';
 import type { Turn } from './turn.ts';
@@ -22,6 +23,7 @@ import type { Turn } from './turn.ts';
 const STEP_HANDLERS = {
   demo: runDemo,
   reply: sendReply,
+  backgroundReply: scheduleReply,
   echo: echoPrompt,
   recall: recallPrompts,
   history: sendHistory,
@@ -30,6 +32,7 @@ const STEP_HANDLERS = {
   command: runCommand,
   question: askQuestion,
   plan: sendPlan,
+  switchMode,
   usage: setUsage,
   mcpTool: callMcpTool,
   wait: waitForRelease,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { appendTranscript, readTranscript } from '../conversation.ts';
 import type { Turn } from '../turn.ts';
+import { waitForRelease } from './wait.ts';
 
 interface ReplyOptions {
   text: string;
@@ -24,6 +25,11 @@ export async function sendReply(turn: Turn, options: ReplyOptions): Promise<void
     });
     if (chunkDelayMs) await delay(chunkDelayMs, undefined, { signal: turn.signal });
   }
+}
+
+/** Lets the turn end, and replies when the test releases `gate`, as after a background command. */
+export function scheduleReply(turn: Turn, options: ReplyOptions & { gate?: string }): void {
+  void waitForRelease(turn, options).then(() => sendReply(turn, options));
 }
 
 export function echoPrompt(turn: Turn): Promise<void> {

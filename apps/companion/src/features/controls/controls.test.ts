@@ -41,3 +41,16 @@ test('publishes slash commands and the plan, which /clear removes', async () => 
 
   expect(session.getControls().plan).toEqual([]);
 });
+
+test('switches the agent back when it leaves the asking mode by itself', async () => {
+  const companion = await startTestCompanion();
+  companion.agent.setScript('first', [{ type: 'switchMode', modeId: 'acceptEdits' }]);
+  const session = await openSession(companion);
+
+  await session.runTurn('first');
+  await session.runTurn('second');
+
+  expect(companion.agent.getPrompts()[1].modeId).toBe('default');
+  expect(session.getControls()).toMatchObject({ modeId: 'default', asksBeforeActing: true });
+  expect(companion.agent.getProcessIds('agent')).toHaveLength(1);
+});

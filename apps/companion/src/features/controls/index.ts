@@ -49,6 +49,8 @@ export function registerControls(
   const repository = createControlsRepository(storage);
   // Each agent process reports these again. Stored for every session, they would dominate the snapshot.
   const slashCommandsBySession = new Map<string, SessionControls['slashCommands']>();
+  /** Sessions with an unanswered mode request, which the agent can confirm by reporting that mode. */
+  const switchingSessionIds = new Set<string>();
 
   const addSlashCommands = (controls: StoredControls): SessionControls => ({
     ...controls,
@@ -96,6 +98,34 @@ export function registerControls(
     });
   }
 
+  async function setMode(
+    sessionId: string,
+    conversation: Conversation,
+    modeId: string,
+  ): Promise<void> {
+    switchingSessionIds.add(sessionId);
+    try {
+      await conversation.setMode(modeId);
+      saveSelection(sessionId, { modeId });
+    } finally {
+      switchingSessionIds.delete(sessionId);
+    }
+  }
+
+  /** Only the user can select a mode that acts without asking, so the agent's own switch is undone. */
+  async function restoreAskingMode({ id: sessionId, agentId }: Session): Promise<void> {
+    const conversation = await agentPool.getConversation(sessionId);
+    const profile = agents.getProfile(agentId);
+    const { modes, asksBeforeActing } = getControls(sessionId);
+    if (asksBeforeActing || switchingSessionIds.has(sessionId)) return;
+    if (!isAskingMode(profile, repository.findSelection(sessionId)?.modeId ?? null)) return;
+    const askingModeId = getStartModeId(profile, modes, null);
+    if (!askingModeId) return;
+    await setMode(sessionId, conversation, askingModeId).catch(() => {
+      if (!conversation.closeSignal.aborted) agentPool.stopAgent(sessionId);
+    });
+  }
+
   eventLog.registerSnapshot('controls', () => repository.listControls().map(addSlashCommands));
   eventLog.subscribe((event) => {
     if (event.type === 'session.removed') slashCommandsBySession.delete(event.sessionId);
@@ -104,15 +134,18 @@ export function registerControls(
   });
   agentPool.setHooks({ prepareConversation });
   agentPool.onUpdates((session, updates) => {
-    for (const update of updates)
-      if (update.type === 'controls') applyPatch(session, update.controls);
+    for (const update of updates) {
+      if (update.type !== 'controls') continue;
+      applyPatch(session, update.controls);
+      // A rejection means that the agent did not start, which the next prompt reports.
+      if (update.controls.modeId) restoreAskingMode(session).catch(() => undefined);
+    }
   });
 
   commands.registerEffect('controls.setMode', async ({ sessionId, modeId }) => {
     const conversation = await agentPool.getConversation(sessionId);
     assertOffered(getControls(sessionId).modes, 'modeId', modeId);
-    await conversation.setMode(modeId);
-    saveSelection(sessionId, { modeId });
+    await setMode(sessionId, conversation, modeId);
     return {};
   });
 

@@ -5,7 +5,8 @@ import type { AgentProfile } from '../../agents/agent-profile.ts';
 const COMMON_ASKING_MODE_IDS = ['default', 'ask', 'read-only'];
 
 export function isAskingMode(profile: AgentProfile, modeId: string | null): boolean {
-  return modeId === null || (profile.askingModeIds ?? COMMON_ASKING_MODE_IDS).includes(modeId);
+  const askingModeIds = profile.askingModeIds ?? [...COMMON_ASKING_MODE_IDS, 'plan'];
+  return modeId === null || askingModeIds.includes(modeId);
 }
 
 /** Returns the mode for a new agent process: the user's selection, or else one that asks. */
