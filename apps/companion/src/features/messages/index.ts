@@ -12,6 +12,7 @@ const MAX_PAGE_TEXT_LENGTH = 1024 * 1024;
 
 /** Call the functions that write inside a transaction. */
 export interface MessageService {
+  findMessage: (messageId: string) => Message | undefined;
   saveMessage: Timeline['saveMessage'];
   addNotice: (sessionId: string, level: 'info' | 'error', text: string) => void;
   /** Completes the streaming reply and gives running tool calls `toolStatus`. */
@@ -81,6 +82,7 @@ export function registerMessages(
   });
 
   return {
+    findMessage: repository.findMessage,
     saveMessage,
     addNotice,
     closeOpenMessages,

@@ -4,6 +4,7 @@ import type { FeatureContext } from '../feature-context.ts';
 import { isClearCommand, validateImage, validateText } from './prompt-content.ts';
 import { createPromptRepository, type Prompt } from './prompt-repository.ts';
 import { createPromptScheduler, type SchedulerDependencies } from './prompt-scheduler.ts';
+import { trackUnpromptedReplies } from './unprompted-replies.ts';
 
 export interface PromptService {
   /** Sends `text` to the agent ahead of the queued prompts. It does not appear in the history. */
@@ -20,9 +21,10 @@ export function registerPrompts(
   dependencies: SchedulerDependencies & { controls: ControlsService },
 ): PromptService {
   const { storage, eventLog, commands, random } = context;
-  const { sessions, controls } = dependencies;
+  const { sessions, messages, controls } = dependencies;
   const repository = createPromptRepository(storage);
   const scheduler = createPromptScheduler(context, repository, dependencies);
+  trackUnpromptedReplies(context, dependencies, scheduler.isRunning);
 
   function findPrompt(
     { sessionId, messageId }: PromptKey,
@@ -94,8 +96,12 @@ export function registerPrompts(
   });
 
   commands.registerTransaction('prompt.withdraw', (key) => {
-    if (!findPrompt(key, 'queued')) return { wasQueued: false };
-    repository.deletePrompt(key.messageId);
+    const prompt = findPrompt(key, 'queued');
+    if (!prompt) return { wasQueued: false };
+    // A retried prompt is already in the history, where it keeps its Retry button.
+    const message = messages.findMessage(prompt.id);
+    if (message) repository.savePrompt({ ...prompt, state: 'interrupted', text: message.text });
+    else repository.deletePrompt(prompt.id);
     scheduler.publishQueue(key.sessionId);
     return { wasQueued: true };
   });
@@ -115,7 +121,7 @@ export function registerPrompts(
   });
 
   commands.registerTransaction('prompt.retry', (key) => {
-    const prompt = getPrompt(key, 'interrupted');
+    const prompt = findPrompt(key, 'queued') ?? getPrompt(key, 'interrupted');
     repository.savePrompt({ ...prompt, state: 'queued' });
     schedulePrompt(prompt);
     return {};

@@ -155,3 +155,36 @@ test('marks speech that arrived while an approval was pending', async () => {
   ]);
   expect((await session.listMessages())[0]).toMatchObject({ text: 'yes do it', spoken: true });
 });
+
+test('a retry that is withdrawn from the queue can be repeated, and is delivered once', async () => {
+  const companion = await startTestCompanion();
+  const { agent } = companion;
+  agent.setScript('first', [{ type: 'fail', message: 'Overloaded' }]);
+  agent.setScript('second', [{ type: 'wait' }]);
+  const session = await openSession(companion);
+  const { messageId } = await session.sendMessage('first');
+  await session.waitForStatus('error');
+  agent.setScript('first', [{ type: 'echo' }]);
+  await session.sendMessage('second');
+
+  for (const type of ['prompt.retry', 'prompt.withdraw', 'prompt.retry', 'prompt.retry'])
+    await session.request(type, { sessionId: session.sessionId, messageId });
+  agent.releaseGate();
+
+  await session.waitForStatus('finished');
+  expect(agent.getPromptTexts()).toEqual(['first', 'second', 'first']);
+});
+
+test('completes and announces a reply that arrives after its turn', async () => {
+  const companion = await startTestCompanion();
+  const text = 'The build passed.';
+  companion.agent.setScript('build', [{ type: 'echo' }, { type: 'backgroundReply', text }]);
+  const session = await openSession(companion);
+  await session.runTurn('build');
+  await session.request('session.read', { sessionId: session.sessionId });
+
+  companion.agent.releaseGate();
+
+  await expect.poll(session.getSession).toMatchObject({ unread: true, statusText: text });
+  expect((await session.listMessages())[2]).toMatchObject({ text, detail: { isComplete: true } });
+});
