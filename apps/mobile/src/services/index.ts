@@ -4,3 +4,4 @@ export { useDesktopHost, useHost, useHosts, useIsConnected, useItems } from './h
 export { useServices } from './services.ts';
 export { useSession, useSessionScope } from './session-scope.ts';
 export { useCountdown } from './use-countdown.ts';
+export { useThrottledStore } from './use-throttled-store.ts';

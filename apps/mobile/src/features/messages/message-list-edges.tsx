@@ -1,7 +1,6 @@
 import type { MessageHistory } from '@voice-coding/client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button, spacing, StatusIndicator, Text } from '../../design-system/index.ts';
 import {
   getErrorText,
@@ -9,6 +8,7 @@ import {
   useItems,
   useSession,
   useSessionScope,
+  useThrottledStore,
 } from '../../services/index.ts';
 import { OutboxBubble } from './outbox-bubble.tsx';
 
@@ -20,7 +20,7 @@ interface EdgeProps {
 }
 
 export function MessageListHeader({ history }: EdgeProps): ReactNode {
-  const hasOlder = useStore(history.store, (state) => state.hasOlder);
+  const hasOlder = useThrottledStore(history.store, (state) => state.hasOlder);
   return (
     hasOlder && <PageButton history={history} label="Earlier messages" load={history.loadOlder} />
   );
@@ -29,8 +29,10 @@ export function MessageListHeader({ history }: EdgeProps): ReactNode {
 export function MessageListFooter({ history }: EdgeProps): ReactNode {
   const { host, sessionId } = useSessionScope();
   const { status } = useSession();
-  const hasNewer = useStore(history.store, (state) => state.hasNewer);
-  const entries = useStore(host.outbox.entries).filter((entry) => entry.sessionId === sessionId);
+  const hasNewer = useThrottledStore(history.store, (state) => state.hasNewer);
+  const entries = useThrottledStore(host.outbox.entries, (state) => state).filter(
+    (entry) => entry.sessionId === sessionId,
+  );
   const questions = useItems(host.stores.questions, (item) => item.sessionId === sessionId);
   return (
     <>
@@ -51,7 +53,7 @@ export function MessageListFooter({ history }: EdgeProps): ReactNode {
 function RetryButton({ history }: EdgeProps): ReactNode {
   const { host, sessionId } = useSessionScope();
   const retry = useCommand(host, 'prompt.retry');
-  const messages = useStore(history.store, (state) => state.messages);
+  const messages = useThrottledStore(history.store, (state) => state.messages);
   const prompt = messages.findLast(({ role }) => role === 'user');
   if (prompt?.detail.kind !== 'prompt' || !prompt.detail.isInterrupted) return null;
   if (messages.includes(prompt, -NEARBY_MESSAGE_COUNT)) return null;
@@ -73,8 +75,8 @@ interface PageButtonProps extends EdgeProps {
 
 /** Scrolling loads pages by itself. The button shows its progress and retries after a failure. */
 function PageButton({ history, label, load }: PageButtonProps): ReactNode {
-  const isLoading = useStore(history.store, (state) => state.isLoading);
-  const error = useStore(history.store, (state) => state.error);
+  const isLoading = useThrottledStore(history.store, (state) => state.isLoading);
+  const error = useThrottledStore(history.store, (state) => state.error);
   return (
     <View style={styles.pageButton}>
       <Button

@@ -3,7 +3,6 @@ import type { MessageHistory } from '@voice-coding/client';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import {
   applyOpacity,
   createStyles,
@@ -11,7 +10,7 @@ import {
   MAX_COLUMN_WIDTH,
   spacing,
 } from '../../design-system/index.ts';
-import { useSessionScope } from '../../services/index.ts';
+import { useSessionScope, useThrottledStore } from '../../services/index.ts';
 import { MessageListFooter, MessageListHeader } from './message-list-edges.tsx';
 import { MessageRow } from './message-row.tsx';
 import { useAutoScroll } from './use-auto-scroll.ts';
@@ -20,10 +19,13 @@ import { useAutoScroll } from './use-auto-scroll.ts';
 export function MessageList({ history }: { history: MessageHistory }): ReactNode {
   const styles = useStyles();
   const { host, sessionId } = useSessionScope();
-  const firstPosition = useStore(history.store, ({ messages }) => messages[0]?.position ?? 0);
-  const length = useStore(history.store, ({ messages }) => messages.length);
-  const hasNewer = useStore(history.store, (state) => state.hasNewer);
-  const focusPosition = useStore(history.store, (state) => state.focusPosition);
+  const firstPosition = useThrottledStore(
+    history.store,
+    ({ messages }) => messages[0]?.position ?? 0,
+  );
+  const length = useThrottledStore(history.store, ({ messages }) => messages.length);
+  const hasNewer = useThrottledStore(history.store, (state) => state.hasNewer);
+  const focusPosition = useThrottledStore(history.store, (state) => state.focusPosition);
   const positions = useMemo(
     () => Array.from({ length }, (_, index) => firstPosition + index),
     [firstPosition, length],

@@ -1,8 +1,7 @@
 import type { MessageHistory } from '@voice-coding/client';
 import type { Message } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useCommand, useSessionScope } from '../../services/index.ts';
+import { useCommand, useSessionScope, useThrottledStore } from '../../services/index.ts';
 import { ApprovalBubble } from '../approvals/approval-bubble.tsx';
 import { AgentBubble } from './agent-bubble.tsx';
 import { Notice } from './notice.tsx';
@@ -16,7 +15,7 @@ interface MessageRowProps {
 
 /** Subscribes to one message, so that a streamed chunk renders only this row. */
 export function MessageRow({ history, position }: MessageRowProps): ReactNode {
-  const message = useStore(
+  const message = useThrottledStore(
     history.store,
     ({ messages }) => messages[position - (messages[0]?.position ?? 0)],
   );

@@ -1,18 +1,18 @@
 import type { OutboxEntry } from '@voice-coding/client';
 import { CommandError } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { getErrorText, useSessionScope } from '../../services/index.ts';
+import { getErrorText, useSessionScope, useThrottledStore } from '../../services/index.ts';
 import { UserBubble, type DeliveryStatus } from './user-bubble.tsx';
 
 export function OutboxBubble({ entry }: { entry: OutboxEntry }): ReactNode {
   const { host, sessionId } = useSessionScope();
   const { stores, outbox } = host;
   // The companion's event precedes its ack, and proves delivery even when the ack is lost.
-  const isInHistory = useStore(stores.messages.getHistory(sessionId).store, ({ messages }) =>
-    messages.some(({ id }) => id === entry.id),
+  const isInHistory = useThrottledStore(
+    stores.messages.getHistory(sessionId).store,
+    ({ messages }) => messages.some(({ id }) => id === entry.id),
   );
-  const isInQueue = useStore(stores.promptQueues, (queues) =>
+  const isInQueue = useThrottledStore(stores.promptQueues, (queues) =>
     queues.get(sessionId)?.prompts.some(({ id }) => id === entry.id),
   );
   if (isInHistory || isInQueue) return null;

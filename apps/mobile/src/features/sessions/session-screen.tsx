@@ -1,9 +1,8 @@
 import type { Host } from '@voice-coding/client';
 import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { switchProject } from '../../navigation/navigation.ts';
-import { useHost } from '../../services/index.ts';
+import { useHost, useThrottledStore } from '../../services/index.ts';
 import { SessionContext, SessionScopeContext } from '../../services/session-scope.ts';
 import { UnavailableScreen } from '../connection/unavailable-screen.tsx';
 import { SessionFrame } from './session-frame.tsx';
@@ -15,11 +14,11 @@ export function SessionScreen(): ReactNode {
 }
 
 function HostSession({ host, sessionId }: { host: Host; sessionId: string }): ReactNode {
-  const session = useStore(host.stores.sessions, (sessions) => sessions.get(sessionId));
+  const session = useThrottledStore(host.stores.sessions, (sessions) => sessions.get(sessionId));
   // Outlives the session, so that its deletion returns to its project.
   const [projectId, setProjectId] = useState(session?.projectId ?? '');
   if (session && session.projectId !== projectId) setProjectId(session.projectId);
-  const project = useStore(host.stores.projects, (projects) => projects.get(projectId));
+  const project = useThrottledStore(host.stores.projects, (projects) => projects.get(projectId));
   const scope = useMemo(() => ({ host, sessionId, projectId }), [host, sessionId, projectId]);
 
   const isDeleted = !session && project !== undefined;
