@@ -25,6 +25,8 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
   // On macOS, a plain fsync leaves the data in the drive's cache.
   database.pragma('checkpoint_fullfsync = ON');
   database.pragma('foreign_keys = ON');
+  // SQLite's own default of 2 MB. The operating system caches the other pages.
+  database.pragma('cache_size = -2000');
 
   const runAtomically = database.transaction((operation: () => unknown) => operation());
   const pendingCallbacks: (() => void)[] = [];
