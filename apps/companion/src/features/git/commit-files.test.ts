@@ -49,6 +49,17 @@ test('reports the output of a failing hook and restores the index', async () => 
   expect(repository.runGit('status', '--short')).toBe('?? a.txt');
 });
 
+test('never commits the content of an ignored file that is shown as deleted', async () => {
+  const { repository, commitPaths } = await startCommitTest();
+  repository.commitFiles({ '.env': 'PORT=1\n' });
+  repository.writeFiles({ '.env': 'TOKEN=private\n', '.gitignore': '.env\n' });
+  repository.runGit('rm', '--cached', '.env');
+  await expect(commitPaths(['.env', '.gitignore'])).rejects.toThrow('.env was removed from git');
+  await commitPaths(['.gitignore']);
+  expect(repository.runGit('show', 'HEAD:.env')).toBe('PORT=1');
+  expect(repository.runGit('status', '--short')).toBe('D  .env');
+});
+
 test('refuses a path without changes and a commit during a merge', async () => {
   const { repository, commitPaths } = await startCommitTest();
   repository.runGit('switch', '--create', 'other');

@@ -1,5 +1,7 @@
+import { existsSync, lstatSync } from 'node:fs';
+import { join } from 'node:path';
 import { COMMIT_TIMEOUT_MS, CommandError } from '@voice-coding/protocol';
-import { GitError, runGit } from './git-runner.ts';
+import { GitError, runGit, splitRecords } from './git-runner.ts';
 import type { WorkingTree } from './working-tree.ts';
 
 const MAX_OUTPUT_LENGTH = 2000;
@@ -23,6 +25,27 @@ function assertCanCommit(tree: WorkingTree, paths: string[]): void {
   }
 }
 
+function isFileOnDisk(path: string): boolean {
+  return existsSync(path) && !lstatSync(path).isDirectory();
+}
+
+/** After `git rm --cached`, an ignored file is shown as deleted, but `commit --only` would commit its content. */
+async function assertNoIndexOnlyDeletion(tree: WorkingTree, paths: string[]): Promise<void> {
+  const args = ['diff-index', '--cached', '--diff-filter=D', '--name-only', '--relative', '-z'];
+  const deletedPaths = new Set(
+    splitRecords(await tree.git([...args, tree.baseObjectId])),
+  ).difference(new Set(tree.untrackedPaths));
+  const path = paths.find(
+    (candidate) => deletedPaths.has(candidate) && isFileOnDisk(join(tree.directory, candidate)),
+  );
+  if (path === undefined) return;
+  throw new CommandError(
+    'conflict',
+    `git.commit rejected: path ${path} is deleted in the index and exists on disk`,
+    `${path} was removed from git but is still on disk. Deselect it, and commit its removal in a terminal or ask the agent to.`,
+  );
+}
+
 /**
  * Commits `paths` with the repository's hooks, and resolves with the abbreviated hash. What is
  * staged for other paths stays staged, and a failure leaves the index as it was.
@@ -43,6 +66,7 @@ export async function commitFiles(
   }
 
   assertCanCommit(tree, paths);
+  await assertNoIndexOnlyDeletion(tree, paths);
   const untrackedPaths = [...new Set(paths).intersection(new Set(tree.untrackedPaths))];
   try {
     await runOnPaths(['add', '--intent-to-add'], untrackedPaths);
