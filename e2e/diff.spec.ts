@@ -171,9 +171,10 @@ test('H2: a long line is truncated, a PNG is binary and a small change stays rea
   await expect(page.getByRole('article', { name: 'Agent' })).toContainText('still there?');
 });
 
-test('a diff of 300 files and 5 MB loads and renders only what is near the screen', async ({
+test('a diff of 300 files and 5 MB loads what is near the screen, and voice works while it scrolls', async ({
   page,
   session,
+  speech,
 }) => {
   const paths = Array.from({ length: 300 }, (_, index) => `generated/module-${index + 100}.ts`);
   createRepositoryDriver(session.workDir).writeFiles(
@@ -189,6 +190,14 @@ test('a diff of 300 files and 5 MB loads and renders only what is near the scree
   await expect(panel.getByText('300 files')).toBeVisible();
   await panel.getByRole('button', { name: 'Expand all files' }).click();
   await expect(panel.getByRole('button', { name: /^Added line 1:.*module-100/ })).toBeVisible();
+  await panel.hover();
+  await Promise.all([
+    speech.say('explain the modules'),
+    expect(async () => {
+      await page.mouse.wheel(0, 400);
+      expect((await speech.getSpokenTexts()).join()).toContain('explain the modules');
+    }).toPass({ intervals: [100] }),
+  ]);
   await scrollUntilVisible(
     panel,
     panel.getByRole('button', { name: /^Added line 260:.*module-399/ }),

@@ -2,21 +2,27 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from '@jest/globals';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { createPlatformServices } from '../../apps/mobile/src/platform/platform-services.ts';
+import {
+  BLOCK_MEDIA_SCRIPT,
+  UNBLOCK_MEDIA_SCRIPT,
+} from '../../apps/mobile/src/platform/web-view/media-scripts.ts';
 import { createRootComponent } from '../../apps/mobile/src/root-component.tsx';
 import { createScriptedSpeech } from '../../dev/mobile/scripted-speech/scripted-speech.ts';
 import { createMemoryStorage } from '../../dev/network/test-client.ts';
 
 let companionProcess, companion;
 
-beforeAll(async () => {
+beforeEach(async () => {
   companionProcess = fork(join(__dirname, 'companion-process.ts'), { execArgv: [] });
   [companion] = await once(companionProcess, 'message');
 });
 
-afterAll(async () => {
+afterEach(async () => {
   companionProcess.disconnect();
   await once(companionProcess, 'exit');
 });
@@ -29,7 +35,7 @@ async function enterText(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
-test('pairs, approves an edit and opens every screen against the real companion', async () => {
+async function launchAndPair() {
   const platform = createPlatformServices();
   const RootComponent = createRootComponent({
     ...platform,
@@ -44,7 +50,27 @@ test('pairs, approves an edit and opens every screen against the real companion'
   await enterText('Desktop address', `127.0.0.1:${companion.port}`);
   await enterText('PIN', companion.pin);
   await pressControl('button', 'Pair');
+}
 
+async function createSession() {
+  await pressControl('button', 'New session');
+  await enterText('Label', 'Parser');
+  await pressControl('button', 'Create');
+}
+
+async function openTab(name) {
+  await launchAndPair();
+  await pressControl('button', /^duration-parser/);
+  await createSession();
+  await pressControl('tab', name);
+}
+
+function reportLayout(element, width, height) {
+  return fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+}
+
+test('pairs, approves an edit and opens every screen against the real companion', async () => {
+  await launchAndPair();
   await pressControl('button', 'Settings');
   expect(await screen.findByRole('switch', { name: 'Chime' })).toBeChecked();
   await pressControl('button', 'Back');
@@ -56,9 +82,7 @@ test('pairs, approves an edit and opens every screen against the real companion'
   await pressControl('button', 'Tasks');
   expect(await screen.findByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
   await pressControl('button', 'Back');
-  await pressControl('button', 'New session');
-  await enterText('Label', 'Parser');
-  await pressControl('button', 'Create');
+  await createSession();
 
   await enterText('Message', 'fix the parser');
   await pressControl('button', 'Send');
@@ -80,4 +104,75 @@ test('pairs, approves an edit and opens every screen against the real companion'
   await pressControl('button', 'Voice view');
   await pressControl('button', 'What you can say');
   expect(await screen.findByRole('heading', { name: 'What you can say' })).toBeOnTheScreen();
+});
+
+test("annotates the phone's own web view, whose media pauses during an approval", async () => {
+  captureRef.mockResolvedValue(btoa('page'));
+  NativeModules.RNSVGSvgViewModule.toDataURL.mockImplementation((_handle, _options, callback) =>
+    callback(btoa('drawing')),
+  );
+  await openTab('Browser');
+  await userEvent.type(await screen.findByLabelText('Address'), 'shop.example', {
+    submitEditing: true,
+  });
+  const webView = await screen.findByTestId('web-view');
+  expect(webView.props.source).toEqual({ uri: 'https://shop.example' });
+  await reportLayout(webView.parent, 400, 600);
+
+  await pressControl('button', 'Draw');
+  await pressControl('radio', 'Blue');
+  const drawMode = screen.getByLabelText('Pen colour').parent.parent;
+  await reportLayout(
+    drawMode.children.find(({ props }) => props.onLayout),
+    200,
+    300,
+  );
+  const canvas = await screen.findByLabelText('Drawing canvas');
+  await fireEvent(canvas, 'responderGrant', { nativeEvent: { locationX: 10, locationY: 20 } });
+  await fireEvent(canvas, 'responderMove', { nativeEvent: { locationX: 50, locationY: 20 } });
+  await waitFor(() =>
+    expect(
+      canvas.queryAll(({ props }) => props.src ?? props.d).map(({ props }) => props),
+    ).toMatchObject([
+      { src: { uri: `data:image/jpeg;base64,${btoa('page')}` } },
+      { d: 'M20.0 40.0l0 0L100.0 40.0' },
+    ]),
+  );
+  await pressControl('button', 'Send with the next message');
+
+  await enterText('Message', 'fix the parser');
+  await pressControl('button', 'Send');
+  await waitFor(() => expect(webView.props.calls).toEqual([BLOCK_MEDIA_SCRIPT]));
+  await pressControl('button', 'Approve');
+  await waitFor(() => expect(webView.props.calls.at(-1)).toBe(UNBLOCK_MEDIA_SCRIPT));
+  companionProcess.send('getPrompts');
+  const [prompts] = await once(companionProcess, 'message');
+  expect(prompts).toMatchObject([
+    { text: expect.stringContaining('https://shop.example'), images: [{ data: btoa('drawing') }] },
+  ]);
+});
+
+test("streams a terminal over Expo's DOM bridge, and again after its web view has reloaded", async () => {
+  await openTab('Terminal');
+  await pressControl('button', 'Open a shell');
+  const webView = await screen.findByTestId('web-view');
+  const { calls } = webView.props;
+  const postMessage = (type, data) =>
+    fireEvent(webView, 'message', { nativeEvent: { data: JSON.stringify({ type, data }) } });
+  const callProp = (actionId, ...args) => postMessage('$$native_action', { actionId, args });
+  async function loadDomComponent() {
+    await postMessage('$$register_dom_imperative_handle_props', ['showOutput', 'pressArrowKey']);
+    await callProp('onReady');
+    await callProp('onMeasure', { columnCount: 41, rowCount: 17 });
+  }
+
+  await pressControl('button', 'Up arrow');
+  await loadDomComponent();
+  await waitFor(() => expect(calls.join()).toContain('showOutput({"kind":"screen"'));
+  await callProp('onInput', 'stty size\r');
+  await waitFor(() => expect(calls.join()).toContain('17 41'));
+
+  calls.length = 0;
+  await loadDomComponent();
+  await waitFor(() => expect(calls.join()).toMatch(/"kind":"screen".*17 41/));
 });
