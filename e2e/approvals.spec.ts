@@ -43,6 +43,21 @@ test('Reject leaves the file alone and Approve changes it', async ({ page, chat,
   await expect(page.getByRole('dialog', { name: 'Rejected' })).toContainText(EDIT_STEP.newText);
 });
 
+test('the whole of a long line without spaces can be read before deciding', async ({
+  chat,
+  companion,
+}) => {
+  companion.agent.setScript('minify', [
+    { type: 'edit', path: 'bundle.txt', newText: `${'x'.repeat(3000)}END\n` },
+  ]);
+  await chat.sendMessage('minify it');
+  await chat.approvalSheet.getByRole('button', { name: 'Show all' }).click();
+
+  const lineBox = await chat.approvalSheet.getByText('xEND').boundingBox();
+  const sheetBox = await chat.approvalSheet.boundingBox();
+  expect(lineBox.x + lineBox.width).toBeLessThanOrEqual(sheetBox.x + sheetBox.width);
+});
+
 test('a closed sheet stays on offer on every tab', async ({ page, chat, companion }) => {
   companion.agent.setScript('hook', [
     { type: 'edit', path: '.git/hooks/pre-push', newText: 'true\n' },
