@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label} style={[styles.well, style]}>
+    <View role={role} aria-label={label} style={[styles.container, style]}>
       <ScrollView
         horizontal
         alwaysBounceHorizontal={false}
@@ -75,7 +75,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  well: { overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.inset },
+  container: { overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.inset },
   segments: { flexGrow: 1, paddingHorizontal: 3 },
   segment: { flexGrow: 1, paddingVertical: 3, borderRadius: radius.full, outlineOffset: -2 },
   thumb: {

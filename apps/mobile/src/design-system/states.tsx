@@ -28,7 +28,7 @@ export function EmptyState({
   const styles = useStyles();
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.state}>
-      <View style={styles.iconWell}>
+      <View style={styles.iconContainer}>
         <Icon icon={icon} color={iconColor} size={24} />
       </View>
       <View style={styles.text}>
@@ -89,6 +89,6 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.lg,
     padding: spacing.xl,
   },
-  iconWell: { padding: spacing.lg, borderRadius: radius.full, backgroundColor: colors.inset },
+  iconContainer: { padding: spacing.lg, borderRadius: radius.full, backgroundColor: colors.inset },
   text: { gap: spacing.xs, width: '100%', maxWidth: 360 },
 }));

@@ -10,7 +10,7 @@ const MAX_HIGHLIGHTED_LINE_COUNT = 150;
 export function CodeBlock({ text, language = '' }: { text: string; language?: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.well}>
+    <View style={styles.container}>
       {language !== '' && (
         <Text variant="section" color="textMuted" numberOfLines={1} style={styles.language}>
           {language}
@@ -57,7 +57,7 @@ const HighlightedLine = memo(function HighlightedLine({ language, text }: CodePr
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  well: {
+  container: {
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,

@@ -14,7 +14,7 @@ export function LevelMeter({ height }: { height: number }): ReactNode {
   );
   if (progress !== null) return <ProgressBar label="Loading speech models" value={progress} />;
   return (
-    <View aria-hidden style={[styles.well, { height }]}>
+    <View aria-hidden style={[styles.container, { height }]}>
       {Array.from({ length: SEGMENT_COUNT }, (_, index) => (
         <View key={index} style={[styles.segment, index < activeCount && styles.active]} />
       ))}
@@ -23,7 +23,7 @@ export function LevelMeter({ height }: { height: number }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  well: {
+  container: {
     flexDirection: 'row',
     gap: 2,
     padding: 3,
