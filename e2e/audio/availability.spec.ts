@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test';
 import { expect, openSession, pairPage } from '../fixtures/index.ts';
+import { getVoiceIndicator } from '../fixtures/voice-indicator.ts';
 import { test } from './fixtures.ts';
 
 test('shows progress while the models load, and recovers from a failed download', async ({
@@ -19,6 +20,36 @@ test('shows progress while the models load, and recovers from a failed download'
     .toEqual([expect.stringMatching(/^run the test/i)]);
 });
 
+test('starts the whole conversation with one tap where the browser demands a gesture', async ({
+  pairedPage: page,
+  companion,
+  sayClip,
+  getSpokenTexts,
+}) => {
+  // Chromium demands no gesture from a page that captures audio, so it imitates Safari on iOS.
+  await page.addInitScript(() => {
+    const userActivation = { hasBeenActive: false };
+    addEventListener('pointerdown', () => (userActivation.hasBeenActive = true), true);
+    Object.defineProperties(navigator, {
+      standalone: { value: false },
+      userActivation: { value: userActivation },
+    });
+  });
+  const session = await companion.createSession();
+  await openSession(page, companion, session);
+  await expect(getVoiceIndicator(page)).toContainText('Tap to start');
+  await companion.request('user.message', { sessionId: session.id, text: 'Hello' });
+  await expect(page.getByRole('article', { name: 'Agent' })).toBeVisible();
+  expect(getSpokenTexts()).toEqual([]);
+
+  await page.getByRole('button', { name: 'Start listening' }).click();
+  await expect.poll(getSpokenTexts).toContain('You said: Hello');
+  await sayClip('run-the-tests');
+  await expect
+    .poll(companion.agent.getPromptTexts)
+    .toEqual(['Hello', expect.stringMatching(/^run the test/i)]);
+});
+
 test('reports a microphone that the browser denies', async ({ companion, audio }) => {
   const args = audio.launchOptions.args.filter((arg) => arg !== '--use-fake-ui-for-media-stream');
   await using browser = await chromium.launch({
@@ -29,5 +60,5 @@ test('reports a microphone that the browser denies', async ({ companion, audio }
   await pairPage(page, companion);
   await openSession(page, companion, await companion.createSession());
   await expect(page.getByRole('alert').filter({ hasText: /microphone/i })).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Voice', exact: true })).toContainText('Idle');
+  await expect(getVoiceIndicator(page)).toContainText('Idle');
 });

@@ -56,7 +56,8 @@ const VOICE_STATES = {
     icon: Play,
     color: 'warning',
     hint: 'Your browser needs one tap before it can listen and speak.',
-    action: { label: 'Start listening', run: (voice) => voice.restartListening() },
+    // The engine resumes on any tap. A restart would create its audio context outside the gesture.
+    action: { label: 'Start listening', run: () => undefined },
   },
   loading: {
     label: 'Loading',

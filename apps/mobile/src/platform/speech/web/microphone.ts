@@ -1,5 +1,6 @@
 import type { Dispose } from '@voice-coding/protocol';
 import { SAMPLE_RATE, type AudioFrame } from './audio-format.ts';
+import { isIosSafari } from './ios-safari.ts';
 import { SPEECH_ASSET_PATH } from './speech-assets.ts';
 
 export type MicrophoneStatus =
@@ -58,6 +59,8 @@ async function captureAudio(
 
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   signal.addEventListener('abort', () => void context.close());
+  // Safari lets a page that captures audio run a context, but speech synthesis still needs a tap.
+  if (isIosSafari(navigator) && !navigator.userActivation.hasBeenActive) await context.suspend();
   await context.audioWorklet.addModule(`${SPEECH_ASSET_PATH}microphone-worklet.js`);
   const worklet = new AudioWorkletNode(context, 'microphone', {
     numberOfOutputs: 0,
@@ -70,7 +73,10 @@ async function captureAudio(
     onFrame({ samples: data.samples, endedAt: data.endedAt - inputLatencyMs });
   worklet.port.addEventListener('message', forwardFrame, { signal });
   worklet.port.start();
-  context.createMediaStreamSource(stream).connect(worklet);
+  const source = context.createMediaStreamSource(stream);
+  source.connect(worklet);
+  // Without this reference, Chromium garbage-collects `source` while the context is suspended.
+  signal.addEventListener('abort', () => source.disconnect());
 
   const gestureTimer = setTimeout(() => {
     onStatus(context.state === 'running' ? 'ready' : 'needsGesture');

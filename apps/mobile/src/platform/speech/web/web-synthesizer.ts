@@ -1,5 +1,6 @@
 import type { SpeechSynthesizer } from '@voice-coding/voice';
 import { createOfflineSynthesizer } from '../offline-synthesizer.ts';
+import { isIosSafari } from './ios-safari.ts';
 
 /** The list is empty while the browser queries the system, and stays empty without an engine. */
 const VOICE_LIST_TIMEOUT_MS = 8000;
@@ -11,8 +12,8 @@ export function createWebSynthesizer(browser: typeof window): SpeechSynthesizer 
   // Browsers garbage-collect an unreferenced utterance together with its pending `end` event.
   let utterance: SpeechSynthesisUtterance;
 
-  // Safari on iOS, the only browser with this property, speaks only after a `speak` call in a tap.
-  if ('standalone' in browser.navigator) {
+  // Safari on iOS speaks only after a `speak` call in a tap.
+  if (isIosSafari(browser.navigator)) {
     const unlockSynthesis = (): void =>
       browser.speechSynthesis.speak(new browser.SpeechSynthesisUtterance(''));
     browser.addEventListener('click', unlockSynthesis, { once: true, capture: true });

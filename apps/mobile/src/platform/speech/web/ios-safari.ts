@@ -1,0 +1,4 @@
+/** No other browser has the `standalone` property. */
+export function isIosSafari(navigator: Navigator): boolean {
+  return 'standalone' in navigator;
+}
