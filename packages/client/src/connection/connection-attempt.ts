@@ -5,16 +5,11 @@ import {
   type ChannelKeys,
   type Dispose,
   type HostAddress,
-  type KeyPair,
   type MessageSocket,
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
 import { getOutdatedSide, type OutdatedSide } from './connection-state.ts';
-
-export interface PairingKeys {
-  deviceKeyPair: KeyPair;
-  hostPublicKey: Uint8Array;
-}
+import type { PairingKeys } from './pairing-keys.ts';
 
 export interface AcceptedSocket {
   socket: MessageSocket;

@@ -11,12 +11,12 @@ import {
   startConnectionAttempt,
   type AcceptedSocket,
   type AttemptResult,
-  type PairingKeys,
 } from './connection-attempt.ts';
 import type { ConnectionState } from './connection-state.ts';
 import { createEventReceiver } from './event-receiver.ts';
 import type { HostChannel } from './host-channel.ts';
 import { startHostSocket, type HostSocket } from './host-socket.ts';
+import type { PairingKeys } from './pairing-keys.ts';
 
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;

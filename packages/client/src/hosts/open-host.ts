@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ClientContext } from '../client-context.ts';
 import { createHostConnection } from '../connection/host-connection.ts';
+import { createPairingKeys } from '../connection/pairing-keys.ts';
 import { loadAttachments } from '../outbox/attachments.ts';
 import { loadDrafts } from '../outbox/drafts.ts';
 import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
@@ -24,8 +25,10 @@ export async function openHost(
   const { id } = initialRecord;
   const record = createStore(() => initialRecord);
   const connection = createHostConnection(context, {
-    deviceKeyPair: primitives.createKeyPair(primitives.decodeBase64(secretKey)),
-    hostPublicKey: primitives.decodeBase64(initialRecord.publicKey),
+    ...createPairingKeys(
+      primitives.createKeyPair(primitives.decodeBase64(secretKey)),
+      primitives.decodeBase64(initialRecord.publicKey),
+    ),
     listAddresses: () => listCandidateAddresses(record.getState()),
     onResumed: ({ hostName, addresses }) =>
       record.setState((current) => ({
