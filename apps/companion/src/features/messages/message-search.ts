@@ -14,9 +14,11 @@ type SearchRow = Omit<MessageSearchResult, 'excerpt'> & { text: string };
 
 const RESULT_COLUMNS =
   'id, session_id AS sessionId, position, role, created_at AS createdAt, messages.text';
+/** SQLite folds ASCII text several times faster than a call to JavaScript does. */
+const FOLDED_TEXT = `iif(length(messages.text) = octet_length(messages.text),
+  lower(messages.text), to_search_text(messages.text))`;
 /** The index cannot match terms that are shorter than a trigram. The parameter is a JSON array. */
-const HAS_SHORT_TERMS =
-  'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(to_search_text(messages.text), value) = 0)';
+const HAS_SHORT_TERMS = `NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(${FOLDED_TEXT}, value) = 0)`;
 
 /** Finds the newest messages that contain every term of a query. Each message is indexed once. */
 export function registerMessageSearch(context: FeatureContext): void {
