@@ -48,21 +48,23 @@ export function SearchScreen(): ReactNode {
 }
 
 function SearchResults({ query }: { query: string }): ReactNode {
-  const { outcome, retry } = useMessageSearch(query);
+  const outcome = useMessageSearch(query);
   if (!outcome) return <LoadingState label="Searching…" />;
+  const { results, failures, pendingHosts } = outcome;
+  const pendingNames = pendingHosts.map(({ record }) => record.getState().name).join(', ');
   return (
     <>
-      {outcome.failures.map(({ host, error }) => (
+      {failures.map(({ host, error, refetch }) => (
         <Banner
           key={host.id}
           tone="warning"
           message={`${host.record.getState().name} wasn’t searched`}
           detail={getErrorText(error)}
-          actions={[{ label: 'Try again', onPress: retry }]}
+          actions={[{ label: 'Try again', onPress: () => void refetch() }]}
           style={styles.item}
         />
       ))}
-      {outcome.results.length === 0 && outcome.failures.length === 0 ? (
+      {results.length + failures.length + pendingHosts.length === 0 ? (
         <EmptyState
           icon={SearchX}
           title="No matching messages"
@@ -70,9 +72,12 @@ function SearchResults({ query }: { query: string }): ReactNode {
         />
       ) : (
         <FlashList
-          data={outcome.results}
+          data={results}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SearchResultRow result={item} />}
+          ListFooterComponent={
+            pendingHosts.length > 0 ? <LoadingState label={`Searching ${pendingNames}…`} /> : null
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
         />

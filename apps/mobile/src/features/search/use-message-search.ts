@@ -1,7 +1,7 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import type { Host } from '@voice-coding/client';
-import type { MessageSearchResult } from '@voice-coding/protocol';
-import { useEffect } from 'react';
+import type { CommandResult, MessageSearchResult } from '@voice-coding/protocol';
+import { useState } from 'react';
 import { useHosts } from '../../services/index.ts';
 
 export interface HostSearchResult extends MessageSearchResult {
@@ -11,35 +11,46 @@ export interface HostSearchResult extends MessageSearchResult {
 interface SearchOutcome {
   /** Newest first. */
   results: HostSearchResult[];
-  failures: { host: Host; error: unknown }[];
+  failures: { host: Host; error: unknown; refetch: () => Promise<unknown> }[];
+  pendingHosts: Host[];
 }
 
-async function searchHosts(hosts: readonly Host[], query: string): Promise<SearchOutcome> {
-  const outcome: SearchOutcome = { results: [], failures: [] };
-  await Promise.all(
-    hosts.map((host) =>
-      host.channel.request('message.search', { query }).then(
-        ({ results }) => outcome.results.push(...results.map((result) => ({ ...result, host }))),
-        (error: unknown) => outcome.failures.push({ host, error }),
-      ),
-    ),
-  );
+/** `queries` has one entry for each of `hosts`. */
+function combineQueries(
+  hosts: readonly Host[],
+  queries: UseQueryResult<CommandResult<'message.search'>>[],
+): SearchOutcome {
+  const outcome: SearchOutcome = { results: [], failures: [], pendingHosts: [] };
+  for (const [index, host] of hosts.entries()) {
+    const query = queries[index];
+    if (query?.data) outcome.results.push(...query.data.results.map((row) => ({ ...row, host })));
+    else if (query?.error)
+      outcome.failures.push({ host, error: query.error, refetch: query.refetch });
+    else outcome.pendingHosts.push(host);
+  }
   outcome.results.sort((first, second) => second.createdAt - first.createdAt);
   return outcome;
 }
 
-/** Searches every paired host. The previous outcome stays until the next one arrives. */
-export function useMessageSearch(query: string): { outcome?: SearchOutcome; retry: () => void } {
+/**
+ * Searches each paired host separately, so that a slow one delays only its own results.
+ * The outcome of the previous query stays until the first host has answered.
+ */
+export function useMessageSearch(query: string): SearchOutcome | undefined {
   const hosts = useHosts();
-  const { data, refetch } = useQuery({
-    queryKey: ['message.search', query, hosts.map(({ id }) => id)],
-    queryFn: () => searchHosts(hosts, query),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
+  const outcome = useQueries({
+    queries: hosts.map((host) => ({
+      queryKey: [host.id, 'message.search', { query }],
+      queryFn: () => host.channel.request('message.search', { query }),
+      gcTime: 0,
+    })),
+    // Structural sharing keeps the identity of an unchanged result.
+    combine: (queries) => combineQueries(hosts, queries),
   });
-  useEffect(() => {
-    const disposers = hosts.map(({ channel }) => channel.onConnected(() => void refetch()));
-    return () => disposers.forEach((dispose) => dispose());
-  }, [hosts, refetch]);
-  return { outcome: data, retry: () => void refetch() };
+  const [shownOutcome, setShownOutcome] = useState<SearchOutcome>();
+  const { failures, pendingHosts } = outcome;
+  const hasAnswer = failures.length + pendingHosts.length < hosts.length;
+  if (outcome !== shownOutcome && (hasAnswer || pendingHosts.length === 0))
+    setShownOutcome(outcome);
+  return shownOutcome;
 }
