@@ -149,3 +149,28 @@ test.each([
 
   expect(model.requestBodies.at(-1).includes(text)).toBe(true);
 });
+
+test.each([
+  { ...claudeSetup, modeId: 'acceptEdits' },
+  { ...codexSetup, modeId: 'agent-full-access' },
+])('$agentId asks when it continues a conversation that ran in $modeId', async (setup) => {
+  const { model, companion, session } = await startAgentSession(setup);
+  const { agentId, modeId } = setup;
+  const { sessionId } = session;
+  await session.request('controls.setMode', { sessionId, modeId }, { timeoutMs: 60_000 });
+  await session.runTurn('hello');
+  expect(session.getControls()).toMatchObject({ modeId, asksBeforeActing: false });
+  await session.request('session.delete', { sessionId });
+  const { conversations } = await companion.request('session.listConversations', {
+    projectId: companion.project.id,
+    agentId,
+  });
+
+  const continued = await openSession(companion, { agentId, conversationId: conversations[0].id });
+  model.enqueueResponses(
+    setup.editFile(join(companion.projectDirectory, 'notes.txt'), 'line 20;', 'edited;'),
+  );
+  await continued.sendMessage('edit the notes');
+
+  expect((await continued.waitForApproval()).filePath).toBe('notes.txt');
+});
