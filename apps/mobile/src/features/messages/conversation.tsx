@@ -22,8 +22,9 @@ export function Conversation(): ReactNode {
   const isSynchronized = useStore(history.store, (state) => state.isSynchronized);
   const error = useStore(history.store, (state) => (state.isSynchronized ? null : state.error));
   const isConnecting = useStore(host.connection, ({ status }) => status === 'connecting');
-  const hasOutboxEntries = useStore(host.outbox.entries, (entries) =>
-    entries.some((entry) => entry.sessionId === sessionId),
+  const hasRows = useStore(
+    host.outbox.entries,
+    (entries) => hasMessages || entries.some((entry) => entry.sessionId === sessionId),
   );
 
   const openLink = useCallback(
@@ -36,7 +37,7 @@ export function Conversation(): ReactNode {
 
   function renderContent(): ReactNode {
     // The list reads its initial scroll position from the first page, when it mounts.
-    if (hasMessages || hasOutboxEntries) {
+    if (hasRows) {
       return <MessageList key={String(hasMessages)} history={history} />;
     }
     if (isSynchronized) {

@@ -6,13 +6,17 @@ import { createSegmentedTranscription } from './segmented-transcription.ts';
 const PAUSE_FRAME_COUNT = 6;
 
 /** Each speech frame holds its own number as its only sample, and the fake model lists them. */
+function transcribeSamples({ samples }) {
+  return samples.filter(Boolean).join(' ');
+}
+
 function createSpeaker() {
   const requests = [];
   const words = [];
   const transcription = createSegmentedTranscription({
     async transcribe(request) {
       requests.push(request);
-      return request.samples.filter(Boolean).join(' ');
+      return transcribeSamples(request);
     },
     expectations: { expectsDecision: true, expectedPhrases: [] },
     onTranscript: () => undefined,
@@ -29,6 +33,7 @@ function createSpeaker() {
         samples: Float32Array.of(word),
         endedAt,
         volumeDb: word ? -20 : -70,
+        speechProbability: word ? 1 : 0,
       });
       transcription.trackSpeech({ ...speech }, index >= speechFrameCount + PAUSE_FRAME_COUNT);
       await Promise.resolve();
@@ -46,6 +51,10 @@ test('transcribes every frame of any speech once, in segments of bounded length'
       expect(await finish()).toBe(words.join(' '));
       const frameCount = Math.max(...requests.map(({ samples }) => samples.length));
       expect(frameCount * FRAME_DURATION_MS).toBeLessThan(9000);
+      const mismatchedRequests = requests.filter(
+        (request) => !transcribeSamples(request).startsWith(request.confirmedText),
+      );
+      expect(mismatchedRequests).toEqual([]);
     }),
     { seed: 7, numRuns: 100 },
   );
@@ -57,6 +66,13 @@ test('recognises during the final silence, so that finishing needs no inference'
   expect(requests).toMatchObject([{ expectsDecision: true }]);
   await finish();
   expect(requests).toHaveLength(1);
+});
+
+test('leaves only the last 3 s of a long segment to decode in the final silence', async () => {
+  const { requests, words, speak } = createSpeaker();
+  await speak(230, 28);
+  const confirmedWordCount = requests.at(-1).confirmedText.split(' ').length;
+  expect((words.length - confirmedWordCount) * FRAME_DURATION_MS).toBeLessThan(3000);
 });
 
 test('does not search the last word of a long utterance for a decision', async () => {

@@ -1,5 +1,6 @@
 import type { TimeRange } from '@voice-coding/voice';
 import { concatenateSamples, FRAME_DURATION_MS } from './audio-format.ts';
+import { getConfirmedText, type PartialTranscript } from './confirmed-text.ts';
 import { containsClearSpeech, findQuietestTime, type MeasuredFrame } from './measured-frames.ts';
 import type { Expectations, SpeechModels } from './speech-models.ts';
 
@@ -25,7 +26,8 @@ interface Job {
 }
 
 interface Segment {
-  text: string;
+  /** Oldest first. */
+  transcripts: PartialTranscript[];
   job?: Job;
 }
 
@@ -50,7 +52,7 @@ interface SegmentedTranscription {
 export function createSegmentedTranscription(
   options: SegmentedTranscriptionOptions,
 ): SegmentedTranscription {
-  let openSegment: Segment = { text: '' };
+  let openSegment: Segment = { transcripts: [] };
   const segments = [openSegment];
   /** The audio of `openSegment`. */
   let frames: MeasuredFrame[] = [];
@@ -61,16 +63,20 @@ export function createSegmentedTranscription(
     const controller = new AbortController();
     const audio = frames.filter(({ endedAt }) => endedAt <= audioEndedAt);
     const isShort = speech.endedAt - speech.startedAt <= MAX_SHORT_UTTERANCE_MS;
+    const isClearSpeech = containsClearSpeech(audio);
     const request = {
       samples: concatenateSamples(audio.map(({ samples }) => samples)),
-      isClearSpeech: containsClearSpeech(audio),
+      isClearSpeech,
+      // The checks for noise and for expected phrases score the whole transcript.
+      confirmedText:
+        isClearSpeech && !isShort ? getConfirmedText(segment.transcripts, audioEndedAt) : '',
       ...(isShort && !isCaption ? options.expectations : NO_EXPECTATIONS),
     };
     segment.job?.controller.abort();
     const result = options.transcribe(request, controller.signal).then((text) => {
       if (controller.signal.aborted) return;
       job.isSettled = true;
-      segment.text = text;
+      segment.transcripts.push({ text, audioEndedAt });
       options.onTranscript(joinSegments(segments));
     });
     result.catch(options.onError);
@@ -79,7 +85,7 @@ export function createSegmentedTranscription(
   }
 
   function closeSegment(time: number): void {
-    openSegment = { text: '' };
+    openSegment = { transcripts: [] };
     segments.push(openSegment);
     startSegment(time);
   }
@@ -127,5 +133,8 @@ export function createSegmentedTranscription(
 }
 
 function joinSegments(segments: Segment[]): string {
-  return segments.flatMap(({ text }) => text || []).join(' ');
+  return segments
+    .map(({ transcripts }) => transcripts.at(-1)?.text)
+    .filter(Boolean)
+    .join(' ');
 }

@@ -7,6 +7,8 @@ export interface TranscriptionRequest extends Expectations {
   samples: Float32Array;
   /** False if the audio could also be a cough or a sneeze. */
   isClearSpeech: boolean;
+  /** The known start of the transcript, which is not searched again. Expectations need it empty. */
+  confirmedText: string;
 }
 
 export interface SpeechModels {

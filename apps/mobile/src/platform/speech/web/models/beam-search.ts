@@ -14,6 +14,11 @@ interface Beam extends Hypothesis {
   getState: (() => Promise<DecoderState>) | null;
 }
 
+interface ScoredToken {
+  token: number;
+  logit: number;
+}
+
 /** `shouldContinue` is awaited before each token; false ends the search with the best so far. */
 export async function searchBestHypothesis(
   initialState: DecoderState,
@@ -40,15 +45,22 @@ async function extendBeam({ tokens, logProbability, getState }: Beam): Promise<B
   if (!getState) return [];
   const { logits, appendToken } = await getState();
   const logNormalizer = getLogNormalizer(logits);
-  const minLogit = logits.reduce((maximum, logit) => Math.max(maximum, logit)) - PRUNING_MARGIN;
-  const beams: Beam[] = [];
-  logits.forEach((logit, token) => {
-    if (logit < minLogit) return;
-    beams.push({
-      tokens: token === END_TOKEN ? tokens : [...tokens, token],
-      logProbability: logProbability + logit - logNormalizer,
-      getState: token === END_TOKEN ? null : () => appendToken(token),
-    });
-  });
-  return beams;
+  return findLikelyTokens(logits).map(({ token, logit }) => ({
+    tokens: token === END_TOKEN ? tokens : [...tokens, token],
+    logProbability: logProbability + logit - logNormalizer,
+    getState: token === END_TOKEN ? null : () => appendToken(token),
+  }));
+}
+
+/** Returns the tokens within `PRUNING_MARGIN` of the likeliest, in one pass over the vocabulary. */
+function findLikelyTokens(logits: Float32Array): ScoredToken[] {
+  const candidates: ScoredToken[] = [];
+  let minLogit = -Infinity;
+  for (let token = 0; token < logits.length; token++) {
+    const logit = logits[token] ?? -Infinity;
+    if (logit < minLogit) continue;
+    candidates.push({ token, logit });
+    minLogit = Math.max(minLogit, logit - PRUNING_MARGIN);
+  }
+  return candidates.filter(({ logit }) => logit >= minLogit);
 }

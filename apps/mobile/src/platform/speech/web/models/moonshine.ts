@@ -23,7 +23,10 @@ export async function loadMoonshine(
   decoderModel: Uint8Array,
 ): Promise<StartDecoding> {
   const encoder = await InferenceSession.create(encoderModel);
-  const decoder = await InferenceSession.create(decoderModel);
+  const decoder = await InferenceSession.create(decoderModel, {
+    // Dequantizes the output projection once, instead of for each token.
+    extra: { session: { disable_quant_qdq: '1' } },
+  });
   const cacheNames = decoder.inputNames.filter((name) => name.startsWith(CACHE_INPUT_PREFIX));
   const emptyCache = Object.fromEntries(
     cacheNames.map((name) => [name, new Tensor(new Float32Array(), [0, 8, 1, 36])]),

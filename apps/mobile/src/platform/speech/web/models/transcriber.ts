@@ -33,17 +33,20 @@ export async function loadTranscriber(
   const carrierPhrases = createCarrierPhrases(files);
 
   const transcribe: Transcriber = async (request, shouldContinue) => {
-    const { samples, expectsDecision, expectedPhrases, isClearSpeech } = request;
+    const { samples, expectsDecision, expectedPhrases, isClearSpeech, confirmedText } = request;
     if (samples.length < MIN_SAMPLE_COUNT || !(await shouldContinue())) return '';
-    const isolated = await startDecoding(samples, []);
+    const confirmedTokens = tokenizer.encode(confirmedText, false);
+    const isolated = await startDecoding(samples, confirmedTokens);
     const { tokens, logProbability } = await searchBestHypothesis(
       // The model sometimes ends at once on clear speech.
-      isClearSpeech ? excludeNextTokens(isolated, [END_TOKEN]) : isolated,
-      Math.ceil((MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) + 4,
+      isClearSpeech && !confirmedText ? excludeNextTokens(isolated, [END_TOKEN]) : isolated,
+      Math.ceil((MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) +
+        4 -
+        confirmedTokens.length,
       shouldContinue,
     );
     const textTokens = tokens.filter((token) => token < TEXT_TOKEN_COUNT);
-    const transcript = tokenizer.decode(textTokens, false).trim();
+    const transcript = tokenizer.decode([...confirmedTokens, ...textTokens], false).trim();
 
     if (expectsDecision && !NEGATION.test(transcript)) {
       const afterCarriers: DecoderState[] = [];
