@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parsePageAddress } from './parse-page-address.ts';
 
@@ -24,4 +25,17 @@ test.each([
   ['two words', 'Enter a web address'],
 ])('refuses %j', (input, expectedText) => {
   expect(parsePageAddress(input)).toEqual({ error: expect.stringContaining(expectedText) });
+});
+
+test('turns arbitrary text into an http or https URL, or an error', () => {
+  const prefix = fc.constantFrom('', ':', '80', 'http:', 'https://', 'data:', ' file://');
+  fc.assert(
+    fc.property(prefix, fc.string({ unit: 'binary' }), (...parts) => {
+      expect(parsePageAddress(parts.join(''))).toBeOneOf([
+        { url: expect.stringMatching(/^https?:\/\//i) },
+        { error: expect.any(String) },
+      ]);
+    }),
+    { seed: 1 },
+  );
 });
