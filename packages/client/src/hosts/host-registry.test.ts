@@ -120,13 +120,13 @@ test("keeps another window's pairing, messages and drafts in the storage that th
   const storage = createMemoryStorage(oldWindow.storedItems);
   const newWindow = await companion.pairClient({ storage, secretStorage: storage });
   newWindow.host.outbox.send({ sessionId: 's1', text: 'first message' });
-  newWindow.host.drafts.setDraft('s1', 'first draft');
+  newWindow.host.drafts.setDraft((await companion.createSession()).id, 'first draft');
   await newWindow.client.close();
 
   await companion.request('device.revoke', { deviceId: oldWindow.host.record.getState().deviceId });
   await waitForStatus(oldWindow.host, 'revoked');
   oldWindow.host.outbox.send({ sessionId: 's2', text: 'second message' });
-  oldWindow.host.drafts.setDraft('s2', 'second draft');
+  oldWindow.host.drafts.setDraft((await companion.createSession()).id, 'second draft');
   await oldWindow.relaunch();
 
   await waitForStatus(oldWindow.host, 'connected');

@@ -95,6 +95,18 @@ test('reports a message for a deleted session, which blocks neither the next one
   expect(getEntries()).toMatchObject([{ text: 'last' }]);
 });
 
+test('releases the draft and image of a session that was deleted while the app was closed', async () => {
+  const { session, device } = await setUpOutbox();
+  device.host.drafts.setDraft(session.id, 'kept');
+  device.host.drafts.setDraft('deleted', 'released');
+  device.host.attachments.setImage('deleted', createImage(100));
+
+  await device.relaunch();
+  await waitForStatus(device.host, 'connected');
+  expect([...device.host.drafts.texts.getState().values()]).toEqual(['kept']);
+  expect(device.host.attachments.images.getState().size).toBe(0);
+});
+
 test('H4: delivers a queued image of the maximum size with one message, and refuses larger input', async () => {
   const { companion, device, send, getEntries, getImageKeys } = await setUpOutbox();
   await device.goOffline();

@@ -45,5 +45,10 @@ export async function loadSessionValues<Value>(
   channel.onEvent((event) => {
     if (event.type === 'session.removed') setValue(event.sessionId, null);
   });
+  channel.onSnapshot(({ sessions }) => {
+    for (const sessionId of values.getState().keys()) {
+      if (!sessions.some(({ id }) => id === sessionId)) setValue(sessionId, null);
+    }
+  });
   return { values, setValue };
 }

@@ -137,7 +137,8 @@ test('grants the desktop role once per token, until the companion exits', async 
   expect((await pairNewClient({ token })).failure).toEqual({ reason: 'expired' });
 
   await companion.restart();
-  host.drafts.setDraft('s1', 'draft');
+  const session = await companion.createSession();
+  host.drafts.setDraft(session.id, 'draft');
   host.outbox.send({ sessionId: 's1', text: 'unsent' });
   host.reconnect();
   await waitForStatus(host, 'revoked');
@@ -148,7 +149,7 @@ test('grants the desktop role once per token, until the companion exits', async 
   );
   await waitForStatus(newHost, 'connected');
   expect([...client.hosts.getState().values()]).toEqual([newHost]);
-  expect(newHost.drafts.texts.getState().get('s1')).toBe('draft');
+  expect(newHost.drafts.texts.getState().get(session.id)).toBe('draft');
   expect(newHost.outbox.entries.getState()).toMatchObject([
     { text: 'unsent', failure: { code: 'interrupted' } },
   ]);
