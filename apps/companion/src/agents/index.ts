@@ -64,6 +64,9 @@ export function registerAgents(
     return { ...agent, isCustom: !fixedProfiles.includes(profile) };
   }
 
+  eventLog.registerSnapshot('customAgents', () =>
+    repository.listProfiles().map(({ id, name }) => ({ id, name })),
+  );
   commands.registerRequest('agent.list', async () => ({
     agents: await Promise.all(listProfiles().map(describeAgent)),
   }));

@@ -1,31 +1,34 @@
 import type { Snapshot } from '@voice-coding/protocol';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
-import { indexBy } from '../stores/collection-store.ts';
+import { indexBy, type CollectionStore } from '../stores/collection-store.ts';
 import type { HostStores } from '../stores/host-stores.ts';
 
-type CacheDocument = Pick<Snapshot, 'projects' | 'sessions'>;
+/** Projects and sessions are displayed offline. Devices and agents show what is new at the next start. */
+const CACHED_NAMES = ['projects', 'sessions', 'devices', 'customAgents'] as const;
 
-/** Fills the stores with the last known projects and sessions, and stores each change to them. */
+type CacheDocument = Partial<Pick<Snapshot, (typeof CACHED_NAMES)[number]>>;
+
+/** Fills the cached stores with their last known items, and stores each change to them. */
 export async function attachOfflineCache(
   documents: DocumentStorage,
   hostId: string,
-  { projects, sessions }: HostStores,
+  stores: HostStores,
 ): Promise<void> {
   const key = getHostKey(hostId, 'cache');
   const cached = await documents.read<CacheDocument>(key);
-  if (cached) {
-    projects.setState(indexBy(cached.projects, 'id'), true);
-    sessions.setState(indexBy(cached.sessions, 'id'), true);
-  }
 
   function saveCache(): void {
-    documents.write(key, {
-      projects: [...projects.getState().values()],
-      sessions: [...sessions.getState().values()],
-    } satisfies CacheDocument);
+    const entries = CACHED_NAMES.map(
+      (name) => [name, [...stores[name].getState().values()]] as const,
+    );
+    documents.write(key, Object.fromEntries(entries));
   }
 
-  projects.subscribe(saveCache);
-  sessions.subscribe(saveCache);
+  for (const name of CACHED_NAMES) {
+    const store: CollectionStore<{ id: string }> = stores[name];
+    const items: { id: string }[] = cached?.[name] ?? [];
+    store.setState(indexBy(items, 'id'), true);
+    store.subscribe(saveCache);
+  }
 }

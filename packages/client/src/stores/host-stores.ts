@@ -15,6 +15,7 @@ import { approvalCollection } from './approvals.ts';
 import { browserViewCollection } from './browser.ts';
 import { createCollectionStore, type CollectionStore } from './collection-store.ts';
 import { controlsCollection } from './controls.ts';
+import { customAgentCollection, type CustomAgent } from './custom-agents.ts';
 import { createMessageStore, type MessageStore } from './messages/message-store.ts';
 import { deviceCollection } from './devices.ts';
 import { projectCollection } from './projects.ts';
@@ -39,6 +40,7 @@ export interface HostStores {
   controls: CollectionStore<SessionControls>;
   tasks: CollectionStore<Task>;
   devices: CollectionStore<Device>;
+  customAgents: CollectionStore<CustomAgent>;
   terminals: CollectionStore<Terminal>;
   /** By `sessionId`. */
   browserViews: CollectionStore<BrowserView>;
@@ -55,6 +57,7 @@ export function createHostStores(channel: HostChannel): HostStores {
     controls: createCollectionStore(channel, controlsCollection),
     tasks: createCollectionStore(channel, taskCollection),
     devices: createCollectionStore(channel, deviceCollection),
+    customAgents: createCollectionStore(channel, customAgentCollection),
     terminals: createCollectionStore(channel, terminalCollection),
     browserViews: createCollectionStore(channel, browserViewCollection),
   };

@@ -31,3 +31,5 @@ export const events = {
   'agent.added': z.object({ agent }),
   'agent.removed': z.object({ agentId: id }),
 };
+
+export const snapshot = { customAgents: z.array(agent.pick({ id: true, name: true })) };
