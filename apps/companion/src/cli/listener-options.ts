@@ -26,8 +26,11 @@ export function addListenerOptions(
     .option('--no-window', 'do not open the desktop window');
 }
 
-function describeListenError(error: unknown, options: ListenerOptions): string | undefined {
+function describeStartError(error: unknown, options: ListenerOptions): string | undefined {
   const { code, syscall, port } = error as NodeJS.ErrnoException & { port?: number };
+  if (code === 'SQLITE_IOERR_SHMSIZE') {
+    return 'The database cannot be opened. Check that its disk has free space.';
+  }
   if (syscall === 'getaddrinfo' || code === 'EADDRNOTAVAIL') {
     return `--host ${options.host ?? ''} is not an address of this computer.`;
   }
@@ -54,7 +57,7 @@ export async function tryStartServer(
     });
   } catch (error) {
     if (error instanceof AlreadyRunningError) return null;
-    const message = describeListenError(error, options);
+    const message = describeStartError(error, options);
     throw message ? new Error(message, { cause: error }) : error;
   }
 }

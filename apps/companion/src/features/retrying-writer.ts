@@ -8,7 +8,9 @@ const RETRY_DELAY_MS = 5000;
  * Returns a function that runs a transaction and repeats it until it commits. It is for facts
  * that have no command to refuse when the disk is full, such as the end of a turn.
  */
-export function createRetryingWriter(context: FeatureContext): (operation: () => void) => void {
+export function createRetryingWriter(
+  context: FeatureContext,
+): (operation: () => void, onFirstFailure?: () => void) => void {
   const { storage, clock, logger } = context;
   const timers = new Set<Dispose>();
   let isClosed = false;
@@ -19,7 +21,7 @@ export function createRetryingWriter(context: FeatureContext): (operation: () =>
     for (const cancelTimer of timers) cancelTimer();
   });
 
-  return function writeWithRetry(operation) {
+  return function writeWithRetry(operation, onFirstFailure?) {
     if (isClosed) return;
     try {
       storage.runTransaction(operation);
@@ -30,6 +32,7 @@ export function createRetryingWriter(context: FeatureContext): (operation: () =>
         writeWithRetry(operation);
       }, RETRY_DELAY_MS);
       timers.add(cancelTimer);
+      onFirstFailure?.();
     }
   };
 }

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempDisposableSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -27,6 +28,21 @@ test('a failed write does not throw', () => {
   const logger = createFileLogger(join(directory.path, 'logs', 'test.log'), systemClock);
   rmSync(join(directory.path, 'logs'), { recursive: true });
   expect(() => logger.error('event')).not.toThrow();
+});
+
+test.skipIf(process.platform === 'win32')('a partial write leaves no incomplete record', () => {
+  using directory = mkdtempDisposableSync(join(tmpdir(), 'logs-'));
+  const logPath = join(directory.path, 'test.log');
+  const source = `
+    const logger = require('./file-logger.ts').createFileLogger(process.argv[1], Date);
+    for (const message of ['before', 'x'.repeat(2000), 'after']) logger.info(message);`;
+  const script = 'ulimit -f 1 && exec "$0" --eval "$@"';
+  execFileSync('sh', ['-c', script, process.execPath, source, logPath], {
+    cwd: import.meta.dirname,
+  });
+
+  const lines = readFileSync(logPath, 'utf8').trim().split('\n');
+  expect(lines.map((line) => JSON.parse(line).message)).toEqual(['before', 'after']);
 });
 
 test('the log of a pairing and a failed turn holds no PIN, token or message text', async () => {

@@ -1,4 +1,4 @@
-import { appendFileSync, mkdirSync, renameSync, statSync } from 'node:fs';
+import { appendFileSync, mkdirSync, renameSync, statSync, truncateSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { Clock } from '@voice-coding/protocol';
 import type { LogFields, Logger } from './logger.ts';
@@ -17,14 +17,24 @@ export function createFileLogger(
 ): Logger {
   mkdirSync(dirname(logPath), { recursive: true, mode: 0o700 });
 
+  function appendLine(line: string): void {
+    let fileBytes = statSync(logPath, { throwIfNoEntry: false })?.size ?? 0;
+    if (fileBytes >= maxFileBytes) {
+      renameSync(logPath, `${logPath}.1`);
+      fileBytes = 0;
+    }
+    try {
+      appendFileSync(logPath, line, { mode: 0o600 });
+    } catch {
+      // A partial line would make the next record unparsable.
+      truncateSync(logPath, fileBytes);
+    }
+  }
+
   function writeRecord(level: keyof Logger, message: string, fields?: LogFields): void {
     const time = new Date(clock.now()).toISOString();
     try {
-      const fileBytes = statSync(logPath, { throwIfNoEntry: false })?.size ?? 0;
-      if (fileBytes >= maxFileBytes) renameSync(logPath, `${logPath}.1`);
-      appendFileSync(logPath, `${JSON.stringify({ time, level, message, ...fields })}\n`, {
-        mode: 0o600,
-      });
+      appendLine(`${JSON.stringify({ time, level, message, ...fields })}\n`);
     } catch {
       // A full disk must not fail the operation that is being logged.
     }

@@ -63,8 +63,8 @@ export function createAgentActivity(clock: Clock): AgentActivity {
     onInactive(timeoutMs, isBusy, listener) {
       let cancelTimer = clock.setTimeout(checkActivity, timeoutMs);
       function checkActivity(): void {
-        if (openRequests.size > 0 || isBusy()) recordActivity();
-        const remainingMs = lastActivityAt + timeoutMs - clock.now();
+        const inactiveMs = openRequests.size > 0 || isBusy() ? 0 : clock.now() - lastActivityAt;
+        const remainingMs = timeoutMs - inactiveMs;
         if (remainingMs > 0) cancelTimer = clock.setTimeout(checkActivity, remainingMs);
         else listener();
       }

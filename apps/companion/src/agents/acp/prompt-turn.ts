@@ -9,6 +9,8 @@ import type { UpdateDecoder } from './update-decoder.ts';
 
 /** A turn with no output, no running tool and no open request for this long is hung. */
 const SILENCE_TIMEOUT_MS = 10 * 60_000;
+/** A running tool, such as a build, may be silent for longer. */
+const TOOL_SILENCE_TIMEOUT_MS = 60 * 60_000;
 const CANCEL_TIMEOUT_MS = 10_000;
 
 const tokenCount = z.int().nonnegative();
@@ -61,6 +63,7 @@ export async function runPromptTurn(
   cleanup.defer(
     activity.onInactive(SILENCE_TIMEOUT_MS, decoder.hasRunningToolCall, closeUnresponsive),
   );
+  cleanup.defer(activity.onInactive(TOOL_SILENCE_TIMEOUT_MS, () => false, closeUnresponsive));
   cleanup.defer(activity.withdrawRequests);
   cleanup.defer(decoder.releaseToolCalls);
 

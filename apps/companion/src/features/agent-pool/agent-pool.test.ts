@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import { systemClock } from '@voice-coding/protocol';
 import SqliteDatabase from 'better-sqlite3';
 import { expect, test, vi } from 'vitest';
@@ -28,7 +29,8 @@ async function openSessionWithClock() {
     // The heartbeat timeout is among them.
     return session.reconnect();
   }
-  return { agent: companion.agent, session, skipTime };
+  const { readSnapshot } = companion.getCompanion().eventLog;
+  return { agent: companion.agent, session, skipTime, readSnapshot };
 }
 
 async function startHungTurn() {
@@ -112,6 +114,20 @@ test('shuts down an agent that is silent for 10 minutes', async () => {
 
   expect((await session.waitForStatus('error')).statusText).toContain('stopped responding');
   expect(await session.runTurn('hello')).toBe('You said: hello');
+});
+
+test('shuts down an agent whose running tool is silent for an hour', async () => {
+  const { agent, session, skipTime } = await openSessionWithClock();
+  agent.setScript('build', [{ type: 'command', command: 'touch started && sleep 600' }]);
+  await session.sendMessage('build');
+  await session.decideApproval(true);
+  await expect.poll(() => readdir(session.getSession().workDir)).toContain('started');
+
+  await skipTime(58 * MINUTE_MS);
+  expect(session.getSession().status).toBe('running');
+  await skipTime(2 * MINUTE_MS);
+
+  expect((await session.waitForStatus('error')).statusText).toContain('stopped responding');
 });
 
 test('shuts down an agent that ignores a cancel', async () => {
@@ -205,4 +221,24 @@ test('a full disk refuses a message, stops a running turn and corrupts nothing',
   expect(await session.runTurn('after')).toBe('You said: after');
   expect(companion.agent.getPromptTexts()).toEqual(['before', 'write', 'after']);
   expect(database.pragma('integrity_check', { simple: true })).toBe('ok');
+});
+
+test('reports a stopped turn while no write succeeds, and records it later', async () => {
+  const pragma = vi.spyOn(SqliteDatabase.prototype, 'pragma');
+  const { agent, session, skipTime, readSnapshot } = await openSessionWithClock();
+  const [database] = pragma.mock.contexts;
+  pragma.mockRestore();
+  agent.setScript('write', [{ type: 'wait' }, { type: 'reply', text: 'Done.' }]);
+  await session.sendMessage('write');
+  await expect.poll(agent.getPromptTexts).toEqual(['write']);
+  database.pragma('query_only = ON');
+  agent.releaseGate();
+
+  expect((await session.waitForStatus('error')).statusText).toContain('Free some space');
+  expect(readSnapshot().sessions).toMatchObject([{ status: 'error' }]);
+
+  database.pragma('query_only = OFF');
+  await skipTime(5000);
+  expect((await session.listMessages())[0].detail.isInterrupted).toBe(true);
+  expect(await session.runTurn('after')).toBe('You said: after');
 });

@@ -17,6 +17,9 @@ const RESTART_OUTCOME: TurnOutcome = {
     'This turn was interrupted because the desktop app stopped. Retry, or send a new message.',
 };
 
+const UNSAVED_OUTCOME_TEXT =
+  'The agent has stopped, and your desktop cannot save anything. Free some space on its disk.';
+
 export interface SchedulerDependencies {
   sessions: SessionService;
   agentPool: AgentPool;
@@ -97,12 +100,19 @@ export function createPromptScheduler(
         .catch((error: unknown) => logger.error('syncToDisk failed', describeError(error)));
       void turn.outcome.then((outcome) => {
         turns.delete(sessionId);
-        writeWithRetry(() => endTurn(sessionId, outcome));
+        endTurn(sessionId, outcome);
       });
     });
   }
 
   function endTurn(sessionId: string, outcome: TurnOutcome): void {
+    writeWithRetry(
+      () => saveTurnEnd(sessionId, outcome),
+      () => sessions.reportUnsavedFailure(sessionId, UNSAVED_OUTCOME_TEXT),
+    );
+  }
+
+  function saveTurnEnd(sessionId: string, outcome: TurnOutcome): void {
     if (!sessions.findSession(sessionId)) return;
     for (const prompt of repository.listPrompts(sessionId, 'delivered')) {
       if (outcome.type === 'failed' && prompt.author === 'user')
@@ -128,7 +138,7 @@ export function createPromptScheduler(
   }
 
   for (const sessionId of repository.listSessionIds('delivered')) {
-    writeWithRetry(() => endTurn(sessionId, RESTART_OUTCOME));
+    endTurn(sessionId, RESTART_OUTCOME);
   }
 
   return {

@@ -17,7 +17,7 @@ type ConversationImporter = (sessionId: string, conversationId: string) => Promi
 
 export interface SessionService extends Pick<
   SessionStore,
-  'getSession' | 'findSession' | 'listSessions' | 'recordActivity'
+  'getSession' | 'findSession' | 'listSessions' | 'recordActivity' | 'reportUnsavedFailure'
 > {
   updateGitStats: (sessionId: string, stats: Omit<SessionStats, keyof TokenCounts>) => void;
   addTokens: (sessionId: string, tokens: TokenCounts) => void;
@@ -114,6 +114,7 @@ export function registerSessions(
     findSession,
     listSessions,
     recordActivity,
+    reportUnsavedFailure: store.reportUnsavedFailure,
     onOpened: opened.subscribe,
     setConversationImporter: (importer) => void (importConversation = importer),
     updateGitStats: (sessionId, stats) => updateStats(sessionId, () => stats),

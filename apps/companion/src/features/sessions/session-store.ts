@@ -2,7 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { CommandError, type Session, type SessionStats } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import { createSessionRepository, type SessionIdentity } from './session-repository.ts';
-import { applyActivity, toStatusFields, type SessionActivity } from './session-state.ts';
+import {
+  applyActivity,
+  toStatusFields,
+  type SessionActivity,
+  type StatusFields,
+} from './session-state.ts';
 
 /** Stores each change of a session and publishes it. `get…` functions throw `not_found`. */
 export interface SessionStore {
@@ -14,6 +19,8 @@ export interface SessionStore {
   removeSession: (sessionId: string) => void;
   /** Has no effect on a removed session. */
   recordActivity: (sessionId: string, activity: SessionActivity) => void;
+  /** Shows the status `error` without a write, until the session's next activity is stored. */
+  reportUnsavedFailure: (sessionId: string, statusText: string) => void;
   /** Has no effect on a removed session. */
   updateStats: (
     sessionId: string,
@@ -31,6 +38,7 @@ function throwNotFound(sessionId: string): never {
 
 export function createSessionStore({ storage, eventLog, clock }: FeatureContext): SessionStore {
   const repository = createSessionRepository(storage);
+  const unsavedStatuses = new Map<string, StatusFields>();
 
   function findSession(sessionId: string): Session | undefined {
     const identity = repository.findIdentity(sessionId);
@@ -38,7 +46,8 @@ export function createSessionStore({ storage, eventLog, clock }: FeatureContext)
     const stats = repository.findStats(sessionId);
     if (!identity || !state || !stats) return undefined;
     const { worktreePath, ...fields } = identity;
-    return { ...fields, hasWorktree: worktreePath !== null, ...toStatusFields(state), ...stats };
+    const statusFields = unsavedStatuses.get(sessionId) ?? toStatusFields(state);
+    return { ...fields, hasWorktree: worktreePath !== null, ...statusFields, ...stats };
   }
 
   const getSession = (sessionId: string): Session =>
@@ -65,7 +74,16 @@ export function createSessionStore({ storage, eventLog, clock }: FeatureContext)
       const state = applyActivity(previousState, activity, clock.now());
       if (isDeepStrictEqual(state, previousState)) return;
       repository.saveState(sessionId, state);
+      storage.runAfterCommit(() => unsavedStatuses.delete(sessionId));
       eventLog.publish({ type: 'session.status', sessionId, ...toStatusFields(state) });
+    },
+    reportUnsavedFailure(sessionId, statusText) {
+      const state = repository.findState(sessionId);
+      if (!state) return;
+      const failedState = applyActivity(state, { type: 'failed', statusText }, clock.now());
+      const statusFields = toStatusFields({ ...failedState, pendingApprovalCount: 0 });
+      unsavedStatuses.set(sessionId, statusFields);
+      eventLog.publish({ type: 'session.status', sessionId, ...statusFields });
     },
     updateStats(sessionId, getChanges) {
       const previousStats = repository.findStats(sessionId);
