@@ -1,5 +1,6 @@
 import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
 import { test as baseTest, expect } from './fixtures/index.ts';
+import { getVoiceIndicator } from './fixtures/voice-indicator.ts';
 
 /** The page loads from the web listener, and its socket passes through `tcpProxy` to the device listener. */
 const test = baseTest.extend({
@@ -120,4 +121,109 @@ test('C3b: Retry after a lost ack delivers the message once', async ({
   await expect(chat.getBubbles('Agent')).toHaveText(['You said: run the tests']);
   await expect(chat.getBubbles('You')).toHaveText(['run the tests']);
   expect(companion.agent.getPromptTexts()).toEqual(['run the tests']);
+});
+
+function setVisibility(page, value) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+}
+
+/** No timer fires afterwards, so neither a heartbeat nor a backoff delay can replace a socket. */
+async function pauseClock(page) {
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+}
+
+for (const { title, dispatchEvents } of [
+  {
+    title: 'a wake',
+    async dispatchEvents(page) {
+      await setVisibility(page, 'hidden');
+      await setVisibility(page, 'visible');
+    },
+  },
+  {
+    title: 'a network change',
+    dispatchEvents: (page) => page.evaluate(() => window.dispatchEvent(new Event('online'))),
+  },
+]) {
+  test(`C4: ${title} replaces a half-open socket at once`, async ({
+    page,
+    chat,
+    companion,
+    tcpProxy,
+  }) => {
+    await pauseClock(page);
+    tcpProxy.blackhole();
+    tcpProxy.restore();
+    await chat.sendMessage('run the tests');
+    await expect(chat.getBubbles('You')).toContainText('Sending');
+    expect(companion.agent.getPromptTexts()).toEqual([]);
+
+    await dispatchEvents(page);
+
+    await expect.poll(companion.agent.getPromptTexts).toEqual(['run the tests']);
+    await expect.poll(tcpProxy.getUpstreamCount).toBe(1);
+  });
+}
+
+test('voice listens only in the foreground, and again after a wake', async ({
+  page,
+  speech,
+  companion,
+}) => {
+  await expect.poll(speech.getCaptureHints).not.toBeNull();
+  await setVisibility(page, 'hidden');
+  await expect.poll(speech.getCaptureHints).toBeNull();
+  await expect(getVoiceIndicator(page)).toContainText('Idle');
+
+  await setVisibility(page, 'visible');
+  await speech.say('run the tests');
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['run the tests']);
+  await expect.poll(speech.getSpokenTexts).toContain('You said: run the tests');
+});
+
+test('a failed write on the device is shown, and repeated until it succeeds', async ({
+  page,
+  chat,
+  tcpProxy,
+  banner,
+}) => {
+  const storageBanner = page.getByRole('alert').getByText('This device can’t save');
+  tcpProxy.cut();
+  await expect(banner).toBeVisible();
+  const originalPut = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('the quota is exceeded', 'QuotaExceededError');
+    };
+  });
+  await chat.sendMessage('queued');
+  await chat.input.fill('draft');
+  await expect(storageBanner).toBeVisible();
+
+  await originalPut.evaluate((put) => void (IDBObjectStore.prototype.put = put));
+  await expect(storageBanner).toBeHidden();
+  await page.reload();
+  await expect(chat.getBubbles('You')).toContainText(['queued']);
+  await expect(chat.input).toHaveValue('draft');
+});
+
+test('announces a pairing and an agent that were added while the app was closed', async ({
+  page,
+  companion,
+}) => {
+  const url = page.url();
+  await companion.pairClient({ deviceName: 'Tablet' });
+  await expect(page.getByText('“Tablet” was paired')).toBeVisible();
+  await page.goto('about:blank');
+  await companion.pairClient({ deviceName: 'Laptop' });
+  await companion.request('agent.add', { name: 'Local', command: 'local-agent', args: [] });
+
+  await page.goto(url);
+  await expect(page.getByText(/“Laptop” was paired.+“Local” was added/)).toBeVisible();
 });

@@ -9,10 +9,13 @@ import { openSession } from './navigation/navigation.ts';
 import { createQueryClient } from './services/commands.ts';
 import { observeHosts } from './services/observe-hosts.ts';
 import { persistStore } from './services/persist-store.ts';
+import { createRetryingStorage } from './services/retrying-storage.ts';
 import type { PlatformServices, Services } from './services/services.ts';
 
 /** Reads the stored state and starts what runs for the lifetime of the app. */
-export async function startServices(platform: PlatformServices): Promise<Services> {
+export async function startServices(entryServices: PlatformServices): Promise<Services> {
+  const storage = createRetryingStorage(entryServices.storage, entryServices.clock);
+  const platform = { ...entryServices, storage };
   const [client] = await Promise.all([
     createClient(platform),
     persistStore(persistedSettings, platform),

@@ -4,6 +4,7 @@ import type { SpeechEngines } from '@voice-coding/voice';
 import { createContext, use } from 'react';
 import type { VoiceService } from '../features/voice/voice-service.ts';
 import type { Lifecycle } from '../platform/lifecycle.ts';
+import type { RetryingStorage } from './retrying-storage.ts';
 
 /** What an entry passes to `createRootComponent`. */
 export interface PlatformServices extends ClientOptions {
@@ -12,6 +13,7 @@ export interface PlatformServices extends ClientOptions {
 }
 
 export interface Services extends PlatformServices {
+  storage: RetryingStorage;
   client: Client;
   queryClient: QueryClient;
   voice: VoiceService;

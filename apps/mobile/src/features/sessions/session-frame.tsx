@@ -7,6 +7,7 @@ import { setVoiceViewOpen, useIsVoiceViewOpen } from '../../navigation/navigatio
 import { useSession, useSessionScope } from '../../services/index.ts';
 import { DismissedRequestBanner } from '../approvals/dismissed-request-banner.tsx';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
+import { StorageBanner } from '../connection/storage-banner.tsx';
 import { useSessionLayout } from '../panels/layout-store.ts';
 import { getColumnCount } from '../panels/panel-grid.ts';
 import { Panels } from '../panels/panels.tsx';
@@ -64,6 +65,7 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
               onOpenDrawer={isDocked ? undefined : () => setIsDrawerOpen(true)}
             />
             <ConnectionBanner host={host} style={styles.banner} />
+            <StorageBanner style={styles.banner} />
             <DismissedRequestBanner style={styles.banner} />
             <Panels
               key={sessionId}

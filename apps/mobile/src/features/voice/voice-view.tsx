@@ -23,6 +23,7 @@ import {
 } from '../../navigation/navigation.ts';
 import { useServices, useSessionScope } from '../../services/index.ts';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
+import { StorageBanner } from '../connection/storage-banner.tsx';
 import { TouchLock } from './touch-lock.tsx';
 import { VoiceBanners } from './voice-banners.tsx';
 import { VoiceDisplay } from './voice-display.tsx';
@@ -70,6 +71,7 @@ export function VoiceView(): ReactNode {
         <VoiceDisplay />
         <View style={styles.footer}>
           <ConnectionBanner host={host} />
+          <StorageBanner />
           <VoiceBanners />
           <Touchable label="Stop the agent" onPress={voice.stopAgent} style={styles.stopButton}>
             <Icon icon={Square} color="danger" size={26} />
