@@ -27,6 +27,7 @@ test('adds, announces, runs and removes a custom agent', async () => {
     'opencode',
     'my-agent',
   ]);
+  expect((await host.channel.request('agent.list', {})).defaultAgentId).toBe('demo');
   expect(eventTypes).toContain('agent.added');
   const session = await openSession(companion, { agentId: agent.id });
   expect(await session.runTurn('hello')).toBe('You said: hello');

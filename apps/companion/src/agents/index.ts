@@ -64,11 +64,22 @@ export function registerAgents(
     return { ...agent, isCustom: !fixedProfiles.includes(profile) };
   }
 
+  async function selectDefaultAgentId(preferredId?: string): Promise<string> {
+    if (preferredId && findProfile(preferredId)) return preferredId;
+    const profiles = listProfiles();
+    // A bundled adapter is always installed, so only its CLI shows that the user has the agent.
+    for (const { id, cliCommand, command } of profiles) {
+      if (await findCommand(cliCommand ?? command)) return id;
+    }
+    return profiles[0]?.id ?? '';
+  }
+
   eventLog.registerSnapshot('customAgents', () =>
     repository.listProfiles().map(({ id, name }) => ({ id, name })),
   );
   commands.registerRequest('agent.list', async () => ({
     agents: await Promise.all(listProfiles().map(describeAgent)),
+    defaultAgentId: await selectDefaultAgentId(),
   }));
 
   commands.registerEffect('agent.add', async (input) => {
@@ -99,15 +110,7 @@ export function registerAgents(
       const selectedName = names.find((name) => existsSync(join(workDir, name))) ?? usualName;
       return names.includes(selectedName) ? [...new Set([selectedName, ...names])] : names;
     },
-    async selectDefaultAgentId(preferredId) {
-      if (preferredId && findProfile(preferredId)) return preferredId;
-      const profiles = listProfiles();
-      // A bundled adapter is always installed, so only its CLI shows that the user has the agent.
-      for (const { id, cliCommand, command } of profiles) {
-        if (await findCommand(cliCommand ?? command)) return id;
-      }
-      return profiles[0]?.id ?? '';
-    },
+    selectDefaultAgentId,
     async getCliCommand(agentId) {
       const { name, cliCommand } = getProfile(agentId);
       const command = await findCommand(cliCommand);

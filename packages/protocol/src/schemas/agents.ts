@@ -18,7 +18,7 @@ export type Agent = z.infer<typeof agent>;
 
 export const commands = {
   /** Not part of the snapshot, because detection waits for the user's login shell. */
-  'agent.list': defineCommand({}, { agents: z.array(agent) }),
+  'agent.list': defineCommand({}, { agents: z.array(agent), defaultAgentId: id }),
   'agent.add': defineCommand(
     { name: label, command: z.string().min(1), args: z.array(z.string()) },
     { agent },

@@ -48,8 +48,8 @@ export function NewSessionSheet({
     (session) => session.projectId === projectId,
   ).at(-1);
   const agents = agentList.data?.agents.filter(({ isInstalled }) => isInstalled) ?? [];
-  const defaultAgent = agents.find(({ id }) => id === latestSession?.agentId) ?? agents[0];
-  const agentId = selectedAgentId ?? defaultAgent?.id;
+  const latestAgent = agents.find(({ id }) => id === latestSession?.agentId);
+  const agentId = selectedAgentId ?? latestAgent?.id ?? agentList.data?.defaultAgentId;
   const conversation = origin === 'conversation' ? selectedConversation : undefined;
   const label = typedLabel ?? conversation?.title.slice(0, MAX_LABEL_LENGTH) ?? '';
   const isConversationMissing = origin === 'conversation' && !conversation;
