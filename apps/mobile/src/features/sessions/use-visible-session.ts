@@ -8,9 +8,13 @@ import { useIsConnected, useServices } from '../../services/index.ts';
 
 /** While `isFocused`, publishes the session as the visible one, starts its agent and clears its bell. */
 export function useVisibleSession(host: Host, session: Session, isFocused: boolean): void {
-  const { lifecycle, logWarning } = useServices();
+  const { lifecycle, logWarning, voice } = useServices();
   const { id: sessionId, unread, updatedAt } = session;
   const isForeground = useStore(lifecycle.isForeground);
+  const isMicrophoneOn = useStore(
+    voice.status,
+    ({ availability }) => availability?.status === 'ready',
+  );
   const isActive = useIsConnected(host) && isFocused && isForeground;
 
   useEffect(() => {
@@ -35,9 +39,9 @@ export function useVisibleSession(host: Host, session: Session, isFocused: boole
   useEffect(() => {
     if (!isActive || !unread) return;
     // A window left open in an empty office must not clear the bell on the user's phone.
-    if (host.record.getState().role === 'desktop') {
+    if (host.record.getState().role === 'desktop' && !isMicrophoneOn) {
       return runWhenUserIsPresent(() => sendCommand('session.read'));
     }
     sendCommand('session.read');
-  }, [host, isActive, sessionId, unread, updatedAt]);
+  }, [host, isActive, isMicrophoneOn, sessionId, unread, updatedAt]);
 }
