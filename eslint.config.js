@@ -80,7 +80,7 @@ function allowOnly(...packageNames) {
 export default defineConfig(
   globalIgnores([
     '**/{dist,.expo,.cache,test-results}/',
-    'apps/mobile/{android,ios,public/speech}/',
+    'apps/mobile/{android,ios}/',
     'dev/scripted-agent/sample-repository/',
   ]),
   js.configs.recommended,
