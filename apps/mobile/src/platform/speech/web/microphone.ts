@@ -14,6 +14,11 @@ export interface MicrophoneListener {
 /** A context that may start without a gesture runs within this time. */
 const AUTOPLAY_TIMEOUT_MS = 1500;
 const MIN_DEVICE_LATENCY_MS = 10;
+/**
+ * Chromium's queue between the microphone and a context grows at each stall and never shrinks. Its
+ * capacity follows the output buffer's, and is 50 ms for a context without an output device.
+ */
+const CONTEXT_OPTIONS = { sampleRate: SAMPLE_RATE, sinkId: { type: 'none' } };
 
 const STATUS_BY_ERROR_NAME: Partial<Record<string, MicrophoneStatus>> = {
   NotAllowedError: 'permissionDenied',
@@ -57,7 +62,7 @@ async function captureAudio(
   }
   signal.throwIfAborted();
 
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  const context = new AudioContext(CONTEXT_OPTIONS);
   signal.addEventListener('abort', () => void context.close());
   // Safari lets a page that captures audio run a context, but speech synthesis still needs a tap.
   if (isIosSafari(navigator) && !navigator.userActivation.hasBeenActive) await context.suspend();
