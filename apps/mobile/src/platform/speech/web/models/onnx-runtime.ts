@@ -12,15 +12,3 @@ export function getOutput(outputs: InferenceSession.ReturnType, outputName: stri
   if (!tensor) throw new Error(`Model has no output named ${outputName}`);
   return tensor;
 }
-
-/** Runs calls of `run` one after another, as an inference session requires. */
-export function serializeCalls<Arguments extends unknown[], Result>(
-  run: (...values: Arguments) => Promise<Result>,
-): (...values: Arguments) => Promise<Result> {
-  let previousCall: Promise<unknown> = Promise.resolve();
-  return (...values) => {
-    const call = previousCall.then(() => run(...values));
-    previousCall = call.catch(() => undefined);
-    return call;
-  };
-}

@@ -1,7 +1,8 @@
+import { createTaskQueue } from '@voice-coding/protocol';
 import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import { concatenateSamples, FRAME_SAMPLE_COUNT, SAMPLE_RATE } from '../audio-format.ts';
 import type { SpeechModels } from '../speech-models.ts';
-import { getOutput, serializeCalls } from './onnx-runtime.ts';
+import { getOutput } from './onnx-runtime.ts';
 
 export type SpeechDetector = SpeechModels['detectSpeech'];
 
@@ -31,5 +32,6 @@ export async function loadSpeechDetector(model: Uint8Array): Promise<SpeechDetec
 
   // The first run is many times slower than the rest.
   await detectSpeech(new Float32Array(FRAME_SAMPLE_COUNT), true);
-  return serializeCalls(detectSpeech);
+  const { enqueueTask } = createTaskQueue();
+  return (samples, isFirstFrame) => enqueueTask(() => detectSpeech(samples, isFirstFrame));
 }

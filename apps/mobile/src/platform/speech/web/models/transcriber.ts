@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@voice-coding/protocol';
 import tokenizer from 'llama-tokenizer-js';
 import { SAMPLE_RATE } from '../audio-format.ts';
 import type { ModelFiles } from '../speech-assets.ts';
@@ -6,7 +7,6 @@ import { searchBestHypothesis } from './beam-search.ts';
 import { createCarrierPhrases } from './carrier-phrases.ts';
 import { spotDecision } from './decision-spotter.ts';
 import { END_TOKEN, excludeNextTokens, loadMoonshine, type DecoderState } from './moonshine.ts';
-import { serializeCalls } from './onnx-runtime.ts';
 import { spotExpectedPhrase } from './phrase-scoring.ts';
 
 /** `shouldContinue` is awaited before each inference step; false ends the transcript there. */
@@ -65,5 +65,7 @@ export async function loadTranscriber(
 
   // The first run is several times slower than the rest.
   await (await startDecoding(new Float32Array(SAMPLE_RATE), [])).appendToken(END_TOKEN);
-  return serializeCalls(transcribe);
+  // An inference session allows one run at a time.
+  const { enqueueTask } = createTaskQueue();
+  return (request, shouldContinue) => enqueueTask(() => transcribe(request, shouldContinue));
 }
