@@ -98,9 +98,10 @@ describe("the desktop's Chromium", () => {
       sessionId,
       viewport: { width: 300, height: 400 },
     });
+    await expect.poll(() => images.length).toBe(1);
     await runAction('navigate', { url: `${origin}/cart` });
     await runAction('snapshot');
-    await expect.poll(() => images.length).toBe(1);
+    expect(images).toHaveLength(1);
 
     await host.channel.request('browser.acknowledge', { sessionId });
     await expect.poll(() => images[1]).toMatchObject({ width: 300, height: 400 });

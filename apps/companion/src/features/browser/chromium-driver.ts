@@ -16,7 +16,7 @@ async function trackNavigation(
 ): Promise<void> {
   await devTools.send('Page.enable');
   const mainFrameId = (await devTools.send('Page.getFrameTree')).frameTree.frame.id;
-  let isLoading = true;
+  let startedLoadCount = 0;
 
   async function readHistory(): Promise<void> {
     const { entries, currentIndex } = await devTools.send('Page.getNavigationHistory');
@@ -26,19 +26,22 @@ async function trackNavigation(
       ...(entry && { url: entry.url, title: entry.title }),
       canGoBack: isWebEntry(currentIndex - 1),
       canGoForward: isWebEntry(currentIndex + 1),
-      isLoading,
     });
+  }
+
+  async function finishLoad(): Promise<void> {
+    const finishedLoadCount = startedLoadCount;
+    await readHistory();
+    if (finishedLoadCount === startedLoadCount) tracker.updatePage({ isLoading: false });
   }
 
   devTools.on('Page.frameStartedLoading', ({ frameId }) => {
     if (frameId !== mainFrameId) return;
-    isLoading = true;
-    tracker.updatePage({ isLoading, loadError: null });
+    startedLoadCount++;
+    tracker.updatePage({ isLoading: true, loadError: null });
   });
   devTools.on('Page.frameStoppedLoading', ({ frameId }) => {
-    if (frameId !== mainFrameId) return;
-    isLoading = false;
-    runInBackground(readHistory());
+    if (frameId === mainFrameId) runInBackground(finishLoad());
   });
   page.on('framenavigated', () => runInBackground(readHistory()));
   page.on('requestfailed', (request) => {
