@@ -1,11 +1,10 @@
-import { bytesToHex, createView } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { RandomSource } from './runtime.ts';
 
 /** Returns a version 4 UUID (RFC 9562). */
 export function createUuid(random: RandomSource): string {
   const bytes = random.getBytes(16);
-  const view = createView(bytes);
-  view.setUint8(6, (view.getUint8(6) & 0x0f) | 0x40);
-  view.setUint8(8, (view.getUint8(8) & 0x3f) | 0x80);
+  bytes[6] = ((bytes[6] ?? 0) & 0x0f) | 0x40;
+  bytes[8] = ((bytes[8] ?? 0) & 0x3f) | 0x80;
   return bytesToHex(bytes).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }

@@ -29,11 +29,11 @@ test('start-up loads no package that a feature could load on first use', () => {
     specifiers.filter((specifier) => !/^(\.|node:)|package\.json$/.test(specifier)),
   );
   expect([...packageNames].sort()).toEqual([
-    '@noble/ciphers/salsa.js',
     '@voice-coding/protocol',
     'better-sqlite3',
     'commander',
     'socket.io',
+    'sodium-native',
     'zod',
   ]);
   expect(specifiers).not.toContain('node:http');

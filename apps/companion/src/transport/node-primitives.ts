@@ -1,30 +1,43 @@
-import { createPrivateKey, createPublicKey, diffieHellman } from 'node:crypto';
-import { xsalsa20poly1305 } from '@noble/ciphers/salsa.js';
-import type { Primitives } from '@voice-coding/protocol';
+import { KEY_BYTES, type Primitives } from '@voice-coding/protocol';
+import sodium from 'sodium-native';
 
-/** The PKCS #8 structure that precedes a raw X25519 key (RFC 8410). */
-const PRIVATE_KEY_PREFIX = Buffer.from('302e020100300506032b656e04220420', 'hex');
+const TAG_BYTES = sodium.crypto_secretbox_MACBYTES;
 
 function toBuffer(bytes: Uint8Array): Buffer {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return Buffer.isBuffer(bytes) ? bytes : Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
-/** Several times faster than `portablePrimitives`. A client under Node can use it too. */
+/** About ten times as fast as `portablePrimitives`. A client under Node can use it too. */
 export const nodePrimitives: Primitives = {
   createKeyPair(secretKey) {
-    const key = Buffer.concat([PRIVATE_KEY_PREFIX, secretKey]);
-    const privateKey = createPrivateKey({ key, format: 'der', type: 'pkcs8' });
+    const publicKey = Buffer.alloc(KEY_BYTES);
+    sodium.crypto_scalarmult_base(publicKey, toBuffer(secretKey));
     return {
-      publicKey: Buffer.from(privateKey.export({ format: 'jwk' }).x ?? '', 'base64url'),
+      publicKey,
       getSharedSecret(remotePublicKey) {
-        const x = toBuffer(remotePublicKey).toString('base64url');
-        const publicKey = createPublicKey({ key: { kty: 'OKP', crv: 'X25519', x }, format: 'jwk' });
-        return diffieHellman({ privateKey, publicKey });
+        const sharedSecret = Buffer.alloc(KEY_BYTES);
+        sodium.crypto_scalarmult(sharedSecret, toBuffer(secretKey), toBuffer(remotePublicKey));
+        return sharedSecret;
       },
     };
   },
-  sealBox: (plaintext, nonce, key) => xsalsa20poly1305(key, nonce).encrypt(plaintext),
-  openBox: (box, nonce, key) => xsalsa20poly1305(key, nonce).decrypt(box),
+  sealBox(plaintext, nonce, key) {
+    const box = Buffer.allocUnsafe(plaintext.length + TAG_BYTES);
+    sodium.crypto_secretbox_easy(box, toBuffer(plaintext), toBuffer(nonce), toBuffer(key));
+    return box;
+  },
+  openBox(box, nonce, key) {
+    const plaintext = Buffer.allocUnsafe(box.length - TAG_BYTES);
+    const isAuthentic = sodium.crypto_secretbox_open_easy(
+      plaintext,
+      toBuffer(box),
+      toBuffer(nonce),
+      toBuffer(key),
+    );
+    return isAuthentic ? plaintext : null;
+  },
+  encodeUtf8: (text) => Buffer.from(text),
+  decodeUtf8: (bytes) => toBuffer(bytes).toString(),
   encodeBase64: (bytes) => toBuffer(bytes).toString('base64'),
   decodeBase64: (text) => Buffer.from(text, 'base64'),
 };

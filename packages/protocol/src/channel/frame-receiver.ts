@@ -36,7 +36,7 @@ export function createFrameReceiver(
     }
     chunks.push(data);
     const { isLast } = chunkSchema.parse(payload);
-    return isLast ? decodePayload(concatBytes(...chunks.splice(0))) : null;
+    return isLast ? decodePayload(cipher.primitives, concatBytes(...chunks.splice(0))) : null;
   }
 
   function extractPayloads(frame: OpenedFrame): Payload[] {

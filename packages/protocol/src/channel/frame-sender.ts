@@ -31,6 +31,7 @@ export function createFrameSender(
   transmitFrame: (frame: Frame) => void,
   scheduleFlush: (flush: () => void) => void,
 ): FrameSender {
+  const { primitives } = cipher;
   const queue = createPayloadQueue();
   const urgentPayloads: SerializedPayload[] = [];
   let unsentChunkBytes: Uint8Array = new Uint8Array();
@@ -51,7 +52,7 @@ export function createFrameSender(
     const isLast = unsentChunkBytes.length <= CHUNK_BYTES;
     // An empty view would keep the whole payload in memory.
     unsentChunkBytes = isLast ? new Uint8Array() : unsentChunkBytes.subarray(CHUNK_BYTES);
-    sendFrame(encodeChunkPlaintext(nextSeq, data, isLast), 'chunk');
+    sendFrame(encodeChunkPlaintext(primitives, nextSeq, data, isLast), 'chunk');
     lastChunkEndOffset = sentByteCount;
   }
 
@@ -63,7 +64,7 @@ export function createFrameSender(
       }
       const payload = queue.takeBatch();
       if (!payload) return;
-      const plaintext = encodePlaintext(nextSeq, payload);
+      const plaintext = encodePlaintext(primitives, nextSeq, payload);
       if (plaintext.length > CHUNK_BYTES) unsentChunkBytes = plaintext;
       else sendFrame(plaintext, payload.type, payload.sessionId);
     }
@@ -77,7 +78,7 @@ export function createFrameSender(
     }
     fillWindow();
     for (const payload of urgentPayloads.splice(0)) {
-      sendFrame(encodePlaintext(nextSeq, payload), payload.type, payload.sessionId);
+      sendFrame(encodePlaintext(primitives, nextSeq, payload), payload.type, payload.sessionId);
     }
   }
 

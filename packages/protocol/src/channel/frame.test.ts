@@ -19,7 +19,7 @@ describe.each([
   function sealText(text) {
     const payload = serializePayload({ type: header.type, sessionId: header.sessionId, text });
     const sender = { key, random, primitives: senderPrimitives };
-    return sealFrame(sender, header, encodePlaintext(header.seq, payload));
+    return sealFrame(sender, header, encodePlaintext(senderPrimitives, header.seq, payload));
   }
 
   test('opens any text unchanged, unpaired surrogates included', async () => {

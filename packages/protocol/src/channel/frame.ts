@@ -1,4 +1,4 @@
-import { bytesToUtf8, concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { concatBytes } from '@noble/ciphers/utils.js';
 import * as z from 'zod';
 import type { RandomSource } from '../runtime.ts';
 import { count, id } from '../schemas/fields.ts';
@@ -35,18 +35,27 @@ export interface OpenedFrame {
 }
 
 /** Inserts `seq` into the JSON object without serialising it again. */
-export function encodePlaintext(seq: number, { json }: SerializedPayload): Uint8Array {
-  return utf8ToBytes(`{"seq":${seq},${json.slice(1)}`);
+export function encodePlaintext(
+  { encodeUtf8 }: Primitives,
+  seq: number,
+  { json }: SerializedPayload,
+): Uint8Array {
+  return encodeUtf8(`{"seq":${seq},${json.slice(1)}`);
 }
 
 /** `data` follows a line feed, which `JSON.stringify` never writes, so it needs no escaping. */
-export function encodeChunkPlaintext(seq: number, data: Uint8Array, isLast: boolean): Uint8Array {
-  return concatBytes(utf8ToBytes(`${JSON.stringify({ seq, type: 'chunk', isLast })}\n`), data);
+export function encodeChunkPlaintext(
+  { encodeUtf8 }: Primitives,
+  seq: number,
+  data: Uint8Array,
+  isLast: boolean,
+): Uint8Array {
+  return concatBytes(encodeUtf8(`${JSON.stringify({ seq, type: 'chunk', isLast })}\n`), data);
 }
 
 /** Throws unless `bytes` hold a JSON object with a `type`. */
-export function decodePayload(bytes: Uint8Array): Payload {
-  return payloadSchema.parse(JSON.parse(bytesToUtf8(bytes)));
+export function decodePayload({ decodeUtf8 }: Primitives, bytes: Uint8Array): Payload {
+  return payloadSchema.parse(JSON.parse(decodeUtf8(bytes)));
 }
 
 export function sealFrame(
@@ -69,8 +78,9 @@ export function openFrame({ key, primitives }: FrameCipher, message: unknown): O
     const { type, sessionId, seq, nonce, box } = frameSchema.parse(message);
     const { openBox, decodeBase64 } = primitives;
     const plaintext = openBox(decodeBase64(box), decodeBase64(nonce), key);
+    if (!plaintext) return null;
     const jsonEnd = type === 'chunk' ? plaintext.indexOf(LINE_FEED) : plaintext.length;
-    const payload = decodePayload(plaintext.subarray(0, jsonEnd));
+    const payload = decodePayload(primitives, plaintext.subarray(0, jsonEnd));
     if (payload.type !== type || getSessionId(payload) !== sessionId || payload.seq !== seq)
       return null;
     const data = plaintext.subarray(jsonEnd + 1);

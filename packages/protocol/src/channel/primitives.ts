@@ -1,3 +1,4 @@
+import { bytesToUtf8, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 import nacl from 'tweetnacl';
 
@@ -17,8 +18,10 @@ export interface Primitives {
   createKeyPair: (secretKey: Uint8Array) => KeyPair;
   /** NaCl `secretbox`. */
   sealBox: (plaintext: Uint8Array, nonce: Uint8Array, key: Uint8Array) => Uint8Array;
-  /** Throws unless `box` is authentic. */
-  openBox: (box: Uint8Array, nonce: Uint8Array, key: Uint8Array) => Uint8Array;
+  /** Returns null unless `box` is authentic. Throws if an argument has an impossible length. */
+  openBox: (box: Uint8Array, nonce: Uint8Array, key: Uint8Array) => Uint8Array | null;
+  encodeUtf8: (text: string) => Uint8Array;
+  decodeUtf8: (bytes: Uint8Array) => string;
   encodeBase64: (bytes: Uint8Array) => string;
   decodeBase64: (text: string) => Uint8Array;
 }
@@ -30,11 +33,9 @@ export const portablePrimitives: Primitives = {
     getSharedSecret: (remotePublicKey) => nacl.scalarMult(secretKey, remotePublicKey),
   }),
   sealBox: nacl.secretbox,
-  openBox(box, nonce, key) {
-    const plaintext = nacl.secretbox.open(box, nonce, key);
-    if (!plaintext) throw new Error('box has an invalid authentication tag');
-    return plaintext;
-  },
+  openBox: nacl.secretbox.open,
+  encodeUtf8: utf8ToBytes,
+  decodeUtf8: bytesToUtf8,
   encodeBase64: (bytes) => base64.encode(bytes),
   // Without `Uint8Array.fromBase64`, `base64.decode` takes longer than opening the box.
   decodeBase64(text) {
