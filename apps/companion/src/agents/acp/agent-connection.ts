@@ -11,7 +11,7 @@ import * as z from 'zod';
 import { AgentFailure } from '../agent-failure.ts';
 import type { AgentProcess } from '../agent-launcher.ts';
 import type { AgentProfile } from '../agent-profile.ts';
-import { createMessageStream } from './message-stream.ts';
+import { createMessageStream, type UpdateBatchHandler } from './message-stream.ts';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 /** These requests last as long as the agent works. */
@@ -30,6 +30,12 @@ export interface ConnectionOptions {
   clock: Clock;
   /** Closes the connection with the signal's reason. */
   signal?: AbortSignal;
+}
+
+/** Handles what the agent sends besides responses. */
+export interface AcpClient {
+  app: ClientApp;
+  onUpdates?: UpdateBatchHandler;
 }
 
 /** An initialized ACP connection. Closing it, from either side, terminates the agent's process tree. */
@@ -58,10 +64,14 @@ function toAgentFailure(profile: AgentProfile, error: RequestError): AgentFailur
 
 export async function connectAgent(
   { profile, agentProcess, clock, signal }: ConnectionOptions,
-  addHandlers: (app: ClientApp) => ClientApp = (app) => app,
+  { app, onUpdates }: AcpClient = { app: client() },
 ): Promise<AgentConnection> {
   signal?.throwIfAborted();
-  const connection = addHandlers(client()).connect(createMessageStream(agentProcess));
+  const connection = app.connect(
+    createMessageStream(agentProcess, (notifications) => {
+      if (!connection.signal.aborted) onUpdates?.(notifications);
+    }),
+  );
   const closeReason = Promise.withResolvers<unknown>();
 
   function close(reason: unknown): void {

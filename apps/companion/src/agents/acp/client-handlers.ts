@@ -1,13 +1,12 @@
-import type {
-  ClientApp,
-  CreateElicitationRequest,
-  CreateElicitationResponse,
-  RequestPermissionRequest,
-  RequestPermissionResponse,
+import {
+  client,
+  type CreateElicitationRequest,
+  type CreateElicitationResponse,
+  type RequestPermissionResponse,
 } from '@agentclientprotocol/sdk';
 import type { ApprovalState } from '@voice-coding/protocol';
 import * as z from 'zod';
-import { UPDATE_BATCH_METHOD } from './message-stream.ts';
+import type { AcpClient } from './agent-connection.ts';
 import { toolCallUpdateSchema, type ToolCall } from './tool-call.ts';
 import type { AgentUpdate, UpdateDecoder } from './update-decoder.ts';
 
@@ -21,7 +20,10 @@ export interface ClientHandlers {
   ) => Promise<CreateElicitationResponse>;
 }
 
-const updateBatchSchema = z.object({ updates: z.array(z.unknown()) });
+const permissionRequestSchema = z.object({
+  toolCall: toolCallUpdateSchema,
+  options: z.array(z.object({ optionId: z.string(), kind: z.string() })),
+});
 
 /** A decision applies once. Options of the kind `allow_always` are never selected. */
 const OPTION_KINDS: Partial<Record<ApprovalState, string>> = {
@@ -29,17 +31,13 @@ const OPTION_KINDS: Partial<Record<ApprovalState, string>> = {
   rejected: 'reject_once',
 };
 
-export function addClientHandlers(
-  app: ClientApp,
-  decoder: UpdateDecoder,
-  handlers: ClientHandlers,
-): ClientApp {
+export function createAcpClient(decoder: UpdateDecoder, handlers: ClientHandlers): AcpClient {
   async function handlePermissionRequest(
-    request: RequestPermissionRequest,
+    request: z.infer<typeof permissionRequestSchema>,
     signal: AbortSignal,
   ): Promise<RequestPermissionResponse> {
     // A request can omit what an earlier update of the same tool call carried, such as the diff.
-    const update = decoder.updateToolCall(toolCallUpdateSchema.parse(request.toolCall));
+    const update = decoder.updateToolCall(request.toolCall);
     handlers.applyUpdates([update]);
     const state = await handlers.requestPermission(update.toolCall, signal);
     const option = request.options.find(({ kind }) => kind === OPTION_KINDS[state]);
@@ -50,12 +48,13 @@ export function addClientHandlers(
     };
   }
 
-  return app
-    .onNotification(UPDATE_BATCH_METHOD, updateBatchSchema, ({ params }) =>
-      handlers.applyUpdates(decoder.decodeUpdates(params.updates)),
-    )
-    .onRequest('session/request_permission', ({ params, signal }) =>
+  const app = client()
+    .onRequest('session/request_permission', permissionRequestSchema, ({ params, signal }) =>
       handlePermissionRequest(params, signal),
     )
     .onRequest('elicitation/create', ({ params, signal }) => handlers.askQuestion(params, signal));
+  return {
+    app,
+    onUpdates: (notifications) => handlers.applyUpdates(decoder.decodeUpdates(notifications)),
+  };
 }

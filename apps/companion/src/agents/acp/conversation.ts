@@ -3,7 +3,7 @@ import type { Dispose, RandomSource } from '@voice-coding/protocol';
 import { createAgentActivity } from './agent-activity.ts';
 import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
 import type { ControlsPatch } from './agent-controls.ts';
-import { addClientHandlers, type ClientHandlers } from './client-handlers.ts';
+import { createAcpClient, type ClientHandlers } from './client-handlers.ts';
 import { setUpConversation, type SetupOptions } from './conversation-setup.ts';
 import { runPromptTurn, type PromptResult } from './prompt-turn.ts';
 import { createUpdateDecoder, type AgentUpdate } from './update-decoder.ts';
@@ -47,8 +47,9 @@ export async function openConversation(
     );
   }
 
-  const connection = await connectAgent(options, (app) =>
-    addClientHandlers(app, decoder, {
+  const connection = await connectAgent(
+    options,
+    createAcpClient(decoder, {
       applyUpdates,
       requestPermission: (toolCall, sdkSignal) =>
         activity.trackRequest(sdkSignal, (signal) => handlers.requestPermission(toolCall, signal)),

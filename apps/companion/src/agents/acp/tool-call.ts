@@ -33,15 +33,24 @@ const contentSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+/** As in ACP's own schemas, a malformed optional value counts as absent. */
+function makeOptional<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodCatch<z.ZodOptional<z.ZodNullable<Schema>>> {
+  return schema.nullish().catch(null);
+}
+
 export const toolCallUpdateSchema = z.object({
   toolCallId: z.string(),
-  title: z.string().nullish(),
-  kind: z.string().nullish(),
-  status: z.string().nullish(),
-  content: z.array(contentSchema.nullable().catch(null)).nullish(),
-  locations: z.array(z.object({ path: z.string() })).nullish(),
-  rawInput: z.record(z.string(), z.unknown()).nullish().catch(null),
-  _meta: z.object({ terminal_output_delta: z.object({ data: z.string() }).optional() }).nullish(),
+  title: makeOptional(z.string()),
+  kind: makeOptional(z.string()),
+  status: makeOptional(z.string()),
+  content: makeOptional(z.array(makeOptional(contentSchema))),
+  locations: makeOptional(z.array(makeOptional(z.object({ path: z.string() })))),
+  rawInput: makeOptional(z.record(z.string(), z.unknown())),
+  _meta: makeOptional(
+    z.object({ terminal_output_delta: z.object({ data: z.string() }).optional() }),
+  ),
 });
 export type ToolCallUpdate = z.infer<typeof toolCallUpdateSchema>;
 
@@ -80,7 +89,9 @@ export function mergeToolCall(
       oldText: oldText ?? '',
       newText,
     }));
-  const paths = [...changes, ...(update.locations ?? [])].map(({ path }) => resolve(workDir, path));
+  const paths = [...changes, ...(update.locations ?? [])].flatMap((location) =>
+    location ? resolve(workDir, location.path) : [],
+  );
   const text = content
     .flatMap((item) => (item?.type === 'content' ? (item.content.text ?? []) : []))
     .join('\n')
