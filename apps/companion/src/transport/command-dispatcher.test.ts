@@ -93,7 +93,7 @@ test.each(['registerTransaction', 'registerEffect'])(
     const outcomes = [];
     for (const commandId of ['c1', 'c1', 'c2']) {
       void dispatch('session.read', commandId).then((outcome) => outcomes.push(outcome));
-      await setImmediate();
+      await expect.poll(() => syncs).toHaveLength(1);
     }
     expect(handler).toHaveBeenCalledTimes(2);
     expect(syncs).toMatchObject([{ path: join(directory, 'test.sqlite-wal') }]);
@@ -103,6 +103,7 @@ test.each(['registerTransaction', 'registerEffect'])(
     await setImmediate();
     expect(outcomes).toEqual([getFailure('storage_full')]);
 
+    await expect.poll(() => syncs).toHaveLength(2);
     syncs[1].resolve();
     await setImmediate();
     expect(outcomes.slice(1)).toEqual([getSuccess(1), getSuccess(2)]);

@@ -88,15 +88,14 @@ export function createCommandJournal(storage: Storage): CommandJournal {
     return result;
   }
 
-  const runTransaction: RunOnce = (command, operation) => {
-    const row = selectCommand.get(command.id);
-    if (row) return getRecordedResult(command, row);
-    return storage.runTransaction(() => {
+  const runTransaction: RunOnce = (command, operation) =>
+    storage.runTransaction(() => {
+      const row = selectCommand.get(command.id);
+      if (row) return getRecordedResult(command, row);
       const result = operation();
       recordCommand(command, JSON.stringify(result));
       return result;
     });
-  };
 
   const runEffect: RunOnce = (command, operation) => {
     const row = selectCommand.get(command.id);

@@ -1,0 +1,19 @@
+import { setImmediate } from 'node:timers/promises';
+import { createTaskQueue } from '@voice-coding/protocol';
+
+/**
+ * Returns a function that settles with a run of `operation` which starts after the call. Runs do
+ * not overlap: the calls of one event-loop iteration, or those during a run, share the next run.
+ */
+export function coalesceCalls<Result>(operation: () => Promise<Result>): () => Promise<Result> {
+  const { enqueueTask } = createTaskQueue();
+  let nextRun: Promise<Result> | undefined;
+
+  async function startRun(): Promise<Result> {
+    await setImmediate();
+    nextRun = undefined;
+    return operation();
+  }
+
+  return () => (nextRun ??= enqueueTask(startRun));
+}
