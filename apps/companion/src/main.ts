@@ -1,3 +1,5 @@
+// Compiles each schema at its first use. It applies only to schemas that are created after it.
+import 'zod/compile';
 import { registerAgentCommand } from './cli/agent.ts';
 import { createCli } from './cli/context.ts';
 import { registerDeviceCommand } from './cli/device.ts';

@@ -68,7 +68,8 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
     random,
     // The companion is trusted, and refusing its snapshot would only repeat it.
     maxPayloadBytes: Infinity,
-    scheduleFlush: (flush) => void Promise.resolve().then(flush),
+    // A command leaves before the app stores or renders anything for it.
+    scheduleFlush: (flush) => flush(),
     onPayload(payload) {
       isAuthenticated = true;
       try {

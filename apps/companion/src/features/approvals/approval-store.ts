@@ -17,6 +17,7 @@ export interface ApprovalStore {
   /** Throws `not_found`. */
   getApproval: (approvalId: string) => Approval;
   addApproval: (request: ApprovalRequest) => Approval;
+  /** Call inside a transaction. */
   resolveApproval: (approval: Approval, resolution: Resolution) => void;
 }
 
@@ -64,8 +65,8 @@ export function createApprovalStore(
       decidedAt: null,
       decidedByDeviceId: null,
     };
-    saveApproval(approval);
     eventLog.publish({ type: 'approval.request', sessionId, approval });
+    saveApproval(approval);
     sessions.recordActivity(sessionId, { type: 'approvalRequested' });
     return approval;
   }
@@ -93,7 +94,6 @@ export function createApprovalStore(
       return approval;
     },
     addApproval: (request) => storage.runTransaction(() => addApproval(request)),
-    resolveApproval: (approval, resolution) =>
-      storage.runTransaction(() => resolveApproval(approval, resolution)),
+    resolveApproval,
   };
 }

@@ -1,6 +1,6 @@
 import type { Session, SessionStats } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
-import type { SessionState } from './session-state.ts';
+import { getStatus, type SessionState } from './session-state.ts';
 
 export interface SessionIdentity extends Pick<
   Session,
@@ -11,7 +11,8 @@ export interface SessionIdentity extends Pick<
 
 export interface SessionRepository {
   /** Oldest first. */
-  listSessionIds: () => string[];
+  listSessions: () => Session[];
+  findSession: (sessionId: string) => Session | undefined;
   findIdentity: (sessionId: string) => SessionIdentity | undefined;
   findState: (sessionId: string) => SessionState | undefined;
   findStats: (sessionId: string) => SessionStats | undefined;
@@ -23,25 +24,39 @@ export interface SessionRepository {
 }
 
 type StateRow = Omit<SessionState, 'unread'> & { unread: number };
+type SessionRow = SessionIdentity & StateRow & SessionStats;
+
+const IDENTITY_COLUMNS = `id, project_id AS projectId, agent_id AS agentId, label,
+  work_dir AS workDir, worktree_path AS worktreePath`;
+const STATE_COLUMNS = `turn_status AS turnStatus, pending_approval_count AS pendingApprovalCount,
+  unread, status_text AS statusText, last_message_at AS lastMessageAt, updated_at AS updatedAt`;
+const STATS_COLUMNS = `branch, lines_added AS linesAdded, lines_removed AS linesRemoved,
+  tokens_in AS tokensIn, tokens_out AS tokensOut`;
+const SELECT_SESSIONS = `SELECT ${IDENTITY_COLUMNS}, ${STATE_COLUMNS}, ${STATS_COLUMNS} FROM sessions`;
+
+function toSession(row: SessionRow): Session {
+  const { worktreePath, turnStatus, pendingApprovalCount, unread, ...fields } = row;
+  return {
+    ...fields,
+    hasWorktree: worktreePath !== null,
+    status: getStatus(row),
+    unread: unread === 1,
+  };
+}
 
 export function createSessionRepository(storage: Storage): SessionRepository {
   storage.applyMigrations(import.meta.dirname);
   const { database } = storage;
-  const selectIds = database.prepare<[], string>('SELECT id FROM sessions ORDER BY rowid').pluck();
+  const selectAll = database.prepare<[], SessionRow>(`${SELECT_SESSIONS} ORDER BY rowid`);
+  const selectById = database.prepare<[string], SessionRow>(`${SELECT_SESSIONS} WHERE id = ?`);
   const selectIdentity = database.prepare<[string], SessionIdentity>(
-    `SELECT id, project_id AS projectId, agent_id AS agentId, label, work_dir AS workDir,
-       worktree_path AS worktreePath
-     FROM sessions WHERE id = ?`,
+    `SELECT ${IDENTITY_COLUMNS} FROM sessions WHERE id = ?`,
   );
   const selectState = database.prepare<[string], StateRow>(
-    `SELECT turn_status AS turnStatus, pending_approval_count AS pendingApprovalCount, unread,
-       status_text AS statusText, last_message_at AS lastMessageAt, updated_at AS updatedAt
-     FROM sessions WHERE id = ?`,
+    `SELECT ${STATE_COLUMNS} FROM sessions WHERE id = ?`,
   );
   const selectStats = database.prepare<[string], SessionStats>(
-    `SELECT branch, lines_added AS linesAdded, lines_removed AS linesRemoved,
-       tokens_in AS tokensIn, tokens_out AS tokensOut
-     FROM sessions WHERE id = ?`,
+    `SELECT ${STATS_COLUMNS} FROM sessions WHERE id = ?`,
   );
   const upsertIdentity = database.prepare<[SessionIdentity, number]>(
     `INSERT INTO sessions (id, project_id, agent_id, label, work_dir, worktree_path, updated_at)
@@ -62,7 +77,11 @@ export function createSessionRepository(storage: Storage): SessionRepository {
   const deleteById = database.prepare<[string]>('DELETE FROM sessions WHERE id = ?');
 
   return {
-    listSessionIds: () => selectIds.all(),
+    listSessions: () => selectAll.all().map(toSession),
+    findSession(sessionId) {
+      const row = selectById.get(sessionId);
+      return row && toSession(row);
+    },
     findIdentity: (sessionId) => selectIdentity.get(sessionId),
     findState(sessionId) {
       const row = selectState.get(sessionId);

@@ -47,7 +47,13 @@ export function applyActivity(
   }
 }
 
+export function getStatus(
+  state: Pick<SessionState, 'turnStatus' | 'pendingApprovalCount'>,
+): SessionStatus {
+  return state.pendingApprovalCount > 0 ? 'awaitingApproval' : state.turnStatus;
+}
+
 export function toStatusFields(state: SessionState): StatusFields {
   const { turnStatus, pendingApprovalCount, ...fields } = state;
-  return { ...fields, status: pendingApprovalCount > 0 ? 'awaitingApproval' : turnStatus };
+  return { ...fields, status: getStatus(state) };
 }

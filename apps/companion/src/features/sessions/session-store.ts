@@ -40,14 +40,13 @@ export function createSessionStore({ storage, eventLog, clock }: FeatureContext)
   const repository = createSessionRepository(storage);
   const unsavedStatuses = new Map<string, StatusFields>();
 
+  function applyUnsavedStatus(session: Session): Session {
+    return Object.assign(session, unsavedStatuses.get(session.id));
+  }
+
   function findSession(sessionId: string): Session | undefined {
-    const identity = repository.findIdentity(sessionId);
-    const state = repository.findState(sessionId);
-    const stats = repository.findStats(sessionId);
-    if (!identity || !state || !stats) return undefined;
-    const { worktreePath, ...fields } = identity;
-    const statusFields = unsavedStatuses.get(sessionId) ?? toStatusFields(state);
-    return { ...fields, hasWorktree: worktreePath !== null, ...statusFields, ...stats };
+    const session = repository.findSession(sessionId);
+    return session && applyUnsavedStatus(session);
   }
 
   const getSession = (sessionId: string): Session =>
@@ -57,7 +56,7 @@ export function createSessionStore({ storage, eventLog, clock }: FeatureContext)
     getIdentity: (sessionId) => repository.findIdentity(sessionId) ?? throwNotFound(sessionId),
     getSession,
     findSession,
-    listSessions: () => repository.listSessionIds().map(getSession),
+    listSessions: () => repository.listSessions().map(applyUnsavedStatus),
     saveSession(identity) {
       repository.saveIdentity(identity, clock.now());
       const session = getSession(identity.id);
