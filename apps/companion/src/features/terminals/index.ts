@@ -26,9 +26,10 @@ interface OpenTerminal extends TerminalStreams {
 
 /** Terminals are held in memory, because a PTY does not outlive the companion. */
 export function registerTerminals(
-  { eventLog, commands, clock, random }: FeatureContext,
+  context: FeatureContext,
   { sessions, agents, processes }: TerminalDependencies,
 ): void {
+  const { eventLog, commands, clock, random, onShutdown } = context;
   const openTerminals = new Map<string, OpenTerminal>();
 
   function getTerminal({ sessionId, terminalId }: TerminalKey): OpenTerminal {
@@ -46,9 +47,10 @@ export function registerTerminals(
     eventLog.publish({ type: 'terminal.update', sessionId: terminal.sessionId, terminal });
   }
 
-  function closeTerminal({ terminal, tree, subscriptions }: OpenTerminal): void {
+  function closeTerminal({ terminal, tree, terminalProcess, subscriptions }: OpenTerminal): void {
     openTerminals.delete(terminal.id);
     subscriptions.unsubscribeAll();
+    terminalProcess.disposeScreen();
     void tree.terminate();
     eventLog.publish({
       type: 'terminal.removed',
@@ -100,6 +102,8 @@ export function registerTerminals(
     }
   });
 
+  onShutdown(() => openTerminals.forEach(closeTerminal));
+
   commands.registerEffect('terminal.launch', async ({ sessionId, label, agentId }) => {
     const terminal: Terminal = {
       id: createUuid(random),
@@ -128,5 +132,5 @@ export function registerTerminals(
     return {};
   });
 
-  registerTerminalStreams(commands, getTerminal);
+  registerTerminalStreams(context, getTerminal);
 }

@@ -23,6 +23,8 @@ interface Subscription {
   screenLength: number;
   /** Output was skipped, so the next thing to send is the whole screen. */
   isStale: boolean;
+  /** While a screen is being read: the output that follows it. */
+  pendingOutputs?: TerminalOutput[];
   cancelResynchronization?: Dispose;
   removeCloseListener: Dispose;
 }
@@ -49,6 +51,26 @@ export function createOutputSubscriptions(
     subscription.connection.sendEvent({ type: 'terminal.output', sessionId, terminalId, output });
   }
 
+  function forwardOutput(subscription: Subscription, output: TerminalOutput): void {
+    subscription.isStale ||=
+      subscription.unacknowledgedLength > WINDOW_LENGTH + subscription.screenLength;
+    if (!subscription.isStale) sendOutput(subscription, output);
+  }
+
+  async function sendScreen(
+    subscription: Subscription,
+    scrollbackLineCount: number,
+  ): Promise<void> {
+    const pendingOutputs: TerminalOutput[] = [];
+    subscription.pendingOutputs = pendingOutputs;
+    subscription.isStale = false;
+    const screen = await terminalProcess.readScreen(scrollbackLineCount);
+    if (subscriptions.get(subscription.connection) !== subscription) return;
+    subscription.pendingOutputs = undefined;
+    sendOutput(subscription, screen);
+    for (const output of pendingOutputs) forwardOutput(subscription, output);
+  }
+
   function unsubscribe(connection: DeviceConnection): void {
     const subscription = subscriptions.get(connection);
     subscription?.cancelResynchronization?.();
@@ -64,17 +86,15 @@ export function createOutputSubscriptions(
         scheduleResynchronization(subscription, maxDelayMs - FLOOD_END_SILENCE_MS);
         return;
       }
-      subscription.isStale = false;
-      sendOutput(subscription, terminalProcess.readScreen(RECENT_SCROLLBACK_LINE_COUNT));
+      void sendScreen(subscription, RECENT_SCROLLBACK_LINE_COUNT);
     }, FLOOD_END_SILENCE_MS);
   }
 
   terminalProcess.onOutput((output) => {
     outputCount++;
     for (const subscription of subscriptions.values()) {
-      subscription.isStale ||=
-        subscription.unacknowledgedLength > WINDOW_LENGTH + subscription.screenLength;
-      if (!subscription.isStale) sendOutput(subscription, output);
+      if (subscription.pendingOutputs) subscription.pendingOutputs.push(output);
+      else forwardOutput(subscription, output);
     }
   });
 
@@ -91,7 +111,7 @@ export function createOutputSubscriptions(
       };
       subscriptions.set(connection, subscription);
       const lineCount = includesOlderLines ? MAX_SCROLLBACK_LINES : RECENT_SCROLLBACK_LINE_COUNT;
-      sendOutput(subscription, terminalProcess.readScreen(lineCount));
+      void sendScreen(subscription, lineCount);
     },
     acknowledge(connection, dataLength) {
       const subscription = subscriptions.get(connection);

@@ -102,6 +102,43 @@ test('a flood sends a stalled subscriber a bounded amount, and then the current 
     .toMatchObject({ kind: 'screen', data: expect.stringContaining('end2') });
 });
 
+test('a screen that is read during output continues with exactly the output after it', async () => {
+  const { host, key, sendInput } = await launchTerminal();
+  const { outputs, subscription, getText } = watchTerminal(host, key);
+  await sendInput('i=0; while [ $i -lt 300 ]; do /bin/echo "line$i;"; i=$((i+1)); done\r');
+  await expect
+    .poll(() => {
+      subscription.loadOlderLines();
+      return getText();
+    })
+    .toContain('line299;');
+
+  let displayedText = '';
+  for (const { kind, data } of outputs) {
+    displayedText = kind === 'screen' ? data : displayedText + data;
+    const lineNumbers = (displayedText.match(/(?<=line)\d+(?=;)/g) ?? []).map(Number);
+    expect(lineNumbers).toEqual([...lineNumbers.keys()]);
+  }
+});
+
+test('a terminal has its screen after another one, or the last one, was closed', async () => {
+  const { host, sessionId, key: firstKey } = await launchTerminal();
+  async function runShell(afterLaunch) {
+    const { terminal } = await host.channel.request('terminal.launch', {
+      sessionId,
+      label: 'Next',
+    });
+    const key = { sessionId, terminalId: terminal.id };
+    await afterLaunch?.();
+    await host.channel.request('terminal.input', { ...key, data: 'echo sum$((1+1))\r' });
+    await expect.poll(watchTerminal(host, key).getText).toContain('sum2');
+    await host.channel.request('terminal.close', key);
+  }
+
+  await runShell(() => host.channel.request('terminal.close', firstKey));
+  await runShell();
+});
+
 test('D2: /clear erases a command that was typed and not run', async () => {
   const { companion, host, sessionId, sendInput, getExitCode } = await launchTerminal();
   const eventTypes = [];
