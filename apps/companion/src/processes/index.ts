@@ -1,9 +1,10 @@
 import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { coalesceCalls } from '../coalesce-calls.ts';
 import type { FeatureContext } from '../features/feature-context.ts';
 import { describeError } from '../logging/logger.ts';
 import { resolveLoginEnvironment, type Environment } from './environment.ts';
-import { findProcess, readBootId, TREE_TAG_VARIABLE } from './process-table.ts';
+import { findProcess, readBootId, readProcessTable, TREE_TAG_VARIABLE } from './process-table.ts';
 import { terminateTrees, type TreeRecord } from './terminate-trees.ts';
 import { createTreeRepository } from './tree-repository.ts';
 import { startWatchdog } from './watchdog.ts';
@@ -39,13 +40,15 @@ export function registerProcesses(context: FeatureContext): ProcessSupervisor {
 
   const getEnvironment = (): Promise<Environment> =>
     (loginEnvironment ??= resolveLoginEnvironment(environment));
+  // Trees that end together share each scan, whose cost grows with the number of trees.
+  const readTable = coalesceCalls(() => readProcessTable(environment));
   const logFailure = (error: unknown): void =>
     logger.error('process supervision failed', describeError(error));
 
   /** Ends what a previous run left, in case its watchdog was killed too. Resolves to the boot id. */
   async function startSupervision(): Promise<string> {
     const bootId = await readBootId();
-    await terminateTrees(repository.listTrees(bootId), environment)
+    await terminateTrees(repository.listTrees(bootId), readTable)
       .then(repository.deleteAllTrees)
       .catch(logFailure);
     watchdog = startWatchdog(storage.database.name, runId, environment).on('error', logFailure);
@@ -73,7 +76,7 @@ export function registerProcesses(context: FeatureContext): ProcessSupervisor {
       },
       terminate: () =>
         (termination ??= identification
-          .then(() => terminateTrees([record], environment))
+          .then(() => terminateTrees([record], readTable))
           .then(() => repository.deleteTree(record.tag))
           .catch(logFailure)
           .finally(() => sessionIdsByTree.delete(tree))),

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Environment } from './environment.ts';
-import { readProcessTable, type ProcessEntry, type ProcessIdentity } from './process-table.ts';
+import type { ProcessEntry, ProcessIdentity } from './process-table.ts';
 
 // These durations wait for the operating system, so they use real time and not the injected clock.
 const GRACE_PERIOD_MS = 2000;
@@ -47,11 +46,14 @@ function sendSignal(pid: number, signal: NodeJS.Signals): void {
 }
 
 /** Sends SIGTERM to every member of `trees`, then SIGKILL to those that outlast the grace period. */
-export async function terminateTrees(trees: TreeRecord[], environment: Environment): Promise<void> {
+export async function terminateTrees(
+  trees: TreeRecord[],
+  readTable: () => Promise<ProcessEntry[]>,
+): Promise<void> {
   if (trees.length === 0) return;
   const tags = trees.map((tree) => tree.tag);
   const findMembers = async (identities: ProcessIdentity[]): Promise<ProcessIdentity[]> =>
-    selectTreeMembers(await readProcessTable(environment), tags, identities);
+    selectTreeMembers(await readTable(), tags, identities);
 
   let members = await findMembers(trees.flatMap((tree) => tree.root ?? []));
   for (const { pid } of members) sendSignal(pid, 'SIGTERM');

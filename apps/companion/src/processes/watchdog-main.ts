@@ -1,6 +1,6 @@
 import { finished } from 'node:stream/promises';
 import SqliteDatabase from 'better-sqlite3';
-import { readBootId } from './process-table.ts';
+import { readBootId, readProcessTable } from './process-table.ts';
 import { terminateTrees } from './terminate-trees.ts';
 import { createTreeRepository } from './tree-repository.ts';
 
@@ -13,5 +13,5 @@ database.close();
 // A restarted companion may already have recorded trees of its own.
 await terminateTrees(
   trees.filter((tree) => tree.runId === runId),
-  process.env,
+  () => readProcessTable(process.env),
 );
