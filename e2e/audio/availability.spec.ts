@@ -28,6 +28,7 @@ test('starts the whole conversation with one tap where the browser demands a ges
 }) => {
   // Chromium demands no gesture from a page that captures audio, so it imitates Safari on iOS.
   await page.addInitScript(() => {
+    delete window.MediaStreamTrackProcessor;
     const userActivation = { hasBeenActive: false };
     addEventListener('pointerdown', () => (userActivation.hasBeenActive = true), true);
     Object.defineProperties(navigator, {

@@ -90,7 +90,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   function scheduleDeadline(time: number | null): void {
     cancelTimer?.();
     if (time === null) return;
-    const delayMs = Math.max(0, time - clock.now());
+    const delayMs = Math.max(0, Math.ceil(time - clock.now()));
     cancelTimer = clock.setTimeout(() => applyInput({ type: 'deadline', time }), delayMs);
   }
 

@@ -1,7 +1,7 @@
 import type { Dispose } from '@voice-coding/protocol';
-import { SAMPLE_RATE, type AudioFrame } from './audio-format.ts';
-import { isIosSafari } from './ios-safari.ts';
-import { SPEECH_ASSET_PATH } from './speech-assets.ts';
+import type { AudioFrame } from './audio-format.ts';
+import { readWithTrackProcessor, supportsTrackProcessor } from './track-reader.ts';
+import { readWithWorklet } from './worklet-reader.ts';
 
 export type MicrophoneStatus =
   'ready' | 'needsGesture' | 'permissionDenied' | 'noMicrophone' | 'unsupported' | 'suspended';
@@ -10,15 +10,6 @@ export interface MicrophoneListener {
   onStatus: (status: MicrophoneStatus) => void;
   onFrame: (frame: AudioFrame) => void;
 }
-
-/** A context that may start without a gesture runs within this time. */
-const AUTOPLAY_TIMEOUT_MS = 1500;
-const MIN_DEVICE_LATENCY_MS = 10;
-/**
- * Chromium's queue between the microphone and a context grows at each stall and never shrinks. Its
- * capacity follows the output buffer's, and is 50 ms for a context without an output device.
- */
-const CONTEXT_OPTIONS = { sampleRate: SAMPLE_RATE, sinkId: { type: 'none' } };
 
 const STATUS_BY_ERROR_NAME: Partial<Record<string, MicrophoneStatus>> = {
   NotAllowedError: 'permissionDenied',
@@ -39,59 +30,26 @@ export function openMicrophone(listener: MicrophoneListener): Dispose {
   return () => controller.abort();
 }
 
-async function captureAudio(
-  { onStatus, onFrame }: MicrophoneListener,
-  signal: AbortSignal,
-): Promise<void> {
+async function captureAudio(listener: MicrophoneListener, signal: AbortSignal): Promise<void> {
   if (!('mediaDevices' in navigator && 'WebAssembly' in globalThis)) {
     throw new DOMException('Speech needs a secure context and WebAssembly', 'NotSupportedError');
   }
   // `suspended` makes the supervisor reopen the microphone, on the new default device.
-  const reportSuspension = (): void => onStatus('suspended');
+  const reportSuspension = (): void => listener.onStatus('suspended');
   navigator.mediaDevices.addEventListener('devicechange', reportSuspension, { signal });
 
   // The app mutes itself during playback, and both filters distort the onset of words.
   const stream = await navigator.mediaDevices.getUserMedia({
     audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: true },
   });
-  for (const track of stream.getTracks()) {
-    if (signal.aborted) track.stop();
-    signal.addEventListener('abort', () => track.stop());
-    track.addEventListener('ended', reportSuspension, { signal });
-    track.addEventListener('mute', reportSuspension, { signal });
-  }
+  const [track] = stream.getAudioTracks();
+  if (!track) throw new DOMException('getUserMedia returned no audio track', 'NotFoundError');
+  if (signal.aborted) track.stop();
   signal.throwIfAborted();
+  signal.addEventListener('abort', () => track.stop());
+  track.addEventListener('ended', reportSuspension, { signal });
+  track.addEventListener('mute', reportSuspension, { signal });
 
-  const context = new AudioContext(CONTEXT_OPTIONS);
-  signal.addEventListener('abort', () => void context.close());
-  // Safari lets a page that captures audio run a context, but speech synthesis still needs a tap.
-  if (isIosSafari(navigator) && !navigator.userActivation.hasBeenActive) await context.suspend();
-  await context.audioWorklet.addModule(`${SPEECH_ASSET_PATH}microphone-worklet.js`);
-  const worklet = new AudioWorkletNode(context, 'microphone', {
-    numberOfOutputs: 0,
-    channelCount: 1,
-    channelCountMode: 'explicit',
-  });
-  // Audio passes the device's buffer and the context's buffer before it reaches the worklet.
-  const inputLatencyMs = MIN_DEVICE_LATENCY_MS + Math.round(context.baseLatency * 1000);
-  const forwardFrame = ({ data }: MessageEvent<AudioFrame>): void =>
-    onFrame({ samples: data.samples, endedAt: data.endedAt - inputLatencyMs });
-  worklet.port.addEventListener('message', forwardFrame, { signal });
-  worklet.port.start();
-  const source = context.createMediaStreamSource(stream);
-  source.connect(worklet);
-  // Without this reference, Chromium garbage-collects `source` while the context is suspended.
-  signal.addEventListener('abort', () => source.disconnect());
-
-  const gestureTimer = setTimeout(() => {
-    onStatus(context.state === 'running' ? 'ready' : 'needsGesture');
-  }, AUTOPLAY_TIMEOUT_MS);
-  const reportFirstFrame = (): void => {
-    clearTimeout(gestureTimer);
-    onStatus('ready');
-  };
-  worklet.port.addEventListener('message', reportFirstFrame, { signal, once: true });
-  for (const eventName of ['click', 'keydown']) {
-    addEventListener(eventName, () => void context.resume(), { signal, capture: true });
-  }
+  const readTrack = supportsTrackProcessor() ? readWithTrackProcessor : readWithWorklet;
+  await readTrack(track, listener, signal);
 }

@@ -1,4 +1,4 @@
-import type { Capture, CaptureEvent } from '@voice-coding/voice';
+import type { ActivityFrame, Capture, CaptureEvent } from '@voice-coding/voice';
 import { FRAME_DURATION_MS, measureVolumeDb, type AudioFrame } from './audio-format.ts';
 import { createSegmentedTranscription } from './segmented-transcription.ts';
 import type { Expectations, SpeechModels } from './speech-models.ts';
@@ -24,10 +24,12 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
     transcribe: models.transcribe,
     expectations,
     onError,
-    onTranscript(transcript) {
-      if (isActive) onEvent({ type: 'transcript', transcript });
-    },
+    onTranscript: (transcript) => emitEvent({ type: 'transcript', transcript }),
   });
+
+  function emitEvent(event: CaptureEvent): void {
+    if (isActive) onEvent(event);
+  }
 
   function endCapture(): void {
     isActive = false;
@@ -35,14 +37,12 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
   }
 
   return {
-    addFrame({ samples, endedAt }) {
-      models.detectSpeech(samples, isFirstFrame).then((speechProbability) => {
+    addFrame(frame) {
+      models.detectSpeech(frame.samples, isFirstFrame).then((speechProbability) => {
         if (!isActive) return;
-        // The second half rounds the end of a sound to the nearest frame boundary, not the next.
-        const volumeDb = measureVolumeDb(samples.subarray(samples.length / 2));
-        const startedAt = endedAt - FRAME_DURATION_MS;
-        transcription.addFrame({ samples, endedAt, volumeDb, speechProbability });
-        onEvent({ type: 'frame', frame: { startedAt, endedAt, volumeDb, speechProbability } });
+        const halves = splitFrame(frame, speechProbability);
+        transcription.addFrame({ ...frame, volumeDb: halves[1].volumeDb, speechProbability });
+        for (const half of halves) emitEvent({ type: 'frame', frame: half });
       }, onError);
       isFirstFrame = false;
     },
@@ -56,4 +56,22 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
       transcription.abort();
     },
   };
+}
+
+/** The volume of each half dates the end of a sound twice as precisely as the model's frame. */
+function splitFrame(
+  { samples, endedAt }: AudioFrame,
+  speechProbability: number,
+): [ActivityFrame, ActivityFrame] {
+  const halfDurationMs = FRAME_DURATION_MS / 2;
+  const measureHalf = (half: Float32Array, halfEndedAt: number): ActivityFrame => ({
+    startedAt: halfEndedAt - halfDurationMs,
+    endedAt: halfEndedAt,
+    volumeDb: measureVolumeDb(half),
+    speechProbability,
+  });
+  return [
+    measureHalf(samples.subarray(0, samples.length / 2), endedAt - halfDurationMs),
+    measureHalf(samples.subarray(samples.length / 2), endedAt),
+  ];
 }

@@ -1,0 +1,48 @@
+import { SAMPLE_RATE, type AudioFrame } from './audio-format.ts';
+import { isIosSafari } from './ios-safari.ts';
+import type { MicrophoneListener } from './microphone.ts';
+import { SPEECH_ASSET_PATH } from './speech-assets.ts';
+
+/** A context that may start without a gesture runs within this time. */
+const AUTOPLAY_TIMEOUT_MS = 1500;
+const MIN_DEVICE_LATENCY_MS = 10;
+
+/** Reads `track` through Web Audio, for Safari and Firefox. */
+export async function readWithWorklet(
+  track: MediaStreamTrack,
+  { onStatus, onFrame }: MicrophoneListener,
+  signal: AbortSignal,
+): Promise<void> {
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  signal.addEventListener('abort', () => void context.close());
+  // Safari lets a page that captures audio run a context, but speech synthesis still needs a tap.
+  if (isIosSafari(navigator) && !navigator.userActivation.hasBeenActive) await context.suspend();
+  await context.audioWorklet.addModule(`${SPEECH_ASSET_PATH}microphone-worklet.js`);
+  const worklet = new AudioWorkletNode(context, 'microphone', {
+    numberOfOutputs: 0,
+    channelCount: 1,
+    channelCountMode: 'explicit',
+  });
+  // Audio passes the device's buffer and the context's buffer before it reaches the worklet.
+  const inputLatencyMs = MIN_DEVICE_LATENCY_MS + Math.round(context.baseLatency * 1000);
+  const forwardFrame = ({ data }: MessageEvent<AudioFrame>): void =>
+    onFrame({ samples: data.samples, endedAt: data.endedAt - inputLatencyMs });
+  worklet.port.addEventListener('message', forwardFrame, { signal });
+  worklet.port.start();
+  const source = context.createMediaStreamSource(new MediaStream([track]));
+  source.connect(worklet);
+  // Without this reference, Chromium garbage-collects `source` while the context is suspended.
+  signal.addEventListener('abort', () => source.disconnect());
+
+  const gestureTimer = setTimeout(() => {
+    onStatus(context.state === 'running' ? 'ready' : 'needsGesture');
+  }, AUTOPLAY_TIMEOUT_MS);
+  const reportFirstFrame = (): void => {
+    clearTimeout(gestureTimer);
+    onStatus('ready');
+  };
+  worklet.port.addEventListener('message', reportFirstFrame, { signal, once: true });
+  for (const eventName of ['click', 'keydown']) {
+    addEventListener(eventName, () => void context.resume(), { signal, capture: true });
+  }
+}
