@@ -37,6 +37,29 @@ test('acceptance 4: a spoken sentence becomes a bubble with no tap, and the repl
   await expect.poll(speech.getSpokenTexts).toEqual(['You said: Thanks']);
 });
 
+test('Quick replies is off by default, and sends a complete request before its silence ends', async ({
+  page,
+  companion,
+  session,
+  chat,
+}) => {
+  const quickReplies = page.getByRole('switch', { name: 'Quick replies' });
+  await page.clock.install();
+  await page.goto('/settings');
+  await expect(quickReplies).not.toBeChecked();
+  await quickReplies.check();
+  await openSession(page, companion, session);
+  await expect(getVoiceIndicator(page)).toContainText('Listening');
+
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
+  await page.evaluate(() => void globalThis.scriptedSpeech.microphone.say('Run the tests', 400));
+  await page.clock.runFor(400 + 600);
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['Run the tests']);
+
+  await page.clock.resume();
+  await expect(chat.getBubbles('Agent')).toContainText('You said: Run the tests');
+});
+
 test('acceptance 5: a denied microphone shows the banner, text works and voice stays idle', async ({
   page,
   chat,

@@ -56,6 +56,7 @@ export async function startTestConversation(): Promise<TestConversation> {
     microphone: true,
     readouts: true,
     voiceCommands: true,
+    quickReplies: false,
     summaries: true,
     chime: true,
     vadSensitivity: 'medium',

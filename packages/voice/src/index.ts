@@ -7,6 +7,7 @@ export type * from './engines/speech-recognizer.ts';
 export type * from './engines/speech-synthesizer.ts';
 export { superviseOutput } from './engines/supervise-output.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './approvals/approval-decision.ts';
+export { isCompleteRequest } from './quick-replies/complete-request.ts';
 export { parseMarkdown, type MarkdownToken } from './readout/markdown-parser.ts';
 export { getReadoutSentences } from './readout/sentence-stream.ts';
 export { correctTranscript } from './vocabulary/correct-transcript.ts';

@@ -3,6 +3,8 @@ import { FIXED_COMMAND_PHRASES } from '../commands/match-command.ts';
 import type { UtteranceListener } from '../endpointing/listener-types.ts';
 import { createUtteranceListener } from '../endpointing/utterance-listener.ts';
 import type { RecognizerAvailability } from '../engines/speech-recognizer.ts';
+import { canReplyQuickly } from '../quick-replies/can-reply-quickly.ts';
+import { isCompleteRequest } from '../quick-replies/complete-request.ts';
 import type { ConversationContext } from './conversation-context.ts';
 import { createSpeechTracker, type SpeechHandlers } from './speech-tracker.ts';
 
@@ -37,7 +39,13 @@ export function startMicrophone(
   const listener = createUtteranceListener({
     recognizer: engines.recognizer,
     clock,
-    settings: { language, sensitivity, vocabulary: [], expectsDecision: false },
+    settings: {
+      language,
+      sensitivity,
+      vocabulary: [],
+      expectsDecision: false,
+      canEndEarly: (transcript) => canReplyQuickly(context) && isCompleteRequest(transcript),
+    },
     onEvent: (event) =>
       event.type === 'availability'
         ? setAvailability(event.availability)
@@ -74,9 +82,14 @@ export function startMicrophone(
     }
   });
   context.observe(screen.visibleSession, reconcileListener);
-  context.observe(settings, ({ language, vadSensitivity, voiceCommands }) => {
+  context.observe(settings, ({ language, vadSensitivity, voiceCommands, quickReplies }) => {
     const expectedPhrases = voiceCommands ? FIXED_COMMAND_PHRASES : undefined;
-    listener.updateSettings({ language, sensitivity: vadSensitivity, expectedPhrases });
+    listener.updateSettings({
+      language,
+      sensitivity: vadSensitivity,
+      expectedPhrases,
+      prefersSpeed: quickReplies,
+    });
     reconcileListener();
   });
   context.onDispose(() => {

@@ -75,6 +75,7 @@ export interface ConversationSettings {
   microphone: boolean;
   readouts: boolean;
   voiceCommands: boolean;
+  quickReplies: boolean;
   summaries: boolean;
   chime: boolean;
   vadSensitivity: Sensitivity;

@@ -21,6 +21,7 @@ export function createSpeechTracker(
   handlers: SpeechHandlers,
 ): (event: Exclude<ListenerEvent, { type: 'availability' }>) => void {
   let speech: { origin: SpeechOrigin; releaseHold: Dispose } | null = null;
+  let utteranceOrigin: SpeechOrigin;
 
   function startSpeech(): void {
     const session = screen.visibleSession.getState();
@@ -55,7 +56,10 @@ export function createSpeechTracker(
         break;
       case 'utterance':
         player.output.noteUtterance();
-        endSpeech((origin) => handlers.onUtterance(event.utterance, origin));
+        endSpeech((origin) => {
+          if (!event.utterance.isRemainder) utteranceOrigin = origin;
+          handlers.onUtterance(event.utterance, utteranceOrigin);
+        });
         break;
       case 'discarded':
         endSpeech((origin) => {

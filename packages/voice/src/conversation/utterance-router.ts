@@ -80,6 +80,16 @@ export function createUtteranceRouter(
     }
   }
 
+  /** The rest of a sent request is neither a command nor a decision, but it can retract the request. */
+  function routeRemainder(target: HostedSession, utterance: Utterance): void {
+    const wholeTranscript = `${lastUtterance?.transcript ?? ''} ${utterance.transcript}`;
+    if (settings.getState().voiceCommands && endsWithRetraction(wholeTranscript)) {
+      handleCommand(target, utterance, { phrase: 'scratch that', argument: '' });
+    } else {
+      handleSpeech(target, utterance);
+    }
+  }
+
   return {
     onUtterance(utterance, origin) {
       const target = findSession(context, origin.session);
@@ -90,7 +100,8 @@ export function createUtteranceRouter(
         return;
       }
       if (origin.isInListeningInterval) player.setPaused(true);
-      routeUtterance(target, utterance);
+      if (utterance.isRemainder) routeRemainder(target, utterance);
+      else routeUtterance(target, utterance);
     },
     onInterruption(transcript, origin) {
       const target = findSession(context, origin.session);

@@ -44,6 +44,20 @@ describe('with frames', () => {
     ).toBe('silence');
   });
 
+  test.each([
+    [3000, false, false],
+    [1000, true, false],
+    [3000, true, true],
+  ])(
+    '100 ms after %i ms of speech with prefersSpeed %s, isPaused is %s',
+    (speechMs, prefersSpeed, isPaused) => {
+      const runs = [createAboveRun(speechMs), createBelowRun(100)];
+      expect(runFrames(runs, 10, createEndpointerState(0, prefersSpeed)).phase).toMatchObject({
+        isPaused,
+      });
+    },
+  );
+
   test('never starts in the hysteresis band', () => {
     expect(runFrames([createNearRun(5000)]).phase.name).toBe('waiting');
   });

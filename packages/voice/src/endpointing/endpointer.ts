@@ -7,6 +7,9 @@ const MIN_UTTERANCE_MS = 300;
 const NEW_WORD_TIMEOUT_MS = 10_000;
 /** Silence after which recognition of the speech so far begins. */
 const PAUSE_MS = 190;
+/** With `prefersSpeed`, speech that takes long to recognise uses this one. */
+const LONG_SPEECH_PAUSE_MS = 90;
+const MIN_LONG_SPEECH_MS = 2000;
 /** The limits of the hysteresis band before and after speech, since noise can stay in it. */
 const MAX_LEADING_HYSTERESIS_MS = 130;
 const MAX_TRAILING_HYSTERESIS_MS = 300;
@@ -20,7 +23,7 @@ export type EndpointerInput =
   | { type: 'words'; time: number }
   | { type: 'deadline'; time: number };
 
-interface SpeechPhase {
+export interface SpeechPhase {
   name: 'speech';
   /** Includes the hysteresis band at both ends. */
   speech: TimeRange;
@@ -46,6 +49,7 @@ export interface EndedPhase {
 /** The endpointing of one capture, from its start to the end of its utterance. */
 export interface EndpointerState {
   captureStartedAt: number;
+  prefersSpeed: boolean;
   /** Null while the engine has sent no frame: transcript changes then count as speech. */
   lastFrameAt: number | null;
   phase: WaitingPhase | SpeechPhase | EndedPhase;
@@ -53,15 +57,18 @@ export interface EndpointerState {
 
 type Phase = EndpointerState['phase'];
 
-export function createEndpointerState(captureStartedAt: number): EndpointerState {
+export function createEndpointerState(
+  captureStartedAt: number,
+  prefersSpeed = false,
+): EndpointerState {
   const phase: Phase = { name: 'waiting', onset: null, quietWords: null };
-  return { captureStartedAt, lastFrameAt: null, phase };
+  return { captureStartedAt, prefersSpeed, lastFrameAt: null, phase };
 }
 
 export function advanceEndpointer(state: EndpointerState, input: EndpointerInput): EndpointerState {
   switch (input.type) {
     case 'frame': {
-      const phase = applyDeadline(applyFrame(state.phase, input), input.endedAt);
+      const phase = applyDeadline(applyFrame(state, input), input.endedAt);
       return { ...state, lastFrameAt: input.endedAt, phase };
     }
     case 'words':
@@ -91,7 +98,14 @@ export function hasOnset(phase: Phase): boolean {
   return phase.name === 'waiting' && phase.onset !== null && phase.onset.lastAboveAt !== null;
 }
 
-function applyFrame(phase: Phase, frame: TimeRange & { activity: Activity }): Phase {
+export function isTooShort(speech: TimeRange): boolean {
+  return speech.endedAt - speech.startedAt < MIN_UTTERANCE_MS;
+}
+
+function applyFrame(
+  { phase, prefersSpeed }: EndpointerState,
+  frame: TimeRange & { activity: Activity },
+): Phase {
   const { activity, endedAt } = frame;
   if (phase.name === 'ended') return phase;
 
@@ -103,7 +117,9 @@ function applyFrame(phase: Phase, frame: TimeRange & { activity: Activity }): Ph
     if (phase.isPaused) return phase;
     const silenceMs = endedAt - phase.silenceStartedAt;
     if (activity === 'near' && silenceMs <= MAX_TRAILING_HYSTERESIS_MS) return { ...phase, speech };
-    return silenceMs < PAUSE_MS ? phase : { ...phase, isPaused: true };
+    const isLong = endedAt - speech.startedAt >= MIN_LONG_SPEECH_MS;
+    const pauseMs = prefersSpeed && isLong ? LONG_SPEECH_PAUSE_MS : PAUSE_MS;
+    return silenceMs < pauseMs ? phase : { ...phase, isPaused: true };
   }
 
   if (activity === 'below') return { ...phase, onset: null };
@@ -139,9 +155,7 @@ function applyDeadline(phase: Phase, time: number): Phase {
     return { name: 'ended', reason: 'belowThreshold', speech: phase.quietWords };
   }
   const { speech, silenceStartedAt } = phase;
-  if (speech.endedAt - speech.startedAt < MIN_UTTERANCE_MS) {
-    return { name: 'ended', reason: 'tooShort', speech };
-  }
+  if (isTooShort(speech)) return { name: 'ended', reason: 'tooShort', speech };
   const isSilent = time - silenceStartedAt >= SPEECH_END_SILENCE_MS;
   return { name: 'ended', reason: isSilent ? 'silence' : 'newWordTimeout', speech };
 }

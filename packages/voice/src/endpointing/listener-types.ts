@@ -10,6 +10,8 @@ export interface ListenerSettings extends RecognitionHints {
   /** BCP 47 tag. */
   language: string;
   sensitivity: Sensitivity;
+  /** Whether an utterance with `transcript` is delivered after a short silence already. */
+  canEndEarly?: (transcript: string) => boolean;
 }
 
 /** `endedAt` is the end of the speech, not of the silence after it. */
@@ -17,6 +19,8 @@ export interface Utterance extends TimeRange {
   transcript: string;
   /** The speech may have begun before the microphone opened, so `transcript` may lack its start. */
   isStartClipped: boolean;
+  /** The previous utterance ended early, and would otherwise have included this one. */
+  isRemainder?: boolean;
 }
 
 /** Each `speechStart` is followed by exactly one `utterance` or `discarded`, in order. */
@@ -26,7 +30,7 @@ export type ListenerEvent =
   | { type: 'level'; level: number }
   /** The signal crossed the threshold; inactive if it fell back before a `speechStart`. */
   | { type: 'onset'; isActive: boolean }
-  /** `startedAt` is the onset of the speech, at least 200 ms before this event. */
+  /** `startedAt` is the onset of the speech, 200 ms or more before this event except for a remainder. */
   | { type: 'speechStart'; startedAt: number }
   | { type: 'partial'; transcript: string }
   | { type: 'utterance'; utterance: Utterance }

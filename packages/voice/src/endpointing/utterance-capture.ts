@@ -1,6 +1,7 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
-import type { CaptureEvent, SpeechRecognizer } from '../engines/speech-recognizer.ts';
+import type { CaptureEvent, SpeechRecognizer, TimeRange } from '../engines/speech-recognizer.ts';
 import { MIN_VOLUME_DB, type ActivityClassifier } from './activity-classifier.ts';
+import { createEarlyDelivery } from './early-delivery.ts';
 import {
   advanceEndpointer,
   createEndpointerState,
@@ -9,7 +10,7 @@ import {
   type EndedPhase,
   type EndpointerInput,
 } from './endpointer.ts';
-import type { ListenerEvent, ListenerSettings } from './listener-types.ts';
+import type { ListenerEvent, ListenerSettings, Utterance } from './listener-types.ts';
 
 const LEVEL_RANGE_DB = 50;
 /** A shorter silence at the start of a capture can be the gap between two words. */
@@ -37,12 +38,14 @@ interface UtteranceCaptureOptions {
 /** Runs one capture of the recognizer through the endpointer. */
 export function startUtteranceCapture(options: UtteranceCaptureOptions): UtteranceCapture {
   const { recognizer, classifier, clock, getSettings, emit, onEnd } = options;
-  let state = createEndpointerState(clock.now());
+  let state = createEndpointerState(clock.now(), getSettings().prefersSpeed);
   let transcript = '';
   let firstFrameAt: number | undefined;
   let isAborted = false;
   let cancelTimer: Dispose | undefined;
   const capture = recognizer.startCapture(getSettings(), handleCaptureEvent);
+  const canEndEarly = (text: string): boolean => getSettings().canEndEarly?.(text) ?? false;
+  const earlyDelivery = createEarlyDelivery({ capture, canEndEarly, emit });
 
   function handleCaptureEvent(event: CaptureEvent): void {
     if (event.type === 'frame') {
@@ -59,6 +62,9 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
       applyInput({ type: 'words', time: clock.now() });
       if (wasSpeaking) emitPartial();
     }
+    const { phase, lastFrameAt } = state;
+    if (phase.name !== 'speech' || isAborted) return;
+    earlyDelivery.update(phase, lastFrameAt, createUtterance(phase.speech, transcript));
   }
 
   function applyInput(input: EndpointerInput): void {
@@ -72,7 +78,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
     if (phase.name === 'ended') {
       const outcome = finishCapture(phase);
       onEnd();
-      if (phase.reason !== 'belowThreshold') emit(outcome);
+      if (phase.reason !== 'belowThreshold' && !earlyDelivery.isUpToDate()) emit(outcome);
     } else if (phase.name === 'speech') {
       capture.trackSpeech?.(phase.speech, phase.isPaused);
       if (previousPhase.name === 'speech') return;
@@ -84,7 +90,19 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   }
 
   function emitPartial(): void {
-    if (transcript && !isAborted) emit({ type: 'partial', transcript });
+    const text = earlyDelivery.getRemainingText(transcript);
+    if (text && !isAborted) emit({ type: 'partial', transcript: text });
+  }
+
+  function createUtterance(speech: TimeRange, text: string): Utterance {
+    const leadingSilenceMs = speech.startedAt - (firstFrameAt ?? state.captureStartedAt);
+    const isStartClipped = leadingSilenceMs < MIN_LEADING_SILENCE_MS;
+    return { ...speech, isStartClipped, transcript: text.trim() };
+  }
+
+  function createInterruption(): ListenerEvent {
+    const text = earlyDelivery.getRemainingText(transcript);
+    return { type: 'discarded', reason: 'interrupted', transcript: text };
   }
 
   function scheduleDeadline(time: number | null): void {
@@ -101,18 +119,10 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
     }
     // A signal that stays above the threshold without words is the new background noise.
     if (reason === 'newWordTimeout') classifier.resetNoiseFloor();
-    const leadingSilenceMs = speech.startedAt - (firstFrameAt ?? state.captureStartedAt);
-    const isStartClipped = leadingSilenceMs < MIN_LEADING_SILENCE_MS;
-    return capture.finish(speech).then(
-      (text): ListenerEvent =>
-        FILLERS_ONLY.test(text)
-          ? NOISE
-          : {
-              type: 'utterance',
-              utterance: { ...speech, isStartClipped, transcript: text.trim() },
-            },
-      (): ListenerEvent => ({ type: 'discarded', reason: 'interrupted', transcript }),
-    );
+    return capture.finish(speech).then((text): ListenerEvent => {
+      const utterance = earlyDelivery.getRemainingUtterance(createUtterance(speech, text));
+      return FILLERS_ONLY.test(utterance.transcript) ? NOISE : { type: 'utterance', utterance };
+    }, createInterruption);
   }
 
   return {
@@ -122,9 +132,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
       cancelTimer?.();
       capture.abort();
       if (hasOnset(state.phase)) emit({ type: 'onset', isActive: false });
-      if (state.phase.name === 'speech') {
-        emit({ type: 'discarded', reason: 'interrupted', transcript });
-      }
+      if (state.phase.name === 'speech' && !earlyDelivery.isUpToDate()) emit(createInterruption());
     },
   };
 }

@@ -125,6 +125,35 @@ test('keeps utterances in order when recognition is slower than the next utteran
   expect(getSummary()).toEqual(['ready', 'speechStart', 'one', 'speechStart', 'two']);
 });
 
+test.each([
+  [200, ['run the tests again']],
+  [600, ['run the tests', 'speechStart', 'again']],
+])('keeps a word that is recognised %i ms into an early end', async (delayMs, expectedSummary) => {
+  const { listener, getSummary, say } = await startListener((startCapture, hints, emit) =>
+    startCapture(hints, (event) =>
+      event.transcript?.endsWith('again') ? setTimeout(emit, delayMs, event) : emit(event),
+    ),
+  );
+  listener.updateSettings({ canEndEarly: () => true });
+  await say('run the tests again');
+  expect(getSummary()).toEqual(['ready', 'speechStart', ...expectedSummary]);
+});
+
+test('does not end early on the outdated transcript of a batch engine', async () => {
+  let isCurrent = false;
+  const { listener, microphone, getSummary } = await startListener((startCapture, ...rest) => ({
+    ...startCapture(...rest),
+    isTranscriptCurrent: () => isCurrent,
+  }));
+  listener.updateSettings({ canEndEarly: () => true });
+  void microphone.say('run the tests', 400);
+  await advanceTime(1100);
+  expect(getSummary().at(-1)).toBe('speechStart');
+  isCurrent = true;
+  await advanceTime(50);
+  expect(getSummary().at(-1)).toBe('run the tests');
+});
+
 test('stays suspended for the duration of a call, with backoff, then resumes', async () => {
   let isInCall = false;
   const { microphone, open, getSummary, say } = await startListener((startCapture, hints, emit) => {

@@ -6,7 +6,7 @@ import type { ListenerEvent, ListenerSettings, UtteranceListener } from './liste
 import { createOrderedEmitter } from './ordered-emitter.ts';
 import { startUtteranceCapture, type UtteranceCapture } from './utterance-capture.ts';
 
-const HINT_NAMES = ['vocabulary', 'expectsDecision', 'expectedPhrases'] as const;
+const HINT_NAMES = ['vocabulary', 'expectsDecision', 'expectedPhrases', 'prefersSpeed'] as const;
 
 interface UtteranceListenerOptions {
   recognizer: SpeechRecognizer;

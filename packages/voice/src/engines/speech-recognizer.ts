@@ -22,6 +22,8 @@ export interface RecognitionHints {
   expectsDecision: boolean;
   /** Likely whole utterances, such as commands. */
   expectedPhrases?: readonly string[];
+  /** Trades some accuracy on long speech for an earlier transcript. */
+  prefersSpeed?: boolean;
 }
 
 /** One measurement of the microphone signal. Times are `Clock.now()` values. */
@@ -50,6 +52,8 @@ export interface TimeRange {
 export interface Capture {
   /** Receives the speech so far, so that a batch engine can recognise before the utterance ends. */
   trackSpeech?: (speech: TimeRange, isPaused: boolean) => void;
+  /** Whether a batch engine has emitted the transcript of all speech before the current pause. */
+  isTranscriptCurrent?: () => boolean;
   /** Resolves with the transcript of `speech`. */
   finish: (speech: TimeRange) => Promise<string>;
   abort: () => void;

@@ -27,6 +27,7 @@ export interface ReadoutPlayer {
   /** Also stops a matching readout that is playing. */
   remove: (isMatch: ReadoutFilter) => void;
   getQueue: () => ReadoutQueue;
+  hasPlayableReadout: () => boolean;
   /** The latest readout other than feedback and progress, and when its last sentence ended. */
   getLastReadout: () => { readout: Readout; endedAt: number } | null;
   /** Matches the skippable readouts that the visible session allows to play. */
@@ -115,6 +116,7 @@ export function createReadoutPlayer(
     setPaused,
     isControllable,
     getQueue: () => queue,
+    hasPlayableReadout: () => queue.some(isPlayable),
     getLastReadout: () => lastReadout,
     enqueue({ id = String(readoutCount++), isComplete = true, ...request }) {
       if (id === playingId) stopOutput();

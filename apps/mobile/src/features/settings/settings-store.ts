@@ -14,6 +14,7 @@ const settingsSchema = z.object({
   chime: z.boolean().default(true),
   speechRate: z.number().min(MIN_SPEECH_RATE).max(MAX_SPEECH_RATE).default(1),
   voiceCommands: z.boolean().default(true),
+  quickReplies: z.boolean().default(false),
   /** Null means on, except in the desktop window. */
   microphone: z.boolean().nullable().default(null),
   readouts: z.boolean().nullable().default(null),

@@ -30,7 +30,7 @@ export function VoiceCommandsSwitch(): ReactNode {
 
 export function VoiceSettings(): ReactNode {
   const { speech, voice } = useServices();
-  const { microphone, readouts, language, voiceId } = useStore(voice.settings);
+  const { microphone, readouts, quickReplies, language, voiceId } = useStore(voice.settings);
   const languages = useQuery({
     queryKey: ['speech', 'languages'],
     queryFn: () => speech.recognizer.listLanguages(),
@@ -62,6 +62,12 @@ export function VoiceSettings(): ReactNode {
         description="Reads replies and requests aloud, and plays sounds."
         value={readouts}
         onChange={(value) => updateSettings({ readouts: value })}
+      />
+      <Switch
+        label="Quick replies"
+        description="Sends a complete request after a shorter pause, so the agent may start before you have finished. English only."
+        value={quickReplies}
+        onChange={(value) => updateSettings({ quickReplies: value })}
       />
       <VoiceCommandsSwitch />
       <ListRow

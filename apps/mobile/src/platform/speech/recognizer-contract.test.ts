@@ -52,7 +52,7 @@ const PLATFORMS = [
   ]),
 ];
 
-describe.each(PLATFORMS)('%s', (_name, createPlatform) => {
+describe.each(PLATFORMS)('%s', (platformName, createPlatform) => {
   async function startListening(settings = {}) {
     const clock = createVirtualClock();
     const platform = createPlatform(clock);
@@ -103,6 +103,19 @@ describe.each(PLATFORMS)('%s', (_name, createPlatform) => {
     for (const sentence of sentences) await say(sentence, 400);
     await clock.advance(1000);
     expect(getTranscripts()).toEqual([sentences.join(' ')]);
+  });
+
+  test('delivers a request early where it can measure silence, and then the rest', async () => {
+    const { say, getTranscripts } = await startListening({
+      prefersSpeed: true,
+      canEndEarly: () => true,
+    });
+    const sentences = ['undo the last change and try again', 'explain what this function does'];
+    const hasFrames = SYSTEM_BEHAVIORS[platformName]?.hasVolumeEvents ?? true;
+    await say(sentences[0], 480);
+    expect(getTranscripts()).toEqual(hasFrames ? [sentences[0]] : []);
+    await say(sentences[1]);
+    expect(getTranscripts()).toEqual(hasFrames ? sentences : [sentences.join(' ')]);
   });
 
   test('recognises the decision words, and keeps a negation', async () => {

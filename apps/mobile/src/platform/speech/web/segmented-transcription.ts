@@ -34,6 +34,7 @@ interface Segment {
 interface SegmentedTranscriptionOptions {
   transcribe: SpeechModels['transcribe'];
   expectations: Expectations;
+  prefersSpeed: boolean;
   onTranscript: (transcript: string) => void;
   onError: (error: unknown) => void;
 }
@@ -41,6 +42,7 @@ interface SegmentedTranscriptionOptions {
 interface SegmentedTranscription {
   addFrame: (frame: MeasuredFrame) => void;
   trackSpeech: (speech: TimeRange, isPaused: boolean) => void;
+  isSettled: () => boolean;
   finish: (speech: TimeRange) => Promise<string>;
   abort: () => void;
 }
@@ -64,12 +66,13 @@ export function createSegmentedTranscription(
     const audio = frames.filter(({ endedAt }) => endedAt <= audioEndedAt);
     const isShort = speech.endedAt - speech.startedAt <= MAX_SHORT_UTTERANCE_MS;
     const isClearSpeech = containsClearSpeech(audio);
+    // The checks for noise and for expected phrases score the whole transcript.
+    const transcripts = isClearSpeech && !isShort ? segment.transcripts : [];
     const request = {
       samples: concatenateSamples(audio.map(({ samples }) => samples)),
       isClearSpeech,
-      // The checks for noise and for expected phrases score the whole transcript.
-      confirmedText:
-        isClearSpeech && !isShort ? getConfirmedText(segment.transcripts, audioEndedAt) : '',
+      confirmedText: getConfirmedText(transcripts, audioEndedAt),
+      draftText: options.prefersSpeed ? (transcripts.at(-1)?.text ?? '') : '',
       ...(isShort && !isCaption ? options.expectations : NO_EXPECTATIONS),
     };
     segment.job?.controller.abort();
@@ -123,6 +126,7 @@ export function createSegmentedTranscription(
       if (segmentStartedAt === null && frames.length > IDLE_BUFFER_FRAME_COUNT) frames.shift();
     },
     trackSpeech,
+    isSettled: () => segments.every(({ job }) => job?.isSettled),
     async finish(speech) {
       trackSpeech(speech, true);
       await Promise.all(segments.flatMap(({ job }) => job?.result ?? []));

@@ -1,7 +1,7 @@
 import type { RecognitionHints } from '@voice-coding/voice';
 
 /** What a second pass checks the audio for. */
-export type Expectations = Omit<Required<RecognitionHints>, 'vocabulary'>;
+export type Expectations = Pick<Required<RecognitionHints>, 'expectsDecision' | 'expectedPhrases'>;
 
 export interface TranscriptionRequest extends Expectations {
   samples: Float32Array;
@@ -9,6 +9,8 @@ export interface TranscriptionRequest extends Expectations {
   isClearSpeech: boolean;
   /** The known start of the transcript, which is not searched again. Expectations need it empty. */
   confirmedText: string;
+  /** A guess at the whole transcript. Unless it is empty, the search is faster and less thorough. */
+  draftText: string;
 }
 
 export interface SpeechModels {

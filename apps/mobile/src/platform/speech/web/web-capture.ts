@@ -10,19 +10,21 @@ export interface WebCapture extends Capture {
 interface WebCaptureOptions {
   models: SpeechModels;
   expectations: Expectations;
+  prefersSpeed: boolean;
   onEvent: (event: CaptureEvent) => void;
   onEnd: () => void;
   onError: (error: unknown) => void;
 }
 
 export function startWebCapture(options: WebCaptureOptions): WebCapture {
-  const { models, expectations, onEvent, onEnd, onError } = options;
+  const { models, expectations, prefersSpeed, onEvent, onEnd, onError } = options;
   let isActive = true;
   let isFirstFrame = true;
 
   const transcription = createSegmentedTranscription({
     transcribe: models.transcribe,
     expectations,
+    prefersSpeed,
     onError,
     onTranscript: (transcript) => emitEvent({ type: 'transcript', transcript }),
   });
@@ -47,6 +49,7 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
       isFirstFrame = false;
     },
     trackSpeech: transcription.trackSpeech,
+    isTranscriptCurrent: transcription.isSettled,
     finish(speech) {
       endCapture();
       return transcription.finish(speech);

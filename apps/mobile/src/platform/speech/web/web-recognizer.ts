@@ -71,7 +71,7 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
         closeMicrophone();
       };
     },
-    startCapture({ expectsDecision, expectedPhrases = [] }, onEvent) {
+    startCapture({ expectsDecision, expectedPhrases = [], prefersSpeed = false }, onEvent) {
       const stateAtStart = modelState;
       if (stateAtStart.status !== 'loaded') {
         throw new Error(`startCapture requires loaded models, but they are ${stateAtStart.status}`);
@@ -81,6 +81,7 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
       capture = startWebCapture({
         models: stateAtStart.models,
         expectations: { expectsDecision, expectedPhrases },
+        prefersSpeed,
         onEvent,
         onEnd() {
           capture = null;

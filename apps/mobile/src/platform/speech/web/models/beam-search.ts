@@ -14,6 +14,12 @@ interface Beam extends Hypothesis {
   getState: (() => Promise<DecoderState>) | null;
 }
 
+interface SearchLimits {
+  maxTokenCount: number;
+  /** The hypotheses may differ only in this many final tokens. */
+  maxUndecidedTokenCount: number;
+}
+
 interface ScoredToken {
   token: number;
   logit: number;
@@ -22,7 +28,7 @@ interface ScoredToken {
 /** `shouldContinue` is awaited before each token; false ends the search with the best so far. */
 export async function searchBestHypothesis(
   initialState: DecoderState,
-  maxTokenCount: number,
+  { maxTokenCount, maxUndecidedTokenCount }: SearchLimits,
   shouldContinue: () => Promise<boolean>,
 ): Promise<Hypothesis> {
   let best: Beam = { tokens: [], logProbability: 0, getState: () => Promise.resolve(initialState) };
@@ -33,8 +39,10 @@ export async function searchBestHypothesis(
     candidates.sort((first, second) => second.logProbability - first.logProbability);
     best = candidates[0] ?? { ...best, getState: null };
     const minLogProbability = best.logProbability - PRUNING_MARGIN;
+    const decidedIndex = best.tokens.length - 1 - maxUndecidedTokenCount;
     beams = candidates
       .filter((beam) => beam.logProbability >= minLogProbability)
+      .filter((beam) => beam.tokens[decidedIndex] === best.tokens[decidedIndex])
       .slice(0, MAX_BEAM_WIDTH);
   }
   return best;

@@ -19,6 +19,8 @@ export type Transcriber = (
 const TEXT_TOKEN_COUNT = 32_000;
 /** Limits the output when the model repeats itself. */
 const MAX_TOKENS_PER_SECOND = 6.5;
+/** Without this limit, one doubtful word can double the cost of all later ones. */
+const FAST_UNDECIDED_TOKEN_COUNT = 4;
 /** The encoder's convolutions fail on less. */
 const MIN_SAMPLE_COUNT = 0.1 * SAMPLE_RATE;
 /** Mean log-probability per token. Below it, the model has invented words for a noise. */
@@ -36,13 +38,16 @@ export async function loadTranscriber(
     const { samples, expectsDecision, expectedPhrases, isClearSpeech, confirmedText } = request;
     if (samples.length < MIN_SAMPLE_COUNT || !(await shouldContinue())) return '';
     const confirmedTokens = tokenizer.encode(confirmedText, false);
-    const isolated = await startDecoding(samples, confirmedTokens);
+    const draftTokens = tokenizer.encode(request.draftText, false).slice(confirmedTokens.length);
+    const isolated = await startDecoding(samples, confirmedTokens, draftTokens);
+    const maxTokenCount = Math.ceil((MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) + 4;
     const { tokens, logProbability } = await searchBestHypothesis(
       // The model sometimes ends at once on clear speech.
       isClearSpeech && !confirmedText ? excludeNextTokens(isolated, [END_TOKEN]) : isolated,
-      Math.ceil((MAX_TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) +
-        4 -
-        confirmedTokens.length,
+      {
+        maxTokenCount: maxTokenCount - confirmedTokens.length,
+        maxUndecidedTokenCount: request.draftText ? FAST_UNDECIDED_TOKEN_COUNT : Infinity,
+      },
       shouldContinue,
     );
     const textTokens = tokens.filter((token) => token < TEXT_TOKEN_COUNT);
