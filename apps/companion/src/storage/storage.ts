@@ -3,6 +3,7 @@ import SqliteDatabase, { type Database } from 'better-sqlite3';
 import { describeError, type Logger } from '../logging/logger.ts';
 import { createDiskSync, type SyncFile } from './disk-sync.ts';
 import { applyMigrations } from './migrations.ts';
+import { createWalMonitor } from './wal-monitor.ts';
 
 export interface Storage {
   database: Database;
@@ -14,6 +15,8 @@ export interface Storage {
   runAfterCommit: (callback: () => void) => void;
   /** A commit survives `kill -9` at once, and a power loss when a later call of this has resolved. */
   syncToDisk: () => Promise<void>;
+  /** Like `syncToDisk`, but a failure is only logged. */
+  syncInBackground: () => void;
 }
 
 export function openStorage(databasePath: string, logger: Logger, syncFile?: SyncFile): Storage {
@@ -22,6 +25,8 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
   if (!database.memory) chmodSync(databasePath, 0o600);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = NORMAL');
+  // 16 MiB. Each checkpoint blocks the event loop for three disk syncs.
+  database.pragma('wal_autocheckpoint = 4096');
   // On macOS, a plain fsync leaves the data in the drive's cache.
   database.pragma('checkpoint_fullfsync = ON');
   database.pragma('foreign_keys = ON');
@@ -29,8 +34,14 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
   database.pragma('cache_size = -2000');
 
   const runAtomically = database.transaction((operation: () => unknown) => operation());
+  const syncToDisk = createDiskSync(database, syncFile);
+  const checkWalGrowth = createWalMonitor(database, syncInBackground);
   const pendingCallbacks: (() => void)[] = [];
   let isDraining = false;
+
+  function syncInBackground(): void {
+    syncToDisk().catch((error: unknown) => logger.error('syncToDisk failed', describeError(error)));
+  }
 
   // A callback may commit a transaction of its own. That one's callbacks join the end of the
   // queue, so that events are published in commit order.
@@ -52,6 +63,7 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
   function runTransaction<Result>(operation: () => Result): Result {
     const callbackCount = pendingCallbacks.length;
     try {
+      pendingCallbacks.push(checkWalGrowth);
       return runAtomically(operation) as Result;
     } catch (error) {
       pendingCallbacks.length = callbackCount;
@@ -69,6 +81,7 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
       pendingCallbacks.push(callback);
       drainCallbacks();
     },
-    syncToDisk: createDiskSync(database, syncFile),
+    syncToDisk,
+    syncInBackground,
   };
 }

@@ -1,6 +1,5 @@
 import type { ContentBlock } from '@agentclientprotocol/sdk';
 import type { PromptQueue } from '@voice-coding/protocol';
-import { describeError } from '../../logging/logger.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { MessageService } from '../messages/index.ts';
@@ -95,9 +94,7 @@ export function createPromptScheduler(
       const turn = startTurn({ sessions, agentPool, logger }, sessionId, readContent(prompt));
       turns.set(sessionId, turn);
       // A power loss would otherwise return the prompt to the queue, and it would run again.
-      storage
-        .syncToDisk()
-        .catch((error: unknown) => logger.error('syncToDisk failed', describeError(error)));
+      storage.syncInBackground();
       void turn.outcome.then((outcome) => {
         turns.delete(sessionId);
         endTurn(sessionId, outcome);
