@@ -2,7 +2,7 @@ export * from './browser/execute-action.ts';
 export * from './browser/page-tracker.ts';
 export * from './byte-length.ts';
 export { deriveId, PROTOCOL_VERSION } from './channel/handshake-fields.ts';
-export { answerHello, createHello } from './channel/hello.ts';
+export { answerHello, createHello, type Hello } from './channel/hello.ts';
 export * from './channel/message-socket.ts';
 export type { ChannelKeys } from './channel/noise-ik.ts';
 export * from './channel/payloads.ts';

@@ -1,7 +1,5 @@
 import {
-  createHello,
   HANDSHAKE_TIMEOUT_MS,
-  KEY_BYTES,
   type ChannelKeys,
   type Dispose,
   type HostAddress,
@@ -9,7 +7,7 @@ import {
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
 import { getOutdatedSide, type OutdatedSide } from './connection-state.ts';
-import type { PairingKeys } from './pairing-keys.ts';
+import type { HelloSource } from './hello-source.ts';
 
 export interface AcceptedSocket {
   socket: MessageSocket;
@@ -29,8 +27,8 @@ export type AttemptResult =
  * answer counts only when every address has failed. The returned function cancels the attempt.
  */
 export function startConnectionAttempt(
-  { openSocket, primitives, random, clock }: ClientContext,
-  { deviceKeyPair, hostPublicKey }: PairingKeys,
+  { openSocket, clock }: ClientContext,
+  { takeHello }: HelloSource,
   addresses: readonly HostAddress[],
   onResult: (result: AttemptResult) => void,
 ): Dispose {
@@ -52,8 +50,7 @@ export function startConnectionAttempt(
   }
 
   // X25519 is slow on Hermes, so all addresses get the same message. Only one answer is used.
-  const ephemeralKeyPair = primitives.createKeyPair(random.getBytes(KEY_BYTES));
-  const hello = createHello({ staticKeyPair: deviceKeyPair, ephemeralKeyPair }, hostPublicKey);
+  const hello = takeHello();
   for (const [socket, address] of pendingSockets) {
     socket.onClose(() => {
       if (pendingSockets.delete(socket) && pendingSockets.size === 0) finishAttempt(failure);

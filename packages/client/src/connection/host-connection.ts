@@ -14,16 +14,17 @@ import {
 } from './connection-attempt.ts';
 import type { ConnectionState } from './connection-state.ts';
 import { createEventReceiver } from './event-receiver.ts';
+import type { HelloSource } from './hello-source.ts';
 import type { HostChannel } from './host-channel.ts';
 import { startHostSocket, type HostSocket } from './host-socket.ts';
-import type { PairingKeys } from './pairing-keys.ts';
 
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 /** A version mismatch ends when the companion is updated, and its report is not authenticated. */
 const VERSION_RECHECK_MS = 300_000;
 
-export interface HostConnectionOptions extends PairingKeys {
+export interface HostConnectionOptions {
+  helloSource: HelloSource;
   listAddresses: () => HostAddress[];
   onResumed: (payload: HostPayload<'resumed'>) => void;
 }
@@ -41,6 +42,7 @@ export function createHostConnection(
   options: HostConnectionOptions,
 ): HostConnection {
   const { clock } = context;
+  const { helloSource, listAddresses } = options;
   const state = createStore<ConnectionState>(() => ({ status: 'connecting' }));
   const events = createEventReceiver(context.logWarning);
   const instanceId = createUuid(context.random);
@@ -69,7 +71,7 @@ export function createHostConnection(
 
   function startAttempt(): void {
     disconnectSocket();
-    cancelAttempt = startConnectionAttempt(context, options, options.listAddresses(), handleResult);
+    cancelAttempt = startConnectionAttempt(context, helloSource, listAddresses(), handleResult);
     const { status } = state.getState();
     if (status === 'connected') setState({ status: 'connecting' });
     if (status === 'reconnecting') setState({ status, retryAt: null });
@@ -93,6 +95,7 @@ export function createHostConnection(
         const retryAt = clock.now() + backoffMs;
         cancelAttempt = clock.setTimeout(startAttempt, backoffMs);
         backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
+        helloSource.prepareHello();
         setState(result.status === 'refused' ? result : { status: 'reconnecting', retryAt });
       }
     }

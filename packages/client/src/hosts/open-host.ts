@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ClientContext } from '../client-context.ts';
+import { createHelloSource } from '../connection/hello-source.ts';
 import { createHostConnection } from '../connection/host-connection.ts';
-import { createPairingKeys } from '../connection/pairing-keys.ts';
 import { loadAttachments } from '../outbox/attachments.ts';
 import { loadDrafts } from '../outbox/drafts.ts';
 import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
@@ -25,7 +25,8 @@ export async function openHost(
   const { id } = initialRecord;
   const record = createStore(() => initialRecord);
   const connection = createHostConnection(context, {
-    ...createPairingKeys(
+    helloSource: createHelloSource(
+      context,
       primitives.createKeyPair(primitives.decodeBase64(secretKey)),
       primitives.decodeBase64(initialRecord.publicKey),
     ),

@@ -1,8 +1,10 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
 import * as z from 'zod';
-import { CHUNK_BYTES } from '../limits.ts';
+import { CHUNK_BYTES, SEND_WINDOW_BYTES } from '../limits.ts';
 import { decodePayload, openFrame, type FrameCipher, type OpenedFrame } from './frame.ts';
 import { payloadSchema, type Payload } from './payloads.ts';
+
+const RECEIPT_INTERVAL_BYTES = SEND_WINDOW_BYTES / 4;
 
 const chunkSchema = z.object({ isLast: z.boolean() });
 const batchSchema = z.object({ payloads: z.array(payloadSchema) });
@@ -51,13 +53,15 @@ export function createFrameReceiver(
     if (frame.seq > lastSeq + 1) return { status: 'failed', reason: 'sequence gap' };
     lastSeq = frame.seq;
     receivedByteCount += frame.plaintextByteCount;
-    const isReceiptDue = receivedByteCount - reportedByteCount >= CHUNK_BYTES;
+    const isChunk = frame.payload.type === 'chunk';
+    // The receipt of a chunk also restarts the sender's ack timeouts.
+    const isReceiptDue = isChunk || receivedByteCount - reportedByteCount >= RECEIPT_INTERVAL_BYTES;
     if (isReceiptDue) reportedByteCount = receivedByteCount;
     try {
       return {
         status: 'accepted',
         payloads: extractPayloads(frame),
-        isChunk: frame.payload.type === 'chunk',
+        isChunk,
         receiptByteCount: isReceiptDue ? receivedByteCount : null,
       };
     } catch {

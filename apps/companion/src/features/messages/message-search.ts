@@ -6,8 +6,9 @@ import { toSearchText } from './search-text.ts';
 
 const MAX_RESULT_COUNT = 50;
 const TRIGRAM_LENGTH = 3;
-/** Indexing waits this long after a turn, and yields between batches, to stay off the reply path. */
+/** Indexing waits this long after a turn, and pauses between batches, to stay off the reply path. */
 const INDEX_DELAY_MS = 1000;
+const INDEX_PAUSE_MS = 25;
 const INDEX_BATCH_SIZE = 100;
 
 type SearchRow = Omit<MessageSearchResult, 'excerpt'> & { text: string };
@@ -58,7 +59,7 @@ export function registerMessageSearch(context: FeatureContext): void {
     cancelIndexing ??= clock.setTimeout(() => {
       cancelIndexing = undefined;
       try {
-        if (indexBatch()) scheduleIndexing(0);
+        if (indexBatch()) scheduleIndexing(INDEX_PAUSE_MS);
       } catch (error) {
         logger.error('message indexing failed', describeError(error));
       }

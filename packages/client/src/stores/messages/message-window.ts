@@ -24,17 +24,20 @@ export function prependPage(window: MessageWindow, page: MessageWindow): Message
   };
 }
 
-/** Adds the messages of `page` that follow `window`, and drops the oldest past `MAX_WINDOW_LENGTH`. */
+/** Drops the oldest message of a window that has `MAX_WINDOW_LENGTH` messages. */
+function appendMessage(window: MessageWindow, message: Message): MessageWindow {
+  const isFull = window.messages.length >= MAX_WINDOW_LENGTH;
+  const messages = window.messages.concat([message]);
+  if (isFull) messages.shift();
+  return { messages, hasOlder: window.hasOlder || isFull, hasNewer: window.hasNewer };
+}
+
+/** Adds the messages of `page` that follow `window`. */
 export function appendPage(window: MessageWindow, page: MessageWindow): MessageWindow {
   const lastPosition = window.messages.at(-1)?.position ?? -1;
-  const messages = window.messages.concat(
-    page.messages.filter(({ position }) => position > lastPosition),
-  );
-  return {
-    messages: messages.slice(-MAX_WINDOW_LENGTH),
-    hasOlder: window.hasOlder || messages.length > MAX_WINDOW_LENGTH,
-    hasNewer: page.hasNewer,
-  };
+  const newMessages = page.messages.filter(({ position }) => position > lastPosition);
+  const { messages, hasOlder } = newMessages.reduce(appendMessage, window);
+  return { messages, hasOlder, hasNewer: page.hasNewer };
 }
 
 /**
@@ -54,7 +57,7 @@ export function applyMessageEvent(
   const message =
     event.type === 'message.update' ? event.message : appendChunk(previousMessage, event);
   if (!message || index > messages.length) return null;
-  if (!previousMessage) return appendPage(window, { ...window, messages: [message] });
+  if (!previousMessage) return appendMessage(window, message);
 
   const updatedMessages = [...messages];
   updatedMessages[index] = message;
