@@ -32,15 +32,20 @@ export async function initiatePairing(
 ): Promise<Pairing> {
   const { primitives, random, clock, deviceName } = context;
   const secretKey = random.getBytes(KEY_BYTES);
-  const { publicKey } = primitives.createKeyPair(secretKey);
   const deviceNonce = random.getBytes(PAIRING_NONCE_BYTES);
   const secret = 'pin' in credential ? credential.pin : credential.token;
   const tokenId = 'pin' in credential ? undefined : getTokenId(secret);
   const socket = openPairingSocket(context, address);
 
   try {
-    const start = await socket.request('pair.start', { v: PROTOCOL_VERSION, deviceNonce, tokenId });
-    const exchange = await loadKeyExchange({
+    const started = Promise.all([
+      socket.request('pair.start', { v: PROTOCOL_VERSION, deviceNonce, tokenId }),
+      loadKeyExchange(),
+    ]);
+    // Computed while the socket connects and the key exchange loads.
+    const { publicKey } = primitives.createKeyPair(secretKey);
+    const [start, { startKeyExchange }] = await started;
+    const exchange = startKeyExchange({
       side: 'device',
       secret,
       deviceNonce,

@@ -45,7 +45,8 @@ export function createPairingResponder(
     if (tokenId && !allowsToken) throw new PairingRefusedError({ error: 'pairing_closed' });
     const secret = secrets.getSecret(tokenId);
     const hostFields = { hostId: identity.id, hostNonce: random.getBytes(PAIRING_NONCE_BYTES) };
-    const exchange = await loadKeyExchange({
+    const { startKeyExchange } = await loadKeyExchange();
+    const exchange = startKeyExchange({
       side: 'host',
       secret: secret.value,
       publicKey: identity.keyPair.publicKey,
