@@ -2,12 +2,15 @@ import type { Dispose } from '@voice-coding/protocol';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { trackUserPresence } from './user-presence';
 
 export interface Lifecycle {
   /** False while the app is in the background, the device is locked or the page is hidden. */
   isForeground: StoreApi<boolean>;
   /** Called when the device joins a network. */
   onNetworkChange: (listener: () => void) => Dispose;
+  /** Runs `callback` once: now if the user is at the device, else when they return. */
+  runWhenUserIsPresent: (callback: () => void) => Dispose;
 }
 
 export function createLifecycle(): Lifecycle {
@@ -26,5 +29,6 @@ export function createLifecycle(): Lifecycle {
       });
       return () => subscription.remove();
     },
+    runWhenUserIsPresent: trackUserPresence(),
   };
 }

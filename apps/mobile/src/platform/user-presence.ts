@@ -1,7 +1,9 @@
-import type { Dispose } from '@voice-coding/protocol';
+import type { Lifecycle } from './lifecycle.ts';
 
 /** A phone that shows the app is with its user, so `callback` runs at once. */
-export function runWhenUserIsPresent(callback: () => void): Dispose {
-  callback();
-  return () => undefined;
+export function trackUserPresence(): Lifecycle['runWhenUserIsPresent'] {
+  return (callback) => {
+    callback();
+    return () => undefined;
+  };
 }

@@ -3,7 +3,6 @@ import type { Session } from '@voice-coding/protocol';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { visibleSessionStore } from '../../navigation/visible-session.ts';
-import { runWhenUserIsPresent } from '../../platform/user-presence';
 import { useIsConnected, useServices } from '../../services/index.ts';
 
 /** While `isFocused`, publishes the session as the visible one, starts its agent and clears its bell. */
@@ -40,8 +39,8 @@ export function useVisibleSession(host: Host, session: Session, isFocused: boole
     if (!isActive || !unread) return;
     // A window left open in an empty office must not clear the bell on the user's phone.
     if (host.record.getState().role === 'desktop' && !isMicrophoneOn) {
-      return runWhenUserIsPresent(() => sendCommand('session.read'));
+      return lifecycle.runWhenUserIsPresent(() => sendCommand('session.read'));
     }
     sendCommand('session.read');
-  }, [host, isActive, isMicrophoneOn, sessionId, unread, updatedAt]);
+  }, [host, isActive, isMicrophoneOn, lifecycle, sessionId, unread, updatedAt]);
 }
