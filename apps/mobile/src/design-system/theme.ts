@@ -36,16 +36,14 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds a style sheet per colour scheme and returns the hook that selects the current one. */
+/** Returns a hook for the current colour scheme's style sheet, which is built on first use. */
 export function createStyles<
   const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(defineStyles: (theme: Theme) => Styles): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(defineStyles(themes.light)),
-    dark: StyleSheet.create(defineStyles(themes.dark)),
-  };
+  const styleSheets: Partial<Record<Theme['scheme'], Styles>> = {};
   return function useStyles() {
-    return styleSheets[useTheme().scheme];
+    const theme = useTheme();
+    return (styleSheets[theme.scheme] ??= StyleSheet.create(defineStyles(theme)));
   };
 }
 
