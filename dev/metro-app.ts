@@ -16,6 +16,12 @@ import { SPEECH_ASSET_PATH } from '../apps/mobile/src/platform/speech/web/speech
 const METRO_HOST = '127.0.0.1';
 const START_POLL_INTERVAL_MS = 250;
 const ASSET_DIRECTORY = join(import.meta.dirname, 'dist/web-assets');
+const METRO_VARIABLES = {
+  // Unless headless, Expo announces the server over mDNS and downloads a debugger.
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // The first bundle must include the screens, which the entry imports dynamically.
+  EXPO_NO_METRO_LAZY: '1',
+};
 
 /** Serves the production app from Metro's development server, which reloads it when its source changes. */
 export interface MetroApp extends WebApp {
@@ -40,8 +46,7 @@ export async function createMetroApp(): Promise<MetroApp> {
     async startMetro() {
       await generateWebAssets(PRODUCTION_WEB_PROJECT, ASSET_DIRECTORY);
       const args = ['start', '--localhost', '--port', String(metroAddress.port)];
-      // Unless headless, Expo announces the server over mDNS and downloads a debugger.
-      const metro = spawnExpo(PRODUCTION_WEB_PROJECT, args, { EXPO_UNSTABLE_HEADLESS: '1' });
+      const metro = spawnExpo(PRODUCTION_WEB_PROJECT, args, METRO_VARIABLES);
       let page: Response | undefined;
       while (!page) {
         const exitStatus = metro.exitCode ?? metro.signalCode;
