@@ -10,6 +10,8 @@ declare const MediaStreamTrackProcessor: new (options: {
 
 /** Chunks last 10 ms, and wait while the main thread is busy. */
 const MAX_BUFFERED_CHUNK_COUNT = 1000;
+/** The rate at which the timestamps may fall behind the page's clock without counting as a delay. */
+const MAX_CLOCK_DRIFT = 0.05;
 
 export function supportsTrackProcessor(): boolean {
   return 'MediaStreamTrackProcessor' in globalThis;
@@ -25,12 +27,12 @@ export function readWithTrackProcessor(
   signal: AbortSignal,
 ): Promise<void> {
   let addChunk: ((chunk: AudioFrame) => void) | undefined;
-  // The origin of the timestamps is unspecified, so the least delayed chunk counts as undelayed.
+  // The timestamps have no specified origin, so the least delayed recent chunk counts as undelayed.
   let minDelayMs = Infinity;
 
   function write(data: AudioData): void {
     const delayMs = performance.now() - (data.timestamp + data.duration) / 1000;
-    minDelayMs = Math.min(minDelayMs, delayMs);
+    minDelayMs = Math.min(minDelayMs + (MAX_CLOCK_DRIFT * data.duration) / 1000, delayMs);
     const endedAt = Date.now() - (delayMs - minDelayMs);
     if (!addChunk) {
       addChunk = createFrameResampler(data.sampleRate, onFrame);
