@@ -1,0 +1,74 @@
+import type { Dispose } from '@voice-coding/protocol';
+import { describeError } from '../../logging/logger.ts';
+import type { FeatureContext } from '../feature-context.ts';
+import { toSearchText } from './search-text.ts';
+
+/** Indexing waits this long after a turn, and pauses between batches, to stay off the reply path. */
+const START_DELAY_MS = 1000;
+const BATCH_PAUSE_MS = 25;
+const MAX_BATCH_ROW_COUNT = 100;
+/** A background batch ends at this much text, which takes a few milliseconds. */
+const BACKGROUND_BATCH_TEXT_LENGTH = 16 * 1024;
+
+interface UnindexedRow {
+  rowId: number;
+  text: string;
+}
+
+/** Adds each final message to the search index once. Returns a function that indexes all that wait. */
+export function startMessageIndexer(context: FeatureContext): () => void {
+  const { storage, eventLog, clock, logger } = context;
+  const { database } = storage;
+  const selectUnindexed = database.prepare<[], UnindexedRow>(
+    `SELECT row_id AS rowId, text FROM messages WHERE stage != 'indexed' AND stage = 'final'
+     LIMIT ${MAX_BATCH_ROW_COUNT}`,
+  );
+  const markIndexed = database.prepare<[number]>(
+    "UPDATE messages SET stage = 'indexed' WHERE row_id = ?",
+  );
+  const insertIntoIndex = database.prepare<[bigint, string]>(
+    'INSERT INTO message_index (rowid, text) VALUES (?, ?)',
+  );
+  let cancelTimer: Dispose | undefined;
+
+  /** Returns whether it found a message to index. */
+  function indexBatch(maxTextLength: number): boolean {
+    const rows: UnindexedRow[] = [];
+    let textLength = 0;
+    for (const row of selectUnindexed.iterate()) {
+      rows.push(row);
+      textLength += row.text.length;
+      if (textLength >= maxTextLength) break;
+    }
+    storage.runTransaction(() => {
+      // An update between two inserts would make FTS5 write a segment for each.
+      for (const { rowId } of rows) markIndexed.run(rowId);
+      for (const { rowId, text } of rows) insertIntoIndex.run(BigInt(rowId), toSearchText(text));
+    });
+    return rows.length > 0;
+  }
+
+  function scheduleBatch(delayMs: number): void {
+    cancelTimer ??= clock.setTimeout(() => {
+      cancelTimer = undefined;
+      try {
+        if (indexBatch(BACKGROUND_BATCH_TEXT_LENGTH)) scheduleBatch(BATCH_PAUSE_MS);
+      } catch (error) {
+        logger.error('message indexing failed', describeError(error));
+      }
+    }, delayMs);
+  }
+
+  const unsubscribe = eventLog.subscribe((event) => {
+    if (event.type === 'session.status' && event.status === 'finished')
+      scheduleBatch(START_DELAY_MS);
+  });
+  context.onShutdown(() => {
+    unsubscribe();
+    cancelTimer?.();
+  });
+
+  return () => {
+    while (indexBatch(Infinity));
+  };
+}
