@@ -2,10 +2,13 @@ import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import manifest from '../../package.json' with { type: 'json' };
 import { LOOPBACK_HOST } from './driver.ts';
 import type { TestWorkspace } from './workspace.ts';
 
-const COMPANION_ENTRY_PATH = join(import.meta.dirname, '../../apps/companion/bin.js');
+const REPOSITORY_ROOT = join(import.meta.dirname, '../..');
+const COMPANION_ENTRY_PATH = join(REPOSITORY_ROOT, 'apps/companion/bin.js');
+const [, ...START_SCRIPT_ARGS] = manifest.scripts.start.split(' ');
 const CLI_TIMEOUT_MS = 60_000;
 
 /** Runs a subcommand from the workspace's home directory, and resolves when it has exited. */
@@ -30,7 +33,7 @@ export interface CompanionProcess {
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
-/** Runs the production entry on loopback. It first rebuilds the production web app if that is stale. */
+/** Runs the command of `npm start` on loopback. It first rebuilds the production web app if that is stale. */
 export function spawnCompanion(
   { dataDirectory, environment, installProgram }: TestWorkspace,
   { port = 0, webPort = 0 } = {},
@@ -38,8 +41,7 @@ export function spawnCompanion(
   // Keeps tests away from the machine's power management.
   for (const name of ['caffeinate', 'systemd-inhibit']) installProgram(name, 'exit 0');
   const args = [
-    COMPANION_ENTRY_PATH,
-    'start',
+    ...START_SCRIPT_ARGS,
     `--data-directory=${dataDirectory}`,
     `--host=${LOOPBACK_HOST}`,
     `--port=${port}`,
@@ -48,6 +50,7 @@ export function spawnCompanion(
     '--json',
   ];
   const child = spawn(process.execPath, args, {
+    cwd: REPOSITORY_ROOT,
     env: environment,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
