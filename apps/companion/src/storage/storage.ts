@@ -25,8 +25,6 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
   if (!database.memory) chmodSync(databasePath, 0o600);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = NORMAL');
-  // 16 MiB. Each checkpoint blocks the event loop for three disk syncs.
-  database.pragma('wal_autocheckpoint = 4096');
   // On macOS, a plain fsync leaves the data in the drive's cache.
   database.pragma('checkpoint_fullfsync = ON');
   database.pragma('foreign_keys = ON');

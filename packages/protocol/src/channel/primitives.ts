@@ -1,9 +1,13 @@
-import { bytesToUtf8, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 import nacl from 'tweetnacl';
 
-// Node, browsers and Hermes all provide it, but the ECMAScript library does not declare it.
+// Node, browsers and Expo all provide these, but the ECMAScript library does not declare them.
 declare function atob(text: string): string;
+declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
+declare const TextDecoder: new () => { decode: (bytes: Uint8Array) => string };
+
+const textEncoder = new TextEncoder();
+const textDecoder = new TextDecoder();
 
 export const KEY_BYTES = 32;
 
@@ -34,8 +38,8 @@ export const portablePrimitives: Primitives = {
   }),
   sealBox: nacl.secretbox,
   openBox: nacl.secretbox.open,
-  encodeUtf8: utf8ToBytes,
-  decodeUtf8: bytesToUtf8,
+  encodeUtf8: (text) => textEncoder.encode(text),
+  decodeUtf8: (bytes) => textDecoder.decode(bytes),
   encodeBase64: (bytes) => base64.encode(bytes),
   // Without `Uint8Array.fromBase64`, `base64.decode` takes longer than opening the box.
   decodeBase64(text) {
