@@ -65,7 +65,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   const resources = new AsyncDisposableStack();
   const storage = openStorage(join(dataDirectory, 'companion.sqlite'), logger, options.syncFile);
-  resources.defer(() => void storage.database.close());
+  resources.defer(storage.close);
   const eventLog = createEventLog(storage);
   const commands = createCommandDispatcher(createCommandJournal(storage), logger);
   const context: FeatureContext = {

@@ -6,28 +6,30 @@ import { coalesceCalls } from '../coalesce-calls.ts';
 /** Resolves once the content that `path` has at the time of the call would survive a power loss. */
 export type SyncFile = (path: string) => Promise<void>;
 
-const syncDescriptor = promisify(fdatasync);
-
-// Closing a descriptor releases the process's POSIX locks on its file. SQLite holds none on the WAL.
-async function syncFileToDisk(path: string): Promise<void> {
-  const descriptor = openSync(path, 'r+');
-  try {
-    await syncDescriptor(descriptor);
-  } finally {
-    closeSync(descriptor);
-  }
+export interface DiskSync {
+  syncToDisk: () => Promise<void>;
+  closeDatabase: () => Promise<void>;
 }
 
-/**
- * Returns a function that syncs the WAL of `database` in the thread pool, since
- * `synchronous = FULL` would block the event loop at every commit.
- */
-export function createDiskSync(
-  database: Database,
-  syncFile: SyncFile = syncFileToDisk,
-): () => Promise<void> {
-  return coalesceCalls(async () => {
+const syncDescriptor = promisify(fdatasync);
+
+/** Syncs the WAL in the thread pool. `synchronous = FULL` would block the event loop at each commit. */
+export function createDiskSync(database: Database, syncFile?: SyncFile): DiskSync {
+  let walDescriptor: number | undefined;
+  const syncWal: SyncFile =
+    syncFile ?? ((path) => syncDescriptor((walDescriptor ??= openSync(path, 'r+'))));
+  const syncToDisk = coalesceCalls(async () => {
     // Closing the database syncs it and deletes the WAL.
-    if (database.open && !database.memory) await syncFile(`${database.name}-wal`);
+    if (database.open && !database.memory) await syncWal(`${database.name}-wal`);
   });
+
+  return {
+    syncToDisk,
+    async closeDatabase() {
+      database.close();
+      // Waits for a running sync, which still uses the descriptor.
+      await syncToDisk();
+      if (walDescriptor !== undefined) closeSync(walDescriptor);
+    },
+  };
 }

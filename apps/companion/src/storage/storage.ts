@@ -17,6 +17,7 @@ export interface Storage {
   syncToDisk: () => Promise<void>;
   /** Like `syncToDisk`, but a failure is only logged. */
   syncInBackground: () => void;
+  close: () => Promise<void>;
 }
 
 export function openStorage(databasePath: string, logger: Logger, syncFile?: SyncFile): Storage {
@@ -32,7 +33,7 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
   database.pragma('cache_size = -2000');
 
   const runAtomically = database.transaction((operation: () => unknown) => operation());
-  const syncToDisk = createDiskSync(database, syncFile);
+  const { syncToDisk, closeDatabase } = createDiskSync(database, syncFile);
   const checkWalGrowth = createWalMonitor(database, syncInBackground);
   const pendingCallbacks: (() => void)[] = [];
   let isDraining = false;
@@ -81,5 +82,6 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
     },
     syncToDisk,
     syncInBackground,
+    close: closeDatabase,
   };
 }

@@ -5,7 +5,9 @@ export interface ApprovalRepository {
   /** Oldest first. */
   listPendingApprovals: () => Approval[];
   findApproval: (approvalId: string) => Approval | undefined;
-  saveApproval: (approval: Approval) => void;
+  insertApproval: (approval: Approval) => void;
+  /** Returns false if the approval has been deleted with its session. */
+  updateApproval: (approval: Approval) => boolean;
 }
 
 const parseApproval = (json: string): Approval => JSON.parse(json) as Approval;
@@ -19,15 +21,19 @@ export function createApprovalRepository(storage: Storage): ApprovalRepository {
   const selectById = database
     .prepare<[string], string>('SELECT approval FROM approvals WHERE id = ?')
     .pluck();
-  const upsert = database.prepare<[string, string, string, string]>(
-    `INSERT INTO approvals VALUES (?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET state = excluded.state, approval = excluded.approval`,
+  const insert = database.prepare<[string, string, string, string]>(
+    'INSERT INTO approvals VALUES (?, ?, ?, ?)',
+  );
+  const update = database.prepare<[string, string, string]>(
+    'UPDATE approvals SET state = ?, approval = ? WHERE id = ?',
   );
 
   return {
     listPendingApprovals: () => selectPending.all().map(parseApproval),
     findApproval: (approvalId) => selectById.all(approvalId).map(parseApproval)[0],
-    saveApproval: (approval) =>
-      void upsert.run(approval.id, approval.sessionId, approval.state, JSON.stringify(approval)),
+    insertApproval: (approval) =>
+      void insert.run(approval.id, approval.sessionId, approval.state, JSON.stringify(approval)),
+    updateApproval: (approval) =>
+      update.run(approval.state, JSON.stringify(approval), approval.id).changes > 0,
   };
 }

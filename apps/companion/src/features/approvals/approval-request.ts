@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import type { Approval, Session } from '@voice-coding/protocol';
 import type { ToolCall } from '../../agents/acp/tool-call.ts';
 import type { FileSnapshot } from './file-snapshot.ts';
@@ -31,7 +32,10 @@ export function describeToolCall(
     ? input.command.map(quoteArgument).join(' ')
     : findString(input.command, input.cmd);
   if (kind === 'execute' && (commandLine !== undefined || !hasArguments)) {
-    const workDir = findString(input.cwd, input.workdir, input.dir_path);
+    const workDir = resolve(
+      session.workDir,
+      findString(input.cwd, input.workdir, input.dir_path) ?? '.',
+    );
     const command = (commandLine ?? title).replace(SHELL_WRAPPER_PATTERN, '$1');
     return { sessionId: session.id, kind: 'command', title, command, workDir };
   }

@@ -1,4 +1,3 @@
-import { resolve } from 'node:path';
 import { CommandError, createUuid, type Approval } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import type { MessageService } from '../messages/index.ts';
@@ -27,9 +26,7 @@ export function createApprovalStore(
 ): ApprovalStore {
   const repository = createApprovalRepository(storage);
 
-  function saveApproval(approval: Approval): void {
-    const { id, sessionId, title, state } = approval;
-    repository.saveApproval(approval);
+  function saveApprovalMessage({ id, sessionId, title, state }: Approval): void {
     messages.saveMessage({
       id,
       sessionId,
@@ -47,7 +44,7 @@ export function createApprovalStore(
       files = [],
       diff = '',
       command = null,
-      workDir = '.',
+      workDir = sessions.getSession(sessionId).workDir,
     } = request;
     const approval: Approval = {
       id: createUuid(random),
@@ -58,15 +55,16 @@ export function createApprovalStore(
       files,
       diff,
       command,
-      workDir: resolve(sessions.getSession(sessionId).workDir, workDir),
+      workDir,
       createdAt: clock.now(),
       state: 'pending',
       expiryReason: null,
       decidedAt: null,
       decidedByDeviceId: null,
     };
+    repository.insertApproval(approval);
     eventLog.publish({ type: 'approval.request', sessionId, approval });
-    saveApproval(approval);
+    saveApprovalMessage(approval);
     sessions.recordActivity(sessionId, { type: 'approvalRequested' });
     return approval;
   }
@@ -81,8 +79,9 @@ export function createApprovalStore(
     };
     sessions.recordActivity(sessionId, { type: 'approvalResolved' });
     eventLog.publish({ type: 'approval.resolved', sessionId, id, ...outcome });
+    const resolvedApproval = { ...approval, ...outcome };
     // The rows of a removed session are gone, but devices still close the sheet on the event.
-    if (sessions.findSession(sessionId)) saveApproval({ ...approval, ...outcome });
+    if (repository.updateApproval(resolvedApproval)) saveApprovalMessage(resolvedApproval);
   }
 
   return {
