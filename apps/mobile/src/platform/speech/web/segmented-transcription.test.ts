@@ -10,7 +10,7 @@ function transcribeSamples({ samples }) {
   return samples.filter(Boolean).join(' ');
 }
 
-function createSpeaker() {
+function createSpeaker({ prefersSpeed = false } = {}) {
   const requests = [];
   const words = [];
   const transcription = createSegmentedTranscription({
@@ -19,6 +19,7 @@ function createSpeaker() {
       return transcribeSamples(request);
     },
     expectations: { expectsDecision: true, expectedPhrases: [] },
+    prefersSpeed,
     onTranscript: () => undefined,
   });
   const speech = { startedAt: 0, endedAt: 0 };
@@ -45,8 +46,8 @@ function createSpeaker() {
 test('transcribes every frame of any speech once, in segments of bounded length', async () => {
   const phrase = fc.tuple(fc.integer({ min: 1, max: 600 }), fc.nat(28));
   await fc.assert(
-    fc.property(fc.array(phrase, { minLength: 1 }), async (phrases) => {
-      const { requests, words, speak, finish } = createSpeaker();
+    fc.property(fc.array(phrase, { minLength: 1 }), fc.boolean(), async (phrases, prefersSpeed) => {
+      const { requests, words, speak, finish } = createSpeaker({ prefersSpeed });
       for (const frameCounts of phrases) await speak(...frameCounts);
       expect(await finish()).toBe(words.join(' '));
       const frameCount = Math.max(...requests.map(({ samples }) => samples.length));
@@ -73,6 +74,14 @@ test('leaves only the last 3 s of a long segment to decode in the final silence'
   await speak(230, 28);
   const confirmedWordCount = requests.at(-1).confirmedText.split(' ').length;
   expect((words.length - confirmedWordCount) * FRAME_DURATION_MS).toBeLessThan(3000);
+});
+
+test('with prefersSpeed, recognises only the last phrase, from a draft', async () => {
+  const { requests, speak } = createSpeaker({ prefersSpeed: true });
+  await speak(70, 8);
+  await speak(70, 28);
+  expect(transcribeSamples(requests.at(-1))).toMatch(/^71 .* 140$/);
+  expect(requests.at(-1).draftText).toMatch(/^71 72 /);
 });
 
 test('does not search the last word of a long utterance for a decision', async () => {

@@ -10,6 +10,7 @@ const POST_ROLL_MS = 200;
 const IDLE_BUFFER_FRAME_COUNT = Math.ceil(3000 / FRAME_DURATION_MS);
 /** A pause closes a segment of this length. Shorter ones give the model too little context. */
 const MIN_SEGMENT_MS = 4000;
+const MIN_FAST_SEGMENT_MS = 2000;
 /** Bounds the audio that remains to be recognised during the final silence. */
 const MAX_SEGMENT_MS = 8000;
 const CAPTION_INTERVAL_MS = 1200;
@@ -54,6 +55,7 @@ interface SegmentedTranscription {
 export function createSegmentedTranscription(
   options: SegmentedTranscriptionOptions,
 ): SegmentedTranscription {
+  const minSegmentMs = options.prefersSpeed ? MIN_FAST_SEGMENT_MS : MIN_SEGMENT_MS;
   let openSegment: Segment = { transcripts: [] };
   const segments = [openSegment];
   /** The audio of `openSegment`. */
@@ -106,7 +108,7 @@ export function createSegmentedTranscription(
     if (isPaused) {
       if (job?.isCaption === false && recognizedUntil === speech.endedAt) return;
       recognizeOpenSegment(speech, speech.endedAt + POST_ROLL_MS, false);
-    } else if (job?.isCaption === false && recognizedUntil - startedAt >= MIN_SEGMENT_MS) {
+    } else if (job?.isCaption === false && recognizedUntil - startedAt >= minSegmentMs) {
       closeSegment(Math.max(recognizedUntil, speech.endedAt - 2 * PRE_ROLL_MS));
     } else if (speech.endedAt - startedAt >= MAX_SEGMENT_MS) {
       const splitAt = findQuietestTime(frames, startedAt + MIN_SEGMENT_MS, speech.endedAt - 1000);
