@@ -8,9 +8,11 @@ import { EmptyState, Screen, spacing, useIsWideWindow } from '../../design-syste
 import { useHost } from '../../services/index.ts';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { UnavailableScreen } from '../connection/unavailable-screen.tsx';
+import { usePreloadConversation } from '../messages/use-preload-conversation.ts';
 import { SessionsSidebar } from './sessions-sidebar.tsx';
 
 export function SessionsScreen(): ReactNode {
+  usePreloadConversation();
   const { hostId, projectId } = useLocalSearchParams<{ hostId: string; projectId: string }>();
   const host = useHost(hostId);
   return host ? <ProjectSessions host={host} projectId={projectId} /> : <Redirect href="/" />;
