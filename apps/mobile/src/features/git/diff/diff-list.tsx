@@ -13,6 +13,8 @@ import { HunkRowView } from './hunk-row-view.tsx';
 import { useScrollTarget } from './use-scroll-target.ts';
 
 export const ESTIMATED_LINE_HEIGHT_PX = 24;
+/** FlashList's default on phones. Its default on the web renders twice as many rows off screen. */
+const DRAW_DISTANCE_PX = 250;
 
 interface DiffListProps<Section> extends Pick<FlashListProps<unknown>, 'onContentSizeChange'> {
   sections: readonly Section[];
@@ -62,6 +64,7 @@ export function DiffList<Section extends DiffSection>({
       aria-label="Changes"
       tabIndex={0}
       data={rows}
+      drawDistance={DRAW_DISTANCE_PX}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
