@@ -52,7 +52,10 @@ test('fails when resume skips the missed events', () => {
 test('fails when an ack does not wait for the disk', () => {
   const { status, stderr } = runWithStub(
     'disk-sync.ts',
-    'export const createDiskSync = () => async () => {};',
+    `export const createDiskSync = (database) => ({
+       syncToDisk: async () => {},
+       closeDatabase: () => database.close(),
+     });`,
   );
   expect(stderr).toMatch(/is lost from the history|reached the agent twice/);
   expect(status).toBe(1);

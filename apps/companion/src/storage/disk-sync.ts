@@ -27,9 +27,10 @@ export function createDiskSync(database: Database, syncFile?: SyncFile): DiskSyn
     syncToDisk,
     async closeDatabase() {
       database.close();
+      if (walDescriptor === undefined) return;
       // Waits for a running sync, which still uses the descriptor.
       await syncToDisk();
-      if (walDescriptor !== undefined) closeSync(walDescriptor);
+      closeSync(walDescriptor);
     },
   };
 }
