@@ -40,14 +40,19 @@ async function readFrames(durationMs, getArrivalTime) {
 }
 
 test('dates the frames that waited for a busy main thread by their capture', async () => {
-  const frames = await readFrames(500, (endMs) => (endMs > 100 ? Math.max(endMs, 300) : endMs));
+  const frames = await readFrames(3500, (endMs) => (endMs > 100 ? Math.max(endMs, 3000) : endMs));
   const errorsMs = frames.map(({ endedAt }, index) => endedAt - 32 * (index + 1));
   expect(Math.min(...errorsMs)).toBe(0);
-  expect(Math.max(...errorsMs)).toBeLessThanOrEqual(10);
+  expect(Math.max(...errorsMs)).toBeLessThanOrEqual(1);
 });
 
 test('does not date frames ever earlier when the clock of the device is slow', async () => {
   const frames = await readFrames(10_000, (endMs) => endMs * 1.01);
+  expect(frames.at(-1).ageMs).toBeLessThanOrEqual(CHUNK_DURATION_MS);
+});
+
+test('dates frames correctly after a sleep during which the timestamps stood still', async () => {
+  const frames = await readFrames(500, (endMs) => (endMs > 100 ? endMs + 3_600_000 : endMs));
   expect(frames.at(-1).ageMs).toBeLessThanOrEqual(CHUNK_DURATION_MS);
 });
 

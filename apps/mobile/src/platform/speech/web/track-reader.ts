@@ -8,8 +8,11 @@ declare const MediaStreamTrackProcessor: new (options: {
   maxBufferSize: number;
 }) => { readable: ReadableStream<AudioData> };
 
-/** Chunks last 10 ms, and wait while the main thread is busy. */
-const MAX_BUFFERED_CHUNK_COUNT = 1000;
+const CHUNK_DURATION_MS = 10;
+/** Chunks wait while the main thread is busy. */
+const MAX_BUFFERED_MS = 10_000;
+/** The buffer cannot explain a longer delay: the timestamps stood still, as in a system sleep. */
+const MAX_DELAY_MS = MAX_BUFFERED_MS + 1000;
 /** The rate at which the timestamps may fall behind the page's clock without counting as a delay. */
 const MAX_CLOCK_DRIFT = 0.05;
 
@@ -29,11 +32,21 @@ export function readWithTrackProcessor(
   let addChunk: ((chunk: AudioFrame) => void) | undefined;
   // The timestamps have no specified origin, so the least delayed recent chunk counts as undelayed.
   let minDelayMs = Infinity;
+  let lastReadAt = 0;
+
+  function measureAgeMs({ timestamp, duration }: AudioData): number {
+    const readAt = performance.now();
+    const delayMs = readAt - (timestamp + duration) / 1000;
+    // A backlog is read at once and gets no allowance, which would stretch its pauses.
+    const driftMs = MAX_CLOCK_DRIFT * Math.min(readAt - lastReadAt, duration / 1000);
+    const hasClockJumped = delayMs - minDelayMs > MAX_DELAY_MS;
+    minDelayMs = hasClockJumped ? delayMs : Math.min(minDelayMs + driftMs, delayMs);
+    lastReadAt = readAt;
+    return delayMs - minDelayMs;
+  }
 
   function write(data: AudioData): void {
-    const delayMs = performance.now() - (data.timestamp + data.duration) / 1000;
-    minDelayMs = Math.min(minDelayMs + (MAX_CLOCK_DRIFT * data.duration) / 1000, delayMs);
-    const endedAt = Date.now() - (delayMs - minDelayMs);
+    const endedAt = Date.now() - measureAgeMs(data);
     if (!addChunk) {
       addChunk = createFrameResampler(data.sampleRate, onFrame);
       onStatus('ready');
@@ -44,7 +57,7 @@ export function readWithTrackProcessor(
 
   const processor = new MediaStreamTrackProcessor({
     track,
-    maxBufferSize: MAX_BUFFERED_CHUNK_COUNT,
+    maxBufferSize: MAX_BUFFERED_MS / CHUNK_DURATION_MS,
   });
   return processor.readable.pipeTo(new WritableStream({ write }), { signal });
 }
