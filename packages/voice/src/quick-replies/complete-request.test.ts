@@ -20,6 +20,7 @@ test.each([
   ['no words', ['', '…']],
   ['a decision', ['Approve.', 'Reject the whole change.']],
   ['a command', ['Stop the agent.', 'Read the diff.', 'Add to tasks update the manual.']],
+  ['a command without its argument', ['Add to tasks.', 'Add to memory']],
   ['a statement', ['The build is broken.', 'Run the tests. I changed the parser.']],
   ['a subordinate clause', ['When the build ends.', 'What I need now', 'If it fails, run it']],
   ['too few words', ['Rename it.', 'Can you please add?', 'Why does it?']],

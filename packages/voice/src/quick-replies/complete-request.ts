@@ -20,11 +20,13 @@ const MIN_CLAUSE_WORD_COUNT = 3;
 
 /**
  * Whether an English transcript ends in an instruction or a question that lacks no word. A voice
- * command is none: its spoken answer would mute the rest of "what changed … in the parser".
+ * command is none: "add to tasks" lacks its argument, and a spoken answer would mute the rest of
+ * "what changed … in the parser".
  */
 export function isCompleteRequest(transcript: string): boolean {
   const text = transcript.trim();
-  if (OPEN_PUNCTUATION.test(text) || matchCommand(text)) return false;
+  const command = matchCommand(text) ?? matchCommand(`${text} ARGUMENT`);
+  if (command || OPEN_PUNCTUATION.test(text)) return false;
   const lastSentence = text.split(/[.?!]\s+/).at(-1) ?? '';
   const words = getWordsAfterLeadIn(lastSentence);
   // Recognizers often join two sentences with a comma.
