@@ -95,7 +95,7 @@ export function createUtteranceRouter(
       const target = findSession(context, origin.session);
       if (!target) return;
       if (isListeningPaused()) {
-        const command = matchCommand(utterance.transcript);
+        const command = utterance.isRemainder ? null : matchCommand(utterance.transcript);
         if (command?.phrase === 'resume listening') handleCommand(target, utterance, command);
         return;
       }

@@ -1,3 +1,4 @@
+import { getSpokenWords } from '../commands/spoken-words.ts';
 import type { Capture } from '../engines/speech-recognizer.ts';
 import { isTooShort, type SpeechPhase } from './endpointer.ts';
 import type { ListenerEvent, Utterance } from './listener-types.ts';
@@ -28,7 +29,7 @@ interface EarlyDelivery {
 export function createEarlyDelivery(options: EarlyDeliveryOptions): EarlyDelivery {
   const { capture, canEndEarly, emit } = options;
   let delivered: Utterance | null = null;
-  let resumedAt: number | null = null;
+  let hasResumed = false;
 
   function isDue({ speech, silenceStartedAt, lastWordAt }: SpeechPhase, time: number): boolean {
     if (time - silenceStartedAt < EARLY_END_SILENCE_MS || isTooShort(speech)) return false;
@@ -36,29 +37,35 @@ export function createEarlyDelivery(options: EarlyDeliveryOptions): EarlyDeliver
   }
 
   function getRemainingText(transcript: string): string {
-    return delivered ? getTranscriptRemainder(transcript, delivered.transcript) : transcript;
+    if (!delivered) return transcript;
+    return hasResumed ? getTranscriptRemainder(transcript, delivered.transcript) : '';
   }
 
   return {
     update(phase, lastFrameAt, utterance) {
       // Without frames, a long word looks like silence.
-      if (lastFrameAt === null || resumedAt !== null) return;
-      const { transcript, endedAt } = utterance;
+      if (lastFrameAt === null || hasResumed) return;
       if (!delivered) {
-        if (!isDue(phase, lastFrameAt) || !canEndEarly(transcript)) return;
+        if (!isDue(phase, lastFrameAt) || !canEndEarly(utterance.transcript)) return;
         delivered = utterance;
         emit({ type: 'utterance', utterance });
-      } else if (endedAt > delivered.endedAt || getRemainingText(transcript) !== '') {
-        resumedAt = endedAt;
-        emit({ type: 'speechStart', startedAt: resumedAt });
+      } else if (hasMoreSpeech(utterance, delivered)) {
+        hasResumed = true;
+        emit({ type: 'speechStart', startedAt: utterance.startedAt });
       }
     },
-    isUpToDate: () => delivered !== null && resumedAt === null,
+    isUpToDate: () => delivered !== null && !hasResumed,
     getRemainingText,
     getRemainingUtterance(utterance) {
-      if (resumedAt === null) return utterance;
+      if (!hasResumed) return utterance;
       const transcript = getRemainingText(utterance.transcript);
-      return { ...utterance, transcript, startedAt: resumedAt, isRemainder: true };
+      return { ...utterance, transcript, isRemainder: true };
     },
   };
+}
+
+/** Without further sound, an added word was recognised late, and any other change is a revision. */
+function hasMoreSpeech(utterance: Utterance, delivered: Utterance): boolean {
+  const countWords = ({ transcript }: Utterance): number => getSpokenWords(transcript).length;
+  return utterance.endedAt > delivered.endedAt || countWords(utterance) > countWords(delivered);
 }

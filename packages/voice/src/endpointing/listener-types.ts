@@ -19,7 +19,7 @@ export interface Utterance extends TimeRange {
   transcript: string;
   /** The speech may have begun before the microphone opened, so `transcript` may lack its start. */
   isStartClipped: boolean;
-  /** The previous utterance ended early, and would otherwise have included this one. */
+  /** The rest of an utterance that was delivered early. `startedAt` is that utterance's onset. */
   isRemainder?: boolean;
 }
 
@@ -30,7 +30,7 @@ export type ListenerEvent =
   | { type: 'level'; level: number }
   /** The signal crossed the threshold; inactive if it fell back before a `speechStart`. */
   | { type: 'onset'; isActive: boolean }
-  /** `startedAt` is the onset of the speech, 200 ms or more before this event except for a remainder. */
+  /** `startedAt` is the onset of the speech, at least 200 ms before this event. */
   | { type: 'speechStart'; startedAt: number }
   | { type: 'partial'; transcript: string }
   | { type: 'utterance'; utterance: Utterance }

@@ -9,6 +9,8 @@ test.each([
   ['Fix the backend test now', 'Fix the back end test now please', 'please'],
   ['Run the test.', 'Run the tests.', ''],
   ['Run the test.', 'Run the tests and test the build.', 'tests and test the build.'],
+  ['Open the parser', 'Open the parser.spec.ts', 'parser.spec.ts'],
+  ['Run the tests.', 'Fix the build.', 'Fix the build.'],
   ['Run the tests.', 'And update the manual.', 'And update the manual.'],
 ])('after %j, the remainder of %j is %j', (deliveredText, transcript, expectedRemainder) => {
   expect(getTranscriptRemainder(transcript, deliveredText)).toBe(expectedRemainder);

@@ -1,7 +1,7 @@
 import { getSpokenWords } from '../commands/spoken-words.ts';
 
-/** A revised word, such as "tests" for "test", changes the length by no more than this. */
-const MAX_REVISED_LETTER_COUNT = 2;
+/** A recognizer may add or drop a suffix of this length, as in "tests" for "test". */
+const MAX_REVISED_SUFFIX_LENGTH = 2;
 
 /**
  * The words of `transcript` after `deliveredText`, an earlier transcript of its start. A recognizer
@@ -11,8 +11,7 @@ export function getTranscriptRemainder(transcript: string, deliveredText: string
   const words = transcript.trim().split(/\s+/);
   const keys = words.map(getWordKey);
   const deliveredKeys = deliveredText.split(/\s+/).map(getWordKey);
-  const lengthChange = Math.abs(keys.join('').length - deliveredKeys.join('').length);
-  if (keys.length <= deliveredKeys.length && lengthChange <= MAX_REVISED_LETTER_COUNT) return '';
+  if (keys.every((key, index) => isSameWord(key, deliveredKeys[index]))) return '';
 
   let remainderIndex = 0;
   let expectedIndex = 0;
@@ -32,4 +31,10 @@ export function getTranscriptRemainder(transcript: string, deliveredText: string
 
 function getWordKey(word: string): string {
   return getSpokenWords(word).join('');
+}
+
+function isSameWord(key: string, deliveredKey: string | undefined): boolean {
+  if (deliveredKey === undefined) return false;
+  if (Math.abs(key.length - deliveredKey.length) > MAX_REVISED_SUFFIX_LENGTH) return false;
+  return key.startsWith(deliveredKey) || deliveredKey.startsWith(key);
 }

@@ -139,6 +139,19 @@ test.each([
   expect(getSummary()).toEqual(['ready', 'speechStart', ...expectedSummary]);
 });
 
+test('does not deliver again when the recognizer revises words after an early end', async () => {
+  let emitEvent;
+  const { listener, microphone, getSummary } = await startListener((startCapture, hints, emit) =>
+    startCapture(hints, (emitEvent = emit)),
+  );
+  listener.updateSettings({ canEndEarly: () => true });
+  void microphone.say('fix the tight air', 400);
+  await advanceTime(1100);
+  emitEvent({ type: 'transcript', transcript: 'fix the TypeScript error' });
+  await advanceTime(2000);
+  expect(getSummary()).toEqual(['ready', 'speechStart', 'fix the tight air']);
+});
+
 test('does not end early on the outdated transcript of a batch engine', async () => {
   let isCurrent = false;
   const { listener, microphone, getSummary } = await startListener((startCapture, ...rest) => ({

@@ -87,14 +87,39 @@ test.each(['Scratch that.', 'No, scratch that.'])('cancels the turn after %j', a
   expect(host.getRequests('session.cancel')).toEqual([{ sessionId: 'backend' }]);
 });
 
-test.each(['Status.', 'Approve.'])('sends the remainder %j to the agent', async (rest) => {
-  const { host, getSentTexts, finishSpeech } = await speakUntilPause(rest, ({ settings }) =>
-    settings.setState({ readouts: false }),
+test.each(['Approve.', 'Stop.', 'Show diff.'])(
+  'sends the remainder %j to the agent',
+  async (rest) => {
+    const { host, getSentTexts, finishSpeech } = await speakUntilPause(rest, ({ settings }) =>
+      settings.setState({ readouts: false }),
+    );
+    host.requestApproval('backend');
+    await finishSpeech();
+    expect(getSentTexts()).toEqual([REQUEST, rest]);
+    expect(host.getRequests('approval.decide')).toEqual([]);
+  },
+);
+
+test('does not answer a question that arrives in the pause', async () => {
+  const { host, getSentTexts, finishSpeech } = await speakUntilPause(
+    'Option two.',
+    ({ settings }) => settings.setState({ readouts: false }),
   );
-  host.requestApproval('backend');
+  host.askQuestion('backend', {});
   await finishSpeech();
-  expect(getSentTexts()).toEqual([REQUEST, rest]);
-  expect(host.getRequests('approval.decide')).toEqual([]);
+  expect(host.getRequests('question.answer')).toEqual([]);
+  expect(getSentTexts()).toEqual([REQUEST, 'Option two.']);
+});
+
+test('stays paused after the remainder "resume listening"', async () => {
+  const { getSentTexts, finishSpeech, sayAndHear } = await speakUntilPause(
+    'Resume listening.',
+    ({ conversation }) => conversation.setListeningPaused(true),
+  );
+  await finishSpeech();
+  await vi.advanceTimersByTimeAsync(5000);
+  await sayAndHear('This is private.');
+  expect(getSentTexts()).toEqual([]);
 });
 
 test.each(['', 'Um.'])('sends nothing for the remainder %j', async (rest) => {
