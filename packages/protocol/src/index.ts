@@ -38,6 +38,7 @@ export type { ChangedFile, DiffScope } from './schemas/git.ts';
 export type { MemoryFile, MemoryTarget } from './schemas/memory.ts';
 export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';
 export type { Device, DeviceRole, ReportedAddress } from './schemas/pairing.ts';
+export * from './schemas/parse-event.ts';
 export type { Project } from './schemas/projects.ts';
 export type { ImageAttachment, PromptQueue, QueuedPrompt } from './schemas/prompts.ts';
 export type { Question, QuestionField } from './schemas/questions.ts';

@@ -1,7 +1,6 @@
 import {
   createEmitter,
-  eventSchemas,
-  isEventType,
+  parseEvent,
   type HostPayload,
   type Payload,
   type Resume,
@@ -17,12 +16,6 @@ export interface EventReceiver extends Pick<HostChannel, 'onEvent' | 'onSnapshot
   getCursor: () => EventCursor;
   handleSnapshot: (snapshot: HostPayload<'snapshot'>) => void;
   handleEvent: (payload: Payload, origin: EventOrigin) => void;
-}
-
-function parseEvent(payload: Payload): ServerEvent | undefined {
-  const { type } = payload;
-  const fields = isEventType(type) && eventSchemas[type].safeParse(payload).data;
-  return fields ? (Object.assign(fields, { type }) as ServerEvent) : undefined;
 }
 
 export function createEventReceiver(logWarning: (message: string) => void): EventReceiver {

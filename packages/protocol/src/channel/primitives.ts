@@ -44,8 +44,9 @@ export const portablePrimitives: Primitives = {
   // Without `Uint8Array.fromBase64`, `base64.decode` takes longer than opening the box.
   decodeBase64(text) {
     const byteString = atob(text);
-    const bytes = new Uint8Array(byteString.length);
-    for (let index = 0; index < bytes.length; index++) bytes[index] = byteString.charCodeAt(index);
+    const { length } = byteString;
+    const bytes = new Uint8Array(length);
+    for (let index = 0; index < length; index++) bytes[index] = byteString.charCodeAt(index);
     return bytes;
   },
 };

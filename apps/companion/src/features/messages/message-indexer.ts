@@ -3,7 +3,7 @@ import { describeError } from '../../logging/logger.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import { toSearchText } from './search-text.ts';
 
-/** Indexing waits this long after a turn, and pauses between batches, to stay off the reply path. */
+/** Indexing waits this long after the last turn, and pauses between batches, to stay off the reply path. */
 const START_DELAY_MS = 1000;
 const BATCH_PAUSE_MS = 25;
 const MAX_BATCH_ROW_COUNT = 100;
@@ -49,8 +49,8 @@ export function startMessageIndexer(context: FeatureContext): () => void {
   }
 
   function scheduleBatch(delayMs: number): void {
-    cancelTimer ??= clock.setTimeout(() => {
-      cancelTimer = undefined;
+    cancelTimer?.();
+    cancelTimer = clock.setTimeout(() => {
       try {
         if (indexBatch(BACKGROUND_BATCH_TEXT_LENGTH)) scheduleBatch(BATCH_PAUSE_MS);
       } catch (error) {
