@@ -27,7 +27,10 @@ function toToolMessage({ id: sessionId, workDir }: Session, toolCall: ToolCall):
 /** Records live output. The agent's echo of a user message is ignored. */
 export function recordUpdates(timeline: Timeline, session: Session, updates: AgentUpdate[]): void {
   for (const [index, update] of updates.entries()) {
-    if (update.type === 'toolCall') timeline.saveMessage(toToolMessage(session, update.toolCall));
+    if (update.type === 'toolCall') {
+      const storeMessage = update.startsMessage ? timeline.appendMessage : timeline.saveMessage;
+      storeMessage(toToolMessage(session, update.toolCall));
+    }
     if (update.type !== 'text' || update.role !== 'agent') continue;
     if (update.startsMessage) timeline.appendReplyText(session.id, '', true);
     const next = updates[index + 1];

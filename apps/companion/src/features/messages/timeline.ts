@@ -14,6 +14,8 @@ interface ReplyChunk {
 
 /** Stores and publishes messages. Only the last message of a session can be a streaming reply. */
 export interface Timeline {
+  /** Appends `draft`, whose id is new. */
+  appendMessage: (draft: MessageDraft) => void;
   /** Appends `draft`, or replaces the text and detail of the message that has its id. */
   saveMessage: (draft: MessageDraft) => void;
   /** Extends the streaming reply, or starts one. Empty `text` can only complete a reply. */
@@ -41,6 +43,10 @@ export function createTimeline(
     };
     repository.insertMessage(message);
     return message;
+  }
+
+  function publishMessage(message: Message): void {
+    eventLog.publish({ type: 'message.update', sessionId: message.sessionId, message });
   }
 
   function publishChunk(
@@ -87,21 +93,23 @@ export function createTimeline(
     else if (text !== '') startReply(getNextPosition(end), { sessionId, text, isComplete });
   }
 
-  function appendMessage(draft: MessageDraft): Message {
+  function appendMessage(draft: MessageDraft): void {
     const { sessionId } = draft;
     const end = repository.findTimelineEnd(sessionId);
     if (end?.streamedLength) extendReply(end, { sessionId, text: '', isComplete: true });
-    return insertMessage(draft, getNextPosition(end));
+    publishMessage(insertMessage(draft, getNextPosition(end)));
   }
 
   function saveMessage(draft: MessageDraft): void {
-    const { sessionId, text, detail } = draft;
-    const stored = repository.findMessage(draft.id);
-    if (stored?.text === text && isDeepStrictEqual(stored.detail, detail)) return;
-    if (stored) repository.updateMessage(draft);
-    const message = stored ? { ...stored, text, detail } : appendMessage(draft);
-    eventLog.publish({ type: 'message.update', sessionId, message });
+    const { id, text, detail } = draft;
+    const stored = repository.findMessage(id);
+    if (!stored) {
+      appendMessage(draft);
+    } else if (stored.text !== text || !isDeepStrictEqual(stored.detail, detail)) {
+      repository.updateMessage(draft);
+      publishMessage({ ...stored, text, detail });
+    }
   }
 
-  return { saveMessage, appendReplyText };
+  return { appendMessage, saveMessage, appendReplyText };
 }
