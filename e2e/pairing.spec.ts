@@ -113,6 +113,22 @@ test.describe(() => {
   });
 });
 
+test('P4: a companion that stopped after serving the page is reported as unreachable', async ({
+  page,
+  companion,
+}) => {
+  await page.goto('/');
+  await expect(getPinField(page)).toBeVisible();
+  await companion.stop();
+
+  await submitPairingForm(page, '123456');
+  await expect(page.getByRole('alert')).toContainText('is unreachable');
+
+  await companion.start();
+  await submitPairingForm(page, await companion.createPin());
+  await expect(getProjectsHeading(page)).toBeVisible();
+});
+
 test('a pairing link fills the form and pairs only after confirmation', async ({
   page,
   companion,

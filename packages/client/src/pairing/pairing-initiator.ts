@@ -38,13 +38,12 @@ export async function initiatePairing(
   const socket = openPairingSocket(context, address);
 
   try {
-    const started = Promise.all([
-      socket.request('pair.start', { v: PROTOCOL_VERSION, deviceNonce, tokenId }),
-      loadKeyExchange(),
-    ]);
+    const started = socket.request('pair.start', { v: PROTOCOL_VERSION, deviceNonce, tokenId });
+    // On the web, an unreachable host fails the load too. The request's error names that cause.
+    const loaded = loadKeyExchange().finally(() => started);
     // Computed while the socket connects and the key exchange loads.
     const { publicKey } = primitives.createKeyPair(secretKey);
-    const [start, { startKeyExchange }] = await started;
+    const [start, { startKeyExchange }] = await Promise.all([started, loaded]);
     const exchange = startKeyExchange({
       side: 'device',
       secret,
