@@ -2,6 +2,7 @@
 
 import '@xterm/xterm/css/xterm.css';
 import type { TerminalOutput, TerminalSize } from '@voice-coding/protocol';
+import { limitRepeatCounts } from '@voice-coding/protocol/repeat-limit';
 import { FitAddon } from '@xterm/addon-fit';
 import { Terminal } from '@xterm/xterm';
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
@@ -76,6 +77,7 @@ export default function XtermView({
     const fitAddon = new FitAddon();
     terminal.loadAddon(fitAddon);
     suppressQueryReplies(terminal);
+    limitRepeatCounts(terminal.parser);
     enableFocusEscape(terminal);
     terminal.onData((data) => emitInput(data));
     let wasAtTop = false;

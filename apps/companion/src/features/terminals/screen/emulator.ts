@@ -1,4 +1,5 @@
 import type { TerminalOutput } from '@voice-coding/protocol';
+import { limitRepeatCounts } from '@voice-coding/protocol/repeat-limit';
 import serializeModule from '@xterm/addon-serialize';
 import headlessModule from '@xterm/headless';
 import type { EmulatorEvent, EmulatorOptions, EmulatorRequest } from './messages.ts';
@@ -18,6 +19,7 @@ export function serveEmulator({ port, size, scrollbackLineCount }: EmulatorOptio
   });
   const serializer = new serializeModule.SerializeAddon();
   terminal.loadAddon(serializer);
+  limitRepeatCounts(terminal.parser);
   const serializePrivateModes = trackPrivateModes(terminal);
   const postEvent = (event: EmulatorEvent): void => port.postMessage(event);
   let lastParsedData = '';
