@@ -29,7 +29,7 @@ export function registerTerminals(
   context: FeatureContext,
   { sessions, agents, processes }: TerminalDependencies,
 ): void {
-  const { eventLog, commands, clock, random, onShutdown } = context;
+  const { eventLog, commands, clock, random, logger, onShutdown } = context;
   const openTerminals = new Map<string, OpenTerminal>();
 
   function getTerminal({ sessionId, terminalId }: TerminalKey): OpenTerminal {
@@ -77,7 +77,7 @@ export function registerTerminals(
         `A session can have ${MAX_TERMINALS_PER_SESSION} terminals. Close one first.`,
       );
     }
-    const terminalProcess = spawnTerminalProcess({ ...command, cwd, environment });
+    const terminalProcess = spawnTerminalProcess({ ...command, cwd, environment }, logger);
     tree.attachRoot(terminalProcess.pid);
     const subscriptions = createOutputSubscriptions(terminal, terminalProcess, clock);
     const openTerminal = { terminal, tree, terminalProcess, subscriptions };

@@ -5,6 +5,8 @@ import {
   type TerminalOutput,
   type TerminalSize,
 } from '@voice-coding/protocol';
+import type { Logger } from '../../logging/logger.ts';
+import { createFlowControl } from './flow-control.ts';
 import { createTerminalScreen, type TerminalScreen } from './screen/terminal-screen.ts';
 
 const INITIAL_SIZE: TerminalSize = { columnCount: 80, rowCount: 24 };
@@ -37,12 +39,10 @@ export interface TerminalProcess {
   resize: (size: TerminalSize) => void;
 }
 
-export function spawnTerminalProcess({
-  command,
-  args,
-  cwd,
-  environment,
-}: TerminalCommand): TerminalProcess {
+export function spawnTerminalProcess(
+  { command, args, cwd, environment }: TerminalCommand,
+  logger: Logger,
+): TerminalProcess {
   const pty = spawn(command, args, {
     name: 'xterm-256color',
     cols: INITIAL_SIZE.columnCount,
@@ -51,8 +51,9 @@ export function spawnTerminalProcess({
     env: { ...environment, COLORTERM: 'truecolor' },
   });
   const screen = createTerminalScreen(
-    { write: writeToPty, pause: () => pty.pause(), resume: () => pty.resume() },
+    { ...createFlowControl(pty), write: writeToPty },
     INITIAL_SIZE,
+    logger,
   );
   const output = createEmitter<[TerminalOutput]>();
   let hasUnsubmittedInput = false;

@@ -1,47 +1,47 @@
+import type { MessagePort } from 'node:worker_threads';
 import type { TerminalOutput, TerminalSize } from '@voice-coding/protocol';
+import type { Logger } from '../../../logging/logger.ts';
+import type { FlowControl } from '../flow-control.ts';
 import { startEmulator } from './emulator-worker.ts';
 import type { EmulatorEvent, EmulatorRequest } from './messages.ts';
 
 /** The PTY is paused above this many unparsed UTF-16 code units, which bounds memory in a flood. */
-const MAX_UNPARSED_LENGTH = 1024 * 1024;
+export const MAX_UNPARSED_LENGTH = 1024 * 1024;
 /** A PTY yields at most 4 KiB per read, and a message per read would cost as much as parsing it. */
 const BATCH_DELAY_MS = 1;
 
-interface PtyControl {
+interface PtyControl extends FlowControl {
   write: (data: string) => void;
-  pause: () => void;
-  resume: () => void;
 }
 
 /** The screen of a PTY. A worker thread emulates it, so that a flood cannot delay a conversation. */
 export interface TerminalScreen {
   write: (data: string) => void;
   resize: (size: TerminalSize) => void;
-  /** Reflects exactly the preceding calls. It stays pending if the screen is disposed. */
+  /** Reflects exactly the preceding calls. It may stay pending if the screen is disposed. */
   read: (scrollbackLineCount: number) => Promise<TerminalOutput>;
   isFullScreen: () => boolean;
   dispose: () => void;
 }
 
-export function createTerminalScreen(pty: PtyControl, initialSize: TerminalSize): TerminalScreen {
-  const port = startEmulator(initialSize);
+export function createTerminalScreen(
+  pty: PtyControl,
+  initialSize: TerminalSize,
+  logger: Logger,
+): TerminalScreen {
   const readResolvers: ((screen: TerminalOutput) => void)[] = [];
+  let size = initialSize;
+  let port: MessagePort | undefined = connectEmulator();
   let unpostedData = '';
   let unparsedLength = 0;
   let isFullScreen = false;
+  let isDisposed = false;
 
-  function postData(): void {
-    if (unpostedData !== '')
-      port.postMessage({ type: 'write', data: unpostedData } satisfies EmulatorRequest);
-    unpostedData = '';
+  function connectEmulator(): MessagePort {
+    return startEmulator(size, logger).on('message', handleEvent).on('close', handleClose);
   }
 
-  function postRequest(request: EmulatorRequest): void {
-    postData();
-    port.postMessage(request);
-  }
-
-  port.on('message', (event: EmulatorEvent) => {
+  function handleEvent(event: EmulatorEvent): void {
     switch (event.type) {
       case 'parsed':
         ({ isFullScreen } = event);
@@ -54,7 +54,25 @@ export function createTerminalScreen(pty: PtyControl, initialSize: TerminalSize)
       case 'reply':
         pty.write(event.data);
     }
-  });
+  }
+
+  /** After a failure of the worker thread, the next request starts with an empty screen. */
+  function handleClose(): void {
+    port = undefined;
+    unparsedLength = unpostedData.length;
+    pty.resume();
+    for (const resolve of readResolvers.splice(0))
+      resolve({ kind: 'screen', data: '', size, hasOlderLines: false });
+  }
+
+  function postRequest(request: EmulatorRequest): void {
+    if (!isDisposed) (port ??= connectEmulator()).postMessage(request);
+  }
+
+  function postData(): void {
+    if (unpostedData !== '') postRequest({ type: 'write', data: unpostedData });
+    unpostedData = '';
+  }
 
   return {
     write(data) {
@@ -63,12 +81,20 @@ export function createTerminalScreen(pty: PtyControl, initialSize: TerminalSize)
       if (unpostedData === '') setTimeout(postData, BATCH_DELAY_MS);
       unpostedData += data;
     },
-    resize: (size) => postRequest({ type: 'resize', size }),
+    resize(newSize) {
+      postData();
+      size = newSize;
+      postRequest({ type: 'resize', size });
+    },
     read(scrollbackLineCount) {
+      postData();
       postRequest({ type: 'read', scrollbackLineCount });
       return new Promise((resolve) => readResolvers.push(resolve));
     },
     isFullScreen: () => isFullScreen,
-    dispose: () => port.close(),
+    dispose() {
+      isDisposed = true;
+      port?.close();
+    },
   };
 }
