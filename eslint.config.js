@@ -14,12 +14,12 @@ const OUTSIDE_WORKSPACE = {
 };
 
 const NOT_IN_COMPANION = {
-  regex: '^@voice-coding/(?!protocol$)',
+  regex: '^@voice-coding/(?!protocol($|/))',
   message: 'Of the workspaces, the companion imports only protocol.',
 };
 
 const NOT_IN_APP = {
-  regex: `^(@voice-coding/(?!(client|protocol|voice)$)|node:|(${builtinModules.join('|')})$)`,
+  regex: `^(@voice-coding/(?!(client|protocol|voice)($|/))|node:|(${builtinModules.join('|')})$)`,
   message: 'The app imports no Node module, and no workspace but client, protocol and voice.',
 };
 
