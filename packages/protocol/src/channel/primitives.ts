@@ -37,7 +37,7 @@ export const portablePrimitives: Primitives = {
     getSharedSecret: (remotePublicKey) => nacl.scalarMult(secretKey, remotePublicKey),
   }),
   sealBox: nacl.secretbox,
-  openBox: nacl.secretbox.open,
+  openBox: (box, nonce, key) => nacl.secretbox.open(box, nonce, key),
   encodeUtf8: (text) => textEncoder.encode(text),
   decodeUtf8: (bytes) => textDecoder.decode(bytes),
   encodeBase64: (bytes) => base64.encode(bytes),
