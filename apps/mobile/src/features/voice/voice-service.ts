@@ -13,6 +13,7 @@ import { visibleSessionStore, type SessionKey } from '../../navigation/visible-s
 import { getErrorText } from '../../services/error-text.ts';
 import { observeHosts } from '../../services/observe-hosts.ts';
 import type { PlatformServices } from '../../services/services.ts';
+import { deferThrottledRenders } from '../../services/use-throttled-store.ts';
 import {
   approvalSheetStore,
   openApprovalSheet,
@@ -29,6 +30,9 @@ import {
   settingsStore,
   updateSettings,
 } from '../settings/settings-store.ts';
+
+/** A reply that arrives within this time is read before its prompt is rendered, which takes 15 ms. */
+const IMMEDIATE_REPLY_MS = 50;
 
 export interface VoiceService extends Conversation {
   status: StoreApi<ConversationStatus>;
@@ -97,6 +101,7 @@ export function startVoiceService(options: VoiceServiceOptions): VoiceService {
         readFileHunks(getHost(hostId).channel, sessionId, scope, file),
     },
     sendMessage(hostId, message) {
+      deferThrottledRenders(IMMEDIATE_REPLY_MS);
       const result = sendMessage(getHost(hostId), message);
       return result.ok ? null : describeRefusal(result.reason);
     },
