@@ -65,7 +65,7 @@ export function VoiceSettings(): ReactNode {
       />
       <Switch
         label="Quick replies"
-        description="Sends a complete request after a shorter pause, so the agent may start before you have finished. English only."
+        description="Sends a complete request after a shorter pause, so the agent may start or answer before you have finished. In a browser, more words are misheard. English only."
         value={quickReplies}
         onChange={(value) => updateSettings({ quickReplies: value })}
       />
