@@ -19,7 +19,7 @@ function hasProcessExited(pid: number): boolean {
 
 /** Pauses the output of `pty`, but only as long as its process runs. */
 export function createFlowControl(pty: IPty): FlowControl {
-  let exitPollTimer: NodeJS.Timeout | undefined;
+  let exitPollTimer: ReturnType<typeof setInterval> | undefined;
   let hasExited = false;
 
   function resume(): void {
