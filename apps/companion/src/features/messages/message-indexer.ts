@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Dispose } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
 import type { FeatureContext } from '../feature-context.ts';
@@ -16,7 +17,7 @@ interface UnindexedRow {
 }
 
 /** Adds each final message to the search index once. Returns a function that indexes all that wait. */
-export function startMessageIndexer(context: FeatureContext): () => void {
+export function startMessageIndexer(context: FeatureContext): () => Promise<void> {
   const { storage, eventLog, clock, logger } = context;
   const { database } = storage;
   const selectUnindexed = database.prepare<[], UnindexedRow>(
@@ -68,7 +69,7 @@ export function startMessageIndexer(context: FeatureContext): () => void {
     cancelTimer?.();
   });
 
-  return () => {
-    while (indexBatch(Infinity));
+  return async () => {
+    while (indexBatch(Infinity)) await setImmediate();
   };
 }

@@ -43,13 +43,13 @@ export function registerMessageSearch(context: FeatureContext): void {
     return selectByIndex.all(phrases.join(' '), JSON.stringify(short));
   }
 
-  commands.registerRequest('message.search', ({ query }) => {
+  commands.registerRequest('message.search', async ({ query }) => {
     const terms = toSearchText(query)
       .matchAll(/"([^"\0]+)"|[^\s\0]+/g)
       .map(([word, phrase]) => phrase ?? word)
       .toArray();
     if (terms.length === 0) return { results: [] };
-    completeIndex();
+    await completeIndex();
     return {
       results: findRows(terms).map(({ text, ...row }) => ({
         ...row,
