@@ -2,7 +2,7 @@ import type { ServerEvent, Session } from '@voice-coding/protocol';
 import type { ConversationContext } from '../conversation/conversation-context.ts';
 import { isSessionVisible } from '../conversation/hosted-session.ts';
 import type { Readout } from '../playback/readout-queue.ts';
-import { createSentenceStream, type SentenceStream } from '../readout/sentence-stream.ts';
+import { createSentenceStream, type SentenceStream } from '../readout/markdown/sentence-stream.ts';
 import { summarizeOutcome } from './session-summary.ts';
 import { observeTurnEnds } from './turn-ends.ts';
 

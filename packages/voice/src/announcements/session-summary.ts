@@ -1,6 +1,6 @@
 import type { Session } from '@voice-coding/protocol';
 import { findOldestItem, type HostedSession } from '../conversation/hosted-session.ts';
-import { getReadoutSentences } from '../readout/sentence-stream.ts';
+import { getReadoutSentences } from '../readout/markdown/sentence-stream.ts';
 
 const MAX_SUMMARY_SENTENCE_COUNT = 2;
 

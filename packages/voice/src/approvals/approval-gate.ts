@@ -1,4 +1,4 @@
-import type { ApprovalDecision } from './approval-decision.ts';
+import type { ApprovalDecision } from '../intents/approval-decision.ts';
 
 /**
  * The state of the approval that the sheet shows. A new one starts whenever the sheet closes or

@@ -7,10 +7,13 @@ import {
   type HostedSession,
 } from '../conversation/hosted-session.ts';
 import type { ConversationHost } from '../conversation/ports.ts';
-import type { Utterance } from '../endpointing/listener-types.ts';
+import type { Utterance } from '../input/listener-types.ts';
 import { hasId } from '../playback/readout-queue.ts';
-import { getApprovalAnnouncement, type ApprovalAnnouncement } from './approval-announcement.ts';
-import { matchApprovalDecision } from './approval-decision.ts';
+import {
+  getApprovalAnnouncement,
+  type ApprovalAnnouncement,
+} from '../readout/approvals/approval-announcement.ts';
+import { matchApprovalDecision } from '../intents/approval-decision.ts';
 import { evaluateDecision, type ApprovalGate } from './approval-gate.ts';
 
 const READOUT_ID = 'approval';

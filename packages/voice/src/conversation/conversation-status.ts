@@ -1,4 +1,4 @@
-import type { RecognizerAvailability } from '../engines/speech-recognizer.ts';
+import type { RecognizerAvailability } from '../input/speech-recognizer.ts';
 
 export interface ConversationStatus {
   /** Null while the microphone is released. */

@@ -4,7 +4,7 @@ import { startConnectionAnnouncer } from '../announcements/connection-announcer.
 import { startProgressAnnouncer } from '../announcements/progress-announcer.ts';
 import { startReplyReader } from '../announcements/reply-reader.ts';
 import { createReadoutPlayer } from '../playback/readout-player.ts';
-import { correctTranscript } from '../vocabulary/correct-transcript.ts';
+import { correctTranscript } from '../input/vocabulary/correct-transcript.ts';
 import { startVocabularyLoader } from '../vocabulary/vocabulary-loader.ts';
 import { cancelTurn } from './cancel-turn.ts';
 import { createConversationContext } from './conversation-context.ts';

@@ -1,5 +1,5 @@
 import type { Dispose } from '@voice-coding/protocol';
-import type { Utterance } from '../endpointing/listener-types.ts';
+import type { Utterance } from '../input/listener-types.ts';
 import type { ConversationContext } from './conversation-context.ts';
 import { findOldestItem, hasActiveTurn, type HostedSession } from './hosted-session.ts';
 

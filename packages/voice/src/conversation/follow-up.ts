@@ -1,6 +1,6 @@
-import { getSpokenWords } from '../commands/spoken-words.ts';
-import type { Utterance } from '../endpointing/listener-types.ts';
-import { describeOptions, matchOptions } from '../questions/option-matching.ts';
+import { getSpokenWords } from '../locales/en/spoken-words.ts';
+import type { Utterance } from '../input/listener-types.ts';
+import { describeOptions, matchOptions } from '../intents/option-matching.ts';
 import type { ConversationContext } from './conversation-context.ts';
 
 const ANSWER_TIMEOUT_MS = 15_000;

@@ -1,10 +1,10 @@
 import type { Dispose } from '@voice-coding/protocol';
-import { FIXED_COMMAND_PHRASES } from '../commands/match-command.ts';
-import type { UtteranceListener } from '../endpointing/listener-types.ts';
-import { createUtteranceListener } from '../endpointing/utterance-listener.ts';
-import type { RecognizerAvailability } from '../engines/speech-recognizer.ts';
+import { FIXED_COMMAND_PHRASES } from '../intents/match-command.ts';
+import type { UtteranceListener } from '../input/listener-types.ts';
+import { createUtteranceListener } from '../input/utterance-listener.ts';
+import type { RecognizerAvailability } from '../input/speech-recognizer.ts';
 import { canReplyQuickly } from '../quick-replies/can-reply-quickly.ts';
-import { isCompleteRequest } from '../quick-replies/complete-request.ts';
+import { isCompleteRequest } from '../intents/complete-request.ts';
 import type { ConversationContext } from './conversation-context.ts';
 import { createSpeechTracker, type SpeechHandlers } from './speech-tracker.ts';
 

@@ -14,9 +14,9 @@ import type {
   Session,
   Task,
 } from '@voice-coding/protocol';
-import type { Sensitivity } from '../endpointing/listener-types.ts';
+import type { Sensitivity } from '../input/listener-types.ts';
 import type { SpeechEngines } from '../engines/speech-engines.ts';
-import type { ReviewFile, ReviewHunk } from '../review/review-types.ts';
+import type { ReviewFile, ReviewHunk } from '../readout/diffs/review-types.ts';
 import type { ConversationStatus } from './conversation-status.ts';
 
 export interface Observable<Value> {

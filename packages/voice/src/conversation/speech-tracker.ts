@@ -1,5 +1,5 @@
 import type { Dispose } from '@voice-coding/protocol';
-import type { ListenerEvent, Utterance } from '../endpointing/listener-types.ts';
+import type { ListenerEvent, Utterance } from '../input/listener-types.ts';
 import type { ConversationContext } from './conversation-context.ts';
 import type { SessionKey } from './ports.ts';
 

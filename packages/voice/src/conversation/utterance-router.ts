@@ -1,8 +1,8 @@
 import { startSpokenApprovals } from '../approvals/spoken-approvals.ts';
 import type { CommandContext, HandledUtterance } from '../commands/handlers/command-handler.ts';
 import { createCommandHandlers } from '../commands/handlers/index.ts';
-import { endsWithRetraction, matchCommand, type CommandMatch } from '../commands/match-command.ts';
-import type { Utterance } from '../endpointing/listener-types.ts';
+import { endsWithRetraction, matchCommand, type CommandMatch } from '../intents/match-command.ts';
+import type { Utterance } from '../input/listener-types.ts';
 import { startSpokenQuestions } from '../questions/spoken-questions.ts';
 import { appendToDraft } from './dictation.ts';
 import type { Action } from './follow-up.ts';

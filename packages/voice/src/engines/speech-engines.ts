@@ -1,6 +1,6 @@
 import type { Dispose } from '@voice-coding/protocol';
-import type { SpeechRecognizer } from './speech-recognizer.ts';
-import type { Playback, SpeechSynthesizer } from './speech-synthesizer.ts';
+import type { SpeechRecognizer } from '../input/speech-recognizer.ts';
+import type { Playback, SpeechSynthesizer } from '../output/speech-synthesizer.ts';
 
 /** `paused` marks that the app stopped listening. */
 export type SoundName = 'chime' | 'sent' | 'queued' | 'approved' | 'failed' | 'paused';

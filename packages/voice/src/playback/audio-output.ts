@@ -1,7 +1,7 @@
 import type { Dispose } from '@voice-coding/protocol';
 import type { ConversationPorts } from '../conversation/ports.ts';
-import type { Playback, PlaybackResult } from '../engines/speech-synthesizer.ts';
-import { superviseOutput } from '../engines/supervise-output.ts';
+import type { Playback, PlaybackResult } from '../output/speech-synthesizer.ts';
+import { superviseOutput } from '../output/supervise-output.ts';
 import {
   getNextPhase,
   isAudible,

@@ -1,8 +1,8 @@
 import type { QuestionField } from '@voice-coding/protocol';
-import { getSpokenWords } from '../commands/spoken-words.ts';
+import { getSpokenWords } from '../locales/en/spoken-words.ts';
 import { formatList } from '../readout/descriptions.ts';
-import { getReadoutSentences } from '../readout/sentence-stream.ts';
-import { describeOptions, isOptionLabel, matchOptions } from './option-matching.ts';
+import { getReadoutSentences } from '../readout/markdown/sentence-stream.ts';
+import { describeOptions, isOptionLabel, matchOptions } from '../intents/option-matching.ts';
 
 function getLabels({ options }: QuestionField): string[] {
   return options.map(({ label }) => label);

@@ -5,7 +5,7 @@ import {
   getVisibleSession,
   type HostedSession,
 } from '../conversation/hosted-session.ts';
-import type { Utterance } from '../endpointing/listener-types.ts';
+import type { Utterance } from '../input/listener-types.ts';
 import { hasId } from '../playback/readout-queue.ts';
 import {
   describeAnswer,

@@ -5,7 +5,7 @@ import {
   type HostedSession,
 } from '../conversation/hosted-session.ts';
 import type { ConversationPorts, ReviewFocus } from '../conversation/ports.ts';
-import type { ReviewFile, ReviewHunk } from './review-types.ts';
+import type { ReviewFile, ReviewHunk } from '../readout/diffs/review-types.ts';
 
 export interface ReviewedFile extends ReviewFile {
   readHunks: () => Promise<readonly ReviewHunk[]>;

@@ -1,6 +1,6 @@
 import type { ConversationContext } from '../conversation/conversation-context.ts';
 import { getVisibleSession, isSessionVisible } from '../conversation/hosted-session.ts';
-import { getNameIndex } from './name-index.ts';
+import { getNameIndex } from '../input/vocabulary/name-index.ts';
 
 /** Reports the visible session's names when it opens, after a reconnect and after each turn. */
 export function startVocabularyLoader(

@@ -1,7 +1,7 @@
 import { getSessionNeed } from '../../announcements/session-summary.ts';
 import { hasActiveTurn, type HostedSession } from '../../conversation/hosted-session.ts';
 import { formatList } from '../../readout/descriptions.ts';
-import { COMMAND_GROUPS, type HelpTopic } from '../command-table.ts';
+import { COMMAND_GROUPS, type HelpTopic } from '../../locales/en/command-table.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 
 /** While an approval or a question waits, the help covers only what resolves it. */

@@ -5,7 +5,7 @@ import type { Dictation } from '../../conversation/dictation.ts';
 import type { FollowUp } from '../../conversation/follow-up.ts';
 import type { HostedSession } from '../../conversation/hosted-session.ts';
 import type { SessionKey } from '../../conversation/ports.ts';
-import type { CommandGroupTitle, CommandPhrase } from '../command-table.ts';
+import type { CommandGroupTitle, CommandPhrase } from '../../locales/en/command-table.ts';
 
 export interface CommandContext extends ConversationContext {
   dictation: Dictation;

@@ -1,4 +1,4 @@
-import type { CommandGroupTitle } from '../command-table.ts';
+import type { CommandGroupTitle } from '../../locales/en/command-table.ts';
 import { createAgentCommands } from './agent-commands.ts';
 import { createAppCommands } from './app-commands.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';

@@ -1,5 +1,5 @@
 import type { HostedSession } from '../../conversation/hosted-session.ts';
-import { describeFile, describeFiles, describeHunk } from '../../review/describe-changes.ts';
+import { describeFile, describeFiles, describeHunk } from '../../readout/diffs/describe-changes.ts';
 import { getReviewKey, listReviewedFiles, type ReviewedFile } from '../../review/review-source.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 

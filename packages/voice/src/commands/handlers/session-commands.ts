@@ -11,7 +11,7 @@ import {
   type HostedSession,
 } from '../../conversation/hosted-session.ts';
 import type { ConversationHost } from '../../conversation/ports.ts';
-import { matchName } from '../name-matching.ts';
+import { matchName } from '../../intents/name-matching.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 
 interface HostedProject {

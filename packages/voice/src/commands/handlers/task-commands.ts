@@ -1,5 +1,5 @@
 import { formatCount } from '../../readout/descriptions.ts';
-import { getReadoutSentences } from '../../readout/sentence-stream.ts';
+import { getReadoutSentences } from '../../readout/markdown/sentence-stream.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 
 export function createTaskCommands(context: CommandContext): CommandHandlers<'Tasks and memory'> {

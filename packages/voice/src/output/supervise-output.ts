@@ -1,6 +1,6 @@
 import type { Clock } from '@voice-coding/protocol';
 import { createPlayback } from './playback.ts';
-import type { SpeechEngines } from './speech-engines.ts';
+import type { SpeechEngines } from '../engines/speech-engines.ts';
 import type { Playback } from './speech-synthesizer.ts';
 
 const SOUND_TIMEOUT_MS = 3000;

@@ -1,4 +1,4 @@
-import { getSpokenWords } from '../commands/spoken-words.ts';
+import { getSpokenWords } from '../locales/en/spoken-words.ts';
 
 /** A recognizer may add or drop a suffix of this length, as in "tests" for "test". */
 const MAX_REVISED_SUFFIX_LENGTH = 2;

@@ -1,4 +1,4 @@
-import { COMMANDS, type CommandPhrase } from './command-table.ts';
+import { COMMANDS, type CommandPhrase } from '../locales/en/command-table.ts';
 
 /** What recognizers write for the words of a phrase. */
 const MISHEARD_WORDS = new Map(

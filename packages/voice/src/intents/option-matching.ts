@@ -1,5 +1,5 @@
-import { matchName } from '../commands/name-matching.ts';
-import { getSpokenWords } from '../commands/spoken-words.ts';
+import { matchName } from './name-matching.ts';
+import { getSpokenWords } from '../locales/en/spoken-words.ts';
 
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
 const NUMBER_HOMOPHONES = new Map(Object.entries({ won: 1, to: 2, too: 2, for: 4, ate: 8 }));

@@ -1,6 +1,6 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
-import type { RecognizerAvailability, SpeechRecognizer } from '../engines/speech-recognizer.ts';
-import { superviseRecognizer } from '../engines/supervise-recognizer.ts';
+import type { RecognizerAvailability, SpeechRecognizer } from './speech-recognizer.ts';
+import { superviseRecognizer } from './supervise-recognizer.ts';
 import { createActivityClassifier } from './activity-classifier.ts';
 import type { ListenerEvent, ListenerSettings, UtteranceListener } from './listener-types.ts';
 import { createOrderedEmitter } from './ordered-emitter.ts';

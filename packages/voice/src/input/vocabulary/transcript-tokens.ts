@@ -1,4 +1,4 @@
-import { normalizeNumber } from '../commands/spoken-words.ts';
+import { normalizeNumber } from '../../locales/en/spoken-words.ts';
 
 const SPOKEN_SEPARATORS = new Map(
   Object.entries({ dot: '.', slash: '/', underscore: '_', dash: '-', hyphen: '-' }),

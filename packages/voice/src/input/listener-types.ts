@@ -1,8 +1,4 @@
-import type {
-  RecognitionHints,
-  RecognizerAvailability,
-  TimeRange,
-} from '../engines/speech-recognizer.ts';
+import type { RecognitionHints, RecognizerAvailability, TimeRange } from './speech-recognizer.ts';
 
 export type Sensitivity = 'low' | 'medium' | 'high';
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { COMMANDS } from './command-table.ts';
+import { COMMANDS } from '../locales/en/command-table.ts';
 import { endsWithRetraction, matchCommand } from './match-command.ts';
 
 test.each(COMMANDS)('matches $phrase', ({ phrase }) => {

@@ -1,4 +1,4 @@
-import { describeUnreadableText } from './descriptions.ts';
+import { describeUnreadableText } from '../descriptions.ts';
 import type { MarkdownToken } from './markdown-parser.ts';
 import { getBoundaryAfter, startsWithCapital } from './sentence-boundary.ts';
 import { splitWords } from './word-stream.ts';

@@ -1,4 +1,4 @@
-import { describeCodeBlock, describeTable } from './descriptions.ts';
+import { describeCodeBlock, describeTable } from '../descriptions.ts';
 import { parseMarkdown } from './markdown-parser.ts';
 
 const CODE_INDENT = 4;

@@ -1,6 +1,6 @@
 import type { Approval, ApprovalFile } from '@voice-coding/protocol';
-import { describeLineCounts, formatCount, formatList } from '../readout/descriptions.ts';
-import { getFileName, verbalizeCommand } from '../readout/spoken-code.ts';
+import { describeLineCounts, formatCount, formatList } from '../descriptions.ts';
+import { getFileName, verbalizeCommand } from '../spoken-code.ts';
 
 const MAX_NAMED_FILE_COUNT = 4;
 /** Up to 200 characters, ending at a space where there is one. */

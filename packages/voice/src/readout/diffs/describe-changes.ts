@@ -1,5 +1,5 @@
-import { describeLineCounts, formatCount } from '../readout/descriptions.ts';
-import { getFileName, isWordToken, tokenizeCode, verbalizeTokens } from '../readout/spoken-code.ts';
+import { describeLineCounts, formatCount } from '../descriptions.ts';
+import { getFileName, isWordToken, tokenizeCode, verbalizeTokens } from '../spoken-code.ts';
 import { findEnclosingName } from './enclosing-name.ts';
 import type { ReviewFile, ReviewHunk, ReviewLine } from './review-types.ts';
 

@@ -1,5 +1,5 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
-import type { CaptureEvent, SpeechRecognizer, TimeRange } from '../engines/speech-recognizer.ts';
+import type { CaptureEvent, SpeechRecognizer, TimeRange } from './speech-recognizer.ts';
 import { MIN_VOLUME_DB, type ActivityClassifier } from './activity-classifier.ts';
 import { createEarlyDelivery } from './early-delivery.ts';
 import {

@@ -1,4 +1,4 @@
-import type { ActivityFrame } from '../engines/speech-recognizer.ts';
+import type { ActivityFrame } from './speech-recognizer.ts';
 import type { Sensitivity } from './listener-types.ts';
 
 /** A frame's position relative to the speech threshold. `near` is the hysteresis band below it. */

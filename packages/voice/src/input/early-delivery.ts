@@ -1,5 +1,5 @@
-import { getSpokenWords } from '../commands/spoken-words.ts';
-import type { Capture } from '../engines/speech-recognizer.ts';
+import { getSpokenWords } from '../locales/en/spoken-words.ts';
+import type { Capture } from './speech-recognizer.ts';
 import { isTooShort, type SpeechPhase } from './endpointer.ts';
 import type { ListenerEvent, Utterance } from './listener-types.ts';
 import { getTranscriptRemainder } from './transcript-remainder.ts';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createApproval } from '../../../../dev/voice/records.ts';
+import { createApproval } from '../../../../../dev/voice/records.ts';
 import { getApprovalAnnouncement } from './approval-announcement.ts';
 
 const FILE = { path: 'a.ts', isNew: false, linesAdded: 2, linesRemoved: 0, warning: null };

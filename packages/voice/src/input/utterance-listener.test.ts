@@ -1,7 +1,7 @@
 import { systemClock } from '@voice-coding/protocol';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createScriptedRecognizer } from '../../../../dev/mobile/scripted-speech/scripted-recognizer.ts';
-import { FRAME_TIMEOUT_MS, TRANSCRIPT_TIMEOUT_MS } from '../engines/supervise-recognizer.ts';
+import { FRAME_TIMEOUT_MS, TRANSCRIPT_TIMEOUT_MS } from './supervise-recognizer.ts';
 import { createUtteranceListener } from './utterance-listener.ts';
 
 beforeEach(() => vi.useFakeTimers({ now: 0 }));

@@ -1,4 +1,4 @@
-import type { TimeRange } from '../engines/speech-recognizer.ts';
+import type { TimeRange } from './speech-recognizer.ts';
 import type { Activity } from './activity-classifier.ts';
 
 const SPEECH_START_MS = 200;

@@ -1,4 +1,4 @@
-import { getSpokenWords } from './spoken-words.ts';
+import { getSpokenWords } from '../locales/en/spoken-words.ts';
 
 /** Shorter consonant sequences are shared by too many unrelated words. */
 const MIN_CONSONANT_COUNT = 4;

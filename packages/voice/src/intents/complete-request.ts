@@ -1,5 +1,5 @@
-import { matchCommand } from '../commands/match-command.ts';
-import { getSpokenWords } from '../commands/spoken-words.ts';
+import { matchCommand } from './match-command.ts';
+import { getSpokenWords } from '../locales/en/spoken-words.ts';
 import {
   AUXILIARIES,
   COORDINATORS,
@@ -8,7 +8,7 @@ import {
   QUESTION_WORDS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
-} from './request-words.ts';
+} from '../locales/en/request-words.ts';
 
 const LEAD_IN =
   /^(?:(?:ok|okay|yes|no|so|now|and|then|also|just|please|lets|go ahead|(?:can|could|would|will) (?:you|we)) )*/;
