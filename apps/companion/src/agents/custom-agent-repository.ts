@@ -10,7 +10,7 @@ export interface CustomAgentRepository {
 type AgentRow = Record<'id' | 'name' | 'command' | 'args', string>;
 
 export function createCustomAgentRepository(storage: Storage): CustomAgentRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('agents', import.meta.dirname);
   const { database } = storage;
   const selectAll = database.prepare<[], AgentRow>('SELECT * FROM custom_agents ORDER BY rowid');
   const replace = database.prepare<AgentRow>(

@@ -29,7 +29,7 @@ export interface ProcessSupervisor {
 
 export function registerProcesses(context: FeatureContext): ProcessSupervisor {
   const { storage, eventLog, logger, environment } = context;
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('processes', import.meta.dirname);
   const repository = createTreeRepository(storage.database);
   const sessionIdsByTree = new Map<ProcessTree, string | null>();
   // Tags must differ between all companions of a machine, which a seeded source would not ensure.

@@ -1,16 +1,19 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { Database } from 'better-sqlite3';
 
 /**
  * Applies the files in `moduleDirectory/migrations` that `database` lacks, in name order.
- * Each module has its own version, stored under the name of its directory.
+ * Each module has its own version, stored under `schemaName`.
  */
-export function applyMigrations(database: Database, moduleDirectory: string): void {
+export function applyMigrations(
+  database: Database,
+  schemaName: string,
+  moduleDirectory: string,
+): void {
   database.exec(
     'CREATE TABLE IF NOT EXISTS schema_versions (module TEXT PRIMARY KEY, version INTEGER NOT NULL) STRICT',
   );
-  const moduleName = basename(moduleDirectory);
   const migrationDirectory = join(moduleDirectory, 'migrations');
   const fileNames = readdirSync(migrationDirectory)
     .filter((fileName) => /^\d+-.+\.sql$/.test(fileName))
@@ -19,12 +22,12 @@ export function applyMigrations(database: Database, moduleDirectory: string): vo
     database
       .prepare<[string], number>('SELECT version FROM schema_versions WHERE module = ?')
       .pluck()
-      .get(moduleName) ?? 0;
+      .get(schemaName) ?? 0;
 
   if (storedVersion === fileNames.length) return;
   if (storedVersion > fileNames.length) {
     throw new Error(
-      `${database.name} has ${moduleName} schema version ${storedVersion}, but this release supports up to ${fileNames.length}; update the companion`,
+      `${database.name} has ${schemaName} schema version ${storedVersion}, but this release supports up to ${fileNames.length}; update the companion`,
     );
   }
   database.transaction(() => {
@@ -33,6 +36,6 @@ export function applyMigrations(database: Database, moduleDirectory: string): vo
     }
     database
       .prepare('REPLACE INTO schema_versions VALUES (?, ?)')
-      .run(moduleName, fileNames.length);
+      .run(schemaName, fileNames.length);
   })();
 }

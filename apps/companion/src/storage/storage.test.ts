@@ -1,4 +1,12 @@
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
@@ -69,17 +77,17 @@ test('applies each migration once and atomically, and refuses a newer database',
   const { database, applyMigrations, directory, getMigrationPath } = createStorage();
   const selectValues = () => database.prepare('SELECT value FROM items').pluck().all();
   writeFileSync(getMigrationPath('001-create'), 'CREATE TABLE items (value)');
-  applyMigrations(directory);
+  applyMigrations('notes', directory);
 
   writeFileSync(getMigrationPath('002-insert'), 'INSERT INTO items VALUES (1); INVALID');
-  expect(() => applyMigrations(directory)).toThrow(/syntax error/);
+  expect(() => applyMigrations('notes', directory)).toThrow(/syntax error/);
   writeFileSync(getMigrationPath('002-insert'), 'INSERT INTO items VALUES (2)');
-  applyMigrations(directory);
-  applyMigrations(directory);
+  applyMigrations('notes', directory);
+  applyMigrations('notes', directory);
   expect(selectValues()).toEqual([2]);
 
   rmSync(getMigrationPath('002-insert'));
-  expect(() => applyMigrations(directory)).toThrow(/update the companion/);
+  expect(() => applyMigrations('notes', directory)).toThrow(/update the companion/);
 });
 
 test.skipIf(process.platform === 'win32')('gives the database files mode 0600', () => {
@@ -89,4 +97,15 @@ test.skipIf(process.platform === 'win32')('gives the database files mode 0600', 
     .filter((name) => name.startsWith('test.sqlite'))
     .map((name) => statSync(join(directory, name)).mode & 0o777);
   expect(modes).toEqual([0o600, 0o600, 0o600]);
+});
+
+test('applies no migration again after its module directory is renamed', () => {
+  const { database, applyMigrations, directory, getMigrationPath } = createStorage();
+  writeFileSync(getMigrationPath('001-create'), 'CREATE TABLE notes AS SELECT 1 AS value');
+  applyMigrations('notes', directory);
+  const renamedDirectory = join(directory, 'renamed');
+  mkdirSync(renamedDirectory);
+  renameSync(join(directory, 'migrations'), join(renamedDirectory, 'migrations'));
+  applyMigrations('notes', renamedDirectory);
+  expect(database.prepare('SELECT value FROM notes').pluck().all()).toEqual([1]);
 });

@@ -7,8 +7,8 @@ import { createWalMonitor } from './wal-monitor.ts';
 
 export interface Storage {
   database: Database;
-  /** Call with `import.meta.dirname` before preparing the module's statements. */
-  applyMigrations: (moduleDirectory: string) => void;
+  /** Call before preparing the module's statements. `schemaName` is stored, so it never changes. */
+  applyMigrations: (schemaName: string, moduleDirectory: string) => void;
   /** Runs the synchronous `operation` atomically. A nested call is a savepoint. */
   runTransaction: <Result>(operation: () => Result) => Result;
   /** Runs `callback` when the outermost transaction commits, or at once outside one. A rollback discards it. */
@@ -74,7 +74,8 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
 
   return {
     database,
-    applyMigrations: (moduleDirectory) => applyMigrations(database, moduleDirectory),
+    applyMigrations: (schemaName, moduleDirectory) =>
+      applyMigrations(database, schemaName, moduleDirectory),
     runTransaction,
     runAfterCommit(callback) {
       pendingCallbacks.push(callback);

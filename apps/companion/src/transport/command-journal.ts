@@ -30,7 +30,7 @@ interface CommandRow {
 }
 
 export function createCommandJournal(storage: Storage): CommandJournal {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('transport', import.meta.dirname);
   const { database } = storage;
   const selectCommand = database.prepare<[string], CommandRow>(
     'SELECT type, result FROM commands WHERE id = ?',

@@ -8,7 +8,7 @@ export interface ConversationRepository {
 }
 
 export function createConversationRepository(storage: Storage): ConversationRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('agent-pool', import.meta.dirname);
   const { database } = storage;
   const selectAll = database
     .prepare<[], string>('SELECT conversation_id FROM conversations')

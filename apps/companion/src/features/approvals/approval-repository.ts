@@ -13,7 +13,7 @@ export interface ApprovalRepository {
 const parseApproval = (json: string): Approval => JSON.parse(json) as Approval;
 
 export function createApprovalRepository(storage: Storage): ApprovalRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('approvals', import.meta.dirname);
   const { database } = storage;
   const selectPending = database
     .prepare<[], string>("SELECT approval FROM approvals WHERE state = 'pending' ORDER BY rowid")

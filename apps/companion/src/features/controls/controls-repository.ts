@@ -15,7 +15,7 @@ export interface ControlsRepository {
 const parseControls = (json: string): StoredControls => JSON.parse(json) as StoredControls;
 
 export function createControlsRepository(storage: Storage): ControlsRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('controls', import.meta.dirname);
   const { database } = storage;
   const selectAll = database.prepare<[], string>('SELECT controls FROM session_controls').pluck();
   const selectControls = database

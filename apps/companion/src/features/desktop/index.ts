@@ -6,7 +6,7 @@ import { startSleepPrevention } from './sleep-prevention.ts';
 /** Register it after the features whose snapshot sleep prevention reads. */
 export function registerDesktop(context: FeatureContext, inhibitSleep?: SleepInhibitor): void {
   const { storage, commands } = context;
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('desktop', import.meta.dirname);
   const selectKeepAwake = storage.database
     .prepare<[], number>('SELECT keep_awake FROM desktop_settings')
     .pluck();

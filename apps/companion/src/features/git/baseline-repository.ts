@@ -15,7 +15,7 @@ export interface BaselineRepository {
 }
 
 export function createBaselineRepository(storage: Storage): BaselineRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('git', import.meta.dirname);
   const { database } = storage;
   const selectBySession = database.prepare<[string], Baseline>(
     'SELECT path, content FROM baselines WHERE session_id = ?',

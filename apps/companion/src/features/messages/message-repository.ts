@@ -36,7 +36,7 @@ function getStage(detail: MessageDetail): string {
 }
 
 export function createMessageRepository(storage: Storage): MessageRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('messages', import.meta.dirname);
   const { database } = storage;
   const selectById = database.prepare<[string], MessageRow>(`${SELECT_MESSAGES} WHERE id = ?`);
   // A unary plus keeps SQLite from planning a query again for each bound value.

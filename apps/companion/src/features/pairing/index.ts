@@ -16,7 +16,7 @@ export interface PairingService {
 
 export function registerPairing(context: FeatureContext): PairingService {
   const { storage, eventLog, commands, clock, random, logger, dataDirectory } = context;
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('pairing', import.meta.dirname);
   const identity = loadHostIdentity(dataDirectory, random);
   const secrets = createPairingSecrets(storage, clock);
   const devices = createDeviceRegistry(context);

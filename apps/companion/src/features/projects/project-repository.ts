@@ -15,7 +15,7 @@ function toProject(row: ProjectRow): Project {
 }
 
 export function createProjectRepository(storage: Storage): ProjectRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('projects', import.meta.dirname);
   const { database } = storage;
   const selectAll = database.prepare<[], ProjectRow>('SELECT * FROM projects ORDER BY rowid');
   const selectById = database.prepare<[string], ProjectRow>('SELECT * FROM projects WHERE id = ?');

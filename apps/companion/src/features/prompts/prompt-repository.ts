@@ -28,7 +28,7 @@ const SELECT_PROMPTS = `SELECT id, session_id AS sessionId, state, author, text,
 const toPrompt = (row: PromptRow): Prompt => ({ ...row, spoken: row.spoken === 1 });
 
 export function createPromptRepository(storage: Storage): PromptRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('prompts', import.meta.dirname);
   const { database } = storage;
   const selectById = database.prepare<[string], PromptRow>(`${SELECT_PROMPTS} WHERE id = ?`);
   // A unary plus keeps SQLite from planning a query again for each bound value.

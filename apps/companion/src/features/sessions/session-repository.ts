@@ -45,7 +45,7 @@ function toSession(row: SessionRow): Session {
 }
 
 export function createSessionRepository(storage: Storage): SessionRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('sessions', import.meta.dirname);
   const { database } = storage;
   const selectAll = database.prepare<[], SessionRow>(`${SELECT_SESSIONS} ORDER BY rowid`);
   const selectById = database.prepare<[string], SessionRow>(`${SELECT_SESSIONS} WHERE id = ?`);

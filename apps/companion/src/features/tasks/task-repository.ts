@@ -14,7 +14,7 @@ export interface TaskRepository {
 }
 
 export function createTaskRepository(storage: Storage): TaskRepository {
-  storage.applyMigrations(import.meta.dirname);
+  storage.applyMigrations('tasks', import.meta.dirname);
   const { database } = storage;
   const selectAll = database.prepare<[], Task>(`${SELECT_TASKS} ORDER BY rowid`);
   const selectByProject = database.prepare<[string], Task>(
