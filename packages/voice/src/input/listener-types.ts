@@ -15,6 +15,8 @@ export interface Utterance extends TimeRange {
   transcript: string;
   /** The speech may have begun before the microphone opened, so `transcript` may lack its start. */
   isStartClipped: boolean;
+  /** The recognizer rates another transcript almost as likely, so `transcript` must not act unconfirmed. */
+  isUncertain?: boolean;
   /** The rest of an utterance that was delivered early. `startedAt` is that utterance's onset. */
   isRemainder?: boolean;
 }
