@@ -2,19 +2,20 @@ import type { Clock } from '@voice-coding/protocol';
 import type {
   CaptureEvent,
   RecognitionHints,
+  RecognitionResult,
   RecognizerAvailability,
   SpeechRecognizer,
 } from '@voice-coding/voice';
 
 const FRAME_DURATION_MS = 50;
-const DEFAULT_PHRASE_DURATION_MS = 400;
-const LEADING_SILENCE_MS = 100;
+const DEFAULT_PHRASE = { durationMs: 400, minOffsetMs: 100, isUncertain: false };
 
 interface Phrase {
   text: string;
   durationMs: number;
   /** The earliest position in a capture at which the phrase begins. */
   minOffsetMs: number;
+  isUncertain: boolean;
   onEnd: () => void;
 }
 
@@ -24,11 +25,13 @@ export interface ScriptedMicrophone {
    * off. An empty `text` is noise.
    */
   say: (text: string, durationMs?: number) => Promise<void>;
+  /** Like `say`, with a result that the recognizer is uncertain of. */
+  sayUnclearly: (text: string) => Promise<void>;
   /** Like `say`, for the rest of a phrase that began while the microphone was muted. */
   continueSpeech: (text: string) => Promise<void>;
   /** Delivers a result to the most recent capture that has already ended. */
   emitLateTranscript: (transcript: string) => void;
-  /** Fails the running capture, as a call or an engine error does. */
+  /** Fails the running capture, as an engine error does. */
   failCapture: () => void;
   setAvailability: (availability: RecognizerAvailability) => void;
   /** Null while the microphone is muted or closed. */
@@ -75,13 +78,13 @@ export function createScriptedRecognizer(clock: Clock): {
       if (phrase) emit({ type: 'transcript', transcript: getSpokenWords(phrase, spokenMs) });
     }
 
-    function endCapture(isPhraseConsumed: boolean): string {
+    function endCapture(isPhraseConsumed: boolean): RecognitionResult {
       cancelTimer();
       activeCapture = null;
       emitToEndedCapture = emit;
       const phrase = isPhraseConsumed ? phrases.shift() : undefined;
       if (phrase) clock.setTimeout(phrase.onEnd, 0);
-      return phrase?.text ?? '';
+      return { transcript: phrase?.text ?? '', isUncertain: phrase?.isUncertain ?? false };
     }
 
     return {
@@ -94,8 +97,8 @@ export function createScriptedRecognizer(clock: Clock): {
     };
   };
 
-  function queuePhrase(text: string, durationMs: number, minOffsetMs: number): Promise<void> {
-    return new Promise((onEnd) => phrases.push({ text, durationMs, minOffsetMs, onEnd }));
+  function queuePhrase(text: string, overrides: Partial<Phrase>): Promise<void> {
+    return new Promise((onEnd) => phrases.push({ ...DEFAULT_PHRASE, ...overrides, text, onEnd }));
   }
 
   return {
@@ -112,9 +115,9 @@ export function createScriptedRecognizer(clock: Clock): {
       listLanguages: () => Promise.resolve(['en-US', 'en-GB']),
     },
     microphone: {
-      say: (text, durationMs = DEFAULT_PHRASE_DURATION_MS) =>
-        queuePhrase(text, durationMs, LEADING_SILENCE_MS),
-      continueSpeech: (text) => queuePhrase(text, DEFAULT_PHRASE_DURATION_MS, 0),
+      say: (text, durationMs = DEFAULT_PHRASE.durationMs) => queuePhrase(text, { durationMs }),
+      sayUnclearly: (text) => queuePhrase(text, { isUncertain: true }),
+      continueSpeech: (text) => queuePhrase(text, { minOffsetMs: 0 }),
       emitLateTranscript: (transcript) => emitToEndedCapture?.({ type: 'transcript', transcript }),
       failCapture: () => activeCapture?.emit({ type: 'failure' }),
       setAvailability(newAvailability) {

@@ -1,5 +1,5 @@
 import type { Clock } from '@voice-coding/protocol';
-import type { RecognizerAvailability, SpeechEngines } from '@voice-coding/voice';
+import type { RecognizerAvailability, SpeechEngines, SuspensionCause } from '@voice-coding/voice';
 import { createScriptedRecognizer, type ScriptedMicrophone } from './scripted-recognizer.ts';
 import {
   createScriptedSpeaker,
@@ -9,6 +9,8 @@ import {
 
 export interface ScriptedSpeechSettings extends Partial<SpeakerSettings> {
   availability?: RecognizerAvailability['status'];
+  /** For the availability `suspended`. The default is `interruption`. */
+  suspensionCause?: SuspensionCause;
 }
 
 export interface ScriptedSpeech {
@@ -46,10 +48,15 @@ export function createScriptedSpeech(clock: Clock): ScriptedSpeech {
     },
     microphone,
     speaker,
-    configure({ availability: status, ...speakerSettings }) {
+    configure({
+      availability: status,
+      suspensionCause: cause = 'interruption',
+      ...speakerSettings
+    }) {
       speaker.configure(speakerSettings);
-      if (!status) return;
-      microphone.setAvailability(status === 'loading' ? { status, progress: 0.4 } : { status });
+      if (status === 'loading') microphone.setAvailability({ status, progress: 0.4 });
+      else if (status === 'suspended') microphone.setAvailability({ status, cause });
+      else if (status) microphone.setAvailability({ status });
     },
     isScreenKeptAwake: () => wakeLocks.size > 0,
   };

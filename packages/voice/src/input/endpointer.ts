@@ -37,7 +37,7 @@ interface WaitingPhase {
   /** The current run of frames that are not `below`. */
   onset: { startedAt: number; lastAboveAt: number | null } | null;
   /** Words that the recognizer heard although the signal stayed below the threshold. */
-  quietWords: TimeRange | null;
+  subthresholdSpeechRange: TimeRange | null;
 }
 
 export interface EndedPhase {
@@ -61,7 +61,7 @@ export function createEndpointerState(
   captureStartedAt: number,
   prefersSpeed = false,
 ): EndpointerState {
-  const phase: Phase = { name: 'waiting', onset: null, quietWords: null };
+  const phase: Phase = { name: 'waiting', onset: null, subthresholdSpeechRange: null };
   return { captureStartedAt, prefersSpeed, lastFrameAt: null, phase };
 }
 
@@ -89,8 +89,8 @@ export function getDeadline(phase: Phase): number | null {
       phase.lastWordAt + NEW_WORD_TIMEOUT_MS,
     );
   }
-  if (phase.name === 'ended' || !phase.quietWords) return null;
-  return phase.quietWords.endedAt + SPEECH_END_SILENCE_MS;
+  if (phase.name === 'ended' || !phase.subthresholdSpeechRange) return null;
+  return phase.subthresholdSpeechRange.endedAt + SPEECH_END_SILENCE_MS;
 }
 
 /** Whether the signal has crossed the threshold, but not yet for `SPEECH_START_MS`. */
@@ -130,8 +130,8 @@ function applyFrame(
     return { ...phase, onset: { startedAt: Math.max(startedAt, earliestStart), lastAboveAt } };
   }
   if (endedAt - startedAt < SPEECH_START_MS) return { ...phase, onset: { startedAt, lastAboveAt } };
-  // The transcript contains the quiet words, so the utterance begins with them.
-  const firstWordAt = Math.min(startedAt, phase.quietWords?.startedAt ?? Infinity);
+  // The transcript contains the subthreshold speech, so the utterance begins with it.
+  const firstWordAt = Math.min(startedAt, phase.subthresholdSpeechRange?.startedAt ?? Infinity);
   return createSpeechPhase({ startedAt: firstWordAt, endedAt }, lastAboveAt);
 }
 
@@ -141,18 +141,20 @@ function applyWords(
 ): Phase {
   if (phase.name === 'ended') return phase;
   const startedAt =
-    (phase.name === 'speech' ? phase.speech : phase.quietWords)?.startedAt ??
+    (phase.name === 'speech' ? phase.speech : phase.subthresholdSpeechRange)?.startedAt ??
     Math.max(captureStartedAt, time - TRANSCRIPT_DELAY_MS);
   const words = { startedAt, endedAt: time };
   if (lastFrameAt === null) return createSpeechPhase(words, time);
-  return phase.name === 'speech' ? { ...phase, lastWordAt: time } : { ...phase, quietWords: words };
+  return phase.name === 'speech'
+    ? { ...phase, lastWordAt: time }
+    : { ...phase, subthresholdSpeechRange: words };
 }
 
 function applyDeadline(phase: Phase, time: number): Phase {
   if (phase.name === 'ended' || time < (getDeadline(phase) ?? Infinity)) return phase;
   if (phase.name === 'waiting') {
-    if (!phase.quietWords || phase.onset) return phase;
-    return { name: 'ended', reason: 'belowThreshold', speech: phase.quietWords };
+    if (!phase.subthresholdSpeechRange || phase.onset) return phase;
+    return { name: 'ended', reason: 'belowThreshold', speech: phase.subthresholdSpeechRange };
   }
   const { speech, silenceStartedAt } = phase;
   if (isTooShort(speech)) return { name: 'ended', reason: 'tooShort', speech };

@@ -38,6 +38,14 @@ export type ListenerEvent =
    */
   | { type: 'discarded'; reason: 'noise' | 'interrupted'; transcript: string };
 
+export interface EventDelivery {
+  /**
+   * Another event follows synchronously, such as the onset of speech that began while the previous
+   * utterance was being recognised.
+   */
+  hasNext: boolean;
+}
+
 /** Turns microphone audio into utterances, and restarts a recognizer that fails or hangs. */
 export interface UtteranceListener {
   /** Opens the recognizer. Calling it again re-creates it: after a wake, a tap or a download. */

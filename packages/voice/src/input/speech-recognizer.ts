@@ -1,5 +1,11 @@
 import type { Dispose } from '@voice-coding/protocol';
 
+/**
+ * `interruption`: a call or an alarm has the audio, so the app must not speak either. `failure`: an
+ * engine error or a route change, which leaves the speaker usable.
+ */
+export type SuspensionCause = 'interruption' | 'failure';
+
 export type RecognizerAvailability =
   /** `progress` is in [0, 1], or null where the engine cannot measure it. */
   | { status: 'loading'; progress: number | null }
@@ -12,14 +18,16 @@ export type RecognizerAvailability =
   /** `downloadOfflineModel` can install the language. */
   | { status: 'needsModelDownload' }
   | { status: 'noMicrophone' }
-  /** A call, an alarm, a route change or an engine error. Listening resumes by itself. */
-  | { status: 'suspended' };
+  /** Listening resumes by itself. Reported again when `cause` changes. */
+  | { status: 'suspended'; cause: SuspensionCause };
 
 export interface RecognitionHints {
   /** File, branch and symbol names that bias the recognizer. */
   vocabulary: readonly string[];
   /** True while "approve" and "reject" are likely utterances. */
   expectsDecision: boolean;
+  /** True while "yes" and "no" are likely utterances. */
+  expectsConfirmation?: boolean;
   /** Likely whole utterances, such as commands. */
   expectedPhrases?: readonly string[];
   /** Trades some accuracy on long speech for an earlier transcript. */
@@ -40,22 +48,28 @@ export type CaptureEvent =
   | { type: 'frame'; frame: ActivityFrame }
   /** All text recognised in this capture so far. */
   | { type: 'transcript'; transcript: string }
-  /** An engine error, a call or a route change ended the capture. */
-  | { type: 'failure' };
+  /** The engine ended the capture. */
+  | { type: SuspensionCause };
 
 export interface TimeRange {
   startedAt: number;
   endedAt: number;
 }
 
-/** The recognition of one utterance. It emits no event after `finish`, `abort` or `failure`. */
+export interface RecognitionResult {
+  transcript: string;
+  /** The engine rates another transcript almost as likely. */
+  isUncertain: boolean;
+}
+
+/** The recognition of one utterance. It emits no event once it has ended. */
 export interface Capture {
   /** Receives the speech so far, so that a batch engine can recognise before the utterance ends. */
   trackSpeech?: (speech: TimeRange, isPaused: boolean) => void;
   /** Whether a batch engine has emitted the transcript of all speech before the current pause. */
   isTranscriptCurrent?: () => boolean;
   /** Resolves with the transcript of `speech`. */
-  finish: (speech: TimeRange) => Promise<string>;
+  finish: (speech: TimeRange) => Promise<RecognitionResult>;
   abort: () => void;
 }
 

@@ -1,5 +1,10 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
-import type { Capture, RecognizerAvailability, SpeechRecognizer } from './speech-recognizer.ts';
+import type {
+  Capture,
+  RecognizerAvailability,
+  SpeechRecognizer,
+  SuspensionCause,
+} from './speech-recognizer.ts';
 
 export const FRAME_TIMEOUT_MS = 5000;
 export const TRANSCRIPT_TIMEOUT_MS = 30_000;
@@ -13,7 +18,7 @@ const PROBE_DURATION_MS = 1000;
  * captures again. Events that an engine delivers after the end of a capture are dropped.
  */
 export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock): SpeechRecognizer {
-  let handleFailure: (() => void) | null = null;
+  let suspendEngine: ((cause: SuspensionCause) => void) | null = null;
   let restartDelayMs = MIN_RESTART_DELAY_MS;
   // Some Android recognizers never send frames, so only an interruption of frames is a hang.
   let expectsFrames = false;
@@ -25,7 +30,7 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
     function resetWatchdog(): void {
       cancelWatchdog?.();
       if (isActive && expectsFrames) {
-        cancelWatchdog = clock.setTimeout(() => handleFailure?.(), FRAME_TIMEOUT_MS);
+        cancelWatchdog = clock.setTimeout(() => suspendEngine?.('failure'), FRAME_TIMEOUT_MS);
       }
     }
 
@@ -36,8 +41,8 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
 
     const capture = recognizer.startCapture(hints, (event) => {
       if (!isActive) return;
-      if (event.type === 'failure') {
-        handleFailure?.();
+      if (event.type === 'failure' || event.type === 'interruption') {
+        suspendEngine?.(event.type);
         return;
       }
       restartDelayMs = MIN_RESTART_DELAY_MS;
@@ -58,7 +63,7 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
           deactivateCapture();
           const cancelTimeout = clock.setTimeout(() => {
             reject(new Error(`capture.finish did not settle within ${TRANSCRIPT_TIMEOUT_MS} ms`));
-            handleFailure?.();
+            suspendEngine?.('failure');
           }, TRANSCRIPT_TIMEOUT_MS);
           void capture.finish(speech).then(resolve, reject).finally(cancelTimeout);
         }),
@@ -80,23 +85,23 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
   }
 
   const open: SpeechRecognizer['open'] = (language, onAvailability) => {
-    let isSuspended = false;
+    let suspensionCause: SuspensionCause | null = null;
     let cancelRecovery: Dispose | undefined;
     let closeEngine: Dispose | undefined;
 
     function reportAvailability(availability: RecognizerAvailability): void {
       cancelRecovery?.();
-      isSuspended = false;
+      suspensionCause = null;
       onAvailability(availability);
     }
 
     function handleAvailability(availability: RecognizerAvailability): void {
       if (availability.status === 'suspended') {
-        scheduleRestart();
-      } else if (isSuspended && availability.status === 'ready') {
+        scheduleRestart(availability.cause);
+      } else if (suspensionCause && availability.status === 'ready') {
         cancelRecovery?.();
         cancelRecovery = probeCapture(() => reportAvailability(availability));
-      } else if (!isSuspended || availability.status !== 'loading') {
+      } else if (!suspensionCause || availability.status !== 'loading') {
         reportAvailability(availability);
       }
     }
@@ -107,19 +112,19 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
       closeEngine = recognizer.open(language, handleAvailability);
     }
 
-    function scheduleRestart(): void {
+    function scheduleRestart(cause: SuspensionCause): void {
       cancelRecovery?.();
       cancelRecovery = clock.setTimeout(openEngine, restartDelayMs);
       restartDelayMs = Math.min(restartDelayMs * 2, MAX_RESTART_DELAY_MS);
-      if (isSuspended) return;
-      isSuspended = true;
-      onAvailability({ status: 'suspended' });
+      if (cause === suspensionCause) return;
+      suspensionCause = cause;
+      onAvailability({ status: 'suspended', cause });
     }
 
-    handleFailure = scheduleRestart;
+    suspendEngine = scheduleRestart;
     openEngine();
     return () => {
-      handleFailure = null;
+      suspendEngine = null;
       cancelRecovery?.();
       closeEngine?.();
     };

@@ -1,4 +1,5 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
+import { hasContentWords } from '../locales/en/hesitations.ts';
 import type { CaptureEvent, SpeechRecognizer, TimeRange } from './speech-recognizer.ts';
 import { MIN_VOLUME_DB, type ActivityClassifier } from './activity-classifier.ts';
 import { createEarlyDelivery } from './early-delivery.ts';
@@ -15,8 +16,6 @@ import type { ListenerEvent, ListenerSettings, Utterance } from './listener-type
 const LEVEL_RANGE_DB = 50;
 /** A shorter silence at the start of a capture can be the gap between two words. */
 const MIN_LEADING_SILENCE_MS = 100;
-/** "Uh-huh" and "mm-hmm" are answers, so a hyphen joins no fillers. */
-const FILLERS_ONLY = /^[\s.,!?…-]*((u+h+m*|u+m+|e+r+m*|[aeo]+h+|h+m+|m{2,}|huh)\b[\s.,!?…]*)*$/i;
 const NOISE: ListenerEvent = { type: 'discarded', reason: 'noise', transcript: '' };
 
 export interface UtteranceCapture {
@@ -119,9 +118,12 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
     }
     // A signal that stays above the threshold without words is the new background noise.
     if (reason === 'newWordTimeout') classifier.resetNoiseFloor();
-    return capture.finish(speech).then((text): ListenerEvent => {
-      const utterance = earlyDelivery.getRemainingUtterance(createUtterance(speech, text));
-      return FILLERS_ONLY.test(utterance.transcript) ? NOISE : { type: 'utterance', utterance };
+    return capture.finish(speech).then((result): ListenerEvent => {
+      const utterance = earlyDelivery.getRemainingUtterance({
+        ...createUtterance(speech, result.transcript),
+        isUncertain: result.isUncertain,
+      });
+      return hasContentWords(utterance.transcript) ? { type: 'utterance', utterance } : NOISE;
     }, createInterruption);
   }
 

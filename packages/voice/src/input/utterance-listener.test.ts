@@ -13,12 +13,13 @@ const advanceTime = (durationMs) => vi.advanceTimersByTimeAsync(durationMs);
 async function startListener(wrapCapture = (startCapture, ...rest) => startCapture(...rest)) {
   const { recognizer, microphone } = createScriptedRecognizer(systemClock);
   const events = [];
+  const onEvent = vi.fn((event) => events.push(event));
   const open = vi.fn(recognizer.open);
   const listener = createUtteranceListener({
     recognizer: { open, startCapture: (...rest) => wrapCapture(recognizer.startCapture, ...rest) },
     clock: systemClock,
     settings: { language: 'en-US', sensitivity: 'medium', vocabulary: [], expectsDecision: false },
-    onEvent: (event) => events.push(event),
+    onEvent,
   });
   listener.start();
   await advanceTime(0);
@@ -30,7 +31,7 @@ async function startListener(wrapCapture = (startCapture, ...rest) => startCaptu
     void microphone.say(text, durationMs);
     await advanceTime(durationMs + 1000);
   };
-  return { listener, microphone, events, open, getSummary, say };
+  return { listener, microphone, events, onEvent, open, getSummary, say };
 }
 
 test('reports the onset, partial transcripts and the utterance', async () => {
@@ -48,8 +49,18 @@ test('reports the onset, partial transcripts and the utterance', async () => {
         startedAt: 100,
         endedAt: 1000,
         isStartClipped: false,
+        isUncertain: false,
       },
     },
+  ]);
+});
+
+test('passes on that the recognizer is uncertain', async () => {
+  const { microphone, events } = await startListener();
+  void microphone.sayUnclearly('approve');
+  await advanceTime(1400);
+  expect(events.flatMap(({ utterance }) => utterance ?? [])).toMatchObject([
+    { transcript: 'approve', isUncertain: true },
   ]);
 });
 
@@ -113,7 +124,7 @@ test('applies new hints at once in silence, and after the utterance during speec
 
 test('keeps utterances in order when recognition is slower than the next utterance', async () => {
   const delaysMs = [5000, 0];
-  const { getSummary, say } = await startListener((startCapture, ...rest) => {
+  const { getSummary, onEvent, say } = await startListener((startCapture, ...rest) => {
     const capture = startCapture(...rest);
     const delayTranscript = (text) =>
       new Promise((resolve) => setTimeout(resolve, delaysMs.shift(), text));
@@ -123,6 +134,10 @@ test('keeps utterances in order when recognition is slower than the next utteran
   await say('two');
   await advanceTime(5000);
   expect(getSummary()).toEqual(['ready', 'speechStart', 'one', 'speechStart', 'two']);
+  expect(onEvent.mock.calls.filter(([event]) => event.utterance)).toMatchObject([
+    [{ utterance: { transcript: 'one' } }, { hasNext: true }],
+    [{ utterance: { transcript: 'two' } }, { hasNext: false }],
+  ]);
 });
 
 test.each([
@@ -183,6 +198,19 @@ test('stays suspended for the duration of a call, with backoff, then resumes', a
   await advanceTime(5000);
   await say('continue');
   expect(getSummary()).toEqual(['ready', 'suspended', 'ready', 'speechStart', 'continue']);
+});
+
+test('reports each change of the suspension cause', async () => {
+  const { microphone, events } = await startListener();
+  for (const cause of ['failure', 'interruption', 'failure']) {
+    microphone.setAvailability({ status: 'suspended', cause });
+    await advanceTime(10_000);
+  }
+  expect(events.flatMap(({ availability }) => availability?.cause ?? [])).toEqual([
+    'failure',
+    'interruption',
+    'failure',
+  ]);
 });
 
 test('reopens a recognizer whose frames stop', async () => {

@@ -2,17 +2,28 @@ import type { Clock, Dispose } from '@voice-coding/protocol';
 import type { RecognizerAvailability, SpeechRecognizer } from './speech-recognizer.ts';
 import { superviseRecognizer } from './supervise-recognizer.ts';
 import { createActivityClassifier } from './activity-classifier.ts';
-import type { ListenerEvent, ListenerSettings, UtteranceListener } from './listener-types.ts';
+import type {
+  EventDelivery,
+  ListenerEvent,
+  ListenerSettings,
+  UtteranceListener,
+} from './listener-types.ts';
 import { createOrderedEmitter } from './ordered-emitter.ts';
 import { startUtteranceCapture, type UtteranceCapture } from './utterance-capture.ts';
 
-const HINT_NAMES = ['vocabulary', 'expectsDecision', 'expectedPhrases', 'prefersSpeed'] as const;
+const HINT_NAMES = [
+  'vocabulary',
+  'expectsDecision',
+  'expectsConfirmation',
+  'expectedPhrases',
+  'prefersSpeed',
+] as const;
 
 interface UtteranceListenerOptions {
   recognizer: SpeechRecognizer;
   clock: Clock;
   settings: ListenerSettings;
-  onEvent: (event: ListenerEvent) => void;
+  onEvent: (event: ListenerEvent, delivery: EventDelivery) => void;
 }
 
 export function createUtteranceListener(options: UtteranceListenerOptions): UtteranceListener {
@@ -32,7 +43,7 @@ export function createUtteranceListener(options: UtteranceListenerOptions): Utte
       emitInOrder(event);
     } else if (event.level !== level) {
       level = event.level;
-      onEvent(event);
+      onEvent(event, { hasNext: false });
     }
   }
 
@@ -65,7 +76,7 @@ export function createUtteranceListener(options: UtteranceListenerOptions): Utte
     isReady = availability.status === 'ready';
     classifier.resetNoiseFloor();
     reconcileCapture();
-    onEvent({ type: 'availability', availability });
+    onEvent({ type: 'availability', availability }, { hasNext: false });
   }
 
   function stop(): void {

@@ -25,7 +25,7 @@ function createWebPlatform(clock) {
       return (1000 * samples.length) / SAMPLE_RATE;
     },
     denyPermission: () => microphone.setStatus('permissionDenied'),
-    setCallActive: (isActive) => microphone.setStatus(isActive ? 'suspended' : 'ready'),
+    setCallActive: (isActive) => microphone.setStatus(isActive ? 'interruption' : 'ready'),
     isMicrophoneOpen: microphone.isOpen,
   };
 }

@@ -18,12 +18,15 @@ export function suspendOnInterruption(
     open(language, onAvailability) {
       let isReady = false;
       const subscription = interruptionModule.addListener('interruption', () => {
-        if (isReady) onAvailability({ status: 'suspended' });
+        const cause = interruptionModule.isInterrupted() ? 'interruption' : 'failure';
+        if (isReady) onAvailability({ status: 'suspended', cause });
       });
       const closeRecognizer = recognizer.open(language, (availability) => {
         isReady = availability.status === 'ready';
         const isInterrupted = isReady && interruptionModule.isInterrupted();
-        onAvailability(isInterrupted ? { status: 'suspended' } : availability);
+        onAvailability(
+          isInterrupted ? { status: 'suspended', cause: 'interruption' } : availability,
+        );
       });
       return () => {
         subscription.remove();

@@ -82,7 +82,7 @@ export function startNativeCapture(captureOptions: NativeCaptureOptions): Captur
     // Android's `stop` can lose the final result; after the silence, the interim one is complete.
     finish() {
       abort();
-      return Promise.resolve(transcript);
+      return Promise.resolve({ transcript, isUncertain: false });
     },
   };
 }

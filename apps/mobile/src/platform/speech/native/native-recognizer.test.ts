@@ -68,7 +68,7 @@ test('aborts a session that a duplicate end event orphaned, so that the next one
   const capture = startCapture();
   await clock.advance(1000);
   await clock.advance(device.speak('run the tests'));
-  expect(await capture.finish()).toBe('run the tests');
+  expect((await capture.finish()).transcript).toBe('run the tests');
 });
 
 test('reports the error of the iOS patch as unsupported, without a retry', async () => {
@@ -101,6 +101,6 @@ test('replaces a session that timed out or stayed silent, and keeps the transcri
   await clock.advance(31_000);
   await clock.advance(device.speak('parser'));
   expect(device.startCalls).toHaveLength(3);
-  expect(await capture.finish()).toBe('open the parser');
+  expect((await capture.finish()).transcript).toBe('open the parser');
   expect(events).not.toContainEqual({ type: 'failure' });
 });

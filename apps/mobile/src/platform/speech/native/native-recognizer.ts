@@ -67,7 +67,7 @@ export function createNativeRecognizer(
       };
       reportAvailability = updateAvailability;
       checkAvailability().then(updateAvailability, () =>
-        updateAvailability({ status: 'suspended' }),
+        updateAvailability({ status: 'suspended', cause: 'failure' }),
       );
       return () => {
         isOpen = false;
@@ -82,7 +82,7 @@ export function createNativeRecognizer(
         onError(errorCode) {
           const availability = errorCode && availabilityByError[errorCode];
           if (availability) reportAvailability?.(availability);
-          else onEvent({ type: 'failure' });
+          else onEvent({ type: errorCode === 'interrupted' ? 'interruption' : 'failure' });
         },
       }),
     listLanguages: async () => (await recognitionModule.getSupportedLocales({})).installedLocales,

@@ -1,10 +1,11 @@
 import type { Dispose } from '@voice-coding/protocol';
+import type { SuspensionCause } from '@voice-coding/voice';
 import type { AudioFrame } from './audio-format.ts';
 import { readWithTrackProcessor, supportsTrackProcessor } from './track-reader.ts';
 import { readWithWorklet } from './worklet-reader.ts';
 
 export type MicrophoneStatus =
-  'ready' | 'needsGesture' | 'permissionDenied' | 'noMicrophone' | 'unsupported' | 'suspended';
+  'ready' | 'needsGesture' | 'permissionDenied' | 'noMicrophone' | 'unsupported' | SuspensionCause;
 
 export interface MicrophoneListener {
   onStatus: (status: MicrophoneStatus) => void;
@@ -25,7 +26,7 @@ export function openMicrophone(listener: MicrophoneListener): Dispose {
     if (!signal.aborted) listener.onStatus(status);
   };
   captureAudio({ ...listener, onStatus }, signal).catch((error: unknown) => {
-    onStatus(STATUS_BY_ERROR_NAME[error instanceof Error ? error.name : ''] ?? 'suspended');
+    onStatus(STATUS_BY_ERROR_NAME[error instanceof Error ? error.name : ''] ?? 'failure');
   });
   return () => controller.abort();
 }
@@ -34,9 +35,9 @@ async function captureAudio(listener: MicrophoneListener, signal: AbortSignal): 
   if (!('mediaDevices' in navigator && 'WebAssembly' in globalThis)) {
     throw new DOMException('Speech needs a secure context and WebAssembly', 'NotSupportedError');
   }
-  // `suspended` makes the supervisor reopen the microphone, on the new default device.
-  const reportSuspension = (): void => listener.onStatus('suspended');
-  navigator.mediaDevices.addEventListener('devicechange', reportSuspension, { signal });
+  // `failure` makes the supervisor reopen the microphone, on the new default device.
+  const reportFailure = (): void => listener.onStatus('failure');
+  navigator.mediaDevices.addEventListener('devicechange', reportFailure, { signal });
 
   // The app mutes itself during playback, and both filters distort the onset of words.
   const stream = await navigator.mediaDevices.getUserMedia({
@@ -47,8 +48,8 @@ async function captureAudio(listener: MicrophoneListener, signal: AbortSignal): 
   if (signal.aborted) track.stop();
   signal.throwIfAborted();
   signal.addEventListener('abort', () => track.stop());
-  track.addEventListener('ended', reportSuspension, { signal });
-  track.addEventListener('mute', reportSuspension, { signal });
+  track.addEventListener('ended', reportFailure, { signal });
+  track.addEventListener('mute', () => listener.onStatus('interruption'), { signal });
 
   const readTrack = supportsTrackProcessor() ? readWithTrackProcessor : readWithWorklet;
   await readTrack(track, listener, signal);

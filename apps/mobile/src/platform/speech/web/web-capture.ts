@@ -50,9 +50,9 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
     },
     trackSpeech: transcription.trackSpeech,
     isTranscriptCurrent: transcription.isSettled,
-    finish(speech) {
+    async finish(speech) {
       endCapture();
-      return transcription.finish(speech);
+      return { transcript: await transcription.finish(speech), isUncertain: false };
     },
     abort() {
       endCapture();

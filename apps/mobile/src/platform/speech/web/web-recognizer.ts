@@ -48,9 +48,14 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
   }
 
   function getAvailability(microphoneStatus: MicrophoneStatus): RecognizerAvailability {
+    if (microphoneStatus === 'interruption' || microphoneStatus === 'failure') {
+      return { status: 'suspended', cause: microphoneStatus };
+    }
     if (microphoneStatus !== 'ready') return { status: microphoneStatus };
     if (modelState.status === 'loading') return modelState;
-    return { status: modelState.status === 'loaded' ? 'ready' : 'suspended' };
+    return modelState.status === 'loaded'
+      ? { status: 'ready' }
+      : { status: 'suspended', cause: 'failure' };
   }
 
   return {
