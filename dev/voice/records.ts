@@ -59,6 +59,7 @@ export function createQuestionField({
     options: labels.map((label) => ({ value: label, label, description: null })),
     allowsMultiple: false,
     allowsFreeText: false,
+    valueType: 'text',
     isRequired: true,
     ...changes,
   };

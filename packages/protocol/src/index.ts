@@ -8,6 +8,7 @@ export type { ChannelKeys } from './channel/noise-ik.ts';
 export * from './channel/payloads.ts';
 export * from './channel/primitives.ts';
 export * from './channel/secure-channel.ts';
+export * from './clear-command.ts';
 export * from './command-error.ts';
 export * from './emitter.ts';
 export * from './host-address.ts';
@@ -57,6 +58,7 @@ export {
   type TerminalOutput,
   type TerminalSize,
 } from './schemas/terminals.ts';
+export type { Turn } from './schemas/turns.ts';
 export * from './system-runtime.ts';
 export * from './task-queue.ts';
 export * from './uuid.ts';

@@ -1,3 +1,4 @@
+import { isClearCommand } from '@voice-coding/protocol';
 import type { Host } from '../hosts/host.ts';
 import type { OutgoingMessage, SendResult } from './outbox-entry.ts';
 
@@ -8,7 +9,7 @@ export function sendMessage(
 ): SendResult {
   const { sessionId, text } = message;
   // `/clear` does not reach the agent, so it would lose the image.
-  const image = text.trim() === '/clear' ? undefined : attachments.images.getState().get(sessionId);
+  const image = isClearCommand(text) ? undefined : attachments.images.getState().get(sessionId);
   const result = outbox.send({ ...message, image });
   if (result.ok && image) attachments.setImage(sessionId, null);
   return result;

@@ -9,6 +9,7 @@ import type {
   SessionControls,
   Task,
   Terminal,
+  Turn,
 } from '@voice-coding/protocol';
 import type { HostChannel } from '../connection/host-channel.ts';
 import { approvalCollection } from './approvals.ts';
@@ -24,12 +25,15 @@ import { questionCollection } from './questions.ts';
 import { sessionCollection } from './sessions.ts';
 import { taskCollection } from './tasks.ts';
 import { terminalCollection } from './terminals.ts';
+import { turnCollection } from './turns.ts';
 
 /** The companion's state as this device knows it. */
 export interface HostStores {
   projects: CollectionStore<Project>;
   sessions: CollectionStore<Session>;
   messages: MessageStore;
+  /** The latest turn, by `sessionId`. */
+  turns: CollectionStore<Turn>;
   /** Pending approvals, oldest first. */
   approvals: CollectionStore<Approval>;
   /** Open questions, oldest first. */
@@ -51,6 +55,7 @@ export function createHostStores(channel: HostChannel): HostStores {
     projects: createCollectionStore(channel, projectCollection),
     sessions: createCollectionStore(channel, sessionCollection),
     messages: createMessageStore(channel),
+    turns: createCollectionStore(channel, turnCollection),
     approvals: createCollectionStore(channel, approvalCollection),
     questions: createCollectionStore(channel, questionCollection),
     promptQueues: createCollectionStore(channel, promptQueueCollection),

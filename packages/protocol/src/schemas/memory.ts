@@ -22,6 +22,8 @@ const memoryFile = z.object({
 });
 export type MemoryFile = z.infer<typeof memoryFile>;
 
+const memoryItem = { ...memoryTarget.shape, text: z.string().trim().min(1) };
+
 export const commands = {
   /** Also subscribes this connection to `memory.changed` for the file. */
   'memory.read': defineCommand(memoryTarget.shape, memoryFile.shape),
@@ -31,10 +33,9 @@ export const commands = {
     { memoryVersion },
   ),
   /** Adds `text` as a list item at the end of the file. */
-  'memory.append': defineCommand(
-    { ...memoryTarget.shape, text: z.string().trim().min(1) },
-    { memoryVersion },
-  ),
+  'memory.append': defineCommand(memoryItem, { memoryVersion }),
+  /** Reverses `memory.append`: removes the last list item that is exactly `text`. */
+  'memory.removeItem': defineCommand(memoryItem, { wasRemoved: z.boolean() }),
 };
 
 export const events = {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineCommand } from './define-command.ts';
-import { id } from './fields.ts';
+import { count, id } from './fields.ts';
 
 const imageAttachment = z.object({
   mimeType: z.enum(['image/png', 'image/jpeg']),
@@ -16,6 +16,8 @@ const queuedPrompt = z.object({
   text: z.string(),
   imageRef: id.nullable(),
   spoken: z.boolean(),
+  /** It is delivered only after `queue.resume` or `prompt.sendNow`. Other messages overtake it. */
+  isHeld: z.boolean(),
 });
 export type QueuedPrompt = z.infer<typeof queuedPrompt>;
 
@@ -36,16 +38,30 @@ export const commands = {
       spoken: z.boolean().optional(),
       /** Delivered as steering where the agent supports it, otherwise queued next. */
       isContinuation: z.boolean().optional(),
-      /** The approval that was pending while this was spoken. */
+      /** The approval that was pending while this was spoken. The message waits for its decision. */
       pendingApprovalId: id.optional(),
     },
     { messageId: id, isQueued: z.boolean() },
   ),
   'prompt.edit': defineCommand({ ...promptKey, text: z.string() }, {}),
-  'prompt.withdraw': defineCommand(promptKey, { wasQueued: z.boolean() }),
+  /** Keeps the message, and those behind it, in the queue while this device edits it. */
+  'prompt.lock': defineCommand(promptKey, {}),
+  'prompt.unlock': defineCommand(promptKey, {}),
+  'prompt.withdraw': defineCommand(promptKey, {
+    wasQueued: z.boolean(),
+    /** The running turn that already has the message. */
+    runningTurnId: id.nullable(),
+  }),
   'prompt.sendNow': defineCommand(promptKey, {}),
   'prompt.retry': defineCommand(promptKey, {}),
-  'session.cancel': defineCommand({ sessionId: id }, { wasRunning: z.boolean() }),
+  'queue.resume': defineCommand({ sessionId: id }, { resumedCount: count }),
+  /** Removes every queued message, held or not. */
+  'queue.clear': defineCommand({ sessionId: id }, { removedCount: count }),
+  /** With `turnId`, it stops no other turn. */
+  'session.cancel': defineCommand(
+    { sessionId: id, turnId: id.optional() },
+    { wasRunning: z.boolean() },
+  ),
 };
 
 export const events = { 'prompt.queue': promptQueue };

@@ -10,6 +10,8 @@ const questionField = z.object({
   ),
   allowsMultiple: z.boolean(),
   allowsFreeText: z.boolean(),
+  /** What a free-text answer must be. A number is sent in decimal digits. */
+  valueType: z.enum(['text', 'integer', 'number']),
   isRequired: z.boolean(),
 });
 export type QuestionField = z.infer<typeof questionField>;

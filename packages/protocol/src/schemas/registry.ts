@@ -15,8 +15,9 @@ import * as questions from './questions.ts';
 import * as sessions from './sessions.ts';
 import * as tasks from './tasks.ts';
 import * as terminals from './terminals.ts';
+import * as turns from './turns.ts';
 
-/** Each module exports `commands` and, where it has any, `events` and `snapshot`. */
+/** Each module exports `commands`, `events` and `snapshot`, where it has any. */
 const FEATURES = [
   agents,
   approvals,
@@ -34,6 +35,7 @@ const FEATURES = [
   sessions,
   tasks,
   terminals,
+  turns,
 ] as const;
 
 type Section = 'commands' | 'events' | 'snapshot';

@@ -97,13 +97,13 @@ export function registerPrompts(
 
   commands.registerTransaction('prompt.withdraw', (key) => {
     const prompt = findPrompt(key, 'queued');
-    if (!prompt) return { wasQueued: false };
+    if (!prompt) return { wasQueued: false, runningTurnId: null };
     // A retried prompt is already in the history, where it keeps its Retry button.
     const message = messages.findMessage(prompt.id);
     if (message) repository.savePrompt({ ...prompt, state: 'interrupted', text: message.text });
     else repository.deletePrompt(prompt.id);
     scheduler.publishQueue(key.sessionId);
-    return { wasQueued: true };
+    return { wasQueued: true, runningTurnId: null };
   });
 
   commands.registerTransaction('prompt.sendNow', (key) => {

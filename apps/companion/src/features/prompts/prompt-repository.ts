@@ -1,7 +1,7 @@
 import type { ImageAttachment, QueuedPrompt } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
 
-export interface Prompt extends QueuedPrompt {
+export interface Prompt extends Omit<QueuedPrompt, 'isHeld'> {
   sessionId: string;
   state: 'queued' | 'delivered' | 'interrupted';
   author: 'user' | 'companion';

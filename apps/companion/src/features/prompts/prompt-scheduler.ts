@@ -53,7 +53,7 @@ export function createPromptScheduler(
     const prompts = repository
       .listPrompts(sessionId, 'queued')
       .filter(({ author }) => author === 'user')
-      .map(({ id, text, imageRef, spoken }) => ({ id, text, imageRef, spoken }));
+      .map(({ id, text, imageRef, spoken }) => ({ id, text, imageRef, spoken, isHeld: false }));
     return { sessionId, prompts };
   }
 

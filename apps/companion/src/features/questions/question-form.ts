@@ -33,7 +33,7 @@ const formSchema = z.object({
 /** A field as the app shows it, with what is needed to encode its answer. */
 export interface FormField {
   field: QuestionField;
-  valueType: string;
+  isBoolean: boolean;
   /** The property that receives an answer which is not one of the options. */
   freeTextName?: string;
 }
@@ -89,15 +89,16 @@ export function parseForm(request: CreateElicitationRequest): FormField[] {
     .filter(({ name }) => !hiddenNames.has(name))
     .map((property, _index, { length: fieldCount }) => {
       const { name, type, options, isRequired } = property;
-      const field = {
+      const field: QuestionField = {
         name,
         text: getQuestionText(property, request.message, fieldCount === 1),
         options,
         allowsMultiple: type === 'array',
         allowsFreeText: options.length === 0 || freeTextNames.has(name),
+        valueType: type === 'integer' || type === 'number' ? type : 'text',
         isRequired,
       };
-      return { field, valueType: type, freeTextName: freeTextNames.get(name) };
+      return { field, isBoolean: type === 'boolean', freeTextName: freeTextNames.get(name) };
     });
 }
 
@@ -109,12 +110,13 @@ function rejectAnswer({ name }: QuestionField, cause: string, userMessage: strin
   );
 }
 
-function encodeValue({ field, valueType }: FormField, values: string[]): ElicitationContentValue {
+function encodeValue({ field, isBoolean }: FormField, values: string[]): ElicitationContentValue {
+  const { valueType } = field;
   if (field.allowsMultiple) return values;
   if (values.length > 1) rejectAnswer(field, 'takes one value', 'Choose only one option.');
   const [value = ''] = values;
-  if (valueType === 'boolean') return value === 'true';
-  if (valueType !== 'number' && valueType !== 'integer') return value;
+  if (isBoolean) return value === 'true';
+  if (valueType === 'text') return value;
   const number = Number(value);
   if (valueType === 'number' ? Number.isFinite(number) : Number.isInteger(number)) return number;
   return rejectAnswer(
