@@ -20,7 +20,7 @@ export * from './pairing/messages.ts';
 export * from './pairing/pin-attempts.ts';
 export type * from './runtime.ts';
 export type { Agent } from './schemas/agents.ts';
-export type { Approval, ApprovalFile, ApprovalState } from './schemas/approvals.ts';
+export type { Approval, ApprovalAction, ApprovalFile, ApprovalState } from './schemas/approvals.ts';
 export {
   browserActionParameters,
   isWebUrl,
@@ -36,6 +36,7 @@ export type { SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';
 export type { ChangedFile, DiffScope } from './schemas/git.ts';
+export type { GrantOffer, GrantScope } from './schemas/grants.ts';
 export type { MemoryFile, MemoryTarget } from './schemas/memory.ts';
 export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';
 export type { Device, DeviceRole, ReportedAddress } from './schemas/pairing.ts';
@@ -50,6 +51,13 @@ export type {
   SessionStats,
   SessionStatus,
 } from './schemas/sessions.ts';
+export type {
+  ParsedCommand,
+  Redirection,
+  ShellConstruct,
+  ShellWord,
+  SimpleCommand,
+} from './schemas/shell.ts';
 export type { Task } from './schemas/tasks.ts';
 export {
   TERMINAL_ACKNOWLEDGE_LENGTH,

@@ -1,5 +1,5 @@
 import type { HostedSession } from '../conversation/hosted-session.ts';
-import { describeLineCounts, formatCount } from '../readout/descriptions.ts';
+import { describeLineCounts, formatCount } from '../locales/en/format.ts';
 import { describeNeed, getSessionNeed, summarizeOutcome } from './session-summary.ts';
 
 function describeState(target: HostedSession, activity: string): string[] {

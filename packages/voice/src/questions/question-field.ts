@@ -1,6 +1,6 @@
 import type { QuestionField } from '@voice-coding/protocol';
 import { getSpokenWords } from '../locales/en/spoken-words.ts';
-import { formatList } from '../readout/descriptions.ts';
+import { formatList } from '../locales/en/format.ts';
 import { getReadoutSentences } from '../readout/markdown/sentence-stream.ts';
 import { describeOptions, isOptionLabel, matchOptions } from '../intents/option-matching.ts';
 

@@ -1,3 +1,5 @@
+import { formatCount } from '../locales/en/format.ts';
+
 const LANGUAGE_NAMES = new Map(
   Object.entries({
     TypeScript: ['ts', 'tsx', 'mts', 'typescript'],
@@ -20,24 +22,6 @@ const LANGUAGE_NAMES = new Map(
     PHP: ['php'],
   }).flatMap(([name, tags]) => tags.map((tag) => [tag, name] as const)),
 );
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function formatList(items: readonly string[], conjunction: 'and' | 'or'): string {
-  if (items.length < 2) return items.join('');
-  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.slice(-1).join('')}`;
-}
-
-export function describeLineCounts(counts: { linesAdded: number; linesRemoved: number }): string {
-  const { linesAdded, linesRemoved } = counts;
-  if (linesAdded === 0) {
-    return linesRemoved === 0 ? 'no lines changed' : `${formatCount(linesRemoved, 'line')} removed`;
-  }
-  const added = `${formatCount(linesAdded, 'line')} added`;
-  return linesRemoved === 0 ? added : `${added}, ${linesRemoved} removed`;
-}
 
 /** `info` is the text after a fence's marker, such as `ts title="a.ts"`. */
 export function describeCodeBlock(info: string, lineCount: number): string {

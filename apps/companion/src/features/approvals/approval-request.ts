@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import type { Approval, Session } from '@voice-coding/protocol';
 import type { ToolCall } from '../../agents/acp/tool-call.ts';
+import { parseCommand } from '../../shell/parse-command.ts';
 import type { FileSnapshot } from './file-snapshot.ts';
 
 /** A system shell with one literal script, which alone says what will run. */
@@ -8,7 +9,7 @@ const SHELL_WRAPPER_PATTERN = /^(?:\/usr)?\/bin\/(?:ba|z)?sh -l?c '([^']*)'$/;
 
 export interface ApprovalRequest
   extends
-    Pick<Approval, 'sessionId' | 'kind' | 'title'>,
+    Pick<Approval, 'sessionId' | 'kind' | 'action' | 'title'>,
     Partial<Pick<Approval, 'command' | 'workDir' | 'files' | 'diff'>> {
   /** Approving fails if one of these files has changed. */
   snapshots?: FileSnapshot[];
@@ -37,9 +38,14 @@ export function describeToolCall(
       findString(input.cwd, input.workdir, input.dir_path) ?? '.',
     );
     const command = (commandLine ?? title).replace(SHELL_WRAPPER_PATTERN, '$1');
-    return { sessionId: session.id, kind: 'command', title, command, workDir };
+    const action = { type: 'command', parsedCommand: parseCommand(command) } as const;
+    return { sessionId: session.id, kind: 'command', action, title, command, workDir };
   }
   // The content of a request to leave plan mode is the plan.
   const command = hasArguments && kind !== 'switch_mode' ? JSON.stringify(input, null, 2) : output;
-  return { sessionId: session.id, kind: 'tool', title, command: command || null };
+  const action: Approval['action'] =
+    kind === 'switch_mode' && command !== ''
+      ? { type: 'plan', markdown: command }
+      : { type: 'tool' };
+  return { sessionId: session.id, kind: 'tool', action, title, command: command || null };
 }

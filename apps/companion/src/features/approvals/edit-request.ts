@@ -51,6 +51,8 @@ export function describeEdit(
     });
     files.push({
       path,
+      operation: snapshot.exists ? 'edit' : 'create',
+      oldPath: null,
       isNew: !snapshot.exists,
       ...lineCounts,
       warning: getWarning(workDir, snapshot, profiles),
@@ -60,5 +62,12 @@ export function describeEdit(
   const title = formatTitle(files, toolCall.kind);
   const preview =
     diff.length > MAX_DIFF_LENGTH ? { title: `${title} (too large to show)` } : { title, diff };
-  return { sessionId: session.id, kind: 'edit', files, snapshots, ...preview };
+  return {
+    sessionId: session.id,
+    kind: 'edit',
+    action: { type: 'files' },
+    files,
+    snapshots,
+    ...preview,
+  };
 }

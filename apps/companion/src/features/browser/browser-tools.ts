@@ -48,7 +48,7 @@ export function registerBrowserTools(
       .map(([key, value]) => `${key}: ${String(value)}`)
       .join('\n');
     const state = await approvals.requestApproval(
-      { sessionId, kind: 'tool', title: APPROVAL_TITLES[name], command },
+      { sessionId, kind: 'tool', action: { type: 'tool' }, title: APPROVAL_TITLES[name], command },
       signal,
     );
     if (state !== 'approved')

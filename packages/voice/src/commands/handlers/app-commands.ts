@@ -1,6 +1,6 @@
 import { getSessionNeed } from '../../announcements/session-summary.ts';
 import { hasActiveTurn, type HostedSession } from '../../conversation/hosted-session.ts';
-import { formatList } from '../../readout/descriptions.ts';
+import { formatList } from '../../locales/en/format.ts';
 import { COMMAND_GROUPS, type HelpTopic } from '../../locales/en/command-table.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 

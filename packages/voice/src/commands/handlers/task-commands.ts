@@ -1,4 +1,4 @@
-import { formatCount } from '../../readout/descriptions.ts';
+import { formatCount } from '../../locales/en/format.ts';
 import { getReadoutSentences } from '../../readout/markdown/sentence-stream.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 

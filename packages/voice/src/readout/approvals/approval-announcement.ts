@@ -1,5 +1,6 @@
-import type { Approval, ApprovalFile } from '@voice-coding/protocol';
-import { describeLineCounts, formatCount, formatList } from '../descriptions.ts';
+import type { Approval, ApprovalFile, GrantOffer } from '@voice-coding/protocol';
+import { describeLineCounts, formatCount, formatList } from '../../locales/en/format.ts';
+import { GRANT_PHRASES } from '../../locales/en/readout/grants.ts';
 import { getFileName, verbalizeCommand } from '../spoken-code.ts';
 
 const MAX_NAMED_FILE_COUNT = 4;
@@ -59,4 +60,30 @@ export function getApprovalAnnouncement(
       ? ['The rest of the command is:', ...otherSegments, DECISION_PROMPT]
       : [],
   };
+}
+
+/** With cautions, and without the request for a decision. A null `sessionLabel` names no session. */
+export function describeApproval(approval: Approval, sessionLabel: string | null): string[] {
+  if (approval.action.type === 'grant' && approval.grantOffers)
+    return describeGrantOffer(approval.grantOffers.edits);
+  const { sentences, remainder } = getApprovalAnnouncement(approval, sessionLabel ?? 'The agent');
+  return [...sentences.slice(0, -1), ...remainder.slice(1, -1)];
+}
+
+/** The verbatim command, or the whole plan. */
+export function describeApprovalInFull(approval: Approval): string[] {
+  return (
+    verbalizeCommand(approval.command ?? '').match(COMMAND_SEGMENT) ??
+    describeApproval(approval, null)
+  );
+}
+
+export function describeGrantOffer(offer: GrantOffer): string[] {
+  if ('refusal' in offer) return [offer.refusal];
+  const { scope, letsAgentRunOwnCode } = offer;
+  const sentence =
+    scope.kind === 'edits'
+      ? GRANT_PHRASES.edits
+      : GRANT_PHRASES.commands(scope.prefixes.map((words) => verbalizeCommand(words.join(' '))));
+  return letsAgentRunOwnCode ? [sentence, GRANT_PHRASES.ownCode] : [sentence];
 }

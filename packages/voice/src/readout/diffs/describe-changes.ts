@@ -1,4 +1,4 @@
-import { describeLineCounts, formatCount } from '../descriptions.ts';
+import { describeLineCounts, formatCount } from '../../locales/en/format.ts';
 import { getFileName, isWordToken, tokenizeCode, verbalizeTokens } from '../spoken-code.ts';
 import { findEnclosingName } from './enclosing-name.ts';
 import type { ReviewFile, ReviewHunk, ReviewLine } from './review-types.ts';

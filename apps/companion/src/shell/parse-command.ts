@@ -1,0 +1,161 @@
+import { createRequire } from 'node:module';
+import type { ParsedCommand, ShellConstruct, SimpleCommand } from '@voice-coding/protocol';
+import type * as Bash from 'unbash';
+import { findNestedScript, findWrappedProgramIndexes, listFindActions } from './nested-commands.ts';
+import { convertRedirection, convertWord } from './shell-word.ts';
+
+// A pending approval carries its parsed command in every snapshot, so the result is bounded too.
+const MAX_TEXT_LENGTH = 256 * 1024;
+const MAX_COMMAND_COUNT = 200;
+const MAX_WORD_COUNT = 4000;
+const MAX_NESTING_DEPTH = 16;
+
+/** Shells disagree on whether these separate words. */
+const CONTROL_CHARACTER = /[^\P{Cc}\t\n]/u;
+
+const CONSTRUCTS: Partial<Record<Bash.SyntaxNode['type'], ShellConstruct>> = {
+  Subshell: 'subshell',
+  CommandExpansion: 'substitution',
+  ProcessSubstitution: 'substitution',
+  ArithmeticCommandExpansion: 'substitution',
+  For: 'loop',
+  ArithmeticFor: 'loop',
+  Select: 'loop',
+  While: 'loop',
+  If: 'conditional',
+  Case: 'conditional',
+  Function: 'function',
+  Coproc: 'background',
+};
+
+type CommandParts = Partial<Pick<SimpleCommand, 'words' | 'assignments' | 'redirections'>>;
+
+const require = createRequire(import.meta.url);
+
+function convertAssignment({ name, value }: Bash.Assignment): SimpleCommand['assignments'][number] {
+  return { name, values: (value.type === 'Word' ? [value] : value.elements).map(convertWord) };
+}
+
+/** `{name}>file` assigns the new descriptor to a variable. */
+function listDescriptorAssignments(
+  redirects: readonly Bash.Redirection[],
+): SimpleCommand['assignments'] {
+  return redirects.flatMap(({ descriptor }) =>
+    descriptor?.type === 'FileDescriptorVariable' ? { name: descriptor.name, values: [] } : [],
+  );
+}
+
+/** Returns what `node` itself executes, after its children. */
+function getCommandParts(node: Bash.SyntaxNode): CommandParts | undefined {
+  if (node.type === 'TestCommand') return { words: [{ text: '[[', isLiteral: false }] };
+  if (node.type === 'ArithmeticCommand') return { words: [{ text: '((', isLiteral: false }] };
+  if (node.type !== 'Command' && node.type !== 'Redirected') return undefined;
+  const redirections = node.redirects.map(convertRedirection);
+  const assignments = listDescriptorAssignments(node.redirects);
+  if (node.type === 'Redirected') return { assignments, redirections };
+  const prefixAssignments = node.prefix.filter((item) => item.type === 'Assignment');
+  return {
+    words: [...(node.name ? [node.name] : []), ...node.args].map(convertWord),
+    assignments: [...prefixAssignments.map(convertAssignment), ...assignments],
+    redirections,
+  };
+}
+
+/** Lists the simple commands of a Bash command line. It never throws and executes nothing. */
+export function parseCommand(commandLine: string): ParsedCommand {
+  // Loaded on first use, to keep it out of the companion's start.
+  const { parse, forEachChild } = require('unbash') as typeof Bash;
+  const commands: SimpleCommand[] = [];
+  let isComplete = !CONTROL_CHARACTER.test(commandLine);
+  let nextOperator: SimpleCommand['operator'] = ';';
+  let wordCount = 0;
+  let textLength = 0;
+
+  function addCommand(parts: CommandParts, constructs: ShellConstruct[]): void {
+    const { words = [], assignments = [], redirections = [] } = parts;
+    const texts = [
+      ...words.map(({ text }) => text),
+      ...assignments.flatMap(({ name, values }) => [name, ...values.map(({ text }) => text)]),
+      ...redirections.map(({ target }) => target.text),
+    ];
+    checkLimit('commandCount', commands.length + 1, MAX_COMMAND_COUNT);
+    checkLimit('nestingDepth', constructs.length, MAX_NESTING_DEPTH);
+    checkLimit('wordCount', (wordCount += texts.length), MAX_WORD_COUNT);
+    checkLimit('textLength', (textLength += texts.join('').length), MAX_TEXT_LENGTH);
+
+    const wrappedProgramIndexes = findWrappedProgramIndexes(words);
+    const operator = nextOperator;
+    commands.push({
+      words,
+      wrappedProgramIndexes,
+      assignments,
+      redirections,
+      operator,
+      constructs,
+    });
+    nextOperator = ';';
+
+    const programWords = words.slice(wrappedProgramIndexes.at(-1));
+    for (const action of listFindActions(programWords))
+      addCommand({ words: action }, [...constructs, 'findAction']);
+    const script = findNestedScript(programWords, redirections);
+    if (script.words.some(({ isLiteral }) => !isLiteral)) isComplete = false;
+    addScript(script.words.map(({ text }) => text).join(' '), [...constructs, script.construct]);
+  }
+
+  function addScript(source: string, constructs: ShellConstruct[]): void {
+    checkLimit('sourceLength', source.length, MAX_TEXT_LENGTH);
+    if (source !== '') visitNode(parse(source), constructs);
+  }
+
+  function visitNode(node: Bash.SyntaxNode, outerConstructs: ShellConstruct[]): void {
+    const isBackground = node.type === 'Statement' && node.background;
+    const construct = isBackground ? 'background' : CONSTRUCTS[node.type];
+    const constructs = construct ? [...outerConstructs, construct] : outerConstructs;
+    checkLimit('nestingDepth', constructs.length, MAX_NESTING_DEPTH);
+    if (hasSyntaxError(node)) isComplete = false;
+
+    if (node.type === 'AndOr' || node.type === 'Pipeline') {
+      node.commands.forEach((command, index) => {
+        const operator = node.operators[index - 1] ?? nextOperator;
+        nextOperator = operator === '|&' ? '|' : operator;
+        visitNode(command, constructs);
+      });
+    } else if (node.type === 'For' || node.type === 'Select') {
+      const { name, wordlist = [], body } = node;
+      for (const word of wordlist) visitNode(word, outerConstructs);
+      const assignment = { name: name.text, values: wordlist.map(convertWord) };
+      addCommand({ assignments: [assignment] }, constructs);
+      visitNode(body, constructs);
+    } else if (construct === 'substitution') {
+      // The pending operator belongs to the command that contains the substitution.
+      const outerOperator = nextOperator;
+      nextOperator = ';';
+      forEachChild(node, (child) => visitNode(child, constructs));
+      nextOperator = outerOperator;
+    } else {
+      forEachChild(node, (child) => visitNode(child, constructs));
+      const parts = getCommandParts(node);
+      if (parts) addCommand(parts, constructs);
+    }
+  }
+
+  try {
+    addScript(commandLine, []);
+  } catch (error) {
+    // A stack overflow in a deeply nested expression is a `RangeError` too.
+    if (!(error instanceof RangeError)) throw error;
+    isComplete = false;
+  }
+  return { commands, isComplete };
+}
+
+function checkLimit(name: string, value: number, limit: number): void {
+  if (value > limit) throw new RangeError(`${name} ${value} exceeds the limit ${limit}`);
+}
+
+function hasSyntaxError(node: Bash.SyntaxNode): boolean {
+  if (node.type === 'Script') return (node.errors ?? []).length > 0;
+  if (node.type === 'HereDoc') return node.closing === undefined;
+  return node.type === 'Unknown' || ('script' in node && node.script === undefined);
+}
