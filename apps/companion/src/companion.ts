@@ -8,6 +8,7 @@ import { createEventLog, type EventLog } from './event-log/event-log.ts';
 import { registerAgentPool } from './features/agent-pool/index.ts';
 import { registerApprovals } from './features/approvals/index.ts';
 import { registerBrowser, type BrowserService } from './features/browser/index.ts';
+import { registerCheckpoints } from './features/checkpoints/index.ts';
 import { registerControls } from './features/controls/index.ts';
 import { registerDesktop } from './features/desktop/index.ts';
 import type { FeatureContext } from './features/feature-context.ts';
@@ -90,6 +91,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   const messages = registerMessages(context, { sessions, agentPool });
   const controls = registerControls(context, { sessions, agents, agentPool });
   const prompts = registerPrompts(context, { sessions, agentPool, messages, controls });
+  registerCheckpoints();
   const approvals = registerApprovals(context, { agents, sessions, agentPool, messages, prompts });
   registerQuestions(context, { sessions, agentPool, messages });
   const mcp = registerMcp(context, agentPool);

@@ -32,6 +32,13 @@ export {
   type PageState,
   type Viewport,
 } from './schemas/browser.ts';
+export type {
+  KeptFile,
+  RestorePlan,
+  RestoreResult,
+  RestoreTarget,
+  TurnCheckpoint,
+} from './schemas/checkpoints.ts';
 export type { SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';

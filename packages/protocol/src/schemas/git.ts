@@ -4,12 +4,15 @@ import { defineCommand } from './define-command.ts';
 import { count, id } from './fields.ts';
 import { contentKind, filePath, textPage } from './files.ts';
 
-/** `workingTree` compares with HEAD; `session`, with each file before the session first edited it. */
-const scope = z.enum(['workingTree', 'session']);
-export type DiffScope = z.infer<typeof scope>;
+/**
+ * `workingTree` compares with HEAD. `session` and `turn` compare each file with its content before
+ * the session, or its latest turn, first changed it.
+ */
+export const diffScope = z.enum(['workingTree', 'session', 'turn']);
+export type DiffScope = z.infer<typeof diffScope>;
 
 /** Relative to the session's directory and inside it, with `/` as the separator. */
-const relativePath = filePath.refine(
+export const relativePath = filePath.refine(
   (path) => !/^([a-z]:)?[/\\]|(^|[/\\])\.\.($|[/\\])/i.test(path),
   'path is absolute or has a .. segment',
 );
@@ -31,7 +34,7 @@ export type ChangedFile = z.infer<typeof changedFile>;
 
 export const commands = {
   'git.changes': defineCommand(
-    { sessionId: id, scope },
+    { sessionId: id, scope: diffScope },
     /** `omittedFileCount` counts the untracked files past `MAX_UNTRACKED_FILES`. */
     { files: z.array(changedFile), omittedFileCount: count },
   ),
@@ -39,7 +42,7 @@ export const commands = {
   'git.diff': defineCommand(
     {
       sessionId: id,
-      scope,
+      scope: diffScope,
       path: relativePath,
       oldPath: relativePath.nullable(),
       pageIndex: count,

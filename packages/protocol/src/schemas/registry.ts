@@ -2,6 +2,7 @@ import * as z from 'zod';
 import * as agents from './agents.ts';
 import * as approvals from './approvals.ts';
 import * as browser from './browser.ts';
+import * as checkpoints from './checkpoints.ts';
 import * as controls from './controls.ts';
 import * as desktop from './desktop.ts';
 import * as files from './files.ts';
@@ -22,6 +23,7 @@ const FEATURES = [
   agents,
   approvals,
   browser,
+  checkpoints,
   controls,
   desktop,
   files,
