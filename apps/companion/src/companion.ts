@@ -24,6 +24,7 @@ import { registerQuestions } from './features/questions/index.ts';
 import { registerSessions } from './features/sessions/index.ts';
 import { registerTasks } from './features/tasks/index.ts';
 import { registerTerminals } from './features/terminals/index.ts';
+import { registerTurns } from './features/turns/index.ts';
 import type { Logger } from './logging/logger.ts';
 import type { SleepInhibitor } from './power/sleep-inhibitor.ts';
 import type { Environment } from './processes/environment.ts';
@@ -90,7 +91,8 @@ export function createCompanion(options: CompanionOptions): Companion {
   const agentPool = registerAgentPool(context, { projects, sessions, agents, launchAgent });
   const messages = registerMessages(context, { sessions, agentPool });
   const controls = registerControls(context, { sessions, agents, agentPool });
-  const prompts = registerPrompts(context, { sessions, agentPool, messages, controls });
+  const turns = registerTurns(context, { sessions, agentPool, messages });
+  const prompts = registerPrompts(context, { sessions, agentPool, messages, controls, turns });
   registerCheckpoints();
   const approvals = registerApprovals(context, { agents, sessions, agentPool, messages, prompts });
   registerQuestions(context, { sessions, agentPool, messages });

@@ -50,20 +50,32 @@ async function locateMemoryFile(
   return { projectId, directory, fileName };
 }
 
+const formatItem = (text: string): string => `- ${toEditorText(text)}`;
+
+/** Returns `undefined` if `memoryText` has no item that is exactly `itemText`. */
+function removeLastItem(memoryText: string, itemText: string): string | undefined {
+  const item = `${formatItem(itemText)}\n`;
+  const offset = `\n${memoryText}\n`.lastIndexOf(`\n${item}`);
+  return offset < 0
+    ? undefined
+    : memoryText.slice(0, offset) + memoryText.slice(offset + item.length);
+}
+
 export function registerMemory({ commands }: FeatureContext, services: MemoryDependencies): void {
   const subscribeToChanges = createMemorySubscriber();
   const updateQueue = createTaskQueue();
 
-  /** Updates run one at a time, so that each one sees what the previous one wrote. */
+  /** Updates run one at a time, so that each one sees what the previous one wrote. `undefined` writes nothing. */
   function updateMemoryFile(
     input: MemoryTarget & { text: string },
-    getNewText: (currentText: string, memory: StoredMemory) => string,
+    getNewText: (currentText: string, memory: StoredMemory) => string | undefined,
   ): Promise<{ memoryVersion: number }> {
     return updateQueue.enqueueTask(async () => {
       const { directory, fileName } = await locateMemoryFile(services, input);
       assertMemorySize(fileName, Buffer.byteLength(input.text));
       const memory = await readMemoryFile(directory, fileName);
       const newText = getNewText(toEditorText(memory.fileText), memory);
+      if (newText === undefined) return { memoryVersion: memory.memoryVersion };
       return { memoryVersion: await writeMemoryFile(memory, newText) };
     });
   }
@@ -92,7 +104,17 @@ export function registerMemory({ commands }: FeatureContext, services: MemoryDep
   commands.registerEffect('memory.append', (input) =>
     updateMemoryFile(input, (currentText) => {
       const separator = currentText === '' || currentText.endsWith('\n') ? '' : '\n';
-      return `${currentText}${separator}- ${input.text}\n`;
+      return `${currentText}${separator}${formatItem(input.text)}\n`;
     }),
   );
+
+  commands.registerEffect('memory.removeItem', async (input) => {
+    let wasRemoved = false;
+    await updateMemoryFile(input, (currentText) => {
+      const newText = removeLastItem(currentText, input.text);
+      wasRemoved = newText !== undefined;
+      return newText;
+    });
+    return { wasRemoved };
+  });
 }

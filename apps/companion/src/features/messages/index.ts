@@ -1,11 +1,12 @@
-import { createUuid, type Message } from '@voice-coding/protocol';
+import { createEmitter, createUuid, type Dispose, type Message } from '@voice-coding/protocol';
+import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { SessionService } from '../sessions/index.ts';
 import { recordUpdates, toHistoryMessages } from './agent-messages.ts';
 import { createMessageRepository } from './message-repository.ts';
 import { registerMessageSearch } from './message-search.ts';
-import { createTimeline, type Timeline } from './timeline.ts';
+import { createTimeline, getNextPosition, type Timeline } from './timeline.ts';
 
 /** A page ends early at this much text, so that long messages cannot exceed a payload. */
 const MAX_PAGE_TEXT_LENGTH = 1024 * 1024;
@@ -17,8 +18,14 @@ export interface MessageService {
   addNotice: (sessionId: string, level: 'info' | 'error', text: string) => void;
   /** Completes the streaming reply and gives running tool calls `toolStatus`. */
   closeOpenMessages: (sessionId: string, toolStatus: 'completed' | 'failed') => void;
-  /** The agent's last message, unless a user message follows it. */
-  findFinalReply: (sessionId: string) => Message | undefined;
+  /** Completes the streaming reply, if there is one. */
+  completeReply: (sessionId: string) => void;
+  failToolCall: (toolCallId: string) => void;
+  /** The agent's last message from `firstPosition` on, unless a user message follows it. */
+  findFinalReply: (sessionId: string, firstPosition: number) => Message | undefined;
+  getNextPosition: (sessionId: string) => number;
+  /** `listener` runs inside the transaction that stores `updates`, before they enter the history. */
+  onAgentOutput: (listener: (sessionId: string, updates: AgentUpdate[]) => void) => Dispose;
 }
 
 export function registerMessages(
@@ -29,6 +36,8 @@ export function registerMessages(
   const repository = createMessageRepository(storage);
   const timeline = createTimeline(context, repository);
   const { saveMessage } = timeline;
+  const agentOutput = createEmitter<[string, AgentUpdate[]]>();
+  const completeReply = (sessionId: string): void => timeline.appendReplyText(sessionId, '', true);
 
   const addNotice: MessageService['addNotice'] = (sessionId, level, text) =>
     saveMessage({
@@ -43,13 +52,16 @@ export function registerMessages(
     for (const message of repository.listOpenMessages(sessionId)) {
       const { detail } = message;
       if (detail.kind === 'toolCall') saveMessage({ ...message, detail: { ...detail, status } });
-      else timeline.appendReplyText(message.sessionId, '', true);
+      else completeReply(message.sessionId);
     }
   }
 
   storage.runTransaction(() => closeOpenMessages(null, 'failed'));
   registerMessageSearch(context);
-  agentPool.onUpdates((session, updates) => recordUpdates(timeline, session, updates));
+  agentPool.onUpdates((session, updates) => {
+    agentOutput.emit(session.id, updates);
+    recordUpdates(timeline, session, updates);
+  });
   agentPool.setHooks({
     importHistory(session, history) {
       for (const draft of toHistoryMessages(session, history, random)) saveMessage(draft);
@@ -86,11 +98,19 @@ export function registerMessages(
     saveMessage,
     addNotice,
     closeOpenMessages,
-    findFinalReply(sessionId) {
+    completeReply,
+    onAgentOutput: agentOutput.subscribe,
+    getNextPosition: (sessionId) => getNextPosition(repository.findTimelineEnd(sessionId)),
+    failToolCall(toolCallId) {
+      const message = repository.findMessage(toolCallId);
+      if (message?.detail.kind === 'toolCall')
+        saveMessage({ ...message, detail: { ...message.detail, status: 'failed' } });
+    },
+    findFinalReply(sessionId, firstPosition) {
       const message = repository
         .iterateMessages(sessionId)
         .find(({ role }) => role === 'agent' || role === 'user');
-      return message?.role === 'agent' ? message : undefined;
+      return message?.role === 'agent' && message.position >= firstPosition ? message : undefined;
     },
   };
 }

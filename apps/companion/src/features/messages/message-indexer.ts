@@ -61,8 +61,7 @@ export function startMessageIndexer(context: FeatureContext): () => Promise<void
   }
 
   const unsubscribe = eventLog.subscribe((event) => {
-    if (event.type === 'session.status' && event.status === 'finished')
-      scheduleBatch(START_DELAY_MS);
+    if (event.type === 'turn.end') scheduleBatch(START_DELAY_MS);
   });
   context.onShutdown(() => {
     unsubscribe();

@@ -22,7 +22,8 @@ export interface Timeline {
   appendReplyText: (sessionId: string, text: string, isComplete: boolean) => void;
 }
 
-const getNextPosition = (end: TimelineEnd | undefined): number => (end ? end.position + 1 : 0);
+export const getNextPosition = (end: TimelineEnd | undefined): number =>
+  end ? end.position + 1 : 0;
 
 export function createTimeline(
   { eventLog, clock }: FeatureContext,

@@ -1,30 +1,28 @@
 import { CommandError, createUuid } from '@voice-coding/protocol';
-import type { ControlsService } from '../controls/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
-import { isClearCommand, validateImage, validateText } from './prompt-content.ts';
-import { createPromptRepository, type Prompt } from './prompt-repository.ts';
+import { isSlashCommand, validateImage, validateText } from './prompt-content.ts';
+import { createPromptRepository, type Prompt, type PromptKey } from './prompt-repository.ts';
 import { createPromptScheduler, type SchedulerDependencies } from './prompt-scheduler.ts';
-import { trackUnpromptedReplies } from './unprompted-replies.ts';
+import { createQueueStore } from './queue-store.ts';
 
+/** The companion's own texts for the agent. They do not appear in the history. */
 export interface PromptService {
-  /** Sends `text` to the agent ahead of the queued prompts. It does not appear in the history. */
+  /** Sends `text` ahead of the queued prompts. It becomes a note if the running turn does not finish. */
   notifyAgent: (sessionId: string, text: string) => void;
-}
-
-interface PromptKey {
-  sessionId: string;
-  messageId: string;
+  /** Stores `text` to accompany the next prompt. It starts no turn. */
+  addNote: (sessionId: string, text: string) => void;
 }
 
 export function registerPrompts(
   context: FeatureContext,
-  dependencies: SchedulerDependencies & { controls: ControlsService },
+  dependencies: SchedulerDependencies,
 ): PromptService {
   const { storage, eventLog, commands, random } = context;
-  const { sessions, messages, controls } = dependencies;
+  const { sessions, messages, turns } = dependencies;
   const repository = createPromptRepository(storage);
-  const scheduler = createPromptScheduler(context, repository, dependencies);
-  trackUnpromptedReplies(context, dependencies, scheduler.isRunning);
+  const queue = createQueueStore(eventLog, repository, messages);
+  const scheduler = createPromptScheduler(context, repository, queue, dependencies);
+  const { locks, updateQueue } = scheduler;
 
   function findPrompt(
     { sessionId, messageId }: PromptKey,
@@ -44,19 +42,25 @@ export function registerPrompts(
     );
   }
 
-  const canSteer = (prompt: Prompt): boolean =>
-    !isClearCommand(prompt) && controls.getControls(prompt.sessionId).supportsSteering;
-
-  /** Returns whether `prompt` has to wait. */
-  function schedulePrompt({ id, sessionId }: Prompt): boolean {
-    scheduler.advanceQueue(sessionId);
-    const isQueued = repository.findPrompt(id)?.state === 'queued';
-    if (isQueued) scheduler.publishQueue(sessionId);
-    return isQueued;
+  function saveCompanionText(sessionId: string, text: string, state: 'queued' | 'note'): void {
+    repository.savePrompt({
+      id: createUuid(random),
+      sessionId,
+      state,
+      author: 'companion',
+      text,
+      imageRef: null,
+      spoken: false,
+      isHeld: false,
+      pendingApprovalId: null,
+    });
   }
 
+  const isOnlyWaitingPrompt = ({ id, sessionId }: Prompt): boolean =>
+    queue.getQueue(sessionId).prompts.every((prompt) => prompt.isHeld || prompt.id === id);
+
   eventLog.registerSnapshot('promptQueues', () =>
-    repository.listSessionIds('queued').map(scheduler.getQueue),
+    repository.listSessionIds('queued').map(queue.getQueue),
   );
 
   commands.registerTransaction('user.message', (input, { commandId }) => {
@@ -72,81 +76,97 @@ export function registerPrompts(
       text,
       imageRef: image ? (input.imageRef ?? commandId) : null,
       spoken: input.spoken ?? false,
-      pendingApprovalId: input.pendingApprovalId ?? null,
+      isHeld: false,
+      // A slash command cannot be joined with other speech.
+      pendingApprovalId: isSlashCommand(text) ? null : (input.pendingApprovalId ?? null),
     };
-    repository.savePrompt(prompt);
-    if (image) repository.insertImage(prompt.id, image);
-    // A continuation must not overtake the queued message that it continues.
-    if (
-      input.isContinuation &&
-      canSteer(prompt) &&
-      scheduler.getQueue(sessionId).prompts.length === 1
-    ) {
-      scheduler.steerTurn(prompt);
-    }
-    return { messageId: prompt.id, isQueued: schedulePrompt(prompt) };
+    updateQueue(sessionId, () => {
+      repository.savePrompt(prompt);
+      if (image) repository.insertImage(prompt.id, image);
+      if (prompt.pendingApprovalId) scheduler.releaseSpeech(sessionId, prompt.pendingApprovalId);
+      // A continuation must not overtake the queued message that it continues.
+      else if (input.isContinuation && isOnlyWaitingPrompt(prompt)) scheduler.deliverPrompt(prompt);
+    });
+    return { messageId: prompt.id, isQueued: repository.findPrompt(prompt.id)?.state === 'queued' };
+  });
+
+  commands.registerRequest('prompt.lock', (key, caller) => {
+    getPrompt(key, 'queued');
+    locks.acquireLock(key, caller);
+    return {};
+  });
+
+  commands.registerRequest('prompt.unlock', (key, caller) => {
+    locks.releaseLock(key, caller);
+    return {};
   });
 
   commands.registerTransaction('prompt.edit', ({ text, ...key }) => {
     const prompt = getPrompt(key, 'queued');
     validateText(text, prompt.imageRef !== null);
-    repository.savePrompt({ ...prompt, text });
-    scheduler.publishQueue(key.sessionId);
+    updateQueue(key.sessionId, () => repository.savePrompt({ ...prompt, text }));
     return {};
   });
 
   commands.registerTransaction('prompt.withdraw', (key) => {
     const prompt = findPrompt(key, 'queued');
-    if (!prompt) return { wasQueued: false, runningTurnId: null };
-    // A retried prompt is already in the history, where it keeps its Retry button.
-    const message = messages.findMessage(prompt.id);
-    if (message) repository.savePrompt({ ...prompt, state: 'interrupted', text: message.text });
-    else repository.deletePrompt(prompt.id);
-    scheduler.publishQueue(key.sessionId);
-    return { wasQueued: true, runningTurnId: null };
+    if (prompt) updateQueue(key.sessionId, () => queue.withdrawPrompt(prompt));
+    const runningTurn = findPrompt(key, 'delivered') && turns.findRunningTurn(key.sessionId);
+    return { wasQueued: prompt !== undefined, runningTurnId: runningTurn?.id ?? null };
   });
 
   commands.registerTransaction('prompt.sendNow', (key) => {
     const prompt = getPrompt(key, 'queued');
-    if (!canSteer(prompt)) {
+    if (locks.isLocked(prompt.id)) {
+      throw new CommandError(
+        'conflict',
+        `prompt.sendNow rejected: messageId ${prompt.id} is locked`,
+        'This message is being edited.',
+      );
+    }
+    updateQueue(key.sessionId, () => {
+      if (scheduler.deliverPrompt(prompt)) return;
       throw new CommandError(
         'unavailable',
         `prompt.sendNow rejected: messageId ${prompt.id} cannot be delivered as steering`,
         'This message has to wait until the agent has finished.',
       );
-    }
-    scheduler.steerTurn(prompt);
-    scheduler.publishQueue(key.sessionId);
+    });
     return {};
   });
 
   commands.registerTransaction('prompt.retry', (key) => {
     const prompt = findPrompt(key, 'queued') ?? getPrompt(key, 'interrupted');
-    repository.savePrompt({ ...prompt, state: 'queued' });
-    schedulePrompt(prompt);
+    updateQueue(key.sessionId, () =>
+      repository.savePrompt({ ...prompt, state: 'queued', isHeld: false }),
+    );
     return {};
   });
 
-  // It writes nothing, so that an agent can be stopped even when the disk is full.
-  commands.registerRequest('session.cancel', ({ sessionId }) => {
-    const wasRunning = scheduler.isRunning(sessionId);
-    scheduler.cancelTurn(sessionId);
+  commands.registerTransaction('queue.resume', ({ sessionId }) => ({
+    resumedCount: scheduler.resumeQueue(sessions.getSession(sessionId).id),
+  }));
+
+  commands.registerTransaction('queue.clear', ({ sessionId }) => {
+    const prompts = repository
+      .listPrompts(sessions.getSession(sessionId).id, 'queued')
+      .filter(({ author }) => author === 'user');
+    updateQueue(sessionId, () => prompts.forEach(queue.withdrawPrompt));
+    return { removedCount: prompts.length };
+  });
+
+  commands.registerRequest('session.cancel', ({ sessionId, turnId }) => {
+    const turn = turns.findRunningTurn(sessionId);
+    const wasRunning = turn !== undefined && (turnId === undefined || turnId === turn.id);
+    if (wasRunning) scheduler.cancelTurn(sessionId);
     return { wasRunning };
   });
 
   return {
-    notifyAgent(sessionId, text) {
-      repository.savePrompt({
-        id: createUuid(random),
-        sessionId,
-        state: 'queued',
-        author: 'companion',
-        text,
-        imageRef: null,
-        spoken: false,
-        pendingApprovalId: null,
-      });
-      scheduler.advanceQueue(sessionId);
-    },
+    notifyAgent: (sessionId, text) =>
+      storage.runTransaction(() =>
+        updateQueue(sessionId, () => saveCompanionText(sessionId, text, 'queued')),
+      ),
+    addNote: (sessionId, text) => saveCompanionText(sessionId, text, 'note'),
   };
 }

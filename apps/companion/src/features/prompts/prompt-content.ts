@@ -3,16 +3,22 @@ import {
   CommandError,
   MAX_IMAGE_BYTES,
   MAX_MESSAGE_TEXT_BYTES,
+  type Approval,
   type ImageAttachment,
 } from '@voice-coding/protocol';
-import type { Prompt } from './prompt-repository.ts';
 
-const PENDING_APPROVAL_NOTE =
-  '(The user said this while your permission request was pending. It did not decide that request.)';
+export type ApprovalSummary = Pick<Approval, 'title' | 'state'>;
 
-export function isClearCommand({ text }: Prompt): boolean {
-  return text.trim().toLowerCase() === '/clear';
+/** The parts of one message to the agent. */
+interface MessageParts {
+  texts: string[];
+  images: ImageAttachment[];
+  /** The approval that was pending while `texts` were spoken. */
+  approval: ApprovalSummary | undefined;
+  notes: string[];
 }
+
+export const isSlashCommand = (text: string): boolean => /^\s*\/[\w:-]+(\s|$)/.test(text);
 
 export function validateText(text: string, hasImage: boolean): void {
   const byteCount = Buffer.byteLength(text);
@@ -50,22 +56,29 @@ export function validateImage({ data }: ImageAttachment): void {
   }
 }
 
+function describeSpeechContext({ title, state }: ApprovalSummary): string {
+  const decision =
+    state === 'approved' || state === 'rejected'
+      ? `They then ${state} that request.`
+      : 'It did not decide that request.';
+  return `(The user said this while the permission request ${JSON.stringify(title)} was pending. ${decision})`;
+}
+
 /** The user's text is a block of its own, so that it reaches the agent unchanged. */
-export function toContentBlocks(
-  prompt: Prompt,
-  image: ImageAttachment | undefined,
-): ContentBlock[] {
-  const texts = [
-    prompt.text,
-    prompt.pendingApprovalId ? PENDING_APPROVAL_NOTE : '',
-    image?.pageUrl
-      ? `(The image is a snapshot of ${image.pageUrl} with the user's annotations.)`
-      : '',
+export function toContentBlocks({ texts, images, approval, notes }: MessageParts): ContentBlock[] {
+  const blockTexts = [
+    texts.join('\n'),
+    approval ? describeSpeechContext(approval) : '',
+    ...images.map(
+      ({ pageUrl }) =>
+        pageUrl && `(The image is a snapshot of ${pageUrl} with the user's annotations.)`,
+    ),
+    ...notes,
   ];
-  const blocks = texts
-    .filter((text) => text.trim() !== '')
-    .map((text): ContentBlock => ({ type: 'text', text }));
-  return image
-    ? [...blocks, { type: 'image', mimeType: image.mimeType, data: image.data }]
-    : blocks;
+  return [
+    ...blockTexts
+      .filter((text) => text.trim() !== '')
+      .map((text): ContentBlock => ({ type: 'text', text })),
+    ...images.map(({ mimeType, data }): ContentBlock => ({ type: 'image', mimeType, data })),
+  ];
 }

@@ -1,31 +1,41 @@
 import type { ImageAttachment, QueuedPrompt } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
 
-export interface Prompt extends Omit<QueuedPrompt, 'isHeld'> {
+export interface Prompt extends QueuedPrompt {
   sessionId: string;
-  state: 'queued' | 'delivered' | 'interrupted';
+  /** A `note` is the companion's. It accompanies the next prompt and starts no turn. */
+  state: 'queued' | 'delivered' | 'interrupted' | 'note';
   author: 'user' | 'companion';
   pendingApprovalId: string | null;
 }
 
+export interface PromptKey {
+  sessionId: string;
+  messageId: string;
+}
+
 export interface PromptRepository {
   findPrompt: (promptId: string) => Prompt | undefined;
-  /** In delivery order: the companion's notes first, then by arrival. */
+  /** In delivery order: the companion's prompts, speech during an approval, then the rest by arrival. */
   listPrompts: (sessionId: string, state: Prompt['state']) => Prompt[];
   listSessionIds: (state: Prompt['state']) => string[];
   findImage: (promptId: string) => ImageAttachment | undefined;
-  /** Inserts `prompt`, or updates its state and text. */
+  /** Inserts `prompt`, or updates its `state`, `text` and `isHeld`. */
   savePrompt: (prompt: Prompt) => void;
   insertImage: (promptId: string, image: ImageAttachment) => void;
   deletePrompt: (promptId: string) => void;
 }
 
-type PromptRow = Omit<Prompt, 'spoken'> & { spoken: number };
+type PromptRow = Omit<Prompt, 'spoken' | 'isHeld'> & { spoken: number; isHeld: number };
 
 const SELECT_PROMPTS = `SELECT id, session_id AS sessionId, state, author, text, spoken,
-  image_ref AS imageRef, pending_approval_id AS pendingApprovalId FROM prompts`;
+  image_ref AS imageRef, pending_approval_id AS pendingApprovalId, is_held AS isHeld FROM prompts`;
 
-const toPrompt = (row: PromptRow): Prompt => ({ ...row, spoken: row.spoken === 1 });
+const toPrompt = (row: PromptRow): Prompt => ({
+  ...row,
+  spoken: row.spoken === 1,
+  isHeld: row.isHeld === 1,
+});
 
 export function createPromptRepository(storage: Storage): PromptRepository {
   storage.applyMigrations('prompts', import.meta.dirname);
@@ -33,7 +43,8 @@ export function createPromptRepository(storage: Storage): PromptRepository {
   const selectById = database.prepare<[string], PromptRow>(`${SELECT_PROMPTS} WHERE id = ?`);
   // A unary plus keeps SQLite from planning a query again for each bound value.
   const selectBySession = database.prepare<[string, string], PromptRow>(
-    `${SELECT_PROMPTS} WHERE session_id = +? AND state = +? ORDER BY author = 'user', queue_order`,
+    `${SELECT_PROMPTS} WHERE session_id = +? AND state = +?
+     ORDER BY author = 'user', pending_approval_id IS NULL, queue_order`,
   );
   const selectSessionIds = database
     .prepare<[string], string>('SELECT DISTINCT session_id FROM prompts WHERE state = ?')
@@ -42,9 +53,10 @@ export function createPromptRepository(storage: Storage): PromptRepository {
     'SELECT mime_type AS mimeType, page_url AS pageUrl, data FROM prompt_images WHERE prompt_id = ?',
   );
   const upsert = database.prepare<PromptRow>(
-    `INSERT INTO prompts (id, session_id, state, author, text, image_ref, spoken, pending_approval_id)
-     VALUES (:id, :sessionId, :state, :author, :text, :imageRef, :spoken, :pendingApprovalId)
-     ON CONFLICT (id) DO UPDATE SET state = :state, text = :text`,
+    `INSERT INTO prompts
+       (id, session_id, state, author, text, image_ref, spoken, pending_approval_id, is_held)
+     VALUES (:id, :sessionId, :state, :author, :text, :imageRef, :spoken, :pendingApprovalId, :isHeld)
+     ON CONFLICT (id) DO UPDATE SET state = :state, text = :text, is_held = :isHeld`,
   );
   const insertImage = database.prepare<[string, ImageAttachment]>(
     'INSERT INTO prompt_images VALUES (?, :mimeType, :pageUrl, :data)',
@@ -56,7 +68,8 @@ export function createPromptRepository(storage: Storage): PromptRepository {
     listPrompts: (sessionId, state) => selectBySession.all(sessionId, state).map(toPrompt),
     listSessionIds: (state) => selectSessionIds.all(state),
     findImage: (promptId) => selectImage.get(promptId),
-    savePrompt: (prompt) => void upsert.run({ ...prompt, spoken: Number(prompt.spoken) }),
+    savePrompt: (prompt) =>
+      void upsert.run({ ...prompt, spoken: Number(prompt.spoken), isHeld: Number(prompt.isHeld) }),
     insertImage: (promptId, image) => void insertImage.run(promptId, image),
     deletePrompt: (promptId) => void deleteById.run(promptId),
   };

@@ -54,12 +54,18 @@ export function registerQuestions(
         sessionId,
         fields: formFields.map(({ field }) => field),
       };
-      sessions.recordActivity(sessionId, { type: 'questionAsked' });
-      return new Promise((respond) => {
+      storage.runTransaction(() => {
+        messages.completeReply(sessionId);
+        sessions.recordActivity(sessionId, { type: 'questionAsked' });
+      });
+      const response = await new Promise<CreateElicitationResponse>((respond) => {
         openQuestions.set(question.id, { question, formFields, respond });
         signal.addEventListener('abort', () => closeQuestion(question, { action: 'cancel' }));
         eventLog.publish({ type: 'question.request', sessionId, question });
       });
+      // An answer reaches the agent only once it is on disk.
+      if (response.action !== 'cancel') await storage.syncToDisk();
+      return response;
     },
   });
 

@@ -34,7 +34,10 @@ export function applyActivity(
     case 'failed':
       return { ...activeState, turnStatus: 'error', statusText: activity.statusText, unread: true };
     case 'turnCancelled':
+      return { ...activeState, turnStatus: 'idle', statusText: null };
     case 'cleared':
+      // A queued `/clear` follows a turn whose result is still to be reported.
+      if (state.turnStatus === 'running') return activeState;
       return { ...activeState, turnStatus: 'idle', statusText: null };
     case 'approvalRequested':
       return { ...activeState, pendingApprovalCount: state.pendingApprovalCount + 1, unread: true };
