@@ -9,6 +9,7 @@ import {
   type Session,
   type SessionControls,
   type SessionStatus,
+  type Turn,
 } from '@voice-coding/protocol';
 import type { CompanionDriver } from './driver.ts';
 
@@ -30,6 +31,8 @@ export interface SessionDriver {
   /** Waits for the next approval and decides it. */
   decideApproval: (approved: boolean) => Promise<Approval>;
   getSession: () => Session | undefined;
+  /** The latest turn. */
+  getTurn: () => Turn | undefined;
   getControls: () => SessionControls | undefined;
   getQueuedTexts: () => string[];
   listMessages: () => Promise<Message[]>;
@@ -94,6 +97,7 @@ export function createSessionDriver(host: Host, sessionId: string): SessionDrive
       return approval;
     },
     getSession: () => stores.sessions.getState().get(sessionId),
+    getTurn: () => stores.turns.getState().get(sessionId),
     getControls: () => stores.controls.getState().get(sessionId),
     getQueuedTexts: () =>
       stores.promptQueues
