@@ -10,6 +10,7 @@ import type { AgentState, Transcript } from './state-directory.ts';
 const MODES = [
   { id: 'default', name: 'Ask first', description: 'Asks before each edit and command' },
   { id: 'acceptEdits', name: 'Accept edits', description: 'Edits files without asking' },
+  { id: 'plan', name: 'Plan', description: 'Plans before it changes anything' },
 ];
 
 const MODELS = [

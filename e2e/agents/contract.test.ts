@@ -220,6 +220,20 @@ describe.each(AGENTS)('$agentId', (setup) => {
     expect(await listDialogue(session)).toEqual(['hello', 'Done.']);
   });
 
+  test('selects its planning mode, keeps it after a restart, and selects its asking mode', async () => {
+    const { companion, session } = await startAgentSession(setup);
+    await session.runTurn('hello');
+    const { sessionId, modeId } = session.getControls();
+
+    await session.request('controls.selectMode', { sessionId, purpose: 'planning' });
+    await companion.restart().then(session.reconnect);
+    await session.runTurn('hello again');
+    expect(session.getControls()).toMatchObject({ modeId: 'plan', asksBeforeActing: true });
+    await session.request('controls.selectMode', { sessionId, purpose: 'asking' });
+
+    expect(session.getControls()).toMatchObject({ modeId, asksBeforeActing: true });
+  });
+
   test.runIf(setup.listsConversations)('continues a conversation from its own store', async () => {
     const { model, companion, session } = await startAgentSession(setup);
     const { agentId } = setup;

@@ -90,7 +90,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   const sessions = registerSessions(context, { projects, agents, processes });
   const agentPool = registerAgentPool(context, { projects, sessions, agents, launchAgent });
   const messages = registerMessages(context, { sessions, agentPool });
-  const controls = registerControls(context, { sessions, agents, agentPool });
+  const controls = registerControls(context, { sessions, agents, agentPool, messages });
   const turns = registerTurns(context, { sessions, agentPool, messages });
   const prompts = registerPrompts(context, { sessions, agentPool, messages, controls, turns });
   registerCheckpoints();

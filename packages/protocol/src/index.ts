@@ -39,7 +39,7 @@ export type {
   RestoreTarget,
   TurnCheckpoint,
 } from './schemas/checkpoints.ts';
-export type { SessionControls } from './schemas/controls.ts';
+export type { ModePurpose, SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';
 export type { ChangedFile, DiffScope } from './schemas/git.ts';

@@ -1,5 +1,8 @@
 import type { Environment } from '../processes/environment.ts';
 
+/** The id of every agent's planning mode, which asks before it acts. */
+export const PLANNING_MODE_ID = 'plan';
+
 interface LaunchContext {
   /** The location of `cliCommand`. */
   cliPath: string | null;
@@ -22,8 +25,10 @@ export interface AgentProfile {
   memoryFileName?: string;
   /** The instruction files that the agent looks for in `workDir`, in order of precedence. */
   listMemoryFileNames?: (workDir: string, environment: Environment) => string[] | Promise<string[]>;
-  /** The modes in which the agent asks before it acts. A session starts in the first. */
+  /** The modes, besides planning, in which the agent asks before it acts. A session starts in the first. */
   askingModeIds?: string[];
+  /** For an agent whose planning is a config option, not a mode. With the first asking mode, it forms the planning mode. */
+  planningOption?: { configId: string; onValue: string; offValue: string };
   /** Any other major version is refused, because it is not known to ask before it acts. */
   majorVersion?: number;
   /** The `_meta` of each request that starts or continues a conversation. */

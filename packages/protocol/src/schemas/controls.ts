@@ -9,7 +9,7 @@ const sessionControls = z.object({
   sessionId: id,
   modes: z.array(choice),
   modeId: z.string().nullable(),
-  /** False after the user has picked a mode that may act without an approval. */
+  /** False unless the agent is known to ask for approval in its current mode. */
   asksBeforeActing: z.boolean(),
   models: z.array(choice),
   modelId: z.string().nullable(),
@@ -21,7 +21,15 @@ const sessionControls = z.object({
 });
 export type SessionControls = z.infer<typeof sessionControls>;
 
+const modePurpose = z.enum(['planning', 'asking']);
+export type ModePurpose = z.infer<typeof modePurpose>;
+
 export const commands = {
+  /** Selects only modes that ask. `modeName` is null, and nothing changes, if the agent has no such mode. */
+  'controls.selectMode': defineCommand(
+    { sessionId: id, purpose: modePurpose },
+    { modeName: z.string().nullable() },
+  ),
   'controls.setMode': defineCommand({ sessionId: id, modeId: z.string() }, {}),
   'controls.setModel': defineCommand({ sessionId: id, modelId: z.string() }, {}),
 };

@@ -1,5 +1,6 @@
 import type { SessionControls } from '@voice-coding/protocol';
 import * as z from 'zod';
+import { PLANNING_MODE_ID, type AgentProfile } from '../agent-profile.ts';
 
 /** The controls that one ACP message reports. */
 export type ControlsPatch = Partial<Omit<SessionControls, 'sessionId' | 'asksBeforeActing'>>;
@@ -44,32 +45,51 @@ export interface AgentSettings {
   modelConfigId: string | undefined;
 }
 
-export const agentSettingsSchema = settingsSchema.transform(
-  ({ configOptions, modes, models }): AgentSettings => {
-    const [modeOption, modelOption] = ['mode', 'model'].map((category) =>
-      configOptions?.find((option) => (option?.category ?? option?.id) === category),
-    );
-    return {
-      modeConfigId: modes ? undefined : modeOption?.id,
-      modelConfigId: modelOption?.id,
-      controls: {
-        ...(modeOption && { modes: modeOption.options.flat(), modeId: modeOption.currentValue }),
-        ...(modes && { modes: modes.availableModes, modeId: modes.currentModeId }),
-        ...(models && {
-          models: models.availableModels.map(({ modelId, ...fields }) => ({
-            id: modelId,
-            ...fields,
-          })),
-          modelId: models.currentModelId,
-        }),
-        ...(modelOption && {
-          models: modelOption.options.flat(),
-          modelId: modelOption.currentValue,
-        }),
-      },
-    };
-  },
-);
+type ReportedSettings = z.infer<typeof settingsSchema>;
+
+/** Presents the profile's `planningOption` as one more mode. */
+function addPlanningMode(
+  { planningOption, askingModeIds }: AgentProfile,
+  { configOptions }: ReportedSettings,
+  controls: ControlsPatch,
+): ControlsPatch {
+  const option = configOptions?.find((candidate) => candidate?.id === planningOption?.configId);
+  const choice = option?.options.flat().find(({ id }) => id === planningOption?.onValue);
+  if (!option || !choice || !controls.modes) return controls;
+  const isPlanning = option.currentValue === choice.id && controls.modeId === askingModeIds?.[0];
+  return {
+    ...controls,
+    modes: [...controls.modes, { ...choice, id: PLANNING_MODE_ID }],
+    ...(isPlanning && { modeId: PLANNING_MODE_ID }),
+  };
+}
+
+function normalizeSettings(profile: AgentProfile, settings: ReportedSettings): AgentSettings {
+  const { configOptions, modes, models } = settings;
+  const [modeOption, modelOption] = ['mode', 'model'].map((category) =>
+    configOptions?.find((option) => (option?.category ?? option?.id) === category),
+  );
+  return {
+    modeConfigId: modes ? undefined : modeOption?.id,
+    modelConfigId: modelOption?.id,
+    controls: addPlanningMode(profile, settings, {
+      ...(modeOption && { modes: modeOption.options.flat(), modeId: modeOption.currentValue }),
+      ...(modes && { modes: modes.availableModes, modeId: modes.currentModeId }),
+      ...(models && {
+        models: models.availableModels.map(({ modelId, ...fields }) => ({
+          id: modelId,
+          ...fields,
+        })),
+        modelId: models.currentModelId,
+      }),
+      ...(modelOption && { models: modelOption.options.flat(), modelId: modelOption.currentValue }),
+    }),
+  };
+}
+
+export function parseAgentSettings(profile: AgentProfile, response: unknown): AgentSettings {
+  return normalizeSettings(profile, settingsSchema.parse(response));
+}
 
 const planEntrySchema = z
   .object({
@@ -79,8 +99,7 @@ const planEntrySchema = z
   .transform(({ content, status }) => ({ text: content, status }));
 
 /** Keyed by ACP's `sessionUpdate`. */
-export const CONTROLS_UPDATE_SCHEMAS = new Map<string, z.ZodType<ControlsPatch>>([
-  ['config_option_update', agentSettingsSchema.transform((settings) => settings.controls)],
+const CONTROLS_UPDATE_SCHEMAS = new Map<string, z.ZodType<ControlsPatch>>([
   [
     'current_mode_update',
     z
@@ -104,3 +123,15 @@ export const CONTROLS_UPDATE_SCHEMAS = new Map<string, z.ZodType<ControlsPatch>>
       .transform((update) => ({ plan: update.entries })),
   ],
 ]);
+
+/** `kind` is the `sessionUpdate` of `update`. Returns `undefined` for a malformed update or one without controls. */
+export function decodeControlsUpdate(
+  profile: AgentProfile,
+  kind: string,
+  update: unknown,
+): ControlsPatch | undefined {
+  if (kind !== 'config_option_update')
+    return CONTROLS_UPDATE_SCHEMAS.get(kind)?.safeParse(update).data;
+  const settings = settingsSchema.safeParse(update).data;
+  return settings && normalizeSettings(profile, settings).controls;
+}

@@ -2,7 +2,7 @@ import type { McpServer, NewSessionRequest } from '@agentclientprotocol/sdk';
 import { AgentFailure } from '../agent-failure.ts';
 import type { AgentProfile } from '../agent-profile.ts';
 import type { AgentConnection } from './agent-connection.ts';
-import { agentSettingsSchema, type AgentSettings } from './agent-controls.ts';
+import { parseAgentSettings, type AgentSettings } from './agent-controls.ts';
 
 const VOICE_SYSTEM_PROMPT = [
   'The user is away from the screen and hears your replies through text-to-speech.',
@@ -40,12 +40,12 @@ export async function setUpConversation(
     try {
       const method: string = usesLoad ? 'session/load' : 'session/resume';
       const response = await request(method, { ...params, sessionId: conversationId });
-      return { conversationId, settings: agentSettingsSchema.parse(response ?? {}) };
+      return { conversationId, settings: parseAgentSettings(profile, response ?? {}) };
     } catch (error) {
       // Only a refusal means that the conversation is gone. After any other failure it is kept.
       if (!(error instanceof AgentFailure && error.kind === 'requestFailed')) throw error;
     }
   }
   const response = await request('session/new', params);
-  return { conversationId: response.sessionId, settings: agentSettingsSchema.parse(response) };
+  return { conversationId: response.sessionId, settings: parseAgentSettings(profile, response) };
 }

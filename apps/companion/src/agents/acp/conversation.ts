@@ -1,5 +1,6 @@
 import type { ContentBlock } from '@agentclientprotocol/sdk';
 import type { Dispose, RandomSource } from '@voice-coding/protocol';
+import { PLANNING_MODE_ID } from '../agent-profile.ts';
 import { createAgentActivity } from './agent-activity.ts';
 import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
 import type { ControlsPatch } from './agent-controls.ts';
@@ -29,6 +30,10 @@ interface ConversationOptions extends ConnectionOptions, SetupOptions {
   handlers: ClientHandlers;
 }
 
+/** Messages are history then, and no prompt runs in a mode that is reported before the setup ends. */
+const appliesWhileLoading = (update: AgentUpdate): boolean =>
+  update.type === 'controls' && !update.controls.modeId;
+
 /** Resolves to the conversation and to the messages that the agent replayed while it was loading. */
 export async function openConversation(
   options: ConversationOptions,
@@ -42,9 +47,7 @@ export async function openConversation(
   function applyUpdates(updates: AgentUpdate[]): void {
     activity.recordActivity();
     if (phase === 'loading') history.push(...updates);
-    handlers.applyUpdates(
-      phase === 'loading' ? updates.filter(({ type }) => type === 'controls') : updates,
-    );
+    handlers.applyUpdates(phase === 'loading' ? updates.filter(appliesWhileLoading) : updates);
   }
 
   const connection = await connectAgent(
@@ -66,6 +69,19 @@ export async function openConversation(
   const { modeConfigId, modelConfigId } = settings;
   const setOption = (configId: string, value: string): Promise<unknown> =>
     request('session/set_config_option', { sessionId, configId, value });
+  const setAgentMode = (modeId: string): Promise<unknown> =>
+    modeConfigId
+      ? setOption(modeConfigId, modeId)
+      : request('session/set_mode', { sessionId, modeId });
+
+  async function setMode(modeId: string): Promise<unknown> {
+    const { planningOption, askingModeIds: [askingModeId = modeId] = [] } = profile;
+    if (!planningOption) return setAgentMode(modeId);
+    const isPlanning = modeId === PLANNING_MODE_ID;
+    await setAgentMode(isPlanning ? askingModeId : modeId);
+    const { configId, onValue, offValue } = planningOption;
+    return setOption(configId, isPlanning ? onValue : offValue);
+  }
 
   const conversation: Conversation = {
     id: sessionId,
@@ -87,10 +103,7 @@ export async function openConversation(
       });
       return outcome !== 'promptRequired' && outcome !== 'failed';
     },
-    setMode: (modeId) =>
-      modeConfigId
-        ? setOption(modeConfigId, modeId)
-        : request('session/set_mode', { sessionId, modeId }),
+    setMode,
     setModel: (modelId) =>
       modelConfigId
         ? setOption(modelConfigId, modelId)

@@ -1,7 +1,7 @@
 import { createUuid, type RandomSource } from '@voice-coding/protocol';
 import * as z from 'zod';
 import type { AgentProfile } from '../agent-profile.ts';
-import { CONTROLS_UPDATE_SCHEMAS, type ControlsPatch } from './agent-controls.ts';
+import { decodeControlsUpdate, type ControlsPatch } from './agent-controls.ts';
 import {
   createToolCall,
   mergeToolCall,
@@ -105,7 +105,7 @@ export function createUpdateDecoder(
     if (kind === 'agent_message_chunk') return decodeChunk('agent', update);
     if (kind === 'user_message_chunk') return decodeChunk('user', update);
     if (kind === 'tool_call' || kind === 'tool_call_update') return decodeToolCall(update);
-    const controls = CONTROLS_UPDATE_SCHEMAS.get(kind)?.safeParse(update).data;
+    const controls = decodeControlsUpdate(profile, kind, update);
     return controls && { type: 'controls', controls };
   }
 

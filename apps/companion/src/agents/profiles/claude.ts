@@ -13,7 +13,7 @@ export const claudeProfile: AgentProfile = {
   signInCommand: 'claude auth login',
   memoryFileName: 'CLAUDE.md',
   listMemoryFileNames: () => ['CLAUDE.md', '.claude/CLAUDE.md', 'CLAUDE.local.md', 'AGENTS.md'],
-  askingModeIds: ['default', 'plan'],
+  askingModeIds: ['default'],
   // In plan mode, which the agent enters by itself, a classifier would otherwise approve commands.
   conversationMeta: { claudeCode: { options: { settings: { useAutoModeDuringPlan: false } } } },
   settingsNames: ['.claude', '.claude.json', '.mcp.json'],

@@ -11,6 +11,7 @@ export const codexProfile: AgentProfile = {
   signInCommand: 'codex login',
   listMemoryFileNames: () => ['AGENTS.override.md', 'AGENTS.md'],
   askingModeIds: ['read-only'],
+  planningOption: { configId: 'collaboration_mode', onValue: 'plan', offValue: 'default' },
   settingsNames: ['.codex'],
   // The provider's error response arrives as a chunk of JSON.
   normalizeChunk: (text) =>

@@ -15,7 +15,7 @@ export const geminiProfile: AgentProfile = {
     const { readContextFileNames } = await import('./gemini-settings.ts');
     return (await readContextFileNames(workDir, environment)) ?? [MEMORY_FILE_NAME];
   },
-  askingModeIds: ['default', 'plan'],
+  askingModeIds: ['default'],
   settingsNames: ['.gemini'],
   normalizeChunk: (text) => text.replace(/^\[MODE_UPDATE\] \w+$/, ''),
 };

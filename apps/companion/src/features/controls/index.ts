@@ -2,16 +2,18 @@ import { isDeepStrictEqual } from 'node:util';
 import { CommandError, type Session, type SessionControls } from '@voice-coding/protocol';
 import type { ControlsPatch } from '../../agents/acp/agent-controls.ts';
 import type { Conversation } from '../../agents/acp/conversation.ts';
+import { PLANNING_MODE_ID } from '../../agents/agent-profile.ts';
 import type { AgentService } from '../../agents/index.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
+import type { MessageService } from '../messages/index.ts';
 import type { SessionService } from '../sessions/index.ts';
 import {
   createControlsRepository,
   type Selection,
   type StoredControls,
 } from './controls-repository.ts';
-import { getStartModeId, isAskingMode } from './mode-policy.ts';
+import { findMode, getWorkingModeId, isAskingMode } from './mode-policy.ts';
 
 const INITIAL_CONTROLS: Omit<StoredControls, 'sessionId'> = {
   modes: [],
@@ -31,6 +33,7 @@ interface ControlsDependencies {
   sessions: SessionService;
   agents: AgentService;
   agentPool: AgentPool;
+  messages: MessageService;
 }
 
 function assertOffered(choices: { id: string }[], parameterName: string, choiceId: string): void {
@@ -44,7 +47,7 @@ function assertOffered(choices: { id: string }[], parameterName: string, choiceI
 
 export function registerControls(
   { storage, eventLog, commands }: FeatureContext,
-  { sessions, agents, agentPool }: ControlsDependencies,
+  { sessions, agents, agentPool, messages }: ControlsDependencies,
 ): ControlsService {
   const repository = createControlsRepository(storage);
   // Each agent process reports these again. Stored for every session, they would dominate the snapshot.
@@ -62,10 +65,10 @@ export function registerControls(
   function applyPatch(session: Session, patch: ControlsPatch): void {
     const previousControls = getControls(session.id);
     const controls = { ...previousControls, ...patch };
-    if (isDeepStrictEqual(controls, previousControls)) return;
-    if (controls.modeId !== previousControls.modeId) {
-      controls.asksBeforeActing = isAskingMode(agents.getProfile(session.agentId), controls.modeId);
+    if (patch.modeId !== undefined) {
+      controls.asksBeforeActing = isAskingMode(agents.getProfile(session.agentId), patch.modeId);
     }
+    if (isDeepStrictEqual(controls, previousControls)) return;
     const { slashCommands, ...storedControls } = controls;
     repository.saveControls(storedControls);
     slashCommandsBySession.set(session.id, slashCommands);
@@ -75,7 +78,8 @@ export function registerControls(
   function saveSelection(sessionId: string, selection: Partial<Selection>): void {
     storage.runTransaction(() => {
       applyPatch(sessions.getSession(sessionId), selection);
-      repository.saveSelection(sessionId, selection);
+      // Planning is temporary, so the stored selection remains the mode that follows it.
+      if (selection.modeId !== PLANNING_MODE_ID) repository.saveSelection(sessionId, selection);
     });
   }
 
@@ -84,8 +88,11 @@ export function registerControls(
     const { modes = [], modeId = null, models = [], modelId = null } = conversation.initialControls;
     const selection = repository.findSelection(session.id);
     const startModelId = models.find(({ id }) => id === selection?.modelId)?.id ?? modelId;
+    const profile = agents.getProfile(session.agentId);
+    const wasPlanning = getControls(session.id).modeId === PLANNING_MODE_ID;
+    const planningMode = wasPlanning ? findMode(profile, modes, 'planning') : undefined;
     const startModeId =
-      getStartModeId(agents.getProfile(session.agentId), modes, selection?.modeId) ?? modeId;
+      planningMode?.id ?? getWorkingModeId(profile, modes, selection?.modeId) ?? modeId;
     if (startModelId && startModelId !== modelId) await conversation.setModel(startModelId);
     if (startModeId && startModeId !== modeId) await conversation.setMode(startModeId);
     const { supportsSteering } = conversation;
@@ -112,18 +119,34 @@ export function registerControls(
     }
   }
 
-  /** Only the user can select a mode that acts without asking, so the agent's own switch is undone. */
-  async function restoreAskingMode({ id: sessionId, agentId }: Session): Promise<void> {
+  /**
+   * Follows a mode switch that the agent made by itself. The end of planning returns to the user's
+   * selection. A switch from an asking selection to a mode that does not ask is undone.
+   */
+  async function reconcileMode(
+    { id: sessionId, agentId }: Session,
+    wasPlanning: boolean,
+  ): Promise<void> {
     const conversation = await agentPool.getConversation(sessionId);
     const profile = agents.getProfile(agentId);
-    const { modes, asksBeforeActing } = getControls(sessionId);
-    if (asksBeforeActing || switchingSessionIds.has(sessionId)) return;
-    if (!isAskingMode(profile, repository.findSelection(sessionId)?.modeId ?? null)) return;
-    const askingModeId = getStartModeId(profile, modes, null);
-    if (!askingModeId) return;
-    await setMode(sessionId, conversation, askingModeId).catch(() => {
+    const { modes, modeId, asksBeforeActing } = getControls(sessionId);
+    const selectedModeId = repository.findSelection(sessionId)?.modeId;
+    const workingModeId = getWorkingModeId(profile, modes, selectedModeId);
+    if (!workingModeId || modeId === PLANNING_MODE_ID || switchingSessionIds.has(sessionId)) return;
+    const hasStoppedAsking = !asksBeforeActing && isAskingMode(profile, workingModeId);
+    try {
+      if (modeId !== workingModeId && (wasPlanning || hasStoppedAsking)) {
+        await setMode(sessionId, conversation, workingModeId);
+      }
+    } catch {
       if (!conversation.closeSignal.aborted) agentPool.stopAgent(sessionId);
-    });
+      return;
+    }
+    if (!wasPlanning) return;
+    const modeName = modes.find(({ id }) => id === workingModeId)?.name ?? workingModeId;
+    storage.runTransaction(() =>
+      messages.addNotice(sessionId, 'info', `Planning has ended. The mode is now ${modeName}.`),
+    );
   }
 
   eventLog.registerSnapshot('controls', () => repository.listControls().map(addSlashCommands));
@@ -136,9 +159,10 @@ export function registerControls(
   agentPool.onUpdates((session, updates) => {
     for (const update of updates) {
       if (update.type !== 'controls') continue;
+      const wasPlanning = getControls(session.id).modeId === PLANNING_MODE_ID;
       applyPatch(session, update.controls);
       // A rejection means that the agent did not start, which the next prompt reports.
-      if (update.controls.modeId) restoreAskingMode(session).catch(() => undefined);
+      if (update.controls.modeId) reconcileMode(session, wasPlanning).catch(() => undefined);
     }
   });
 
@@ -147,6 +171,14 @@ export function registerControls(
     assertOffered(getControls(sessionId).modes, 'modeId', modeId);
     await setMode(sessionId, conversation, modeId);
     return {};
+  });
+
+  commands.registerEffect('controls.selectMode', async ({ sessionId, purpose }) => {
+    const conversation = await agentPool.getConversation(sessionId);
+    const profile = agents.getProfile(sessions.getSession(sessionId).agentId);
+    const mode = findMode(profile, getControls(sessionId).modes, purpose);
+    if (mode) await setMode(sessionId, conversation, mode.id);
+    return { modeName: mode?.name ?? null };
   });
 
   commands.registerEffect('controls.setModel', async ({ sessionId, modelId }) => {

@@ -44,7 +44,9 @@ function ModePill(): ReactNode {
   const { modes = [], modeId = null, asksBeforeActing = true } = useControls() ?? {};
   const setMode = useCommand(host, 'controls.setMode');
   const label = getChoiceName(modes, modeId);
-  if (label === null) return null;
+  if (label === null) {
+    return !asksBeforeActing && <Pill label="May not ask" icon={ShieldOff} color="warning" />;
+  }
   return (
     <View style={styles.mode}>
       <Menu
