@@ -10,6 +10,15 @@ import { codexSetup } from './setups/codex.ts';
 import { geminiSetup } from './setups/gemini.ts';
 import { opencodeSetup } from './setups/opencode.ts';
 
+/** `path` is relative to the agent's home directory. */
+const addSettings = (setup, path, text) => ({
+  ...setup,
+  configureAgent(homeDirectory, modelUrl) {
+    writeSettings(join(homeDirectory, path), text);
+    return setup.configureAgent(homeDirectory, modelUrl);
+  },
+});
+
 test.each([claudeSetup, codexSetup, geminiSetup])('$agentId says how to sign in', async (setup) => {
   const { session } = await startAgentSession({ ...setup, configureAgent: () => ({}) });
 
@@ -51,13 +60,9 @@ test.each([
 ])(
   "$agentId applies the user's allow rules and asks for the rest",
   async ({ path, settings, ...setup }) => {
-    const { model, companion, session } = await startAgentSession({
-      ...setup,
-      configureAgent(homeDirectory, modelUrl) {
-        writeSettings(join(homeDirectory, path), JSON.stringify(settings));
-        return setup.configureAgent(homeDirectory, modelUrl);
-      },
-    });
+    const { model, companion, session } = await startAgentSession(
+      addSettings(setup, path, JSON.stringify(settings)),
+    );
     model.enqueueResponses(
       setup.runCommand('touch allowed.txt'),
       setup.runCommand('touch other.txt'),
@@ -69,6 +74,37 @@ test.each([
     expect(existsSync(join(companion.projectDirectory, 'allowed.txt'))).toBe(true);
   },
 );
+
+test.each([
+  {
+    ...claudeSetup,
+    path: '.claude/settings.json',
+    text: '{"permissions":{"deny":["Bash(touch denied.txt)"]}}',
+  },
+  {
+    ...codexSetup,
+    path: '.codex/rules/default.rules',
+    text: 'prefix_rule(pattern=["touch", "denied.txt"], decision="forbidden")',
+  },
+  {
+    ...geminiSetup,
+    path: '.gemini/policies/deny.toml',
+    text: '[[rule]]\ntoolName = "run_shell_command"\ncommandPrefix = "touch denied.txt"\ndecision = "deny"\npriority = 100',
+  },
+  ...['.config/opencode/opencode.json', '.opencode/opencode.jsonc'].map((path) => ({
+    ...opencodeSetup,
+    path,
+    text: '{"permission":{"*":"deny","bash":{"touch other*":"ask"}}}',
+  })),
+])("$agentId applies the user's deny rule in $path", async ({ path, text, ...setup }) => {
+  const { model, companion, session } = await startAgentSession(addSettings(setup, path, text));
+  model.enqueueResponses(setup.runCommand('touch denied.txt'), setup.runCommand('touch other.txt'));
+
+  await session.sendMessage('create the files');
+
+  expect((await session.waitForApproval()).command).toBe('touch other.txt');
+  expect(existsSync(join(companion.projectDirectory, 'denied.txt'))).toBe(false);
+});
 
 test('claude asks a question and receives a free-text answer', async () => {
   const { model, session } = await startAgentSession(claudeSetup);
@@ -97,6 +133,35 @@ test('claude still asks after its plan is approved', async () => {
 
   expect((await session.waitForApproval()).filePath).toBe('notes.txt');
   expect(session.getControls()).toMatchObject({ modeId: 'default', asksBeforeActing: true });
+});
+
+test.each([
+  {
+    ...claudeSetup,
+    modeId: 'acceptEdits',
+    planResponse: { content: 'I will edit the notes.', ...callTool('ExitPlanMode', {}) },
+  },
+  {
+    ...codexSetup,
+    modeId: 'agent-full-access',
+    planResponse: { content: '<proposed_plan>\n1. Edit the notes.\n</proposed_plan>' },
+  },
+])('$agentId returns to the selected mode $modeId after its plan is approved', async (setup) => {
+  const { model, session, requestEdit, readNotes } = await startAgentSession(setup);
+  const { sessionId } = session;
+  const { modeId } = setup;
+  await session.request('controls.setMode', { sessionId, modeId }, { timeoutMs: 60_000 });
+  await session.request('controls.selectMode', { sessionId, purpose: 'planning' });
+  model.enqueueResponses(setup.planResponse);
+  await session.sendMessage('plan the work');
+
+  await session.decideApproval(true);
+  await session.waitForStatus('finished');
+  await requestEdit();
+
+  await session.waitForStatus('finished');
+  expect(readNotes()).toContain('edited;');
+  expect(session.getControls()).toMatchObject({ modeId, asksBeforeActing: false });
 });
 
 test('gemini asks in a directory that the user has not trusted', async () => {

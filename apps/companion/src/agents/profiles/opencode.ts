@@ -9,22 +9,12 @@ export const opencodeProfile: AgentProfile = {
   installCommand: 'npm install -g opencode-ai',
   signInCommand: 'opencode auth login',
   listMemoryFileNames: () => ['AGENTS.md', 'CLAUDE.md'],
-  // Version 2 does not apply the rules below.
+  // Version 2 ignores `OPENCODE_PERMISSION`.
   majorVersion: 1,
-  askingModeIds: ['build', 'plan'],
+  askingModeIds: ['build'],
   settingsNames: ['.opencode', 'opencode.json', 'opencode.jsonc'],
   async getVariables({ workDir, environment }) {
-    const { readPermissionRules } = await import('./opencode-rules.ts');
-    const permission = await readPermissionRules(workDir, environment);
-    const rules = {
-      edit: 'ask',
-      bash: 'ask',
-      // The permission requests of subagents are not known to reach ACP.
-      task: 'deny',
-      // The keys above replace the user's rules, so those are repeated last, where they win.
-      'edit*': permission.edit,
-      'bash*': permission.bash,
-    };
-    return { OPENCODE_PERMISSION: JSON.stringify(rules) };
+    const { createPermissionOverride } = await import('./opencode-rules.ts');
+    return { OPENCODE_PERMISSION: await createPermissionOverride(workDir, environment) };
   },
 };
