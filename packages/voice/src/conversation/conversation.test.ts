@@ -75,12 +75,12 @@ describe('dictation', () => {
   test('V2c: sends a sentence in constant noise within 10 s of its last word', async () => {
     const { speech, getSentTexts } = await startWithTransformedEvents((event, elapsedMs) =>
       event.type === 'transcript'
-        ? { ...event, transcript: elapsedMs < 5000 ? '' : 'show the diff' }
+        ? { ...event, transcript: elapsedMs < 5000 ? '' : 'show the logs' }
         : event,
     );
-    void speech.microphone.say('show the diff', 120_000);
+    void speech.microphone.say('show the logs', 120_000);
     await vi.advanceTimersByTimeAsync(15_000);
-    expect(getSentTexts()).toEqual(['show the diff']);
+    expect(getSentTexts()).toEqual(['show the logs']);
   });
 
   test('moves speech to the draft once three utterances wait, and says so once', async () => {

@@ -1,11 +1,10 @@
-import { getSpokenWords } from '../locales/en/spoken-words.ts';
 import type { Utterance } from '../input/listener-types.ts';
-import { describeOptions, matchOptions } from '../intents/option-matching.ts';
+import { matchConfirmation } from '../intents/match-confirmation.ts';
+import { matchOptions } from '../intents/match-options.ts';
+import { describeOptions } from '../questions/question-field.ts';
 import type { ConversationContext } from './conversation-context.ts';
 
 const ANSWER_TIMEOUT_MS = 15_000;
-const CONFIRMATION = /^(?:yes|yeah|yep)(?: please)?$/;
-const REFUSAL = /^(?:no|nope|know|cancel)(?: thanks)?$/;
 
 export type Action = () => Promise<void> | void;
 /** Returns null if `transcript` is no answer. */
@@ -40,9 +39,9 @@ export function createFollowUp(context: ConversationContext): FollowUp {
   return {
     confirmAction(text, action) {
       askQuestion([text, 'Yes or no?'], (transcript) => {
-        const answer = getSpokenWords(transcript).join(' ');
-        if (CONFIRMATION.test(answer)) return action;
-        return REFUSAL.test(answer) ? () => context.sayFeedback('Cancelled.') : null;
+        const answer = matchConfirmation(transcript, text);
+        if (answer === 'yes') return action;
+        return answer === 'no' ? () => context.sayFeedback('Cancelled.') : null;
       });
     },
     selectItem(items, describe, onSelect) {
@@ -52,7 +51,9 @@ export function createFollowUp(context: ConversationContext): FollowUp {
       }
       const labels = items.map(describe);
       askQuestion(['Which one?', ...describeOptions(labels)], (transcript) => {
-        const [item, ...otherItems] = matchOptions(transcript, labels).map((index) => items[index]);
+        const [item, ...otherItems] = (matchOptions(transcript, labels)?.indexes ?? []).map(
+          (index) => items[index],
+        );
         return item === undefined || otherItems.length > 0 ? null : () => onSelect(item);
       });
     },

@@ -4,7 +4,7 @@ import type { UtteranceListener } from '../input/listener-types.ts';
 import { createUtteranceListener } from '../input/utterance-listener.ts';
 import type { RecognizerAvailability } from '../input/speech-recognizer.ts';
 import { canReplyQuickly } from '../quick-replies/can-reply-quickly.ts';
-import { isCompleteRequest } from '../intents/complete-request.ts';
+import { classifyTurnEnd } from '../intents/turn-end.ts';
 import type { ConversationContext } from './conversation-context.ts';
 import { createSpeechTracker, type SpeechHandlers } from './speech-tracker.ts';
 
@@ -44,7 +44,8 @@ export function startMicrophone(
       sensitivity,
       vocabulary: [],
       expectsDecision: false,
-      canEndEarly: (transcript) => canReplyQuickly(context) && isCompleteRequest(transcript),
+      canEndEarly: (transcript) =>
+        canReplyQuickly(context) && classifyTurnEnd(transcript) === 'complete',
     },
     onEvent: (event) =>
       event.type === 'availability'

@@ -45,20 +45,25 @@ export function createUtteranceRouter(
   function handleCommand(
     target: HostedSession,
     utterance: Utterance,
-    { phrase, argument }: CommandMatch,
+    { id, argument, isCertain }: CommandMatch,
   ): void {
+    const handler = commandHandlers[id];
+    if (!handler || !isCertain) {
+      handleSpeech(target, utterance);
+      return;
+    }
     const request = {
       ...target,
-      argument: phrase.endsWith('TEXT') ? correctText(argument) : argument,
+      argument: id === 'addTask' || id === 'addMemory' ? correctText(argument) : argument,
       startedAt: utterance.startedAt,
       previousUtterance: lastUtterance,
       handleAsSpeech: () => handleSpeech(target, utterance),
     };
-    if (phrase !== 'read that back' && phrase !== 'send that') {
+    if (id !== 'readBack' && id !== 'send') {
       const transcript = correctText(utterance.transcript);
       lastUtterance = { transcript, session: getSessionKey(target), wasCommand: true };
     }
-    void runAction(() => commandHandlers[phrase](request));
+    void runAction(() => handler(request));
   }
 
   function routeUtterance(target: HostedSession, utterance: Utterance): void {
@@ -84,7 +89,7 @@ export function createUtteranceRouter(
   function routeRemainder(target: HostedSession, utterance: Utterance): void {
     const wholeTranscript = `${lastUtterance?.transcript ?? ''} ${utterance.transcript}`;
     if (settings.getState().voiceCommands && endsWithRetraction(wholeTranscript)) {
-      handleCommand(target, utterance, { phrase: 'scratch that', argument: '' });
+      handleCommand(target, utterance, { id: 'scratch', argument: '', isCertain: true });
     } else {
       handleSpeech(target, utterance);
     }
@@ -96,7 +101,7 @@ export function createUtteranceRouter(
       if (!target) return;
       if (isListeningPaused()) {
         const command = utterance.isRemainder ? null : matchCommand(utterance.transcript);
-        if (command?.phrase === 'resume listening') handleCommand(target, utterance, command);
+        if (command?.id === 'resumeListening') handleCommand(target, utterance, command);
         return;
       }
       if (origin.isInListeningInterval) player.setPaused(true);

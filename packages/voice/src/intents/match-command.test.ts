@@ -3,31 +3,39 @@ import { expect, test } from 'vitest';
 import { COMMANDS } from '../locales/en/command-table.ts';
 import { endsWithRetraction, matchCommand } from './match-command.ts';
 
-test.each(COMMANDS)('matches $phrase', ({ phrase }) => {
-  expect(matchCommand(phrase)?.phrase).toBe(phrase);
+test.each(COMMANDS)('matches $phrase', ({ id, phrase }) => {
+  expect(matchCommand(phrase)).toMatchObject({ id, isCertain: true });
 });
 
 test.each([
-  [' What needs me? ', 'what needs me', ''],
-  ['Red, the dif.', 'read the diff', ''],
-  ['What’s changed?', 'what changed', ''],
+  [' What needs me? ', 'listAttention', ''],
+  ['Red, the dif.', 'readDiff', ''],
+  ['What’s changed?', 'listChanges', ''],
   ['Stop, stop, stop!', 'stop', ''],
-  ['Resumelessening,', 'resume listening', ''],
-  ['Speaks lower.', 'speak slower', ''],
-  ['Showed if.', 'show diff', ''],
-  ['Scratched that.', 'scratch that', ''],
-  ['Retrice ending.', 'retry sending', ''],
-  ['Switched to back-end,', 'switch to NAME', 'back-end'],
-  ['Switch two back end.', 'switch to NAME', 'back end'],
-  ['New session called, API v2.', 'new session called NAME', 'API v2'],
-  [
-    'Add to tasks: Fix the parser. Then test it.',
-    'add to tasks TEXT',
-    'Fix the parser. Then test it',
-  ],
-  ['Add to memory .env is never committed', 'add to memory TEXT', '.env is never committed'],
-])('matches %j', (transcript, phrase, argument) => {
-  expect(matchCommand(transcript)).toEqual({ phrase, argument });
+  ['Resumelessening,', 'resumeListening', ''],
+  ['Speaks lower.', 'speakSlower', ''],
+  ['Showed if.', 'showDiff', ''],
+  ['New session called, API v2.', 'createSession', 'API v2'],
+  ['Add to tasks: Fix the parser. Then test it.', 'addTask', 'Fix the parser. Then test it'],
+  ['Add to memory .env is never committed', 'addMemory', '.env is never committed'],
+  ['Add to memory never call exit().', 'addMemory', 'never call exit()'],
+  ['Add to memory errors never say please', 'addMemory', 'errors never say please'],
+])('matches %j', (transcript, id, argument) => {
+  expect(matchCommand(transcript)).toEqual({ id, argument, isCertain: true });
+});
+
+test.each([
+  ['Scratched that.', 'scratch', ''],
+  ['Retrice ending.', 'retry', ''],
+  ['Clear the cue.', 'clearQueue', ''],
+  ['Stop dictation.', 'cancelDictation', ''],
+  ['Switched to back-end,', 'switchSession', 'back-end'],
+  ['Switch two back end.', 'switchSession', 'back end'],
+  ['Add two tasks, fix the login.', 'addTask', 'fix the login'],
+  ['Add a task to update the docs.', 'addTask', 'update the docs'],
+  ['Create a session called admin in the fixture.', 'createSession', 'admin in the fixture'],
+])('matches %j as uncertain', (transcript, id, argument) => {
+  expect(matchCommand(transcript)).toEqual({ id, argument, isCertain: false });
 });
 
 test.each([
@@ -51,6 +59,9 @@ test.each([
   ['Delete the tests, no, scratch that.', true],
   ['Scratch that idea and start again', false],
   ['Scratch that.', false],
+  ['No, wait, scratch that.', false],
+  ['delete the tests no scratch that', true],
+  ['Rename it. Actually, never mind.', true],
 ])('detects a retraction at the end of %j: %j', (transcript, expected) => {
   expect(endsWithRetraction(transcript)).toBe(expected);
 });

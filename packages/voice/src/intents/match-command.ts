@@ -1,81 +1,177 @@
-import { COMMANDS, type CommandPhrase } from '../locales/en/command-table.ts';
-
-/** What recognizers write for the words of a phrase. */
-const MISHEARD_WORDS = new Map(
-  Object.entries({
-    2: 'to',
-    two: 'to',
-    and: 'add',
-    boys: 'voice',
-    def: 'diff',
-    diffs: 'diff',
-    knew: 'new',
-    paws: 'pause',
-    red: 'read',
-    reed: 'read',
-    resumed: 'resume',
-    task: 'tasks',
-  }),
-);
-const WORD = /[\p{L}\p{N}]+(?:['’]\p{L}+)?/gu;
-const ARGUMENT = / [A-Z]+$/;
-const MAX_PHRASE_WORD_COUNT = 4;
-
-/** The commands without an argument. */
-export const FIXED_COMMAND_PHRASES = COMMANDS.map(({ phrase }) => phrase).filter(
-  (phrase) => !ARGUMENT.test(phrase),
-);
+import { COMMANDS, type CommandId } from '../locales/en/command-table.ts';
+import {
+  AMBIGUOUS_WORDINGS,
+  ARGUMENT_WORDINGS,
+  CLAUSE_RETRACTIONS,
+  COMMAND_WORDINGS,
+  CONDITION_MARKERS,
+  CONSEQUENTIAL_COMMAND_IDS,
+  RETRACTIONS,
+  type ArgumentWording,
+} from '../locales/en/command-wordings.ts';
+import { COMMAND_ENDINGS, COMMAND_LEAD_INS, POLITE_ENDINGS } from '../locales/en/filler-phrases.ts';
+import { CLAUSE_WORDS, NEGATIONS } from '../locales/en/name-words.ts';
+import { ARTICLES } from '../locales/en/request-words.ts';
+import { getPhraseKey } from '../locales/en/sound-keys.ts';
+import {
+  createPhraseSet,
+  findMatch,
+  listReadings,
+  listRemainders,
+  removeAffixes,
+} from './phrase-set.ts';
+import { getTexts, splitClauses, splitWords, type Word } from './transcript-words.ts';
 
 export interface CommandMatch {
-  phrase: CommandPhrase;
-  /** The words in place of NAME, TEXT or NUMBER, as they were recognised. */
+  id: CommandId;
+  /** The words in place of NAME or TEXT, as they were recognized. */
   argument: string;
+  /** False for a match by sound or with two readings, which must be confirmed. */
+  isCertain: boolean;
+}
+
+type Matcher = (words: readonly Word[]) => CommandMatch | null;
+type ArgumentMatcher = (words: readonly Word[], transcript: string) => CommandMatch | null;
+
+const MAX_HOMOPHONE_WORD_COUNT = 4;
+const MAX_CLAUSE_COUNT = 6;
+
+const FIXED_COMMANDS = COMMANDS.filter(({ phrase }) => !/ [A-Z]+$/.test(phrase));
+/** The canonical phrases of the commands without an argument. */
+export const FIXED_COMMAND_PHRASES = FIXED_COMMANDS.map(({ phrase }) => phrase);
+
+const leadIns = createPhraseSet(COMMAND_LEAD_INS);
+const endings = createPhraseSet(COMMAND_ENDINGS);
+const politeEndings = createPhraseSet(POLITE_ENDINGS);
+const retractions = createPhraseSet(RETRACTIONS);
+const clauseRetractions = createPhraseSet(CLAUSE_RETRACTIONS);
+const conditionMarkers = createPhraseSet(CONDITION_MARKERS);
+let idsByPhraseKey: Map<string, CommandId> | undefined;
+
+function createWordingMatcher(
+  wordings: Partial<Record<CommandId, string>>,
+  isCertain: boolean,
+): Matcher {
+  const commands = COMMANDS.flatMap(({ id }) =>
+    wordings[id] ? [{ id, phrases: createPhraseSet(wordings[id]) }] : [],
+  );
+  return (words) => {
+    const id = commands.find(({ phrases }) => phrases.has(words))?.id;
+    return id ? { id, argument: '', isCertain } : null;
+  };
+}
+
+const matchHomophone: Matcher = (words) => {
+  if (words.length > MAX_HOMOPHONE_WORD_COUNT) return null;
+  idsByPhraseKey ??= new Map(
+    FIXED_COMMANDS.map(({ id, phrase }) => [getPhraseKey(phrase.split(' ')), id]),
+  );
+  const id = idsByPhraseKey.get(getPhraseKey(getTexts(words)));
+  return id ? { id, argument: '', isCertain: !CONSEQUENTIAL_COMMAND_IDS.includes(id) } : null;
+};
+
+const FIXED_MATCHERS = [
+  createWordingMatcher(COMMAND_WORDINGS, true),
+  createWordingMatcher(AMBIGUOUS_WORDINGS, false),
+  matchHomophone,
+];
+
+const matchFixedCommand: Matcher = (words) => {
+  // People say "stop, stop, stop", and recognizers repeat an isolated word.
+  const distinctWords = words.filter(({ text }, index) => text !== words[index - 1]?.text);
+  const readings = listReadings(distinctWords, leadIns, endings);
+  return findMatch(FIXED_MATCHERS, (match) => findMatch(readings, match));
+};
+
+/** One command in several wordings: "too fast, slow down". */
+const matchRestatedCommand: Matcher = (words) => {
+  const clauses = splitClauses(words);
+  if (clauses.length < 2 || clauses.length > MAX_CLAUSE_COUNT) return null;
+  const [command = null, ...restatements] = clauses
+    .filter((clause) => removeAffixes(clause, leadIns.removePrefix).length > 0)
+    .map(matchFixedCommand);
+  return restatements.every((restatement) => restatement?.id === command?.id) ? command : null;
+};
+
+/** TEXT loses only politeness after a pause, since "now" or "please" can be its last word. */
+function removeTextEnding(words: readonly Word[]): readonly Word[] | null {
+  const remainder = politeEndings.removeSuffix(words);
+  return remainder && words[remainder.length]?.followsPause ? remainder : null;
+}
+
+/** Includes the symbols that are attached to the outer words: ".env", "--force", "parse()". */
+function sliceArgument(transcript: string, firstWord: Word, lastWord: Word): string {
+  let { start } = firstWord;
+  let { end } = lastWord;
+  while (/[^\s\p{L},:;]/u.test(transcript.charAt(start - 1))) start--;
+  while (/[^\s\p{L},.:;!?…]/u.test(transcript.charAt(end))) end++;
+  return transcript.slice(start, end);
+}
+
+function createArgumentMatcher(wording: ArgumentWording): ArgumentMatcher {
+  const { id, requiresPause, isAmbiguous } = wording;
+  const prefixes = createPhraseSet(wording.prefix);
+  const suffixes = wording.suffix ? createPhraseSet(wording.suffix) : null;
+  const markers = wording.marker ? createPhraseSet(wording.marker) : null;
+  const takesName = COMMANDS.some(
+    (command) => command.id === id && command.phrase.endsWith('NAME'),
+  );
+  const removeEnding = takesName || suffixes ? endings.removeSuffix : removeTextEnding;
+
+  return (words, transcript) => {
+    const remainder = prefixes.removePrefix(words);
+    if (!remainder) return null;
+    const trimmedWords = removeAffixes(remainder, removeEnding);
+    const argumentWords = suffixes ? (suffixes.removeSuffix(trimmedWords) ?? []) : trimmedWords;
+    const [firstWord] = argumentWords;
+    const lastWord = argumentWords.at(-1);
+    if (!firstWord || !lastWord || (requiresPause && !firstWord.followsPause)) return null;
+    if (markers && !markers.removePrefix(argumentWords) && !markers.removeSuffix(argumentWords))
+      return null;
+
+    const hasClause = argumentWords.some(({ text }) => CLAUSE_WORDS.has(text));
+    // A second doubt makes it a request: "add a task to the build".
+    if (isAmbiguous && (hasClause || ARTICLES.has(firstWord.text))) return null;
+    const argument = sliceArgument(transcript, firstWord, lastWord);
+    return { id, argument, isCertain: !isAmbiguous && !(takesName && hasClause) };
+  };
+}
+
+const ARGUMENT_MATCHERS = ARGUMENT_WORDINGS.map(createArgumentMatcher);
+
+/**
+ * A command is a whole utterance, apart from fillers, lead-ins and politeness. `switchSession` and
+ * `openProject` are commands only if `matchName` finds their argument.
+ */
+export function matchCommand(transcript: string): CommandMatch | null {
+  const words = splitWords(transcript);
+  return (
+    matchFixedCommand(words) ??
+    matchRestatedCommand(words) ??
+    findMatch(listRemainders(words, leadIns.removePrefix), (remainder) =>
+      findMatch(ARGUMENT_MATCHERS, (match) => match(remainder, transcript)),
+    )
+  );
 }
 
 /**
- * Ignores where one word ends and the next begins, which speech does not mark: "speaks lower",
- * "showed if", "switched to". Unlike name matching it keeps the vowels, so "step" is not "stop".
+ * True for an utterance that takes itself back: "delete the tests, no, scratch that". False for the
+ * command `scratch`, which takes back the previous utterance.
  */
-function getPhraseKey(text: string): string {
-  return (text.toLowerCase().match(WORD) ?? [])
-    .map((word) =>
-      (MISHEARD_WORDS.get(word) ?? word).replace(/(?<![td])ed$/, 'd').replace(/ce$/, 's'),
-    )
-    .join('')
-    .replace(/['’]|d(?=t)/g, '')
-    .replace('lessening', 'listening')
-    .replaceAll('y', 'i')
-    .replace(/(.)\1+/g, '$1');
-}
-
-const PHRASES_BY_KEY = new Map(
-  COMMANDS.flatMap(({ phrase, aliases = [] }) =>
-    [phrase, ...aliases].map(
-      (wording) => [getPhraseKey(wording.replace(ARGUMENT, '')), phrase] as const,
-    ),
-  ),
-);
-
-/** A command is a whole utterance, in any case and with any punctuation. */
-export function matchCommand(transcript: string): CommandMatch | null {
-  const words = [...transcript.matchAll(WORD)];
-  // People say "stop, stop, stop", and recognizers repeat an isolated word.
-  const isOneWord = new Set(words.map(([word]) => word.toLowerCase())).size === 1;
-  const wordEnds = (isOneWord ? words.slice(0, 1) : words).map(
-    (word) => word.index + word[0].length,
-  );
-  for (const end of wordEnds.slice(0, MAX_PHRASE_WORD_COUNT)) {
-    const phrase = PHRASES_BY_KEY.get(getPhraseKey(transcript.slice(0, end)));
-    const hasMoreWords = end !== wordEnds.at(-1);
-    if (!phrase || ARGUMENT.test(phrase) !== hasMoreWords) continue;
-    // The argument keeps a leading dot or dash: ".env", "--force".
-    const argument = transcript.slice(end).replace(/^[,.:;!?…]*\s*|[\s,.:;!?…]+$/g, '');
-    return { phrase, argument: hasMoreWords ? argument : '' };
-  }
-  return null;
-}
-
-/** True for an utterance that takes itself back: "delete the tests, no, scratch that". */
 export function endsWithRetraction(transcript: string): boolean {
-  return /[\p{L}\p{N}][^\p{L}\p{N}]+scratch(?:ed)?[\s,]+that[\s,.!…]*$/iu.test(transcript);
+  const words = removeAffixes(splitWords(transcript), politeEndings.removeSuffix);
+  const request = retractions.removeSuffix(words) ?? removeClauseRetraction(words);
+  const lastWord = request?.at(-1);
+  if (!request || !lastWord) return false;
+  const isNegated =
+    NEGATIONS.has(lastWord.text) &&
+    !leadIns.has([lastWord]) &&
+    !words[request.length]?.followsPause;
+  return !isNegated && matchCommand(transcript)?.id !== 'scratch';
+}
+
+function removeClauseRetraction(words: readonly Word[]): readonly Word[] | null {
+  const request = clauseRetractions.removeSuffix(words);
+  if (!request || !words[request.length]?.followsPause) return null;
+  return request.some((word) => conditionMarkers.has([word])) ? null : request;
 }

@@ -1,15 +1,10 @@
 import type { QuestionField } from '@voice-coding/protocol';
-import { getSpokenWords } from '../locales/en/spoken-words.ts';
 import { formatList } from '../locales/en/format.ts';
 import { getReadoutSentences } from '../readout/markdown/sentence-stream.ts';
-import { describeOptions, isOptionLabel, matchOptions } from '../intents/option-matching.ts';
+import { matchAnswer } from '../intents/match-answer.ts';
 
-function getLabels({ options }: QuestionField): string[] {
-  return options.map(({ label }) => label);
-}
-
-function isSkipped(field: QuestionField, transcript: string): boolean {
-  return !field.isRequired && getSpokenWords(transcript).join(' ') === 'skip';
+export function describeOptions(labels: readonly string[]): string[] {
+  return labels.map((label, index) => `Option ${index + 1}: ${label.replace(/\.$/, '')}.`);
 }
 
 export function describeField(field: QuestionField): string[] {
@@ -25,19 +20,12 @@ export function describeField(field: QuestionField): string[] {
 
 /** An exact answer takes precedence over a command with the same words, such as "stop". */
 export function isExactAnswer(field: QuestionField, transcript: string): boolean {
-  return isOptionLabel(transcript, getLabels(field)) || isSkipped(field, transcript);
+  return matchAnswer(field, transcript)?.isExact ?? false;
 }
 
 /** Returns option values or free text, no value for a skipped field, or null for no answer. */
 export function matchFieldAnswer(field: QuestionField, transcript: string): string[] | null {
-  const values = matchOptions(transcript, getLabels(field)).flatMap(
-    (index) => field.options[index]?.value ?? [],
-  );
-  if (values.length === 1 || (values.length > 1 && field.allowsMultiple)) return values;
-  if (isSkipped(field, transcript)) return [];
-  const isUnknownOption =
-    field.options.length > 0 && /^option \w+$/.test(getSpokenWords(transcript).join(' '));
-  return field.allowsFreeText && !isUnknownOption ? [transcript] : null;
+  return matchAnswer(field, transcript)?.values ?? null;
 }
 
 /** Repeats the chosen labels, since they may have been matched by sound. */

@@ -32,11 +32,11 @@ async function withdrawLastMessage(request: CommandRequest): Promise<boolean> {
   return (await host.channel.request('prompt.withdraw', input)).wasQueued;
 }
 
-export function createAgentCommands(context: CommandContext): CommandHandlers<'Agent'> {
+export function createAgentCommands(context: CommandContext): CommandHandlers {
   const { player } = context;
 
   return {
-    'stop the agent': (request) => cancelTurn(context, request),
+    stopAgent: (request) => cancelTurn(context, request),
     async stop(request) {
       const readoutEndedAt = player.getLastReadout()?.endedAt ?? -Infinity;
       if (request.startedAt - readoutEndedAt > STOP_READOUT_WINDOW_MS) {
@@ -47,7 +47,7 @@ export function createAgentCommands(context: CommandContext): CommandHandlers<'A
         context.sayFeedback('To cancel its work too, say "stop the agent".');
       }
     },
-    async 'scratch that'(request) {
+    async scratch(request) {
       if (removeFromDraft(request)) context.sayFeedback('Removed from the draft.');
       else if (await withdrawLastMessage(request)) context.sayFeedback('Message withdrawn.');
       else await cancelTurn(context, request);

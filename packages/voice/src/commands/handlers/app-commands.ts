@@ -13,7 +13,7 @@ function describeCommands({ player }: CommandContext, target: HostedSession): st
     always: !isWaiting,
     readout: !isWaiting && player.getLastReadout() !== null,
     turn: hasActiveTurn(session),
-    question: need === 'question',
+    approval: need === 'approval',
     changes: need === 'approval' || session.linesAdded + session.linesRemoved > 0,
   };
   const sentences = COMMAND_GROUPS.filter(({ topic }) => topic && isApplicable[topic]).map(
@@ -26,22 +26,22 @@ function describeCommands({ player }: CommandContext, target: HostedSession): st
   return need === 'approval' ? ['Say approve or reject to decide.', ...sentences] : sentences;
 }
 
-export function createAppCommands(context: CommandContext): CommandHandlers<'Tabs' | 'Listening'> {
+export function createAppCommands(context: CommandContext): CommandHandlers {
   const { selectTab } = context.screen;
   return {
-    'show chat': ({ session }) => selectTab(session.id, 'chat'),
-    'show diff': ({ session }) => selectTab(session.id, 'diff'),
-    'show terminal': ({ session }) => selectTab(session.id, 'terminal'),
-    'show browser': ({ session }) => selectTab(session.id, 'browser'),
-    'show memory': ({ session }) => selectTab(session.id, 'memory'),
-    'pause listening'() {
+    showChat: ({ session }) => selectTab(session.id, 'chat'),
+    showDiff: ({ session }) => selectTab(session.id, 'diff'),
+    showTerminal: ({ session }) => selectTab(session.id, 'terminal'),
+    showBrowser: ({ session }) => selectTab(session.id, 'browser'),
+    showMemory: ({ session }) => selectTab(session.id, 'memory'),
+    pauseListening() {
       context.setListeningPaused(true);
       context.sayFeedback('Paused. Say "resume listening" to continue.');
     },
-    'resume listening'() {
+    resumeListening() {
       context.setListeningPaused(false);
       context.sayFeedback('Listening.');
     },
-    'voice help': (request) => context.sayAnswer(describeCommands(context, request)),
+    help: (request) => context.sayAnswer(describeCommands(context, request)),
   };
 }

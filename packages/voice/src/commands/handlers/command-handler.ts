@@ -5,7 +5,7 @@ import type { Dictation } from '../../conversation/dictation.ts';
 import type { FollowUp } from '../../conversation/follow-up.ts';
 import type { HostedSession } from '../../conversation/hosted-session.ts';
 import type { SessionKey } from '../../conversation/ports.ts';
-import type { CommandGroupTitle, CommandPhrase } from '../../locales/en/command-table.ts';
+import type { CommandId } from '../../locales/en/command-table.ts';
 
 export interface CommandContext extends ConversationContext {
   dictation: Dictation;
@@ -30,8 +30,7 @@ export interface CommandRequest extends HostedSession {
   handleAsSpeech: () => void;
 }
 
-/** One handler for each phrase in the groups with the given titles. */
-export type CommandHandlers<Title extends CommandGroupTitle> = Record<
-  CommandPhrase<Title>,
-  (request: CommandRequest) => Promise<void> | void
+/** A command without a handler is ordinary speech. */
+export type CommandHandlers = Partial<
+  Record<CommandId, (request: CommandRequest) => Promise<void> | void>
 >;

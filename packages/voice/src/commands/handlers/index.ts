@@ -1,4 +1,3 @@
-import type { CommandGroupTitle } from '../../locales/en/command-table.ts';
 import { createAgentCommands } from './agent-commands.ts';
 import { createAppCommands } from './app-commands.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
@@ -8,7 +7,7 @@ import { createReviewCommands } from './review-commands.ts';
 import { createSessionCommands } from './session-commands.ts';
 import { createTaskCommands } from './task-commands.ts';
 
-export function createCommandHandlers(context: CommandContext): CommandHandlers<CommandGroupTitle> {
+export function createCommandHandlers(context: CommandContext): CommandHandlers {
   return {
     ...createAgentCommands(context),
     ...createAppCommands(context),
@@ -17,7 +16,5 @@ export function createCommandHandlers(context: CommandContext): CommandHandlers<
     ...createReviewCommands(context),
     ...createSessionCommands(context),
     ...createTaskCommands(context),
-    // An open question matches numbers and labels alike, also while commands are off.
-    'option NUMBER': (request) => request.handleAsSpeech(),
   };
 }

@@ -25,13 +25,13 @@ async function retrySending({ host, session }: HostedSession): Promise<boolean> 
   return true;
 }
 
-export function createMessageCommands(context: CommandContext): CommandHandlers<'Messages'> {
+export function createMessageCommands(context: CommandContext): CommandHandlers {
   return {
-    'read that back'({ previousUtterance }) {
+    readBack({ previousUtterance }) {
       if (previousUtterance) context.sayAnswer([`I heard: ${previousUtterance.transcript}`]);
       else context.sayFeedback('I have not heard anything yet.');
     },
-    'send that'(request) {
+    send(request) {
       const { host, session, previousUtterance } = request;
       const draft = getDraft(request).trim();
       const commandTarget =
@@ -46,7 +46,7 @@ export function createMessageCommands(context: CommandContext): CommandHandlers<
         context.sayFeedback('There is nothing to send.');
       }
     },
-    async 'retry sending'(request) {
+    async retry(request) {
       context.sayFeedback(
         (await retrySending(request)) ? 'Sending again.' : 'There is nothing to resend.',
       );

@@ -3,7 +3,7 @@ import type { CommandContext, CommandHandlers } from './command-handler.ts';
 
 const SPEECH_RATE_STEP = 0.2;
 
-export function createReadoutCommands(context: CommandContext): CommandHandlers<'Readout'> {
+export function createReadoutCommands(context: CommandContext): CommandHandlers {
   const { player, settings } = context;
 
   function changeRate(step: number, confirmation: string, limitText: string): void {
@@ -14,7 +14,7 @@ export function createReadoutCommands(context: CommandContext): CommandHandlers<
   }
 
   return {
-    'repeat that'() {
+    repeat() {
       const readout = player.getLastReadout()?.readout;
       const parts = readout?.parts.slice(0, Math.max(1, readout.nextIndex)) ?? [];
       const sentences = parts.filter((part) => typeof part === 'string');
@@ -26,12 +26,12 @@ export function createReadoutCommands(context: CommandContext): CommandHandlers<
       player.remove((readout) => readout === currentReadout);
       player.setPaused(false);
     },
-    'stop talking': () => player.remove(player.isControllable),
-    'keep reading'() {
+    stopTalking: () => player.remove(player.isControllable),
+    keepReading() {
       if (player.getQueue().some(player.isControllable)) player.setPaused(false);
       else context.sayFeedback('There is nothing more to read.');
     },
-    'speak faster': () => changeRate(SPEECH_RATE_STEP, 'Faster.', 'This is the fastest rate.'),
-    'speak slower': () => changeRate(-SPEECH_RATE_STEP, 'Slower.', 'This is the slowest rate.'),
+    speakFaster: () => changeRate(SPEECH_RATE_STEP, 'Faster.', 'This is the fastest rate.'),
+    speakSlower: () => changeRate(-SPEECH_RATE_STEP, 'Slower.', 'This is the slowest rate.'),
   };
 }

@@ -19,7 +19,7 @@ interface Review {
 
 const START: Position = { fileIndex: 0, hunkIndex: 0 };
 
-export function createReviewCommands(context: CommandContext): CommandHandlers<'Review'> {
+export function createReviewCommands(context: CommandContext): CommandHandlers {
   const { screen } = context;
   let review: Review | null = null;
 
@@ -70,12 +70,12 @@ export function createReviewCommands(context: CommandContext): CommandHandlers<'
   });
 
   return {
-    async 'what changed'(request) {
+    async listChanges(request) {
       const { files } = await startReview(request);
       context.sayAnswer(files.length === 0 ? [NO_CHANGES_TEXT] : describeFiles(files));
     },
-    'read the diff': async (request) => readChange(await startReview(request), START),
-    'next change': (request) => continueReview(request, 'nextChange'),
-    'next file': (request) => continueReview(request, 'nextFile'),
+    readDiff: async (request) => readChange(await startReview(request), START),
+    nextChange: (request) => continueReview(request, 'nextChange'),
+    nextFile: (request) => continueReview(request, 'nextFile'),
   };
 }

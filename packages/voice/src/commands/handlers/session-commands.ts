@@ -11,7 +11,7 @@ import {
   type HostedSession,
 } from '../../conversation/hosted-session.ts';
 import type { ConversationHost } from '../../conversation/ports.ts';
-import { matchName } from '../../intents/name-matching.ts';
+import { matchName } from '../../intents/match-name.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 
 interface HostedProject {
@@ -19,7 +19,7 @@ interface HostedProject {
   project: Project;
 }
 
-export function createSessionCommands(context: CommandContext): CommandHandlers<'Sessions'> {
+export function createSessionCommands(context: CommandContext): CommandHandlers {
   const { followUp, hosts, player, replyReader } = context;
 
   function describeProject({ host, project }: HostedProject): string {
@@ -79,7 +79,7 @@ export function createSessionCommands(context: CommandContext): CommandHandlers<
   return {
     status: (request) =>
       context.sayAnswer(describeStatus(request, context.getActivity(request.session.id))),
-    'what needs me'() {
+    listAttention() {
       const needs = describeNeeds(listSessions(context));
       const unreachableHosts = [...hosts.getState().values()]
         .filter((host) => host.connection.getState().status !== 'connected')
@@ -89,26 +89,26 @@ export function createSessionCommands(context: CommandContext): CommandHandlers<
         ...unreachableHosts,
       ]);
     },
-    'switch to NAME'(request) {
-      const { argument } = request;
-      const bareName = argument.replace(/^(?:the )?(?:session )?| session$/gi, '');
-      const [matches = []] = [argument, bareName]
-        .map((name) => matchName(name, listSessions(context), ({ session }) => session.label))
-        .filter((sessions) => sessions.length > 0);
+    switchSession(request) {
+      const matches = matchName(
+        request.argument,
+        listSessions(context),
+        ({ session }) => session.label,
+      ).items;
       if (matches.length === 0) request.handleAsSpeech();
       else followUp.selectItem(matches, describeSession, openSession);
     },
-    'new session called NAME': ({ host, session, argument }) =>
+    createSession: ({ host, session, argument }) =>
       createSession(host, session.projectId, argument),
-    'open project NAME'(request) {
+    openProject(request) {
       const projects = [...hosts.getState().values()].flatMap((host) =>
         [...host.stores.projects.getState().values()].map((project) => ({ host, project })),
       );
-      const matches = matchName(request.argument, projects, ({ project }) => project.name);
+      const matches = matchName(request.argument, projects, ({ project }) => project.name).items;
       if (matches.length === 0) request.handleAsSpeech();
       else followUp.selectItem(matches, describeProject, openProject);
     },
-    'clear session'({ host, session }) {
+    clearSession({ host, session }) {
       followUp.confirmAction(
         `Clear ${session.label}? The agent forgets the conversation.`,
         async () => {

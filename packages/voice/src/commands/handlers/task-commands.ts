@@ -2,13 +2,13 @@ import { formatCount } from '../../locales/en/format.ts';
 import { getReadoutSentences } from '../../readout/markdown/sentence-stream.ts';
 import type { CommandContext, CommandHandlers } from './command-handler.ts';
 
-export function createTaskCommands(context: CommandContext): CommandHandlers<'Tasks and memory'> {
+export function createTaskCommands(context: CommandContext): CommandHandlers {
   return {
-    async 'add to tasks TEXT'({ host, session: { projectId }, argument }) {
+    async addTask({ host, session: { projectId }, argument }) {
       await host.channel.request('task.create', { projectId, description: argument });
       context.sayFeedback(`Added the task: ${argument}.`);
     },
-    'list tasks'({ host, session }) {
+    listTasks({ host, session }) {
       const tasks = [...host.stores.tasks.getState().values()].filter(
         ({ projectId, state }) => projectId === session.projectId && state === 'open',
       );
@@ -21,7 +21,7 @@ export function createTaskCommands(context: CommandContext): CommandHandlers<'Ta
         ),
       ]);
     },
-    async 'add to memory TEXT'({ host, session: { id, projectId }, argument }) {
+    async addMemory({ host, session: { id, projectId }, argument }) {
       await host.channel.request('memory.append', { projectId, sessionId: id, text: argument });
       context.sayFeedback(`Added to memory: ${argument}.`);
     },

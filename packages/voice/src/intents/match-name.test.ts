@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { matchName } from './name-matching.ts';
+import { matchName } from './match-name.ts';
 
 const NAMES = [
   'backend',
@@ -38,5 +38,22 @@ test.each([
   ['a backend that uses Postgres', []],
   ['...', []],
 ])('matches %j to %j', (spokenName, expected) => {
-  expect(matchName(spokenName, NAMES, (name) => name)).toEqual(expected);
+  expect(matchName(spokenName, NAMES, (name) => name).items).toEqual(expected);
+});
+
+test.each([
+  ['billing', 'Billing', true],
+  ['the billing session', 'Billing', true],
+  ['session billing', 'Billing', true],
+  ['the login session', 'Fix the login page', true],
+  ['login', 'Fix the login page', false],
+  ['the REST API', 'REST API', false],
+  ['Rust', 'REST API', false],
+  ['the belling session', 'Billing', false],
+])('matches %j to %j with isCertain %j', (spokenName, expectedName, isCertain) => {
+  const names = ['Billing', 'REST API', 'Fix the login page'];
+  expect(matchName(spokenName, names, (name) => name)).toEqual({
+    items: [expectedName],
+    isCertain,
+  });
 });

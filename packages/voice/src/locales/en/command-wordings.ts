@@ -1,0 +1,263 @@
+// How people say each command, in the notation of `intents/phrase-set.ts`. A wording that is as
+// likely a request to the agent ("try again", "continue", "revert that") does not belong here.
+
+import type { CommandId } from './command-table.ts';
+
+type ArgumentCommandId =
+  'switchSession' | 'createSession' | 'openProject' | 'addTask' | 'addMemory';
+
+const THAT = '(that|this|it)';
+const WHAT_IS = '(whats|what is)';
+const YOU_ARE = '(youre|you are)';
+const THAT_IS = '(thats|that is|this is|its|that was)';
+const AGENT = '(you|it|the agent)';
+const IS_AGENT = '(are you|is it|is the agent|is this session)';
+const READ = '(read [me|out|back] [out] | hear)';
+const ALOUD = '[back|out] [to me] [aloud|out loud|loud] [again]';
+const WHOLE = '(whole|full|entire|complete)';
+const LAST = '(last|latest|previous|most recent)';
+const REPLY = '(message|reply|response|answer|readout|output|thing|part|bit|sentence|one)';
+const AGAIN = '(again|once more|once again|one more time)';
+const A_BIT = '[a [little|tiny] bit|a little|a tad|a touch|a lot|slightly|much|way|even]';
+const SPEAK = `(speak|talk|read [${THAT}]|go)`;
+const SPEAKING = '(speaking|talking|reading)';
+const QUEUE = '[the|my|that] [whole] queue';
+const QUEUED_MESSAGES = `([all] [of] [the|my|those] (queued [up]|held|waiting|pending) (message|messages|prompts)
+  | (everything|${WHAT_IS}|the messages) (queued|in the queue))`;
+const DIFF = `[the|that|this|your|those] [${WHOLE}] (diff|diffs|changes|change|edit|edits)`;
+const ADVANCE = `[${READ}|(go|move|skip|jump) [on|ahead] to|on to|onto|show [me]|give me|${WHAT_IS}] [the]`;
+const TURN_CHANGES = `(${THAT} [all] | all [of] that | [the|that|your|those] ${LAST} (turn|change|changes|edit|edits|step|thing|one)
+  | (the|that|this|those|these|your) (turn|change|changes|edit|edits) | (what|everything) ${AGENT} [just] (did|changed))`;
+const EDITS = '[all|any] [the|your] [future|further] [file] (edits|changes|editing)';
+const HENCEFORTH =
+  '[from now on|going forward|automatically|without asking [me]|(for|in) [the rest of] (this|the) session]';
+const THIS_COMMAND = `(${THAT}|(this|that|the) (command|one)|these [commands])`;
+const STOP_ASKING =
+  '((stop|quit) asking|(dont|do not|never|no need to|you dont (have|need) to) ask) [me] [again]';
+const MY_MESSAGE = `(((my|the|that) ${LAST}|${LAST}|my|that) (message|prompt|sentence) | (that|the) last (one|bit|part|thing [i said]) | what i [just] said)`;
+const TASK_LIST = '(tasks|todos|to dos|(task|tasks|todo|to do) list)';
+const MEMORY = '[the|your|my] [project|agents] memory [file]';
+const MICROPHONE = '[the|my] (mic|mike|microphone)';
+const NAVIGATE =
+  '((switch|go|jump|flip|hop|head|take me|bring me|switch me) [back|over] to | back to)';
+const OPEN = '(open [up]|show [me]|(bring|pull) up)';
+const CREATE =
+  '(start [up]|create|make|open [up]|begin|add|launch|spin up|set up|give me|i (want|need))';
+const NEW_SESSION = `(${CREATE} [a|another] [new|fresh] | [a] (new|knew) | another) session`;
+
+function getTabWordings(name: string): string {
+  return `(${OPEN}|${NAVIGATE}|see|view|display|look at) [the|my] (${name}) [tab|view|screen|panel] [again]
+    | [the] (${name}) (tab|view)`;
+}
+
+export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, string> = {
+  repeat: `repeat [${THAT}|yourself|[the|that|your] [${LAST}] (${REPLY}|question|options|choices)|what you [just] said] [${AGAIN}]
+    | (say|read|play|hear|tell me) [${THAT}|(the|that) [${LAST}] (${REPLY}|question|options|choices)] ${AGAIN}
+    | come again | one more time | [i beg your] pardon [me] | excuse me | [say] what | huh
+    | what was (that [last (bit|part)]|the question) [again] | what did ${AGENT} [just] say
+    | what (are|were) (the|my) (options|choices) [again] | ${READ} the (options|question)
+    | [i] (didnt|did not|couldnt) [quite] (catch|hear|get) (that|you) | i missed that | mind repeating that`,
+  skip: `skip [that|this|ahead|forward|(this|that|the) (message|reply|readout|one|part|bit)]
+    | ${ADVANCE} next (message|reply) | skip to [the] next [one]`,
+  stopTalking: `(stop|quit|enough|no more) ${SPEAKING} [${THAT}|to me|aloud|out loud] | (stop|cancel|end) the readout
+    | [be|keep] quiet | shut up | hush | shush | shh | silence | [thats|that is|ive heard] enough`,
+  keepReading: `(keep [on]|continue|resume|carry on|go on|finish) (${SPEAKING} [${THAT}|the rest]|[with] the readout)
+    | read (on|[me] more) | (${READ}|tell me) the rest [of (${THAT}|the ${REPLY})] ${ALOUD}`,
+  readEverything: `${READ} (everything [${AGENT} (said|wrote)|i missed] | ${THAT} (all|in full) | all [of ${THAT}]
+      | [the|that|your] ${WHOLE} ${REPLY} | all [of] [the] (messages|replies|output) | what i missed) ${ALOUD}
+    | (give|tell) me the ${WHOLE} (reply|response|answer|message|thing) | what did i miss`,
+  speakFaster: `[${SPEAK}] ${A_BIT} (faster|quicker|more quickly) | speed up [the (voice|speech|reading)] ${A_BIT}
+    | ${YOU_ARE} ${SPEAKING} ${A_BIT} too (slow|slowly) | (increase|raise) the (speech|speaking) (rate|speed)`,
+  speakSlower: `[${SPEAK}] ${A_BIT} (slower|[more] slowly) | slow down [the (voice|speech|reading)] ${A_BIT}
+    | [${YOU_ARE} [${SPEAKING}|going]|${THAT_IS}] ${A_BIT} too (fast|quickly) | (dont|do not) (speak|talk|read) so fast
+    | (decrease|lower|reduce) the (speech|speaking) (rate|speed)`,
+  stop: `stop [${THAT}|[right] there] [${THAT_IS} (wrong|not (right|it|what i (meant|want|wanted|asked for)))]
+    | cancel [it|this] | halt | hold it`,
+  stopAgent: `(stop|cancel|abort|interrupt|halt|kill) ([the|this|that] agent | [the|this|that|your] [current] (turn|work)
+      | (this|[the] current) (run|task))
+    | (stop|cancel|abort) (everything|the (run|task)|(what|whatever) (${YOU_ARE}|its|it is|the agent is) doing)
+    | (abort|interrupt) [${THAT}] | stop working [on ${THAT}] | (tell (it|the agent) to|make (it|the agent)|agent) stop`,
+  scratch: `(scratch|strike) (${THAT}|${MY_MESSAGE}) | (cancel|scrap|withdraw|unsend|disregard) that
+    | (never mind|nevermind) [that] | forget [about] (that|it) | forget i said (that|anything)
+    | (cancel|scrap|forget|ignore|disregard|withdraw|unsend|take back|never mind) ${MY_MESSAGE}
+    | (delete|remove) (my ${LAST} message|what i just said)
+    | [i] take (that|it) back | i didnt mean (that|to (say|send) that) | (dont|do not) send ${THAT}`,
+  resumeQueue: `(resume|unpause|release|continue [with]|carry on with|run) (${QUEUE}|${QUEUED_MESSAGES})
+    | (send|start|process) ${QUEUED_MESSAGES} | start ${QUEUE} [up] again`,
+  clearQueue: `(clear [out]|empty|cancel|discard|wipe|forget|drop) (${QUEUE}|${QUEUED_MESSAGES})
+    | (delete|remove|get rid of|throw (away|out)) ${QUEUED_MESSAGES}`,
+  listChanges: `((what|whats|what has|what was|what got) [just] [been] (changed|modified)
+      | (what|(what|which) files) (did|have|has) (${AGENT}|we) [just] (change|changed|modify|modified|touch|touched|edit|edited)
+      | (what|which) files [have|were|got|are] [been] (changed|modified|touched|edited)
+      | (list|tell me|give me|what are|what were) [all] [the|your] (changes|(changed|modified) files)
+      | (tell|show) me (what|whats|(what|which) files) [${AGENT}|youve|has] changed) [so far]`,
+  readDiff: `(${READ}|read through) ${DIFF} ${ALOUD} | ${WHAT_IS} [in] the diff | (walk|take) me through the diff`,
+  nextChange: `${ADVANCE} next (change|hunk|edit|diff|chunk)`,
+  nextFile: `${ADVANCE} next file`,
+  readCommand: `(${READ}|tell me|say|repeat|spell out|give me|${WHAT_IS}|what was) [the|that|this] [${WHOLE}|exact|actual] command
+      ${ALOUD} [exactly|verbatim|in full|word for word]
+    | (what|which) command [is ${THAT}|(do|does) ${AGENT} want to run] | what [exactly] (do|does) ${AGENT} want to run`,
+  readPlan: `(${READ}|repeat) [the|that|this|your] [${WHOLE}] plan ${ALOUD} [in full]
+    | (tell me|give me|${WHAT_IS}) the ${WHOLE} plan`,
+  undo: `undo [${TURN_CHANGES}] | (revert|roll back) (the ${LAST}|that|this) turn`,
+  redo: `redo [${TURN_CHANGES}] | (undo|reverse) (the|that|my) undo`,
+  allowEdits: `([always] allow|(auto|always) (approve|accept|allow)) ${EDITS} ${HENCEFORTH}
+    | (accept|approve) all [future] edits ${HENCEFORTH}
+    | ${STOP_ASKING} (about|for|before) (${EDITS}|(every|each) edit) [again|anymore]
+    | (edit [files]|make edits) without asking [me]`,
+  allowCommand: `always (allow|approve|accept) [${THIS_COMMAND}] ${HENCEFORTH}
+    | allow [${THIS_COMMAND}] (always|every time|from now on|for (this|the) session)
+    | ${STOP_ASKING} (about|for) ${THIS_COMMAND} [again|anymore]`,
+  askAgain: `ask [me] [for (permission|approval)] (again|(every|each) time [again]) [from now on]
+    | (start|go back to|resume) asking [me] [for (permission|approval)|first|every time] [again] | always ask [me] [first]
+    | ask [me] (before|about|for) (edits|editing|everything|(every|each) (edit|command|change)) [again]
+    | (revoke|cancel) [all] [the|my|your] (grant|grants) | revoke (all|your|the) permissions
+    | stop (allowing|auto (approving|accepting)) [edits|commands|everything|things]`,
+  planMode: `[${NAVIGATE}|(go|switch|get) (into|in)|change to|enter|use|start|enable|activate|turn on|put (it|the agent) (in|into)]
+    [the] (plan|planning) mode [on]`,
+  status: `[${WHAT_IS}|give me|tell me|get|have|show [me]|check] [the|your|a] [current|quick|session|agent] status [update|report|check]
+    | (what ${IS_AGENT}|whats (it|the agent)) (doing|working on|up to) | ${WHAT_IS} (going on|happening|the progress)
+    | (hows|how is) (it|that|the agent) (going|doing|coming [along]) | how are (things [going]|we doing)
+    | ${IS_AGENT} ((done|finished) [yet]|still (working [on it]|running|going|busy|there))
+    | where are we [at] | where are you at | how far along ${IS_AGENT} | any (progress|update|updates|news) [yet]
+    | give me an update | progress (update|report)`,
+  listAttention: `(what|who|(what|which) (session|sessions)|[does|do|is there] (anything|anyone|anybody|any (session|sessions))) [else] [that]
+      (need|needs|needing|requires) (me|[my] (attention|input|approval))
+    | (${WHAT_IS}|whos|who is|(what|which) sessions are|[is|is there|are|are there] (anything|anyone|anybody|any (sessions|approvals))) [else]
+      (waiting [(for|on) me]|pending)
+    | [is there] anything (for me|i (need to|should) (look at|do|approve)) | [are there] any pending approvals
+    | where am i needed | am i needed [anywhere] | what do i need to (look at|approve)`,
+  clearSession: `(clear [out]|reset|wipe) [the|this|my|your] [current|whole|agents] (session|conversation|context|chat) [history]`,
+  readBack: `read [me] [${THAT}] back [to me] | read back ${THAT}
+    | (${READ}|repeat) ([the|my] (draft|dictation)|my [last] message|what (i|ive|i have) [just] [said|dictated|got] [so far]) ${ALOUD}
+    | what did (i [just] say|you [just] hear [me say]) | what (do|have) (i|you) (have|got|said) so far`,
+  send: `send [${THAT}|[the|my|that|this] (message|draft|dictation)] [off|to the agent|anyway|as a message]
+    | submit (that|the draft)`,
+  retry: `retry [that|it] | (retry|resend|re send) [sending|the send] [${THAT}|the message|${MY_MESSAGE}] [again]
+    | (send|try (sending|to send)) [${THAT}|the message|${MY_MESSAGE}] ${AGAIN} | try resending [${THAT}]`,
+  startDictation: `(start|begin|enter|enable|turn on|take|go into|${NAVIGATE}) [a|the] (dictation [mode]|dictating)
+    | dictation [mode] [on] | dictate [something [long|longer]|a [long|longer] (message|prompt)]`,
+  cancelDictation: `(cancel|discard|abort|scrap|forget|drop|throw away|never mind) [the|this|that|my] (dictation [mode]|dictating)
+    | (discard|scrap|throw away) (the|my) draft`,
+  listTasks: `(list|${READ}|show [me]|tell me|give me|what are|${WHAT_IS} [left] (on|in)) [all] [of] [the|my|our] [open|current|remaining] ${TASK_LIST} ${ALOUD}
+    | (what|which) tasks (are [still] (there|open|left)|do (i|we) have [left|open]) | ${WHAT_IS} on my list
+    | [are there|do (i|we) have] any [open] tasks | my ${TASK_LIST} | task list`,
+  showChat: getTabWordings('chat|conversation'),
+  showDiff: getTabWordings('diff|diffs|changes'),
+  showTerminal: getTabWordings('terminal'),
+  showBrowser: getTabWordings('browser|preview'),
+  showMemory: getTabWordings('memory'),
+  pauseListening: `(pause|stop|quit) [the] listening [to me] | (dont|do not) listen [to me] | mute [yourself|me]
+    | (mute|pause|turn off) ${MICROPHONE} | [turn] ${MICROPHONE} off | go to sleep`,
+  resumeListening: `(resume|start|continue|begin|unpause) listening [to me] [again] | listen [to me] again
+    | (unmute|un mute) [yourself|me|${MICROPHONE}] | turn on ${MICROPHONE} | [turn] ${MICROPHONE} [back] on | wake up`,
+  help: `[voice|i need] help | what [else] can i (say|ask) [here] | what (do|should) i say
+    | (what|which) [voice] commands (are there|are available|can i (use|say)|do you (know|have|understand))
+    | [list|what are|tell me|show [me]|${READ}] [all] [the|my|your] [available] [voice] commands`,
+};
+
+/** Wordings with a second reading, which the dialogue confirms. */
+export const AMBIGUOUS_WORDINGS: Partial<typeof COMMAND_WORDINGS> = {
+  scratch: 'ignore that',
+  resumeQueue: `(start|restart|process) ${QUEUE}`,
+  clearQueue: `(flush|delete|purge) ${QUEUE}`,
+  nextChange: '[the] next [one]',
+  readPlan: `(${WHAT_IS}|tell me) the plan`,
+  redo: '(put|bring) (the|those) changes back',
+  allowCommand: `${STOP_ASKING} [anymore]`,
+  cancelDictation: '(stop|end|exit|quit|leave|turn off) [the] (dictation [mode]|dictating)',
+  pauseListening: 'pause',
+};
+
+/** These discard or start work, so a homophone of their phrase is confirmed. */
+export const CONSEQUENTIAL_COMMAND_IDS: readonly CommandId[] = [
+  'stop',
+  'stopAgent',
+  'scratch',
+  'resumeQueue',
+  'clearQueue',
+  'send',
+  'retry',
+  'cancelDictation',
+  'planMode',
+];
+
+export interface ArgumentWording {
+  id: ArgumentCommandId;
+  /** The phrases before and after the argument. */
+  prefix: string;
+  suffix?: string;
+  /** The argument itself begins or ends with one of these phrases. */
+  marker?: string;
+  /** Punctuation must follow `prefix`: "add a task: …", but not "add a task queue". */
+  requiresPause?: true;
+  isAmbiguous?: true;
+}
+
+/** The first wording that matches applies. */
+export const ARGUMENT_WORDINGS: readonly ArgumentWording[] = [
+  {
+    id: 'addTask',
+    prefix: `(add|put) [${THAT}|a task] (to|on|in) [the|my|our] ${TASK_LIST}`,
+    requiresPause: true,
+  },
+  {
+    id: 'addTask',
+    prefix: `add to (tasks list|task list|tasks|task) | (add|put) [this] (to|on) my ${TASK_LIST} | remind me to`,
+  },
+  {
+    id: 'addTask',
+    prefix: '((add|create|make) [a|another] [new] | new) (task|todo|to do) [for later] | todo',
+    requiresPause: true,
+  },
+  { id: 'addTask', prefix: 'add | put', suffix: `(to|on) (my ${TASK_LIST}|my list)` },
+  {
+    id: 'addTask',
+    prefix: `and to tasks | add to the ${TASK_LIST} | (add|create) a [new] task (to|called)`,
+    isAmbiguous: true,
+  },
+  { id: 'addTask', prefix: 'add (two|2) (tasks|task)', requiresPause: true, isAmbiguous: true },
+
+  {
+    id: 'addMemory',
+    prefix: `(add|save|put|write|store|commit|note) [${THAT}] (to|in|into) ${MEMORY} | remember this | (add a|new) memory`,
+    requiresPause: true,
+  },
+  {
+    id: 'addMemory',
+    prefix: `(add [this] to [your] memory | remember for (next time|the future|later)) [that] | (save|put|note) (to|in) ${MEMORY} that`,
+  },
+  { id: 'addMemory', prefix: '(and|save) to memory', isAmbiguous: true },
+  { id: 'addMemory', prefix: 'add (two|2) memory', requiresPause: true, isAmbiguous: true },
+
+  { id: 'createSession', prefix: `${NEW_SESSION} (called|named|titled|[and] (call|name) it)` },
+  { id: 'createSession', prefix: '[start a] new session', requiresPause: true },
+  {
+    id: 'createSession',
+    prefix: '[(start|open) a] new session (for|call|cold)',
+    isAmbiguous: true,
+  },
+
+  {
+    id: 'openProject',
+    prefix: `(${OPEN}|${NAVIGATE}|load) [the|my] project [called|named] | (switch|change) (project|projects) to`,
+  },
+  { id: 'openProject', prefix: `(${OPEN}|${NAVIGATE}) [the|my]`, suffix: 'project' },
+  { id: 'openProject', prefix: 'opened project', isAmbiguous: true },
+
+  { id: 'switchSession', prefix: `${NAVIGATE} | (switch|change) [the] (session|sessions) to` },
+  { id: 'switchSession', prefix: `${OPEN} | (change|move) [over] to`, marker: '[the] session' },
+  {
+    id: 'switchSession',
+    prefix: 'switched to | switch (two|2) | open [up] | (change|move) [over] to',
+    isAmbiguous: true,
+  },
+];
+
+/** At the end of an utterance, these discard it. */
+export const RETRACTIONS = `(scratch|scratched|strike) that
+  | (no|actually|wait|oh) (never mind|nevermind|forget (it|that)|cancel that)`;
+/** These do so only as a clause of their own. */
+export const CLAUSE_RETRACTIONS = 'never mind | nevermind | forget (it|that)';
+/** With one of these words the retraction is part of the request: "if it is hard, never mind". */
+export const CONDITION_MARKERS = 'if | unless | otherwise';

@@ -1,0 +1,37 @@
+// Words around a command or an answer that do not change it, in the notation of
+// `intents/phrase-set.ts`.
+
+import { createWordSet } from './word-set.ts';
+
+/** Ignored at any position. */
+export const HESITATIONS = createWordSet('uh uhh uhm um umm er erm ah ahh eh hm hmm hmmm mm mmm');
+
+export const FILLERS = `(ok|okay|alright|all right|right|well) [then] | oh | so | hey | actually
+  | please | just | now | sorry | oops | whoops | anyway | honestly | like | you know [what] | i mean
+  | thanks | thank you | great | cool | good | nice | fine | perfect | got it`;
+
+export const POLITE_ENDINGS = 'please | thanks [a lot] | thank you [very much] | cheers';
+
+export const REQUEST_FORMS = `(can|could|would|will) (you|we) [maybe|possibly|kindly] | lets | let us | let me
+  | (i want|i need|id like|i would like) [you] to | i wanna | (can|could|may) i | you can
+  | go ahead [and]`;
+
+/** "Then" is absent: "then stop" continues a request. */
+export const COMMAND_LEAD_INS = `${FILLERS} | ${REQUEST_FORMS} | yes | yeah | yep | no | nope | nah
+  | (wait|hold on|hang on) [a (second|sec|minute|moment)] | whoa | woah | ugh | and | also | quick
+  | quickly | on second thought | im back | thats (it|all) | go on`;
+
+export const COMMAND_ENDINGS = `${POLITE_ENDINGS} | [right|for] now | for me | then | already | ok | okay
+  | real quick | (will|would|can|could) you | if you (can|could|dont mind)
+  | for a (second|sec|minute|moment|bit|while)`;
+
+export const ANSWER_LEAD_INS = `${FILLERS} | ${REQUEST_FORMS} | yes | yeah | yep | sure | maybe
+  | probably | definitely | i (think|guess|suppose|said|meant) | (the|my) answer is | its | that would be
+  | (make|set) (it|that) [to] | (how about|give me)
+  | (i|we|you) (would|will|should|can) | id | ill | (i|we) (want|like|need|prefer|choose|pick|say)
+  | (go|going) (with|for) | stick with | use | do | take | pick | choose | select | prefer | say
+  | try | rather`;
+
+export const ANSWER_ENDINGS = `${POLITE_ENDINGS} | i (think|guess|suppose) | for (now|me|sure) | then
+  | (is|sounds|seems|looks|would be|should be|will be) (fine|good|great|best|better|ok|okay|right|enough)
+  | works | will do | it is | maybe | probably | definitely`;
