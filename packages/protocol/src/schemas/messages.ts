@@ -3,6 +3,7 @@ import { MAX_MESSAGE_PAGE_LENGTH } from '../limits.ts';
 import { approvalState } from './approvals.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id, timestamp } from './fields.ts';
+import { grantScope } from './grants.ts';
 
 const messageDetail = z.discriminatedUnion('kind', [
   /** Role `user`. An interrupted prompt is sent again only by `prompt.retry`. */
@@ -19,7 +20,12 @@ const messageDetail = z.discriminatedUnion('kind', [
     output: z.string(),
   }),
   /** Role `system`. `text` is the approval's title. */
-  z.object({ kind: z.literal('approval'), approvalId: id, state: approvalState }),
+  z.object({
+    kind: z.literal('approval'),
+    approvalId: id,
+    state: approvalState,
+    decidedByGrant: grantScope.optional(),
+  }),
   /** Role `system`. */
   z.object({ kind: z.literal('notice'), level: z.enum(['info', 'error']) }),
 ]);
