@@ -10,7 +10,8 @@ const splitList = (list) => list.trim().split(/\s*[|\n]\s*/);
 
 const COMMANDS = {
   repeat: `Can you repeat that? | Sorry, what? | Say that one more time, please. | Come again?
-    I didn't catch that, could you say it again? | What did you just say? | Pardon?`,
+    I didn't catch that, could you say it again? | What did you just say? | Pardon?
+    Sorry? | sorry I missed that say it again`,
   skip: `Skip this one. | Okay, skip that. | Next message. | Skip ahead`,
   stopTalking: `Be quiet. | Shut up! | Okay, that's enough, stop reading. | You can stop talking now.`,
   keepReading: `Continue reading. | Read the rest. | Yeah, keep on reading please | Read on.`,
@@ -18,20 +19,22 @@ const COMMANDS = {
   speakFaster: `Talk a bit faster. | Could you speed up? | Faster, please. | You're talking too slowly.`,
   speakSlower: `Slow down a little. | Too fast, slow down. | Can you speak more slowly?`,
   stop: `Wait, stop! | Cancel. | No no no stop | Stop it, stop it! | Whoa, hold on, stop right there.
-    Stop, that's wrong.`,
-  stopAgent: `Abort. | Stop working. | Cancel the current turn. | Stop what you're doing. | Interrupt the agent`,
+    Stop, that's wrong. | stop stop cancel | Stop immediately`,
+  stopAgent: `Abort. | Stop working. | Cancel the current turn. | Stop what you're doing. | Interrupt the agent
+    Stop it, stop the agent.`,
   scratch: `Oops, scratch that. | Never mind. | Actually, forget what I just said. | I take that back.
     No, cancel my last message.`,
   resumeQueue: `Resume queue. | Go ahead and run the queued messages. | Unpause the queue`,
   clearQueue: `Please clear the queue. | Drop the held messages. | Empty my queue`,
   listChanges: `So what's changed? | What did you change? | Which files were changed? | List the changes.
-    What files have you touched so far?`,
+    What files have you touched so far? | What changes did you make in this turn?`,
   readDiff: `Read me the diff. | Can you read out the changes? | Let me hear the diff. | Red the diff.`,
   nextChange: `Next hunk. | Okay, go to the next change. | And the next change`,
   nextFile: `Next file, please. | Skip to the next file. | Read the next file`,
   readCommand: `What's the command? | Read me the full command. | Read the command again`,
   readPlan: `Read me the whole plan. | Let's hear the plan. | Read the plan out loud`,
-  undo: `Undo. | Hmm, undo that please. | Can you undo the last turn? | Undo what you just did.`,
+  undo: `Undo. | Hmm, undo that please. | Can you undo the last turn? | Undo what you just did.
+    Undo the changes you just made.`,
   redo: `Redo. | Actually, redo that. | Undo the undo`,
   allowEdits: `Allow all edits. | Just allow edits for this session. | Auto-approve edits. | Stop asking about edits.`,
   allowCommand: `Always allow that. | Always allow this command. | Don't ask me about this command again.`,
@@ -94,7 +97,7 @@ const COMMANDS_WITH_ARGUMENT = [
 
 const DATABASES = { labels: ['SQLite (Recommended)', 'PostgreSQL', 'Cache in Redis'] };
 const KEEP_OR_DROP = { labels: ['Keep the existing database', 'Drop it and use a fresh one'] };
-const YES_OR_NO = { labels: ['Yes', 'No'] };
+const YES_OR_NO = { text: 'Shall I add tests?', labels: ['Yes', 'No'] };
 const WORKER_COUNT = {
   text: 'How many workers?',
   labels: [],
@@ -107,7 +110,8 @@ const ANSWERS = [
     DATABASES,
     ['PostgreSQL'],
     `Um, option two. | The 2nd one. | Let's go with Postgres. | Number two, please. | Two.
-    I think the second option. | Postgres sounds good. | I'd prefer PostgreSQL | Use Postgres, I guess. | Option B. | The middle one`,
+    I think the second option. | Postgres sounds good. | I'd prefer PostgreSQL | Use Postgres, I guess. | Option B. | The middle one
+    No wait, the second one. | I'm going with Postgres | Use the PostgreSQL database.`,
   ],
   [
     DATABASES,
@@ -119,7 +123,7 @@ const ANSWERS = [
     { ...DATABASES, allowsMultiple: true },
     ['PostgreSQL', 'Cache in Redis'],
     `Two and three. | Options 2, 3 | Both Postgres and Redis, please.
-    The second and the third | Everything except SQLite.`,
+    The second and the third | Everything except SQLite. | The last two | two three`,
   ],
   [{ ...KEEP_OR_DROP, allowsMultiple: true }, KEEP_OR_DROP.labels, `Both. | All of them, please.`],
   [
@@ -127,8 +131,16 @@ const ANSWERS = [
     ['Keep the existing database'],
     `Keep it. | Yes, keep the database. | The existing one.`,
   ],
-  [YES_OR_NO, ['Yes'], `Yeah. | Sure, go ahead. | Yep, sounds good. | Okay. | Yes please`],
-  [YES_OR_NO, ['No'], `Nope. | Nah, not now. | No thanks. | Um, I don't think so.`],
+  [
+    YES_OR_NO,
+    ['Yes'],
+    `Yeah. | Sure, go ahead. | Yep, sounds good. | Okay. | Yes please | Uh-huh. | Yes, add them.`,
+  ],
+  [
+    YES_OR_NO,
+    ['No'],
+    `Nope. | Nah, not now. | No thanks. | Um, I don't think so. | No, don't add tests.`,
+  ],
   [WORKER_COUNT, ['4'], `Four | 4. | Let's say four. | Make it four, please. | Four workers.`],
   [{ ...DATABASES, isRequired: false }, [], `Skip. | Skip this question. | Leave it blank.`],
 ];
@@ -176,6 +188,9 @@ const REQUESTS = splitList(`
   Add a help command. | What can I delete? | Is SQLite fast enough? | Not SQLite | No Postgres. | What about Redis?
   Don't drop it. | Two tests are failing. | First run the tests. | The second test is wrong. | One more thing.
   Yes, but run the tests first. | No, use a map instead. | Okay, now add a test. | Option parsing is broken.
+  Now what? | Good enough. | Much faster. | Can you help? | Put it in memory, not on disk. | Create a task, then await it.
+  Add to tasks table a due date. | Add to memory cache the user object. | Add a checkbox to my task list.
+  Install Postgres. | Postgres is slow. | Back up the database. | Use Postgres for the tests.
 `);
 
 test.each(Object.entries(COMMANDS))('recognizes the wordings of %s', (id, list) => {

@@ -1,5 +1,10 @@
 import type { QuestionField } from '@voice-coding/protocol';
-import { APPROXIMATIONS, DEFERRALS, SKIP_ANSWERS } from '../locales/en/answer-phrases.ts';
+import {
+  APPROXIMATIONS,
+  DEFERRALS,
+  GENERIC_UNITS,
+  SKIP_ANSWERS,
+} from '../locales/en/answer-phrases.ts';
 import { NUMBER_HOMOPHONES } from '../locales/en/number-words.ts';
 import { removePlural } from '../locales/en/sound-keys.ts';
 import { matchCommand } from './match-command.ts';
@@ -22,11 +27,12 @@ export interface AnswerMatch {
 
 const skipAnswers = createPhraseSet(SKIP_ANSWERS);
 const deferrals = createPhraseSet(DEFERRALS);
+const genericUnits = createPhraseSet(GENERIC_UNITS);
 const approximations = createPhraseSet(APPROXIMATIONS);
 
 function matchOptionAnswer(field: QuestionField, transcript: string): AnswerMatch | null {
   const labels = field.options.map(({ label }) => label);
-  const match = matchOptions(transcript, labels);
+  const match = matchOptions(transcript, labels, field.text);
   if (!match || (match.indexes.length > 1 && !field.allowsMultiple)) return null;
   return {
     kind: 'options',
@@ -37,7 +43,8 @@ function matchOptionAnswer(field: QuestionField, transcript: string): AnswerMatc
 }
 
 function matchNumberAnswer(field: QuestionField, words: readonly Word[]): AnswerMatch | null {
-  const texts = getTexts(approximations.removePrefix(words) ?? words);
+  const quantity = approximations.removePrefix(words) ?? words;
+  const texts = getTexts(genericUnits.removeSuffix(quantity) ?? quantity);
   const { contentWords } = parseName(field.text);
   const isInQuestion = (word = ''): boolean => contentWords.includes(removePlural(word));
   const candidates = [

@@ -32,6 +32,7 @@ test.each([
   ['Switched to back-end,', 'switchSession', 'back-end'],
   ['Switch two back end.', 'switchSession', 'back end'],
   ['Add two tasks, fix the login.', 'addTask', 'fix the login'],
+  ['Add a task, a project and a user.', 'addTask', 'a project and a user'],
   ['Add a task to update the docs.', 'addTask', 'update the docs'],
   ['Create a session called admin in the fixture.', 'createSession', 'admin in the fixture'],
 ])('matches %j as uncertain', (transcript, id, argument) => {

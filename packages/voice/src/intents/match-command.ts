@@ -4,14 +4,19 @@ import {
   ARGUMENT_WORDINGS,
   CLAUSE_RETRACTIONS,
   COMMAND_WORDINGS,
+  COMPOUND_NOUNS,
   CONDITION_MARKERS,
   CONSEQUENTIAL_COMMAND_IDS,
+  CONTINUATION_WORDS,
+  LIST_ITEM_WORDS,
+  NON_COMMANDS,
+  REPEAT_QUESTIONS,
   RETRACTIONS,
   type ArgumentWording,
 } from '../locales/en/command-wordings.ts';
 import { COMMAND_ENDINGS, COMMAND_LEAD_INS, POLITE_ENDINGS } from '../locales/en/filler-phrases.ts';
 import { CLAUSE_WORDS, NEGATIONS } from '../locales/en/name-words.ts';
-import { ARTICLES } from '../locales/en/request-words.ts';
+import { ARTICLES, IMPERATIVE_VERBS } from '../locales/en/request-words.ts';
 import { getPhraseKey } from '../locales/en/sound-keys.ts';
 import {
   createPhraseSet,
@@ -20,7 +25,7 @@ import {
   listRemainders,
   removeAffixes,
 } from './phrase-set.ts';
-import { getTexts, splitClauses, splitWords, type Word } from './transcript-words.ts';
+import { endsWithQuestionMark, getTexts, splitWords, type Word } from './transcript-words.ts';
 
 export interface CommandMatch {
   id: CommandId;
@@ -34,7 +39,10 @@ type Matcher = (words: readonly Word[]) => CommandMatch | null;
 type ArgumentMatcher = (words: readonly Word[], transcript: string) => CommandMatch | null;
 
 const MAX_HOMOPHONE_WORD_COUNT = 4;
-const MAX_CLAUSE_COUNT = 6;
+const MAX_STATEMENT_WORD_COUNT = 5;
+const MAX_FIXED_COMMAND_WORD_COUNT = 24;
+/** After "stop", these say what is to stop. */
+const STOP_VARIANT_IDS: readonly CommandId[] = ['stopAgent', 'stopTalking', 'scratch'];
 
 const FIXED_COMMANDS = COMMANDS.filter(({ phrase }) => !/ [A-Z]+$/.test(phrase));
 /** The canonical phrases of the commands without an argument. */
@@ -43,6 +51,8 @@ export const FIXED_COMMAND_PHRASES = FIXED_COMMANDS.map(({ phrase }) => phrase);
 const leadIns = createPhraseSet(COMMAND_LEAD_INS);
 const endings = createPhraseSet(COMMAND_ENDINGS);
 const politeEndings = createPhraseSet(POLITE_ENDINGS);
+const nonCommands = createPhraseSet(NON_COMMANDS);
+const repeatQuestions = createPhraseSet(REPEAT_QUESTIONS);
 const retractions = createPhraseSet(RETRACTIONS);
 const clauseRetractions = createPhraseSet(CLAUSE_RETRACTIONS);
 const conditionMarkers = createPhraseSet(CONDITION_MARKERS);
@@ -70,28 +80,36 @@ const matchHomophone: Matcher = (words) => {
   return id ? { id, argument: '', isCertain: !CONSEQUENTIAL_COMMAND_IDS.includes(id) } : null;
 };
 
+const matchWording = createWordingMatcher(COMMAND_WORDINGS, true);
 const FIXED_MATCHERS = [
-  createWordingMatcher(COMMAND_WORDINGS, true),
+  matchWording,
   createWordingMatcher(AMBIGUOUS_WORDINGS, false),
   matchHomophone,
 ];
 
-const matchFixedCommand: Matcher = (words) => {
-  // People say "stop, stop, stop", and recognizers repeat an isolated word.
-  const distinctWords = words.filter(({ text }, index) => text !== words[index - 1]?.text);
-  const readings = listReadings(distinctWords, leadIns, endings);
-  return findMatch(FIXED_MATCHERS, (match) => findMatch(readings, match));
-};
+function matchFixedCommand(words: readonly Word[]): CommandMatch | null {
+  if (words.length > MAX_FIXED_COMMAND_WORD_COUNT) return null;
+  const readings = listReadings(words, leadIns, endings);
+  if (readings.some(nonCommands.has)) return null;
+  return (
+    findMatch(FIXED_MATCHERS, (match) => findMatch(readings, match)) ?? matchRestatedCommand(words)
+  );
+}
 
-/** One command in several wordings: "too fast, slow down". */
-const matchRestatedCommand: Matcher = (words) => {
-  const clauses = splitClauses(words);
-  if (clauses.length < 2 || clauses.length > MAX_CLAUSE_COUNT) return null;
-  const [command = null, ...restatements] = clauses
-    .filter((clause) => removeAffixes(clause, leadIns.removePrefix).length > 0)
-    .map(matchFixedCommand);
-  return restatements.every((restatement) => restatement?.id === command?.id) ? command : null;
-};
+/** One command in several wordings: "too fast, slow down", or "stop, scratch that". */
+function matchRestatedCommand(words: readonly Word[]): CommandMatch | null {
+  const statements = removeAffixes(words, leadIns.removePrefix);
+  for (let count = Math.min(statements.length - 1, MAX_STATEMENT_WORD_COUNT); count > 0; count--) {
+    const id = matchWording(statements.slice(0, count))?.id;
+    if (!id) continue;
+    const restatement = matchFixedCommand(statements.slice(count));
+    if (!restatement) return null;
+    return restatement.id === id || (id === 'stop' && STOP_VARIANT_IDS.includes(restatement.id))
+      ? restatement
+      : null;
+  }
+  return null;
+}
 
 /** TEXT loses only politeness after a pause, since "now" or "please" can be its last word. */
 function removeTextEnding(words: readonly Word[]): readonly Word[] | null {
@@ -108,8 +126,12 @@ function sliceArgument(transcript: string, firstWord: Word, lastWord: Word): str
   return transcript.slice(start, end);
 }
 
+function continuesRequest({ text, followsPause }: Word): boolean {
+  return CONTINUATION_WORDS.has(text) || (!followsPause && COMPOUND_NOUNS.has(text));
+}
+
 function createArgumentMatcher(wording: ArgumentWording): ArgumentMatcher {
-  const { id, requiresPause, isAmbiguous } = wording;
+  const { id, requiresPause, requiresVerb, isAmbiguous } = wording;
   const prefixes = createPhraseSet(wording.prefix);
   const suffixes = wording.suffix ? createPhraseSet(wording.suffix) : null;
   const markers = wording.marker ? createPhraseSet(wording.marker) : null;
@@ -129,11 +151,18 @@ function createArgumentMatcher(wording: ArgumentWording): ArgumentMatcher {
     if (markers && !markers.removePrefix(argumentWords) && !markers.removeSuffix(argumentWords))
       return null;
 
-    const hasClause = argumentWords.some(({ text }) => CLAUSE_WORDS.has(text));
-    // A second doubt makes it a request: "add a task to the build".
+    const beginsWithVerb = IMPERATIVE_VERBS.has(firstWord.text);
+    if ((requiresVerb && !beginsWithVerb) || (!takesName && continuesRequest(firstWord)))
+      return null;
+
+    const hasClause = !requiresVerb && argumentWords.some(({ text }) => CLAUSE_WORDS.has(text));
+    // A second doubt makes it a request: "open the parser".
     if (isAmbiguous && (hasClause || ARTICLES.has(firstWord.text))) return null;
     const argument = sliceArgument(transcript, firstWord, lastWord);
-    return { id, argument, isCertain: !isAmbiguous && !(takesName && hasClause) };
+    const mayBeRequest = takesName
+      ? hasClause
+      : requiresPause && LIST_ITEM_WORDS.has(firstWord.text);
+    return { id, argument, isCertain: !isAmbiguous && !mayBeRequest };
   };
 }
 
@@ -145,9 +174,12 @@ const ARGUMENT_MATCHERS = ARGUMENT_WORDINGS.map(createArgumentMatcher);
  */
 export function matchCommand(transcript: string): CommandMatch | null {
   const words = splitWords(transcript);
+  if (endsWithQuestionMark(transcript) && repeatQuestions.has(words))
+    return { id: 'repeat', argument: '', isCertain: true };
+  // People say "stop, stop, stop", and recognizers repeat an isolated word.
+  const distinctWords = words.filter(({ text }, index) => text !== words[index - 1]?.text);
   return (
-    matchFixedCommand(words) ??
-    matchRestatedCommand(words) ??
+    matchFixedCommand(distinctWords) ??
     findMatch(listRemainders(words, leadIns.removePrefix), (remainder) =>
       findMatch(ARGUMENT_MATCHERS, (match) => match(remainder, transcript)),
     )

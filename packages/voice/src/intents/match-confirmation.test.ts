@@ -39,6 +39,7 @@ test.each([
       'Yes, undo it.',
       'Parser',
       'Okay, so',
+      'Okay, let me confirm.',
       'Not sure',
       "I don't know",
       'Approve',

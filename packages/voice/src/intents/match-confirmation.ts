@@ -6,7 +6,7 @@ import {
   QUESTION_FRAMES,
   REFUSALS,
 } from '../locales/en/answer-phrases.ts';
-import { FILLERS, POLITE_ENDINGS } from '../locales/en/filler-phrases.ts';
+import { FILLERS, POLITE_ENDINGS, REQUEST_FORMS } from '../locales/en/filler-phrases.ts';
 import { FUNCTION_WORDS } from '../locales/en/name-words.ts';
 import {
   createPhraseSet,
@@ -20,6 +20,7 @@ import { endsWithQuestionMark, getTexts, splitWords, type Word } from './transcr
 export type Confirmation = 'yes' | 'no';
 
 const fillers = createPhraseSet(FILLERS);
+const requestForms = createPhraseSet(REQUEST_FORMS);
 const politeEndings = createPhraseSet(POLITE_ENDINGS);
 const affirmations = createPhraseSet(AFFIRMATIONS);
 const refusals = createPhraseSet(REFUSALS);
@@ -36,13 +37,16 @@ function getActionWords(question: string): string[] {
 
 /** Whether `words` repeat the action and add nothing to it: "clear it". */
 function isEcho(words: readonly Word[], actionWords: readonly string[]): boolean {
-  const contentWords = words.filter(
-    (word) => !FUNCTION_WORDS.has(word.text) && !genericObjects.has([word]),
-  );
+  const action = requestForms.removePrefix(words) ?? words;
   return (
-    contentWords.length > 0 &&
-    contentWords.every(({ text }) => text !== NO_WORD && actionWords.includes(text))
+    action.every(
+      (word) => isGenericWord(word) || (word.text !== NO_WORD && actionWords.includes(word.text)),
+    ) && !action.every(isGenericWord)
   );
+}
+
+function isGenericWord(word: Word): boolean {
+  return FUNCTION_WORDS.has(word.text) || genericObjects.has([word]);
 }
 
 /** A final filler stays: "okay, so" begins a sentence. */

@@ -1,4 +1,4 @@
-import { NAME_CATEGORIES, NAME_DETERMINERS } from '../locales/en/name-words.ts';
+import { NAME_CATEGORIES, NAME_DETERMINERS, NAME_PRONOUNS } from '../locales/en/name-words.ts';
 import { findSimilarNames, parseName } from './name-comparison.ts';
 import { createPhraseSet } from './phrase-set.ts';
 import { getTexts, splitWords } from './transcript-words.ts';
@@ -10,6 +10,7 @@ export interface NameMatch<Item> {
 
 const determiners = createPhraseSet(NAME_DETERMINERS);
 const categories = createPhraseSet(NAME_CATEGORIES);
+const pronouns = createPhraseSet(NAME_PRONOUNS);
 
 /**
  * Finds the sessions or projects that `spokenName` can mean. One item is certain if its whole name
@@ -23,7 +24,10 @@ export function matchName<Item>(
 ): NameMatch<Item> {
   const words = splitWords(spokenName);
   const nounPhrase = determiners.removePrefix(words) ?? words;
-  const bareName = categories.removePrefix(nounPhrase) ?? categories.removeSuffix(nounPhrase);
+  const bareName =
+    categories.removePrefix(nounPhrase) ??
+    categories.removeSuffix(nounPhrase) ??
+    (nounPhrase === words ? null : pronouns.removeSuffix(nounPhrase));
   const readings = [...new Set([words, nounPhrase, bareName ?? words])].map((reading) =>
     parseName(getTexts(reading).join(' ')),
   );

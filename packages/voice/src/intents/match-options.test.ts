@@ -10,6 +10,7 @@ test.each([
   ['C sharp', ['C', 'C++', 'C#'], [2], true],
   ['Nope', ['Yes, add them', 'No, leave them out'], [1], true],
   ['The second one, Postgres.', ['SQLite', 'Postgres'], [1], true],
+  ['No, drop it.', ['Keep it', 'Drop it and start again'], [1], true],
   ['Two.', INDENTATIONS, [0], false],
   ['Sequel light', ['SQLite', 'Postgres'], [0], false],
   ['Use the cache', ['Drop the cache', 'Change nothing'], [0], false],

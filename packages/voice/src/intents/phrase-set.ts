@@ -1,8 +1,10 @@
 import type { Word } from './transcript-words.ts';
 
-/** Both limits keep the cost of a lookup independent of the transcript's length. */
+/** Both limits keep the cost of matching linear in the transcript's length. */
 const MAX_PHRASE_WORD_COUNT = 14;
 const MAX_AFFIX_COUNT = 8;
+
+export type Readings = readonly (readonly Word[])[];
 
 export interface PhraseSet {
   /** Whether all of `words` are one phrase. */
@@ -13,8 +15,16 @@ export interface PhraseSet {
   removeSuffix: (words: readonly Word[]) => readonly Word[] | null;
 }
 
+/** One array of words is looked up in dozens of sets. */
+const phrasesByWords = new WeakMap<readonly Word[], string>();
+
 function joinWords(words: readonly Word[]): string {
-  return words.reduce((phrase, { text }) => `${phrase} ${text}`, '');
+  let phrase = phrasesByWords.get(words);
+  if (phrase === undefined) {
+    phrase = words.map(({ text }) => ` ${text}`).join('');
+    phrasesByWords.set(words, phrase);
+  }
+  return phrase;
 }
 
 function countWords(phrase: string): number {
@@ -44,7 +54,9 @@ export function createPhraseSet(notation: string): PhraseSet {
     },
     removePrefix(words) {
       prefixPattern ??= new RegExp(`^(?:${translateNotation(notation)})(?= |$)`);
-      const phrase = prefixPattern.exec(joinWords(words.slice(0, MAX_PHRASE_WORD_COUNT)))?.[0];
+      const leadingWords =
+        words.length > MAX_PHRASE_WORD_COUNT ? words.slice(0, MAX_PHRASE_WORD_COUNT) : words;
+      const phrase = prefixPattern.exec(joinWords(leadingWords))?.[0];
       return phrase ? words.slice(countWords(phrase)) : null;
     },
     removeSuffix(words) {
@@ -59,7 +71,7 @@ export function createPhraseSet(notation: string): PhraseSet {
 export function listRemainders(
   words: readonly Word[],
   removeAffix: PhraseSet['removePrefix'],
-): (readonly Word[])[] {
+): Readings {
   const remainders = [];
   let remainder: readonly Word[] | null = words;
   while (remainder && remainders.length <= MAX_AFFIX_COUNT) {
@@ -84,7 +96,7 @@ export function listReadings(
   words: readonly Word[],
   leadIns: PhraseSet,
   endings: PhraseSet,
-): (readonly Word[])[] {
+): Readings {
   return listRemainders(words, leadIns.removePrefix)
     .flatMap((remainder) => listRemainders(remainder, endings.removeSuffix))
     .filter((reading) => reading.length > 0);

@@ -1,8 +1,9 @@
-import { HESITATIONS } from '../locales/en/filler-phrases.ts';
+import { HESITATIONS, INTERJECTION } from '../locales/en/filler-phrases.ts';
 
 /** "tasks.ts", "don't", "-1.5" and "1,000" are one word each. */
 const WORD =
-  /(?:(?<!\S)[-.](?=\d))?[\p{L}\p{M}\p{N}]+(?:(?:['’._/]|,(?=\d{3}))[\p{L}\p{M}\p{N}]+)*/gu;
+  /(?:(?<!\S)[-.](?=\d))?[\p{L}\p{M}\p{N}]+(?:(?:['’._/]|,(?=\d{3}))[\p{L}\p{M}\p{N}]+)*/u;
+const TOKEN = new RegExp(`${INTERJECTION.source}|${WORD.source}`, 'gu');
 const PAUSE = /[,.:;!?…—–]| - /;
 
 export interface Word {
@@ -18,8 +19,8 @@ export interface Word {
 /** Omits hesitations. */
 export function splitWords(transcript: string): Word[] {
   const words: Word[] = [];
-  for (const { 0: spelling, index: start } of transcript.matchAll(WORD)) {
-    const text = spelling.toLowerCase().replace(/['’,]/g, '');
+  for (const { 0: spelling, index: start } of transcript.matchAll(TOKEN)) {
+    const text = spelling.toLowerCase().replace(/['’, ]|\b-/g, '');
     if (HESITATIONS.has(text)) continue;
     const followsPause = PAUSE.test(transcript.slice(words.at(-1)?.end ?? start, start));
     words.push({ text, start, end: start + spelling.length, followsPause });

@@ -74,6 +74,7 @@ test.each([
   'Rename it to A.',
   'Remove the if.',
   'Commit and push.',
+  'Remove.',
   'Yes, we should.',
   'Okay then.',
   'Do that then.',

@@ -96,7 +96,9 @@ function endsWithClauseOpener(words: readonly Word[]): boolean {
   const precedingWords = clauseOpeners.removeSuffix(words);
   if (!precedingWords) return false;
   const previousWord = removeAffixes(precedingWords, fillers.removePrefix).at(-1);
-  return previousWord ? COORDINATORS.has(previousWord.text) : !fillers.has(words);
+  if (previousWord) return COORDINATORS.has(previousWord.text);
+  // A verb alone can be an answer: "remove".
+  return !fillers.has(words) && !IMPERATIVE_VERBS.has(getTexts(words).join(' '));
 }
 
 /** True for the words before the preposition in "what is this for" and "the file I asked about". */

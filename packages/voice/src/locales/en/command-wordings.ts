@@ -2,6 +2,7 @@
 // likely a request to the agent ("try again", "continue", "revert that") does not belong here.
 
 import type { CommandId } from './command-table.ts';
+import { createWordSet } from './word-set.ts';
 
 type ArgumentCommandId =
   'switchSession' | 'createSession' | 'openProject' | 'addTask' | 'addMemory';
@@ -26,23 +27,28 @@ const QUEUED_MESSAGES = `([all] [of] [the|my|those] (queued [up]|held|waiting|pe
   | (everything|${WHAT_IS}|the messages) (queued|in the queue))`;
 const DIFF = `[the|that|this|your|those] [${WHOLE}] (diff|diffs|changes|change|edit|edits)`;
 const ADVANCE = `[${READ}|(go|move|skip|jump) [on|ahead] to|on to|onto|show [me]|give me|${WHAT_IS}] [the]`;
-const TURN_CHANGES = `(${THAT} [all] | all [of] that | [the|that|your|those] ${LAST} (turn|change|changes|edit|edits|step|thing|one)
-  | (the|that|this|those|these|your) (turn|change|changes|edit|edits) | (what|everything) ${AGENT} [just] (did|changed))`;
-const EDITS = '[all|any] [the|your] [future|further] [file] (edits|changes|editing)';
+const TURN_CHANGES = `(${THAT} [all] | all [of] that | (what|everything) ${AGENT} [just] (did|changed)
+  | [all [of]] ([the|that|your|those] ${LAST} (turn|[set of] changes|change|edit|edits|step|thing|one)
+    | (the|that|this|those|these|your) (turn|change|changes|edit|edits)) [${AGENT} [just] (made|did)])`;
+const IN_SESSION = '[[in|of|for|on|during] (this|that|the|the last) (session|turn)]';
+const EDITS = '[all [of]|any] [the|your] [future|further] [file] (edits|changes|editing)';
 const HENCEFORTH =
   '[from now on|going forward|automatically|without asking [me]|(for|in) [the rest of] (this|the) session]';
-const THIS_COMMAND = `(${THAT}|(this|that|the) (command|one)|these [commands])`;
+const THIS_COMMAND = `(${THAT}|(this|that|the) (command|one)|(these|those) [commands]
+  |commands like (this|that) [one]|(this|that) (kind|type) of command)`;
 const STOP_ASKING =
   '((stop|quit) asking|(dont|do not|never|no need to|you dont (have|need) to) ask) [me] [again]';
 const MY_MESSAGE = `(((my|the|that) ${LAST}|${LAST}|my|that) (message|prompt|sentence) | (that|the) last (one|bit|part|thing [i said]) | what i [just] said)`;
-const TASK_LIST = '(tasks|todos|to dos|(task|tasks|todo|to do) list)';
+const TASK_LIST = '((task|tasks|todo|to do) list|tasks|todos|to dos)';
+const ADD_TO_TASK_LIST = `(add|put) [this|a task] (to|on) [the|my|our] ${TASK_LIST}`;
+const NEW_TASK = '((add|create|make) [a|another] [new] | new) task [for later]';
 const MEMORY = '[the|your|my] [project|agents] memory [file]';
 const MICROPHONE = '[the|my] (mic|mike|microphone)';
 const NAVIGATE =
   '((switch|go|jump|flip|hop|head|take me|bring me|switch me) [back|over] to | back to)';
 const OPEN = '(open [up]|show [me]|(bring|pull) up)';
 const CREATE =
-  '(start [up]|create|make|open [up]|begin|add|launch|spin up|set up|give me|i (want|need))';
+  '(start [up]|create|make|open [up]|begin|launch|spin up|set up|give me|i (want|need))';
 const NEW_SESSION = `(${CREATE} [a|another] [new|fresh] | [a] (new|knew) | another) session`;
 
 function getTabWordings(name: string): string {
@@ -53,18 +59,24 @@ function getTabWordings(name: string): string {
 export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, string> = {
   repeat: `repeat [${THAT}|yourself|[the|that|your] [${LAST}] (${REPLY}|question|options|choices)|what you [just] said] [${AGAIN}]
     | (say|read|play|hear|tell me) [${THAT}|(the|that) [${LAST}] (${REPLY}|question|options|choices)] ${AGAIN}
-    | come again | one more time | [i beg your] pardon [me] | excuse me | [say] what | huh
-    | what was (that [last (bit|part)]|the question) [again] | what did ${AGENT} [just] say
+    | [come] again | one more time | [i beg your] pardon [me] | excuse me | [say] what | huh
+    | what was (that|(that|the) last (bit|part|thing [you said])|the question) [again]
+    | (what did|whatd) ${AGENT} [just] say | run that by me again | replay [that]
     | what (are|were) (the|my) (options|choices) [again] | ${READ} the (options|question)
-    | [i] (didnt|did not|couldnt) [quite] (catch|hear|get) (that|you) | i missed that | mind repeating that`,
-  skip: `skip [that|this|ahead|forward|(this|that|the) (message|reply|readout|one|part|bit)]
+    | [i] (didnt|did not|couldnt) [quite] (catch|hear|get) (that [last (bit|part)]|you|what you said)
+    | i missed (that|what you said) | mind (repeating that|saying that again)`,
+  skip: `skip [over|past] [that|this|ahead|forward|the rest [of (${THAT}|(this|that|the) (message|reply))]
+      |(this|that|the) (message|reply|readout|one|part|bit)]
     | ${ADVANCE} next (message|reply) | skip to [the] next [one]`,
-  stopTalking: `(stop|quit|enough|no more) ${SPEAKING} [${THAT}|to me|aloud|out loud] | (stop|cancel|end) the readout
-    | [be|keep] quiet | shut up | hush | shush | shh | silence | [thats|that is|ive heard] enough`,
-  keepReading: `(keep [on]|continue|resume|carry on|go on|finish) (${SPEAKING} [${THAT}|the rest]|[with] the readout)
+  stopTalking: `(stop|quit|[thats] enough|no more) ${SPEAKING} [${THAT}|to me|aloud|out loud] | (stop|cancel|end) the readout
+    | [be|keep] quiet | shut up | hush | shush | shh | silence | [thats|that is|ive heard] enough
+    | i dont need to hear (the rest|any more|all [of] that)`,
+  keepReading: `(keep [on|going]|continue|resume|carry on|go on|go back to|finish)
+      (${SPEAKING} [${THAT}|to me|the (rest|reply|message)|[from] where you left off]|[with] the (readout|reading))
     | read (on|[me] more) | (${READ}|tell me) the rest [of (${THAT}|the ${REPLY})] ${ALOUD}`,
   readEverything: `${READ} (everything [${AGENT} (said|wrote)|i missed] | ${THAT} (all|in full) | all [of ${THAT}]
-      | [the|that|your] ${WHOLE} ${REPLY} | all [of] [the] (messages|replies|output) | what i missed) ${ALOUD}
+      | [the|that|your] ${WHOLE} ${REPLY} | all [of] [the] (messages|replies|output) | what i missed)
+      ${ALOUD} [from the (start|beginning|top)]
     | (give|tell) me the ${WHOLE} (reply|response|answer|message|thing) | what did i miss`,
   speakFaster: `[${SPEAK}] ${A_BIT} (faster|quicker|more quickly) | speed up [the (voice|speech|reading)] ${A_BIT}
     | ${YOU_ARE} ${SPEAKING} ${A_BIT} too (slow|slowly) | (increase|raise) the (speech|speaking) (rate|speed)`,
@@ -76,47 +88,58 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
   stopAgent: `(stop|cancel|abort|interrupt|halt|kill) ([the|this|that] agent | [the|this|that|your] [current] (turn|work)
       | (this|[the] current) (run|task))
     | (stop|cancel|abort) (everything|the (run|task)|(what|whatever) (${YOU_ARE}|its|it is|the agent is) doing)
-    | (abort|interrupt) [${THAT}] | stop working [on ${THAT}] | (tell (it|the agent) to|make (it|the agent)|agent) stop`,
-  scratch: `(scratch|strike) (${THAT}|${MY_MESSAGE}) | (cancel|scrap|withdraw|unsend|disregard) that
+    | (abort|interrupt) [${THAT}] | stop working [on ${THAT}] | stop (it|the agent) from (running|working)
+    | (tell (it|the agent) to|make (it|the agent)|agent) stop`,
+  scratch: `(scratch|strike) (${THAT}|my last|${MY_MESSAGE}) | (cancel|scrap|withdraw|unsend|disregard) that
     | (never mind|nevermind) [that] | forget [about] (that|it) | forget i said (that|anything)
     | (cancel|scrap|forget|ignore|disregard|withdraw|unsend|take back|never mind) ${MY_MESSAGE}
     | (delete|remove) (my ${LAST} message|what i just said)
     | [i] take (that|it) back | i didnt mean (that|to (say|send) that) | (dont|do not) send ${THAT}`,
-  resumeQueue: `(resume|unpause|release|continue [with]|carry on with|run) (${QUEUE}|${QUEUED_MESSAGES})
+  resumeQueue: `(resume|unpause|release|unhold|continue [with]|(carry on|go on|go ahead|proceed) with|run) (${QUEUE}|${QUEUED_MESSAGES})
     | (send|start|process) ${QUEUED_MESSAGES} | start ${QUEUE} [up] again`,
-  clearQueue: `(clear [out]|empty|cancel|discard|wipe|forget|drop) (${QUEUE}|${QUEUED_MESSAGES})
-    | (delete|remove|get rid of|throw (away|out)) ${QUEUED_MESSAGES}`,
-  listChanges: `((what|whats|what has|what was|what got) [just] [been] (changed|modified)
+  clearQueue: `(clear [out]|empty|cancel|discard|wipe|forget|drop|scrap|throw (away|out)) (${QUEUE}|${QUEUED_MESSAGES})
+    | (delete|remove|get rid of) ${QUEUED_MESSAGES}`,
+  listChanges: `((what|whats|what has|what was|what got) [just|exactly|all] [been] (changed|modified)
       | (what|(what|which) files) (did|have|has) (${AGENT}|we) [just] (change|changed|modify|modified|touch|touched|edit|edited)
       | (what|which) files [have|were|got|are] [been] (changed|modified|touched|edited)
       | (list|tell me|give me|what are|what were) [all] [the|your] (changes|(changed|modified) files)
-      | (tell|show) me (what|whats|(what|which) files) [${AGENT}|youve|has] changed) [so far]`,
-  readDiff: `(${READ}|read through) ${DIFF} ${ALOUD} | ${WHAT_IS} [in] the diff | (walk|take) me through the diff`,
+      | (what|which) (changes|edits) ((did|have|has) (${AGENT}|we) (make|made)|(were|have been) made|are there)
+      | ((tell|show) me|${READ}|list) (what|whats|(what|which|the) files [that]) [${AGENT}|youve|has|have|were] (changed|touched)
+      | (did|has) anything (change|changed)) ${IN_SESSION} [so far]`,
+  readDiff: `(${READ}|read through) ${DIFF} ${ALOUD} | ${WHAT_IS} [in] the diff | (walk|take) me through the diff
+    | what does the diff (say|look like)`,
   nextChange: `${ADVANCE} next (change|hunk|edit|diff|chunk)`,
-  nextFile: `${ADVANCE} next file`,
+  nextFile: `${ADVANCE} next [changed] file`,
   readCommand: `(${READ}|tell me|say|repeat|spell out|give me|${WHAT_IS}|what was) [the|that|this] [${WHOLE}|exact|actual] command
       ${ALOUD} [exactly|verbatim|in full|word for word]
-    | (what|which) command [is ${THAT}|(do|does) ${AGENT} want to run] | what [exactly] (do|does) ${AGENT} want to run`,
+    | (what|which) command [(is|was) ${THAT}]
+    | (what|which) [command|exactly] ((do|does) ${AGENT} want|${IS_AGENT} (trying|going|about|asking)) to run`,
   readPlan: `(${READ}|repeat) [the|that|this|your] [${WHOLE}] plan ${ALOUD} [in full]
     | (tell me|give me|${WHAT_IS}) the ${WHOLE} plan`,
   undo: `undo [${TURN_CHANGES}] | (revert|roll back) (the ${LAST}|that|this) turn`,
-  redo: `redo [${TURN_CHANGES}] | (undo|reverse) (the|that|my) undo`,
+  redo: `redo [that|(the|that|those) [${LAST}] (turn|change|changes|edit|edits)]
+    | (undo|reverse) (the|that|my) undo`,
   allowEdits: `([always] allow|(auto|always) (approve|accept|allow)) ${EDITS} ${HENCEFORTH}
     | (accept|approve) all [future] edits ${HENCEFORTH}
     | ${STOP_ASKING} (about|for|before) (${EDITS}|(every|each) edit) [again|anymore]
-    | (edit [files]|make edits) without asking [me]`,
+    | (edit [files]|make edits) (freely|without asking [me]) ${HENCEFORTH}`,
   allowCommand: `always (allow|approve|accept) [${THIS_COMMAND}] ${HENCEFORTH}
     | allow [${THIS_COMMAND}] (always|every time|from now on|for (this|the) session)
     | ${STOP_ASKING} (about|for) ${THIS_COMMAND} [again|anymore]`,
   askAgain: `ask [me] [for (permission|approval)] (again|(every|each) time [again]) [from now on]
     | (start|go back to|resume) asking [me] [for (permission|approval)|first|every time] [again] | always ask [me] [first]
+    | ask [me] (first|before ${AGENT} (edit|edits|change|changes|run|runs|do|does) [anything|files]) [again|from now on]
     | ask [me] (before|about|for) (edits|editing|everything|(every|each) (edit|command|change)) [again]
-    | (revoke|cancel) [all] [the|my|your] (grant|grants) | revoke (all|your|the) permissions
+    | (revoke|cancel|take back) [all] [the|that|my|your] (grant|grants)
+    | (revoke|take back) [all] [your|the|that|those] (permission|permissions) | turn off auto (approve|approval|accept)
     | stop (allowing|auto (approving|accepting)) [edits|commands|everything|things]`,
   planMode: `[${NAVIGATE}|(go|switch|get) (into|in)|change to|enter|use|start|enable|activate|turn on|put (it|the agent) (in|into)]
-    [the] (plan|planning) mode [on]`,
-  status: `[${WHAT_IS}|give me|tell me|get|have|show [me]|check] [the|your|a] [current|quick|session|agent] status [update|report|check]
-    | (what ${IS_AGENT}|whats (it|the agent)) (doing|working on|up to) | ${WHAT_IS} (going on|happening|the progress)
+    [the] (plan|planning) mode [on|first]`,
+  status: `[${WHAT_IS}|give me|tell me|get|have|show [me]|check] [the|your|a] [current|quick|session|agent] status [update|report|check] ${IN_SESSION}
+    | (what ${IS_AGENT}|whats (it|the agent)) [currently] (doing|working on|up to)
+    | tell me what (${YOU_ARE}|its|the agent is) (doing|working on) | where do (things|we) stand
+    | (have you|has it|has the agent|did (you|it|the agent)) (finished|finish) [yet]
+    | ${WHAT_IS} (going on|happening|the progress)
     | (hows|how is) (it|that|the agent) (going|doing|coming [along]) | how are (things [going]|we doing)
     | ${IS_AGENT} ((done|finished) [yet]|still (working [on it]|running|going|busy|there))
     | where are we [at] | where are you at | how far along ${IS_AGENT} | any (progress|update|updates|news) [yet]
@@ -124,24 +147,24 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
   listAttention: `(what|who|(what|which) (session|sessions)|[does|do|is there] (anything|anyone|anybody|any (session|sessions))) [else] [that]
       (need|needs|needing|requires) (me|[my] (attention|input|approval))
     | (${WHAT_IS}|whos|who is|(what|which) sessions are|[is|is there|are|are there] (anything|anyone|anybody|any (sessions|approvals))) [else]
-      (waiting [(for|on) me]|pending)
-    | [is there] anything (for me|i (need to|should) (look at|do|approve)) | [are there] any pending approvals
+      (waiting [(for|on) (me|my (input|approval|answer))]|pending|blocked on me)
+    | [is there] anything (for me|i (need to|should) (look at|do|approve|deal with|handle|answer)) | [are there] any pending approvals
     | where am i needed | am i needed [anywhere] | what do i need to (look at|approve)`,
   clearSession: `(clear [out]|reset|wipe) [the|this|my|your] [current|whole|agents] (session|conversation|context|chat) [history]`,
   readBack: `read [me] [${THAT}] back [to me] | read back ${THAT}
     | (${READ}|repeat) ([the|my] (draft|dictation)|my [last] message|what (i|ive|i have) [just] [said|dictated|got] [so far]) ${ALOUD}
     | what did (i [just] say|you [just] hear [me say]) | what (do|have) (i|you) (have|got|said) so far`,
   send: `send [${THAT}|[the|my|that|this] (message|draft|dictation)] [off|to the agent|anyway|as a message]
-    | submit (that|the draft)`,
+    | submit (that|the draft) | [im] (done|finished) [dictating] send [${THAT}]`,
   retry: `retry [that|it] | (retry|resend|re send) [sending|the send] [${THAT}|the message|${MY_MESSAGE}] [again]
-    | (send|try (sending|to send)) [${THAT}|the message|${MY_MESSAGE}] ${AGAIN} | try resending [${THAT}]`,
+    | (send|try (sending|to send)) [${THAT}|the message|${MY_MESSAGE}] ${AGAIN} | try (resending|to resend) [${THAT}]`,
   startDictation: `(start|begin|enter|enable|turn on|take|go into|${NAVIGATE}) [a|the] (dictation [mode]|dictating)
     | dictation [mode] [on] | dictate [something [long|longer]|a [long|longer] (message|prompt)]`,
   cancelDictation: `(cancel|discard|abort|scrap|forget|drop|throw away|never mind) [the|this|that|my] (dictation [mode]|dictating)
     | (discard|scrap|throw away) (the|my) draft`,
   listTasks: `(list|${READ}|show [me]|tell me|give me|what are|${WHAT_IS} [left] (on|in)) [all] [of] [the|my|our] [open|current|remaining] ${TASK_LIST} ${ALOUD}
     | (what|which) tasks (are [still] (there|open|left)|do (i|we) have [left|open]) | ${WHAT_IS} on my list
-    | [are there|do (i|we) have] any [open] tasks | my ${TASK_LIST} | task list`,
+    | [are there|do (i|we) have] any [open] tasks | [my] ${TASK_LIST}`,
   showChat: getTabWordings('chat|conversation'),
   showDiff: getTabWordings('diff|diffs|changes'),
   showTerminal: getTabWordings('terminal'),
@@ -151,9 +174,10 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
     | (mute|pause|turn off) ${MICROPHONE} | [turn] ${MICROPHONE} off | go to sleep`,
   resumeListening: `(resume|start|continue|begin|unpause) listening [to me] [again] | listen [to me] again
     | (unmute|un mute) [yourself|me|${MICROPHONE}] | turn on ${MICROPHONE} | [turn] ${MICROPHONE} [back] on | wake up`,
-  help: `[voice|i need] help | what [else] can i (say|ask) [here] | what (do|should) i say
+  help: `[voice|i need] help | what [else] can i (say|ask) [here|[to] you] | help [me] with [the] [voice] commands | what (do|should) i say
     | (what|which) [voice] commands (are there|are available|can i (use|say)|do you (know|have|understand))
-    | [list|what are|tell me|show [me]|${READ}] [all] [the|my|your] [available] [voice] commands`,
+    | (list|what are|tell me|show [me]|${READ}) [all] [the|my|your] [available] [voice] commands
+    | (voice|available) commands | (tell|remind) me what i can say`,
 };
 
 /** Wordings with a second reading, which the dialogue confirms. */
@@ -162,12 +186,21 @@ export const AMBIGUOUS_WORDINGS: Partial<typeof COMMAND_WORDINGS> = {
   resumeQueue: `(start|restart|process) ${QUEUE}`,
   clearQueue: `(flush|delete|purge) ${QUEUE}`,
   nextChange: '[the] next [one]',
+  nextFile: 'skip this file',
+  stopAgent: 'kill it',
   readPlan: `(${WHAT_IS}|tell me) the plan`,
-  redo: '(put|bring) (the|those) changes back',
+  redo: 'redo it | (put|bring) (the|those) changes back',
   allowCommand: `${STOP_ASKING} [anymore]`,
   cancelDictation: '(stop|end|exit|quit|leave|turn off) [the] (dictation [mode]|dictating)',
   pauseListening: 'pause',
 };
+
+/** These mean `repeat` only with a question mark. */
+export const REPEAT_QUESTIONS = '[im] sorry';
+
+/** Idioms that would otherwise read as a lead-in and a wording. */
+export const NON_COMMANDS = `(now|so|like|and) what | (good|fine) enough | (can|could|would|will) you help
+  | (much|way|a lot) (faster|quicker|slower) | (and|now) again`;
 
 /** These discard or start work, so a homophone of their phrase is confirmed. */
 export const CONSEQUENTIAL_COMMAND_IDS: readonly CommandId[] = [
@@ -191,43 +224,68 @@ export interface ArgumentWording {
   marker?: string;
   /** Punctuation must follow `prefix`: "add a task: …", but not "add a task queue". */
   requiresPause?: true;
+  /** The argument must begin with an imperative: "new task fix the login". */
+  requiresVerb?: true;
   isAmbiguous?: true;
 }
+
+/** TEXT that begins with one of these continues a request: "create a task, then await it". */
+export const CONTINUATION_WORDS = createWordSet('and then but or not so because which saying');
+
+/** After a pause, these may continue a list: "add a task, a project and a user". */
+export const LIST_ITEM_WORDS = createWordSet('a an');
+
+/** Without a pause, these form a compound with the phrase's last word: "add to tasks table …". */
+export const COMPOUND_NOUNS = createWordSet(
+  `usage leak leaks limit limits cache store pool buffer table view page screen panel component runner
+  queue scheduler manager module service model schema array api endpoint`,
+);
 
 /** The first wording that matches applies. */
 export const ARGUMENT_WORDINGS: readonly ArgumentWording[] = [
   {
     id: 'addTask',
-    prefix: `(add|put) [${THAT}|a task] (to|on|in) [the|my|our] ${TASK_LIST}`,
+    prefix: `add to (tasks list|task list|tasks|task) | (add|put) [this] (to|on) my ${TASK_LIST} | remind me [later] to`,
+  },
+  {
+    id: 'addTask',
+    prefix: `${ADD_TO_TASK_LIST} | ${NEW_TASK} | new (todo|to do) | todo`,
     requiresPause: true,
   },
+  { id: 'addTask', prefix: `${ADD_TO_TASK_LIST} | new task`, requiresVerb: true },
+  { id: 'addTask', prefix: 'put', suffix: `on my (${TASK_LIST}|list)` },
+  { id: 'addTask', prefix: 'add', suffix: `to my ${TASK_LIST}`, requiresVerb: true },
   {
     id: 'addTask',
-    prefix: `add to (tasks list|task list|tasks|task) | (add|put) [this] (to|on) my ${TASK_LIST} | remind me to`,
-  },
-  {
-    id: 'addTask',
-    prefix: '((add|create|make) [a|another] [new] | new) (task|todo|to do) [for later] | todo',
-    requiresPause: true,
-  },
-  { id: 'addTask', prefix: 'add | put', suffix: `(to|on) (my ${TASK_LIST}|my list)` },
-  {
-    id: 'addTask',
-    prefix: `and to tasks | add to the ${TASK_LIST} | (add|create) a [new] task (to|called)`,
+    prefix: 'add | put',
+    suffix: `(to|on) [the|our] ${TASK_LIST}`,
+    requiresVerb: true,
     isAmbiguous: true,
   },
-  { id: 'addTask', prefix: 'add (two|2) (tasks|task)', requiresPause: true, isAmbiguous: true },
+  {
+    id: 'addTask',
+    prefix: `(${NEW_TASK}|add a (todo|to do)) [to|called] | and to tasks | make a note to`,
+    requiresVerb: true,
+    isAmbiguous: true,
+  },
+  {
+    id: 'addTask',
+    prefix: 'add (two|2) (tasks|task)',
+    requiresPause: true,
+    requiresVerb: true,
+    isAmbiguous: true,
+  },
 
   {
     id: 'addMemory',
-    prefix: `(add|save|put|write|store|commit|note) [${THAT}] (to|in|into) ${MEMORY} | remember this | (add a|new) memory`,
-    requiresPause: true,
+    prefix: `(add [this] to [your|the] [project] memory [file] | remember for (next time|the future|later)) [that] | (save|put|note) (to|in) ${MEMORY} that`,
   },
   {
     id: 'addMemory',
-    prefix: `(add [this] to [your] memory | remember for (next time|the future|later)) [that] | (save|put|note) (to|in) ${MEMORY} that`,
+    prefix: `(add|save|put|write|note) [this] (to|in|into) ${MEMORY} | remember this | (add a|new) memory`,
+    requiresPause: true,
   },
-  { id: 'addMemory', prefix: '(and|save) to memory', isAmbiguous: true },
+  { id: 'addMemory', prefix: '(and|save [this]) to memory', isAmbiguous: true },
   { id: 'addMemory', prefix: 'add (two|2) memory', requiresPause: true, isAmbiguous: true },
 
   { id: 'createSession', prefix: `${NEW_SESSION} (called|named|titled|[and] (call|name) it)` },
@@ -245,7 +303,10 @@ export const ARGUMENT_WORDINGS: readonly ArgumentWording[] = [
   { id: 'openProject', prefix: `(${OPEN}|${NAVIGATE}) [the|my]`, suffix: 'project' },
   { id: 'openProject', prefix: 'opened project', isAmbiguous: true },
 
-  { id: 'switchSession', prefix: `${NAVIGATE} | (switch|change) [the] (session|sessions) to` },
+  {
+    id: 'switchSession',
+    prefix: `${NAVIGATE} | (switch|change) [the] (session|sessions) to | switch session`,
+  },
   { id: 'switchSession', prefix: `${OPEN} | (change|move) [over] to`, marker: '[the] session' },
   {
     id: 'switchSession',

@@ -22,3 +22,5 @@ export const CLAUSE_WORDS = createWordSet(
 // In the notation of `intents/phrase-set.ts`.
 export const NAME_DETERMINERS = 'the | my | our';
 export const NAME_CATEGORIES = '(session|project|conversation) [called|named]';
+/** Stands for the category after a determiner: "the billing one". */
+export const NAME_PRONOUNS = 'one';
