@@ -7,10 +7,6 @@ import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/
 import { NativeModules } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { createPlatformServices } from '../../apps/mobile/src/platform/platform-services.ts';
-import {
-  BLOCK_MEDIA_SCRIPT,
-  UNBLOCK_MEDIA_SCRIPT,
-} from '../../apps/mobile/src/platform/web-view/media-scripts.ts';
 import { createRootComponent } from '../../apps/mobile/src/root-component.tsx';
 import { createScriptedSpeech } from '../../dev/mobile/scripted-speech/scripted-speech.ts';
 import { createMemoryStorage } from '../../dev/network/test-client.ts';
@@ -142,9 +138,11 @@ test("annotates the phone's own web view, whose media pauses during an approval"
 
   await enterText('Message', 'fix the parser');
   await pressControl('button', 'Send');
-  await waitFor(() => expect(webView.props.calls).toEqual([BLOCK_MEDIA_SCRIPT]));
+  const isPageAudible = () =>
+    screen.queryByTestId('web-view', { includeHiddenElements: true })?.props.audioMuted === false;
+  await waitFor(() => expect(isPageAudible()).toBe(false));
   await pressControl('button', 'Approve');
-  await waitFor(() => expect(webView.props.calls.at(-1)).toBe(UNBLOCK_MEDIA_SCRIPT));
+  await waitFor(() => expect(isPageAudible()).toBe(true));
   companionProcess.send('getPrompts');
   const [prompts] = await once(companionProcess, 'message');
   expect(prompts).toMatchObject([

@@ -16,7 +16,7 @@ export interface WebViewDriver {
   goBack: () => void;
   goForward: () => void;
   reload: () => void;
-  evaluateScript: (expression: string) => Promise<unknown>;
+  evaluateScript: (expression: string, actionName: BrowserAction['name']) => Promise<unknown>;
   captureImage: () => Promise<PageImage>;
 }
 
@@ -25,7 +25,7 @@ async function runPageScript(
   action: BrowserAction,
 ): Promise<string | undefined> {
   const { text, matchCount } = scriptResultSchema.parse(
-    await driver.evaluateScript(buildPageScript(action)),
+    await driver.evaluateScript(buildPageScript(action), action.name),
   );
   if (matchCount === undefined || !('target' in action)) return text;
   throw new CommandError(

@@ -1,7 +1,9 @@
 import { serveWebView } from '@voice-coding/client';
 import { createPageTracker, type WebViewDriver } from '@voice-coding/protocol';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { EmptyState } from '../../design-system/index.ts';
 import { DeviceWebView } from '../../platform/web-view/device-web-view';
 import { useServices, useSessionScope } from '../../services/index.ts';
 import { approvalSheetStore } from '../approvals/approval-sheet-store.ts';
@@ -19,7 +21,18 @@ export function DevicePage({ initialUrl }: { initialUrl: string }): ReactNode {
   );
   return (
     DeviceWebView && (
-      <DeviceWebView tracker={tracker} isMediaPaused={isMediaPaused} attachDriver={attachDriver} />
+      <DeviceWebView
+        tracker={tracker}
+        isMediaPaused={isMediaPaused}
+        attachDriver={attachDriver}
+        placeholder={
+          <EmptyState
+            icon={VolumeOff}
+            title="Page closed for now"
+            message="Its sound could be taken for your voice. It loads again when you have answered."
+          />
+        }
+      />
     )
   );
 }

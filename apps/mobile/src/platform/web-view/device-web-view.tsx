@@ -1,118 +1,31 @@
-import { isWebUrl } from '@voice-coding/protocol';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
-import { WebView } from 'react-native-webview';
-import { BLOCK_MEDIA_SCRIPT, UNBLOCK_MEDIA_SCRIPT } from './media-scripts.ts';
-import { createScriptBridge } from './script-bridge.ts';
+import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { NativeWebView } from './native-web-view.tsx';
+import { createRemountableDriver } from './remountable-driver.ts';
 import type { DeviceWebViewProps } from './web-view-types.ts';
 
-function NativeWebView({ tracker, isMediaPaused, attachDriver }: DeviceWebViewProps): ReactNode {
-  const containerRef = useRef<ComponentRef<typeof View>>(null);
-  const sizeRef = useRef({ width: 1, height: 1 });
-  const [webView, setWebView] = useState<WebView<object> | null>(null);
-  const [webViewKey, setWebViewKey] = useState(0);
-  const [uri, setUri] = useState(tracker.getPage().url);
-  const uriRef = useRef(uri);
-  // After a failed load, iOS still shows the previous page, or none.
-  const shownUrlRef = useRef('');
-  const bridge = useMemo(
-    () => createScriptBridge((script) => webView?.injectJavaScript(script)),
-    [webView],
-  );
-
-  // Neither an unchanged `source` nor, on Android, the address that is shown loads anything.
-  const navigate = useCallback(
-    (url: string) => {
-      if (url === (shownUrlRef.current || uriRef.current)) webView?.reload();
-      else if (url !== uriRef.current) setUri((uriRef.current = url));
-      else webView?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
-    },
-    [webView],
-  );
-
-  /** Android cannot reuse a web view whose renderer has ended. */
-  function replaceWebView(): void {
-    setUri((uriRef.current = tracker.getPage().url));
-    setWebViewKey(webViewKey + 1);
-  }
-
+/**
+ * Has no web view while `isMediaPaused`, because WKWebView has no public way to mute a page.
+ * `setAllMediaPlaybackSuspended` blocks neither a new `AudioContext` nor speech synthesis, and an
+ * injected script cannot remove them from a frame's initial empty document.
+ */
+function UnmountingWebView({
+  tracker,
+  isMediaPaused,
+  attachDriver,
+  placeholder,
+}: DeviceWebViewProps): ReactNode {
+  const { driver, attachWebView } = useMemo(() => createRemountableDriver(tracker), [tracker]);
+  useEffect(() => attachDriver(driver), [attachDriver, driver]);
   useEffect(() => {
-    if (!webView) return;
-    return attachDriver({
-      tracker,
-      navigate,
-      goBack: webView.goBack,
-      goForward: webView.goForward,
-      reload: () => navigate(tracker.getPage().url),
-      evaluateScript: bridge.evaluateScript,
-      captureImage: async () => ({
-        width: Math.round(sizeRef.current.width),
-        height: Math.round(sizeRef.current.height),
-        data: await captureRef(containerRef, { format: 'jpg', quality: 0.85, result: 'base64' }),
-      }),
-    });
-  }, [webView, tracker, navigate, bridge, attachDriver]);
+    if (!isMediaPaused) return;
+    tracker.updatePage({ isLoading: true, loadError: null, canGoBack: false, canGoForward: false });
+  }, [isMediaPaused, tracker]);
 
-  useEffect(() => {
-    if (!isMediaPaused || !webView) return;
-    webView.injectJavaScript(BLOCK_MEDIA_SCRIPT);
-    return () => webView.injectJavaScript(UNBLOCK_MEDIA_SCRIPT);
-  }, [isMediaPaused, webView]);
-
-  return (
-    <View
-      ref={containerRef}
-      collapsable={false}
-      style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => (sizeRef.current = nativeEvent.layout)}
-    >
-      <WebView<object>
-        key={webViewKey}
-        ref={setWebView}
-        source={{ uri }}
-        // An origin outside this list would be handed to another app, so the handler below filters.
-        originWhitelist={['*']}
-        onShouldStartLoadWithRequest={({ url }) => isWebUrl(url) || url.startsWith('about:')}
-        onOpenWindow={({ nativeEvent: { targetUrl } }) =>
-          isWebUrl(targetUrl) && navigate(targetUrl)
-        }
-        // For iOS. On Android, the patch in `patches/` denies the microphone and the camera.
-        mediaCapturePermissionGrantType="deny"
-        allowsInlineMediaPlayback
-        nestedScrollEnabled
-        onMessage={({ nativeEvent }) => bridge.handleMessage(nativeEvent.data)}
-        onNavigationStateChange={({ url, title, canGoBack, canGoForward, loading }) => {
-          shownUrlRef.current = url;
-          if (isMediaPaused) webView?.injectJavaScript(BLOCK_MEDIA_SCRIPT);
-          tracker.updatePage({
-            title,
-            canGoBack,
-            canGoForward,
-            isLoading: loading,
-            ...(isWebUrl(url) && { url }),
-            ...(loading && { loadError: null }),
-          });
-        }}
-        onError={({ nativeEvent: { url, description } }) => {
-          shownUrlRef.current = url;
-          tracker.updatePage({ isLoading: false, loadError: description });
-        }}
-        onRenderProcessGone={replaceWebView}
-        onContentProcessDidTerminate={webView?.reload}
-      />
-    </View>
-  );
+  if (isMediaPaused) return placeholder;
+  return <NativeWebView tracker={tracker} isMediaPaused={false} attachDriver={attachWebView} />;
 }
 
 /** `null` where the platform has no web view. */
-export const DeviceWebView: ComponentType<DeviceWebViewProps> | null = NativeWebView;
+export const DeviceWebView: ComponentType<DeviceWebViewProps> | null =
+  Platform.OS === 'android' ? NativeWebView : UnmountingWebView;
