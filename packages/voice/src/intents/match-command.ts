@@ -56,6 +56,11 @@ const repeatQuestions = createPhraseSet(REPEAT_QUESTIONS);
 const retractions = createPhraseSet(RETRACTIONS);
 const clauseRetractions = createPhraseSet(CLAUSE_RETRACTIONS);
 const conditionMarkers = createPhraseSet(CONDITION_MARKERS);
+const argumentPrefixes = createPhraseSet(
+  ARGUMENT_WORDINGS.filter(({ suffix, marker, isAmbiguous }) => !suffix && !marker && !isAmbiguous)
+    .map(({ prefix }) => prefix)
+    .join('|'),
+);
 let idsByPhraseKey: Map<string, CommandId> | undefined;
 
 function createWordingMatcher(
@@ -184,6 +189,11 @@ export function matchCommand(transcript: string): CommandMatch | null {
       findMatch(ARGUMENT_MATCHERS, (match) => match(remainder, transcript)),
     )
   );
+}
+
+/** Whether `words` are a command up to its argument: "add to tasks". */
+export function lacksArgument(words: readonly Word[]): boolean {
+  return argumentPrefixes.has(removeAffixes(words, leadIns.removePrefix));
 }
 
 /**

@@ -18,6 +18,8 @@ export interface OptionMatch {
 }
 
 const deferrals = createPhraseSet(DEFERRALS);
+/** Several matchers parse the same reading. */
+const namesByReading = new WeakMap<readonly Word[], Name>();
 
 /** Omits the remark with which agents mark their preference: "SQLite (Recommended)". */
 export function parseLabel(label: string): Name {
@@ -25,7 +27,9 @@ export function parseLabel(label: string): Name {
 }
 
 export function parseReading(words: readonly Word[]): Name {
-  return parseName(getTexts(words).join(' '));
+  const name = namesByReading.get(words) ?? parseName(getTexts(words).join(' '));
+  namesByReading.set(words, name);
+  return name;
 }
 
 function findIndexes<Item>(items: readonly Item[], isMatch: (item: Item) => boolean): number[] {

@@ -113,11 +113,9 @@ function matchQualifiedLabel(
 
 function matchNamedOptions(
   readings: Readings,
-  labelTexts: readonly string[],
+  labels: readonly Name[],
   question: string,
 ): OptionMatch | null {
-  const labels = labelTexts.map(parseLabel);
-  if (readings.some(recommendedOption.has)) return matchRecommendedLabel(labelTexts);
   const words = readings.at(-1) ?? [];
   return (
     matchOneOption(readings, labels) ??
@@ -160,7 +158,10 @@ export function matchOptions(
   const directMatch =
     matchWholeLabel(readings, names) ?? (polarity && matchPolarLabel(polarity, names));
   const match =
-    directMatch ?? matchNamedOptions(listAnswerReadings(removeCorrection(words)), labels, question);
+    directMatch ??
+    (readings.some(recommendedOption.has)
+      ? matchRecommendedLabel(labels)
+      : matchNamedOptions(listAnswerReadings(removeCorrection(words)), names, question));
   // "Go ahead" can be a part of a label, but "yes" never matches by sound.
   if (!match || (polarity && !directMatch && !match.isCertain)) return null;
   // "Drop it?" may be a question about the option; "can we drop it?" selects it.

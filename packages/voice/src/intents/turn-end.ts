@@ -20,7 +20,7 @@ import {
   UNFINISHED_ENDINGS,
 } from '../locales/en/request-words.ts';
 import { getSpokenWords } from '../locales/en/spoken-words.ts';
-import { matchCommand } from './match-command.ts';
+import { lacksArgument, matchCommand } from './match-command.ts';
 import { createPhraseSet, removeAffixes } from './phrase-set.ts';
 import { getTexts, splitClauses, splitWords, type Word } from './transcript-words.ts';
 
@@ -29,7 +29,6 @@ export type TurnEnd = 'complete' | 'unfinished' | 'unknown';
 const OPEN_PUNCTUATION = /(?:[,;:…—–-]|\.\.)$/;
 /** A capital letter is a name, not an article: "rename it to A". */
 const FINAL_CAPITAL_LETTER = / [A-Z][.?!]?$/;
-const PLACEHOLDER_ARGUMENT = 'ARGUMENT';
 const MIN_IMPERATIVE_WORD_COUNT = 3;
 const MIN_QUESTION_WORD_COUNT = 4;
 /** A subject with its article, and a verb. */
@@ -57,7 +56,7 @@ export function classifyTurnEnd(transcript: string): TurnEnd {
   const words = splitWords(sentence);
   if (
     HESITATIONS.has(getSpokenWords(sentence).at(-1) ?? '') ||
-    lacksArgument(text) ||
+    lacksArgument(words) ||
     (!FINAL_CAPITAL_LETTER.test(text) && isUnfinished(words))
   ) {
     return 'unfinished';
@@ -65,12 +64,6 @@ export function classifyTurnEnd(transcript: string): TurnEnd {
   return !command?.isCertain && !OPEN_PUNCTUATION.test(text) && isCompleteRequest(words)
     ? 'complete'
     : 'unknown';
-}
-
-/** True for "add to tasks". */
-function lacksArgument(text: string): boolean {
-  const command = matchCommand(`${text}, ${PLACEHOLDER_ARGUMENT}`);
-  return command?.argument === PLACEHOLDER_ARGUMENT && command.isCertain;
 }
 
 function isUnfinished(words: readonly Word[]): boolean {
