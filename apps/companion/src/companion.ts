@@ -14,6 +14,7 @@ import { registerDesktop } from './features/desktop/index.ts';
 import type { FeatureContext } from './features/feature-context.ts';
 import { registerFiles } from './features/files/index.ts';
 import { registerGit } from './features/git/index.ts';
+import { registerGrants } from './features/grants/index.ts';
 import { registerMcp } from './features/mcp/index.ts';
 import { registerMemory } from './features/memory/index.ts';
 import { registerMessages } from './features/messages/index.ts';
@@ -93,8 +94,24 @@ export function createCompanion(options: CompanionOptions): Companion {
   const controls = registerControls(context, { sessions, agents, agentPool, messages });
   const turns = registerTurns(context, { sessions, agentPool, messages });
   const prompts = registerPrompts(context, { sessions, agentPool, messages, controls, turns });
-  registerCheckpoints();
-  const approvals = registerApprovals(context, { agents, sessions, agentPool, messages, prompts });
+  const checkpoints = registerCheckpoints();
+  const grants = registerGrants(context, {
+    agents,
+    processes,
+    sessions,
+    controls,
+    turns,
+    checkpoints,
+  });
+  const approvals = registerApprovals(context, {
+    agents,
+    sessions,
+    agentPool,
+    messages,
+    prompts,
+    turns,
+    grants,
+  });
   registerQuestions(context, { sessions, agentPool, messages });
   const mcp = registerMcp(context, agentPool);
   registerTasks(context, { projects, sessions, mcp });

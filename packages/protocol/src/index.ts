@@ -43,7 +43,7 @@ export type { ModePurpose, SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';
 export type { ChangedFile, DiffScope } from './schemas/git.ts';
-export type { GrantOffer, GrantScope } from './schemas/grants.ts';
+export type { Grant, GrantOffer, GrantOffers, GrantScope } from './schemas/grants.ts';
 export type { MemoryFile, MemoryTarget } from './schemas/memory.ts';
 export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';
 export type { Device, DeviceRole, ReportedAddress } from './schemas/pairing.ts';

@@ -1,4 +1,5 @@
 import type { Environment } from '../processes/environment.ts';
+import type { ToolCall } from './acp/tool-call.ts';
 
 /** The id of every agent's planning mode, which asks before it acts. */
 export const PLANNING_MODE_ID = 'plan';
@@ -37,6 +38,10 @@ export interface AgentProfile {
   settingsNames?: string[];
   /** Removes protocol details from a message chunk. An empty result drops the chunk. */
   normalizeChunk?: (text: string) => string;
+  /** Corrects a permission request whose kind or input does not tell what approving it allows. */
+  normalizeRequest?: (toolCall: ToolCall) => ToolCall;
+  /** The agent marks a diff as a deletion when it only empties the file. */
+  marksEmptiedFileAsDeleted?: boolean;
   /** The tool argument that, when true, applies a reported replacement to every occurrence. */
   replaceAllArgument?: string;
   /** Returns variables to add to the environment of each agent process. */

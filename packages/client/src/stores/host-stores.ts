@@ -2,6 +2,7 @@ import type {
   Approval,
   BrowserView,
   Device,
+  Grant,
   Project,
   PromptQueue,
   Question,
@@ -19,6 +20,7 @@ import { controlsCollection } from './controls.ts';
 import { customAgentCollection, type CustomAgent } from './custom-agents.ts';
 import { createMessageStore, type MessageStore } from './messages/message-store.ts';
 import { deviceCollection } from './devices.ts';
+import { grantCollection } from './grants.ts';
 import { projectCollection } from './projects.ts';
 import { promptQueueCollection } from './prompts.ts';
 import { questionCollection } from './questions.ts';
@@ -36,6 +38,7 @@ export interface HostStores {
   turns: CollectionStore<Turn>;
   /** Pending approvals, oldest first. */
   approvals: CollectionStore<Approval>;
+  grants: CollectionStore<Grant>;
   /** Open questions, oldest first. */
   questions: CollectionStore<Question>;
   /** By `sessionId`. */
@@ -57,6 +60,7 @@ export function createHostStores(channel: HostChannel): HostStores {
     messages: createMessageStore(channel),
     turns: createCollectionStore(channel, turnCollection),
     approvals: createCollectionStore(channel, approvalCollection),
+    grants: createCollectionStore(channel, grantCollection),
     questions: createCollectionStore(channel, questionCollection),
     promptQueues: createCollectionStore(channel, promptQueueCollection),
     controls: createCollectionStore(channel, controlsCollection),

@@ -7,6 +7,7 @@ import * as controls from './controls.ts';
 import * as desktop from './desktop.ts';
 import * as files from './files.ts';
 import * as git from './git.ts';
+import * as grants from './grants.ts';
 import * as memory from './memory.ts';
 import * as messages from './messages.ts';
 import * as pairing from './pairing.ts';
@@ -28,6 +29,7 @@ const FEATURES = [
   desktop,
   files,
   git,
+  grants,
   memory,
   messages,
   pairing,

@@ -55,7 +55,9 @@ export async function openConversation(
     createAcpClient(decoder, {
       applyUpdates,
       requestPermission: (toolCall, sdkSignal) =>
-        activity.trackRequest(sdkSignal, (signal) => handlers.requestPermission(toolCall, signal)),
+        activity.trackRequest(sdkSignal, (signal) =>
+          handlers.requestPermission(profile.normalizeRequest?.(toolCall) ?? toolCall, signal),
+        ),
       askQuestion: (request, sdkSignal) =>
         activity.trackRequest(sdkSignal, (signal) => handlers.askQuestion(request, signal)),
     }),

@@ -18,6 +18,10 @@ export const claudeProfile: AgentProfile = {
   conversationMeta: { claudeCode: { options: { settings: { useAutoModeDuringPlan: false } } } },
   settingsNames: ['.claude', '.claude.json', '.mcp.json'],
   replaceAllArgument: 'replace_all',
-  // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.
-  getVariables: ({ cliPath }) => (cliPath ? { CLAUDE_CODE_EXECUTABLE: cliPath } : {}),
+  getVariables: ({ cliPath }) => ({
+    // A request does not report the directory that an earlier `cd` would have left the shell in.
+    CLAUDE_BASH_MAINTAIN_PROJECT_WORKING_DIR: '1',
+    // The user's own CLI replaces the adapter's copy, so that phone and desk use one version.
+    ...(cliPath && { CLAUDE_CODE_EXECUTABLE: cliPath }),
+  }),
 };

@@ -13,6 +13,12 @@ export const codexProfile: AgentProfile = {
   askingModeIds: ['read-only'],
   planningOption: { configId: 'collaboration_mode', onValue: 'plan', offValue: 'default' },
   settingsNames: ['.codex'],
+  // A request for network access or further permissions repeats the command, whose grant must not cover it.
+  normalizeRequest(toolCall) {
+    const { title, input } = toolCall;
+    const widensSandbox = /^\w+ network access to /.test(title) || 'additionalPermissions' in input;
+    return widensSandbox ? { ...toolCall, kind: 'other' } : toolCall;
+  },
   // The provider's error response arrives as a chunk of JSON.
   normalizeChunk: (text) =>
     text.replace(/^\{\s*"error":\s*\{\s*"message":\s*"([^"]+)".*\}\n\n$/s, '$1'),

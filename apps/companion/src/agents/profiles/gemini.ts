@@ -17,5 +17,12 @@ export const geminiProfile: AgentProfile = {
   },
   askingModeIds: ['default'],
   settingsNames: ['.gemini'],
+  marksEmptiedFileAsDeleted: true,
+  // A command's directory is reported only in its content.
+  normalizeRequest(toolCall) {
+    const directory = /^\[in (.*?)\](?: \(| \[background\]$|$)/s.exec(toolCall.output)?.[1];
+    if (toolCall.kind !== 'execute' || directory === undefined) return toolCall;
+    return { ...toolCall, input: { command: toolCall.title, cwd: directory, ...toolCall.input } };
+  },
   normalizeChunk: (text) => text.replace(/^\[MODE_UPDATE\] \w+$/, ''),
 };

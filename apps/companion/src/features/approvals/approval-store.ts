@@ -1,4 +1,10 @@
-import { CommandError, createUuid, type Approval } from '@voice-coding/protocol';
+import {
+  CommandError,
+  createUuid,
+  type Approval,
+  type GrantOffers,
+  type GrantScope,
+} from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import type { MessageService } from '../messages/index.ts';
 import type { SessionService } from '../sessions/index.ts';
@@ -6,16 +12,23 @@ import { createApprovalRepository } from './approval-repository.ts';
 import type { ApprovalRequest } from './approval-request.ts';
 
 export type ExpiryReason = NonNullable<Approval['expiryReason']>;
-export type Resolution =
-  | { state: 'approved' | 'rejected'; decidedByDeviceId: string | null }
-  | { state: 'expired'; expiryReason: ExpiryReason };
+export interface Decision {
+  state: 'approved' | 'rejected';
+  decidedByDeviceId: string | null;
+  decidedByGrant?: GrantScope;
+}
+export type Resolution = Decision | { state: 'expired'; expiryReason: ExpiryReason };
 
 /** Stores and publishes each change of an approval, together with its message and session status. */
 export interface ApprovalStore {
   listPendingApprovals: () => Approval[];
   /** Throws `not_found`. */
   getApproval: (approvalId: string) => Approval;
-  addApproval: (request: ApprovalRequest) => Approval;
+  addPendingApproval: (request: ApprovalRequest, grantOffers: GrantOffers) => Approval;
+  /** Records a request that a grant has approved. Devices receive only its message. */
+  addGrantedApproval: (request: ApprovalRequest, scope: GrantScope) => void;
+  /** Call inside a transaction. */
+  updateOffers: (approval: Approval, grantOffers: GrantOffers) => void;
   /** Call inside a transaction. */
   resolveApproval: (approval: Approval, resolution: Resolution) => void;
 }
@@ -26,17 +39,22 @@ export function createApprovalStore(
 ): ApprovalStore {
   const repository = createApprovalRepository(storage);
 
-  function saveApprovalMessage({ id, sessionId, title, state }: Approval): void {
+  function saveApprovalMessage({ id, sessionId, title, state, decidedByGrant }: Approval): void {
     messages.saveMessage({
       id,
       sessionId,
       role: 'system',
       text: title,
-      detail: { kind: 'approval', approvalId: id, state },
+      detail: {
+        kind: 'approval',
+        approvalId: id,
+        state,
+        ...(decidedByGrant && { decidedByGrant }),
+      },
     });
   }
 
-  function addApproval(request: ApprovalRequest): Approval {
+  function createApproval(request: ApprovalRequest): Approval {
     const {
       sessionId,
       kind,
@@ -47,7 +65,7 @@ export function createApprovalStore(
       command = null,
       workDir = sessions.getSession(sessionId).workDir,
     } = request;
-    const approval: Approval = {
+    return {
       id: createUuid(random),
       sessionId,
       kind,
@@ -66,11 +84,33 @@ export function createApprovalStore(
       decidedAt: null,
       decidedByDeviceId: null,
     };
+  }
+
+  function addPendingApproval(request: ApprovalRequest, grantOffers: GrantOffers): Approval {
+    const approval = { ...createApproval(request), grantOffers };
+    const { sessionId } = approval;
     repository.insertApproval(approval);
     eventLog.publish({ type: 'approval.request', sessionId, approval });
     saveApprovalMessage(approval);
     sessions.recordActivity(sessionId, { type: 'approvalRequested' });
     return approval;
+  }
+
+  function addGrantedApproval(request: ApprovalRequest, decidedByGrant: GrantScope): void {
+    const approval: Approval = {
+      ...createApproval(request),
+      state: 'approved',
+      decidedAt: clock.now(),
+      decidedByGrant,
+    };
+    repository.insertApproval(approval);
+    saveApprovalMessage(approval);
+  }
+
+  function updateOffers(approval: Approval, grantOffers: GrantOffers): void {
+    const { id: approvalId, sessionId } = approval;
+    repository.updateApproval({ ...approval, grantOffers });
+    eventLog.publish({ type: 'grant.offers', sessionId, approvalId, grantOffers });
   }
 
   function resolveApproval(approval: Approval, resolution: Resolution): void {
@@ -96,7 +136,9 @@ export function createApprovalStore(
         throw new CommandError('not_found', `approval id ${approvalId} does not exist`);
       return approval;
     },
-    addApproval: (request) => storage.runTransaction(() => addApproval(request)),
+    addPendingApproval: (...args) => storage.runTransaction(() => addPendingApproval(...args)),
+    addGrantedApproval: (...args) => storage.runTransaction(() => addGrantedApproval(...args)),
+    updateOffers,
     resolveApproval,
   };
 }

@@ -1,4 +1,4 @@
-import type { ApprovalState } from '@voice-coding/protocol';
+import type { ApprovalState, GrantScope } from '@voice-coding/protocol';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ import {
   Touchable,
 } from '../../design-system/index.ts';
 import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { formatScope } from '../grants/grant-text.ts';
 import { ApprovalDetails } from './approval-details.tsx';
 import { openApprovalSheet } from './approval-sheet-store.ts';
 
@@ -28,25 +29,39 @@ interface ApprovalBubbleProps {
   approvalId: string;
   title: string;
   state: ApprovalState;
+  decidedByGrant?: GrantScope;
 }
 
-export function ApprovalBubble({ approvalId, title, state }: ApprovalBubbleProps): ReactNode {
+export function ApprovalBubble({
+  approvalId,
+  title,
+  state,
+  decidedByGrant,
+}: ApprovalBubbleProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const indicator = STATE_INDICATORS[state];
+  const grantText = decidedByGrant && `You allowed ${formatScope(decidedByGrant)}`;
   return (
     <>
       <Card role="article" aria-label="Approval" style={styles.card}>
         <Touchable
-          label={`${indicator.label}: ${title}`}
+          label={`${grantText ?? indicator.label}: ${title}`}
           onPress={state === 'pending' ? openApprovalSheet : () => setIsOpen(true)}
           style={styles.content}
         >
           <View>
             <StatusIndicator {...indicator} />
           </View>
-          <Text variant="label" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text variant="label" numberOfLines={1}>
+              {title}
+            </Text>
+            {grantText !== undefined && (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {grantText}
+              </Text>
+            )}
+          </View>
           <Icon icon={ChevronRight} color="textMuted" size={16} />
         </Touchable>
       </Card>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Menu, Pill, spacing, type MenuItem } from '../../design-system/index.ts';
 import { useCommand, useCommandQuery, useSession, useSessionScope } from '../../services/index.ts';
+import { GrantsPill } from '../grants/grants-pill.tsx';
 import { useControls } from './use-controls.ts';
 
 type Choices = SessionControls['modes'];
@@ -27,11 +28,12 @@ function createMenuItems(
   }));
 }
 
-/** Only the agent's pill shrinks, so that a mode that acts without asking stays readable. */
+/** Only the agent's pill shrinks, so that whatever lets it act without asking stays readable. */
 export function ControlPills(): ReactNode {
   return (
     <View style={styles.pills}>
       <ModePill />
+      <GrantsPill />
       <View style={styles.agent}>
         <AgentPill />
       </View>
