@@ -17,6 +17,8 @@ const PLAIN_WORD = /^(?:[\p{L}\p{M}\p{N}_@+=:,./-]|(?<=\w)~(?=\d))+$/u;
 const TEXT_OPTION = /^(?:-(?:a?m|[gkt])|--(?:message|grep|testNamePattern|test-name-pattern))$/;
 const ASSIGNMENT = /^(?:--?[\w-]+=)?[^-=][^=]*=/;
 const URL_SCHEME = /:\/\/|(?:^|=)(?:data|npm|jsr|github):/i;
+/** A path can start after each letter of a cluster, and each such path has to be resolved. */
+const LONG_OPTION_CLUSTER = /^-[a-zA-Z\d]{16}.*\//;
 
 /** Bounds the file system calls for one command. */
 export const MAX_DIRECTORY_COUNT = 8;
@@ -49,6 +51,7 @@ export function findWordRefusal(words: string[], prefixLength: number): RefusalR
     if (ASSIGNMENT.test(word)) return 'environment';
     const parts = isText ? word.split(' ') : [word];
     if (!parts.every((part) => PLAIN_WORD.test(part))) return 'argument';
+    if (LONG_OPTION_CLUSTER.test(word)) return 'syntax';
     if (isFreeArgument && namesRefusedProgram(parts[0] ?? '')) return 'argument';
     return isOption ? findOptionRefusal(word, programNames) : undefined;
   }

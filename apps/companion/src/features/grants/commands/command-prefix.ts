@@ -15,6 +15,7 @@ import {
 /** The number of leading words that say what a command runs. */
 type PrefixLength = number | Refusal;
 
+const MAX_WORD_COUNT = 200;
 /** An interpreter with one of these as its first argument reads no code from its input. */
 const INTERPRETER_ACTION = /^(?:\S+ (?:--version|--help)|python\S* -V|(?:node|tsx) (?:-v|--test))$/;
 const INLINE_CODE_OPTION = /^(?:-[a-zA-Z]*[ceEiprs]|--(?:eval|print|command|interactive)|-$)/;
@@ -33,6 +34,9 @@ function findOperandIndex(words: string[], startIndex: number): number | undefin
   return indexes.find((index) => !/^-(?!-$)[^=]*$/.test(words[index - 1] ?? '')) ?? indexes.at(-1);
 }
 
+const findProgramRefusal = (name: string): RefusalReason | undefined =>
+  findRefusal(PROGRAM_REFUSALS, name) ?? findRefusal(LEADING_PROGRAM_REFUSALS, name);
+
 function isKnownProgram(word: string): boolean {
   const name = getProgramName(word);
   const isListed = [INTERPRETERS, TASK_RUNNERS].some((pattern) => pattern.test(name));
@@ -50,7 +54,8 @@ function findSubcommandRefusal(subcommands: string[]): Refusal | undefined {
 
 function measureSubcommand(words: string[], startIndex: number): PrefixLength {
   const index = findOperandIndex(words, startIndex);
-  if (index === undefined) return startIndex;
+  // Without an operand, the first option says what the program does.
+  if (index === undefined) return Math.min(startIndex + 1, words.length);
   const candidates = words.slice(startIndex, index + 1);
   const refusal = findSubcommandRefusal(candidates);
   if (refusal) return refusal;
@@ -91,10 +96,10 @@ function findGitRefusal([subcommand = '', ...args]: string[]): RefusalReason | u
 }
 
 /** `programIndex` is the position in `words` of the program, after any wrappers. */
-export function measurePrefix(words: string[], programIndex: number): PrefixLength {
+function measurePrefix(words: string[], programIndex: number): PrefixLength {
   const name = getProgramName(words[programIndex] ?? '');
   const startIndex = programIndex + 1;
-  const reason = findRefusal(PROGRAM_REFUSALS, name) ?? findRefusal(LEADING_PROGRAM_REFUSALS, name);
+  const reason = findProgramRefusal(name);
   if (reason) return { reason };
   if (PROGRAMS_WITHOUT_SUBCOMMANDS.test(name)) return startIndex;
   if (INTERPRETERS.test(name)) return measureInterpreter(words, programIndex, name);
@@ -110,4 +115,21 @@ export function measurePrefix(words: string[], programIndex: number): PrefixLeng
   // Yarn's default subcommand is `install`.
   if (name === 'yarn' && words.slice(startIndex).every(isOption)) return { reason: 'network' };
   return isPath(name) ? measureScript(words, programIndex) : measureSubcommand(words, startIndex);
+}
+
+/** Returns the leading words that a grant must name: any wrappers, the program, and its subcommand or script. */
+export function getCommandPrefix(
+  words: string[],
+  wrappedProgramIndexes: number[],
+): string[] | Refusal {
+  if (words.length > MAX_WORD_COUNT) return { reason: 'syntax' };
+  const programIndex = wrappedProgramIndexes.at(-1) ?? 0;
+  for (const index of [0, ...wrappedProgramIndexes].slice(0, -1)) {
+    const [wrapper = '', subcommand = ''] = words.slice(index, programIndex);
+    const reason =
+      findProgramRefusal(getProgramName(wrapper)) ?? findRefusal(SUBCOMMAND_REFUSALS, subcommand);
+    if (reason) return { reason };
+  }
+  const length = measurePrefix(words, programIndex);
+  return typeof length === 'number' ? words.slice(0, length) : length;
 }

@@ -15,14 +15,8 @@ import {
   isDirectory,
   MAX_DIRECTORY_COUNT,
 } from './command-arguments.ts';
-import { measurePrefix } from './command-prefix.ts';
+import { getCommandPrefix } from './command-prefix.ts';
 import { isInputFilter } from './input-filters.ts';
-import {
-  findRefusal,
-  getProgramName,
-  LEADING_PROGRAM_REFUSALS,
-  PROGRAM_REFUSALS,
-} from './program-rules.ts';
 
 /** Every argument costs file system calls, which block the event loop. */
 const MAX_COMMAND_LENGTH = 2000;
@@ -53,8 +47,9 @@ interface CommandRequest {
 
 const getWords = ({ words }: SimpleCommand): string[] => words.map(({ text }) => text);
 
-const isPipedFilter = (command: SimpleCommand): boolean =>
-  command.operator === '|' && isInputFilter(getWords(command));
+/** False for the redirections of a compound command, and for a filter in a pipeline. */
+const hasEffect = (command: SimpleCommand): boolean =>
+  command.words.length > 0 && !(command.operator === '|' && isInputFilter(getWords(command)));
 
 function findRedirectionRefusal({ type, target }: Redirection): RefusalReason | undefined {
   if (type === 'text') return 'inlineCode';
@@ -70,19 +65,6 @@ function findSyntaxRefusal(command: SimpleCommand): RefusalReason | undefined {
     ...redirections.map(findRedirectionRefusal),
     ...words.map(({ isLiteral }) => (isLiteral ? undefined : ('expansion' as const))),
   ].find(Boolean);
-}
-
-function getPrefix(command: SimpleCommand): string[] | Refusal {
-  const words = getWords(command);
-  const programIndexes = [0, ...command.wrappedProgramIndexes];
-  for (const wrapperIndex of programIndexes.slice(0, -1)) {
-    const name = getProgramName(words[wrapperIndex] ?? '');
-    const reason =
-      findRefusal(PROGRAM_REFUSALS, name) ?? findRefusal(LEADING_PROGRAM_REFUSALS, name);
-    if (reason) return { reason };
-  }
-  const length = measurePrefix(words, programIndexes.at(-1) ?? 0);
-  return typeof length === 'number' ? words.slice(0, length) : length;
 }
 
 /** Behind a link, the shell and the programs that it runs would disagree on the parent directory. */
@@ -111,12 +93,12 @@ export function getCommandRequirement(
   { commandLine, parsedCommand: { commands, isComplete }, workDir }: CommandRequest,
 ): GrantRequirement {
   const prefixes = new Map<string, string[]>();
-  const hasWords = ({ words }: SimpleCommand): boolean => words.length > 0;
-  const isEffective = (command: SimpleCommand): boolean =>
-    hasWords(command) && !isPipedFilter(command);
-  const steps = commands.filter(isEffective).map((command) => {
+  const steps = commands.filter(hasEffect).map((command) => {
     const words = getWords(command);
-    return { words, prefix: words[0] === 'cd' ? [] : getPrefix(command) };
+    return {
+      words,
+      prefix: words[0] === 'cd' ? [] : getCommandPrefix(words, command.wrappedProgramIndexes),
+    };
   });
 
   // What a command does is the more useful explanation, so it precedes the form of the command.
@@ -131,7 +113,7 @@ export function getCommandRequirement(
 
   // Only in a plain `&&` chain has each `cd` certainly taken effect when a later command runs.
   const isPlainChain = commands
-    .slice(0, commands.findLastIndex(isEffective) + 1)
+    .slice(0, commands.findLastIndex(hasEffect) + 1)
     .every(
       ({ operator, constructs }, index) =>
         (index === 0 || operator === '&&') && constructs.length === 0,

@@ -54,9 +54,7 @@ export const LEADING_PROGRAM_REFUSALS: RefusalRules = {
 };
 
 export const SUBCOMMAND_REFUSALS: RefusalRules = {
-  deletion: compileWords(
-    'rmi? remove delete destroy drop clean prune purge uninstall reset down flush',
-  ),
+  deletion: compileWords('rmi? remove delete destroy drop clean prune purge uninstall down flush'),
   network: compileWords(`
     i ci install add update upgrade sync get dlx create fetch pull push clone download upload
     publish deploy login`),
@@ -77,6 +75,8 @@ export const PROGRAM_OPTION_REFUSALS: [program: RegExp, rules: RefusalRules][] =
   [/^find$/, { deletion: /^-f(?:print|ls)/, argument: /^-(?:ok|files0)/ }],
   [/^sort$/, { deletion: /^(?:-[a-zA-Z]*o|--o)/, argument: /^--co/ }],
   [/^fd(?:find)?$/, { argument: /^-[a-zA-Z]*[xX]/ }],
+  [/^env$/, { argument: /^(?:-[a-z0]*S|--s)/ }],
+  [/^uv$/, { network: /^--with/ }],
   [/^g?make$/, { inlineCode: /^(?:-[a-zA-Z]*E|--ev)/ }],
   [/^(?:node|tsx|bun)$/, { inlineCode: /^(?:-[ep]+|--print)$/ }],
   [/^(?:npx|bunx)$/, { network: /^(?:-y|--yes|--package)$/, inlineCode: /^--call$/ }],
