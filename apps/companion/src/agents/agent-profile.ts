@@ -42,6 +42,11 @@ export interface AgentProfile {
   normalizeRequest?: (toolCall: ToolCall) => ToolCall;
   /** The agent marks a diff as a deletion when it only empties the file. */
   marksEmptiedFileAsDeleted?: boolean;
+  /** For an agent that reports a command as completed whatever its exit code. */
+  readCommandResult?: (
+    output: string,
+    rawOutput: unknown,
+  ) => { status: 'completed' | 'failed'; output: string };
   /** The tool argument that, when true, applies a reported replacement to every occurrence. */
   replaceAllArgument?: string;
   /** Returns variables to add to the environment of each agent process. */

@@ -48,6 +48,7 @@ export const toolCallUpdateSchema = z.object({
   content: makeOptional(z.array(makeOptional(contentSchema))),
   locations: makeOptional(z.array(makeOptional(z.object({ path: z.string() })))),
   rawInput: makeOptional(z.record(z.string(), z.unknown())),
+  rawOutput: z.unknown().optional(),
   _meta: makeOptional(
     z.object({ terminal_output_delta: z.object({ data: z.string() }).optional() }),
   ),

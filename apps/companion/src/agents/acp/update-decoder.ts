@@ -71,11 +71,15 @@ export function createUpdateDecoder(
 
   function updateToolCall(update: ToolCallUpdate): ToolCallChange {
     const previous = toolCalls.get(update.toolCallId);
-    const toolCall = mergeToolCall(
+    const merged = mergeToolCall(
       previous ?? createToolCall(`${idPrefix}-${toolCallCount++}`),
       update,
       workDir,
     );
+    const isCommandEnd = merged.kind === 'execute' && update.status === 'completed';
+    const toolCall = isCommandEnd
+      ? { ...merged, ...profile.readCommandResult?.(merged.output, update.rawOutput) }
+      : merged;
     toolCalls.set(update.toolCallId, toolCall);
     return { type: 'toolCall', toolCall, startsMessage: !previous };
   }

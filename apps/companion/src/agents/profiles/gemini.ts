@@ -1,12 +1,14 @@
 import type { AgentProfile } from '../agent-profile.ts';
 
 const MEMORY_FILE_NAME = 'GEMINI.md';
+const RESULT_TRAILER = /(?:\n(?:Exit Code|Signal|Background PIDs|Process Group PGID): .*){1,4}$/;
 
 export const geminiProfile: AgentProfile = {
   id: 'gemini',
   name: 'Gemini CLI',
   command: 'gemini',
-  args: ['--acp'],
+  // Only in debug mode does the result of a command that prints something include its exit code.
+  args: ['--acp', '--debug'],
   cliCommand: 'gemini',
   installCommand: 'npm install -g @google/gemini-cli',
   signInCommand: 'gemini',
@@ -25,4 +27,11 @@ export const geminiProfile: AgentProfile = {
     return { ...toolCall, input: { command: toolCall.title, cwd: directory, ...toolCall.input } };
   },
   normalizeChunk: (text) => text.replace(/^\[MODE_UPDATE\] \w+$/, ''),
+  readCommandResult(result) {
+    const trailer = RESULT_TRAILER.exec(result)?.[0] ?? '';
+    return {
+      status: /^(?:Exit Code|Signal):/m.test(trailer) ? 'failed' : 'completed',
+      output: result.replace(RESULT_TRAILER, '').replace(/^Output: (?:\(empty\)$)?/, ''),
+    };
+  },
 };

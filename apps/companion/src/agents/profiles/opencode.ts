@@ -1,4 +1,10 @@
+import * as z from 'zod';
 import type { AgentProfile } from '../agent-profile.ts';
+
+/** `exit` is null after a timeout or a signal. */
+const failedResultSchema = z.object({
+  metadata: z.object({ exit: z.union([z.null(), z.int().positive()]) }),
+});
 
 export const opencodeProfile: AgentProfile = {
   id: 'opencode',
@@ -13,6 +19,10 @@ export const opencodeProfile: AgentProfile = {
   majorVersion: 1,
   askingModeIds: ['build'],
   settingsNames: ['.opencode', 'opencode.json', 'opencode.jsonc'],
+  readCommandResult: (output, rawOutput) => ({
+    status: failedResultSchema.safeParse(rawOutput).success ? 'failed' : 'completed',
+    output,
+  }),
   async getVariables({ workDir, environment }) {
     const { createPermissionOverride } = await import('./opencode-rules.ts');
     return { OPENCODE_PERMISSION: await createPermissionOverride(workDir, environment) };
