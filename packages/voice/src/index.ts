@@ -4,6 +4,7 @@ export { createUtteranceListener } from './input/utterance-listener.ts';
 export { createPlayback } from './output/playback.ts';
 export type * from './engines/speech-engines.ts';
 export type * from './input/speech-recognizer.ts';
+export { getSpokenWords } from './locales/en/spoken-words.ts';
 export type * from './output/speech-synthesizer.ts';
 export { superviseOutput } from './output/supervise-output.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './intents/approval-decision.ts';

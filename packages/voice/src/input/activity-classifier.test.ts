@@ -5,11 +5,12 @@ function classifyLast(signals, sensitivity = 'medium') {
   const { classifyFrame } = createActivityClassifier();
   return signals
     .map((signal, index) => ({ startedAt: index * 100, endedAt: index * 100 + 100, ...signal }))
-    .map((frame) => classifyFrame(frame, sensitivity, frame.offsetMs ?? Infinity))
+    .map((frame) => classifyFrame(frame, { sensitivity, offsetMs: Infinity, ...frame }))
     .at(-1);
 }
 
-const createVolumes = (volumeDb, frameCount = 1) => Array(frameCount).fill({ volumeDb });
+const createVolumes = (volumeDb, frameCount = 2, hasWords = false) =>
+  Array(frameCount).fill({ volumeDb, hasWords });
 
 test('sets the volume threshold relative to the noise floor', () => {
   expect(classifyLast([...createVolumes(-55, 5), ...createVolumes(-40)])).toBe('above');
@@ -19,7 +20,19 @@ test('sets the volume threshold relative to the noise floor', () => {
 test('follows noise that rises slowly, but not continuous speech', () => {
   const risingNoise = Array.from({ length: 300 }, (_, index) => ({ volumeDb: -55 + index / 10 }));
   expect(classifyLast(risingNoise)).toBe('below');
-  expect(classifyLast([...createVolumes(-55, 5), ...createVolumes(-25, 400)])).toBe('above');
+  const syllable = [...createVolumes(-38, 1, true), ...createVolumes(-25, 4, true)];
+  expect(classifyLast([...createVolumes(-55, 5), ...Array(80).fill(syllable).flat()])).toBe(
+    'above',
+  );
+});
+
+test('follows noise that rises at once, and is not held down by one quiet frame', () => {
+  expect(classifyLast([...createVolumes(-55, 100), ...createVolumes(-25, 15, true)])).toBe('below');
+  expect(classifyLast([...createVolumes(-55, 1), ...createVolumes(-25, 3)])).toBe('below');
+});
+
+test('keeps an isolated peak in the hysteresis band', () => {
+  expect(classifyLast([...createVolumes(-55, 5), ...createVolumes(-10, 1)])).toBe('near');
 });
 
 test('does not take digital silence at the start of a capture as the noise floor', () => {
@@ -29,7 +42,7 @@ test('does not take digital silence at the start of a capture as the noise floor
   }));
   expect(classifyLast(capture)).toBe('below');
   expect(classifyLast([...capture, ...capture])).toBe('below');
-  expect(classifyLast([...capture, { volumeDb: -15, offsetMs: 0 }])).toBe('above');
+  expect(classifyLast([...capture, ...createVolumes(-15)])).toBe('above');
 });
 
 test.each([

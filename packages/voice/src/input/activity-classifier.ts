@@ -25,25 +25,34 @@ const VOLUME_THRESHOLDS: Record<Sensitivity, Thresholds> = {
 /** A voice activity model stays high after the sound has ended; the volume shows the real end. */
 const SPEECH_DYNAMIC_RANGE_DB = 30;
 const PEAK_DECAY_DB_PER_MS = 0.01;
-const NOISE_FLOOR_FALL_TIME_MS = 300;
-const NOISE_FLOOR_RISE_TIME_MS = 1500;
-/**
- * A microphone that has just opened can deliver digital silence. As the noise floor, that would
- * put all background noise above the threshold, where the floor no longer adapts.
- */
+/** The noise floor is this quantile of the recent volumes, which no single frame can move far. */
+const NOISE_FLOOR_QUANTILE = 0.25;
+/** About 3 s. It counts frames, so that the noise floor outlasts a muted period. */
+const VOLUME_HISTORY_LENGTH = 30;
+/** Speech varies by more than this range within this many frames. */
+const STEADY_NOISE_RANGE_DB = 3;
+const STEADY_NOISE_FRAME_COUNT = 7;
+/** A microphone that has just opened can deliver digital silence, which is not the noise floor. */
 const CAPTURE_WARM_UP_MS = 300;
 /** The lowest volume that the phones' recognizers report. */
 export const MIN_VOLUME_DB = -60;
 
+interface FrameContext {
+  sensitivity: Sensitivity;
+  /** The position of the frame in its capture. */
+  offsetMs: number;
+  /** The capture has a transcript. The noise floor then cannot rise, or it would follow the speech. */
+  hasWords: boolean;
+}
+
 export interface ActivityClassifier {
-  /** `offsetMs` is the position of `frame` in its capture. */
-  classifyFrame: (frame: ActivityFrame, sensitivity: Sensitivity, offsetMs: number) => Activity;
-  /** Takes the next frame as the noise floor. */
+  classifyFrame: (frame: ActivityFrame, context: FrameContext) => Activity;
   resetNoiseFloor: () => void;
 }
 
 export function createActivityClassifier(): ActivityClassifier {
-  let noiseFloorDb: number | null = null;
+  let recentVolumesDb: number[] = [];
+  let noiseFloorDb = Infinity;
   let speechPeakDb = -Infinity;
 
   function classifyProbability(frame: ActivityFrame, activity: Activity): Activity {
@@ -53,34 +62,42 @@ export function createActivityClassifier(): ActivityClassifier {
     return frame.volumeDb < speechPeakDb - SPEECH_DYNAMIC_RANGE_DB ? 'near' : 'above';
   }
 
-  function classifyVolume(
-    frame: ActivityFrame,
-    thresholds: Thresholds,
-    offsetMs: number,
-  ): Activity {
-    if (offsetMs < CAPTURE_WARM_UP_MS && frame.volumeDb <= MIN_VOLUME_DB) return 'below';
-    noiseFloorDb ??= frame.volumeDb;
-    const excessDb = frame.volumeDb - noiseFloorDb;
-    const activity = applyThresholds(excessDb, thresholds);
-    if (activity !== 'above') {
-      const timeConstantMs = excessDb < 0 ? NOISE_FLOOR_FALL_TIME_MS : NOISE_FLOOR_RISE_TIME_MS;
-      noiseFloorDb += excessDb * Math.min(1, (frame.endedAt - frame.startedAt) / timeConstantMs);
-    }
-    return activity;
+  function classifyVolume({ volumeDb }: ActivityFrame, context: FrameContext): Activity {
+    if (context.offsetMs < CAPTURE_WARM_UP_MS && volumeDb <= MIN_VOLUME_DB) return 'below';
+    const previousVolumeDb = recentVolumesDb.at(-1) ?? -Infinity;
+    recentVolumesDb = [...recentVolumesDb, volumeDb].slice(-VOLUME_HISTORY_LENGTH);
+    const noiseDb = getQuantile(recentVolumesDb, NOISE_FLOOR_QUANTILE);
+    noiseFloorDb = context.hasWords ? Math.min(noiseFloorDb, noiseDb) : noiseDb;
+    if (isSteadyNoise(recentVolumesDb)) return 'below';
+
+    const thresholds = VOLUME_THRESHOLDS[context.sensitivity];
+    const activity = applyThresholds(volumeDb - noiseFloorDb, thresholds);
+    // iOS reports the peak of each frame, so a click or a footstep fills a whole one.
+    const isIsolated = previousVolumeDb - noiseFloorDb < thresholds.near;
+    return activity === 'above' && isIsolated ? 'near' : activity;
   }
 
   return {
-    classifyFrame(frame, sensitivity, offsetMs) {
-      if (frame.speechProbability === undefined) {
-        return classifyVolume(frame, VOLUME_THRESHOLDS[sensitivity], offsetMs);
-      }
-      const thresholds = PROBABILITY_THRESHOLDS[sensitivity];
+    classifyFrame(frame, context) {
+      if (frame.speechProbability === undefined) return classifyVolume(frame, context);
+      const thresholds = PROBABILITY_THRESHOLDS[context.sensitivity];
       return classifyProbability(frame, applyThresholds(frame.speechProbability, thresholds));
     },
     resetNoiseFloor() {
-      noiseFloorDb = null;
+      recentVolumesDb = [];
+      noiseFloorDb = Infinity;
     },
   };
+}
+
+function isSteadyNoise(volumesDb: readonly number[]): boolean {
+  const latestDb = volumesDb.slice(-STEADY_NOISE_FRAME_COUNT);
+  return Math.max(...latestDb) - Math.min(...latestDb) < STEADY_NOISE_RANGE_DB;
+}
+
+function getQuantile(values: readonly number[], fraction: number): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.floor(values.length * fraction)] ?? NaN;
 }
 
 function applyThresholds(value: number, thresholds: Thresholds): Activity {

@@ -52,7 +52,7 @@ describe('with frames', () => {
     '100 ms after %i ms of speech with prefersSpeed %s, isPaused is %s',
     (speechMs, prefersSpeed, isPaused) => {
       const runs = [createAboveRun(speechMs), createBelowRun(100)];
-      expect(runFrames(runs, 10, createEndpointerState(0, prefersSpeed)).phase).toMatchObject({
+      expect(runFrames(runs, 10, createEndpointerState(0, { prefersSpeed })).phase).toMatchObject({
         isPaused,
       });
     },
@@ -90,7 +90,7 @@ describe('with frames', () => {
     expect(runFrames([createBelowRun(900)], 10, state).phase.reason).toBe('belowThreshold');
   });
 
-  test('dates an utterance from the quiet words that its transcript contains', () => {
+  test('dates an utterance from the subthreshold words that its transcript contains', () => {
     const state = advanceEndpointer(runFrames([createBelowRun(3000)]), {
       type: 'words',
       time: 3000,
@@ -153,7 +153,7 @@ describe('without frames', () => {
     const state = [5000, 5800, 6600]
       .map((time) => ({ type: 'words', time }))
       .reduce(advanceEndpointer, createEndpointerState(0));
-    expect(getDeadline(state.phase)).toBe(7500);
+    expect(getDeadline(state)).toBe(7500);
     expect(advanceEndpointer(state, { type: 'deadline', time: 7500 }).phase).toEqual({
       name: 'ended',
       reason: 'silence',
@@ -164,5 +164,43 @@ describe('without frames', () => {
   test('never dates an utterance before the capture', () => {
     const state = advanceEndpointer(createEndpointerState(4500), { type: 'words', time: 5000 });
     expect(state.phase.speech.startedAt).toBe(4500);
+  });
+});
+
+describe('with a streaming engine', () => {
+  const initialState = createEndpointerState(0, { isStreaming: true });
+  const addWords = (state, isResultPending = false) =>
+    [
+      { type: 'resultStatus', isResultPending },
+      { type: 'words', time: state.lastFrameAt },
+    ].reduce(advanceEndpointer, state);
+
+  test('ends 2 s after the last new word although the signal continues', () => {
+    const state = addWords(runFrames([createAboveRun(1000)], 100, initialState));
+    expect(runFrames([createAboveRun(60_000)], 100, state)).toMatchObject({
+      lastFrameAt: 3000,
+      phase: { reason: 'newWordTimeout' },
+    });
+  });
+
+  test.each([
+    [false, 1900],
+    [true, 3000],
+  ])('with isResultPending %s, ends 1 s of speech at %i ms', (isResultPending, expectedTime) => {
+    const state = addWords(runFrames([createAboveRun(1000)], 100, initialState), isResultPending);
+    expect(runFrames([createBelowRun(60_000)], 100, state).lastFrameAt).toBe(expectedTime);
+  });
+
+  test('dates late words from the signal in the hysteresis band before them', () => {
+    const runs = [createBelowRun(3000), createNearRun(400), createBelowRun(1000)];
+    expect(addWords(runFrames(runs, 100, initialState)).phase.speech).toEqual({
+      startedAt: 3000,
+      endedAt: 3400,
+    });
+  });
+
+  test('discards words whose signal is a single frame', () => {
+    const state = addWords(runFrames([createNearRun(100)], 100, initialState));
+    expect(runFrames([createBelowRun(900)], 100, state).phase.reason).toBe('tooShort');
   });
 });

@@ -4,7 +4,11 @@ import type { Activity } from './activity-classifier.ts';
 const SPEECH_START_MS = 200;
 const SPEECH_END_SILENCE_MS = 900;
 const MIN_UTTERANCE_MS = 300;
+/** A streaming engine measures the volume this rarely, so a word can be that much longer. */
+const STREAMING_FRAME_MS = 100;
 const NEW_WORD_TIMEOUT_MS = 10_000;
+/** A streaming engine reports speech within this time, so a signal that outlasts it is noise. */
+const STREAMING_RESULT_TIMEOUT_MS = 2000;
 /** Silence after which recognition of the speech so far begins. */
 const PAUSE_MS = 190;
 /** With `prefersSpeed`, speech that takes long to recognise uses this one. */
@@ -21,6 +25,7 @@ const TRANSCRIPT_DELAY_MS = 1000;
 export type EndpointerInput =
   | ({ type: 'frame'; activity: Activity } & TimeRange)
   | { type: 'words'; time: number }
+  | { type: 'resultStatus'; isResultPending: boolean }
   | { type: 'deadline'; time: number };
 
 export interface SpeechPhase {
@@ -50,44 +55,73 @@ export interface EndedPhase {
 export interface EndpointerState {
   captureStartedAt: number;
   prefersSpeed: boolean;
+  /** As `Capture.isStreaming`. */
+  isStreaming: boolean;
+  /** A streaming engine owes its first words or its final result, so silence ends nothing yet. */
+  isResultPending: boolean;
   /** Null while the engine has sent no frame: transcript changes then count as speech. */
   lastFrameAt: number | null;
+  /** For a streaming engine: the latest frames that are not `below`, joined across pauses. */
+  signal: TimeRange | null;
   phase: WaitingPhase | SpeechPhase | EndedPhase;
 }
 
 type Phase = EndpointerState['phase'];
+type FrameInput = Extract<EndpointerInput, { type: 'frame' }>;
+
+const INITIAL_PHASE: Phase = { name: 'waiting', onset: null, subthresholdSpeechRange: null };
 
 export function createEndpointerState(
   captureStartedAt: number,
-  prefersSpeed = false,
+  options: { prefersSpeed?: boolean; isStreaming?: boolean } = {},
 ): EndpointerState {
-  const phase: Phase = { name: 'waiting', onset: null, subthresholdSpeechRange: null };
-  return { captureStartedAt, prefersSpeed, lastFrameAt: null, phase };
+  const { prefersSpeed = false, isStreaming = false } = options;
+  return {
+    captureStartedAt,
+    prefersSpeed,
+    isStreaming,
+    isResultPending: isStreaming,
+    lastFrameAt: null,
+    signal: null,
+    phase: INITIAL_PHASE,
+  };
+}
+
+/** Waits for speech again in the same capture. */
+export function restartEndpointer(state: EndpointerState): EndpointerState {
+  return { ...state, phase: INITIAL_PHASE };
 }
 
 export function advanceEndpointer(state: EndpointerState, input: EndpointerInput): EndpointerState {
   switch (input.type) {
     case 'frame': {
-      const phase = applyDeadline(applyFrame(state, input), input.endedAt);
-      return { ...state, lastFrameAt: input.endedAt, phase };
+      const phase = applyFrame(state, input);
+      const signal = state.isStreaming ? extendSignal(state.signal, input) : null;
+      const nextState = { ...state, lastFrameAt: input.endedAt, signal, phase };
+      return { ...nextState, phase: applyDeadline(nextState, input.endedAt) };
     }
     case 'words':
       return { ...state, phase: applyWords(state, input.time) };
+    case 'resultStatus':
+      return { ...state, isResultPending: state.isStreaming && input.isResultPending };
     case 'deadline': {
       const frameDelayMs = input.time - (state.lastFrameAt ?? input.time);
-      if (frameDelayMs > MAX_FRAME_DELAY_MS) return state;
-      return { ...state, phase: applyDeadline(state.phase, input.time) };
+      // One frame of a streaming engine is long enough to hold the onset of the next word.
+      if (frameDelayMs > (state.isStreaming ? 0 : MAX_FRAME_DELAY_MS)) return state;
+      return { ...state, phase: applyDeadline(state, input.time) };
     }
   }
 }
 
-/** The time at which `phase` ends unless more speech arrives. */
-export function getDeadline(phase: Phase): number | null {
+/** The time at which the phase ends unless more speech arrives. */
+export function getDeadline(state: EndpointerState): number | null {
+  const { phase, isStreaming, isResultPending, signal, lastFrameAt } = state;
   if (phase.name === 'speech') {
-    return Math.min(
-      phase.silenceStartedAt + SPEECH_END_SILENCE_MS,
-      phase.lastWordAt + NEW_WORD_TIMEOUT_MS,
-    );
+    const wordDeadline =
+      phase.lastWordAt + (isStreaming ? STREAMING_RESULT_TIMEOUT_MS : NEW_WORD_TIMEOUT_MS);
+    const isSignalActive = signal?.endedAt === lastFrameAt;
+    if (isResultPending || isSignalActive) return wordDeadline;
+    return Math.min(phase.silenceStartedAt + SPEECH_END_SILENCE_MS, wordDeadline);
   }
   if (phase.name === 'ended' || !phase.subthresholdSpeechRange) return null;
   return phase.subthresholdSpeechRange.endedAt + SPEECH_END_SILENCE_MS;
@@ -98,14 +132,17 @@ export function hasOnset(phase: Phase): boolean {
   return phase.name === 'waiting' && phase.onset !== null && phase.onset.lastAboveAt !== null;
 }
 
-export function isTooShort(speech: TimeRange): boolean {
-  return speech.endedAt - speech.startedAt < MIN_UTTERANCE_MS;
+export function isTooShort(speech: TimeRange, toleranceMs = 0): boolean {
+  return speech.endedAt - speech.startedAt + toleranceMs < MIN_UTTERANCE_MS;
 }
 
-function applyFrame(
-  { phase, prefersSpeed }: EndpointerState,
-  frame: TimeRange & { activity: Activity },
-): Phase {
+function extendSignal(signal: TimeRange | null, frame: FrameInput): TimeRange | null {
+  if (frame.activity === 'below') return signal;
+  const isContinued = signal && frame.startedAt - signal.endedAt < SPEECH_END_SILENCE_MS;
+  return { startedAt: (isContinued ? signal : frame).startedAt, endedAt: frame.endedAt };
+}
+
+function applyFrame({ phase, prefersSpeed }: EndpointerState, frame: FrameInput): Phase {
   const { activity, endedAt } = frame;
   if (phase.name === 'ended') return phase;
 
@@ -135,14 +172,21 @@ function applyFrame(
   return createSpeechPhase({ startedAt: firstWordAt, endedAt }, lastAboveAt);
 }
 
-function applyWords(
-  { phase, lastFrameAt, captureStartedAt }: EndpointerState,
-  time: number,
-): Phase {
+function applyWords(state: EndpointerState, time: number): Phase {
+  const { phase, signal, lastFrameAt, captureStartedAt } = state;
   if (phase.name === 'ended') return phase;
+  const knownSpeech = phase.name === 'speech' ? phase.speech : phase.subthresholdSpeechRange;
+
+  // The words show that the signal before them was speech, even in the hysteresis band.
+  const earliestStart = time - STREAMING_RESULT_TIMEOUT_MS;
+  if (signal && signal.endedAt > earliestStart) {
+    const signalStartedAt = Math.max(signal.startedAt, earliestStart);
+    const startedAt = Math.min(signalStartedAt, knownSpeech?.startedAt ?? Infinity);
+    return { ...createSpeechPhase({ ...signal, startedAt }, signal.endedAt), lastWordAt: time };
+  }
+
   const startedAt =
-    (phase.name === 'speech' ? phase.speech : phase.subthresholdSpeechRange)?.startedAt ??
-    Math.max(captureStartedAt, time - TRANSCRIPT_DELAY_MS);
+    knownSpeech?.startedAt ?? Math.max(captureStartedAt, time - TRANSCRIPT_DELAY_MS);
   const words = { startedAt, endedAt: time };
   if (lastFrameAt === null) return createSpeechPhase(words, time);
   return phase.name === 'speech'
@@ -150,14 +194,16 @@ function applyWords(
     : { ...phase, subthresholdSpeechRange: words };
 }
 
-function applyDeadline(phase: Phase, time: number): Phase {
-  if (phase.name === 'ended' || time < (getDeadline(phase) ?? Infinity)) return phase;
+function applyDeadline(state: EndpointerState, time: number): Phase {
+  const { phase } = state;
+  if (phase.name === 'ended' || time < (getDeadline(state) ?? Infinity)) return phase;
   if (phase.name === 'waiting') {
     if (!phase.subthresholdSpeechRange || phase.onset) return phase;
     return { name: 'ended', reason: 'belowThreshold', speech: phase.subthresholdSpeechRange };
   }
   const { speech, silenceStartedAt } = phase;
-  if (isTooShort(speech)) return { name: 'ended', reason: 'tooShort', speech };
+  const toleranceMs = state.isStreaming ? STREAMING_FRAME_MS : 0;
+  if (isTooShort(speech, toleranceMs)) return { name: 'ended', reason: 'tooShort', speech };
   const isSilent = time - silenceStartedAt >= SPEECH_END_SILENCE_MS;
   return { name: 'ended', reason: isSilent ? 'silence' : 'newWordTimeout', speech };
 }

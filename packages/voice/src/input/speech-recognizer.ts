@@ -46,8 +46,11 @@ export interface ActivityFrame {
 
 export type CaptureEvent =
   | { type: 'frame'; frame: ActivityFrame }
-  /** All text recognised in this capture so far. */
-  | { type: 'transcript'; transcript: string }
+  /**
+   * All text recognised in this capture so far. `isFinalResultPending`: the engine will complete it
+   * by itself, and `finish` would lose the rest.
+   */
+  | { type: 'transcript'; transcript: string; isFinalResultPending?: boolean }
   /** The engine ended the capture. */
   | { type: SuspensionCause };
 
@@ -64,6 +67,8 @@ export interface RecognitionResult {
 
 /** The recognition of one utterance. It emits no event once it has ended. */
 export interface Capture {
+  /** The engine emits each word soon after it is spoken, so its words tell speech from noise. */
+  isStreaming?: boolean;
   /** Receives the speech so far, so that a batch engine can recognise before the utterance ends. */
   trackSpeech?: (speech: TimeRange, isPaused: boolean) => void;
   /** Whether a batch engine has emitted the transcript of all speech before the current pause. */

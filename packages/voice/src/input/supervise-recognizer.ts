@@ -10,6 +10,8 @@ export const FRAME_TIMEOUT_MS = 5000;
 export const TRANSCRIPT_TIMEOUT_MS = 30_000;
 const MIN_RESTART_DELAY_MS = 250;
 const MAX_RESTART_DELAY_MS = 4000;
+/** The backoff is reset by time and not by a frame, since an engine can fail just after each start. */
+const BACKOFF_RESET_MS = 10_000;
 /** A capture that lasts this long without a failure shows that the microphone is available. */
 const PROBE_DURATION_MS = 1000;
 
@@ -20,6 +22,7 @@ const PROBE_DURATION_MS = 1000;
 export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock): SpeechRecognizer {
   let suspendEngine: ((cause: SuspensionCause) => void) | null = null;
   let restartDelayMs = MIN_RESTART_DELAY_MS;
+  let lastFailureAt = -Infinity;
   // Some Android recognizers never send frames, so only an interruption of frames is a hang.
   let expectsFrames = false;
 
@@ -45,7 +48,6 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
         suspendEngine?.(event.type);
         return;
       }
-      restartDelayMs = MIN_RESTART_DELAY_MS;
       expectsFrames ||= event.type === 'frame';
       resetWatchdog();
       onEvent(event);
@@ -114,6 +116,8 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
 
     function scheduleRestart(cause: SuspensionCause): void {
       cancelRecovery?.();
+      if (clock.now() - lastFailureAt > BACKOFF_RESET_MS) restartDelayMs = MIN_RESTART_DELAY_MS;
+      lastFailureAt = clock.now();
       cancelRecovery = clock.setTimeout(openEngine, restartDelayMs);
       restartDelayMs = Math.min(restartDelayMs * 2, MAX_RESTART_DELAY_MS);
       if (cause === suspensionCause) return;

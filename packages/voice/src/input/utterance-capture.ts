@@ -8,6 +8,7 @@ import {
   createEndpointerState,
   getDeadline,
   hasOnset,
+  restartEndpointer,
   type EndedPhase,
   type EndpointerInput,
 } from './endpointer.ts';
@@ -37,12 +38,15 @@ interface UtteranceCaptureOptions {
 /** Runs one capture of the recognizer through the endpointer. */
 export function startUtteranceCapture(options: UtteranceCaptureOptions): UtteranceCapture {
   const { recognizer, classifier, clock, getSettings, emit, onEnd } = options;
-  let state = createEndpointerState(clock.now(), getSettings().prefersSpeed);
   let transcript = '';
   let firstFrameAt: number | undefined;
   let isAborted = false;
   let cancelTimer: Dispose | undefined;
   const capture = recognizer.startCapture(getSettings(), handleCaptureEvent);
+  let state = createEndpointerState(clock.now(), {
+    prefersSpeed: getSettings().prefersSpeed,
+    isStreaming: capture.isStreaming,
+  });
   const canEndEarly = (text: string): boolean => getSettings().canEndEarly?.(text) ?? false;
   const earlyDelivery = createEarlyDelivery({ capture, canEndEarly, emit });
 
@@ -52,29 +56,43 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
       const level = (frame.volumeDb - MIN_VOLUME_DB) / LEVEL_RANGE_DB;
       emit({ type: 'level', level: Math.min(1, Math.max(0, level)) });
       firstFrameAt ??= frame.startedAt;
-      const offsetMs = frame.startedAt - firstFrameAt;
-      const activity = classifier.classifyFrame(frame, getSettings().sensitivity, offsetMs);
+      const activity = classifier.classifyFrame(frame, {
+        sensitivity: getSettings().sensitivity,
+        offsetMs: frame.startedAt - firstFrameAt,
+        hasWords: transcript !== '',
+      });
       applyInput({ type: 'frame', activity, startedAt: frame.startedAt, endedAt: frame.endedAt });
-    } else if (event.type === 'transcript' && event.transcript !== transcript) {
-      const wasSpeaking = state.phase.name === 'speech';
-      transcript = event.transcript;
-      applyInput({ type: 'words', time: clock.now() });
-      if (wasSpeaking) emitPartial();
+    } else if (event.type === 'transcript') {
+      const isResultPending = event.transcript === '' || Boolean(event.isFinalResultPending);
+      applyInput({ type: 'resultStatus', isResultPending });
+      if (event.transcript !== transcript) updateTranscript(event.transcript);
     }
     const { phase, lastFrameAt } = state;
     if (phase.name !== 'speech' || isAborted) return;
     earlyDelivery.update(phase, lastFrameAt, createUtterance(phase.speech, transcript));
   }
 
+  function updateTranscript(text: string): void {
+    const wasSpeaking = state.phase.name === 'speech';
+    transcript = text;
+    applyInput({ type: 'words', time: clock.now() });
+    if (wasSpeaking) emitPartial();
+  }
+
   function applyInput(input: EndpointerInput): void {
     if (isAborted) return;
     const previousPhase = state.phase;
+    const previousDeadline = getDeadline(state);
     state = advanceEndpointer(state, input);
+    if (getDeadline(state) !== previousDeadline) scheduleDeadline(getDeadline(state));
     const { phase } = state;
     if (phase === previousPhase) return;
-    if (getDeadline(phase) !== getDeadline(previousPhase)) scheduleDeadline(getDeadline(phase));
 
-    if (phase.name === 'ended') {
+    if (phase.name === 'ended' && state.isStreaming && transcript === '') {
+      // The capture continues: a new one would miss the audio in between, and any late words.
+      state = restartEndpointer(state);
+      emit(NOISE);
+    } else if (phase.name === 'ended') {
       const outcome = finishCapture(phase);
       onEnd();
       if (phase.reason !== 'belowThreshold' && !earlyDelivery.isUpToDate()) emit(outcome);
@@ -116,8 +134,6 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
       capture.abort();
       return NOISE;
     }
-    // A signal that stays above the threshold without words is the new background noise.
-    if (reason === 'newWordTimeout') classifier.resetNoiseFloor();
     return capture.finish(speech).then((result): ListenerEvent => {
       const utterance = earlyDelivery.getRemainingUtterance({
         ...createUtterance(speech, result.transcript),

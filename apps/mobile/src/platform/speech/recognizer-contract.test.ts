@@ -37,10 +37,11 @@ function createNativePlatform(behavior, clock) {
     speak: device.speak,
     denyPermission: () => (device.isPermitted = false),
     setCallActive(isActive) {
-      device.startError = isActive ? 'audio-capture' : null;
-      if (isActive) device.failSession(behavior.androidApiLevel ? 'audio-capture' : 'interrupted');
+      const errorCode = behavior.androidApiLevel ? 'audio-capture' : 'interrupted';
+      device.startError = isActive ? errorCode : null;
+      if (isActive) device.failSession(errorCode);
     },
-    isMicrophoneOpen: () => device.isCapturing,
+    isMicrophoneOpen: device.isCapturing,
   };
 }
 
@@ -111,7 +112,7 @@ describe.each(PLATFORMS)('%s', (platformName, createPlatform) => {
       canEndEarly: () => true,
     });
     const sentences = ['undo the last change and try again', 'explain what this function does'];
-    const hasFrames = SYSTEM_BEHAVIORS[platformName]?.hasVolumeEvents ?? true;
+    const hasFrames = SYSTEM_BEHAVIORS[platformName]?.volumeMeter !== null;
     await say(sentences[0], 480);
     expect(getTranscripts()).toEqual(hasFrames ? [sentences[0]] : []);
     await say(sentences[1]);

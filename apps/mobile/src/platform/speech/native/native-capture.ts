@@ -1,88 +1,138 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
-import type { Capture, CaptureEvent } from '@voice-coding/voice';
+import type { Capture, CaptureEvent, RecognitionHints } from '@voice-coding/voice';
 import type {
   ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition';
-import type { RecognitionSession } from './session-runner.ts';
+import type { PhonePlatform, SessionRunner } from './session-runner.ts';
+import { DECISION_WORDS, isResultUncertain, type Hypothesis } from './uncertainty.ts';
 
 export const VOLUME_INTERVAL_MS = 100;
-/** A session that ends sooner is failing, and restarting it at once would be a busy loop. */
-const MIN_SESSION_DURATION_MS = 500;
+/** Apple's documented limit. */
+const MAX_CONTEXTUAL_STRING_COUNT = 100;
+/**
+ * A session that ends sooner is failing, and must be restarted with backoff. Android can end one
+ * after a single word.
+ */
+const MIN_SESSION_DURATION_MS: Record<PhonePlatform, number> = { ios: 2000, android: 500 };
 /** Without volume events a hang looks like silence, so a silent session is replaced. */
 const INACTIVITY_TIMEOUT_MS = 30_000;
 
 interface NativeCaptureOptions {
-  options: ExpoSpeechRecognitionOptions;
-  runSession: (session: RecognitionSession) => Dispose;
+  platform: PhonePlatform;
+  language: string;
+  hints: RecognitionHints;
+  runSession: SessionRunner;
   clock: Clock;
   onEvent: (event: CaptureEvent) => void;
   onError: (errorCode: ExpoSpeechRecognitionErrorCode | null) => void;
 }
 
 /** Joins the result segments of an utterance, across sessions that the system ends by itself. */
-export function startNativeCapture(captureOptions: NativeCaptureOptions): Capture {
-  const { options, runSession, clock, onEvent, onError } = captureOptions;
+export function startNativeCapture(options: NativeCaptureOptions): Capture {
+  const { platform, language, hints, runSession, clock, onEvent, onError } = options;
+  let isActive = true;
   let finalText = '';
-  let transcript = '';
+  let lastFinalSegment: string | null = null;
+  /** For the whole utterance, the best one first. */
+  let hypotheses: Hypothesis[] = [];
   let lastVolumeAt = -Infinity;
-  let abortSession: Dispose;
+  let stopSession: () => Promise<void>;
   let cancelInactivityTimeout: Dispose | undefined;
+
+  const getTranscript = (): string => hypotheses[0]?.transcript ?? '';
 
   function resetInactivityTimeout(): void {
     cancelInactivityTimeout?.();
     cancelInactivityTimeout = clock.setTimeout(startSession, INACTIVITY_TIMEOUT_MS);
   }
 
-  function onResult(segment: string, isFinal: boolean): void {
+  function emitEvent(event: CaptureEvent): void {
+    if (!isActive) return;
     resetInactivityTimeout();
+    onEvent(event);
+  }
+
+  function onResult(segmentHypotheses: readonly Hypothesis[], isFinal: boolean): void {
+    const segment = segmentHypotheses[0]?.transcript.trim() ?? '';
+    // Speech that is repeated has interim results in between; a repeated event has none.
+    if (isFinal && segment === lastFinalSegment) return;
+    lastFinalSegment = isFinal ? segment : null;
     // An empty final result does not retract the interim one.
-    if (segment) transcript = `${finalText} ${segment}`.trim();
-    if (isFinal) finalText = transcript;
-    onEvent({ type: 'transcript', transcript });
+    if (segment) {
+      hypotheses = segmentHypotheses.map(({ transcript, confidence }) => ({
+        transcript: `${finalText} ${transcript.trim()}`.trim(),
+        confidence,
+      }));
+    }
+    if (isFinal) finalText = getTranscript();
+    const isFinalResultPending = platform === 'android' && !isFinal;
+    emitEvent({ type: 'transcript', transcript: getTranscript(), isFinalResultPending });
   }
 
   function onVolume(volume: number): void {
-    resetInactivityTimeout();
     const endedAt = clock.now();
     const startedAt = Math.max(lastVolumeAt, endedAt - VOLUME_INTERVAL_MS);
     lastVolumeAt = endedAt;
-    // The library maps -60 to 0 dBFS onto -2 to 10.
-    onEvent({ type: 'frame', frame: { startedAt, endedAt, volumeDb: (volume - 10) * 5 } });
+    // On iOS, the library maps -60 to 0 dBFS onto -2 to 10, which is the usual range on Android.
+    emitEvent({ type: 'frame', frame: { startedAt, endedAt, volumeDb: (volume - 10) * 5 } });
   }
 
   function startSession(): void {
     const sessionStartedAt = clock.now();
-    finalText = transcript;
+    finalText = getTranscript();
     resetInactivityTimeout();
-    abortSession = runSession({
-      options,
+    stopSession = runSession({
+      options: getRecognitionOptions(language, hints),
       onResult,
       onVolume,
       onEnd(errorCode) {
         const isTimeout = [null, 'no-speech', 'speech-timeout'].includes(errorCode);
-        if (isTimeout && clock.now() - sessionStartedAt >= MIN_SESSION_DURATION_MS) {
+        if (isTimeout && clock.now() - sessionStartedAt >= MIN_SESSION_DURATION_MS[platform]) {
           startSession();
         } else {
-          abort();
+          void stopCapture();
           onError(errorCode);
         }
       },
     });
   }
 
-  function abort(): void {
+  function stopCapture(): Promise<void> {
+    isActive = false;
     cancelInactivityTimeout?.();
-    abortSession();
+    return stopSession();
   }
 
   startSession();
   return {
-    abort,
-    // Android's `stop` can lose the final result; after the silence, the interim one is complete.
-    finish() {
-      abort();
-      return Promise.resolve({ transcript, isUncertain: false });
+    isStreaming: true,
+    abort: () => void stopCapture(),
+    async finish() {
+      await stopCapture();
+      return { transcript: getTranscript(), isUncertain: isResultUncertain(hypotheses, hints) };
+    },
+  };
+}
+
+function getRecognitionOptions(
+  language: string,
+  { vocabulary, expectsDecision, expectedPhrases = [] }: RecognitionHints,
+): ExpoSpeechRecognitionOptions {
+  const phrases = [...(expectsDecision ? DECISION_WORDS : []), ...expectedPhrases, ...vocabulary];
+  return {
+    lang: language,
+    requiresOnDeviceRecognition: true,
+    continuous: true,
+    interimResults: true,
+    maxAlternatives: 5,
+    contextualStrings: phrases.slice(0, MAX_CONTEXTUAL_STRING_COUNT),
+    volumeChangeEventOptions: { enabled: true, intervalMillis: VOLUME_INTERVAL_MS },
+    // The library's default mode, `measurement`, lowers the volume of readouts.
+    iosCategory: {
+      category: 'playAndRecord',
+      categoryOptions: ['defaultToSpeaker', 'allowBluetooth', 'allowBluetoothA2DP'],
+      mode: 'default',
     },
   };
 }

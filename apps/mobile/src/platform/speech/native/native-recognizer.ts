@@ -1,20 +1,14 @@
-import type { Clock } from '@voice-coding/protocol';
-import type {
-  RecognitionHints,
-  RecognizerAvailability,
-  SpeechRecognizer,
-} from '@voice-coding/voice';
-import type {
-  ExpoSpeechRecognitionErrorCode,
-  ExpoSpeechRecognitionOptions,
-} from 'expo-speech-recognition';
-import { startNativeCapture, VOLUME_INTERVAL_MS } from './native-capture.ts';
+import type { Clock, Dispose } from '@voice-coding/protocol';
+import type { RecognizerAvailability, SpeechRecognizer } from '@voice-coding/voice';
+import type { ExpoSpeechRecognitionErrorCode } from 'expo-speech-recognition';
+import { startNativeCapture } from './native-capture.ts';
 import { createSessionRunner, type RecognitionModule } from './session-runner.ts';
 
 /** Older versions treat `requiresOnDeviceRecognition` as a preference. */
 const MIN_ANDROID_API_LEVEL = 33;
-/** Apple's documented limit. */
-const MAX_CONTEXTUAL_STRING_COUNT = 100;
+const RECHECK_INTERVAL_MS = 2000;
+/** iOS can deny having a model while it loads one, so its first denials are reported as `loading`. */
+const IOS_PROVISIONAL_CHECK_COUNT = 3;
 
 /** `androidApiLevel` is null on iOS. */
 export function createNativeRecognizer(
@@ -23,7 +17,8 @@ export function createNativeRecognizer(
   clock: Clock,
 ): SpeechRecognizer {
   const isAndroid = androidApiLevel !== null;
-  const runSession = createSessionRunner(recognitionModule, clock);
+  const platform = isAndroid ? 'android' : 'ios';
+  const runSession = createSessionRunner(recognitionModule, platform, clock);
   const availabilityByError: Partial<
     Record<ExpoSpeechRecognitionErrorCode, RecognizerAvailability>
   > = {
@@ -37,11 +32,6 @@ export function createNativeRecognizer(
   let permissionRequest: Promise<unknown> | undefined;
 
   async function checkModel(): Promise<'ready' | 'unsupported' | 'needsModelDownload'> {
-    // On iOS, `supportsOnDeviceRecognition` describes the system's language instead of `language`.
-    const lacksRecognizer =
-      isAndroid &&
-      (androidApiLevel < MIN_ANDROID_API_LEVEL || !recognitionModule.supportsOnDeviceRecognition());
-    if (lacksRecognizer) return 'unsupported';
     // Some Android services cannot list their languages. A session without a model fails by itself.
     const support = await recognitionModule.getSupportedLocales({}).catch(() => null);
     if (!support || support.installedLocales.includes(language)) return 'ready';
@@ -49,33 +39,58 @@ export function createNativeRecognizer(
   }
 
   async function checkAvailability(): Promise<RecognizerAvailability> {
-    const status = await checkModel();
-    if (status !== 'ready') return { status };
+    // On iOS, `supportsOnDeviceRecognition` describes the system's language instead of `language`.
+    const lacksRecognizer =
+      isAndroid &&
+      (androidApiLevel < MIN_ANDROID_API_LEVEL || !recognitionModule.supportsOnDeviceRecognition());
+    if (lacksRecognizer) return { status: 'unsupported' };
     // The system dialog takes the app out of the foreground, and returning reopens the recognizer:
     // asking on every `open` would loop after a denial.
     await (permissionRequest ??= recognitionModule.requestPermissionsAsync());
     const { granted } = await recognitionModule.getPermissionsAsync();
-    return { status: granted ? 'ready' : 'permissionDenied' };
+    return { status: granted ? await checkModel() : 'permissionDenied' };
   }
 
   return {
     open(requestedLanguage, onAvailability) {
       let isOpen = true;
+      let reportedStatus: RecognizerAvailability['status'] | undefined;
+      let provisionalCheckCount = isAndroid ? 0 : IOS_PROVISIONAL_CHECK_COUNT;
+      let cancelRecheck: Dispose | undefined;
+
+      function updateAvailability(result: RecognizerAvailability): void {
+        if (!isOpen) return;
+        const isProvisional = result.status === 'unsupported' && provisionalCheckCount-- > 0;
+        if (isProvisional || result.status === 'needsModelDownload') {
+          cancelRecheck = clock.setTimeout(startCheck, RECHECK_INTERVAL_MS);
+        }
+        const availability: RecognizerAvailability = isProvisional
+          ? { status: 'loading', progress: null }
+          : result;
+        if (availability.status === reportedStatus) return;
+        reportedStatus = availability.status;
+        onAvailability(availability);
+      }
+
+      function startCheck(): void {
+        checkAvailability().then(updateAvailability, () =>
+          updateAvailability({ status: 'suspended', cause: 'failure' }),
+        );
+      }
+
       language = requestedLanguage;
-      const updateAvailability = (availability: RecognizerAvailability): void => {
-        if (isOpen) onAvailability(availability);
-      };
       reportAvailability = updateAvailability;
-      checkAvailability().then(updateAvailability, () =>
-        updateAvailability({ status: 'suspended', cause: 'failure' }),
-      );
+      startCheck();
       return () => {
         isOpen = false;
+        cancelRecheck?.();
       };
     },
     startCapture: (hints, onEvent) =>
       startNativeCapture({
-        options: getRecognitionOptions(language, hints),
+        platform,
+        language,
+        hints,
         runSession,
         clock,
         onEvent,
@@ -88,29 +103,6 @@ export function createNativeRecognizer(
     listLanguages: async () => (await recognitionModule.getSupportedLocales({})).installedLocales,
     async downloadOfflineModel(locale) {
       await recognitionModule.androidTriggerOfflineModelDownload({ locale });
-    },
-  };
-}
-
-function getRecognitionOptions(
-  language: string,
-  { vocabulary, expectsDecision, expectedPhrases = [] }: RecognitionHints,
-): ExpoSpeechRecognitionOptions {
-  const decisionWords = expectsDecision ? ['approve', 'reject'] : [];
-  const phrases = [...decisionWords, ...expectedPhrases, ...vocabulary];
-  return {
-    lang: language,
-    requiresOnDeviceRecognition: true,
-    continuous: true,
-    interimResults: true,
-    maxAlternatives: 1,
-    contextualStrings: phrases.slice(0, MAX_CONTEXTUAL_STRING_COUNT),
-    volumeChangeEventOptions: { enabled: true, intervalMillis: VOLUME_INTERVAL_MS },
-    // The library's default mode, `measurement`, lowers the volume of readouts.
-    iosCategory: {
-      category: 'playAndRecord',
-      categoryOptions: ['defaultToSpeaker', 'allowBluetooth', 'allowBluetoothA2DP'],
-      mode: 'default',
     },
   };
 }
