@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { globSync, readFileSync } from 'node:fs';
+import { existsSync, globSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -92,4 +92,12 @@ describe('AndroidManifest.xml', () => {
     const schemes = filters.flatMap(({ data = [] }) => data.map(({ $ }) => $['android:scheme']));
     expect(schemes).toContain('voicecoding');
   });
+});
+
+test('builds each patched Android module from source instead of its prebuilt archive', () => {
+  const patchedPrebuiltNames = readdirSync(join(import.meta.dirname, '../../patches'))
+    .map((fileName) => fileName.split('+').slice(0, -1).join('/'))
+    .filter((name) => existsSync(join(NODE_MODULES_DIRECTORY, name, 'local-maven-repo')));
+  const { expo } = JSON.parse(readFileSync(join(import.meta.dirname, 'package.json'), 'utf8'));
+  expect(expo.autolinking.android.buildFromSource).toEqual(patchedPrebuiltNames);
 });

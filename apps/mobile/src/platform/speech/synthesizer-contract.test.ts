@@ -2,7 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { createNativeSynthesizer } from './native/native-synthesizer.ts';
 import { createWebSynthesizer } from './web/web-synthesizer.ts';
 
-const OPTIONS = { language: 'en-US', voiceId: null, rate: 1.5 };
+const OPTIONS = { language: 'en-US', voiceId: null, rate: 0.8 };
 const VOICES = [
   { id: 'en-us-network', language: 'en-US', isLocal: false },
   { id: 'fr-fr-network', language: 'fr-FR', isLocal: false },
@@ -72,7 +72,7 @@ describe.each([
   test('speaks tags audibly, with the chosen voice and rate', async () => {
     const { engineCall, playback } = speak('Wrap <Button>.', { voiceId: 'en-gb-local' });
     const call = await engineCall;
-    expect(call).toMatchObject({ text: 'Wrap Button tag.', voiceId: 'en-gb-local', rate: 1.5 });
+    expect(call).toMatchObject({ text: 'Wrap Button tag.', voiceId: 'en-gb-local', rate: 0.8 });
     call.complete();
     expect(await playback.result).toBe('completed');
   });
@@ -100,4 +100,13 @@ describe.each([
     expect(engine.stop).toHaveBeenCalledOnce();
     expect(engine.speak).not.toHaveBeenCalled();
   });
+});
+
+test.each([
+  ['ios', 4 / 3],
+  ['android', 2],
+])('%s speaks twice as fast at the engine rate %d', async (platform, expectedRate) => {
+  const { promise: engineCall, resolve: speak } = Promise.withResolvers();
+  createNativePlatform(platform, { speak }).speak('Done.', { ...OPTIONS, rate: 2 });
+  expect((await engineCall).rate).toBeCloseTo(expectedRate);
 });

@@ -1,15 +1,14 @@
 import type { SpeechSynthesizer } from '@voice-coding/voice';
 import type * as Speech from 'expo-speech';
+import { getAppleVoiceQuality, getAppleVoiceRate } from '../apple-voices.ts';
 import { createOfflineSynthesizer } from '../offline-synthesizer.ts';
+import type { PhonePlatform } from './session-runner.ts';
 
 type SpeechModule = Pick<typeof Speech, 'getAvailableVoicesAsync' | 'speak' | 'stop'>;
 
-/** Parts of Apple's voice identifiers, by increasing quality. Its novelty voices have none. */
-const QUALITY_MARKERS = ['compact', 'enhanced', 'premium'];
-
 export function createNativeSynthesizer(
   speech: SpeechModule,
-  platform: 'ios' | 'android',
+  platform: PhonePlatform,
 ): SpeechSynthesizer {
   return createOfflineSynthesizer({
     loadOfflineVoices: async () =>
@@ -19,13 +18,13 @@ export function createNativeSynthesizer(
           id: identifier,
           name,
           language,
-          rank: QUALITY_MARKERS.findIndex((marker) => identifier.includes(marker)),
+          rank: getAppleVoiceQuality(identifier),
         })),
     speak(text, voice, rate, settle) {
       speech.speak(text, {
         voice: voice.id,
         language: voice.language,
-        rate,
+        rate: platform === 'ios' ? getAppleVoiceRate(rate) : rate,
         onDone: () => settle('completed'),
         onStopped: () => settle('stopped'),
         onError: () => settle('failed'),
