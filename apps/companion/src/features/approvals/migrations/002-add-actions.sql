@@ -6,7 +6,7 @@ UPDATE approvals SET approval = json_set(
     WHEN 'command' THEN '{"type":"command","parsedCommand":{"commands":[],"isComplete":false}}'
     ELSE '{"type":"tool"}'
   END),
-  '$.files', (
+  '$.files', json((
     SELECT json_group_array(json_set(
       file.value,
       '$.operation', CASE
@@ -17,7 +17,7 @@ UPDATE approvals SET approval = json_set(
       '$.oldPath', NULL
     ) ORDER BY file.key)
     FROM json_each(approval, '$.files') AS file
-  ),
+  )),
   '$.grantOffers', NULL,
   '$.decidedByGrant', NULL
 );
