@@ -6,6 +6,8 @@ interface WrapperSyntax {
   /** The options that take the next word as their value. */
   valueOptions?: RegExp;
   operandCount?: number;
+  /** It accepts `NAME=value`. */
+  hasAssignments?: boolean;
 }
 
 const NPX: WrapperSyntax = { valueOptions: /^(?:-[pw]|--package|--workspace|--filter)$/ };
@@ -20,10 +22,13 @@ const SSH: WrapperSyntax = { valueOptions: /^-\w*[BbcDEeFIiJLlmOoPpRSWw]$/, oper
 
 const WRAPPERS = new Map<string, WrapperSyntax>(
   Object.entries({
-    sudo: { valueOptions: /^(?:-[AEHnS]*[CDghpRrTtUu]|--(?:user|group|chdir|host|prompt))$/ },
+    sudo: {
+      valueOptions: /^(?:-[AEHnS]*[CDghpRrTtUu]|--(?:user|group|chdir|host|prompt))$/,
+      hasAssignments: true,
+    },
     doas: { valueOptions: /^-[Cu]$/ },
     pkexec: { valueOptions: /^--user$/ },
-    env: { valueOptions: /^(?:-[CPu]|--chdir|--unset)$/ },
+    env: { valueOptions: /^(?:-[CPu]|--chdir|--unset)$/, hasAssignments: true },
     xargs: {
       valueOptions: /^(?:-[0rt]*[adEIJLnPs]|--(?:arg-file|delimiter|max-args|max-procs))$/,
     },
@@ -63,8 +68,9 @@ function skipWrapperArguments(texts: string[], startIndex: number, syntax: Wrapp
   let { operandCount = 0 } = syntax;
   for (let index = startIndex; index < texts.length; index++) {
     const text = texts[index] ?? '';
+    const isAssignment = syntax.hasAssignments && /^\w+=/.test(text);
     if (syntax.valueOptions?.test(text)) index++;
-    else if (!/^(?:-|\w+=)/.test(text) && operandCount-- === 0) return index;
+    else if (!text.startsWith('-') && !isAssignment && operandCount-- === 0) return index;
   }
   return texts.length;
 }
@@ -115,7 +121,7 @@ export function findNestedScript(words: ShellWord[], redirections: Redirection[]
     if (optionIndex === -1) return input.slice(-1);
     return words
       .slice(optionIndex + 1)
-      .filter(({ text }) => !text.startsWith('-'))
+      .filter(({ text }) => !/^-[\w-]*$/.test(text))
       .slice(0, 1);
   }
 

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import type { ParsedCommand, ShellConstruct, SimpleCommand } from '@voice-coding/protocol';
 import type * as Bash from 'unbash';
 import { findNestedScript, findWrappedProgramIndexes, listFindActions } from './nested-commands.ts';
+import { hasSyntaxError } from './syntax-errors.ts';
 import { convertRedirection, convertWord } from './shell-word.ts';
 
 // A pending approval carries its parsed command in every snapshot, so the result is bounded too.
@@ -29,6 +30,11 @@ const CONSTRUCTS: Partial<Record<Bash.SyntaxNode['type'], ShellConstruct>> = {
 };
 
 type CommandParts = Partial<Pick<SimpleCommand, 'words' | 'assignments' | 'redirections'>>;
+
+/** One occurrence of a construct. Scopes are compared by identity. */
+interface Scope {
+  construct: ShellConstruct;
+}
 
 const require = createRequire(import.meta.url);
 
@@ -61,17 +67,22 @@ function getCommandParts(node: Bash.SyntaxNode): CommandParts | undefined {
   };
 }
 
-/** Lists the simple commands of a Bash command line. It never throws and executes nothing. */
+function checkLimit(name: string, value: number, limit: number): void {
+  if (value > limit) throw new RangeError(`${name} ${value} exceeds the limit ${limit}`);
+}
+
+/** Lists the simple commands of a Bash command line. It accepts any text and executes nothing. */
 export function parseCommand(commandLine: string): ParsedCommand {
   // Loaded on first use, to keep it out of the companion's start.
   const { parse, forEachChild } = require('unbash') as typeof Bash;
   const commands: SimpleCommand[] = [];
   let isComplete = !CONTROL_CHARACTER.test(commandLine);
   let nextOperator: SimpleCommand['operator'] = ';';
+  let previousScopes: Scope[] = [];
   let wordCount = 0;
   let textLength = 0;
 
-  function addCommand(parts: CommandParts, constructs: ShellConstruct[]): void {
+  function addCommand(parts: CommandParts, scopes: Scope[]): void {
     const { words = [], assignments = [], redirections = [] } = parts;
     const texts = [
       ...words.map(({ text }) => text),
@@ -79,64 +90,66 @@ export function parseCommand(commandLine: string): ParsedCommand {
       ...redirections.map(({ target }) => target.text),
     ];
     checkLimit('commandCount', commands.length + 1, MAX_COMMAND_COUNT);
-    checkLimit('nestingDepth', constructs.length, MAX_NESTING_DEPTH);
+    checkLimit('nestingDepth', scopes.length, MAX_NESTING_DEPTH);
     checkLimit('wordCount', (wordCount += texts.length), MAX_WORD_COUNT);
     checkLimit('textLength', (textLength += texts.join('').length), MAX_TEXT_LENGTH);
 
     const wrappedProgramIndexes = findWrappedProgramIndexes(words);
-    const operator = nextOperator;
     commands.push({
       words,
       wrappedProgramIndexes,
       assignments,
       redirections,
-      operator,
-      constructs,
+      operator: nextOperator,
+      constructs: scopes.map(({ construct }) => construct),
+      sharedConstructCount: scopes.filter((scope) => previousScopes.includes(scope)).length,
     });
     nextOperator = ';';
+    previousScopes = scopes;
 
     const programWords = words.slice(wrappedProgramIndexes.at(-1));
     for (const action of listFindActions(programWords))
-      addCommand({ words: action }, [...constructs, 'findAction']);
-    const script = findNestedScript(programWords, redirections);
-    if (script.words.some(({ isLiteral }) => !isLiteral)) isComplete = false;
-    addScript(script.words.map(({ text }) => text).join(' '), [...constructs, script.construct]);
+      addCommand({ words: action }, [...scopes, { construct: 'findAction' }]);
+    const { construct, words: scriptWords } = findNestedScript(programWords, redirections);
+    if (scriptWords.some(({ isLiteral }) => !isLiteral)) isComplete = false;
+    addScript(scriptWords.map(({ text }) => text).join(' '), [...scopes, { construct }]);
   }
 
-  function addScript(source: string, constructs: ShellConstruct[]): void {
+  function addScript(source: string, scopes: Scope[]): void {
     checkLimit('sourceLength', source.length, MAX_TEXT_LENGTH);
-    if (source !== '') visitNode(parse(source), constructs);
+    if (source !== '') visitNode(parse(source), source, scopes);
   }
 
-  function visitNode(node: Bash.SyntaxNode, outerConstructs: ShellConstruct[]): void {
+  function visitNode(node: Bash.SyntaxNode, outerSource: string, outerScopes: Scope[]): void {
+    const source = node.type === 'Script' ? (node.source ?? outerSource) : outerSource;
     const isBackground = node.type === 'Statement' && node.background;
     const construct = isBackground ? 'background' : CONSTRUCTS[node.type];
-    const constructs = construct ? [...outerConstructs, construct] : outerConstructs;
-    checkLimit('nestingDepth', constructs.length, MAX_NESTING_DEPTH);
-    if (hasSyntaxError(node)) isComplete = false;
+    const scopes = construct ? [...outerScopes, { construct }] : outerScopes;
+    const visitChild = (child: Bash.SyntaxNode): void => visitNode(child, source, scopes);
+    checkLimit('nestingDepth', scopes.length, MAX_NESTING_DEPTH);
+    if (hasSyntaxError(node, source)) isComplete = false;
 
     if (node.type === 'AndOr' || node.type === 'Pipeline') {
       node.commands.forEach((command, index) => {
         const operator = node.operators[index - 1] ?? nextOperator;
         nextOperator = operator === '|&' ? '|' : operator;
-        visitNode(command, constructs);
+        visitChild(command);
       });
     } else if (node.type === 'For' || node.type === 'Select') {
       const { name, wordlist = [], body } = node;
-      for (const word of wordlist) visitNode(word, outerConstructs);
-      const assignment = { name: name.text, values: wordlist.map(convertWord) };
-      addCommand({ assignments: [assignment] }, constructs);
-      visitNode(body, constructs);
+      for (const word of wordlist) visitNode(word, source, outerScopes);
+      addCommand({ assignments: [{ name: name.text, values: wordlist.map(convertWord) }] }, scopes);
+      visitChild(body);
     } else if (construct === 'substitution') {
       // The pending operator belongs to the command that contains the substitution.
       const outerOperator = nextOperator;
       nextOperator = ';';
-      forEachChild(node, (child) => visitNode(child, constructs));
+      forEachChild(node, visitChild);
       nextOperator = outerOperator;
     } else {
-      forEachChild(node, (child) => visitNode(child, constructs));
+      forEachChild(node, visitChild);
       const parts = getCommandParts(node);
-      if (parts) addCommand(parts, constructs);
+      if (parts) addCommand(parts, scopes);
     }
   }
 
@@ -148,14 +161,4 @@ export function parseCommand(commandLine: string): ParsedCommand {
     isComplete = false;
   }
   return { commands, isComplete };
-}
-
-function checkLimit(name: string, value: number, limit: number): void {
-  if (value > limit) throw new RangeError(`${name} ${value} exceeds the limit ${limit}`);
-}
-
-function hasSyntaxError(node: Bash.SyntaxNode): boolean {
-  if (node.type === 'Script') return (node.errors ?? []).length > 0;
-  if (node.type === 'HereDoc') return node.closing === undefined;
-  return node.type === 'Unknown' || ('script' in node && node.script === undefined);
 }

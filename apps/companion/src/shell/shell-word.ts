@@ -3,9 +3,9 @@ import type * as Bash from 'unbash';
 
 /**
  * Unquoted text that bash or zsh expands although the parser reports it as literal: a tilde prefix,
- * zsh's `=program`, and a brace expansion that contains quotes.
+ * zsh's `=program`, braces, and a line continuation, which can hide any of them.
  */
-const UNREPORTED_EXPANSION = /(?:^|[=:])~|^=[^=]|\{(?!\})/;
+const UNREPORTED_EXPANSION = /(?:^|[=:])~|^=[^=]|\{(?!\})|\\(?:\n|$)/;
 
 const REDIRECTION_TYPES: Record<Bash.RedirectOperator, Redirection['type']> = {
   '<': 'read',

@@ -51,6 +51,8 @@ const simpleCommand = z.object({
   operator: z.enum([';', '&&', '||', '|']),
   /** The constructs that enclose it, outermost first. */
   constructs: z.array(shellConstruct),
+  /** How many of them also enclose the preceding command: 1 for `b` in `(a; b)`, 0 in `(a); (b)`. */
+  sharedConstructCount: count,
 });
 export type SimpleCommand = z.infer<typeof simpleCommand>;
 
