@@ -15,6 +15,7 @@ import { sendPlan } from './steps/plan.ts';
 import { askQuestion } from './steps/question.ts';
 import { readProjectFile } from './steps/read.ts';
 import { echoPrompt, recallPrompts, scheduleReply, sendReply } from './steps/reply.ts';
+import { requestToolCall } from './steps/tool-request.ts';
 import { setUsage } from './steps/usage.ts';
 import { waitForRelease } from './steps/wait.ts';
 import type { Turn } from './turn.ts';
@@ -30,6 +31,7 @@ const STEP_HANDLERS = {
   read: readProjectFile,
   edit: editFile,
   command: runCommand,
+  toolRequest: requestToolCall,
   question: askQuestion,
   plan: sendPlan,
   switchMode,

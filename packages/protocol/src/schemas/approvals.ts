@@ -15,6 +15,7 @@ const approvalFile = z.object({
   oldPath: z.string().nullable(),
   /** Nothing exists at `path` yet. A `rename` without it overwrites a file. */
   isNew: z.boolean(),
+  /** Both counts are 0 for an `edit` whose content is unknown. */
   linesAdded: count,
   linesRemoved: count,
   warning: z.enum(['outsideProject', 'gitDirectory', 'agentSettings']).nullable(),
@@ -24,7 +25,12 @@ export type ApprovalFile = z.infer<typeof approvalFile>;
 const approvalAction = z.discriminatedUnion('type', [
   /** Changes the approval's `files`. */
   z.object({ type: z.literal('files') }),
-  z.object({ type: z.literal('command'), parsedCommand }),
+  z.object({
+    type: z.literal('command'),
+    parsedCommand,
+    /** Present if the approval's `workDir` is another directory. */
+    sessionDirectory: z.string().optional(),
+  }),
   z.object({ type: z.literal('plan'), markdown: z.string() }),
   z.object({ type: z.literal('tool') }),
   /** The user's own request for an edit grant. No agent waits for it. */

@@ -2,12 +2,15 @@ import { resolve } from 'node:path';
 import * as z from 'zod';
 
 const MAX_OUTPUT_LENGTH = 8192;
-
+/** A system shell with one literal script, which alone says what will run. */
+const SHELL_WRAPPER_PATTERN = /^(?:\/usr)?\/bin\/(?:ba|z)?sh -l?c '([^']*)'$/;
 /** `oldText` is the whole file, a fragment of it, or empty when `newText` is the whole file. */
 export interface FileChange {
   path: string;
   oldText: string;
   newText: string;
+  /** The agent's own label, such as `add`, `update` or `delete`. */
+  kind: string | null;
 }
 
 /** The state of one ACP tool call after all its updates so far. Paths are absolute. */
@@ -30,6 +33,7 @@ const contentSchema = z.discriminatedUnion('type', [
     path: z.string(),
     oldText: z.string().nullish(),
     newText: z.string(),
+    _meta: makeOptional(z.object({ kind: z.string() })),
   }),
 ]);
 
@@ -72,6 +76,21 @@ export function isFileEdit({ kind, changes }: ToolCall): boolean {
   return changes.length > 0 || ['edit', 'delete', 'move'].includes(kind);
 }
 
+function quoteArgument(argument: unknown): string {
+  const text = String(argument);
+  return /^[\w@%+=:,./-]+$/.test(text) ? text : `'${text.replaceAll("'", String.raw`'\''`)}'`;
+}
+
+/** Returns `undefined` unless the call runs a command. The title is a last resort, since agents shorten it. */
+export function getCommandLine({ kind, title, input }: ToolCall): string | undefined {
+  if (kind !== 'execute') return undefined;
+  const commandLine = Array.isArray(input.command)
+    ? input.command.map(quoteArgument).join(' ')
+    : [input.command, input.cmd].find((value) => typeof value === 'string');
+  const hasArguments = Object.keys(input).length > 0;
+  return (hasArguments ? commandLine : title)?.replace(SHELL_WRAPPER_PATTERN, '$1');
+}
+
 /** Keeps the end of the output, where a command reports its result. */
 function truncateOutput(output: string): string {
   return output.length > MAX_OUTPUT_LENGTH ? `…${output.slice(1 - MAX_OUTPUT_LENGTH)}` : output;
@@ -85,12 +104,13 @@ export function mergeToolCall(
   const content = update.content ?? [];
   const changes = content
     .filter((item) => item?.type === 'diff')
-    .map(({ path, oldText, newText }) => ({
+    .map(({ path, oldText, newText, _meta }) => ({
       path: resolve(workDir, path),
       oldText: oldText ?? '',
       newText,
+      kind: _meta?.kind ?? null,
     }));
-  const paths = [...changes, ...(update.locations ?? [])].flatMap((location) =>
+  const paths = [...(update.locations ?? []), ...changes].flatMap((location) =>
     location ? resolve(workDir, location.path) : [],
   );
   const text = content

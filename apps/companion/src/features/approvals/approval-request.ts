@@ -1,11 +1,11 @@
 import { resolve } from 'node:path';
-import type { Approval, Session } from '@voice-coding/protocol';
-import type { ToolCall } from '../../agents/acp/tool-call.ts';
+import type { Approval, ApprovalAction, Session } from '@voice-coding/protocol';
+import { getCommandLine, type ToolCall } from '../../agents/acp/tool-call.ts';
 import { parseCommand } from '../../shell/parse-command.ts';
-import type { FileSnapshot } from './file-snapshot.ts';
+import { readFileSnapshot, type FileSnapshot } from './file-snapshot.ts';
 
-/** A system shell with one literal script, which alone says what will run. */
-const SHELL_WRAPPER_PATTERN = /^(?:\/usr)?\/bin\/(?:ba|z)?sh -l?c '([^']*)'$/;
+/** Gemini CLI sends only the path of its plan, in the title. */
+const PLAN_FILE_TITLE_PATTERN = /^Requesting plan approval for: (.+\.md)$/;
 
 export interface ApprovalRequest
   extends
@@ -15,37 +15,36 @@ export interface ApprovalRequest
   snapshots?: FileSnapshot[];
 }
 
-function quoteArgument(argument: unknown): string {
-  const text = String(argument);
-  return /^[\w@%+=:,./-]+$/.test(text) ? text : `'${text.replaceAll("'", String.raw`'\''`)}'`;
-}
-
 const findString = (...values: unknown[]): string | undefined =>
   values.find((value) => typeof value === 'string');
 
+/** Returns the Markdown of a request to leave plan mode. */
+function findPlan({ kind, title, input, output }: ToolCall): string | undefined {
+  if (kind === 'switch_mode') return findString(input.plan, output);
+  const path = kind === 'other' && output === '' && PLAN_FILE_TITLE_PATTERN.exec(title)?.[1];
+  return path ? findString(readFileSnapshot(path).text) : undefined;
+}
+
 /** Describes a tool call that is not a file edit. Its arguments are preferred to its title, which agents shorten. */
-export function describeToolCall(
-  session: Session,
-  { kind, title, input, output }: ToolCall,
-): ApprovalRequest {
-  const hasArguments = Object.keys(input).length > 0;
-  const commandLine = Array.isArray(input.command)
-    ? input.command.map(quoteArgument).join(' ')
-    : findString(input.command, input.cmd);
-  if (kind === 'execute' && (commandLine !== undefined || !hasArguments)) {
+export function describeToolCall(session: Session, toolCall: ToolCall): ApprovalRequest {
+  const { title, input, output } = toolCall;
+  const request = { sessionId: session.id, title };
+  const command = getCommandLine(toolCall);
+  if (command !== undefined) {
     const workDir = resolve(
       session.workDir,
       findString(input.cwd, input.workdir, input.dir_path) ?? '.',
     );
-    const command = (commandLine ?? title).replace(SHELL_WRAPPER_PATTERN, '$1');
-    const action = { type: 'command', parsedCommand: parseCommand(command) } as const;
-    return { sessionId: session.id, kind: 'command', action, title, command, workDir };
+    const action: ApprovalAction = {
+      type: 'command',
+      parsedCommand: parseCommand(command),
+      ...(workDir !== session.workDir && { sessionDirectory: session.workDir }),
+    };
+    return { ...request, kind: 'command', action, command, workDir };
   }
-  // The content of a request to leave plan mode is the plan.
-  const command = hasArguments && kind !== 'switch_mode' ? JSON.stringify(input, null, 2) : output;
-  const action: Approval['action'] =
-    kind === 'switch_mode' && command !== ''
-      ? { type: 'plan', markdown: command }
-      : { type: 'tool' };
-  return { sessionId: session.id, kind: 'tool', action, title, command: command || null };
+  const markdown = findPlan(toolCall);
+  if (markdown)
+    return { ...request, kind: 'tool', action: { type: 'plan', markdown }, command: markdown };
+  const text = Object.keys(input).length > 0 ? JSON.stringify(input, null, 2) : output;
+  return { ...request, kind: 'tool', action: { type: 'tool' }, command: text || null };
 }

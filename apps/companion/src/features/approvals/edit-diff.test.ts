@@ -7,7 +7,14 @@ const createLines = (prefix, lineCount) =>
   Array.from({ length: lineCount }, (_, index) => `${prefix} ${index + 1};\n`).join('');
 const FILE_TEXT = createLines('line', 40);
 const createDiff = (fileText, changes, fields = {}) =>
-  createEditDiff({ displayPath: 'a.txt', fileText, changes, replacesAll: false, ...fields });
+  createEditDiff({
+    oldPath: fileText === null ? null : 'a.txt',
+    newPath: 'a.txt',
+    fileText: fileText ?? '',
+    changes,
+    replacesAll: false,
+    ...fields,
+  });
 
 test.each([
   ['LF', FILE_TEXT],
@@ -46,7 +53,7 @@ test('shows a fragment that is not in the file as it was reported', () => {
 
 test('writes a parsable header for a new file with any name', () => {
   const { diff } = createDiff(null, [{ oldText: '', newText: 'new\n' }], {
-    displayPath: '项目 "a".txt',
+    newPath: '项目 "a".txt',
   });
 
   expect(parsePatch(diff)).toMatchObject([

@@ -9,18 +9,21 @@ const MAX_CHANGED_LINE_COUNT = 2000;
 const HEADING_PATTERN = /^[A-Za-z_$]/;
 const MAX_HEADING_LENGTH = 80;
 
-type TextChange = Omit<FileChange, 'path'>;
+type TextChange = Pick<FileChange, 'oldText' | 'newText'>;
 
 export interface FileEdit {
-  displayPath: string;
-  /** The file's current content, or `null` if it does not exist. */
-  fileText: string | null;
+  /** Null for a created file. */
+  oldPath: string | null;
+  /** Null for a deleted file. */
+  newPath: string | null;
+  /** The content of `oldPath`. */
+  fileText: string;
   changes: TextChange[];
   replacesAll: boolean;
 }
 
 /** Agents report text without a BOM and with LF, and keep the file's own form when they write. */
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text.replace(/^\uFEFF/, '').replaceAll('\r\n', '\n');
 }
 
@@ -89,7 +92,7 @@ export function createEditDiff(edit: FileEdit): {
   linesAdded: number;
   linesRemoved: number;
 } {
-  const oldText = normalizeText(edit.fileText ?? '');
+  const oldText = normalizeText(edit.fileText);
   const changes = edit.changes.map((change) => ({
     oldText: normalizeText(change.oldText),
     newText: normalizeText(change.newText),
@@ -99,8 +102,8 @@ export function createEditDiff(edit: FileEdit): {
   const hunks = (newText === undefined ? changes : [{ oldText, newText }]).flatMap(createHunks);
   const lines = hunks.flatMap((hunk) => hunk.lines);
   const patch = {
-    oldFileName: edit.fileText === null ? '/dev/null' : `a/${edit.displayPath}`,
-    newFileName: `b/${edit.displayPath}`,
+    oldFileName: edit.oldPath === null ? '/dev/null' : `a/${edit.oldPath}`,
+    newFileName: edit.newPath === null ? '/dev/null' : `b/${edit.newPath}`,
     oldHeader: undefined,
     newHeader: undefined,
     hunks,

@@ -4,11 +4,14 @@ import type { ToolCall } from '../../agents/acp/tool-call.ts';
 import type { AgentProfile } from '../../agents/agent-profile.ts';
 import { toSessionPath } from '../sessions/session-path.ts';
 import type { ApprovalRequest } from './approval-request.ts';
-import { createEditDiff } from './edit-diff.ts';
+import { createEditDiff, type FileEdit } from './edit-diff.ts';
+import { listFileOperations, type FileOperation } from './file-operations.ts';
 import { readFileSnapshot, type FileSnapshot } from './file-snapshot.ts';
 
 /** A pending approval is part of every snapshot, so a larger diff is reduced to its line counts. */
 const MAX_DIFF_LENGTH = 1024 * 1024;
+
+const TITLE_VERBS = { create: 'Create', edit: 'Edit', delete: 'Delete', rename: 'Rename' };
 
 function getWarning(
   workDir: string,
@@ -24,10 +27,24 @@ function getWarning(
   return names.includes('.git') ? 'gitDirectory' : null;
 }
 
-function formatTitle([firstFile, ...otherFiles]: ApprovalFile[], toolKind: string): string {
-  const editVerb = firstFile?.isNew && otherFiles.length === 0 ? 'Create' : 'Edit';
-  const verb = { delete: 'Delete', move: 'Move' }[toolKind] ?? editVerb;
-  return `${verb} ${otherFiles.length > 0 ? `${otherFiles.length + 1} files` : (firstFile?.path ?? '')}`;
+function formatTitle(files: ApprovalFile[]): string {
+  const groups = Map.groupBy(files, ({ operation }) => operation);
+  const clauses = [...groups].map(([operation, [file, ...otherFiles]], index) => {
+    const verb = index === 0 ? TITLE_VERBS[operation] : operation;
+    if (!file || otherFiles.length > 0) return `${verb} ${otherFiles.length + 1} files`;
+    return `${verb} ${file.oldPath === null ? '' : `${file.oldPath} to `}${file.path}`;
+  });
+  return clauses.join(', ');
+}
+
+function getTextChanges({ type, source, changes }: FileOperation): FileEdit['changes'] {
+  if (type === 'delete') return [{ oldText: '', newText: '' }];
+  // A diff against unknown content would present an overwrite as an addition.
+  const isContentUnknown = source.exists && source.text === null;
+  // Codex reports a rename without an edit as an empty replacement.
+  return isContentUnknown || type === 'rename'
+    ? changes.filter(({ oldText }) => oldText !== '')
+    : changes;
 }
 
 /** Describes a tool call that changes files, against their current content. */
@@ -37,29 +54,32 @@ export function describeEdit(
   profiles: AgentProfile[],
 ): ApprovalRequest {
   const { workDir } = session;
-  const replaceAllArgument = profiles.find(({ id }) => id === session.agentId)?.replaceAllArgument;
+  const { replaceAllArgument } = profiles.find(({ id }) => id === session.agentId) ?? {};
   const snapshots = toolCall.paths.map(readFileSnapshot);
   const files: ApprovalFile[] = [];
   let diff = '';
-  for (const snapshot of snapshots) {
-    const path = toSessionPath(workDir, snapshot.realPath);
+  for (const operation of listFileOperations(toolCall, snapshots)) {
+    const { type, source, target } = operation;
+    const path = toSessionPath(workDir, type === 'delete' ? target.entryPath : target.realPath);
+    const oldPath = type === 'rename' ? toSessionPath(workDir, source.entryPath) : null;
     const { diff: fileDiff, ...lineCounts } = createEditDiff({
-      displayPath: path,
-      fileText: snapshot.exists ? snapshot.text : null,
-      changes: toolCall.changes.filter((change) => change.path === snapshot.path),
+      oldPath: type === 'create' ? null : (oldPath ?? path),
+      newPath: type === 'delete' ? null : path,
+      fileText: source.text ?? '',
+      changes: getTextChanges(operation),
       replacesAll: replaceAllArgument !== undefined && toolCall.input[replaceAllArgument] === true,
     });
     files.push({
       path,
-      operation: snapshot.exists ? 'edit' : 'create',
-      oldPath: null,
-      isNew: !snapshot.exists,
+      operation: type,
+      oldPath,
+      isNew: !target.exists,
       ...lineCounts,
-      warning: getWarning(workDir, snapshot, profiles),
+      warning: getWarning(workDir, target, profiles) ?? getWarning(workDir, source, profiles),
     });
     diff += fileDiff;
   }
-  const title = formatTitle(files, toolCall.kind);
+  const title = formatTitle(files);
   const preview =
     diff.length > MAX_DIFF_LENGTH ? { title: `${title} (too large to show)` } : { title, diff };
   return {

@@ -7,9 +7,11 @@ export interface FileSnapshot {
   path: string;
   /** Where a write to `path` lands. */
   realPath: string;
+  /** What a deletion of `path` removes: a symbolic link itself, not its target. */
+  entryPath: string;
   exists: boolean;
-  /** Empty unless the path is a readable file within the size limit. */
-  text: string;
+  /** Null unless the path is a readable file within the size limit. */
+  text: string | null;
   /** Changes whenever the content does. */
   fingerprint: string;
 }
@@ -28,19 +30,28 @@ function resolveRealPath(path: string): string {
     return realpathSync.native(path);
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ENOENT' || dirname(path) === path) return path;
-    const location = join(resolveRealPath(dirname(path)), basename(path));
+    const location = resolveEntryPath(path);
     const linkTarget = findLinkTarget(location);
     return linkTarget ? resolveRealPath(linkTarget) : location;
   }
 }
 
+function resolveEntryPath(path: string): string {
+  return join(resolveRealPath(dirname(path)), basename(path));
+}
+
 /** Synchronous, so that no command runs between the check of a file and the decision that depends on it. */
 export function readFileSnapshot(path: string): FileSnapshot {
-  const location = { path, realPath: resolveRealPath(path) };
+  const location = { path, realPath: resolveRealPath(path), entryPath: resolveEntryPath(path) };
   try {
     const stats = statSync(path);
     if (!stats.isFile() || stats.size > MAX_FILE_CONTENT_BYTES) {
-      return { ...location, exists: true, text: '', fingerprint: `${stats.size}@${stats.mtimeMs}` };
+      return {
+        ...location,
+        exists: true,
+        text: null,
+        fingerprint: `${stats.size}@${stats.mtimeMs}`,
+      };
     }
     const content = readFileSync(path);
     return {
@@ -51,7 +62,7 @@ export function readFileSnapshot(path: string): FileSnapshot {
     };
   } catch (error) {
     const { code = '' } = error as NodeJS.ErrnoException;
-    return { ...location, exists: code !== 'ENOENT', text: '', fingerprint: code };
+    return { ...location, exists: code !== 'ENOENT', text: null, fingerprint: code };
   }
 }
 
