@@ -9,6 +9,7 @@ export type * from './output/speech-synthesizer.ts';
 export { superviseOutput } from './output/supervise-output.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './intents/approval-decision.ts';
 export { classifyTurnEnd } from './intents/turn-end.ts';
+export { describeCommand } from './readout/commands/describe-command.ts';
 export { parseMarkdown, type MarkdownToken } from './readout/markdown/markdown-parser.ts';
 export { getReadoutSentences } from './readout/markdown/sentence-stream.ts';
 export { correctTranscript } from './input/vocabulary/correct-transcript.ts';

@@ -2,8 +2,8 @@ import type { Dispose, Message } from '@voice-coding/protocol';
 import type { ConversationContext } from '../conversation/conversation-context.ts';
 import { getVisibleSession } from '../conversation/hosted-session.ts';
 import { hasId } from '../playback/readout-queue.ts';
-import { describeUnreadableText } from '../readout/descriptions.ts';
-import { getFileName } from '../readout/spoken-code.ts';
+import { describeUnreadableText } from '../readout/abbreviations.ts';
+import { getFileName } from '../readout/file-names.ts';
 import { getSessionNeed } from './session-summary.ts';
 
 const READOUT_ID = 'progress';

@@ -9,10 +9,7 @@ import {
 import type { ConversationHost } from '../conversation/ports.ts';
 import type { Utterance } from '../input/listener-types.ts';
 import { hasId } from '../playback/readout-queue.ts';
-import {
-  getApprovalAnnouncement,
-  type ApprovalAnnouncement,
-} from '../readout/approvals/approval-announcement.ts';
+import { getApprovalAnnouncement, type ApprovalAnnouncement } from './approval-announcement.ts';
 import { matchApprovalDecision } from '../intents/approval-decision.ts';
 import { evaluateDecision, type ApprovalGate } from './approval-gate.ts';
 

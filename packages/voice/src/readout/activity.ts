@@ -1,7 +1,7 @@
 import type { Message } from '@voice-coding/protocol';
 import { ACTIVITY_PHRASES } from '../locales/en/readout/turns.ts';
-import { describeUnreadableText } from './descriptions.ts';
-import { getFileName } from './spoken-code.ts';
+import { abbreviatePaths, describeUnreadableText } from './abbreviations.ts';
+import { getFileName } from './file-names.ts';
 
 const MAX_TITLE_WORD_COUNT = 8;
 
@@ -13,6 +13,6 @@ export function describeActivity(toolMessage: Message | undefined): string {
   if (verb) return `${verb} ${filePath ? getFileName(filePath) : ACTIVITY_PHRASES.unnamedFile}`;
   if (toolKind === 'search') return ACTIVITY_PHRASES.searching;
   const words = describeUnreadableText(toolMessage.text).replaceAll('`', '').split(/\s+/);
-  const title = words.slice(0, MAX_TITLE_WORD_COUNT).join(' ');
+  const title = abbreviatePaths(words.slice(0, MAX_TITLE_WORD_COUNT).join(' '));
   return toolKind === 'execute' ? ACTIVITY_PHRASES.running(title) : title;
 }

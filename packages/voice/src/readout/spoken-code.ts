@@ -1,63 +1,40 @@
-/** Synthesizers skip most symbols, and a skipped one can change what a command does. */
-const SHELL_SYMBOLS: [RegExp, string][] = [
-  [/\\\n/g, ' '],
-  [/&&/g, ', and then '],
-  [/\|\|/g, ', or else '],
-  [/\|/g, ', pipe to '],
-  [/[;\n]+/g, ', then '],
-  [/2>&1/g, ' with its errors '],
-  [/>>/g, ', append to '],
-  [/>/g, ', write to '],
-  [/<+/g, ', input from '],
-  [/&/g, ' ampersand '],
-  [/\$\(/g, ' the output of '],
-  [/`/g, ' backtick '],
-  [/\$/g, ' dollar '],
-  [/~/g, ' tilde '],
-  [/\*/g, ' star '],
-  [/(?<=^|\s)--/g, 'dash dash '],
-  [/(?<=^|\s)-/g, 'dash '],
-  [/\//g, ' slash '],
-  [/(?<=^|[\s.])\.|\.(?=\s|$)/g, ' dot '],
-];
+import {
+  DELIMITER_NAMES,
+  HYPHEN_NAME,
+  NAME_SYMBOLS,
+  OPERATOR_NAMES,
+  SHELL_OPERATORS,
+} from '../locales/en/readout/symbols.ts';
 
-const OPERATOR_NAMES = new Map(
-  Object.entries({
-    '===': 'triple equals',
-    '!==': 'strictly not equals',
-    '==': 'double equals',
-    '!=': 'not equals',
-    '<=': 'less than or equal',
-    '>=': 'greater than or equal',
-    '+=': 'plus equals',
-    '-=': 'minus equals',
-    '=>': 'arrow',
-    '&&': 'and',
-    '||': 'or',
-    '??': 'double question mark',
-    '=': 'equals',
-    '<': 'less than',
-    '>': 'greater than',
-    '+': 'plus',
-    '-': 'minus',
-    '*': 'star',
-    '/': 'slash',
-    '%': 'percent',
-    '!': 'not',
-    '?': 'question mark',
-    '&': 'ampersand',
-    '|': 'pipe',
-  }),
+const CODE_TOKEN = new RegExp(
+  [
+    /\d+(?:\.\d+)+/u,
+    // A word keeps its inner hyphens, and the period that ends a sentence.
+    /[\p{L}\p{N}_$]+(?:-\p{L}[\p{L}\p{N}_]*)*(?:\.(?=['"`]?(?:[\s,;)]|$)))?/u,
+    /\.\.?\/|(?<![:\w*])\/[/*]|(?<![\w/*])\*\//u,
+    /[=!]==?|[<>+-]=|[=-]>|&&|\|\||\?\?|\S/u,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'gu',
 );
 
-const CODE_TOKEN =
-  /\d+(?:\.\d+)+|[\p{L}\p{N}_$]+|\/[/*]+|\*\/|[=!]==?|[<>+-]=|=>|&&|\|\||\?\?|\S/gu;
-
-export function verbalizeCommand(command: string): string {
-  return SHELL_SYMBOLS.reduce((text, [symbol, name]) => text.replace(symbol, name), command.trim())
+function replaceSymbols(text: string, symbols: typeof NAME_SYMBOLS): string {
+  return symbols
+    .reduce((result, [pattern, name]) => result.replace(pattern, name), text.trim())
     .replace(/\s+/g, ' ')
     .replaceAll(' ,', ',')
     .trim();
+}
+
+/** Names the symbols of the paths and arguments in `text`, which synthesizers would skip. */
+export function verbalizeNames(text: string): string {
+  return replaceSymbols(text, NAME_SYMBOLS);
+}
+
+/** Reads a command line verbatim. */
+export function verbalizeCommand(command: string): string {
+  return replaceSymbols(command, [...SHELL_OPERATORS, ...NAME_SYMBOLS]);
 }
 
 export function tokenizeCode(code: string): string[] {
@@ -68,13 +45,11 @@ export function isWordToken(token: string): boolean {
   return /[\p{L}\p{N}]/u.test(token);
 }
 
-/** Names the operators, and leaves out brackets, quotes and other punctuation. */
-export function verbalizeTokens(tokens: readonly string[]): string[] {
-  return tokens.flatMap((token) =>
-    isWordToken(token) ? token : (OPERATOR_NAMES.get(token) ?? []),
-  );
-}
-
-export function getFileName(path: string): string {
-  return path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
+/** Names the operators. Brackets, quotes and separators are left out unless `namesDelimiters`. */
+export function verbalizeTokens(tokens: readonly string[], namesDelimiters = false): string[] {
+  return tokens.flatMap((token) => {
+    if (isWordToken(token)) return token.replaceAll('-', ` ${HYPHEN_NAME} `).replace(/\.$/, '');
+    const delimiterName = namesDelimiters ? DELIMITER_NAMES.get(token) : undefined;
+    return OPERATOR_NAMES.get(token) ?? delimiterName ?? [];
+  });
 }

@@ -22,3 +22,7 @@ export function describeLineCounts(counts: { linesAdded: number; linesRemoved: n
   const added = `${formatCount(linesAdded, 'line')} added`;
   return linesRemoved === 0 ? added : `${added}, ${linesRemoved} removed`;
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

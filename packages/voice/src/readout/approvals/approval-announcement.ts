@@ -1,89 +1,92 @@
-import type { Approval, ApprovalFile, GrantOffer } from '@voice-coding/protocol';
-import { describeLineCounts, formatCount, formatList } from '../../locales/en/format.ts';
+import type { Approval, GrantOffer } from '@voice-coding/protocol';
+import { APPROVAL_PHRASES } from '../../locales/en/readout/approvals.ts';
+import { SEQUENCE_PHRASES } from '../../locales/en/readout/commands.ts';
 import { GRANT_PHRASES } from '../../locales/en/readout/grants.ts';
-import { getFileName, verbalizeCommand } from '../spoken-code.ts';
+import { describeCommand } from '../commands/describe-command.ts';
+import { getReadoutSentences } from '../markdown/sentence-stream.ts';
+import { verbalizeCommand, verbalizeNames } from '../spoken-code.ts';
+import { describeFileRequest } from './describe-files.ts';
+import { describePlan } from './describe-plan.ts';
 
-const MAX_NAMED_FILE_COUNT = 4;
 /** Up to 200 characters, ending at a space where there is one. */
-const COMMAND_SEGMENT = /\S.{0,199}(?= |$)|\S{200}/g;
-/** Ends in another word, so that an echo of its end is no decision. */
-const DECISION_PROMPT = 'Approve or reject this request?';
+const VERBATIM_SEGMENT = /\S.{0,199}(?= |$)|\S{200}/g;
+const CLAUSES_PER_SENTENCE = 3;
 
-const WARNINGS: Record<NonNullable<ApprovalFile['warning']>, string> = {
-  outsideProject: 'is outside the project',
-  gitDirectory: 'is inside the dot git directory',
-  agentSettings: "is part of an agent's settings",
-};
-
-export interface ApprovalAnnouncement {
-  sentences: string[];
-  /** The rest of a shortened command, which the first "approve" reads. Otherwise empty. */
-  remainder: string[];
+function readVerbatim({ command }: Approval): string[] {
+  return verbalizeCommand(command ?? '').match(VERBATIM_SEGMENT) ?? [];
 }
 
-function describeEdit(files: readonly ApprovalFile[]): string {
-  const names = files.slice(0, MAX_NAMED_FILE_COUNT).map(({ path }) => getFileName(path));
-  if (files.length > names.length)
-    names.push(formatCount(files.length - names.length, 'more file'));
-  const size = describeLineCounts({
-    linesAdded: files.reduce((sum, file) => sum + file.linesAdded, 0),
-    linesRemoved: files.reduce((sum, file) => sum + file.linesRemoved, 0),
+function describeClauses(clauses: string[], sessionLabel: string | null): string[] {
+  return Array.from({ length: Math.ceil(clauses.length / CLAUSES_PER_SENTENCE) }, (_, index) => {
+    const startIndex = index * CLAUSES_PER_SENTENCE;
+    const text = clauses
+      .slice(startIndex, startIndex + CLAUSES_PER_SENTENCE)
+      .map(verbalizeNames)
+      .join(', ');
+    return index === 0
+      ? APPROVAL_PHRASES.request(sessionLabel, text)
+      : SEQUENCE_PHRASES.sentence(text);
   });
-  const verb = files.every((file) => file.isNew) ? 'create' : 'edit';
-  return `${verb} ${formatList(names, 'and')}: ${size}.`;
 }
 
-function describeRequest({ kind, files, title }: Approval, command: string | undefined): string {
-  if (kind === 'edit' && files.length > 0) return describeEdit(files);
-  if (kind === 'command') return `run: ${command ?? title}.`;
-  return command === undefined ? `use ${title}.` : `use ${title}, with: ${command}.`;
-}
-
-export function getApprovalAnnouncement(
-  approval: Approval,
-  sessionLabel: string,
-): ApprovalAnnouncement {
-  const hasDiff = approval.kind === 'edit' && approval.files.length > 0;
-  const command = verbalizeCommand(hasDiff ? '' : (approval.command ?? ''));
-  const [firstSegment, ...otherSegments] = command.match(COMMAND_SEGMENT) ?? [];
-  const warnings = approval.files.flatMap(({ path, warning }) =>
-    warning ? `Caution: ${verbalizeCommand(path)} ${WARNINGS[warning]}.` : [],
-  );
-  const isShortened = otherSegments.length > 0;
-  return {
-    sentences: [
-      `${sessionLabel} wants to ${describeRequest(approval, firstSegment)}`,
-      ...warnings,
-      isShortened ? 'The command continues. Say "approve" to hear the rest.' : DECISION_PROMPT,
-    ],
-    remainder: isShortened
-      ? ['The rest of the command is:', ...otherSegments, DECISION_PROMPT]
-      : [],
-  };
+/** Reads the start of a tool's arguments, or of a command of which nothing was parsed. */
+function describeVerbatimRequest(approval: Approval, sessionLabel: string | null): string[] {
+  const [firstSegment, ...otherSegments] = readVerbatim(approval);
+  const action =
+    approval.action.type === 'command'
+      ? APPROVAL_PHRASES.runVerbatim(firstSegment ?? approval.title)
+      : APPROVAL_PHRASES.useTool(approval.title, firstSegment);
+  const sentence = APPROVAL_PHRASES.request(sessionLabel, action);
+  return otherSegments.length === 0
+    ? [sentence]
+    : [sentence, ...APPROVAL_PHRASES.incompleteCaution];
 }
 
 /** With cautions, and without the request for a decision. A null `sessionLabel` names no session. */
 export function describeApproval(approval: Approval, sessionLabel: string | null): string[] {
-  if (approval.action.type === 'grant' && approval.grantOffers)
-    return describeGrantOffer(approval.grantOffers.edits);
-  const { sentences, remainder } = getApprovalAnnouncement(approval, sessionLabel ?? 'The agent');
-  return [...sentences.slice(0, -1), ...remainder.slice(1, -1)];
+  const { action, files, grantOffers } = approval;
+  switch (action.type) {
+    case 'files':
+      return describeFileRequest(files, sessionLabel);
+    case 'command': {
+      const sentences = describeClauses(describeCommand(approval), sessionLabel);
+      if (sentences.length === 0) return describeVerbatimRequest(approval, sessionLabel);
+      return action.parsedCommand.isComplete
+        ? sentences
+        : [...sentences, ...APPROVAL_PHRASES.incompleteCaution];
+    }
+    case 'plan':
+      return describePlan(action.markdown, sessionLabel);
+    case 'tool':
+      return describeVerbatimRequest(approval, sessionLabel);
+    case 'grant':
+      return describeGrantOffer(
+        grantOffers?.edits ?? { scope: { kind: 'edits' }, letsAgentRunOwnCode: false },
+        sessionLabel,
+      );
+  }
 }
 
-/** The verbatim command, or the whole plan. */
+/** The whole plan, or the verbatim command or arguments. Any other approval has no longer form. */
 export function describeApprovalInFull(approval: Approval): string[] {
-  return (
-    verbalizeCommand(approval.command ?? '').match(COMMAND_SEGMENT) ??
-    describeApproval(approval, null)
-  );
+  const { action } = approval;
+  const sentences =
+    action.type === 'plan' ? getReadoutSentences(action.markdown) : readVerbatim(approval);
+  return sentences.length > 0 ? sentences : describeApproval(approval, null);
 }
 
-export function describeGrantOffer(offer: GrantOffer): string[] {
+export function describeGrantOffer(
+  offer: GrantOffer,
+  sessionLabel: string | null = null,
+): string[] {
   if ('refusal' in offer) return [offer.refusal];
   const { scope, letsAgentRunOwnCode } = offer;
   const sentence =
     scope.kind === 'edits'
-      ? GRANT_PHRASES.edits
-      : GRANT_PHRASES.commands(scope.prefixes.map((words) => verbalizeCommand(words.join(' '))));
+      ? GRANT_PHRASES.edits(sessionLabel)
+      : GRANT_PHRASES.commands(
+          scope.prefixes.map((words) => verbalizeNames(words.join(' '))),
+          sessionLabel,
+        );
   return letsAgentRunOwnCode ? [sentence, GRANT_PHRASES.ownCode] : [sentence];
 }

@@ -59,6 +59,28 @@ test.each([
   ['', [' a', "+import { z } from 'zod';"], ['At line 2, adds 1 line: import z from zod.']],
   ['', ['-a', '-b', '-c', '-d', '-e'], ['At line 1, removes 5 lines, starting with: a; b; c; d.']],
   ['', [`+${'x'.repeat(600_000)}`], ['At line 1, adds 1 line: a long value.']],
+  [
+    '',
+    ["+import '../task-number.ts';"],
+    ['At line 1, adds 1 line: import dot dot slash task dash number dot ts.'],
+  ],
+  [
+    '',
+    ['-rmSync("./build");', '+rmSync("../build");'],
+    ['At line 1, rmSync dot slash becomes dot dot slash.'],
+  ],
+  ['', ['-read("env")', '+read("~/.env")'], ['At line 1, adds tilde slash dot after read.']],
+  ['', ['-"a": "~1.2.0"', '+"a": "^1.2.0"'], ['At line 1, a tilde becomes caret.']],
+  [
+    '',
+    ['-return save;', '+return save();'],
+    ['At line 1, adds open parenthesis close parenthesis after save.'],
+  ],
+  [
+    '',
+    ['+// Skip src/*.ts here.'],
+    ['At line 1, adds 1 line: comment Skip src slash star dot ts here.'],
+  ],
   ['', ['+'], ['Only blank lines change.']],
 ])('describes hunk %#', (heading, lines, expected) => {
   expect(describeHunk(createHunk(heading, lines))).toEqual(expected);

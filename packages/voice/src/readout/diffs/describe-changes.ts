@@ -1,5 +1,7 @@
-import { describeLineCounts, formatCount } from '../../locales/en/format.ts';
-import { getFileName, isWordToken, tokenizeCode, verbalizeTokens } from '../spoken-code.ts';
+import { DIFF_PHRASES, type ChangeKind } from '../../locales/en/readout/diffs.ts';
+import { MARKDOWN_PHRASES } from '../../locales/en/readout/markdown.ts';
+import { createPathVerbalizer } from '../file-names.ts';
+import { isWordToken, tokenizeCode, verbalizeTokens } from '../spoken-code.ts';
 import { findEnclosingName } from './enclosing-name.ts';
 import type { ReviewFile, ReviewHunk, ReviewLine } from './review-types.ts';
 
@@ -18,26 +20,34 @@ interface Edit {
   added: string[];
 }
 
-export function describeFile(file: ReviewFile): string {
-  const name = getFileName(file.path);
+const listPaths = ({ path, oldPath }: ReviewFile): string[] => [path, oldPath ?? path];
+
+function describeNamedFile(file: ReviewFile, verbalizePath: (path: string) => string): string {
+  const name = verbalizePath(file.path);
   switch (file.status) {
     case 'added':
-      return `New file ${name}${file.linesAdded > 0 ? `, ${formatCount(file.linesAdded, 'line')}` : ''}.`;
+      return DIFF_PHRASES.addedFile(name, file.linesAdded);
     case 'deleted':
-      return `${name} is deleted.`;
+      return DIFF_PHRASES.deletedFile(name);
     case 'renamed':
-      return `${file.oldPath ?? name} is renamed to ${file.path}: ${describeLineCounts(file)}.`;
+      return DIFF_PHRASES.renamedFile(verbalizePath(file.oldPath ?? file.path), name, file);
     case 'modified':
-      return `${name}: ${describeLineCounts(file)}.`;
+      return DIFF_PHRASES.modifiedFile(name, file);
   }
 }
 
+export function describeFile(file: ReviewFile): string {
+  return describeNamedFile(file, createPathVerbalizer(listPaths(file)));
+}
+
 export function describeFiles(files: readonly ReviewFile[]): string[] {
-  const omittedCount = files.length - MAX_LISTED_FILE_COUNT;
+  const listedFiles = files.slice(0, MAX_LISTED_FILE_COUNT);
+  const verbalizePath = createPathVerbalizer(listedFiles.flatMap(listPaths));
+  const omittedCount = files.length - listedFiles.length;
   return [
-    `${formatCount(files.length, 'file')} changed.`,
-    ...files.slice(0, MAX_LISTED_FILE_COUNT).map(describeFile),
-    ...(omittedCount > 0 ? [`And ${omittedCount} more.`] : []),
+    DIFF_PHRASES.changedFiles(files.length),
+    ...listedFiles.map((file) => describeNamedFile(file, verbalizePath)),
+    ...(omittedCount > 0 ? [DIFF_PHRASES.omittedFiles(omittedCount)] : []),
   ];
 }
 
@@ -56,13 +66,13 @@ function groupEdits(lines: readonly ReviewLine[]): Edit[] {
   return edits;
 }
 
-function readTokens(tokens: readonly string[]): string {
-  const words = verbalizeTokens(tokens);
+function readTokens(tokens: readonly string[], namesDelimiters = false): string {
+  const words = verbalizeTokens(tokens, namesDelimiters);
   const text = words
     .slice(0, MAX_READ_WORD_COUNT)
-    .map((word) => (word.length > MAX_READ_WORD_LENGTH ? 'a long value' : word))
+    .map((word) => (word.length > MAX_READ_WORD_LENGTH ? MARKDOWN_PHRASES.longValue : word))
     .join(' ');
-  return words.length > MAX_READ_WORD_COUNT ? `${text}, and so on` : text;
+  return words.length > MAX_READ_WORD_COUNT ? DIFF_PHRASES.truncated(text) : text;
 }
 
 function countEqualTokens(left: readonly string[], right: readonly string[]): number {
@@ -74,49 +84,53 @@ function countEqualTokens(left: readonly string[], right: readonly string[]): nu
 function describeLineChange(oldLine: string, newLine: string): string {
   const oldTokens = tokenizeCode(oldLine);
   const newTokens = tokenizeCode(newLine);
+  const soundsEqual = (namesDelimiters: boolean): boolean =>
+    verbalizeTokens(oldTokens, namesDelimiters).join() ===
+    verbalizeTokens(newTokens, namesDelimiters).join();
+  if (oldTokens.join() === newTokens.join()) return DIFF_PHRASES.spacingChange;
+  if (soundsEqual(true)) return DIFF_PHRASES.punctuationChange;
+
   const start = countEqualTokens(oldTokens, newTokens);
   const suffixLength = countEqualTokens(
     oldTokens.slice(start).reverse(),
     newTokens.slice(start).reverse(),
   );
-  const oldText = readTokens(oldTokens.slice(start, oldTokens.length - suffixLength));
-  const newText = readTokens(newTokens.slice(start, newTokens.length - suffixLength));
+  const namesDelimiters = soundsEqual(false);
+  const [oldText = '', newText = ''] = [oldTokens, newTokens].map((tokens) =>
+    readTokens(tokens.slice(start, tokens.length - suffixLength), namesDelimiters),
+  );
   const previousWord = readTokens(oldTokens.slice(0, start).filter(isWordToken).slice(-1));
-  const position = previousWord ? `after ${previousWord}` : 'at the start of a line';
-  if (verbalizeTokens(oldTokens).join() === verbalizeTokens(newTokens).join()) {
-    return `${oldTokens.join() === newTokens.join() ? 'spacing' : 'punctuation'} changes`;
-  }
-  if (oldText === '') return `adds ${newText} ${position}`;
-  if (newText === '') return `removes ${oldText} ${position}`;
-  return `${previousWord} ${oldText} becomes ${newText}`.trimStart();
+  if (oldText === '') return DIFF_PHRASES.changedTokens('added', newText, previousWord);
+  if (newText === '') return DIFF_PHRASES.changedTokens('removed', oldText, previousWord);
+  return DIFF_PHRASES.replacement(previousWord, oldText, newText);
 }
 
-function describeLines(verb: 'adds' | 'removes', lines: readonly string[]): string[] {
+function describeLines(kind: ChangeKind, lines: readonly string[]): string[] {
   if (lines.length === 0) return [];
   const texts = lines.slice(0, MAX_READ_LINE_COUNT).map((line) => readTokens(tokenizeCode(line)));
-  const extent = lines.length > MAX_READ_LINE_COUNT ? ', starting with' : '';
-  const content = texts.filter(Boolean).join('; ') || 'punctuation only';
-  return [`${verb} ${formatCount(lines.length, 'line')}${extent}: ${content}`];
+  const content = texts.filter(Boolean).join('; ') || DIFF_PHRASES.punctuationOnly;
+  return [DIFF_PHRASES.changedLines(kind, lines.length, content, lines.length > texts.length)];
 }
 
 function describeEdit({ removed, added }: Edit): string[] {
   if (removed.length === added.length && added.length <= MAX_READ_LINE_COUNT) {
     return removed.map((line, index) => describeLineChange(line, added[index] ?? ''));
   }
-  return [...describeLines('removes', removed), ...describeLines('adds', added)];
+  return [...describeLines('removed', removed), ...describeLines('added', added)];
 }
 
 export function describeHunk({ heading, lines }: ReviewHunk): string[] {
   const edits = groupEdits(lines);
-  if (edits.length === 0) return ['Only blank lines change.'];
+  if (edits.length === 0) return [DIFF_PHRASES.blankLinesOnly];
   const sentences = edits.slice(0, MAX_READ_EDIT_COUNT).flatMap((edit) => {
     const precedingLines = [heading, ...lines.slice(0, edit.index).map(({ text }) => text)];
     const name = findEnclosingName(precedingLines, edit.removed[0] ?? edit.added[0] ?? '');
-    const location = name === undefined ? `At line ${edit.lineNumber}` : `In ${name}`;
-    return describeEdit(edit).map((text, index) => `${index === 0 ? location : 'Then'}, ${text}.`);
+    const location =
+      name === undefined ? DIFF_PHRASES.atLine(edit.lineNumber) : DIFF_PHRASES.inDeclaration(name);
+    return describeEdit(edit).map(
+      (text, index) => `${index === 0 ? location : DIFF_PHRASES.sameLocation}, ${text}.`,
+    );
   });
   const omittedCount = edits.length - MAX_READ_EDIT_COUNT;
-  return omittedCount > 0
-    ? [...sentences, `And ${formatCount(omittedCount, 'more edit')} nearby.`]
-    : sentences;
+  return omittedCount > 0 ? [...sentences, DIFF_PHRASES.omittedEdits(omittedCount)] : sentences;
 }

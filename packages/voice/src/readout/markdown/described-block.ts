@@ -1,4 +1,5 @@
-import { describeCodeBlock, describeTable } from '../descriptions.ts';
+import { capitalize } from '../../locales/en/format.ts';
+import { LANGUAGE_NAMES, MARKDOWN_PHRASES } from '../../locales/en/readout/markdown.ts';
 import { parseMarkdown } from './markdown-parser.ts';
 
 const CODE_INDENT = 4;
@@ -40,7 +41,15 @@ export function classifyLine(
   }
 }
 
+/** `info` is the text after a fence's marker, such as `ts title="a.ts"`. */
+function findLanguageName(info: string): string | null {
+  const tag = /^[a-z][a-z\d+#-]*(?![\w./])/.exec(info.trim().toLowerCase())?.[0];
+  if (tag === undefined || ['text', 'txt', 'plaintext'].includes(tag)) return null;
+  return LANGUAGE_NAMES.get(tag) ?? capitalize(tag);
+}
+
 export function describeBlock(block: DescribedBlock): string {
-  if (block.kind === 'table') return describeTable(block.lineCount, block.columnCount);
-  return describeCodeBlock(block.kind === 'fence' ? block.info : '', block.lineCount);
+  if (block.kind === 'table') return MARKDOWN_PHRASES.table(block.lineCount, block.columnCount);
+  const language = block.kind === 'fence' ? findLanguageName(block.info) : null;
+  return MARKDOWN_PHRASES.codeBlock(language, block.lineCount);
 }

@@ -1,4 +1,5 @@
-import { describeUnreadableText } from '../descriptions.ts';
+import { MARKDOWN_PHRASES } from '../../locales/en/readout/markdown.ts';
+import { abbreviateHashes, abbreviatePaths, describeUnreadableText } from '../abbreviations.ts';
 import type { MarkdownToken } from './markdown-parser.ts';
 import { getBoundaryAfter, startsWithCapital } from './sentence-boundary.ts';
 import { splitWords } from './word-stream.ts';
@@ -32,7 +33,7 @@ function getPlainText(token: MarkdownToken): string {
     case 'hardbreak':
       return ' ';
     case 'image':
-      return ['Image', token.children?.map(getPlainText).join('')].filter(Boolean).join(': ');
+      return MARKDOWN_PHRASES.image(token.children?.map(getPlainText).join('') ?? '');
     default:
       return token.content;
   }
@@ -44,18 +45,8 @@ export function hasUnclosedMarkup(tokens: readonly MarkdownToken[]): boolean {
   return UNCLOSED_MARKUP.some((pattern) => pattern.test(text));
 }
 
-export function getInlineSentences(tokens: readonly MarkdownToken[]): string[] {
-  const text = describeUnreadableText(tokens.map(getPlainText).join(''));
-  const words = splitWords(
-    text
-      .replace(TAG, maskPunctuation)
-      .replace(REFERENCE_LINK, '$1')
-      .replace(FOOTNOTE_MARKER, '')
-      .replace(ALERT_MARKER, '$1:')
-      .replace(CROSS_MARK, '(cross mark)')
-      .replace(EMOJI, '')
-      .replace(/\s+/g, ' '),
-  );
+function splitSentences(text: string): string[] {
+  const words = splitWords(text.replace(/\s+/g, ' '));
   const sentences: string[] = [];
   let sentence = '';
   words.forEach((word, index) => {
@@ -67,9 +58,40 @@ export function getInlineSentences(tokens: readonly MarkdownToken[]): string[] {
       boundary === 'certain' ||
       (boundary === 'beforeCapital' && startsWithCapital(nextWord));
     if (!isLast) return;
-    if (/[\p{L}\p{N}<>]/u.test(sentence))
-      sentences.push(sentence.replaceAll(WORD_JOINER, '').trim());
+    if (/[\p{L}\p{N}<>]/u.test(sentence)) sentences.push(sentence.trim());
     sentence = '';
   });
   return sentences;
+}
+
+/** Labels each struck-through sentence, which would otherwise sound valid. */
+function joinTokens(tokens: readonly MarkdownToken[]): string {
+  let text = '';
+  let struckText = '';
+  let strikeDepth = 0;
+  for (const token of tokens) {
+    if (token.tag === 's') strikeDepth += token.nesting;
+    if (strikeDepth > 0) {
+      struckText += getPlainText(token);
+    } else if (token.type === 's_close') {
+      text += splitSentences(struckText).map(MARKDOWN_PHRASES.struckText).join(' ');
+      struckText = '';
+    } else {
+      text += getPlainText(token);
+    }
+  }
+  return text;
+}
+
+export function getInlineSentences(tokens: readonly MarkdownToken[]): string[] {
+  const text = describeUnreadableText(joinTokens(tokens))
+    .replace(TAG, maskPunctuation)
+    .replace(REFERENCE_LINK, '$1')
+    .replace(FOOTNOTE_MARKER, '')
+    .replace(ALERT_MARKER, '$1:')
+    .replace(CROSS_MARK, MARKDOWN_PHRASES.crossMark)
+    .replace(EMOJI, '');
+  return splitSentences(text).map((sentence) =>
+    abbreviateHashes(abbreviatePaths(sentence.replaceAll(WORD_JOINER, ''))),
+  );
 }

@@ -19,7 +19,10 @@ const EXAMPLES = [
   ['Use a ? b : c or a ?? b.', ['Use a ? b : c or a ?? b.']],
   ['It calls run(). then it stops.', ['It calls run().', 'then it stops.']],
   ['I fixed `parse`. `format` is next.', ['I fixed parse.', 'format is next.']],
-  ['**Done. Really done.** Next ~~old~~ _step_.', ['Done.', 'Really done.', 'Next old step.']],
+  [
+    '**Done. Really done.** Next ~~old~~ _step_.',
+    ['Done.', 'Really done.', 'Next (crossed out: old) step.'],
+  ],
   [
     'Keep <div>, Array<string>, snake_case and __init__.py.',
     ['Keep <div>, Array<string>, snake_case and __init__.py.'],
@@ -37,7 +40,7 @@ const EXAMPLES = [
   ],
   [
     'Steps:\n1. Install it\n2. Run it. Wait\n    - [x] nested\n\n    More text.',
-    ['Steps:', 'Install it', 'Run it.', 'Wait', 'nested', 'More text.'],
+    ['Steps:', 'Install it', 'Run it.', 'Wait', 'Done: nested', 'More text.'],
   ],
   ['**1. Install** it first.', ['1. Install it first.']],
   [
@@ -87,6 +90,27 @@ const EXAMPLES = [
   ['- ✅ lexer\n- ❌ parser', ['lexer', '(cross mark) parser']],
   ['✅ Tests pass. 🎉', ['Tests pass.']],
   ['测试通过。下一步？好', ['测试通过。', '下一步？', '好']],
+  ['काम हो गया। आगे क्या? ठीक', ['काम हो गया।', 'आगे क्या?', 'ठीक']],
+  ['هل نجح؟ یہ ٹھیک ہے۔ نعم', ['هل نجح؟', 'یہ ٹھیک ہے۔', 'نعم']],
+  [
+    'Պատրաստ է։ ጨርሻለሁ። ပြီးပြီ။រួចហើយ។ Γιατί; Ναι',
+    ['Պատրաստ է։', 'ጨርሻለሁ።', 'ပြီးပြီ။', 'រួចហើយ។', 'Γιατί;', 'Ναι'],
+  ],
+  ['"완료." 다음 단계', ['"완료."', '다음 단계']],
+  [`${'ทดสอบผ่าน'.repeat(5)} ต่อไป ครับ`, ['ทดสอบผ่าน'.repeat(5), 'ต่อไป ครับ']],
+  ['- [x] Fix it\n- [ ] Run it', ['Done: Fix it', 'To do: Run it']],
+  ['~~Use A1. Or B1.~~ Use C1.', ['(crossed out: Use A1.) (crossed out: Or B1.)', 'Use C1.']],
+  [
+    'See 3f786850e387550fdab836ed7e6dc881de23001b, not 12345678901234.',
+    ['See 3f78685, not 12345678901234.'],
+  ],
+  ['Job 123e4567-e89b-12d3-a456-426614174000 ended.', ['Job 123e456 ended.']],
+  ['I edited `../src/[id]/a.ts:12` and /app/.env.', ['I edited a.ts:12 and dot env.']],
+  ['I moved src/a/index.ts to src/b/index.ts.', ['I moved a slash index.ts to b slash index.ts.']],
+  [
+    'Use React/Next.js and/or a.ts/b.ts at /api/users, 1/2.5 of it.',
+    ['Use React/Next.js and/or a.ts/b.ts at /api/users, 1/2.5 of it.'],
+  ],
   [`The key is ${'aB3'.repeat(100)} now.`, ['The key is a long value now.']],
   ['', []],
 ];

@@ -1,3 +1,4 @@
+import { MARKDOWN_PHRASES } from '../../locales/en/readout/markdown.ts';
 import {
   classifyLine,
   describeBlock,
@@ -10,12 +11,16 @@ import { createParagraphStream } from './paragraph-stream.ts';
 import { getBoundaryAfter } from './sentence-boundary.ts';
 import { createWordStream, splitWords } from './word-stream.ts';
 
-const TASK_MARKER = /^\[[ xX]\] /;
+const TASK_MARKER = /^\[[ xX]\](?= )/;
 const HEADING_UNDERLINE = /^=+\s*$/;
 /** Agents write a heading as a bold line, often with no blank line after it. */
 const BOLD_LINE = /^\*\*[^*]+\*\*:?\s*$/;
 const LINK_DEFINITION = /^ {0,3}\[[^[\]]+\]: +<?(?:[a-z]+:\/\/|[./#])\S*(?: +["'(].*)?\s*$/;
 const FENCE_MARKER = /```|~~~/;
+
+function describeTaskMarker(marker: string): string {
+  return marker === '[ ]' ? MARKDOWN_PHRASES.uncheckedTask : MARKDOWN_PHRASES.checkedTask;
+}
 
 /** Both functions return the sentences that the call completed. */
 export interface SentenceStream {
@@ -70,7 +75,7 @@ export function createSentenceStream(): SentenceStream {
       block = { kind: 'fence', marker, info, column: text.indexOf(marker), lineCount: 0 };
     } else if (inline ?? listItem) {
       // The reply "42." parses as an empty list item.
-      const content = inline?.content.replace(TASK_MARKER, '') ?? text;
+      const content = inline?.content.replace(TASK_MARKER, describeTaskMarker) ?? text;
       for (const word of splitWords(`${content} `)) paragraph.writeWord(word);
       isInParagraph = true;
     }

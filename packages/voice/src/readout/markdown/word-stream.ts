@@ -1,6 +1,10 @@
-/** Scripts without spaces end a word at their sentence terminators. */
-const WORD_END = /[\s。！？]/;
-const WORD = /[^\s。！？]*[\s。！？]|[^\s。！？]+/g;
+/** Scripts without spaces end a word at their sentence and clause marks. */
+const WORD_END_CHARACTERS = String.raw`\s。｡！？，、；។៕။།`;
+const WORD_END = new RegExp(`[${WORD_END_CHARACTERS}]`);
+const WORD = new RegExp(
+  `[^${WORD_END_CHARACTERS}]*[${WORD_END_CHARACTERS}]|[^${WORD_END_CHARACTERS}]+`,
+  'g',
+);
 
 /** Each word keeps the one character that ends it, so the words concatenate to `text`. */
 export function splitWords(text: string): string[] {

@@ -1,8 +1,9 @@
 import { formatList } from '../format.ts';
 
 export const GRANT_PHRASES = {
-  edits: 'Allow all project edits in this session.',
-  commands: (commands: readonly string[]): string =>
-    `Always allow ${formatList(commands, 'and')} in this session.`,
+  edits: (sessionLabel: string | null): string =>
+    `Allow project edits in ${sessionLabel ?? 'this session'}.`,
+  commands: (commands: readonly string[], sessionLabel: string | null): string =>
+    `Always allow ${formatList(commands, 'and')} in ${sessionLabel ?? 'this session'}.`,
   ownCode: 'The agent can then run code it wrote.',
 };

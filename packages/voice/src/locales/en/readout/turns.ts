@@ -1,10 +1,11 @@
-import { formatCount, formatList } from '../format.ts';
+import { formatList } from '../format.ts';
 
 export const TURN_PHRASES = {
-  changedFiles: (fileCount: number): string => `${formatCount(fileCount, 'file')} changed.`,
   deletedFiles: (names: readonly string[], otherCount: number): string =>
     `Deleted ${formatList(otherCount > 0 ? [...names, `${otherCount} more`] : names, 'and')}.`,
-  failedCommands: (names: readonly string[]): string => `${formatList(names, 'and')} failed.`,
+  /** An exit code does not tell which of the `names` in a command line failed. */
+  failedCommand: (names: readonly string[]): string =>
+    `${formatList(names, 'or') || 'A command'} failed.`,
 };
 
 export const ACTIVITY_PHRASES = {
