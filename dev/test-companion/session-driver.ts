@@ -29,7 +29,10 @@ export interface SessionDriver {
   waitForApproval: () => Promise<Approval>;
   waitForQuestion: () => Promise<Question>;
   /** Waits for the next approval and decides it. */
-  decideApproval: (approved: boolean) => Promise<Approval>;
+  decideApproval: (
+    approved: boolean,
+    grantKind?: CommandInput<'approval.decide'>['grantKind'],
+  ) => Promise<Approval>;
   getSession: () => Session | undefined;
   /** The latest turn. */
   getTurn: () => Turn | undefined;
@@ -91,9 +94,9 @@ export function createSessionDriver(host: Host, sessionId: string): SessionDrive
     },
     waitForApproval: () => waitForValue(stores.approvals, findOwnItem),
     waitForQuestion: () => waitForValue(stores.questions, findOwnItem),
-    async decideApproval(approved) {
+    async decideApproval(approved, grantKind) {
       const approval = await driver.waitForApproval();
-      await request('approval.decide', { id: approval.id, approved });
+      await request('approval.decide', { id: approval.id, approved, grantKind });
       return approval;
     },
     getSession: () => stores.sessions.getState().get(sessionId),

@@ -19,6 +19,9 @@ const MAX_WORD_COUNT = 200;
 /** An interpreter with one of these as its first argument reads no code from its input. */
 const INTERPRETER_ACTION = /^(?:\S+ (?:--version|--help)|python\S* -V|(?:node|tsx) (?:-v|--test))$/;
 const INLINE_CODE_OPTION = /^(?:-[a-zA-Z]*[ceEiprs]|--(?:eval|print|command|interactive)|-$)/;
+/** Elsewhere, as in `npm run ci`, these words install nothing. Yarn installs by default. */
+const INSTALL_ALIAS =
+  /^(?:(?:p?npm|bun|deno) (?:i|it|cit?|up|(?:clean-)?install\S*)|yarn (?:up)?)$/;
 
 const isOption = (word: string): boolean => /^[-+]/.test(word);
 const isPath = (word: string): boolean => /[./]/.test(word);
@@ -112,8 +115,8 @@ function measurePrefix(words: string[], programIndex: number): PrefixLength {
     const gitReason = findGitRefusal(words.slice(index));
     return gitReason ? { reason: gitReason } : index + 1;
   }
-  // Yarn's default subcommand is `install`.
-  if (name === 'yarn' && words.slice(startIndex).every(isOption)) return { reason: 'network' };
+  const subcommand = words[findOperandIndex(words, startIndex) ?? -1] ?? '';
+  if (INSTALL_ALIAS.test(`${name} ${subcommand}`)) return { reason: 'network' };
   return isPath(name) ? measureScript(words, programIndex) : measureSubcommand(words, startIndex);
 }
 

@@ -56,7 +56,7 @@ export const LEADING_PROGRAM_REFUSALS: RefusalRules = {
 export const SUBCOMMAND_REFUSALS: RefusalRules = {
   deletion: compileWords('rmi? remove delete destroy drop clean prune purge uninstall down flush'),
   network: compileWords(`
-    i ci install add update upgrade sync get dlx create fetch pull push clone download upload
+    install add update upgrade sync get dlx create fetch pull push clone download upload
     publish deploy login`),
   inlineCode: compileWords('eval repl shell'),
 };
@@ -67,7 +67,7 @@ export const OPTION_REFUSALS: RefusalRules = {
   outsideProject: compileWords('--(?:global|system|location)'),
   argument: compileWords(`
     --?(?:.+-|tool|vet)?(?:exec|execute|execdir|eval|cmd|command|shell|program|editor|pager) -vettool
-    --(?:script-s|node-o).* --(?:require|import|(?:experimental-)?loader|pre|hostname-bin)`),
+    --(?:script-s|node-o|config[.]).* --(?:require|import|(?:experimental-)?loader|pre|hostname-bin)`),
 };
 
 /** Further options of particular programs. Short options may be clustered, and long ones abbreviated. */
@@ -79,7 +79,7 @@ export const PROGRAM_OPTION_REFUSALS: [program: RegExp, rules: RefusalRules][] =
   [/^uv$/, { network: /^--with/ }],
   [/^g?make$/, { inlineCode: /^(?:-[a-zA-Z]*E|--ev)/ }],
   [/^(?:node|tsx|bun)$/, { inlineCode: /^(?:-[ep]+|--print)$/ }],
-  [/^(?:npx|bunx)$/, { network: /^(?:-y|--yes|--package)$/, inlineCode: /^--call$/ }],
+  [/^(?:npm|npx|bunx)$/, { network: /^(?:-y|--yes|--package)$/, inlineCode: /^--call$/ }],
   [/^(?:go|cargo)$/, { argument: /^(?:--?(?:ld|gc|asm)flags|-Z.*|--config)$/ }],
   [
     /^git$/,
