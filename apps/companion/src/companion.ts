@@ -94,7 +94,14 @@ export function createCompanion(options: CompanionOptions): Companion {
   const controls = registerControls(context, { sessions, agents, agentPool, messages });
   const turns = registerTurns(context, { sessions, agentPool, messages });
   const prompts = registerPrompts(context, { sessions, agentPool, messages, controls, turns });
-  const checkpoints = registerCheckpoints();
+  const checkpoints = registerCheckpoints(context, {
+    sessions,
+    processes,
+    agentPool,
+    messages,
+    turns,
+    prompts,
+  });
   const grants = registerGrants(context, {
     agents,
     processes,
@@ -117,7 +124,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   registerTasks(context, { projects, sessions, mcp });
   registerMemory(context, { projects, sessions, agents });
   registerFiles(context, { sessions, processes });
-  registerGit(context, { sessions, processes, agentPool });
+  registerGit(context, { sessions, processes, checkpoints });
   registerTerminals(context, { sessions, agents, processes });
   const browser = registerBrowser(context, { sessions, processes, approvals, mcp });
   registerDesktop(context, options.inhibitSleep);

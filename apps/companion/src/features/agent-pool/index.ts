@@ -1,6 +1,5 @@
 import { CommandError, createEmitter, type Dispose, type Session } from '@voice-coding/protocol';
 import type { Conversation } from '../../agents/acp/conversation.ts';
-import { isFileEdit, type ToolCall } from '../../agents/acp/tool-call.ts';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import type { AgentLauncher } from '../../agents/agent-launcher.ts';
 import type { AgentService } from '../../agents/index.ts';
@@ -11,11 +10,6 @@ import { DEFAULT_HOOKS, type AgentHooks } from './agent-hooks.ts';
 import { startAgentInstance, type AgentInstance } from './agent-instance.ts';
 import { registerConversationList } from './conversation-list.ts';
 import { createConversationRepository } from './conversation-repository.ts';
-
-export interface FileEdit extends Pick<ToolCall, 'paths' | 'status'> {
-  sessionId: string;
-  toolCallId: string;
-}
 
 /** Keeps at most one agent process per session. */
 export interface AgentPool {
@@ -28,8 +22,6 @@ export interface AgentPool {
   stopAgent: (sessionId: string) => void;
   /** `listener` runs inside the transaction that stores the updates that arrived together. */
   onUpdates: (listener: (session: Session, updates: AgentUpdate[]) => void) => Dispose;
-  /** Like `onUpdates`, for tool calls that change files. It runs before their approval is requested. */
-  onFileEdit: (listener: (edit: FileEdit) => void) => Dispose;
   setHooks: (hooks: Partial<AgentHooks>) => void;
   setMcpServerProvider: (provider: AgentHooks['getMcpServers']) => void;
 }
@@ -111,14 +103,6 @@ export function registerAgentPool(
     },
     stopAgent,
     onUpdates: updated.subscribe,
-    onFileEdit: (listener) =>
-      updated.subscribe((session, updates) => {
-        for (const update of updates) {
-          if (update.type !== 'toolCall' || !isFileEdit(update.toolCall)) continue;
-          const { id, paths, status } = update.toolCall;
-          listener({ sessionId: session.id, toolCallId: id, paths, status });
-        }
-      }),
     setHooks: (newHooks) => void Object.assign(hooks, newHooks),
     setMcpServerProvider: (provider) => void (hooks.getMcpServers = provider),
   };

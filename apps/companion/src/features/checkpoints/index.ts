@@ -1,8 +1,93 @@
+import { CommandError, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
+import type { FeatureContext } from '../feature-context.ts';
+import { findProjectFile } from '../files/project-path.ts';
+import type { DiffSource } from '../git/diff-source.ts';
+import { locateSession } from '../git/git-dependencies.ts';
+import { createBaselineDiff } from './baseline-diff.ts';
+import type { BaselineScope } from './baseline-repository.ts';
+import type { CheckpointDependencies } from './checkpoint-services.ts';
+import { openCheckpointStore } from './checkpoint-store.ts';
+import { createDirectoryRegistry } from './directory-registry.ts';
+import { isCovered } from './file-version.ts';
+import { migrateBaselines } from './baseline-migration/index.ts';
+import { registerRestoreCommands } from './restore-commands.ts';
+import { recordTurns } from './turn-recorder.ts';
+
 export interface CheckpointService {
   /** Whether the checkpoint of the session's running turn can restore all of `absolutePaths`. */
   canRestore: (sessionId: string, absolutePaths: string[]) => Promise<boolean>;
+  /** Of all changed files, or only of `paths`. */
+  getDiffSource: (sessionId: string, scope: BaselineScope, paths?: string[]) => Promise<DiffSource>;
 }
 
-export function registerCheckpoints(): CheckpointService {
-  return { canRestore: () => Promise.resolve(false) };
+export function registerCheckpoints(
+  context: FeatureContext,
+  dependencies: CheckpointDependencies,
+): CheckpointService {
+  const { sessions, turns } = dependencies;
+  const store = openCheckpointStore(context);
+  context.onShutdown(store.close);
+  const registry = createDirectoryRegistry(context, dependencies, store);
+  const { getDirectory, logFailure } = registry;
+  const services = { ...dependencies, ...registry, store };
+  const migration = migrateBaselines(context.storage, services).catch(logFailure);
+  context.onShutdown(() => migration);
+  const findRecording = recordTurns(context, services);
+  registerRestoreCommands(context, services);
+  sessions.onOpened((session) => void getDirectory(session.id).prepareIndex().catch(logFailure));
+
+  context.commands.registerRequest('checkpoint.list', ({ sessionId }) => {
+    const checkpoints = store.checkpoints.listCheckpoints(sessions.getSession(sessionId).id);
+    const { turn = [], discard = [] } = Object.groupBy(checkpoints.reverse(), ({ kind }) => kind);
+    return {
+      turns: turn.flatMap(({ id: turnId, lastPosition, fileCount, restoreId, failure }) =>
+        lastPosition !== null && (fileCount > 0 || failure !== null)
+          ? { turnId, lastPosition, fileCount, restoreId, failure }
+          : [],
+      ),
+      discards: discard.map(({ id }) => ({
+        restoreId: id,
+        path: store.checkpoints.listChanges(id)[0]?.path ?? '',
+      })),
+    };
+  });
+
+  function canRestoreFile(sessionId: string, absolutePath: string): boolean {
+    const recording = findRecording(sessionId);
+    if (recording?.checkpoint.failure !== null) return false;
+    const { directory, checkpoint } = recording;
+    const file = findProjectFile(directory.workDir, absolutePath);
+    if (!file) return false;
+    const { relativePath: path, stats } = file;
+    // A write would also change the other names of a hard-linked file.
+    if (stats && (!stats.isFile() || stats.size > MAX_FILE_CONTENT_BYTES || stats.nlink > 1))
+      return false;
+    const change = store.checkpoints.findChange(checkpoint.id, path);
+    return (
+      !directory.isExcluded(path) &&
+      change?.origin !== 'shared' &&
+      isCovered(change?.oldVersion ?? directory.getVersion(path))
+    );
+  }
+
+  return {
+    canRestore: (sessionId, absolutePaths) =>
+      Promise.try(() => absolutePaths.every((path) => canRestoreFile(sessionId, path))).catch(
+        () => false,
+      ),
+    async getDiffSource(sessionId, scope, paths) {
+      const location = await locateSession(dependencies, sessionId);
+      const recording = findRecording(sessionId);
+      if (!paths && recording?.checkpoint.failure === null) await recording.directory.requestScan();
+      const baselines = store.baselines.listBaselines(sessionId, scope);
+      const failure =
+        baselines.length === 0 && turns.listTurns(sessionId).at(-1)?.checkpointFailure;
+      if (failure) {
+        const message = `the latest turn of sessionId ${sessionId} has no checkpoint`;
+        throw new CommandError('unavailable', message, `This turn has no checkpoint. ${failure}`);
+      }
+      const selected = baselines.filter(({ path }) => paths?.includes(path) ?? true);
+      return createBaselineDiff(location, selected, store.contents);
+    },
+  };
 }

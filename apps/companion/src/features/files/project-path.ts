@@ -13,7 +13,8 @@ export interface ProjectFile {
   stats: Stats | undefined;
 }
 
-function readStats(path: string): Stats | undefined {
+/** Does not follow a link in the last segment. Returns `undefined` for a missing path. */
+export function readStats(path: string): Stats | undefined {
   try {
     return lstatSync(path, { throwIfNoEntry: false });
   } catch (error) {

@@ -1,24 +1,32 @@
-import type { ServerEvent } from '@voice-coding/protocol';
+import { CommandError } from '@voice-coding/protocol';
 import type { ProcessSupervisor } from '../../processes/index.ts';
-import type { AgentPool } from '../agent-pool/index.ts';
 import type { SessionService } from '../sessions/index.ts';
-import type { GitLocation } from './working-tree.ts';
+import { readWorkingTree, type GitLocation, type WorkingTree } from './working-tree.ts';
 
 export interface GitDependencies {
   sessions: SessionService;
   processes: Pick<ProcessSupervisor, 'getEnvironment'>;
-  agentPool: Pick<AgentPool, 'onFileEdit'>;
 }
 
 /** Uses the login shell's environment, in which commit hooks find their tools. */
 export async function locateSession(
-  { sessions, processes }: Omit<GitDependencies, 'agentPool'>,
+  { sessions, processes }: GitDependencies,
   sessionId: string,
 ): Promise<GitLocation> {
   const { workDir } = sessions.getSession(sessionId);
   return { directory: workDir, environment: await processes.getEnvironment() };
 }
 
-export function isTurnEnd(event: ServerEvent): event is ServerEvent<'session.status'> {
-  return event.type === 'session.status' && ['idle', 'finished', 'error'].includes(event.status);
+export async function getWorkingTree(
+  dependencies: GitDependencies,
+  sessionId: string,
+  paths?: string[],
+): Promise<WorkingTree> {
+  const tree = await readWorkingTree(await locateSession(dependencies, sessionId), paths);
+  if (tree) return tree;
+  throw new CommandError(
+    'not_found',
+    `the directory of sessionId ${sessionId} is not in a git repository`,
+    'This project isn’t a git repository.',
+  );
 }

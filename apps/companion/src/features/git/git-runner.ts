@@ -4,9 +4,19 @@ import { devNull } from 'node:os';
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 120_000;
 
+export const BACKGROUND_VARIABLES = {
+  GIT_OPTIONAL_LOCKS: '0',
+  GIT_LITERAL_PATHSPECS: '1',
+  // A partial clone would fetch missing objects through the configured transport.
+  GIT_NO_LAZY_FETCH: '1',
+  GIT_ALLOW_PROTOCOL: '',
+};
+
 export interface GitOptions {
   environment: NodeJS.ProcessEnv;
   input?: string;
+  /** Of the output. `latin1` preserves arbitrary bytes. */
+  encoding?: 'utf8' | 'latin1';
   /** Defaults to `[0]`. */
   successExitCodes?: number[];
   timeoutMs?: number;
@@ -30,12 +40,19 @@ export class GitError extends Error {
 export function runGit(
   directory: string,
   args: string[],
-  { environment, input, successExitCodes = [0], timeoutMs = DEFAULT_TIMEOUT_MS }: GitOptions,
+  {
+    environment,
+    input,
+    encoding = 'utf8',
+    successExitCodes = [0],
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+  }: GitOptions,
 ): Promise<string> {
   const { promise, resolve, reject } = Promise.withResolvers<string>();
   const options = {
     cwd: directory,
     env: { ...environment, GIT_TERMINAL_PROMPT: '0' },
+    encoding,
     maxBuffer: MAX_OUTPUT_BYTES,
     timeout: timeoutMs,
     windowsHide: true,
@@ -71,14 +88,7 @@ export async function createBackgroundGit(
   directory: string,
   baseEnvironment: NodeJS.ProcessEnv,
 ): Promise<BackgroundGit> {
-  const environment: NodeJS.ProcessEnv = {
-    ...baseEnvironment,
-    GIT_OPTIONAL_LOCKS: '0',
-    GIT_LITERAL_PATHSPECS: '1',
-    // A partial clone would fetch missing objects through the configured transport.
-    GIT_NO_LAZY_FETCH: '1',
-    GIT_ALLOW_PROTOCOL: '',
-  };
+  const environment: NodeJS.ProcessEnv = { ...baseEnvironment, ...BACKGROUND_VARIABLES };
   const overrides = Object.entries(await readConfigOverrides(directory, baseEnvironment));
   environment.GIT_CONFIG_COUNT = String(overrides.length);
   for (const [index, [key, value]] of overrides.entries()) {

@@ -1,6 +1,6 @@
 import type { Session } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
-import { isTurnEnd, type GitDependencies } from './git-dependencies.ts';
+import type { GitDependencies } from './git-dependencies.ts';
 import {
   monitorWorkingTree,
   type GitStats,
@@ -55,7 +55,7 @@ export function trackSessionStats(
     if (event.type === 'session.removed') {
       const usedDirectories = new Set(sessions.listSessions().map((session) => session.workDir));
       void closeMonitors([...monitors.keys()].filter((workDir) => !usedDirectories.has(workDir)));
-    } else if (isTurnEnd(event)) {
+    } else if (event.type === 'turn.end') {
       const session = sessions.findSession(event.sessionId);
       if (session) trackSession(session);
     }

@@ -48,7 +48,7 @@ export function getEmptyObjectId(objectFormat: string, type: 'blob' | 'tree'): s
 
 type Repository = Pick<WorkingTree, 'git' | 'gitDirectory' | 'prefix' | 'objectFormat'>;
 
-function hasGitEntry(directory: string): boolean {
+export function hasGitEntry(directory: string): boolean {
   if (existsSync(join(directory, '.git'))) return true;
   return dirname(directory) !== directory && hasGitEntry(dirname(directory));
 }

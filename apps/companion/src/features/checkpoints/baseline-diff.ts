@@ -1,0 +1,91 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { MAX_UNTRACKED_FILES, type ChangedFile } from '@voice-coding/protocol';
+import {
+  describeChangedFile,
+  DIFF_ARGS,
+  DIFF_CONFIG_ARGS,
+  parseNumstat,
+  type DiffSource,
+} from '../git/diff-source.ts';
+import { createBackgroundGit } from '../git/git-runner.ts';
+import { runInTemporaryDirectory } from '../git/temporary-directory.ts';
+import type { GitLocation } from '../git/working-tree.ts';
+import type { Baseline } from './baseline-repository.ts';
+import type { ContentRepository } from './content-repository.ts';
+import {
+  changesFile,
+  isDirectory,
+  readProjectFile,
+  type FileChange,
+  type FileVersion,
+} from './file-version.ts';
+
+const NO_LINE_CHANGES = { isBinary: false, linesAdded: 0, linesRemoved: 0 };
+
+const isMissing = (version: FileVersion): boolean => version === 'absent' || isDirectory(version);
+
+function getStatus({ oldVersion, newVersion }: FileChange): ChangedFile['status'] {
+  return isMissing(oldVersion) ? 'added' : isMissing(newVersion) ? 'deleted' : 'modified';
+}
+
+/** Compares `baselines` with the files on disk. It needs no repository. */
+export function createBaselineDiff(
+  { directory: workDir, environment }: GitLocation,
+  baselines: Baseline[],
+  { findContent }: ContentRepository,
+): DiffSource {
+  /**
+   * git compares the files `a/<index>` and `b/<index>`, named after their index in `changes`. A link
+   * becomes a file that holds its target.
+   */
+  const runDiff = (formatArgs: string[]): Promise<{ changes: FileChange[]; output: string }> =>
+    runInTemporaryDirectory(async (directory) => {
+      const changes: FileChange[] = [];
+      for (const side of ['a', 'b']) await mkdir(join(directory, side));
+      for (const { path, version: oldVersion } of baselines.slice(0, MAX_UNTRACKED_FILES)) {
+        await setImmediate();
+        const { version: newVersion, content } = readProjectFile(workDir, path);
+        const change = { path, oldVersion, newVersion };
+        const isComparable = oldVersion !== 'unstored' && newVersion !== 'unstored';
+        if (!changesFile(change) || (isComparable && oldVersion === newVersion)) continue;
+        const fileName = String(changes.push(change) - 1);
+        if (!isComparable) continue;
+        for (const [side, bytes] of Object.entries({ a: findContent(oldVersion), b: content }))
+          if (bytes) await writeFile(join(directory, side, fileName), bytes);
+      }
+      if (changes.length === 0) return { changes, output: '' };
+      const git = await createBackgroundGit(directory, environment);
+      const args = [...DIFF_CONFIG_ARGS, 'diff', '--no-index', ...DIFF_ARGS, ...formatArgs];
+      return { changes, output: await git([...args, 'a', 'b'], { successExitCodes: [0, 1] }) };
+    });
+
+  return {
+    async listChanges() {
+      const { changes, output } = await runDiff(['--numstat', '-z']);
+      const findChange = (sidePath: string): FileChange | undefined =>
+        changes[Number(sidePath.slice('a/'.length))];
+      const entries = new Map(
+        parseNumstat(output).map((entry) => {
+          const source = findChange(entry.oldPath);
+          const change = findChange(entry.newPath) ?? source;
+          return [change, { ...entry, renameSource: source === change ? undefined : source }];
+        }),
+      );
+      const renameSources = new Set(entries.values().map(({ renameSource }) => renameSource));
+      const files = changes
+        .filter((change) => !renameSources.has(change))
+        .map((change) => {
+          const entry = entries.get(change);
+          const { path: oldPath, oldVersion } = entry?.renameSource ?? change;
+          const counts = { ...(entry ?? NO_LINE_CHANGES), oldPath, newPath: change.path };
+          const status = entry?.renameSource ? 'renamed' : getStatus(change);
+          return describeChangedFile(workDir, oldVersion.slice(-12), counts, status);
+        });
+      const omittedFileCount = Math.max(0, baselines.length - MAX_UNTRACKED_FILES);
+      return { files: await Promise.all(files), omittedFileCount };
+    },
+    readPatch: async () => (await runDiff(['--patch'])).output,
+  };
+}
