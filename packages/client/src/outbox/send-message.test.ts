@@ -23,7 +23,8 @@ test('a pending image survives a restart and reaches the agent with exactly one 
   const oversizedText = 'x'.repeat(MAX_MESSAGE_TEXT_BYTES + 1);
   expect(sendMessage(host, { sessionId, text: oversizedText }).ok).toBe(false);
   sendMessage(host, { sessionId: otherSessionId, text: 'other session' });
-  for (const text of ['/clear', 'first', 'second']) sendMessage(host, { sessionId, text });
+  for (const text of ['/clear', ' /Clear\n', 'first', 'second'])
+    sendMessage(host, { sessionId, text });
 
   await expect.poll(companion.agent.getPrompts).toHaveLength(3);
   const promptsWithImage = companion.agent.getPrompts().filter(({ images }) => images.length > 0);

@@ -33,8 +33,25 @@ async function startMemoryTest(fileName = 'AGENTS.md') {
         baseVersion: baseVersion ?? (await readMemory()).memoryVersion,
       }),
     appendMemory: (text) => channel.request('memory.append', { ...target, text }),
+    removeItem: (text) => channel.request('memory.removeItem', { ...target, text }),
   };
 }
+
+test('removes only the last item that is exactly the appended text', async () => {
+  const { readMemory, saveMemory, appendMemory, removeItem } = await startMemoryTest();
+  const originalText = '- Use tabs\n- Use tabs in Makefiles\n  - Lint\n';
+  await saveMemory(originalText);
+  await appendMemory('Use tabs');
+
+  expect(await removeItem('Use tabs')).toEqual({ wasRemoved: true });
+  for (const text of ['Use tabs in', 'Lint'])
+    expect(await removeItem(text)).toEqual({ wasRemoved: false });
+  expect((await readMemory()).memoryText).toBe(originalText);
+
+  await saveMemory('- First\n- Last');
+  for (const text of ['First', 'Last']) await removeItem(text);
+  expect((await readMemory()).memoryText).toBe('');
+});
 
 test.each([
   ['LF', '# Notes\n\nold\n'],

@@ -20,15 +20,14 @@ export interface PromptDelivery {
   hasReachedAgent: () => boolean;
   acceptsSteering: () => boolean;
   steerTurn: (content: ContentBlock[]) => void;
-  /** Call at each permission request: the model has then seen the steering before it. */
+  /** Call when a tool call completes: the agent gives the model its steering with that result. */
   confirmSteering: () => void;
 }
 
-interface PromptInput {
+interface SteeringInput {
   content: ContentBlock[];
   /** Resolves to whether the agent accepted `content` as steering. */
   isSteered: Promise<boolean>;
-  isConfirmed: boolean;
 }
 
 function describeFailure(error: unknown): string {
@@ -44,9 +43,12 @@ export function createPromptDelivery(
   sessionId: string,
   firstContent: ContentBlock[],
 ): PromptDelivery {
-  const steeringInputs: PromptInput[] = [];
-  /** Set when the first prompt is sent, so that no steering overtakes it. */
-  let promptedConversation: Conversation | undefined;
+  const steeringInputs: SteeringInput[] = [];
+  /** Steering that the agent has been sent and may not have given to the model yet. */
+  const unconfirmedContents = new Set<ContentBlock[]>();
+  /** Set only while a prompt runs, so that no steering overtakes the first one. */
+  let promptingConversation: Conversation | undefined;
+  let hasReachedAgent = false;
   let acceptsSteering = true;
 
   async function waitForConversation(prepared: Promise<void>): Promise<Conversation> {
@@ -66,8 +68,10 @@ export function createPromptDelivery(
 
     const sendPrompt = async (content: ContentBlock[]): Promise<string> => {
       if (signal.aborted) return 'cancelled';
-      promptedConversation = conversation;
+      hasReachedAgent = true;
+      promptingConversation = conversation;
       const result = await conversation.sendPrompt(content, signal);
+      promptingConversation = undefined;
       sessions.addTokens(sessionId, result);
       return result.stopReason;
     };
@@ -75,9 +79,9 @@ export function createPromptDelivery(
     let stopReason = await sendPrompt(firstContent);
     while (steeringInputs.length > 0) {
       // An agent that cancels its turn at a rejection discards the steering that it has not used.
-      const wasDiscarded = stopReason === 'cancelled';
-      for (const { content, isSteered, isConfirmed } of steeringInputs.splice(0)) {
-        if ((await isSteered) && (isConfirmed || !wasDiscarded)) continue;
+      const discardedContents = new Set(stopReason === 'cancelled' ? unconfirmedContents : []);
+      for (const { content, isSteered } of steeringInputs.splice(0)) {
+        if ((await isSteered) && !discardedContents.has(content)) continue;
         await storage.syncToDisk();
         stopReason = await sendPrompt(content);
       }
@@ -91,9 +95,9 @@ export function createPromptDelivery(
     // A decision that waited for the same sync goes first: with a permission request open, an
     // agent may defer steering to the end of its turn.
     await setImmediate();
-    return acceptsSteering && promptedConversation
-      ? promptedConversation.steerTurn(content)
-      : false;
+    if (!acceptsSteering || !promptingConversation) return false;
+    unconfirmedContents.add(content);
+    return promptingConversation.steerTurn(content);
   }
 
   function handleFailure(error: unknown, signal: AbortSignal): TurnOutcome {
@@ -115,15 +119,13 @@ export function createPromptDelivery(
       signal.addEventListener('abort', () => (acceptsSteering = false));
       return runPrompts(signal, prepared).catch((error: unknown) => handleFailure(error, signal));
     },
-    hasReachedAgent: () => promptedConversation !== undefined,
+    hasReachedAgent: () => hasReachedAgent,
     acceptsSteering: () => acceptsSteering,
     steerTurn(content) {
       // Steering that the agent does not take, because its turn has just ended, follows as a prompt.
       const isSteered = sendSteering(content).catch(() => false);
-      steeringInputs.push({ content, isSteered, isConfirmed: false });
+      steeringInputs.push({ content, isSteered });
     },
-    confirmSteering() {
-      for (const input of steeringInputs) input.isConfirmed = true;
-    },
+    confirmSteering: () => unconfirmedContents.clear(),
   };
 }

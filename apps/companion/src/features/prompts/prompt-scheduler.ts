@@ -167,6 +167,12 @@ export function createPromptScheduler(
     else queue.holdPrompt(prompt);
   }
 
+  function releaseTurnState(sessionId: string): void {
+    deliveries.delete(sessionId);
+    stoppedPromptIds.delete(sessionId);
+  }
+
+  // After a restart, nothing starts by itself.
   writeWithRetry(() => {
     for (const sessionId of repository.listSessionIds('delivered'))
       repository.listPrompts(sessionId, 'delivered').forEach(retainPrompt);
@@ -178,21 +184,20 @@ export function createPromptScheduler(
     const predecessor = turn.state === 'finished' ? turn : undefined;
     updateQueue(turn.sessionId, () => settlePrompts(turn), predecessor);
   });
+  agentPool.onUpdates((session, updates) => {
+    if (
+      updates.some((update) => update.type === 'toolCall' && update.toolCall.status === 'completed')
+    )
+      deliveries.get(session.id)?.confirmSteering();
+  });
   eventLog.subscribe((event) => {
     if (event.type === 'session.removed') {
       releaseTurnState(event.sessionId);
-    } else if (event.type === 'approval.request') {
-      deliveries.get(event.sessionId)?.confirmSteering();
     } else if (event.type === 'approval.resolved') {
       const { sessionId, id } = event;
       writeWithRetry(() => updateQueue(sessionId, () => releaseSpeech(sessionId, id)));
     }
   });
-
-  function releaseTurnState(sessionId: string): void {
-    deliveries.delete(sessionId);
-    stoppedPromptIds.delete(sessionId);
-  }
 
   return {
     locks,

@@ -65,6 +65,7 @@ test('encodes each property type and routes an own answer to its property', () =
     'Use strict mode',
     'Port',
   ]);
+  expect(formFields.map(({ field }) => field.valueType)).toEqual(['text', 'text', 'integer']);
   expect(encodeForm({ targets: ['web', 'desktop'], isStrict: ['false'], port: [' 80 '] })).toEqual({
     targets: ['web'],
     targets_custom: 'desktop',
