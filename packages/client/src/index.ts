@@ -18,6 +18,7 @@ export type { HostRecord } from './hosts/host-record.ts';
 export type { Host } from './hosts/host.ts';
 export { HostAddressError, parseHostAddress } from './hosts/parse-host-address.ts';
 export type { Drafts } from './outbox/drafts.ts';
+export { lockPrompt } from './outbox/lock-prompt.ts';
 export type * from './outbox/outbox-entry.ts';
 export type { Outbox } from './outbox/outbox.ts';
 export type { PairingFailure } from './pairing/pairing-failure.ts';

@@ -1,21 +1,27 @@
+import { lockPrompt } from '@voice-coding/client';
 import type { QueuedPrompt } from '@voice-coding/protocol';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button, ButtonRow, FormSheet, TextField } from '../../design-system/index.ts';
 import { getErrorText, useCommand, useSessionScope } from '../../services/index.ts';
 
+export const NOT_QUEUED_TEXT = 'This message was already sent or removed.';
+
 interface PromptEditorProps {
   prompt: QueuedPrompt;
+  isQueued: boolean;
   onClose: () => void;
 }
 
-export function PromptEditor({ prompt, onClose }: PromptEditorProps): ReactNode {
+export function PromptEditor({ prompt, isQueued, onClose }: PromptEditorProps): ReactNode {
   const { host, sessionId } = useSessionScope();
+  const messageId = prompt.id;
   const [text, setText] = useState(prompt.text);
   const [errorText, setErrorText] = useState<string | null>(null);
   const edit = useCommand(host, 'prompt.edit', {
     onSuccess: onClose,
     onError: (error) => setErrorText(getErrorText(error)),
   });
+  useEffect(() => lockPrompt(host.channel, { sessionId, messageId }), [host, sessionId, messageId]);
   const footer = (
     <ButtonRow>
       <Button label="Cancel" onPress={onClose} />
@@ -23,8 +29,8 @@ export function PromptEditor({ prompt, onClose }: PromptEditorProps): ReactNode 
         label="Save"
         variant="primary"
         isLoading={edit.isPending}
-        disabled={text.trim() === ''}
-        onPress={() => edit.mutate({ sessionId, messageId: prompt.id, text })}
+        disabled={!isQueued || text.trim() === ''}
+        onPress={() => edit.mutate({ sessionId, messageId, text })}
       />
     </ButtonRow>
   );
@@ -41,7 +47,7 @@ export function PromptEditor({ prompt, onClose }: PromptEditorProps): ReactNode 
         multiline
         autoFocus
         value={text}
-        error={errorText}
+        error={isQueued ? errorText : NOT_QUEUED_TEXT}
         onChangeText={setText}
       />
     </FormSheet>

@@ -1,5 +1,6 @@
 import type { QueuedPrompt } from '@voice-coding/protocol';
 import Image from 'lucide-react-native/icons/image';
+import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -10,28 +11,38 @@ import {
   Card,
   Icon,
   IconButton,
+  showToast,
   spacing,
   Text,
   Touchable,
 } from '../../design-system/index.ts';
 import { useCommand, useSessionScope } from '../../services/index.ts';
 import { useControls } from '../controls/use-controls.ts';
-import { PromptEditor } from './prompt-editor.tsx';
+import { HeldQueueHeader } from './held-queue-header.tsx';
+import { NOT_QUEUED_TEXT, PromptEditor } from './prompt-editor.tsx';
 
-/** The messages that wait on the desktop for the running turn to end. */
+const ALREADY_RUNNING_TEXT =
+  'Not removed: the agent already has this message. Stop the agent to cancel it.';
+
+/** The messages that wait on the desktop for the running turn to end, or for the user to resume them. */
 export function PromptQueue(): ReactNode {
   const { host, sessionId } = useSessionScope();
   const queue = useStore(host.stores.promptQueues, (queues) => queues.get(sessionId));
-  // Held here, so that the editor keeps its text when the prompt leaves the queue.
+  // Stored here, so that the editor keeps its text when the prompt leaves the queue.
   const [editedPrompt, setEditedPrompt] = useState<QueuedPrompt | null>(null);
   const prompts = queue?.prompts ?? [];
+  const heldCount = prompts.filter(({ isHeld }) => isHeld).length;
   return (
     <>
       {prompts.length > 0 && (
         <Card style={styles.card}>
-          <Text variant="section" color="textMuted" style={styles.title}>
-            Queued · {prompts.length}
-          </Text>
+          {heldCount > 0 ? (
+            <HeldQueueHeader heldCount={heldCount} queuedCount={prompts.length} />
+          ) : (
+            <Text variant="section" color="textMuted" style={styles.title}>
+              Queued · {prompts.length}
+            </Text>
+          )}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             nestedScrollEnabled
@@ -45,7 +56,13 @@ export function PromptQueue(): ReactNode {
           </ScrollView>
         </Card>
       )}
-      {editedPrompt && <PromptEditor prompt={editedPrompt} onClose={() => setEditedPrompt(null)} />}
+      {editedPrompt && (
+        <PromptEditor
+          prompt={editedPrompt}
+          isQueued={prompts.some(({ id }) => id === editedPrompt.id)}
+          onClose={() => setEditedPrompt(null)}
+        />
+      )}
     </>
   );
 }
@@ -53,12 +70,21 @@ export function PromptQueue(): ReactNode {
 function QueueRow({ prompt, onEdit }: { prompt: QueuedPrompt; onEdit: () => void }): ReactNode {
   const { host, sessionId } = useSessionScope();
   const supportsSteering = useControls()?.supportsSteering;
+  const isRunning = useStore(
+    host.stores.turns,
+    (turns) => turns.get(sessionId)?.state === 'running',
+  );
   const sendNow = useCommand(host, 'prompt.sendNow');
-  const withdraw = useCommand(host, 'prompt.withdraw');
+  const withdraw = useCommand(host, 'prompt.withdraw', {
+    onSuccess({ wasQueued, runningTurnId }) {
+      if (!wasQueued) showToast(runningTurnId ? ALREADY_RUNNING_TEXT : NOT_QUEUED_TEXT, 'danger');
+    },
+  });
   const promptKey = { sessionId, messageId: prompt.id };
   return (
     <View role="listitem" style={styles.row}>
       <Touchable label={`Edit ${prompt.text}`} onPress={onEdit} style={[styles.row, styles.prompt]}>
+        {prompt.isHeld && <Icon icon={Pause} label="On hold" color="warning" size={16} />}
         {prompt.imageRef !== null && (
           <Icon icon={Image} label="Annotated snapshot" color="accent" size={16} />
         )}
@@ -67,7 +93,7 @@ function QueueRow({ prompt, onEdit }: { prompt: QueuedPrompt; onEdit: () => void
         </Text>
         <Icon icon={Pencil} color="textMuted" size={14} />
       </Touchable>
-      {supportsSteering && (
+      {(!isRunning || supportsSteering) && (
         <Button
           label="Send now"
           variant="plain"
@@ -76,7 +102,12 @@ function QueueRow({ prompt, onEdit }: { prompt: QueuedPrompt; onEdit: () => void
           onPress={() => sendNow.mutate(promptKey)}
         />
       )}
-      <IconButton label="Remove from queue" icon={X} onPress={() => withdraw.mutate(promptKey)} />
+      <IconButton
+        label="Remove from queue"
+        icon={X}
+        disabled={withdraw.isPending}
+        onPress={() => withdraw.mutate(promptKey)}
+      />
     </View>
   );
 }
