@@ -1,15 +1,28 @@
 import { CHUNK_BYTES } from '@voice-coding/protocol';
+import { clearQueue, resumeQueue, sendNow, stopAgent, type QueueAction } from './queue-actions.ts';
 import type { SimulatedDevice } from './simulated-device.ts';
 import type { SimulationState } from './simulation-state.ts';
 
 type Action = (state: SimulationState, device: SimulatedDevice) => unknown;
 
-const sendMessage: Action = ({ random, sessionIds, devices }, device) => {
+/** Half of the messages to a session that displays an approval are speech during that approval. */
+const sendMessage: Action = ({ random, sessionIds, devices, monitor, reorderedIds }, device) => {
+  const { stores, outbox } = device.getHost();
   const sessionId = random.pickItem(sessionIds) ?? '';
+  const approval = stores.approvals
+    .getState()
+    .values()
+    .find((candidate) => candidate.sessionId === sessionId);
+  const pendingApprovalId = random.getBoolean(0.5) ? approval?.id : undefined;
   const label = `device ${devices.indexOf(device)} message ${device.sentMessages.length}`;
   const text = label.padEnd(random.getBoolean(0.05) ? 2 * CHUNK_BYTES : 0, '.');
-  const result = device.getHost().outbox.send({ sessionId, text });
-  if (result.ok) device.sentMessages.push({ id: result.entry.id, sessionId, text });
+  const result = outbox.send({ sessionId, text, pendingApprovalId });
+  if (!result.ok) return;
+  const { id } = result.entry;
+  device.sentMessages.push({ id, sessionId, text });
+  if (!pendingApprovalId) return;
+  monitor.approvalIdsBySpeech.set(id, pendingApprovalId);
+  reorderedIds.add(id);
 };
 
 const retryMessage: Action = ({ random }, device) => {
@@ -28,27 +41,46 @@ export const decideApproval: Action = ({ random, approvedFileNames }, device) =>
   void Promise.allSettled([channel.request('approval.decide', { id: approval.id, approved })]);
 };
 
+export const answerQuestion: Action = ({ random }, device) => {
+  const { stores, channel } = device.getHost();
+  const id = random.pickItem([...stores.questions.getState().keys()]);
+  const answers = { answer: ['Yes'] };
+  if (id) void Promise.allSettled([channel.request('question.answer', { id, answers })]);
+};
+
+const bindToRandomSession =
+  (action: QueueAction): Action =>
+  (state) => {
+    const sessionId = state.random.pickItem(state.sessionIds);
+    if (sessionId && state.desktop.companion) action(state, sessionId);
+  };
+
 const crashCompanion: Action = ({ network, desktop }) => {
   for (const link of network.links) link.cut();
   return desktop.crash();
 };
 
 /** The devices get no close event. */
-const cutPower: Action = ({ network, desktop }) => {
+const simulatePowerLoss: Action = ({ network, desktop }) => {
   for (const link of network.links) link.blackhole();
-  return desktop.cutPower();
+  return desktop.simulatePowerLoss();
 };
 
 const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
-  [12, sendMessage],
+  [18, sendMessage],
   [3, retryMessage],
   [8, decideApproval],
+  [3, answerQuestion],
+  [2, bindToRandomSession(stopAgent)],
+  [2, bindToRandomSession(resumeQueue)],
+  [1, bindToRandomSession(clearQueue)],
+  [2, bindToRandomSession(sendNow)],
   [2, ({ random, network }) => random.pickItem([...network.links])?.cut()],
   [1, ({ random, network }) => random.pickItem([...network.links])?.blackhole()],
   [3, (_state, device) => device.client.reconnect()],
   [2, (_state, device) => device.restart()],
   [1, crashCompanion],
-  [1, cutPower],
+  [2, simulatePowerLoss],
   [1, ({ desktop }) => desktop.stop()],
   [12, ({ desktop }) => desktop.start()],
 ];

@@ -4,7 +4,7 @@ import { MAX_MESSAGE_PAGE_LENGTH, type Message } from '@voice-coding/protocol';
 import type { SimulationState } from './simulation-state.ts';
 
 function checkDelivery(
-  { agents, devices }: SimulationState,
+  { agents, devices, monitor, removals, reorderedIds }: SimulationState,
   sessionId: string,
   history: Message[],
 ): void {
@@ -17,14 +17,20 @@ function checkDelivery(
   let sentCount = 0;
   for (const device of devices) {
     const sentMessages = device.sentMessages.filter((message) => message.sessionId === sessionId);
-    sentCount += sentMessages.length;
     for (const { id, text } of sentMessages) {
       const message = userMessages.find((candidate) => candidate.id === id);
+      if (removals.has(id) && !message && !promptTexts.includes(text)) continue;
+      assert(removals.get(id) !== 'acknowledged', `removed message ${id} was delivered`);
+      sentCount++;
       assert(message?.text === text, `message ${id} is lost from the history`);
       const isInterrupted = message.detail.kind === 'prompt' && message.detail.isInterrupted;
-      assert(isInterrupted || promptTexts.includes(text), `message ${id} never reached the agent`);
+      assert(
+        isInterrupted || monitor.stoppedIds.has(id) || promptTexts.includes(text),
+        `message ${id} never reached the agent`,
+      );
     }
     const indexes = sentMessages
+      .filter(({ id }) => !reorderedIds.has(id) && !monitor.delayedIds.has(id))
       .map(({ text }) => promptTexts.indexOf(text))
       .filter((index) => index >= 0);
     const sortedIndexes = indexes.toSorted((first, second) => first - second);
@@ -49,6 +55,13 @@ async function checkEdits(
   }
 }
 
+function checkAnswers({ agents }: SimulationState, messages: Message[]): void {
+  for (const question of agents.answeredQuestions) {
+    const isRecorded = messages.some(({ text }) => text.startsWith(`${question}\nAnswer:`));
+    assert(isRecorded, `the agent received an answer to "${question}" that the history lacks`);
+  }
+}
+
 function assertConverged(storeName: string, actual: unknown, expected: unknown): void {
   if (isDeepStrictEqual(actual, expected)) return;
   throw new Error(`a device's ${storeName} did not converge`, { cause: { actual, expected } });
@@ -64,6 +77,11 @@ function checkConvergence(
     for (const name of ['projects', 'sessions', 'approvals', 'devices'] as const) {
       assertConverged(name, [...stores[name].getState().values()], snapshot[name]);
     }
+    assertConverged(
+      'turns',
+      stores.turns.getState(),
+      new Map(snapshot.turns.map((turn) => [turn.sessionId, turn])),
+    );
     const queues = [...stores.promptQueues.getState().values()];
     assertConverged(
       'promptQueues',
@@ -79,6 +97,7 @@ function checkConvergence(
 
 /** Call once the faults have stopped and all work has finished. */
 export async function checkInvariants(state: SimulationState): Promise<void> {
+  assert.equal(state.monitor.violations.length, 0, state.monitor.violations[0]);
   const histories = new Map<string, Message[]>();
   for (const sessionId of state.sessionIds) {
     const input = { sessionId, limit: MAX_MESSAGE_PAGE_LENGTH };
@@ -86,7 +105,9 @@ export async function checkInvariants(state: SimulationState): Promise<void> {
     histories.set(sessionId, messages);
     checkDelivery(state, sessionId, messages);
   }
-  await checkEdits(state, [...histories.values()].flat());
+  const messages = [...histories.values()].flat();
+  await checkEdits(state, messages);
+  checkAnswers(state, messages);
   checkConvergence(state, histories);
 
   const expectedWarnings = new Set(['integrity error', 'sequence gap', 'heartbeat timeout']);

@@ -19,14 +19,16 @@ const runCount = Number(values['run-count']);
 let passedCount = 0;
 let promptCount = 0;
 let editCount = 0;
+let heldCount = 0;
 try {
   for await (const summary of runSimulation(Number(values.seed), runCount)) {
     passedCount++;
     promptCount += summary.promptCount;
     editCount += summary.editCount;
+    heldCount += summary.heldCount;
     if (passedCount % REPORT_INTERVAL === 0 || passedCount === runCount) {
       console.log(
-        `${passedCount} of ${runCount} runs passed: ${promptCount} prompts, ${editCount} edits, last checksum ${summary.checksum}`,
+        `${passedCount} of ${runCount} runs passed: ${promptCount} prompts, ${editCount} edits, ${heldCount} held, last checksum ${summary.checksum}`,
       );
     }
   }

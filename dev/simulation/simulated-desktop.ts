@@ -11,6 +11,7 @@ import {
 } from '@voice-coding/protocol';
 import type { SimulatedAgents } from './simulated-agent.ts';
 import { createSimulatedDisk, type SimulatedDisk } from './simulated-disk.ts';
+import type { TurnMonitor } from './turn-monitor.ts';
 
 export const AGENT_ID = 'simulated';
 
@@ -20,6 +21,7 @@ interface DesktopOptions {
   clock: Clock;
   random: RandomSource;
   agents: SimulatedAgents;
+  monitor: TurnMonitor;
 }
 
 /** The real companion on real SQLite files, without a listener. */
@@ -35,7 +37,7 @@ export interface SimulatedDesktop {
   /** Keeps the files as they are at this instant, so nothing that a shutdown writes survives. */
   crash: () => Promise<void>;
   /** Like `crash`, but the commits after the last completed sync are lost too. */
-  cutPower: () => Promise<void>;
+  simulatePowerLoss: () => Promise<void>;
   request: <Type extends CommandType>(
     type: Type,
     input: CommandInput<Type>,
@@ -50,7 +52,7 @@ function copyDirectory(directory: string): string {
 
 export function createSimulatedDesktop(options: DesktopOptions): SimulatedDesktop {
   const rootDirectory = dirname(options.dataDirectory);
-  const { clock, random, agents } = options;
+  const { clock, random, agents, monitor } = options;
   let disk: SimulatedDisk | undefined;
 
   async function waitForDisk(): Promise<void> {
@@ -60,8 +62,8 @@ export function createSimulatedDesktop(options: DesktopOptions): SimulatedDeskto
 
   function startCompanion(): Companion {
     const { dataDirectory } = desktop;
-    disk = createSimulatedDisk(dataDirectory, agents, waitForDisk);
-    return createCompanion({
+    disk = createSimulatedDisk(dataDirectory, waitForDisk);
+    const companion = createCompanion({
       dataDirectory,
       clock,
       random,
@@ -76,6 +78,9 @@ export function createSimulatedDesktop(options: DesktopOptions): SimulatedDeskto
         error: (...entry) => desktop.loggedErrors.push(entry),
       },
     });
+    monitor.applySnapshot(companion.eventLog.readSnapshot());
+    companion.eventLog.subscribe(monitor.applyEvent);
+    return companion;
   }
 
   const desktop: SimulatedDesktop = {
@@ -95,7 +100,7 @@ export function createSimulatedDesktop(options: DesktopOptions): SimulatedDeskto
       await desktop.stop();
       rmSync(dataDirectory, { recursive: true });
     },
-    async cutPower() {
+    async simulatePowerLoss() {
       if (!desktop.companion) return;
       await desktop.crash();
       disk?.restoreSyncedState(desktop.dataDirectory);

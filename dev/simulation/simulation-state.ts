@@ -4,6 +4,7 @@ import { createSimulatedAgents, type SimulatedAgents } from './simulated-agent.t
 import { createSimulatedDesktop, type SimulatedDesktop } from './simulated-desktop.ts';
 import { startSimulatedDevice, type SimulatedDevice } from './simulated-device.ts';
 import { createSimulatedNetwork, type SimulatedNetwork } from './simulated-network.ts';
+import { createTurnMonitor, type TurnMonitor } from './turn-monitor.ts';
 import { createVirtualClock, type VirtualClock } from './virtual-clock.ts';
 
 /** The stored data from which a run starts. A run changes only its own copy. */
@@ -20,7 +21,12 @@ export interface SimulationState {
   desktop: SimulatedDesktop;
   network: SimulatedNetwork;
   devices: SimulatedDevice[];
+  monitor: TurnMonitor;
   sessionIds: string[];
+  /** By message id. A power loss can undo a removal that is not acknowledged. */
+  removals: Map<string, 'requested' | 'acknowledged'>;
+  /** Messages that the user moved ahead of the queue. */
+  reorderedIds: Set<string>;
   /** The files for which a user has chosen Approve. */
   approvedFileNames: Set<string>;
   clientWarnings: Set<string>;
@@ -43,7 +49,8 @@ export async function createSimulationState(
   const clock = createVirtualClock(waitUntilIdle);
   const random = createSeededRandom(seed);
   const agents = createSimulatedAgents(clock, random);
-  const desktop = createSimulatedDesktop({ dataDirectory, clock, random, agents });
+  const monitor = createTurnMonitor();
+  const desktop = createSimulatedDesktop({ dataDirectory, clock, random, agents, monitor });
   const network = createSimulatedNetwork(clock, random, () => desktop.companion);
   const clientWarnings = new Set<string>();
   const logWarning = (message: string): void => void clientWarnings.add(message);
@@ -61,7 +68,10 @@ export async function createSimulationState(
     desktop,
     network,
     devices,
+    monitor,
     sessionIds,
+    removals: new Map(),
+    reorderedIds: new Set(),
     approvedFileNames,
     clientWarnings,
   };

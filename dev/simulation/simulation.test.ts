@@ -26,7 +26,7 @@ function runWithStub(fileName, source) {
 test('keeps every invariant under faults, and repeats a run exactly from its seed', () => {
   const { status, stdout, stderr } = runSimulation(1, RUN_COUNT);
   expect(status, stderr).toBe(0);
-  expect(stdout).toMatch(/[1-9]\d* prompts, [1-9]\d* edits/);
+  expect(stdout).toMatch(/[1-9]\d* prompts, [1-9]\d* edits, [1-9]\d* held/);
   expect(runSimulation(RUN_COUNT, 1).stdout).toContain(/checksum \d+\n/.exec(stdout)[0]);
 });
 

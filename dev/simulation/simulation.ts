@@ -3,9 +3,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { HEARTBEAT_TIMEOUT_MS } from '@voice-coding/protocol';
-import { decideApproval, runRandomAction } from './actions.ts';
+import { answerQuestion, decideApproval, runRandomAction } from './actions.ts';
 import { createInitialData } from './initial-data.ts';
 import { checkInvariants } from './invariants.ts';
+import { resumeQueue } from './queue-actions.ts';
 import {
   createSimulationState,
   type InitialData,
@@ -22,13 +23,16 @@ export interface RunSummary {
   seed: number;
   promptCount: number;
   editCount: number;
+  heldCount: number;
   /** The next random value. It differs if two executions of one seed have diverged. */
   checksum: number;
 }
 
 function isQuiescent({ desktop, devices }: SimulationState): boolean {
-  const { sessions } = desktop.start().eventLog.readSnapshot();
+  const { sessions, turns, promptQueues } = desktop.start().eventLog.readSnapshot();
   return (
+    promptQueues.length === 0 &&
+    turns.every(({ state }) => state !== 'running') &&
     sessions.every(({ status }) => status !== 'running' && status !== 'awaitingApproval') &&
     devices.every(({ getHost }) => {
       const { connection, outbox } = getHost();
@@ -37,9 +41,9 @@ function isQuiescent({ desktop, devices }: SimulationState): boolean {
   );
 }
 
-/** Ends the faults. The only remaining user action is deciding approvals: no Retry, no wake. */
+/** Ends the faults. The user then only answers requests and resumes held queues: no Retry, no wake. */
 async function waitForRecovery(state: SimulationState): Promise<void> {
-  const { clock, network, desktop, devices } = state;
+  const { clock, network, desktop, devices, monitor, sessionIds } = state;
   const deadline = clock.now() + MAX_RECOVERY_MS;
   network.faultRate = 0;
   desktop.start();
@@ -50,7 +54,15 @@ async function waitForRecovery(state: SimulationState): Promise<void> {
       clock.now() < deadline,
       `no recovery within ${MAX_RECOVERY_MS} ms; devices: ${statuses}`,
     );
-    for (const device of devices) decideApproval(state, device);
+    for (const device of devices) {
+      decideApproval(state, device);
+      answerQuestion(state, device);
+    }
+    for (const sessionId of sessionIds) {
+      const prompts = monitor.getQueue(sessionId);
+      if (prompts.length > 0 && prompts.every(({ isHeld }) => isHeld))
+        resumeQueue(state, sessionId);
+    }
     await clock.advance(RECOVERY_STEP_MS);
     quiescentMs = isQuiescent(state) ? quiescentMs + RECOVERY_STEP_MS : 0;
   }
@@ -75,6 +87,7 @@ async function runSeed(seed: number, initialData: InitialData): Promise<RunSumma
     seed,
     promptCount: agents.prompts.length,
     editCount: agents.editedFileNames.length,
+    heldCount: state.monitor.delayedIds.size,
     checksum: random.getInteger(2 ** 32),
   };
 }
