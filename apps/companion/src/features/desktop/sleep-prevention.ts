@@ -31,11 +31,10 @@ export function startSleepPrevention(
 
   function applyEvent(event: ServerEvent): void {
     switch (event.type) {
-      case 'session.status':
-        if (event.status === 'running' || event.status === 'awaitingApproval')
-          busySessionIds.add(event.sessionId);
-        else busySessionIds.delete(event.sessionId);
+      case 'turn.start':
+        busySessionIds.add(event.sessionId);
         break;
+      case 'turn.end':
       case 'session.removed':
         busySessionIds.delete(event.sessionId);
         break;
