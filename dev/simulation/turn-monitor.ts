@@ -59,7 +59,10 @@ export function createTurnMonitor(): TurnMonitor {
     runningTurns.delete(sessionId);
     checkRule(runningTurn?.id === turn.id, `turn ${turn.id} ended without a start`);
     checkRule(!runningTurn?.hasOpenReply, `turn ${turn.id} ended before its reply`);
-    if (turn.state === 'failed') return blockPrompts(getQueue(sessionId));
+    if (turn.state === 'failed') {
+      blockPrompts(getQueue(sessionId));
+      return;
+    }
     const expectedState = runningTurn?.isStopRequested ? 'cancelled' : 'finished';
     checkRule(
       turn.state === expectedState,

@@ -96,7 +96,10 @@ export function createPromptScheduler(
 
   function startPrompt(prompt: Prompt, predecessor?: Turn): void {
     const { sessionId, text } = prompt;
-    if (isClearCommand(text)) return clearSession(prompt);
+    if (isClearCommand(text)) {
+      clearSession(prompt);
+      return;
+    }
     // An agent would take a note as the argument of a slash command.
     const notes = isSlashCommand(text) ? [] : repository.listPrompts(sessionId, 'note');
     const batch = listBatch(prompt);
@@ -124,7 +127,10 @@ export function createPromptScheduler(
     for (const prompt of listQueued(sessionId)) {
       if (prompt.isHeld || findApproval(prompt.pendingApprovalId)?.state === 'pending') continue;
       if (listBatch(prompt).some(isLocked)) return;
-      if (turns.findRunningTurn(sessionId)) return unpromptedReplies.endReply(sessionId);
+      if (turns.findRunningTurn(sessionId)) {
+        unpromptedReplies.endReply(sessionId);
+        return;
+      }
       startPrompt(prompt, predecessor);
     }
   }

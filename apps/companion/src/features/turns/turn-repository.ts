@@ -1,7 +1,7 @@
 import type { Turn } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
 
-export const MAX_TURNS_PER_SESSION = 100;
+const MAX_TURNS_PER_SESSION = 100;
 
 export interface TurnRepository {
   findLatestTurn: (sessionId: string) => Turn | undefined;

@@ -1,4 +1,3 @@
-import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ConfirmDialog, showToast, spacing, Text } from '../../design-system/index.ts';
@@ -36,7 +35,6 @@ export function HeldQueueHeader({ heldCount, queuedCount }: HeldQueueHeaderProps
         label="Resume"
         accessibilityLabel="Resume the queue"
         variant="primary"
-        icon={Play}
         isCompact
         isLoading={resume.isPending}
         onPress={() => resume.mutate({ sessionId })}
@@ -59,13 +57,11 @@ export function HeldQueueHeader({ heldCount, queuedCount }: HeldQueueHeaderProps
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     paddingTop: spacing.sm,
   },
-  title: { flexGrow: 1 },
+  title: { flex: 1 },
 });
