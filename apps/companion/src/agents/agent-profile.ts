@@ -38,8 +38,14 @@ export interface AgentProfile {
   settingsNames?: string[];
   /** Removes protocol details from a message chunk. An empty result drops the chunk. */
   normalizeChunk?: (text: string) => string;
-  /** Corrects a permission request whose kind or input does not tell what approving it allows. */
-  normalizeRequest?: (toolCall: ToolCall) => ToolCall;
+  /**
+   * Corrects a permission request whose kind or input does not tell what approving it allows.
+   * `waitForInput` resolves to the input of the call's `in_progress` update, or to `undefined` after a timeout.
+   */
+  normalizeRequest?: (
+    toolCall: ToolCall,
+    waitForInput: () => Promise<ToolCall['input'] | undefined>,
+  ) => ToolCall | Promise<ToolCall>;
   /** The agent marks a diff as a deletion when it only empties the file. */
   marksEmptiedFileAsDeleted?: boolean;
   /** For an agent that reports a command as completed whatever its exit code. */

@@ -7,7 +7,10 @@ import type { ControlsPatch } from './agent-controls.ts';
 import { createAcpClient, type ClientHandlers } from './client-handlers.ts';
 import { setUpConversation, type SetupOptions } from './conversation-setup.ts';
 import { runPromptTurn, type PromptResult } from './prompt-turn.ts';
+import type { ToolCall } from './tool-call.ts';
 import { createUpdateDecoder, type AgentUpdate } from './update-decoder.ts';
+
+const START_INPUT_TIMEOUT_MS = 5000;
 
 /** One ACP session in its own agent process. */
 export interface Conversation {
@@ -50,14 +53,25 @@ export async function openConversation(
     handlers.applyUpdates(phase === 'loading' ? updates.filter(appliesWhileLoading) : updates);
   }
 
+  function waitForInput(toolCall: ToolCall): Promise<ToolCall['input'] | undefined> {
+    const timeout = Promise.withResolvers<undefined>();
+    const cancelTimer = clock.setTimeout(() => timeout.resolve(undefined), START_INPUT_TIMEOUT_MS);
+    return Promise.race([decoder.waitForStartInput(toolCall), timeout.promise]).finally(
+      cancelTimer,
+    );
+  }
+
+  const requestPermission: ClientHandlers['requestPermission'] = async (toolCall, signal) => {
+    const normalizedCall = await profile.normalizeRequest?.(toolCall, () => waitForInput(toolCall));
+    return handlers.requestPermission(normalizedCall ?? toolCall, signal);
+  };
+
   const connection = await connectAgent(
     options,
     createAcpClient(decoder, {
       applyUpdates,
       requestPermission: (toolCall, sdkSignal) =>
-        activity.trackRequest(sdkSignal, (signal) =>
-          handlers.requestPermission(profile.normalizeRequest?.(toolCall) ?? toolCall, signal),
-        ),
+        activity.trackRequest(sdkSignal, (signal) => requestPermission(toolCall, signal)),
       askQuestion: (request, sdkSignal) =>
         activity.trackRequest(sdkSignal, (signal) => handlers.askQuestion(request, signal)),
     }),

@@ -26,6 +26,8 @@ export interface UpdateDecoder {
   /** Validates `session/update` parameters, drops unused ones and coalesces adjacent ones. */
   decodeUpdates: (notifications: unknown[]) => AgentUpdate[];
   updateToolCall: (update: ToolCallUpdate) => ToolCallChange;
+  /** Resolves to the input of the first `in_progress` update of `toolCall`, which may never arrive. */
+  waitForStartInput: (toolCall: ToolCall) => Promise<ToolCall['input']>;
   hasRunningToolCall: () => boolean;
   releaseToolCalls: () => void;
 }
@@ -64,10 +66,17 @@ export function createUpdateDecoder(
   random: RandomSource,
 ): UpdateDecoder {
   const toolCalls = new Map<string, ToolCall>();
+  const startInputs = new Map<string, PromiseWithResolvers<ToolCall['input']>>();
   // Ids with a common prefix are adjacent in an index, so a batch of them changes few pages.
   const idPrefix = createUuid(random);
   let toolCallCount = 0;
   let lastMessageId: string | undefined;
+
+  function getStartInput({ id }: ToolCall): PromiseWithResolvers<ToolCall['input']> {
+    const startInput = startInputs.get(id) ?? Promise.withResolvers();
+    startInputs.set(id, startInput);
+    return startInput;
+  }
 
   function updateToolCall(update: ToolCallUpdate): ToolCallChange {
     const previous = toolCalls.get(update.toolCallId);
@@ -81,6 +90,8 @@ export function createUpdateDecoder(
       ? { ...merged, ...profile.readCommandResult?.(merged.output, update.rawOutput) }
       : merged;
     toolCalls.set(update.toolCallId, toolCall);
+    if (update.status === 'in_progress' && update.rawInput)
+      getStartInput(toolCall).resolve(update.rawInput);
     return { type: 'toolCall', toolCall, startsMessage: !previous };
   }
 
@@ -123,7 +134,11 @@ export function createUpdateDecoder(
       return updates;
     },
     updateToolCall,
+    waitForStartInput: (toolCall) => getStartInput(toolCall).promise,
     hasRunningToolCall: () => toolCalls.values().some(({ status }) => status === 'running'),
-    releaseToolCalls: () => toolCalls.clear(),
+    releaseToolCalls() {
+      toolCalls.clear();
+      startInputs.clear();
+    },
   };
 }

@@ -19,6 +19,14 @@ export const opencodeProfile: AgentProfile = {
   majorVersion: 1,
   askingModeIds: ['build'],
   settingsNames: ['.opencode', 'opencode.json', 'opencode.jsonc'],
+  // A command's request omits its directory. With that unknown, no grant may cover it as a command.
+  async normalizeRequest(toolCall, waitForInput) {
+    if (toolCall.kind !== 'execute') return toolCall;
+    const input = await waitForInput();
+    return input
+      ? { ...toolCall, input: { ...input, ...toolCall.input } }
+      : { ...toolCall, kind: 'other' };
+  },
   readCommandResult: (output, rawOutput) => ({
     status: failedResultSchema.safeParse(rawOutput).success ? 'failed' : 'completed',
     output,
