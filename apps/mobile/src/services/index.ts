@@ -4,4 +4,5 @@ export { useDesktopHost, useHost, useHosts, useIsConnected, useItems } from './h
 export { useServices } from './services.ts';
 export { useSession, useSessionScope } from './session-scope.ts';
 export { useCountdown } from './use-countdown.ts';
+export { useEventInvalidation } from './use-event-invalidation.ts';
 export { useThrottledStore } from './use-throttled-store.ts';

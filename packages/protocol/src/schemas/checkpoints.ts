@@ -34,6 +34,7 @@ export type RestoreResult = z.infer<typeof restoreResult>;
 
 /** Restores or deletes at least one file. */
 const restorePlan = restoreResult.extend({
+  /** Becomes the `restoreId` of an undo or a discard. */
   id,
   /** The restored and deleted paths whose change no reported edit explains. */
   unexplainedPaths: z.array(z.string()),
@@ -63,7 +64,7 @@ export const commands = {
     { sessionId: id },
     {
       turns: z.array(turnCheckpoint),
-      discards: z.array(z.object({ restoreId: id, path: z.string() })),
+      discards: z.array(z.object({ restoreId: id, lastPosition: count, path: z.string() })),
     },
   ),
   /** Changes no file. A refusal, also for lack of changes, has a `userMessage`. */

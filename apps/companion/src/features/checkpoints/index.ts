@@ -45,8 +45,9 @@ export function registerCheckpoints(
           ? { turnId, lastPosition, fileCount, restoreId, failure }
           : [],
       ),
-      discards: discard.map(({ id }) => ({
+      discards: discard.map(({ id, lastPosition }) => ({
         restoreId: id,
+        lastPosition: lastPosition ?? 0,
         path: store.checkpoints.listChanges(id)[0]?.path ?? '',
       })),
     };

@@ -258,7 +258,7 @@ describe('discard', () => {
       await session.restoreFiles(createTarget('workingTree', ...paths));
     expect(readTree(companion.projectDirectory)).toEqual(committedTree);
     await companion.restart();
-    for (let count = 0; count < pathPairs.length; count++) await session.restoreFiles(REDO);
+    for (let count = pathPairs.length; count > 0; count--) await session.restoreFiles(REDO);
     expect(readTree(companion.projectDirectory)).toEqual(changedTree);
   });
 

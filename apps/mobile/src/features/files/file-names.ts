@@ -5,3 +5,7 @@ export function splitPath(path: string): { directory: string; fileName: string }
     fileName: path.slice(separatorIndex + 1),
   };
 }
+
+export function formatFileCount(fileCount: number): string {
+  return fileCount === 1 ? '1 file' : `${fileCount} files`;
+}

@@ -1,4 +1,4 @@
-import type { CommandResult, DiffScope } from '@voice-coding/protocol';
+import type { ChangedFile, CommandResult, DiffScope } from '@voice-coding/protocol';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Columns2 from 'lucide-react-native/icons/columns-2';
@@ -14,9 +14,10 @@ import {
   Text,
 } from '../../design-system/index.ts';
 import type { SourceLine } from '../files/code/code-line.tsx';
+import { formatFileCount } from '../files/file-names.ts';
 import { ChangedFileList } from './changed-file-list.tsx';
 import type { HunkPosition } from './diff/diff-rows.ts';
-import { formatFileCount, LineCounts } from './diff/file-summary.tsx';
+import { LineCounts } from './diff/file-summary.tsx';
 import { useFileExpansion } from './use-file-expansion.ts';
 
 interface ChangeReviewProps extends CommandResult<'git.changes'> {
@@ -25,6 +26,7 @@ interface ChangeReviewProps extends CommandResult<'git.changes'> {
   /** There is room for two columns of code. */
   isWide: boolean;
   onPressLine: (line: SourceLine) => void;
+  onDiscard: (file: ChangedFile) => void;
   /** Absent outside a repository. */
   onCommit: (() => void) | undefined;
 }
@@ -36,6 +38,7 @@ export function ChangeReview({
   focus,
   isWide,
   onPressLine,
+  onDiscard,
   onCommit,
 }: ChangeReviewProps): ReactNode {
   const styles = useStyles();
@@ -48,7 +51,7 @@ export function ChangeReview({
         <Banner
           tone="warning"
           message={`${formatFileCount(omittedFileCount)} not shown`}
-          detail="There are too many untracked files. Add generated ones to .gitignore."
+          detail="There are too many changed files. Add generated ones to .gitignore."
           style={styles.banner}
         />
       )}
@@ -59,6 +62,7 @@ export function ChangeReview({
         expansion={expansion}
         focus={focus}
         onPressLine={onPressLine}
+        onDiscard={onDiscard}
       />
       <View style={styles.bar}>
         <View style={styles.totals}>

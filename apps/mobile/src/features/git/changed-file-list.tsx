@@ -17,6 +17,7 @@ interface ChangedFileListProps {
   expansion: FileExpansion;
   focus: HunkPosition | null;
   onPressLine: (line: SourceLine) => void;
+  onDiscard: (file: ChangedFile) => void;
 }
 
 export function ChangedFileList({
@@ -26,6 +27,7 @@ export function ChangedFileList({
   expansion: { isExpanded, setExpanded },
   focus,
   onPressLine,
+  onDiscard,
 }: ChangedFileListProps): ReactNode {
   const { host, sessionId } = useSessionScope();
   const { store, loadDiff } = useMemo(
@@ -72,6 +74,7 @@ export function ChangedFileList({
           file={file}
           isExpanded={isExpanded(path)}
           onToggle={() => setExpanded(path, !isExpanded(path))}
+          onDiscard={() => onDiscard(file)}
         />
       )}
       renderFooter={({ file, diff }) => <FileFooter file={file} diff={diff} loadDiff={loadDiff} />}

@@ -19,7 +19,8 @@ import {
   Touchable,
 } from '../../design-system/index.ts';
 import { getErrorText, useCommand, useSessionScope } from '../../services/index.ts';
-import { describeFileChange, FileSummary, formatFileCount } from './diff/file-summary.tsx';
+import { formatFileCount } from '../files/file-names.ts';
+import { describeFileChange, FileSummary } from './diff/file-summary.tsx';
 import { useChangedFiles } from './use-changed-files.ts';
 
 interface CommitSheetProps {

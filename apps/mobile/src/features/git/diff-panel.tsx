@@ -1,4 +1,4 @@
-import type { DiffScope } from '@voice-coding/protocol';
+import type { RestoreTarget } from '@voice-coding/protocol';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import { useState, type ReactNode } from 'react';
@@ -14,13 +14,15 @@ import {
   spacing,
 } from '../../design-system/index.ts';
 import { getErrorText, useSessionScope } from '../../services/index.ts';
+import { DiscardBanner } from '../checkpoints/discard-banner.tsx';
+import { RestoreSheet } from '../checkpoints/restore-sheet.tsx';
 import type { SourceLine } from '../files/code/code-line.tsx';
 import { FileFinderSheet } from '../files/file-finder-sheet.tsx';
 import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
 import type { PanelProps } from '../panels/panel-registry.ts';
 import { ChangeReview } from './change-review.tsx';
 import { CommitSheet } from './commit-sheet.tsx';
-import { diffFocusStore, type DiffFocus } from './diff-navigation.ts';
+import { diffFocusStore, diffScopeStore, selectDiffScope } from './diff-navigation.ts';
 import { useChangedFiles } from './use-changed-files.ts';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 800;
@@ -28,6 +30,7 @@ const MIN_SIDE_BY_SIDE_WIDTH = 800;
 const SCOPE_OPTIONS = [
   { value: 'workingTree', label: 'Working tree' },
   { value: 'session', label: 'This session' },
+  { value: 'turn', label: 'This turn' },
 ] as const;
 
 const EMPTY_STATE_TEXTS = {
@@ -37,7 +40,11 @@ const EMPTY_STATE_TEXTS = {
   },
   session: {
     title: 'No edits in this session',
-    message: 'Files appear here as this session’s agent edits them.',
+    message: 'Files appear here as this session’s agent changes them.',
+  },
+  turn: {
+    title: 'No changes in this turn',
+    message: 'What the agent changes after your latest message appears here.',
   },
 };
 
@@ -47,7 +54,9 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   const isRepository = useStore(host.stores.sessions, (sessions) =>
     Boolean(sessions.get(sessionId)?.branch),
   );
-  const [selectedScope, setSelectedScope] = useState<DiffScope>('workingTree');
+  const selectedScope = useStore(diffScopeStore, (scopes) => scopes[sessionId] ?? 'workingTree');
+  const [restoreTarget, setRestoreTarget] = useState<RestoreTarget | null>(null);
+  const [restoreId, setRestoreId] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'finder' | 'commit' | null>(null);
   const [commentedLine, setCommentedLine] = useState<SourceLine | null>(null);
   const [isWide, setIsWide] = useState(false);
@@ -55,13 +64,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   const focus = useStore(diffFocusStore, (value) =>
     value?.sessionId === sessionId ? value : null,
   );
-  const [lastFocus, setLastFocus] = useState<DiffFocus | null>(null);
-  if (focus !== lastFocus) {
-    setLastFocus(focus);
-    if (focus) setSelectedScope(focus.scope);
-  }
-
-  const scope = isRepository ? selectedScope : 'session';
+  const scope = selectedScope === 'workingTree' && !isRepository ? 'session' : selectedScope;
   const { data: changes, error, refetch } = useChangedFiles(scope, isVisible);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -80,6 +83,9 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
         focus={focus?.scope === scope ? focus : null}
         isWide={isWide}
         onPressLine={setCommentedLine}
+        onDiscard={({ path, oldPath }) =>
+          setRestoreTarget({ type: 'discard', scope, path, oldPath })
+        }
         onCommit={isRepository ? () => setOpenSheet('commit') : undefined}
       />
     );
@@ -95,12 +101,26 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
           label="Changes to show"
           options={isRepository ? SCOPE_OPTIONS : SCOPE_OPTIONS.slice(1)}
           value={scope}
-          onChange={setSelectedScope}
+          onChange={(value) => selectDiffScope(sessionId, value)}
           style={styles.scopes}
         />
         <IconButton label="Find a file" icon={FileSearch} onPress={() => setOpenSheet('finder')} />
       </View>
+      {restoreId !== null && (
+        <DiscardBanner
+          restoreId={restoreId}
+          onRedo={() => setRestoreTarget({ type: 'redo', restoreId })}
+          onDismiss={() => setRestoreId(null)}
+        />
+      )}
       {renderChanges()}
+      {restoreTarget && (
+        <RestoreSheet
+          target={restoreTarget}
+          onRestored={setRestoreId}
+          onClose={() => setRestoreTarget(null)}
+        />
+      )}
       {commentedLine && (
         <LineCommentSheet line={commentedLine} onClose={() => setCommentedLine(null)} />
       )}
@@ -123,5 +143,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  scopes: { flex: 1, maxWidth: 320 },
+  scopes: { flex: 1, maxWidth: 400 },
 }));

@@ -2,6 +2,7 @@ import type { ChangedFile } from '@voice-coding/protocol';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, IconButton, Touchable } from '../../design-system/index.ts';
@@ -20,9 +21,10 @@ interface FileHeaderProps {
   file: ChangedFile;
   isExpanded: boolean;
   onToggle: () => void;
+  onDiscard: () => void;
 }
 
-export function FileHeader({ file, isExpanded, onToggle }: FileHeaderProps): ReactNode {
+export function FileHeader({ file, isExpanded, onToggle, onDiscard }: FileHeaderProps): ReactNode {
   const styles = useFileHeaderStyles();
   const { sessionId } = useSessionScope();
   const summaryStyle = [styles.summary, { paddingRight: 0 }];
@@ -48,6 +50,7 @@ export function FileHeader({ file, isExpanded, onToggle }: FileHeaderProps): Rea
           <FileSummary file={file} />
         </View>
       )}
+      <IconButton label={`Discard ${file.path}`} icon={Undo2} onPress={onDiscard} />
       <IconButton
         label={`Open ${file.path}`}
         icon={FileText}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFontScale, MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
+import { CheckpointFailure } from '../checkpoints/checkpoint-failure.tsx';
 import { PlanChecklist } from '../controls/plan-checklist.tsx';
 import { Composer } from '../prompts/composer.tsx';
 import { PromptQueue } from '../prompts/prompt-queue.tsx';
@@ -28,6 +29,7 @@ export function ChatPanel(): ReactNode {
     >
       <StatusBar />
       {!isCompact && <PlanChecklist />}
+      {!isCompact && <CheckpointFailure />}
       <View style={styles.fill}>
         <Conversation />
       </View>

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { MessageHistory } from '@voice-coding/client';
+import type { RestoreTarget } from '@voice-coding/protocol';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   applyOpacity,
@@ -11,6 +12,9 @@ import {
   spacing,
 } from '../../design-system/index.ts';
 import { useSessionScope, useThrottledStore } from '../../services/index.ts';
+import { CheckpointRows } from '../checkpoints/checkpoint-rows.tsx';
+import { RestoreSheet } from '../checkpoints/restore-sheet.tsx';
+import { useCheckpoints } from '../checkpoints/use-checkpoints.ts';
 import { MessageListFooter, MessageListHeader } from './message-list-edges.tsx';
 import { MessageRow } from './message-row.tsx';
 import { useAutoScroll } from './use-auto-scroll.ts';
@@ -50,13 +54,20 @@ export function MessageList({ history }: { history: MessageHistory }): ReactNode
     [host, sessionId, jumpToLatest],
   );
 
+  const checkpoints = useCheckpoints();
+  const [restoreTarget, setRestoreTarget] = useState<RestoreTarget | null>(null);
   const renderItem = useCallback<ListRenderItem<number>>(
     ({ item: position }) => (
       <View style={[styles.column, position === focusPosition && styles.focused]}>
         <MessageRow key={position} history={history} position={position} />
+        <CheckpointRows
+          checkpoints={checkpoints}
+          position={position}
+          onRestore={setRestoreTarget}
+        />
       </View>
     ),
-    [history, focusPosition, styles],
+    [history, focusPosition, checkpoints, styles],
   );
 
   const focusIndex = positions.indexOf(focusPosition ?? -1);
@@ -89,6 +100,9 @@ export function MessageList({ history }: { history: MessageHistory }): ReactNode
           onPress={jumpToLatest}
           style={styles.jumpButton}
         />
+      )}
+      {restoreTarget && (
+        <RestoreSheet target={restoreTarget} onClose={() => setRestoreTarget(null)} />
       )}
     </View>
   );

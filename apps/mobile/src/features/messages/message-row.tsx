@@ -29,7 +29,7 @@ export function MessageRow({ history, position }: MessageRowProps): ReactNode {
     case 'toolCall':
       return <ToolLine sessionId={sessionId} title={text} call={detail} />;
     case 'approval':
-      return <ApprovalBubble approvalId={detail.approvalId} title={text} state={detail.state} />;
+      return <ApprovalBubble {...detail} title={text} />;
     case 'notice':
       return <Notice text={text} level={detail.level} />;
   }

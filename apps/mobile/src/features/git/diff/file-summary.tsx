@@ -8,10 +8,6 @@ import type { FileDiff } from './parse-unified-diff.ts';
 
 type FileChange = ChangedFile | FileDiff;
 
-export function formatFileCount(fileCount: number): string {
-  return fileCount === 1 ? '1 file' : `${fileCount} files`;
-}
-
 function describeStatus({ status, path, oldPath }: FileChange): string {
   if (oldPath === null) return status === 'added' ? 'New' : status === 'deleted' ? 'Deleted' : '';
   const { directory, fileName } = splitPath(oldPath);

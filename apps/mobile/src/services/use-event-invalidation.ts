@@ -1,0 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { CommandType, EventType } from '@voice-coding/protocol';
+import { useEffect } from 'react';
+import { useSessionScope } from './session-scope.ts';
+
+/** Fetches the session's queries of `commandType` again after each of its events of `eventType`. */
+export function useEventInvalidation(eventType: EventType, commandType: CommandType): void {
+  const { host, sessionId } = useSessionScope();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      host.channel.onEvent((event, { isReplay }) => {
+        // Every query is fetched again after a replay.
+        if (isReplay || event.type !== eventType) return;
+        if (!('sessionId' in event) || event.sessionId !== sessionId) return;
+        const query = { queryKey: [host.id, commandType, { sessionId }] };
+        // Invalidation alone would keep a first request that is still in flight.
+        void queryClient.cancelQueries(query).then(() => queryClient.invalidateQueries(query));
+      }),
+    [host, sessionId, eventType, commandType, queryClient],
+  );
+}
