@@ -139,7 +139,7 @@ test('acceptance 7: a background finish plays the chime, speaks a summary and sh
   await expect(page.getByRole('button', { name: /^Docs, Finished, [^,]+$/ })).toBeVisible();
 });
 
-test('A3: a question is read aloud and answered by voice', async ({ companion, chat, speech }) => {
+test('a question is read aloud and answered by voice', async ({ companion, chat, speech }) => {
   companion.agent.setScript('Store', [
     { type: 'question', text: 'Which database?', options: ['SQLite', 'PostgreSQL'] },
   ]);
@@ -148,6 +148,8 @@ test('A3: a question is read aloud and answered by voice', async ({ companion, c
     .poll(speech.getSpokenTexts)
     .toEqual(['Parser asks:', 'Which database?', 'Option 1: SQLite.', 'Option 2: PostgreSQL.']);
   await speech.say('Sequel light.');
+  await expect.poll(speech.getSpokenTexts).toContain('Did you mean SQLite?');
+  await speech.say('Yes.');
   await expect.poll(companion.agent.getOutcomes).toMatchObject([{ answer: 'SQLite' }]);
   await expect(chat.questionSheet).toBeHidden();
 });

@@ -61,3 +61,26 @@ test('the touch lock covers sheets and outlasts a session switch, while voice ke
   await page.getByRole('button', { name: 'Close voice view' }).click();
   await expect(chat.input).toBeVisible();
 });
+
+test('the touch lock outlasts Back and the deletion of its session, which ends listening audibly', async ({
+  pairedPage: page,
+  companion,
+  speech,
+}) => {
+  const lock = page.getByRole('dialog', { name: 'Touch lock' });
+  const session = await companion.createSession('Docs');
+  await page.getByRole('button', { name: new RegExp(`^${companion.project.name}`) }).click();
+  await page.getByRole('button', { name: /^Docs/ }).click();
+  await page.getByRole('button', { name: 'Voice view' }).click();
+  await page.getByRole('button', { name: 'Lock touch' }).click();
+
+  await page.goBack();
+  await speech.say('Run the tests');
+  await expect.poll(speech.getSpokenTexts).toEqual(['You said: Run the tests']);
+  await expect(page).toHaveURL(new RegExp(session.id));
+  await expect(lock.getByRole('heading', { name: 'Docs' })).toBeVisible();
+
+  await companion.request('session.delete', { sessionId: session.id });
+  await expect.poll(speech.getPlayedSounds).toContain('paused');
+  await expect(lock).toContainText('No session is open.');
+});

@@ -5,19 +5,29 @@ import {
   systemClock,
   systemRandomSource,
   type Approval,
+  type CommandInput,
   type CommandType,
+  type Message,
   type QuestionField,
   type ServerEvent,
   type Session,
+  type Turn,
 } from '@voice-coding/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createOutbox } from '../../packages/client/src/outbox/outbox.ts';
 import { createHostStores } from '../../packages/client/src/stores/host-stores.ts';
-import { createApproval, createQuestionField, createSession } from './records.ts';
+import { createApproval, createQuestionField, createSession, createTurn } from './records.ts';
 
 type Responder = (input: never) => unknown;
 type OutboxParameters = Parameters<typeof createOutbox>;
 
+const SESSION_STATUSES = {
+  running: 'running',
+  finished: 'finished',
+  cancelled: 'idle',
+  failed: 'error',
+  interrupted: 'error',
+} as const;
 const CONNECTED: ConnectionState = { status: 'connected', address: { host: '127.0.0.1', port: 1 } };
 
 /** The client's real stores and outbox over a channel whose events and results the test supplies. */
@@ -32,9 +42,15 @@ export interface FakeHost extends Pick<
   setConnected: (isConnected: boolean) => void;
   /** Creates the session if it does not exist. Its label is its id. */
   updateSession: (sessionId: string, changes?: Partial<Session>) => void;
-  /** Appends to the session's open reply, or starts one. */
+  /** Appends to the session's open reply, or starts one, and a turn if none is running. */
   streamReply: (sessionId: string, text: string, options?: { isComplete: boolean }) => void;
-  finishTurn: (sessionId: string, text: string) => void;
+  addToolCall: (sessionId: string, command: string) => void;
+  startTurn: (sessionId: string) => void;
+  endTurn: (sessionId: string, changes?: Partial<Turn>) => void;
+  /** Ends the running turn, or a new one, with the reply `text`. */
+  finishTurn: (sessionId: string, text: string, changes?: Partial<Turn>) => void;
+  /** Runs `operation` without delivering its events. */
+  dropEvents: (operation: () => void) => void;
   requestApproval: (sessionId: string, changes?: Partial<Approval>) => void;
   resolveApproval: (id: string, changes: Partial<Approval>) => void;
   askQuestion: (
@@ -50,7 +66,8 @@ export function createFakeHost(id: string): FakeHost {
   const texts = createStore<ReadonlyMap<string, string>>(() => new Map());
   const responders = new Map<CommandType, Responder>();
   const requests: { type: CommandType; input: unknown }[] = [];
-  const replyCursors = new Map<string, { position: number; offset: number }>();
+  const histories = new Map<string, Message[]>();
+  let isDroppingEvents = false;
   let approvalCount = 0;
 
   const channel: HostChannel = {
@@ -66,6 +83,28 @@ export function createFakeHost(id: string): FakeHost {
     onConnected: connections.subscribe,
   };
   const stores = createHostStores(channel);
+
+  function getHistory(sessionId: string): Message[] {
+    const history = histories.get(sessionId) ?? [];
+    histories.set(sessionId, history);
+    return history;
+  }
+
+  function appendMessage(
+    sessionId: string,
+    fields: Pick<Message, 'role' | 'text' | 'detail'>,
+  ): Message {
+    const position = getHistory(sessionId).length;
+    const defaults = {
+      id: `${sessionId}-${position}`,
+      imageRef: null,
+      spoken: false,
+      createdAt: 0,
+    };
+    const message = { ...defaults, ...fields, sessionId, position };
+    getHistory(sessionId).push(message);
+    return message;
+  }
 
   const host: FakeHost = {
     id,
@@ -83,7 +122,9 @@ export function createFakeHost(id: string): FakeHost {
       setDraft: (sessionId, text) =>
         texts.setState(new Map(texts.getState()).set(sessionId, text), true),
     },
-    emit: (event) => events.emit(event, { isReplay: false }),
+    emit(event) {
+      if (!isDroppingEvents) events.emit(event, { isReplay: false });
+    },
     setResponder: (type, respond) => void responders.set(type, respond),
     getRequests: (type) => requests.filter((item) => item.type === type).map(({ input }) => input),
     setConnected(isConnected) {
@@ -98,25 +139,57 @@ export function createFakeHost(id: string): FakeHost {
       host.emit({ type: 'session.update', sessionId, session: { ...session, ...changes } });
     },
     streamReply(sessionId, text, { isComplete } = { isComplete: true }) {
-      const { position, offset } = replyCursors.get(sessionId) ?? { position: 0, offset: 0 };
-      replyCursors.set(
-        sessionId,
-        isComplete
-          ? { position: position + 1, offset: 0 }
-          : { position, offset: offset + text.length },
-      );
-      const message = { messageId: `${sessionId}-${position}`, position, createdAt: 0 };
-      host.emit({ type: 'agent.message', sessionId, ...message, offset, text, isComplete });
+      if (stores.turns.getState().get(sessionId)?.state !== 'running') host.startTurn(sessionId);
+      const last = getHistory(sessionId).at(-1);
+      const detail = { kind: 'reply', isComplete } as const;
+      const isOpen = last?.detail.kind === 'reply' && !last.detail.isComplete;
+      const reply = isOpen ? last : appendMessage(sessionId, { role: 'agent', text: '', detail });
+      const chunk = { messageId: reply.id, position: reply.position, offset: reply.text.length };
+      Object.assign(reply, { text: reply.text + text, detail });
+      host.emit({ type: 'agent.message', sessionId, ...chunk, createdAt: 0, text, isComplete });
     },
-    finishTurn(sessionId, text) {
+    addToolCall(sessionId, text) {
+      const detail = {
+        kind: 'toolCall',
+        toolKind: 'execute',
+        status: 'running',
+        filePath: null,
+        output: '',
+      } as const;
+      const message = appendMessage(sessionId, { role: 'tool', text, detail });
+      host.emit({ type: 'message.update', sessionId, message });
+    },
+    startTurn(sessionId) {
+      const detail = { kind: 'prompt', isInterrupted: false } as const;
+      const message = appendMessage(sessionId, { role: 'user', text: 'Prompt', detail });
+      host.emit({ type: 'turn.start', sessionId, turn: createTurn(sessionId, message.position) });
+      host.emit({ type: 'message.update', sessionId, message });
       host.updateSession(sessionId, { status: 'running' });
+    },
+    endTurn(sessionId, changes) {
+      const runningTurn = stores.turns.getState().get(sessionId) ?? createTurn(sessionId, 0);
+      const turn: Turn = { ...runningTurn, state: 'finished', endedAt: 0, ...changes };
+      const status = SESSION_STATUSES[turn.state];
+      host.emit({ type: 'turn.end', sessionId, turn });
+      host.updateSession(sessionId, {
+        status,
+        statusText: turn.summary,
+        unread: status !== 'idle',
+      });
+    },
+    finishTurn(sessionId, text, changes) {
       host.streamReply(sessionId, text);
-      host.updateSession(sessionId, { status: 'finished', statusText: text, unread: true });
+      host.endTurn(sessionId, { summary: text, ...changes });
+    },
+    dropEvents(operation) {
+      isDroppingEvents = true;
+      operation();
+      isDroppingEvents = false;
     },
     requestApproval(sessionId, changes) {
       const approval = createApproval({ id: `approval-${++approvalCount}`, sessionId, ...changes });
       host.emit({ type: 'approval.request', sessionId, approval });
-      host.updateSession(sessionId, { status: 'awaitingApproval' });
+      host.updateSession(sessionId, { status: 'awaitingApproval', unread: true });
     },
     resolveApproval(approvalId, changes) {
       const approval = createApproval({
@@ -136,7 +209,21 @@ export function createFakeHost(id: string): FakeHost {
   };
 
   host.setResponder('git.vocabulary', () => ({ terms: ['src/parser.spec.ts'] }));
-  host.setResponder('session.cancel', () => ({ wasRunning: true }));
+  host.setResponder(
+    'message.list',
+    ({ sessionId, beforePosition, limit }: CommandInput<'message.list'>) => {
+      const messages = getHistory(sessionId).slice(0, beforePosition);
+      return {
+        messages: structuredClone(messages.slice(-limit)),
+        hasOlder: messages.length > limit,
+      };
+    },
+  );
+  host.setResponder('session.cancel', ({ sessionId }: CommandInput<'session.cancel'>) => {
+    const wasRunning = stores.turns.getState().get(sessionId)?.state === 'running';
+    if (wasRunning) host.endTurn(sessionId, { state: 'cancelled' });
+    return { wasRunning };
+  });
   host.setResponder('approval.decide', (input: { id: string; approved: boolean }) => {
     const state = input.approved ? 'approved' : 'rejected';
     host.resolveApproval(input.id, { state });

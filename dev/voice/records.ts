@@ -1,4 +1,5 @@
-import type { Approval, QuestionField, Session } from '@voice-coding/protocol';
+import type { Approval, QuestionField, Session, Turn } from '@voice-coding/protocol';
+import { parseCommand } from '../../apps/companion/src/shell/parse-command.ts';
 
 const DIFF = `--- a/src/parser.ts
 +++ b/src/parser.ts
@@ -27,6 +28,28 @@ export function createSession(id: string): Session {
     tokensIn: 0,
     tokensOut: 0,
   };
+}
+
+export function createTurn(sessionId: string, firstPosition: number): Turn {
+  return {
+    id: `${sessionId}-turn-${firstPosition}`,
+    sessionId,
+    state: 'running',
+    firstPosition,
+    chainFirstPosition: firstPosition,
+    startedAt: 0,
+    endedAt: null,
+    summary: null,
+    notice: null,
+    failedCommands: [],
+    changes: null,
+    checkpointFailure: null,
+  };
+}
+
+export function createCommandFields(command: string): Partial<Approval> {
+  const action = { type: 'command', parsedCommand: parseCommand(command) } as const;
+  return { kind: 'command', action, title: command, command, filePath: '', files: [], diff: '' };
 }
 
 export function createApproval(changes: Partial<Approval>): Approval {

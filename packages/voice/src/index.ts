@@ -2,10 +2,11 @@ export { FIXED_COMMAND_PHRASES, matchCommand } from './intents/match-command.ts'
 export type * from './input/listener-types.ts';
 export { createUtteranceListener } from './input/utterance-listener.ts';
 export { createPlayback } from './output/playback.ts';
-export type * from './engines/speech-engines.ts';
+export type * from './runtime/speech-engines.ts';
 export type * from './input/speech-recognizer.ts';
 export { getSpokenWords } from './locales/en/spoken-words.ts';
-export type * from './output/speech-synthesizer.ts';
+export type * from './output/sound-player.ts';
+export * from './output/speech-synthesizer.ts';
 export { superviseOutput } from './output/supervise-output.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './intents/approval-decision.ts';
 export { classifyTurnEnd } from './intents/turn-end.ts';
@@ -14,6 +15,9 @@ export { parseMarkdown, type MarkdownToken } from './readout/markdown/markdown-p
 export { getReadoutSentences } from './readout/markdown/sentence-stream.ts';
 export { correctTranscript } from './input/vocabulary/correct-transcript.ts';
 export { COMMAND_GROUPS } from './locales/en/command-table.ts';
-export { startConversation, type Conversation } from './conversation/conversation.ts';
-export * from './conversation/conversation-status.ts';
-export type { ConversationSettings, ReviewFocus } from './conversation/ports.ts';
+export type { ReviewFocus } from './dialogue/effects.ts';
+export type { ScreenEvent } from './dialogue/events.ts';
+export type { PresentedApproval, PresentedRequest } from './dialogue/request.ts';
+export type { DialogueSettings } from './dialogue/state.ts';
+export type { DialoguePorts, VoiceStatus } from './runtime/ports.ts';
+export { startDialogue, type Dialogue } from './runtime/runtime.ts';

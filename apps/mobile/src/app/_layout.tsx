@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ToastViewport, useIsWideWindow, useTheme } from '../design-system/index.ts';
 import { usePairingRedirect } from '../features/connection/use-pairing-redirect.ts';
 import { useDesktopShortcuts } from '../features/desktop/use-desktop-shortcuts.ts';
+import { TouchLock } from '../features/voice/touch-lock.tsx';
 
 export default function RootLayout(): ReactNode {
   const { scheme } = useTheme();
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false, animation }} />
       <ToastViewport />
+      <TouchLock />
     </ThemeProvider>
   );
 }

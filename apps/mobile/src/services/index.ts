@@ -6,3 +6,4 @@ export { useSession, useSessionScope } from './session-scope.ts';
 export { useCountdown } from './use-countdown.ts';
 export { useEventInvalidation } from './use-event-invalidation.ts';
 export { useThrottledStore } from './use-throttled-store.ts';
+export { useIsRequestShown, useVoiceStatus } from './voice-status.ts';

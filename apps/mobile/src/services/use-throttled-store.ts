@@ -2,18 +2,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
 
 const pendingListeners = new Set<() => void>();
-let deferredUntil = 0;
-
-/** Postpones the renders of `useThrottledStore`, so that the thread is free for expected messages. */
-export function deferThrottledRenders(durationMs: number): void {
-  deferredUntil = performance.now() + durationMs;
-}
 
 function notifyListeners(): void {
-  if (performance.now() < deferredUntil) {
-    requestAnimationFrame(notifyListeners);
-    return;
-  }
   const listeners = [...pendingListeners];
   pendingListeners.clear();
   for (const listener of listeners) listener();

@@ -1,3 +1,6 @@
+export const MIN_SPEECH_RATE = 0.5;
+export const MAX_SPEECH_RATE = 2;
+
 export type PlaybackResult = 'completed' | 'stopped' | 'failed' | 'noOfflineVoice';
 
 export interface Playback {
@@ -18,7 +21,7 @@ export interface SynthesisOptions {
   language: string;
   /** Null, or an id that the device no longer has, selects a voice for `language`. */
   voiceId: string | null;
-  /** From 0.5 to 2; 1 is the voice's normal rate. */
+  /** From `MIN_SPEECH_RATE` to `MAX_SPEECH_RATE`; 1 is the voice's normal rate. */
   rate: number;
 }
 

@@ -1,7 +1,7 @@
 import type { Clock } from '@voice-coding/protocol';
 import { createPlayback } from './playback.ts';
-import type { SpeechEngines } from '../engines/speech-engines.ts';
-import type { Playback } from './speech-synthesizer.ts';
+import type { SoundPlayer } from './sound-player.ts';
+import type { Playback, SpeechSynthesizer } from './speech-synthesizer.ts';
 
 const SOUND_TIMEOUT_MS = 3000;
 const SYNTHESIS_START_TIMEOUT_MS = 5000;
@@ -10,8 +10,13 @@ const TIMEOUT_PER_CHARACTER_MS = 130;
 /** Digits, capitals and symbols can each be spoken as a word. */
 const TIMEOUT_PER_SYMBOL_MS = 500;
 
+export interface OutputEngines {
+  synthesizer: SpeechSynthesizer;
+  soundPlayer: SoundPlayer;
+}
+
 /** Stops a playback that throws or never reports its end, and settles it as `failed`. */
-export function superviseOutput(engines: SpeechEngines, clock: Clock): SpeechEngines {
+export function superviseOutput(engines: OutputEngines, clock: Clock): OutputEngines {
   function supervisePlayback(startPlayback: () => Playback, timeoutMs: number): Playback {
     try {
       const playback = startPlayback();
@@ -29,7 +34,6 @@ export function superviseOutput(engines: SpeechEngines, clock: Clock): SpeechEng
   }
 
   return {
-    ...engines,
     synthesizer: {
       ...engines.synthesizer,
       speak: (text, options) =>

@@ -13,10 +13,14 @@ import {
   Text,
   Touchable,
 } from '../../design-system/index.ts';
-import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import {
+  getErrorText,
+  useCommandQuery,
+  useServices,
+  useSessionScope,
+} from '../../services/index.ts';
 import { formatScope } from '../grants/grant-text.ts';
 import { ApprovalDetails } from './approval-details.tsx';
-import { openApprovalSheet } from './approval-sheet-store.ts';
 
 const STATE_INDICATORS = {
   pending: { label: 'Waiting for you', color: 'warning' },
@@ -39,6 +43,7 @@ export function ApprovalBubble({
   decidedByGrant,
 }: ApprovalBubbleProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const { voice } = useServices();
   const indicator = STATE_INDICATORS[state];
   const grantText = decidedByGrant && `You allowed ${formatScope(decidedByGrant)}`;
   return (
@@ -46,7 +51,9 @@ export function ApprovalBubble({
       <Card role="article" aria-label="Approval" style={styles.card}>
         <Touchable
           label={`${grantText ?? indicator.label}: ${title}`}
-          onPress={state === 'pending' ? openApprovalSheet : () => setIsOpen(true)}
+          onPress={() =>
+            state === 'pending' ? voice.dispatch({ type: 'requestReopened' }) : setIsOpen(true)
+          }
           style={styles.content}
         >
           <View>

@@ -5,15 +5,15 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner, createStyles, Icon, radius, spacing, Text } from '../../design-system/index.ts';
 import { DiffView } from '../git/diff/diff-view.tsx';
-import { approvalSheetStore } from './approval-sheet-store.ts';
+import { reviewPositionStore } from './review-position.ts';
 import { WARNING_TEXTS } from './approval-text.ts';
 
 /** The content of a `Sheet` that does not scroll itself. */
 export function ApprovalDetails({ approval }: { approval: Approval }): ReactNode {
   const styles = useStyles();
   const { id, title, files, diff, command, workDir } = approval;
-  const reviewPosition = useStore(approvalSheetStore, (state) =>
-    state.reviewPosition?.approvalId === id ? state.reviewPosition : null,
+  const reviewPosition = useStore(reviewPositionStore, (position) =>
+    position?.approvalId === id ? position : null,
   );
   return (
     <>

@@ -1,28 +1,36 @@
 import type { Approval } from '@voice-coding/protocol';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import type { ComponentProps, ReactNode } from 'react';
 import { Button, ButtonRow, Sheet } from '../../design-system/index.ts';
 import {
   showErrorToast,
   useCommand,
   useIsConnected,
+  useIsRequestShown,
   useItems,
   useServices,
   useSessionScope,
+  useVoiceStatus,
 } from '../../services/index.ts';
+import { GrantControl } from '../grants/grant-control.tsx';
 import { ApprovalDetails } from './approval-details.tsx';
-import { approvalSheetStore, openApprovalSheet } from './approval-sheet-store.ts';
 import { RequestStatus } from './request-status.tsx';
 import { useAcceptsInput } from './use-accepts-input.ts';
 import { useOutcomeToast } from './use-outcome-toast.ts';
 
-const TITLES: Record<Approval['kind'], string> = {
-  edit: 'Approve this edit?',
+const TITLES: Record<Approval['action']['type'], string> = {
+  files: 'Approve this edit?',
+  plan: 'Approve this plan?',
+  grant: 'Approve this permission?',
   command: 'Approve this command?',
   tool: 'Approve this action?',
 };
+
+function getTitle({ action, files }: Approval): string {
+  const isEdit = files.every(({ operation }) => operation === 'edit' || operation === 'create');
+  return isEdit ? TITLES[action.type] : 'Approve this change?';
+}
 
 interface ApprovalProps {
   approval: Approval;
@@ -37,8 +45,6 @@ export function ApprovalSheet(): ReactNode {
     host.stores.approvals,
     (item) => item.sessionId === sessionId,
   );
-  // A dismissal lasts until the user leaves the session.
-  useEffect(() => openApprovalSheet, []);
   if (!approval) return null;
   return (
     <PendingApproval key={approval.id} approval={approval} remainingCount={laterApprovals.length} />
@@ -48,14 +54,16 @@ export function ApprovalSheet(): ReactNode {
 function PendingApproval(props: ApprovalProps): ReactNode {
   const { id } = props.approval;
   useOutcomeToast(id);
-  const isDismissed = useStore(approvalSheetStore, (state) => state.dismissedApprovalId === id);
-  return !isDismissed && <DecisionSheet {...props} />;
+  return useIsRequestShown(id) && <DecisionSheet {...props} />;
 }
 
 function DecisionSheet({ approval, remainingCount }: ApprovalProps): ReactNode {
-  const { host, sessionId } = useSessionScope();
-  const { clock } = useServices();
-  const { id: approvalId, kind } = approval;
+  const { host } = useSessionScope();
+  const { dispatch } = useServices().voice;
+  const approvalId = approval.id;
+  const grantKind = useVoiceStatus(({ request }) =>
+    request?.kind === 'approval' ? request.grantKind : null,
+  );
   const acceptsInput = useAcceptsInput();
   const isConnected = useIsConnected(host);
   const decide = useCommand(host, 'approval.decide', {
@@ -65,26 +73,26 @@ function DecisionSheet({ approval, remainingCount }: ApprovalProps): ReactNode {
     },
   });
 
-  useEffect(() => {
-    const shownApproval = { hostId: host.id, sessionId, approvalId, shownAt: clock.now() };
-    approvalSheetStore.setState({ shownApproval });
-    return () => approvalSheetStore.setState({ shownApproval: null });
-  }, [host, sessionId, approvalId, clock]);
-
   function dismissSheet(): void {
-    if (acceptsInput) approvalSheetStore.setState({ dismissedApprovalId: approvalId });
+    if (acceptsInput) dispatch({ type: 'requestDismissed' });
   }
 
   function getButtonProps(approved: boolean): Omit<ComponentProps<typeof Button>, 'label'> {
     return {
       disabled: !acceptsInput || !isConnected || decide.isPending,
       isLoading: decide.isPending && decide.variables.approved === approved,
-      onPress: () => decide.mutate({ id: approvalId, approved }),
+      onPress: () =>
+        decide.mutate({ id: approvalId, approved, ...(approved && grantKind && { grantKind }) }),
     };
   }
 
   const footer = (
     <>
+      <GrantControl
+        approval={approval}
+        grantKind={grantKind}
+        onChange={(kind) => dispatch({ type: 'grantSelected', grantKind: kind })}
+      />
       <RequestStatus remainingCount={remainingCount} voiceHint="Say “approve” or “reject”." />
       <ButtonRow>
         <Button label="Reject" icon={X} variant="danger" {...getButtonProps(false)} />
@@ -93,7 +101,13 @@ function DecisionSheet({ approval, remainingCount }: ApprovalProps): ReactNode {
     </>
   );
   return (
-    <Sheet title={TITLES[kind]} isLarge isScrollable={false} footer={footer} onClose={dismissSheet}>
+    <Sheet
+      title={getTitle(approval)}
+      isLarge
+      isScrollable={false}
+      footer={footer}
+      onClose={dismissSheet}
+    >
       <ApprovalDetails approval={approval} />
     </Sheet>
   );

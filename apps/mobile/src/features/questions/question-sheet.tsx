@@ -1,13 +1,17 @@
 import type { Question } from '@voice-coding/protocol';
-import { useEffect, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useState, type ReactNode } from 'react';
 import { Button, ButtonRow, Sheet } from '../../design-system/index.ts';
-import { useCommand, useIsConnected, useItems, useSessionScope } from '../../services/index.ts';
-import { approvalSheetStore } from '../approvals/approval-sheet-store.ts';
+import {
+  useCommand,
+  useIsConnected,
+  useIsRequestShown,
+  useItems,
+  useServices,
+  useSessionScope,
+} from '../../services/index.ts';
 import { RequestStatus } from '../approvals/request-status.tsx';
 import { useAcceptsInput } from '../approvals/use-accepts-input.ts';
 import { QuestionFieldInput, type FieldAnswer } from './question-field-input.tsx';
-import { openQuestionSheet, questionSheetStore } from './question-sheet-store.ts';
 
 /** By field name. */
 type Answers = ReadonlyMap<string, FieldAnswer>;
@@ -27,8 +31,6 @@ export function QuestionSheet(): ReactNode {
     host.stores.questions,
     (item) => item.sessionId === sessionId,
   );
-  // A dismissal lasts until the user leaves the session.
-  useEffect(() => openQuestionSheet, []);
   if (!question) return null;
   return (
     <OpenQuestion key={question.id} question={question} remainingCount={laterQuestions.length} />
@@ -38,9 +40,7 @@ export function QuestionSheet(): ReactNode {
 /** Keeps the answers while the sheet is dismissed or gives way to an approval. */
 function OpenQuestion(props: QuestionProps): ReactNode {
   const [answers, setAnswers] = useState<Answers>(new Map());
-  const dismissedId = useStore(questionSheetStore, (state) => state.dismissedQuestionId);
-  const isApprovalShown = useStore(approvalSheetStore, (state) => state.shownApproval !== null);
-  if (dismissedId === props.question.id || isApprovalShown) return null;
+  if (!useIsRequestShown(props.question.id)) return null;
   return <AnswerSheet {...props} answers={answers} onChange={setAnswers} />;
 }
 
@@ -51,6 +51,7 @@ interface AnswerSheetProps extends QuestionProps {
 
 function AnswerSheet({ question, remainingCount, answers, onChange }: AnswerSheetProps): ReactNode {
   const { host } = useSessionScope();
+  const { voice } = useServices();
   const { id, fields } = question;
   const acceptsInput = useAcceptsInput();
   const isConnected = useIsConnected(host);
@@ -68,7 +69,7 @@ function AnswerSheet({ question, remainingCount, answers, onChange }: AnswerShee
   }
 
   function dismissSheet(): void {
-    if (acceptsInput) questionSheetStore.setState({ dismissedQuestionId: id });
+    if (acceptsInput) voice.dispatch({ type: 'requestDismissed' });
   }
 
   const unansweredFields = fields.filter(({ name }) => getValues(name).length === 0);

@@ -1,9 +1,7 @@
+import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@voice-coding/voice';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { PersistedStore } from '../../services/persist-store.ts';
-
-export const MIN_SPEECH_RATE = 0.5;
-export const MAX_SPEECH_RATE = 2;
 
 /** Every field has a default, so adding one needs no new version. */
 const settingsSchema = z.object({
@@ -15,6 +13,7 @@ const settingsSchema = z.object({
   speechRate: z.number().min(MIN_SPEECH_RATE).max(MAX_SPEECH_RATE).default(1),
   voiceCommands: z.boolean().default(true),
   quickReplies: z.boolean().default(false),
+  briefReadouts: z.boolean().default(true),
   /** Null means on, except in the desktop window. */
   microphone: z.boolean().nullable().default(null),
   readouts: z.boolean().nullable().default(null),

@@ -1,3 +1,4 @@
+import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@voice-coding/voice';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -13,12 +14,7 @@ import {
   Switch,
   Text,
 } from '../../design-system/index.ts';
-import {
-  MAX_SPEECH_RATE,
-  MIN_SPEECH_RATE,
-  settingsStore,
-  updateSettings,
-} from './settings-store.ts';
+import { settingsStore, updateSettings } from './settings-store.ts';
 
 const SPEECH_RATE_STEP = 0.1;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, ProgressBar, radius } from '../../design-system/index.ts';
-import { useVoiceStatus } from './use-voice-state.ts';
+import { useVoiceStatus } from '../../services/index.ts';
 
 const SEGMENT_COUNT = 16;
 

@@ -13,31 +13,36 @@ import {
   Text,
   ThemeContext,
 } from '../../design-system/index.ts';
-import { useItems, useServices, useSessionScope } from '../../services/index.ts';
-import { approvalSheetStore } from '../approvals/approval-sheet-store.ts';
+import { visibleSessionStore } from '../../navigation/visible-session.ts';
+import { useServices, useVoiceStatus } from '../../services/index.ts';
 import { VoiceDisplay } from './voice-display.tsx';
 
 const CONFIRMATION_TIMEOUT_MS = 3000;
 const DARK_THEME = { scheme: 'dark', colors: palettes.dark } as const;
 
 /** Covers the window and every sheet, so that the phone can listen from a pocket. */
-export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactNode {
-  const { host, sessionId } = useSessionScope();
-  const [question] = useItems(host.stores.questions, (item) => item.sessionId === sessionId);
-  const approvalId = useStore(approvalSheetStore, ({ shownApproval }) => shownApproval?.approvalId);
+export function TouchLock(): ReactNode {
+  const isLocked = useVoiceStatus(({ focus }) => focus.isTouchLocked);
+  const requestId = useVoiceStatus(({ request }) => (request?.isDismissed ? null : request?.id));
+  const visibleSession = useStore(visibleSessionStore);
+  if (!isLocked) return null;
   return (
     <ThemeContext value={DARK_THEME}>
       {/* The overlay that mounted last is on top, so a new sheet mounts this one again. */}
-      <Overlay key={[approvalId, question?.id].join()} label="Touch lock" style={styles.overlay}>
-        <LockedScreen onUnlock={onUnlock} />
+      <Overlay
+        key={[visibleSession?.sessionId, requestId].join()}
+        label="Touch lock"
+        style={styles.overlay}
+      >
+        <LockedScreen />
       </Overlay>
     </ThemeContext>
   );
 }
 
 /** Unlocking takes two taps at opposite ends of the screen, which sustained contact cannot produce. */
-function LockedScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
-  const { clock } = useServices();
+function LockedScreen(): ReactNode {
+  const { clock, voice } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -50,7 +55,12 @@ function LockedScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
     <View style={[styles.screen, { marginTop: top, marginBottom: bottom }]}>
       <View style={styles.controls}>
         {isConfirming && (
-          <Button label="Confirm unlock" icon={LockOpen} variant="primary" onPress={onUnlock} />
+          <Button
+            label="Confirm unlock"
+            icon={LockOpen}
+            variant="primary"
+            onPress={() => voice.dispatch({ type: 'touchLockChanged', isLocked: false })}
+          />
         )}
       </View>
       <View style={styles.display}>

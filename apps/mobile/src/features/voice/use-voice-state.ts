@@ -1,4 +1,4 @@
-import type { ConversationStatus } from '@voice-coding/voice';
+import type { VoiceStatus } from '@voice-coding/voice';
 import type { LucideIcon } from 'lucide-react-native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mic from 'lucide-react-native/icons/mic';
@@ -6,9 +6,8 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useStore } from 'zustand';
 import type { ColorName } from '../../design-system/index.ts';
-import { useServices } from '../../services/index.ts';
+import { useVoiceStatus } from '../../services/index.ts';
 import { updateSettings } from '../settings/settings-store.ts';
 import type { VoiceService } from './voice-service.ts';
 
@@ -31,20 +30,30 @@ const VOICE_STATES = {
     icon: Volume2,
     color: 'text',
     hint: 'Tap to stop.',
-    action: { label: 'Stop speaking', run: (voice) => voice.stopSpeaking() },
+    action: {
+      label: 'Stop speaking',
+      run: (voice) => voice.dispatch({ type: 'stopSpeakingPressed' }),
+    },
   },
   listening: { ...LISTENING, hint: 'Just talk, or say “voice help”.' },
   readoutPaused: {
     ...LISTENING,
     hint: 'Say “keep reading” for the rest.',
-    action: { label: 'Keep reading', run: (voice) => voice.resumeReadout() },
+    action: {
+      label: 'Keep reading',
+      run: (voice) => voice.dispatch({ type: 'keepReadingPressed' }),
+    },
   },
+  dictating: { ...LISTENING, label: 'Dictating', hint: 'Say “send that” or “cancel dictation”.' },
   listeningPaused: {
     label: 'Paused',
     icon: Pause,
     color: 'warning',
     hint: 'Say “resume listening”.',
-    action: { label: 'Resume listening', run: (voice) => voice.setListeningPaused(false) },
+    action: {
+      label: 'Resume listening',
+      run: (voice) => voice.dispatch({ type: 'listeningResumed' }),
+    },
   },
   off: {
     ...IDLE,
@@ -69,13 +78,14 @@ const VOICE_STATES = {
   unavailable: { ...IDLE, hint: 'Voice input isn’t available.' },
 } satisfies Record<string, VoiceState>;
 
-function getStateName(status: ConversationStatus): keyof typeof VOICE_STATES {
+function getStateName(status: VoiceStatus): keyof typeof VOICE_STATES {
   if (status.isSpeaking) return 'speaking';
   switch (status.availability?.status) {
     case undefined:
       return 'off';
     case 'ready':
       if (status.isListeningPaused) return 'listeningPaused';
+      if (status.isDictating) return 'dictating';
       return status.hasPausedReadout ? 'readoutPaused' : 'listening';
     case 'loading':
     case 'needsGesture':
@@ -86,10 +96,6 @@ function getStateName(status: ConversationStatus): keyof typeof VOICE_STATES {
   }
 }
 
-export function useVoiceStatus<Value>(select: (status: ConversationStatus) => Value): Value {
-  return useStore(useServices().voice.status, select);
-}
-
 /** `listeningHint` replaces the hint while the app listens. */
 export function useVoiceState(listeningHint?: string): VoiceState {
   const state = VOICE_STATES[useVoiceStatus(getStateName)];
@@ -98,11 +104,13 @@ export function useVoiceState(listeningHint?: string): VoiceState {
     : state;
 }
 
-/** Returns the sentence being read, or the last `maxLength` characters of what the user is saying. */
+/** Returns what the app says or has asked, or the last `maxLength` characters of the user's speech. */
 export function useCaption(maxLength: number): string {
-  return useVoiceStatus(({ isSpeaking, sentence, partialTranscript, isListeningPaused }) => {
-    if (isSpeaking || isListeningPaused) return sentence;
-    if (partialTranscript.length <= maxLength) return partialTranscript;
-    return `…${partialTranscript.slice(-maxLength).replace(/^\S* /, '')}`;
-  });
+  return useVoiceStatus(
+    ({ isSpeaking, sentence, partialTranscript, isListeningPaused, followUpQuestion }) => {
+      if (isSpeaking || isListeningPaused) return sentence;
+      if (partialTranscript.length <= maxLength) return partialTranscript || followUpQuestion;
+      return `…${partialTranscript.slice(-maxLength).replace(/^\S* /, '')}`;
+    },
+  );
 }

@@ -4,9 +4,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { create, useStore } from 'zustand';
 import { Banner, spacing } from '../../design-system/index.ts';
-import { showErrorToast, useServices } from '../../services/index.ts';
+import { showErrorToast, useServices, useVoiceStatus } from '../../services/index.ts';
 import { updateSettings } from '../settings/settings-store.ts';
-import { useVoiceStatus } from './use-voice-state.ts';
 
 /** Of the window. The rest stays free for the text input, which is the fallback. */
 const MAX_HEIGHT_RATIO = 0.35;

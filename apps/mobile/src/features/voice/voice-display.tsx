@@ -1,5 +1,7 @@
+import type { Host } from '@voice-coding/client';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import {
   MAX_COLUMN_WIDTH,
   radius,
@@ -7,7 +9,7 @@ import {
   StatusIndicator,
   Text,
 } from '../../design-system/index.ts';
-import { useItems, useSession, useSessionScope } from '../../services/index.ts';
+import { useHost, useItems, useVoiceStatus } from '../../services/index.ts';
 import { getSessionIndicator } from '../sessions/session-status.ts';
 import { LevelMeter } from './level-meter.tsx';
 import { useCaption, useVoiceState } from './use-voice-state.ts';
@@ -17,21 +19,30 @@ const MAX_CAPTION_LENGTH = 100;
 /** A phone in a landscape car mount is lower than this. */
 const MIN_PORTRAIT_HEIGHT = 560;
 
-/** The session's name and status, the voice state and the live caption, for reading from a distance. */
+function SessionHeading({ host, sessionId }: { host: Host; sessionId: string }): ReactNode {
+  const session = useStore(host.stores.sessions, (sessions) => sessions.get(sessionId));
+  const questions = useItems(host.stores.questions);
+  if (!session) return null;
+  return (
+    <View style={styles.session}>
+      <Text role="heading" variant="title" isCentered numberOfLines={2}>
+        {session.label}
+      </Text>
+      <StatusIndicator {...getSessionIndicator(session, questions)} />
+    </View>
+  );
+}
+
+/** The focused session's name and status, the voice state and the live caption, for reading from a distance. */
 export function VoiceDisplay(): ReactNode {
-  const session = useSession();
-  const questions = useItems(useSessionScope().host.stores.questions);
+  const session = useVoiceStatus(({ focus }) => focus.session);
+  const host = useHost(session?.hostId ?? '');
   const { label, color, hint } = useVoiceState();
   const caption = useCaption(MAX_CAPTION_LENGTH);
   const isLandscape = useWindowDimensions().height < MIN_PORTRAIT_HEIGHT;
   return (
     <ScrollView contentContainerStyle={styles.display}>
-      <View style={styles.session}>
-        <Text role="heading" variant="title" isCentered numberOfLines={2}>
-          {session.label}
-        </Text>
-        <StatusIndicator {...getSessionIndicator(session, questions)} />
-      </View>
+      {host && session && <SessionHeading host={host} sessionId={session.sessionId} />}
       <View role="group" aria-label="Voice" style={[styles.voice, isLandscape && styles.row]}>
         <VoiceStateControl style={styles.state}>
           <VoiceStateIcon size={isLandscape ? 64 : 128} />
@@ -49,7 +60,7 @@ export function VoiceDisplay(): ReactNode {
           numberOfLines={5}
           style={isLandscape ? styles.sideCaption : styles.caption}
         >
-          {caption || hint}
+          {caption || (session ? hint : 'No session is open.')}
         </Text>
       </View>
     </ScrollView>

@@ -8,15 +8,21 @@ export function VoiceHelpScreen(): ReactNode {
   return (
     <Screen header={<Header title="What you can say" onBack={goBack} />}>
       <Text color="textSecondary">
-        Speak, then pause for a second. A command counts only when you say it on its own. Everything
-        else goes to the agent.
+        Speak, then pause for a second. A command counts only when you say it on its own, in these
+        or similar words. Everything else goes to the agent.
       </Text>
       <Card>
         <VoiceCommandsSwitch />
       </Card>
       <Section title="Approvals">
         <ListRow title="“approve”" subtitle="Allows the request that you just heard, once." />
-        <ListRow title="“reject”" subtitle="Refuses it." />
+        <ListRow title="“reject”" subtitle="Refuses it. What you said before is the reason." />
+      </Section>
+      <Section title="Questions">
+        <ListRow
+          title="“option two”"
+          subtitle="Answers the agent’s question. The option’s name works too."
+        />
       </Section>
       {COMMAND_GROUPS.map(({ title, commands }) => (
         <Section key={title} title={title}>

@@ -1,11 +1,9 @@
 import { sendMessage, type Client, type Host } from '@voice-coding/client';
 import { CommandError } from '@voice-coding/protocol';
 import {
-  INITIAL_CONVERSATION_STATUS,
-  startConversation,
-  type Conversation,
-  type ConversationSettings,
-  type ConversationStatus,
+  startDialogue,
+  type Dialogue,
+  type DialogueSettings,
   type ReviewFocus,
 } from '@voice-coding/voice';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -13,31 +11,17 @@ import { visibleSessionStore, type SessionKey } from '../../navigation/visible-s
 import { getErrorText } from '../../services/error-text.ts';
 import { observeHosts } from '../../services/observe-hosts.ts';
 import type { PlatformServices } from '../../services/services.ts';
-import { deferThrottledRenders } from '../../services/use-throttled-store.ts';
-import {
-  approvalSheetStore,
-  openApprovalSheet,
-  setReviewPosition,
-} from '../approvals/approval-sheet-store.ts';
+import { reviewPositionStore } from '../approvals/review-position.ts';
 import { focusDiffHunk } from '../git/diff-navigation.ts';
 import { parseUnifiedDiff } from '../git/diff/parse-unified-diff.ts';
 import { readFileHunks } from '../git/read-file-hunks.ts';
 import { selectTab } from '../panels/layout-store.ts';
 import { describeRefusal } from '../prompts/describe-refusal.ts';
-import {
-  MAX_SPEECH_RATE,
-  MIN_SPEECH_RATE,
-  settingsStore,
-  updateSettings,
-} from '../settings/settings-store.ts';
+import { settingsStore, updateSettings } from '../settings/settings-store.ts';
 
-/** A reply that arrives within this time is read before its prompt is rendered, which takes 15 ms. */
-const IMMEDIATE_REPLY_MS = 50;
-
-export interface VoiceService extends Conversation {
-  status: StoreApi<ConversationStatus>;
+export interface VoiceService extends Dialogue {
   /** The stored settings, with the defaults that depend on the device's role. */
-  settings: StoreApi<ConversationSettings>;
+  settings: StoreApi<DialogueSettings>;
 }
 
 interface VoiceServiceOptions extends Pick<PlatformServices, 'clock' | 'lifecycle' | 'speech'> {
@@ -45,8 +29,8 @@ interface VoiceServiceOptions extends Pick<PlatformServices, 'clock' | 'lifecycl
   openSession: (session: SessionKey) => void;
 }
 
-/** The desktop window starts silent, so that an empty office does not talk to the agent. */
-function resolveSettings(client: Client): ConversationSettings {
+/** `microphone` and `readouts` default to false for role `desktop`. */
+function resolveSettings(client: Client): DialogueSettings {
   const settings = settingsStore.getState();
   const hosts = [...client.hosts.getState().values()];
   const isOnByDefault = hosts.every((host) => host.record.getState().role !== 'desktop');
@@ -55,24 +39,14 @@ function resolveSettings(client: Client): ConversationSettings {
 }
 
 function setReviewFocus(focus: ReviewFocus | null): void {
-  setReviewPosition(focus && 'approvalId' in focus ? focus : null);
+  reviewPositionStore.setState(focus && 'approvalId' in focus ? focus : null, true);
   focusDiffHunk(focus && 'path' in focus ? focus : null);
-  if (focus && 'approvalId' in focus) openApprovalSheet();
 }
 
-function setSpeechRate(rate: number): void {
-  const clampedRate = Math.min(MAX_SPEECH_RATE, Math.max(MIN_SPEECH_RATE, rate));
-  updateSettings({ speechRate: Number(clampedRate.toFixed(1)) });
-}
-
-/** Binds the conversation's ports to the client and to the app's stores. */
+/** Binds the dialogue's ports to the client and to the app's stores. */
 export function startVoiceService(options: VoiceServiceOptions): VoiceService {
   const { client, clock, lifecycle, openSession } = options;
-  const status = createStore(() => INITIAL_CONVERSATION_STATUS);
   const settings = createStore(() => resolveSettings(client));
-  const subscriptions = [settingsStore, client.hosts].map((store) =>
-    store.subscribe(() => settings.setState(resolveSettings(client))),
-  );
 
   function getHost(hostId: string): Host {
     const host = client.hosts.getState().get(hostId);
@@ -80,42 +54,42 @@ export function startVoiceService(options: VoiceServiceOptions): VoiceService {
     return host;
   }
 
-  const conversation = startConversation({
+  const dialogue = startDialogue({
     engines: options.speech,
     clock,
     hosts: client.hosts,
     attachToHosts: (attach) => observeHosts(client, attach),
     settings,
-    screen: {
-      isForeground: lifecycle.isForeground,
-      visibleSession: visibleSessionStore,
-      approvalSheet: approvalSheetStore,
-      openSession,
-      openApprovalSheet,
-      selectTab,
-      setReviewFocus,
-    },
+    isForeground: lifecycle.isForeground,
+    screen: { showSession: openSession, selectTab, setReviewFocus },
     diffs: {
       parseDiff: parseUnifiedDiff,
       readHunks: ({ hostId, sessionId }, scope, file) =>
         readFileHunks(getHost(hostId).channel, sessionId, scope, file),
     },
     sendMessage(hostId, message) {
-      deferThrottledRenders(IMMEDIATE_REPLY_MS);
       const result = sendMessage(getHost(hostId), message);
-      return result.ok ? null : describeRefusal(result.reason);
+      return result.ok
+        ? { messageId: result.entry.id }
+        : { refusal: describeRefusal(result.reason) };
     },
-    setSpeechRate,
+    setSpeechRate: (speechRate) => updateSettings({ speechRate }),
     getErrorText,
-    updateStatus: status.setState,
   });
+  const subscriptions = [
+    ...[settingsStore, client.hosts].map((store) =>
+      store.subscribe(() => settings.setState(resolveSettings(client))),
+    ),
+    visibleSessionStore.subscribe((session) =>
+      dialogue.dispatch({ type: 'sessionShown', session }),
+    ),
+  ];
 
   return {
-    ...conversation,
-    status,
+    ...dialogue,
     settings,
     dispose() {
-      for (const dispose of [...subscriptions, conversation.dispose]) dispose();
+      for (const dispose of [...subscriptions, dialogue.dispose]) dispose();
     },
   };
 }

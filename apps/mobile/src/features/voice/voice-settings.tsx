@@ -30,7 +30,9 @@ export function VoiceCommandsSwitch(): ReactNode {
 
 export function VoiceSettings(): ReactNode {
   const { speech, voice } = useServices();
-  const { microphone, readouts, quickReplies, language, voiceId } = useStore(voice.settings);
+  const { microphone, readouts, briefReadouts, quickReplies, language, voiceId } = useStore(
+    voice.settings,
+  );
   const languages = useQuery({
     queryKey: ['speech', 'languages'],
     queryFn: () => speech.recognizer.listLanguages(),
@@ -46,7 +48,7 @@ export function VoiceSettings(): ReactNode {
 
   function selectVoice(value: string): void {
     updateSettings({ voiceId: value });
-    voice.speakSample();
+    voice.dispatch({ type: 'voiceSelected' });
   }
 
   return (
@@ -62,6 +64,12 @@ export function VoiceSettings(): ReactNode {
         description="Reads replies and requests aloud, and plays sounds."
         value={readouts}
         onChange={(value) => updateSettings({ readouts: value })}
+      />
+      <Switch
+        label="Brief readouts"
+        description="Skips the agent’s remarks between steps, and shortens its report of a change."
+        value={briefReadouts}
+        onChange={(value) => updateSettings({ briefReadouts: value })}
       />
       <Switch
         label="Quick replies"

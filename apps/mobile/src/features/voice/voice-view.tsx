@@ -4,7 +4,6 @@ import Square from 'lucide-react-native/icons/square';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
 import {
   createStyles,
   Header,
@@ -21,26 +20,21 @@ import {
   setVoiceViewOpen,
   useIsVoiceViewOpen,
 } from '../../navigation/navigation.ts';
-import { useServices, useSessionScope } from '../../services/index.ts';
+import { useServices, useSessionScope, useVoiceStatus } from '../../services/index.ts';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { StorageBanner } from '../connection/storage-banner.tsx';
-import { TouchLock } from './touch-lock.tsx';
 import { VoiceBanners } from './voice-banners.tsx';
 import { VoiceDisplay } from './voice-display.tsx';
 import { MicrophoneButton } from './voice-indicator.tsx';
 
-/** Outside React, because a spoken session switch mounts the view again. */
-const useIsTouchLocked = create(() => false);
-
-/** The full-screen view for a car mount or a kitchen counter. It must follow the session's sheets. */
+/** The full-screen view for a car mount or a kitchen counter. */
 export function VoiceView(): ReactNode {
   const styles = useStyles();
   const { voice } = useServices();
   const { host } = useSessionScope();
-  const isTouchLocked = useIsTouchLocked();
+  const isTouchLocked = useVoiceStatus(({ focus }) => focus.isTouchLocked);
   const isOpen = useIsVoiceViewOpen();
-  if (isTouchLocked) return <TouchLock onUnlock={() => useIsTouchLocked.setState(false)} />;
-  if (!isOpen) return null;
+  if (!isOpen || isTouchLocked) return null;
 
   const header = (
     <Header
@@ -59,7 +53,7 @@ export function VoiceView(): ReactNode {
           <IconButton
             label="Lock touch"
             icon={Lock}
-            onPress={() => useIsTouchLocked.setState(true)}
+            onPress={() => voice.dispatch({ type: 'touchLockChanged', isLocked: true })}
           />
         </>
       }
@@ -73,7 +67,11 @@ export function VoiceView(): ReactNode {
           <ConnectionBanner host={host} />
           <StorageBanner />
           <VoiceBanners />
-          <Touchable label="Stop the agent" onPress={voice.stopAgent} style={styles.stopButton}>
+          <Touchable
+            label="Stop the agent"
+            onPress={() => voice.dispatch({ type: 'stopAgentPressed' })}
+            style={styles.stopButton}
+          >
             <Icon icon={Square} color="danger" size={26} />
             <Text variant="heading" color="danger" style={styles.stopLabel}>
               Stop the agent

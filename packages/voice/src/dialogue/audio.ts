@@ -1,0 +1,177 @@
+import type { Utterance } from '../input/listener-types.ts';
+import type { Readout } from '../output/readout-queue.ts';
+import type { PlaybackResult } from '../output/speech-synthesizer.ts';
+import type { SessionKey } from './hosts.ts';
+import { isAudioSuspended } from './microphone.ts';
+import { findNextReadout, hasSynthesisFailed, isPlayable } from './readouts.ts';
+import type { DialogueState, Reducer, Transition } from './state.ts';
+
+const MAX_MUTED_DURATION_MS = 20_000;
+const LISTENING_INTERVAL_MS = 1500;
+
+/** Why no readout may start: the app has asked something, or has interrupted a readout to listen. */
+type ListeningInterval = 'answer' | 'break';
+
+/** The state of the dialogue when the user began to speak. */
+interface SpeechOrigin {
+  session: SessionKey | null;
+  approvalId: string | null;
+  interval: ListeningInterval | null;
+}
+
+export interface Speech extends Utterance {
+  origin: SpeechOrigin;
+}
+
+/**
+ * `draining` covers the output latency after a playback. `listening` is the first
+ * `LISTENING_INTERVAL_MS` with an open microphone: a shorter gap gives the user no time to speak,
+ * so it does not reset `mutedSince`.
+ */
+interface Gap {
+  name: 'draining' | 'listening';
+  mutedSince: number;
+  endsAt: number;
+  interval: ListeningInterval | null;
+}
+
+/** The app and the user never speak at once. */
+type AudioOwner =
+  | { name: 'nobody' }
+  | { name: 'app'; mutedSince: number; readout: Readout }
+  | Gap
+  /** `gap` continues if the sound turns out to be noise. */
+  | { name: 'user'; origin: SpeechOrigin; gap: Gap | null };
+
+export interface AudioState {
+  owner: AudioOwner;
+  /** When the app's audio last ceased to be audible. */
+  drainedAt: number;
+}
+
+export const INITIAL_AUDIO: AudioState = { owner: { name: 'nobody' }, drainedAt: -Infinity };
+
+/** While true, the microphone is muted. */
+export function isAudible({ owner }: AudioState): boolean {
+  return owner.name === 'app' || owner.name === 'draining';
+}
+
+export function getLastAudibleTime({ audio, now }: DialogueState): number {
+  return isAudible(audio) ? now : audio.drainedAt;
+}
+
+export function getAudioDeadline({ audio: { owner } }: DialogueState): number {
+  return 'endsAt' in owner ? owner.endsAt : Infinity;
+}
+
+function getOrigin({ audio: { owner }, focus, request }: DialogueState): SpeechOrigin {
+  if (owner.name === 'user') return owner.origin;
+  return {
+    session: focus.session,
+    approvalId: request?.kind === 'approval' ? request.id : null,
+    interval: owner.name === 'listening' ? owner.interval : null,
+  };
+}
+
+function startDraining(
+  { now, environment }: DialogueState,
+  mutedSince: number,
+  interval: ListeningInterval | null = null,
+): Gap {
+  const isBreakDue = now - mutedSince >= MAX_MUTED_DURATION_MS;
+  const endsAt = now + environment.outputLatencyMs;
+  return {
+    name: 'draining',
+    mutedSince,
+    endsAt,
+    interval: interval ?? (isBreakDue ? 'break' : null),
+  };
+}
+
+function getIntervalAfter(
+  readout: Readout,
+  result: PlaybackResult,
+  state: DialogueState,
+): ListeningInterval | null {
+  // A call would fail every following sentence too, and only an open microphone detects one.
+  if (hasSynthesisFailed(readout, result)) return 'break';
+  if (!readout.expectsAnswer || readout.nextIndex < readout.parts.length - 1) return null;
+  const isFollowed = state.readouts.queue.some(
+    (item) => item.id !== readout.id && isPlayable(item, state),
+  );
+  return isFollowed ? 'answer' : null;
+}
+
+/** Stops a part that may no longer play, and starts the next one if the audio is free. */
+function schedulePlayback(owner: AudioOwner, state: DialogueState): Transition<AudioOwner> {
+  if (owner.name === 'app') {
+    const readout = state.readouts.queue.find(({ id }) => id === owner.readout.id);
+    const isSuspended = isAudioSuspended(state) && readout?.kind !== 'alert';
+    if (readout && !readout.isPaused && !isSuspended) return [owner];
+    const [nextOwner, ...actions] = schedulePlayback(startDraining(state, owner.mutedSince), state);
+    return [nextOwner, { effect: 'stopPlayback' }, ...actions];
+  }
+  const readout = findNextReadout(state);
+  const part = readout?.parts[readout.nextIndex];
+  const isReserved = 'interval' in owner && owner.interval !== null && readout?.kind !== 'alert';
+  if (!readout || part === undefined || owner.name === 'user' || isReserved) return [owner];
+
+  const { language, voiceId, speechRate: rate } = state.environment.settings;
+  const mutedSince = owner.name === 'nobody' ? state.now : owner.mutedSince;
+  const sessionId = typeof part === 'string' ? readout.namedSessionId : undefined;
+  return [
+    { name: 'app', mutedSince, readout },
+    { effect: 'play', part, options: { language, voiceId, rate } },
+    ...(sessionId ? [{ type: 'sessionNamed', sessionId } as const] : []),
+  ];
+}
+
+function releaseAudio(owner: AudioOwner, isNoise: boolean): AudioOwner {
+  if (owner.name !== 'user') return owner;
+  return isNoise && owner.gap ? owner.gap : { name: 'nobody' };
+}
+
+const reduceOwner: Reducer<AudioOwner> = (owner, event, state) => {
+  switch (event.type) {
+    case 'queueSettled':
+      return schedulePlayback(owner, state);
+    case 'playbackEnded': {
+      if (owner.name !== 'app') return [owner];
+      const { readout, mutedSince } = owner;
+      return [
+        startDraining(state, mutedSince, getIntervalAfter(readout, event.result, state)),
+        { type: 'partEnded', readoutId: readout.id, result: event.result },
+      ];
+    }
+    case 'deadlineReached':
+      if (!('endsAt' in owner) || state.now < owner.endsAt) return [owner];
+      return owner.name === 'draining'
+        ? [{ ...owner, name: 'listening', endsAt: state.now + LISTENING_INTERVAL_MS }]
+        : [{ name: 'nobody' }];
+    case 'onset':
+    case 'speechStart':
+      if (event.type === 'onset' && !event.isActive) return [releaseAudio(owner, true)];
+      if (owner.name !== 'nobody' && owner.name !== 'listening') return [owner];
+      return [{ name: 'user', origin: getOrigin(state), gap: 'endsAt' in owner ? owner : null }];
+    case 'utterance': {
+      const speech = { ...event.utterance, origin: getOrigin(state) };
+      return [releaseAudio(owner, false), { type: 'speechRecognized', speech }];
+    }
+    case 'discarded': {
+      const { reason, transcript } = event;
+      const { session } = getOrigin(state);
+      return reason === 'interrupted' && transcript !== ''
+        ? [releaseAudio(owner, false), { type: 'speechInterrupted', transcript, session }]
+        : [releaseAudio(owner, true)];
+    }
+    default:
+      return [owner];
+  }
+};
+
+export const reduceAudio: Reducer<AudioState> = (audio, event, state) => {
+  const [owner, ...actions] = reduceOwner(audio.owner, event, state);
+  if (owner === audio.owner) return [audio, ...actions];
+  const hasDrained = audio.owner.name === 'draining' && owner.name === 'listening';
+  return [{ owner, drainedAt: hasDrained ? state.now : audio.drainedAt }, ...actions];
+};

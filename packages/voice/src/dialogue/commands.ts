@@ -1,0 +1,81 @@
+import type { CommandId } from '../locales/en/command-table.ts';
+import { RETRACTION_PHRASES } from '../locales/en/dialogue/messages.ts';
+import { FOLLOW_UP_PHRASES } from '../locales/en/dialogue/requests.ts';
+import { AGENT_COMMANDS, stopAgent } from './agent-commands.ts';
+import { APP_COMMANDS } from './app-commands.ts';
+import type { Speech } from './audio.ts';
+import type { DialogueEvent } from './events.ts';
+import { getFocusedSession } from './focus.ts';
+import { askConfirmation } from './follow-up.ts';
+import { findSession, type HostedSession } from './hosts.ts';
+import { interpretText } from './interpret-speech.ts';
+import { MESSAGE_COMMANDS } from './message-commands.ts';
+import { NAVIGATION_COMMANDS } from './navigation-commands.ts';
+import { PERMISSION_COMMANDS } from './permission-commands.ts';
+import { sayFeedback } from './readout-actions.ts';
+import { READOUT_COMMANDS } from './readout-commands.ts';
+import { REVIEW_COMMANDS } from './review.ts';
+import { retractLastInput } from './scratch-command.ts';
+import type { Action, DialogueState } from './state.ts';
+import { TASK_COMMANDS } from './task-commands.ts';
+import { UNDO_COMMANDS } from './undo-commands.ts';
+
+/** `target` is the session that had the focus when the utterance began. */
+export type CommandHandler = (
+  target: HostedSession,
+  state: DialogueState,
+  command: { argument: string; speech: Speech },
+) => Action[];
+
+export type CommandHandlers = Partial<Record<CommandId, CommandHandler>>;
+
+const HANDLERS: Record<CommandId, CommandHandler> = {
+  ...AGENT_COMMANDS,
+  ...APP_COMMANDS,
+  ...MESSAGE_COMMANDS,
+  ...NAVIGATION_COMMANDS,
+  ...PERMISSION_COMMANDS,
+  ...READOUT_COMMANDS,
+  ...REVIEW_COMMANDS,
+  ...TASK_COMMANDS,
+  ...UNDO_COMMANDS,
+  scratch: retractLastInput,
+};
+
+/** Runs each spoken command. A doubtful one is confirmed first; "no" makes its words ordinary speech. */
+export function runCommands(event: DialogueEvent, state: DialogueState): Action[] {
+  switch (event.type) {
+    case 'commandSpoken': {
+      const { command, speech } = event;
+      const acceptance: Action = { type: 'commandAccepted', command, speech };
+      if (command.isCertain && !speech.isUncertain) return [acceptance];
+      return [
+        askConfirmation([FOLLOW_UP_PHRASES.confirmCommand(command.id, command.argument)], {
+          onYes: [acceptance],
+          onNo: [{ type: 'commandDeclined', speech }],
+        }),
+      ];
+    }
+    case 'commandAccepted': {
+      const { command, speech } = event;
+      const target = findSession(state.hosts, speech.origin.session);
+      return target ? HANDLERS[command.id](target, state, { ...command, speech }) : [];
+    }
+    case 'commandDeclined': {
+      const { speech } = event;
+      // Words that were probably misheard are no request to the agent either.
+      const target = speech.isUncertain ? null : findSession(state.hosts, speech.origin.session);
+      return [
+        target ? interpretText(speech, target, state) : sayFeedback(FOLLOW_UP_PHRASES.cancelled),
+      ];
+    }
+    case 'retractionSpoken':
+      return [sayFeedback(RETRACTION_PHRASES.discarded)];
+    case 'stopAgentPressed': {
+      const target = getFocusedSession(state);
+      return target ? [stopAgent(target)] : [];
+    }
+    default:
+      return [];
+  }
+}

@@ -1,0 +1,118 @@
+import { MESSAGE_PHRASES } from '../locales/en/dialogue/messages.ts';
+import { getLastAudibleTime } from './audio.ts';
+import { appendToDraft } from './effects.ts';
+import type { EventOf } from './events.ts';
+import {
+  findOldestApproval,
+  hasRunningTurn,
+  isConnected,
+  listWaitingMessages,
+  type HostedSession,
+} from './hosts.ts';
+import { sayError, sayFeedback } from './readout-actions.ts';
+import type { Action, DialogueState, Reducer, Transition } from './state.ts';
+
+const CONTINUATION_WINDOW_MS = 2000;
+/** Keeps a radio from filling the queue. */
+const MAX_WAITING_UTTERANCE_COUNT = 3;
+
+export interface DeliveryState {
+  lastMessage: { sessionId: string; endedAt: number } | null;
+  /** Why the latest text went to the draft. Each reason is spoken once until a message is sent. */
+  announcedRefusal: string | null;
+  earcon: { soundName: 'sent' | 'queued'; scheduledAt: number; dueAt: number } | null;
+}
+
+export const INITIAL_DELIVERY: DeliveryState = {
+  lastMessage: null,
+  announcedRefusal: null,
+  earcon: null,
+};
+
+/** Text that the outbox refuses goes to the draft. */
+export function sendText(target: HostedSession, text: string, isContinuation = false): Action {
+  const { hostId, sessionId } = target;
+  const approval = findOldestApproval(target);
+  const pendingApprovalId = approval?.action.type === 'grant' ? undefined : approval?.id;
+  return {
+    effect: 'sendMessage',
+    hostId,
+    message: { sessionId, text, spoken: true, isContinuation, pendingApprovalId },
+    onResult: (messageId) => [{ type: 'messageAccepted', target, messageId }],
+    onError: (refusal) => [{ type: 'messageRefused', target, text, refusal }],
+  };
+}
+
+function draftText(session: HostedSession, text: string): Action[] {
+  return [appendToDraft(session, text), { type: 'textDrafted', session, text }];
+}
+
+function deliverSpeech(
+  delivery: DeliveryState,
+  { target, text, speech }: EventOf<'messageSpoken'>,
+  state: DialogueState,
+): Transition<DeliveryState> {
+  if (state.dictation.name === 'dictating') return [delivery, ...draftText(target, text)];
+  const { sessionId } = target;
+  const { lastMessage } = delivery;
+  const next = { ...delivery, earcon: null, lastMessage: { sessionId, endedAt: speech.endedAt } };
+  const isQueueFull =
+    hasRunningTurn(target) &&
+    listWaitingMessages(target).filter(({ spoken }) => spoken).length >=
+      MAX_WAITING_UTTERANCE_COUNT;
+  // All speech during an approval becomes one message.
+  if (isQueueFull && !findOldestApproval(target)) {
+    return [next, { type: 'messageRefused', target, text, refusal: MESSAGE_PHRASES.queueLimit }];
+  }
+  const isContinuation =
+    lastMessage?.sessionId === sessionId &&
+    speech.startedAt - lastMessage.endedAt <= CONTINUATION_WINDOW_MS &&
+    getLastAudibleTime(state) <= lastMessage.endedAt;
+  return [next, sendText(target, text, isContinuation)];
+}
+
+/** An earcon mutes the microphone, so it waits until no continuation can begin. */
+function scheduleEarcon(
+  delivery: DeliveryState,
+  soundName: 'sent' | 'queued',
+  now: number,
+): DeliveryState {
+  const dueAt = Math.max(now, (delivery.lastMessage?.endedAt ?? 0) + CONTINUATION_WINDOW_MS);
+  return { ...delivery, earcon: { soundName, scheduledAt: now, dueAt } };
+}
+
+export function getDeliveryDeadline({ delivery, audio }: DialogueState): number {
+  return delivery.earcon && audio.owner.name !== 'user' ? delivery.earcon.dueAt : Infinity;
+}
+
+/** Sends spoken messages to the agent or to the draft, and makes the outcome audible. */
+export const reduceDelivery: Reducer<DeliveryState> = (delivery, event, state) => {
+  switch (event.type) {
+    case 'messageSpoken':
+      return deliverSpeech(delivery, event, state);
+    case 'messageAccepted': {
+      const next = { ...delivery, announcedRefusal: null };
+      return [isConnected(event.target.host) ? next : scheduleEarcon(next, 'queued', state.now)];
+    }
+    case 'messageRefused': {
+      const { target, text, refusal } = event;
+      return [
+        { ...delivery, announcedRefusal: refusal },
+        ...draftText(target, text),
+        refusal === delivery.announcedRefusal ? sayError() : sayError(refusal),
+      ];
+    }
+    case 'spokenMessageDelivered':
+      return [scheduleEarcon(delivery, event.isQueued ? 'queued' : 'sent', state.now)];
+    case 'deadlineReached': {
+      const { earcon } = delivery;
+      if (!earcon || state.now < getDeliveryDeadline(state)) return [delivery];
+      const { soundName, scheduledAt } = earcon;
+      const next = { ...delivery, earcon: null };
+      const wasAnswered = soundName === 'sent' && getLastAudibleTime(state) > scheduledAt;
+      return wasAnswered ? [next] : [next, sayFeedback({ soundName })];
+    }
+    default:
+      return [delivery];
+  }
+};

@@ -1,0 +1,73 @@
+import { describe, expect, test, vi } from 'vitest';
+import { startTestDialogue } from '../../../../dev/voice/test-dialogue.ts';
+
+describe('an unfinished sentence', () => {
+  test('holds readouts, and is sent with the words that follow', async () => {
+    const { host, speech, say, getSentTexts } = await startTestDialogue();
+    await say('Rename the parser and.');
+    host.finishTurn('docs', 'Done.');
+    await vi.advanceTimersByTimeAsync(2800);
+    expect(speech.speaker.sounds).toEqual([]);
+    await say('update the imports.', 2000);
+    expect(getSentTexts()).toEqual(['Rename the parser and update the imports.']);
+  });
+
+  test('is sent as it is after 3 s', async () => {
+    const { say, getSentTexts } = await startTestDialogue();
+    await say('Rename the parser and');
+    await vi.advanceTimersByTimeAsync(2900);
+    expect(getSentTexts()).toEqual([]);
+    await vi.advanceTimersByTimeAsync(100);
+    expect(getSentTexts()).toEqual(['Rename the parser and']);
+  });
+
+  test.each([
+    ['Scratch that.', undefined, 0],
+    ['Wait, stop!', 'Delete the', 1],
+  ])('is not sent after %j', async (text, draft, cancellationCount) => {
+    const { host, say, getSentTexts } = await startTestDialogue();
+    await say('Delete the');
+    await say(text);
+    await vi.advanceTimersByTimeAsync(5000);
+    expect(getSentTexts()).toEqual([]);
+    expect(host.drafts.texts.getState().get('backend')).toBe(draft);
+    expect(host.getRequests('session.cancel')).toHaveLength(cancellationCount);
+  });
+});
+
+describe('dictation', () => {
+  test('collects all speech in the draft, and holds readouts until it is sent', async () => {
+    const { host, sayAndWait, getSentTexts } = await startTestDialogue();
+    await sayAndWait('Start dictation.');
+    host.finishTurn('backend', 'Done.');
+    for (const text of ['Add a retry option.', 'Stop.', 'Approve.']) {
+      expect(await sayAndWait(text)).toEqual([]);
+      await vi.advanceTimersByTimeAsync(30_000);
+    }
+    expect(await sayAndWait('Send that.')).toEqual(['Done.']);
+    expect(getSentTexts()).toEqual(['Add a retry option. Stop. Approve.']);
+  });
+
+  test('takes back one utterance for each "scratch that", and reads the rest back', async () => {
+    const { sayAndWait } = await startTestDialogue();
+    for (const text of [
+      'Start dictation.',
+      'One.',
+      'Two.',
+      'Three.',
+      'Scratch that.',
+      'Scratch that.',
+    ])
+      await sayAndWait(text);
+    expect(await sayAndWait('Read that back.')).toEqual(['I heard: One.']);
+  });
+
+  test('leaves the earlier draft when it is cancelled', async () => {
+    const { host, sayAndWait, getSentTexts } = await startTestDialogue();
+    host.drafts.setDraft('backend', 'Typed text.');
+    for (const text of ['Start dictation.', 'Spoken text.', 'Cancel dictation.', 'Run the tests.'])
+      await sayAndWait(text);
+    expect(host.drafts.texts.getState().get('backend')).toBe('Typed text.');
+    expect(getSentTexts()).toEqual(['Run the tests.']);
+  });
+});

@@ -1,0 +1,114 @@
+import type {
+  Approval,
+  Project,
+  PromptQueue,
+  Question,
+  QueuedPrompt,
+  Session,
+  Task,
+  Turn,
+} from '@voice-coding/protocol';
+
+export interface UnsentMessage {
+  id: string;
+  sessionId: string;
+  spoken?: boolean;
+  state: 'queued' | 'sending' | 'notDelivered';
+}
+
+export type ConnectionStatus =
+  'connecting' | 'connected' | 'reconnecting' | 'refused' | 'revoked' | 'incompatible';
+
+/** The collections that the dialogue reads. `turns` and `promptQueues` are keyed by `sessionId`. */
+export interface HostCollections {
+  projects: ReadonlyMap<string, Project>;
+  sessions: ReadonlyMap<string, Session>;
+  turns: ReadonlyMap<string, Turn>;
+  approvals: ReadonlyMap<string, Approval>;
+  questions: ReadonlyMap<string, Question>;
+  promptQueues: ReadonlyMap<string, PromptQueue>;
+  tasks: ReadonlyMap<string, Task>;
+}
+
+/** One paired companion, as this device knew it at one moment. */
+export interface HostState extends HostCollections {
+  id: string;
+  name: string;
+  connectionStatus: ConnectionStatus;
+  unsentMessages: readonly UnsentMessage[];
+  /** By `sessionId`. */
+  drafts: ReadonlyMap<string, string>;
+}
+
+/** By host id. */
+export type Hosts = ReadonlyMap<string, HostState>;
+
+export interface SessionKey {
+  hostId: string;
+  sessionId: string;
+}
+
+export interface HostedSession extends SessionKey {
+  host: HostState;
+  session: Session;
+}
+
+export function createHostedSession(host: HostState, session: Session): HostedSession {
+  return { hostId: host.id, sessionId: session.id, host, session };
+}
+
+export function findSession(hosts: Hosts, key: SessionKey | null): HostedSession | null {
+  const host = key && hosts.get(key.hostId);
+  const session = key && host?.sessions.get(key.sessionId);
+  return host && session ? createHostedSession(host, session) : null;
+}
+
+export function listSessions(hosts: Hosts): HostedSession[] {
+  return [...hosts.values()].flatMap((host) =>
+    [...host.sessions.values()].map((session) => createHostedSession(host, session)),
+  );
+}
+
+export function isConnected({ connectionStatus }: HostState): boolean {
+  return connectionStatus === 'connected';
+}
+
+export function findOldestApproval({ host, sessionId }: HostedSession): Approval | undefined {
+  return [...host.approvals.values()].find((approval) => approval.sessionId === sessionId);
+}
+
+export function findOldestQuestion({ host, sessionId }: HostedSession): Question | undefined {
+  return [...host.questions.values()].find((question) => question.sessionId === sessionId);
+}
+
+export function findLatestTurn({ host, sessionId }: HostedSession): Turn | undefined {
+  return host.turns.get(sessionId);
+}
+
+export function hasRunningTurn(target: HostedSession): boolean {
+  return findLatestTurn(target)?.state === 'running';
+}
+
+export function listQueuedPrompts({ host, sessionId }: HostedSession): readonly QueuedPrompt[] {
+  return host.promptQueues.get(sessionId)?.prompts ?? [];
+}
+
+export function countHeldPrompts(target: HostedSession): number {
+  return listQueuedPrompts(target).filter(({ isHeld }) => isHeld).length;
+}
+
+export function listUnsentMessages({ host, sessionId }: HostedSession): UnsentMessage[] {
+  return host.unsentMessages.filter((message) => message.sessionId === sessionId);
+}
+
+/** The messages, on the companion or on this device, that will run without another action. */
+export function listWaitingMessages(target: HostedSession): (QueuedPrompt | UnsentMessage)[] {
+  return [
+    ...listQueuedPrompts(target).filter(({ isHeld }) => !isHeld),
+    ...listUnsentMessages(target),
+  ];
+}
+
+export function getDraft({ host, sessionId }: HostedSession): string {
+  return host.drafts.get(sessionId) ?? '';
+}

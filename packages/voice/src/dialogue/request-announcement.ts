@@ -1,0 +1,67 @@
+import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
+import { hasKey } from '../output/readout-queue.ts';
+import {
+  describeApproval,
+  describeGrantOffer,
+} from '../readout/approvals/approval-announcement.ts';
+import { describeField } from '../readout/question-field.ts';
+import { findSession } from './hosts.ts';
+import { queueReadout, removeReadouts } from './readout-actions.ts';
+import type { PresentedApproval, PresentedQuestion, PresentedRequest } from './request.ts';
+import type { DialogueState, Transition } from './state.ts';
+
+export const ANNOUNCEMENT_KEY = 'request';
+
+/** The scope of the selected grant, if there is one, and the question that ends an announcement. */
+export function describeDecision({ approval, grantKind }: PresentedApproval): string[] {
+  const offer = grantKind && approval.grantOffers?.[grantKind];
+  return [...(offer ? describeGrantOffer(offer) : []), REQUEST_PHRASES.decisionPrompt];
+}
+
+function describeQuestion(
+  { question, answers }: PresentedQuestion,
+  label: string | null,
+): string[] {
+  const field = question.fields[answers.length];
+  const isContinued = answers.length > 0 && label === null;
+  return [
+    isContinued ? REQUEST_PHRASES.nextQuestion : REQUEST_PHRASES.questionIntroduction(label),
+    ...(field ? describeField(field) : []),
+  ];
+}
+
+/** Names the session unless it is the one that the user heard named last. */
+function describeRequest(request: PresentedRequest, { hosts, readouts }: DialogueState): string[] {
+  const target = readouts.namedSessionId === request.sessionId ? null : findSession(hosts, request);
+  const label = target?.session.label ?? null;
+  return request.kind === 'approval'
+    ? [...describeApproval(request.approval, label), ...describeDecision(request)]
+    : describeQuestion(request, label);
+}
+
+/** Opens the sheet and reads the request, after what the agent wrote just before it. */
+export function announceRequest<Request extends PresentedRequest>(
+  request: Request,
+  state: DialogueState,
+  parts = describeRequest(request, state),
+): Transition<Request> {
+  const { sessionId } = request;
+  if (state.replies.feed.name === 'loading') {
+    return [
+      { ...request, isDismissed: false, phase: { name: 'loading' } },
+      removeReadouts(hasKey(ANNOUNCEMENT_KEY)),
+    ];
+  }
+  return [
+    { ...request, isDismissed: false, phase: { name: 'announcing' } },
+    { type: 'narrationRequested' },
+    queueReadout({
+      kind: 'request',
+      key: ANNOUNCEMENT_KEY,
+      sessionId,
+      namedSessionId: sessionId,
+      parts,
+      expectsAnswer: true,
+    }),
+  ];
+}

@@ -1,0 +1,140 @@
+import type { Approval, GrantScope, Question } from '@voice-coding/protocol';
+import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
+import { hasKey } from '../output/readout-queue.ts';
+import { offerNamedSession } from './background-sessions.ts';
+import { getFocusedSession, isFocused } from './focus.ts';
+import { findOldestApproval, findOldestQuestion, type SessionKey } from './hosts.ts';
+import { removeReadouts, sayError, sayFeedback } from './readout-actions.ts';
+import { announceRequest, ANNOUNCEMENT_KEY } from './request-announcement.ts';
+import { reduceSpokenApproval } from './spoken-approval.ts';
+import { reduceSpokenQuestion } from './spoken-question.ts';
+import type { DialogueState, Reducer, Transition } from './state.ts';
+
+export type GrantKind = GrantScope['kind'];
+
+/** Speech decides or answers a request only in the phase `heard`. */
+type RequestPhase =
+  /** What the agent wrote before the request has not loaded yet. */
+  | { name: 'loading' }
+  | { name: 'announcing' }
+  /** The announcement failed or was stopped, or another session was named after it. */
+  | { name: 'unheard' }
+  | { name: 'heard'; heardAt: number }
+  | { name: 'sending' };
+
+interface RequestFields extends SessionKey {
+  id: string;
+  phase: RequestPhase;
+  /** The user has closed the sheet. */
+  isDismissed: boolean;
+}
+
+export interface PresentedApproval extends RequestFields {
+  kind: 'approval';
+  approval: Approval;
+  /** The grant that approving would also create. */
+  grantKind: GrantKind | null;
+}
+
+export interface PresentedQuestion extends RequestFields {
+  kind: 'question';
+  question: Question;
+  /** The spoken values of the fields before the current one. */
+  answers: readonly string[][];
+}
+
+/** The focused session's oldest approval, or else its oldest question. The sheet renders it. */
+export type PresentedRequest = PresentedApproval | PresentedQuestion;
+export type RequestState = PresentedRequest | null;
+
+function findPendingRequest(state: DialogueState): RequestState {
+  const target = getFocusedSession(state);
+  if (!target) return null;
+  const { hostId, sessionId } = target;
+  const fields = { hostId, sessionId, phase: { name: 'loading' }, isDismissed: false } as const;
+  const approval = findOldestApproval(target);
+  if (approval) return { ...fields, kind: 'approval', id: approval.id, approval, grantKind: null };
+  const question = findOldestQuestion(target);
+  return question ? { ...fields, kind: 'question', id: question.id, question, answers: [] } : null;
+}
+
+function presentPendingRequest(
+  request: RequestState,
+  state: DialogueState,
+): Transition<RequestState> {
+  // A request leaves the host's state before the ack that confirms the response.
+  if (request?.phase.name === 'sending' && isFocused(state, request.sessionId)) return [request];
+  const pendingRequest = findPendingRequest(state);
+  if (pendingRequest?.id !== request?.id) {
+    const [next, ...actions] = presentPendingRequest(pendingRequest, state);
+    return [next, removeReadouts(hasKey(ANNOUNCEMENT_KEY)), ...actions];
+  }
+  if (request?.phase.name === 'loading' && state.replies.feed.name !== 'loading') {
+    return announceRequest(request, state);
+  }
+  if (request?.kind !== 'approval' || pendingRequest?.kind !== 'approval') return [request];
+  if (pendingRequest.approval === request.approval) return [request];
+  // A snapshot replaces the record, and a grant made on another device changes its offers.
+  return [{ ...request, approval: pendingRequest.approval }];
+}
+
+const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state) => {
+  const { phase } = request;
+  if (phase.name === 'sending') {
+    const isSettled = event.type === 'responseSettled' && event.requestId === request.id;
+    return [isSettled ? { ...request, phase: { name: 'heard', heardAt: state.now } } : request];
+  }
+  switch (event.type) {
+    case 'readoutEnded':
+      if (event.readout.key !== ANNOUNCEMENT_KEY) return [request];
+      return [
+        {
+          ...request,
+          phase: event.wasHeard ? { name: 'heard', heardAt: state.now } : { name: 'unheard' },
+        },
+      ];
+    case 'sessionNamed':
+      if (event.sessionId === request.sessionId || !state.readouts.hasOfflineVoice)
+        return [request];
+      if (phase.name === 'announcing') return announceRequest(request, state);
+      return [phase.name === 'heard' ? { ...request, phase: { name: 'unheard' } } : request];
+    case 'foregroundChanged':
+      return event.isForeground && !request.isDismissed
+        ? announceRequest(request, state)
+        : [request];
+    case 'announcementRequested':
+      return announceRequest(request, state);
+    case 'requestReopened':
+      return request.isDismissed ? announceRequest(request, state) : [request];
+    case 'requestDismissed':
+      return [
+        { ...request, isDismissed: true, phase: { name: 'unheard' } },
+        removeReadouts(hasKey(ANNOUNCEMENT_KEY)),
+      ];
+    case 'messageAccepted':
+      if (phase.name === 'heard' || request.isDismissed) {
+        return [request, sayFeedback(...REQUEST_PHRASES.reminders[request.kind])];
+      }
+      return phase.name === 'unheard' ? announceRequest(request, state) : [request];
+    default:
+      return request.kind === 'approval'
+        ? reduceSpokenApproval(request, event, state)
+        : reduceSpokenQuestion(request, event, state);
+  }
+};
+
+/** Presents the focused session's request, and tracks whether it is what the user heard last. */
+export const reduceRequest: Reducer<RequestState> = (request, event, state) => {
+  if (event.type === 'stateSettled') return presentPendingRequest(request, state);
+  if (event.type === 'approvalExpired' && isFocused(state, event.sessionId)) {
+    return [request, sayFeedback(REQUEST_PHRASES.expiryReasons[event.reason])];
+  }
+  const isConfirmation = event.type === 'decisionConfirmed' || event.type === 'answerConfirmed';
+  if (isConfirmation && event.requestId !== request?.id) {
+    return [request, sayError(REQUEST_PHRASES.noLongerWaiting)];
+  }
+  if (event.type === 'decisionSpoken' && request?.kind !== 'approval') {
+    return [request, offerNamedSession(state)];
+  }
+  return request ? reducePresentedRequest(request, event, state) : [request];
+};

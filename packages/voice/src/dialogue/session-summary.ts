@@ -1,0 +1,90 @@
+import type { Turn } from '@voice-coding/protocol';
+import { SESSION_PHRASES } from '../locales/en/dialogue/sessions.ts';
+import { summarizeMarkdown } from '../readout/summary.ts';
+import {
+  countHeldPrompts,
+  findOldestApproval,
+  findOldestQuestion,
+  hasRunningTurn,
+  isConnected,
+  listWaitingMessages,
+  type HostedSession,
+} from './hosts.ts';
+
+const MAX_SUMMARY_SENTENCE_COUNT = 2;
+
+/** In order of urgency. */
+const ATTENTION_REASONS = ['approval', 'question', 'error', 'heldQueue', 'result'] as const;
+type AttentionReason = (typeof ATTENTION_REASONS)[number];
+
+export function hasFailed({ state }: Turn): boolean {
+  return state === 'failed' || state === 'interrupted';
+}
+
+/** Names the session within the first of at most two sentences from its final reply or error. */
+export function summarizeOutcome(
+  label: string,
+  isFailure: boolean,
+  markdown: string | null,
+): string[] {
+  const [first, ...others] = summarizeMarkdown(markdown ?? '', MAX_SUMMARY_SENTENCE_COUNT);
+  return [SESSION_PHRASES.outcome(label, isFailure, first), ...others];
+}
+
+export function getRequestKind(target: HostedSession): 'approval' | 'question' | null {
+  if (findOldestApproval(target)) return 'approval';
+  return findOldestQuestion(target) ? 'question' : null;
+}
+
+function getAttentionReason(target: HostedSession): AttentionReason | null {
+  const { status, unread } = target.session;
+  const requestKind = getRequestKind(target);
+  if (requestKind) return requestKind;
+  if (status === 'error') return 'error';
+  if (countHeldPrompts(target) > 0) return 'heldQueue';
+  return status === 'finished' && unread ? 'result' : null;
+}
+
+/**
+ * One sentence for each session that needs the user, the most urgent first. `namedSessionId` is the
+ * first of them other than `focusedSessionId`.
+ */
+export function describeAttention(
+  sessions: readonly HostedSession[],
+  focusedSessionId: string | undefined,
+): { parts: string[]; namedSessionId: string | undefined } {
+  const reasons = sessions.map(getAttentionReason);
+  const entries = ATTENTION_REASONS.flatMap((reason) =>
+    sessions
+      .filter((_, index) => reasons[index] === reason)
+      .map(({ session }) => ({ session, reason })),
+  );
+  return {
+    parts: entries.map(({ session, reason }) => SESSION_PHRASES.attention[reason](session.label)),
+    namedSessionId: entries.find(({ session }) => session.id !== focusedSessionId)?.session.id,
+  };
+}
+
+function describeState(target: HostedSession, activity: string): string[] {
+  const { label, status, statusText } = target.session;
+  const requestKind = getRequestKind(target);
+  if (requestKind) return [SESSION_PHRASES.attention[requestKind](label)];
+  if (hasRunningTurn(target)) return [SESSION_PHRASES.working(label, activity)];
+  return status === 'finished' || status === 'error'
+    ? summarizeOutcome(label, status === 'error', statusText)
+    : [SESSION_PHRASES.idle(label)];
+}
+
+/** The answer to "status". `activity` says what a running agent is doing. */
+export function describeStatus(target: HostedSession, activity: string): string[] {
+  const { host, session } = target;
+  const waitingCount = listWaitingMessages(target).length;
+  const heldCount = countHeldPrompts(target);
+  return [
+    !isConnected(host) && SESSION_PHRASES.outdated,
+    ...describeState(target, activity),
+    waitingCount > 0 && SESSION_PHRASES.waitingMessages(waitingCount),
+    heldCount > 0 && SESSION_PHRASES.heldMessages(heldCount),
+    session.branch !== '' && SESSION_PHRASES.branch(session),
+  ].filter((sentence) => sentence !== false);
+}
