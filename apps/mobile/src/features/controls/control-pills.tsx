@@ -1,4 +1,5 @@
 import type { SessionControls } from '@voice-coding/protocol';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
@@ -6,10 +7,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Menu, Pill, spacing, type MenuItem } from '../../design-system/index.ts';
 import { useCommand, useCommandQuery, useSession, useSessionScope } from '../../services/index.ts';
-import { GrantsPill } from '../grants/grants-pill.tsx';
+import { useGrantMenuItems } from '../grants/use-grant-menu-items.ts';
 import { useControls } from './use-controls.ts';
 
 type Choices = SessionControls['modes'];
+
+const APPEARANCES = {
+  asking: { icon: ShieldCheck },
+  granted: { icon: CheckCheck, color: 'accent' },
+  notAsking: { icon: ShieldOff, color: 'warning' },
+} as const;
 
 function getChoiceName(choices: Choices, choiceId: string | null): string | null {
   return choices.find(({ id }) => id === choiceId)?.name ?? choiceId;
@@ -33,7 +40,6 @@ export function ControlPills(): ReactNode {
   return (
     <View style={styles.pills}>
       <ModePill />
-      <GrantsPill />
       <View style={styles.agent}>
         <AgentPill />
       </View>
@@ -41,26 +47,34 @@ export function ControlPills(): ReactNode {
   );
 }
 
+/** Shows and changes what the agent may do without asking: its mode and the session's grants. */
 function ModePill(): ReactNode {
   const { host, sessionId } = useSessionScope();
   const { modes = [], modeId = null, asksBeforeActing = true } = useControls() ?? {};
   const setMode = useCommand(host, 'controls.setMode');
-  const label = getChoiceName(modes, modeId);
-  if (label === null) {
-    return !asksBeforeActing && <Pill label="May not ask" icon={ShieldOff} color="warning" />;
-  }
+  const grantItems = useGrantMenuItems();
+  const hasGrants = grantItems.length > 0;
+  const modeName = getChoiceName(modes, modeId) ?? (!asksBeforeActing && 'May not ask');
+  const label = [modeName, hasGrants && `${grantItems.length} allowed`].filter(Boolean).join(' · ');
+  if (label === '') return null;
+
+  const askingAppearance = hasGrants ? APPEARANCES.granted : APPEARANCES.asking;
+  const appearance = asksBeforeActing ? askingAppearance : APPEARANCES.notAsking;
+  if (modes.length === 0 && !hasGrants) return <Pill label={label} {...appearance} />;
+  const modeItems = createMenuItems(modes, modeId, (id) =>
+    setMode.mutate({ sessionId, modeId: id }),
+  );
   return (
     <View style={styles.mode}>
       <Menu
         label="Mode"
-        items={createMenuItems(modes, modeId, (id) => setMode.mutate({ sessionId, modeId: id }))}
+        items={[...grantItems, ...modeItems]}
         renderTrigger={(openMenu) => (
           <Pill
             label={label}
             accessibilityLabel={`Mode: ${label}${asksBeforeActing ? '' : ', acts without asking'}`}
-            icon={asksBeforeActing ? ShieldCheck : ShieldOff}
-            color={asksBeforeActing ? undefined : 'warning'}
             onPress={openMenu}
+            {...appearance}
           />
         )}
       />

@@ -32,7 +32,7 @@ export function GrantControl({ approval, grantKind, onChange }: GrantControlProp
   return (
     <Switch
       label={`Always allow ${formatScope(scope)}`}
-      description={description}
+      description={grantKind === null ? undefined : description}
       value={grantKind !== null}
       onChange={(isOn) => onChange(isOn ? scope.kind : null)}
       style={styles.control}
