@@ -6,6 +6,10 @@ const failedResultSchema = z.object({
   metadata: z.object({ exit: z.union([z.null(), z.int().positive()]) }),
 });
 
+/** OpenCode does not normalize a path, so `link/..` is the parent of the link's target. */
+const isAmbiguousPath = (path: unknown): boolean =>
+  typeof path === 'string' && /\/\.\.(?:\/|$)/.test(path);
+
 export const opencodeProfile: AgentProfile = {
   id: 'opencode',
   name: 'OpenCode',
@@ -19,13 +23,14 @@ export const opencodeProfile: AgentProfile = {
   majorVersion: 1,
   askingModeIds: ['build'],
   settingsNames: ['.opencode', 'opencode.json', 'opencode.jsonc'],
-  // A command's request omits its directory. With that unknown, no grant may cover it as a command.
   async normalizeRequest(toolCall, waitForInput) {
-    if (toolCall.kind !== 'execute') return toolCall;
-    const input = await waitForInput();
-    return input
-      ? { ...toolCall, input: { ...input, ...toolCall.input } }
-      : { ...toolCall, kind: 'other' };
+    // A command's request omits its directory.
+    const startInput = toolCall.kind === 'execute' ? await waitForInput() : {};
+    const input = { ...startInput, ...toolCall.input };
+    const isLocationKnown =
+      startInput !== undefined && ![input.filepath, input.workdir].some(isAmbiguousPath);
+    // Otherwise it is presented with its raw input, and no grant covers it.
+    return { ...toolCall, input, ...(!isLocationKnown && { kind: 'other', changes: [] }) };
   },
   readCommandResult: (output, rawOutput) => ({
     status: failedResultSchema.safeParse(rawOutput).success ? 'failed' : 'completed',
