@@ -58,6 +58,49 @@ test('the whole of a long line without spaces can be read before deciding', asyn
   expect(lineBox.x + lineBox.width).toBeLessThanOrEqual(sheetBox.x + sheetBox.width);
 });
 
+test('a command is shown with its description and verbatim', async ({ chat, companion }) => {
+  const command = 'npm test 2>&1 | tail && rm -rf build';
+  companion.agent.setScript('clean', [{ type: 'command', command }]);
+  await chat.sendMessage('clean up');
+
+  await expect(chat.approvalSheet).toContainText(
+    'Run npm test, filtered by tail, then delete build',
+  );
+  await expect(chat.approvalSheet.getByText(command, { exact: true })).toBeVisible();
+});
+
+test('a plan is rendered as Markdown', async ({ chat, companion }) => {
+  const plan = '## Add the week unit\n\n1. **Parse** `w` as seven days';
+  const toolCall = { kind: 'switch_mode', title: 'Approve Plan', rawInput: { plan } };
+  companion.agent.setScript('plan', [{ type: 'toolRequest', toolCall }]);
+  await chat.sendMessage('plan it');
+
+  await expect(
+    chat.approvalSheet.getByRole('heading', { name: 'Add the week unit' }),
+  ).toBeVisible();
+  await expect(chat.approvalSheet).toContainText('Parse w as seven days');
+});
+
+test('a deletion and a rename are shown by name', async ({ chat, companion }) => {
+  const toolCall = {
+    kind: 'edit',
+    title: 'Edit files',
+    locations: ['README.md', 'src/parser.ts', 'src/duration.ts'].map((path) => ({ path })),
+    content: [
+      { type: 'diff', path: 'README.md', newText: '', _meta: { kind: 'delete' } },
+      { type: 'diff', path: 'src/duration.ts', newText: '', _meta: { kind: 'update' } },
+    ],
+  };
+  companion.agent.setScript('tidy', [{ type: 'toolRequest', toolCall }]);
+  await chat.sendMessage('tidy up');
+
+  await expect(chat.approvalSheet).toContainText(
+    'Delete README.md, rename src/parser.ts to src/duration.ts',
+  );
+  await expect(chat.approvalSheet.getByText('Deleted').first()).toBeVisible();
+  await expect(chat.approvalSheet.getByText('Renamed from parser.ts')).toBeVisible();
+});
+
 test('a closed sheet stays on offer on every tab', async ({ page, chat, companion }) => {
   companion.agent.setScript('hook', [
     { type: 'edit', path: '.git/hooks/pre-push', newText: 'true\n' },

@@ -10,6 +10,11 @@ export * from './output/speech-synthesizer.ts';
 export { superviseOutput } from './output/supervise-output.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './intents/approval-decision.ts';
 export { classifyTurnEnd } from './intents/turn-end.ts';
+export {
+  hasLineCounts,
+  isUnknownChange,
+  overwritesFile,
+} from './readout/approvals/describe-files.ts';
 export { describeCommand } from './readout/commands/describe-command.ts';
 export { parseMarkdown, type MarkdownToken } from './readout/markdown/markdown-parser.ts';
 export { getReadoutSentences } from './readout/markdown/sentence-stream.ts';

@@ -9,7 +9,18 @@ const MAX_NAMED_FILE_COUNT = 4;
 
 type Files = readonly ApprovalFile[];
 
-const hasLineCounts = (file: ApprovalFile): boolean => file.linesAdded + file.linesRemoved > 0;
+export function hasLineCounts({ linesAdded, linesRemoved }: ApprovalFile): boolean {
+  return linesAdded + linesRemoved > 0;
+}
+
+/** The agent sent no diff, as for a very large change, or the file is too large to compare. */
+export function isUnknownChange(file: ApprovalFile): boolean {
+  return file.operation === 'edit' && !hasLineCounts(file);
+}
+
+export function overwritesFile({ operation, isNew }: ApprovalFile): boolean {
+  return operation === 'rename' && !isNew;
+}
 
 function appendLineCounts(action: string, files: Files): string {
   if (!files.some(hasLineCounts)) return action;
@@ -42,12 +53,8 @@ export function describeFileRequest(files: Files, sessionLabel: string | null): 
     return appendLineCounts(action, group);
   });
 
-  const overwrittenNames = listNames(
-    files.filter((file) => file.operation === 'rename' && !file.isNew),
-  );
-  const unknownNames = listNames(
-    files.filter((file) => file.operation === 'edit' && !hasLineCounts(file)),
-  );
+  const overwrittenNames = listNames(files.filter(overwritesFile));
+  const unknownNames = listNames(files.filter(isUnknownChange));
   return [
     ...actions.map((action, index) =>
       index === 0
