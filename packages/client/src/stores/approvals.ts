@@ -9,6 +9,11 @@ export const approvalCollection: CollectionDefinition<Approval> = {
         return setItem(approvals, event.approval.id, event.approval);
       case 'approval.resolved':
         return removeItem(approvals, event.id);
+      case 'grant.offers': {
+        const { approvalId, grantOffers } = event;
+        const approval = approvals.get(approvalId);
+        return approval ? setItem(approvals, approvalId, { ...approval, grantOffers }) : approvals;
+      }
       default:
         return approvals;
     }
