@@ -69,6 +69,13 @@ describe('describeEdit', () => {
     });
   });
 
+  test('presents a file that Gemini CLI empties as an edit', () => {
+    const content = [createDiff('a.ts', 'one\ntwo\n', '', 'delete')];
+    expect(requestEdit(['a.ts'], { content }, 'gemini').files).toMatchObject([
+      { operation: 'edit', linesRemoved: 2 },
+    ]);
+  });
+
   test('diffs a rename against its source, and reports an overwritten target', () => {
     const content = [createDiff('b.ts', 'two\n', 'three\n', 'update')];
     expect(requestEdit(['a.ts', 'b.ts'], { content })).toMatchObject({

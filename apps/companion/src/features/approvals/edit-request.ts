@@ -54,11 +54,12 @@ export function describeEdit(
   profiles: AgentProfile[],
 ): ApprovalRequest {
   const { workDir } = session;
-  const { replaceAllArgument } = profiles.find(({ id }) => id === session.agentId) ?? {};
+  const profile = profiles.find(({ id }) => id === session.agentId);
+  const replaceAllArgument = profile?.replaceAllArgument;
   const snapshots = toolCall.paths.map(readFileSnapshot);
   const files: ApprovalFile[] = [];
   let diff = '';
-  for (const operation of listFileOperations(toolCall, snapshots)) {
+  for (const operation of listFileOperations(toolCall, snapshots, profile)) {
     const { type, source, target } = operation;
     const path = toSessionPath(workDir, type === 'delete' ? target.entryPath : target.realPath);
     const oldPath = type === 'rename' ? toSessionPath(workDir, source.entryPath) : null;

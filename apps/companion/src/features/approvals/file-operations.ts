@@ -1,6 +1,7 @@
 import type { ApprovalFile } from '@voice-coding/protocol';
 import * as z from 'zod';
 import type { FileChange, ToolCall } from '../../agents/acp/tool-call.ts';
+import type { AgentProfile } from '../../agents/agent-profile.ts';
 import { normalizeText } from './edit-diff.ts';
 import type { FileSnapshot } from './file-snapshot.ts';
 
@@ -21,7 +22,11 @@ const patchFilesSchema = z
  * Determines what a tool call does to each file. An ACP diff has no operation, so each agent marks
  * deletions and renames in its own way. `snapshots` are those of `toolCall.paths`, in that order.
  */
-export function listFileOperations(toolCall: ToolCall, snapshots: FileSnapshot[]): FileOperation[] {
+export function listFileOperations(
+  toolCall: ToolCall,
+  snapshots: FileSnapshot[],
+  profile: AgentProfile | undefined,
+): FileOperation[] {
   const changesByPath = Map.groupBy(toolCall.changes, ({ path }) => path);
   const getChanges = ({ path }: FileSnapshot): FileChange[] => changesByPath.get(path) ?? [];
   const patchFiles = new Map(
@@ -45,7 +50,8 @@ export function listFileOperations(toolCall: ToolCall, snapshots: FileSnapshot[]
     const isDeleted =
       toolCall.kind === 'delete' ||
       patchFiles.get(file.path)?.type === 'delete' ||
-      getChanges(file).some(({ kind }) => kind === 'delete');
+      (!profile?.marksEmptiedFileAsDeleted &&
+        getChanges(file).some(({ kind }) => kind === 'delete'));
     if (isDeleted) return 'delete';
     return file.exists ? 'edit' : 'create';
   }
