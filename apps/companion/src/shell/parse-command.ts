@@ -6,10 +6,10 @@ import { hasSyntaxError } from './syntax-errors.ts';
 import { convertRedirection, convertWord } from './shell-word.ts';
 
 // A pending approval carries its parsed command in every snapshot, so the result is bounded too.
-const MAX_TEXT_LENGTH = 256 * 1024;
+const MAX_TEXT_LENGTH = 128 * 1024;
 const MAX_COMMAND_COUNT = 200;
 const MAX_WORD_COUNT = 4000;
-const MAX_NESTING_DEPTH = 16;
+const MAX_NESTING_DEPTH = 10;
 
 /** Shells disagree on whether these separate words. */
 const CONTROL_CHARACTER = /[^\P{Cc}\t\n]/u;
@@ -27,6 +27,11 @@ const CONSTRUCTS: Partial<Record<Bash.SyntaxNode['type'], ShellConstruct>> = {
   Case: 'conditional',
   Function: 'function',
   Coproc: 'background',
+};
+
+const HEADER_KEYWORDS: Partial<Record<Bash.SyntaxNode['type'], string>> = {
+  Case: 'case',
+  ArithmeticFor: '((',
 };
 
 type CommandParts = Partial<Pick<SimpleCommand, 'words' | 'assignments' | 'redirections'>>;
@@ -147,6 +152,9 @@ export function parseCommand(commandLine: string): ParsedCommand {
       forEachChild(node, visitChild);
       nextOperator = outerOperator;
     } else {
+      // An expansion in these headers can assign a variable: `case $((PATH = 0)) in esac`.
+      const keyword = HEADER_KEYWORDS[node.type];
+      if (keyword) addCommand({ words: [{ text: keyword, isLiteral: false }] }, scopes);
       forEachChild(node, visitChild);
       const parts = getCommandParts(node);
       if (parts) addCommand(parts, scopes);

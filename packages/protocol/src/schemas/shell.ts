@@ -40,7 +40,7 @@ export type ShellConstruct = z.infer<typeof shellConstruct>;
 const simpleCommand = z.object({
   /**
    * Empty for a bare assignment, the variable of a `for` loop, or the redirections of a compound
-   * command. `[[ … ]]` and `(( … ))` have one word, which is not literal.
+   * command. `[[ … ]]`, `(( … ))` and the header of a `case` have one word, which is not literal.
    */
   words: z.array(shellWord),
   /** Indexes in `words` of the programs that wrappers run: `[3, 4]` for `sudo -u ci xargs rm`. */

@@ -1,9 +1,9 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
+import { unwrapShell } from '../../shell/unwrap-shell.ts';
 
 const MAX_OUTPUT_LENGTH = 8192;
-/** A system shell with one literal script, which alone says what will run. */
-const SHELL_WRAPPER_PATTERN = /^(?:\/usr)?\/bin\/(?:ba|z)?sh -l?c '([^']*)'$/;
+
 /** `oldText` is the whole file, a fragment of it, or empty when `newText` is the whole file. */
 export interface FileChange {
   path: string;
@@ -87,8 +87,8 @@ export function getCommandLine({ kind, title, input }: ToolCall): string | undef
   const commandLine = Array.isArray(input.command)
     ? input.command.map(quoteArgument).join(' ')
     : [input.command, input.cmd].find((value) => typeof value === 'string');
-  const hasArguments = Object.keys(input).length > 0;
-  return (hasArguments ? commandLine : title)?.replace(SHELL_WRAPPER_PATTERN, '$1');
+  if (Object.keys(input).length === 0) return unwrapShell(title);
+  return commandLine && unwrapShell(commandLine);
 }
 
 /** Keeps the end of the output, where a command reports its result. */

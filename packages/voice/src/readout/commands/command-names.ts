@@ -2,7 +2,7 @@ import { getFileName } from '../file-names.ts';
 
 const MAX_NAME_WORD_COUNT = 3;
 
-const HERE_DOCUMENT = /<<-?\s*['"]?(\w+)['"]?(.*)\n(?:[^]*?\n\s*\1$|[^]*)/gm;
+const HERE_DOCUMENT = /(?<!<)<<-? ?['"]?(\w+)['"]?(.*)(?:[^]*?^\t*\1$|[^]*)/gm;
 const QUOTED_TEXT = /\\[^]|'[^']*'?|"(?:\\[^]|[^"\\])*"?/g;
 const SEPARATOR = /&&|\|\||[;\n]/;
 const SETUP_OR_KEYWORD = /^(?:cd|source|\.|export|set|echo|for|done|fi|#.*)$/;

@@ -18,6 +18,10 @@ test.each([
     'psql -h db -U ci -p 1 shop -c "DROP TABLE t"',
     'run psql -h db -U ci -p 1 shop -c DROP TABLE t',
   ],
+  [
+    `npm test -- ${'src/a.spec.ts '.repeat(20)}&& rm -rf src`,
+    'run npm test -- a.spec.ts a.spec.ts …, then delete src',
+  ],
   ['./rm a', 'run ./rm a'],
   ['npx tsc || echo failed', 'run tsc through npx, or else print text'],
   ['TOKEN=secret npm start &', 'run npm start with TOKEN set in the background'],

@@ -53,6 +53,7 @@ const DESCRIBERS = new Map(
     source: describeSource,
     '.': describeSource,
     test: describeTest,
+    case: describeTest,
     '[': describeTest,
     '[[': describeTest,
     '((': describeTest,
