@@ -3,14 +3,13 @@ import {
   FRAME_SAMPLE_COUNT,
 } from '../../apps/mobile/src/platform/speech/web/audio-format.ts';
 import type {
+  Microphone,
   MicrophoneListener,
   MicrophoneStatus,
-  openMicrophone,
 } from '../../apps/mobile/src/platform/speech/web/microphone.ts';
 import type { Clock } from '@voice-coding/protocol';
 
-export interface FakeMicrophone {
-  openMicrophone: typeof openMicrophone;
+export interface FakeMicrophone extends Microphone {
   /** Makes `samples` the input from now on. Silence follows them. */
   playSamples: (samples: Float32Array) => void;
   setStatus: (status: MicrophoneStatus) => void;

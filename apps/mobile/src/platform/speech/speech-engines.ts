@@ -14,7 +14,7 @@ import {
   manageAudioSession,
   type AudioSession,
 } from './native/audio-session.ts';
-import { keepScreenAwake } from './keep-screen-awake.ts';
+import { keepScreenAwake } from './native/keep-screen-awake.ts';
 import { createNativeRecognizer } from './native/native-recognizer.ts';
 import { createNativeSoundPlayer } from './native/native-sound-player.ts';
 import { createNativeSynthesizer } from './native/native-synthesizer.ts';

@@ -1,8 +1,8 @@
 import { systemClock } from '@voice-coding/protocol';
 import type { SpeechEngines } from '@voice-coding/voice';
-import { keepScreenAwake } from './keep-screen-awake.ts';
-import { openMicrophone } from './web/microphone.ts';
+import { createMicrophone } from './web/microphone.ts';
 import { startModelWorkers } from './web/model-workers.ts';
+import { createWakeLock } from './web/wake-lock.ts';
 import { createWebRecognizer } from './web/web-recognizer.ts';
 import { createWebSoundPlayer } from './web/web-sound-player.ts';
 import { createWebSynthesizer } from './web/web-synthesizer.ts';
@@ -10,13 +10,13 @@ import { createWebSynthesizer } from './web/web-synthesizer.ts';
 export function createSpeechEngines(): SpeechEngines {
   return {
     recognizer: createWebRecognizer({
-      openMicrophone,
+      openMicrophone: createMicrophone().openMicrophone,
       loadModels: startModelWorkers,
       clock: systemClock,
     }),
     synthesizer: createWebSynthesizer(window),
     soundPlayer: createWebSoundPlayer(),
     outputLatencyMs: 400,
-    keepScreenAwake,
+    keepScreenAwake: createWakeLock(),
   };
 }

@@ -1,14 +1,24 @@
 import { createPlayback, type SoundPlayer } from '@voice-coding/voice';
 import { renderSound, SOUND_SAMPLE_RATE } from '../sounds.ts';
+import { isIosSafari } from './ios-safari.ts';
+import { runInNextGesture } from './user-gestures.ts';
 
 export function createWebSoundPlayer(): SoundPlayer {
-  let context: AudioContext | undefined;
+  let sharedContext: AudioContext | undefined;
+
+  function resumeContext(): AudioContext {
+    sharedContext ??= new AudioContext();
+    void sharedContext.resume();
+    return sharedContext;
+  }
+
+  // While the microphone is off, Safari on iOS starts a context only in a tap.
+  if (isIosSafari(navigator)) runInNextGesture(resumeContext);
 
   return {
     play: (soundName) =>
       createPlayback((settle) => {
-        context ??= new AudioContext();
-        void context.resume();
+        const context = resumeContext();
         const samples = renderSound(soundName);
         const buffer = new AudioBuffer({ length: samples.length, sampleRate: SOUND_SAMPLE_RATE });
         buffer.copyToChannel(samples, 0);

@@ -1,7 +1,8 @@
-import { SAMPLE_RATE, type AudioFrame } from './audio-format.ts';
-import { isIosSafari } from './ios-safari.ts';
+import type { AudioFrame } from './audio-format.ts';
+import { createFrameResampler } from './frame-resampler.ts';
 import type { MicrophoneListener } from './microphone.ts';
 import { SPEECH_ASSET_PATH } from './speech-assets.ts';
+import { addGestureListener } from './user-gestures.ts';
 
 /** A context that may start without a gesture runs within this time. */
 const AUTOPLAY_TIMEOUT_MS = 1500;
@@ -13,10 +14,9 @@ export async function readWithWorklet(
   { onStatus, onFrame }: MicrophoneListener,
   signal: AbortSignal,
 ): Promise<void> {
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  // Firefox 140 connects a track only to a context with the default sample rate.
+  const context = new AudioContext();
   signal.addEventListener('abort', () => void context.close());
-  // Safari lets a page that captures audio run a context, but speech synthesis still needs a tap.
-  if (isIosSafari(navigator) && !navigator.userActivation.hasBeenActive) await context.suspend();
   await context.audioWorklet.addModule(`${SPEECH_ASSET_PATH}microphone-worklet.js`);
   const worklet = new AudioWorkletNode(context, 'microphone', {
     numberOfOutputs: 0,
@@ -25,9 +25,10 @@ export async function readWithWorklet(
   });
   // Audio passes the device's buffer and the context's buffer before it reaches the worklet.
   const inputLatencyMs = MIN_DEVICE_LATENCY_MS + Math.round(context.baseLatency * 1000);
-  const forwardFrame = ({ data }: MessageEvent<AudioFrame>): void =>
-    onFrame({ samples: data.samples, endedAt: data.endedAt - inputLatencyMs });
-  worklet.port.addEventListener('message', forwardFrame, { signal });
+  const addChunk = createFrameResampler(context.sampleRate, onFrame);
+  const forwardChunk = ({ data }: MessageEvent<AudioFrame>): void =>
+    addChunk({ samples: data.samples, endedAt: data.endedAt - inputLatencyMs });
+  worklet.port.addEventListener('message', forwardChunk, { signal });
   worklet.port.start();
   const source = context.createMediaStreamSource(new MediaStream([track]));
   source.connect(worklet);
@@ -42,7 +43,5 @@ export async function readWithWorklet(
     onStatus('ready');
   };
   worklet.port.addEventListener('message', reportFirstFrame, { signal, once: true });
-  for (const eventName of ['click', 'keydown']) {
-    addEventListener(eventName, () => void context.resume(), { signal, capture: true });
-  }
+  addGestureListener(() => void context.resume(), signal);
 }

@@ -5,7 +5,7 @@ let lockCount = 0;
 
 export function keepScreenAwake(): Dispose {
   const tag = `voice-${++lockCount}`;
-  // Browsers refuse the lock on low battery and in a hidden page; listening works without it.
+  // Android refuses the lock while the app has no activity; listening works without it.
   const ignoreRefusal = (): void => undefined;
   const activation = activateKeepAwakeAsync(tag).catch(ignoreRefusal);
   return () => void activation.then(() => deactivateKeepAwake(tag)).catch(ignoreRefusal);
