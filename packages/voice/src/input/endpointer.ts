@@ -178,8 +178,8 @@ function applyWords(state: EndpointerState, time: number): Phase {
   const knownSpeech = phase.name === 'speech' ? phase.speech : phase.subthresholdSpeechRange;
 
   // The words show that the signal before them was speech, even in the hysteresis band.
-  const earliestStart = time - STREAMING_RESULT_TIMEOUT_MS;
-  if (signal && signal.endedAt > earliestStart) {
+  if (signal && time - signal.endedAt < STREAMING_RESULT_TIMEOUT_MS) {
+    const earliestStart = signal.endedAt - STREAMING_RESULT_TIMEOUT_MS;
     const signalStartedAt = Math.max(signal.startedAt, earliestStart);
     const startedAt = Math.min(signalStartedAt, knownSpeech?.startedAt ?? Infinity);
     return { ...createSpeechPhase({ ...signal, startedAt }, signal.endedAt), lastWordAt: time };

@@ -69,6 +69,17 @@ describe('availability', () => {
     expect(getStatuses()).toEqual(['ready', 'failure', 'ready']);
   });
 
+  test('recovers when iOS reports a missing model during the restart after a failure', async () => {
+    const { clock, device, say, getTranscripts } = await startListening(IOS);
+    device.startError = 'language-not-supported';
+    device.failSession('network');
+    await clock.advance(1800);
+    device.startError = null;
+    await clock.advance(3000);
+    await say('run the tests');
+    expect(getTranscripts()).toEqual(['run the tests']);
+  });
+
   test('reports an interruption for the whole of a call on iOS', async () => {
     const { clock, device, getStatuses } = await startListening(IOS);
     device.startError = 'interrupted';
@@ -130,6 +141,17 @@ test.each([
     { transcript: 'approve', isUncertain },
     { transcript: 'yes', isUncertain: false },
   ]);
+});
+
+test('marks a word as clipped although its result arrives after the sound was discarded', async () => {
+  const phone = await startListening(IOS, { resultDelayMs: 1900 });
+  phone.listener.setMuted(true);
+  await phone.clock.advance(1000);
+  phone.listener.setMuted(false);
+  await phone.clock.advance(70);
+  await phone.say('approve');
+  expect(phone.events).toContainEqual({ type: 'discarded', reason: 'noise', transcript: '' });
+  expect(phone.utterances).toMatchObject([{ transcript: 'approve', isStartClipped: true }]);
 });
 
 test('requires on-device recognition and puts the decision words first among 100 hints', async () => {

@@ -60,6 +60,7 @@ export function createNativeRecognizer(
 
       function updateAvailability(result: RecognizerAvailability): void {
         if (!isOpen) return;
+        cancelRecheck?.();
         const isProvisional = result.status === 'unsupported' && provisionalCheckCount-- > 0;
         if (isProvisional || result.status === 'needsModelDownload') {
           cancelRecheck = clock.setTimeout(startCheck, RECHECK_INTERVAL_MS);
@@ -79,7 +80,11 @@ export function createNativeRecognizer(
       }
 
       language = requestedLanguage;
-      reportAvailability = updateAvailability;
+      reportAvailability = (availability) => {
+        // The caller must learn that its capture has ended, even if the status is unchanged.
+        reportedStatus = undefined;
+        updateAvailability(availability);
+      };
       startCheck();
       return () => {
         isOpen = false;
