@@ -99,7 +99,7 @@ const planEntrySchema = z
   .transform(({ content, status }) => ({ text: content, status }));
 
 /** Keyed by ACP's `sessionUpdate`. */
-const CONTROLS_UPDATE_SCHEMAS = new Map<string, z.ZodType<ControlsPatch>>([
+export const CONTROLS_UPDATE_SCHEMAS = new Map<string, z.ZodType<ControlsPatch>>([
   [
     'current_mode_update',
     z

@@ -6,7 +6,12 @@ import { toolCallUpdateSchema } from './tool-call.ts';
 import { createUpdateDecoder } from './update-decoder.ts';
 
 test('decodes a valid chunk after arbitrary notifications', () => {
-  const kinds = ['agent_message_chunk', 'tool_call', ...CONTROLS_UPDATE_SCHEMAS.keys()];
+  const kinds = [
+    'agent_message_chunk',
+    'tool_call',
+    'config_option_update',
+    ...CONTROLS_UPDATE_SCHEMAS.keys(),
+  ];
   const fieldNames = [...Object.keys(toolCallUpdateSchema.shape), 'entries', 'configOptions'];
   const value = fc.oneof(fc.string(), fc.jsonValue({ maxDepth: 2 }));
   const malformedNotification = fc
