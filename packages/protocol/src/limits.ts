@@ -11,8 +11,6 @@ export const MAX_TASK_TEXT_LENGTH = 10_000;
 export const MAX_COMMIT_MESSAGE_LENGTH = 10_000;
 /** Includes the repository's commit hooks. */
 export const COMMIT_TIMEOUT_MS = 300_000;
-/** For `checkpoint.plan` and `checkpoint.restore`, which can involve thousands of files. */
-export const RESTORE_TIMEOUT_MS = 120_000;
 export const MAX_TERMINALS_PER_SESSION = 16;
 export const MAX_SCROLLBACK_LINES = 10_000;
 export const MAX_OUTBOX_LENGTH = 20;

@@ -37,14 +37,12 @@ export function useCommandQuery<Type extends CommandType>(
   host: Host,
   type: Type,
   input: CommandInput<Type>,
-  options: Pick<RequestOptions, 'timeoutMs'> &
-    Omit<UseQueryOptions<CommandResult<Type>>, 'queryKey' | 'queryFn'> = {},
+  options: Omit<UseQueryOptions<CommandResult<Type>>, 'queryKey' | 'queryFn'> = {},
 ): UseQueryResult<CommandResult<Type>> {
-  const { timeoutMs, ...queryOptions } = options;
   return useQuery({
-    ...queryOptions,
+    ...options,
     queryKey: [host.id, type, input],
-    queryFn: () => host.channel.request(type, input, { timeoutMs }),
+    queryFn: () => host.channel.request(type, input),
   });
 }
 
@@ -52,11 +50,12 @@ export function useCommandQuery<Type extends CommandType>(
 export function useCommand<Type extends CommandType>(
   host: Host,
   type: Type,
-  options: RequestOptions & UseMutationOptions<CommandResult<Type>, Error, CommandInput<Type>> = {},
+  options: Pick<RequestOptions, 'commandId'> &
+    UseMutationOptions<CommandResult<Type>, Error, CommandInput<Type>> = {},
 ): UseMutationResult<CommandResult<Type>, Error, CommandInput<Type>> {
-  const { commandId, timeoutMs, ...mutationOptions } = options;
+  const { commandId, ...mutationOptions } = options;
   return useMutation({
     ...mutationOptions,
-    mutationFn: (input) => host.channel.request(type, input, { commandId, timeoutMs }),
+    mutationFn: (input) => host.channel.request(type, input, { commandId }),
   });
 }

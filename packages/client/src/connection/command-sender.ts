@@ -3,6 +3,7 @@ import {
   CHUNK_BYTES,
   commandDefinitions,
   CommandError,
+  COMMIT_TIMEOUT_MS,
   createUuid,
   exceedsUtf8Bytes,
   MAX_COMMAND_BYTES,
@@ -22,6 +23,27 @@ const URGENT_COMMANDS = new Set<CommandType>([
   'question.answer',
   'session.cancel',
 ]);
+
+/** Covers the start of an agent process, and the checkout of a worktree. */
+const AGENT_START_TIMEOUT_MS = 90_000;
+/** Longer than the companion's own timeout for an action, so that its error arrives first. */
+const BROWSER_TIMEOUT_MS = 50_000;
+/** A restore can involve thousands of files. */
+const RESTORE_TIMEOUT_MS = 120_000;
+
+/** For the commands that can outlast `ACK_TIMEOUT_MS`. */
+const TIMEOUT_MS_BY_COMMAND: Partial<Record<CommandType, number>> = {
+  'browser.open': BROWSER_TIMEOUT_MS,
+  'browser.run': BROWSER_TIMEOUT_MS,
+  'checkpoint.plan': RESTORE_TIMEOUT_MS,
+  'checkpoint.restore': RESTORE_TIMEOUT_MS,
+  'controls.selectMode': AGENT_START_TIMEOUT_MS,
+  'git.commit': COMMIT_TIMEOUT_MS,
+  'session.create': AGENT_START_TIMEOUT_MS,
+  // It ends process trees and removes a worktree.
+  'session.delete': 60_000,
+  'session.listConversations': AGENT_START_TIMEOUT_MS,
+};
 
 interface PendingCommand {
   commandId: string;
@@ -47,7 +69,7 @@ export function createCommandSender(
   function waitForOutcome(
     type: CommandType,
     commandId: string,
-    { timeoutMs = ACK_TIMEOUT_MS, onTimeout }: RequestOptions,
+    { timeoutMs = TIMEOUT_MS_BY_COMMAND[type] ?? ACK_TIMEOUT_MS, onTimeout }: RequestOptions,
   ): Promise<CommandOutcome> {
     return new Promise((resolve) => {
       let cancelTimeout = clock.setTimeout(handleTimeout, timeoutMs);

@@ -11,7 +11,7 @@ import type {
 export interface RequestOptions {
   /** Requests with the same id take effect once. Defaults to a new id. */
   commandId?: string;
-  /** For commands that can outlast the default ack timeout, such as a commit with hooks. */
+  /** Replaces the command's own timeout. */
   timeoutMs?: number;
   /** Replaces the rejection with `timeout`: the request then waits until the socket closes. */
   onTimeout?: (error: CommandError) => void;

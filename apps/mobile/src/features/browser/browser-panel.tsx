@@ -26,8 +26,6 @@ import { AddressBar } from './address-bar.tsx';
 import { DrawMode } from './draw-mode.tsx';
 import { PageContent } from './page-content.tsx';
 
-/** Longer than the companion's own timeout for an action, so that its error arrives first. */
-const REQUEST_OPTIONS = { timeoutMs: 50_000 };
 const DEFAULT_LOCATION: 'device' | 'desktop' = DeviceWebView ? 'device' : 'desktop';
 
 export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
@@ -38,7 +36,6 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
   const [showsKeyboard, setShowsKeyboard] = useState(false);
   const close = useCommand(host, 'browser.close');
   const run = useCommand(host, 'browser.run', {
-    ...REQUEST_OPTIONS,
     onSuccess: ({ image, page }) => image && setSnapshot({ image, pageUrl: page.url }),
   });
 
@@ -47,17 +44,13 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
   }
 
   function openUrl(url: string, location = DEFAULT_LOCATION): Promise<unknown> {
-    return host.channel.request('browser.open', { sessionId, url, location }, REQUEST_OPTIONS);
+    return host.channel.request('browser.open', { sessionId, url, location });
   }
 
   /** A page that is open on a phone stays there. */
   function navigateToUrl(url: string): Promise<unknown> {
     if (!view?.ownerDeviceId) return openUrl(url);
-    return host.channel.request(
-      'browser.run',
-      { sessionId, action: { name: 'navigate', url } },
-      REQUEST_OPTIONS,
-    );
+    return host.channel.request('browser.run', { sessionId, action: { name: 'navigate', url } });
   }
 
   return (

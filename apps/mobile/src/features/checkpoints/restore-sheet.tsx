@@ -1,4 +1,4 @@
-import { RESTORE_TIMEOUT_MS, type RestoreTarget } from '@voice-coding/protocol';
+import type { RestoreTarget } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
 import {
   Banner,
@@ -32,10 +32,9 @@ export function RestoreSheet({ target, onRestored, onClose }: RestoreSheetProps)
     'checkpoint.plan',
     { sessionId, target },
     // A reconnection must not replace the plan that the user has read.
-    { timeoutMs: RESTORE_TIMEOUT_MS, gcTime: 0, staleTime: 'static' },
+    { gcTime: 0, staleTime: 'static' },
   );
   const restore = useCommand(host, 'checkpoint.restore', {
-    timeoutMs: RESTORE_TIMEOUT_MS,
     onSuccess(result, { planId }) {
       // A toast would cover the banner that follows a discard.
       if (target.type !== 'discard')

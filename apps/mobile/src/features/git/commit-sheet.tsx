@@ -1,8 +1,4 @@
-import {
-  COMMIT_TIMEOUT_MS,
-  MAX_COMMIT_MESSAGE_LENGTH,
-  type ChangedFile,
-} from '@voice-coding/protocol';
+import { MAX_COMMIT_MESSAGE_LENGTH, type ChangedFile } from '@voice-coding/protocol';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -39,7 +35,6 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
   const [message, setMessage] = useState('');
   const [selectedPaths, setSelectedPaths] = useState(() => getPaths(suggestedFiles));
   const commit = useCommand(host, 'git.commit', {
-    timeoutMs: COMMIT_TIMEOUT_MS,
     onSuccess({ shortHash }) {
       showToast(`Committed ${shortHash}`, 'success');
       onClose();

@@ -10,9 +10,6 @@ import {
 } from '../../design-system/index.ts';
 import { getErrorText, useCommandQuery, useServices } from '../../services/index.ts';
 
-/** Covers the start of an agent process, and the checkout of a worktree. */
-export const AGENT_START_TIMEOUT_MS = 90_000;
-
 interface ConversationPickerProps {
   host: Host;
   projectId: string;
@@ -29,12 +26,10 @@ export function ConversationPicker({
   onChange,
 }: ConversationPickerProps): ReactNode {
   const { clock } = useServices();
-  const { data, error, refetch } = useCommandQuery(
-    host,
-    'session.listConversations',
-    { projectId, agentId },
-    { timeoutMs: AGENT_START_TIMEOUT_MS },
-  );
+  const { data, error, refetch } = useCommandQuery(host, 'session.listConversations', {
+    projectId,
+    agentId,
+  });
   if (error) return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
   if (!data) return <LoadingState label="Looking for conversations…" />;
   if (data.conversations.length === 0) {

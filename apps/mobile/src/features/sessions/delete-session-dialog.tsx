@@ -3,12 +3,8 @@ import { ConfirmDialog, showToast } from '../../design-system/index.ts';
 import { useCommand } from '../../services/index.ts';
 import type { SessionDialogProps } from './rename-session-sheet.tsx';
 
-/** Ending process trees and removing a worktree can outlast the default ack timeout. */
-const DELETE_TIMEOUT_MS = 60_000;
-
 export function DeleteSessionDialog({ host, session, onClose }: SessionDialogProps): ReactNode {
   const deletion = useCommand(host, 'session.delete', {
-    timeoutMs: DELETE_TIMEOUT_MS,
     onSuccess({ retainedWorktreePath }) {
       onClose();
       if (retainedWorktreePath)

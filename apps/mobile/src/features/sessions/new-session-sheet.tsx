@@ -16,7 +16,7 @@ import {
   useServices,
 } from '../../services/index.ts';
 import { AgentPicker } from './agent-picker.tsx';
-import { AGENT_START_TIMEOUT_MS, ConversationPicker } from './conversation-picker.tsx';
+import { ConversationPicker } from './conversation-picker.tsx';
 import { getLabelError, LabelField } from './label-field.tsx';
 
 interface NewSessionSheetProps {
@@ -56,7 +56,6 @@ export function NewSessionSheet({
 
   const creation = useCommand(host, 'session.create', {
     commandId,
-    timeoutMs: AGENT_START_TIMEOUT_MS,
     onError(error) {
       const isOutcomeUnknown =
         error instanceof CommandError && ['offline', 'timeout'].includes(error.code);
