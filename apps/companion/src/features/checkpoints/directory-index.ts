@@ -2,7 +2,14 @@ import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import type { Clock } from '@voice-coding/protocol';
 import type { CheckpointStore } from './checkpoint-store.ts';
-import { findStaleEntries, hasSameData, type Listing, type StaleEntry } from './directory-walk.ts';
+import {
+  findStaleEntries,
+  hasDirectoryMode,
+  hasSameData,
+  type StaleEntry,
+  type WalkSummary,
+} from './directory-walk.ts';
+import type { Entry } from './entry-repository.ts';
 import type { ExclusionRules } from './exclusion-rules.ts';
 import {
   getDirectoryVersion,
@@ -14,6 +21,7 @@ import {
   type FileState,
   type FileVersion,
 } from './file-version.ts';
+import { prefetchDirectories } from './prefetch-directories.ts';
 
 /** That of FAT. A file that changed more recently can change again and keep its timestamps. */
 const TIMESTAMP_RESOLUTION_MS = 2000;
@@ -27,10 +35,15 @@ export interface ObservedChange extends FileChange {
   ctimeMs: number | undefined;
 }
 
+type ChangeListener = (change: ObservedChange) => void;
+
 /** The stored state of a directory. Calls of `scan` must not overlap. */
 export interface DirectoryIndex {
-  /** Updates the index. `onChange` runs in the transaction that stores the change, while both contents exist. */
-  scan: (rules: ExclusionRules, onChange: (change: ObservedChange) => void) => Promise<void>;
+  /**
+   * Updates the index. It starts to read while `rules` is pending. `onChange` runs in the
+   * transaction that stores the change, while both contents exist.
+   */
+  scan: (rules: Promise<ExclusionRules>, onChange: ChangeListener) => Promise<void>;
   /** As of the latest scan. */
   getVersion: (path: string) => FileVersion;
   isInMemory: () => boolean;
@@ -41,21 +54,23 @@ export function createDirectoryIndex(
   workDir: string,
   { store, clock, signal }: { store: CheckpointStore; clock: Clock; signal: AbortSignal },
 ): DirectoryIndex {
-  const listings = new Map<string, Listing>();
+  /** A cache of the database: by directory path, and then by name. */
+  const listings = new Map<string, Map<string, Entry>>();
+  let previousWalk: WalkSummary | undefined;
 
-  function getListing(directoryPath: string): Listing {
-    let listing = listings.get(directoryPath);
-    if (!listing) {
-      const entries = store.entries.listEntries(workDir, directoryPath);
-      listing = { entries: new Map(entries.map((entry) => [entry.name, entry])) };
-      listings.set(directoryPath, listing);
+  function getEntries(directoryPath: string): Map<string, Entry> {
+    let entries = listings.get(directoryPath);
+    if (!entries) {
+      const rows = store.entries.listEntries(workDir, directoryPath);
+      entries = new Map(rows.map((entry) => [entry.name, entry]));
+      listings.set(directoryPath, entries);
     }
-    return listing;
+    return entries;
   }
 
   function getVersion(path: string): FileVersion {
     const [parentPath, name] = splitPath(path);
-    const version = getListing(parentPath).entries.get(name)?.version;
+    const version = getEntries(parentPath).get(name)?.version;
     if (version) return version;
     return parentPath !== '' && getVersion(parentPath) === 'excluded' ? 'excluded' : 'absent';
   }
@@ -63,72 +78,86 @@ export function createDirectoryIndex(
   function readState(path: string, { stats, isExcluded }: StaleEntry): FileState {
     if (isExcluded) return { version: 'excluded' };
     if (!stats) return { version: 'absent' };
-    if (stats.isDirectory()) return { version: getDirectoryVersion(stats) };
+    if (hasDirectoryMode(stats)) return { version: getDirectoryVersion(stats) };
     const state = readFileState(join(workDir, path));
     // A directory that has replaced the file since the walk has unknown children.
     return isDirectory(state.version) ? { version: 'excluded' } : state;
   }
 
-  function* updateEntries(
-    rules: ExclusionRules,
-    onChange: (change: ObservedChange) => void,
-  ): Generator<undefined> {
-    const settledBefore = clock.now() - TIMESTAMP_RESOLUTION_MS;
-
-    /** Returns the number of bytes that it read. */
-    function updateEntry(staleEntry: StaleEntry): number {
-      const { parentPath, name, oldVersion, stats } = staleEntry;
-      const path = joinPath(parentPath, name);
-      const { entries } = getListing(parentPath);
-      const oldEntry = entries.get(name);
-      const state = readState(path, staleEntry);
-      const { version } = state;
-      store.contents.saveContent(state);
-      const isRewritten = oldEntry && stats && !hasSameData(oldEntry, stats);
-      if (version !== oldVersion || (version === 'unstored' && isRewritten))
-        onChange({ path, oldVersion, newVersion: version, ctimeMs: stats?.ctimeMs });
-      if (stats) {
-        const { mtimeMs, size, ino } = stats;
-        const isSettled =
-          stats.ctimeMs < settledBefore && !['unstored', 'absent'].includes(version);
-        const ctimeMs = isSettled ? stats.ctimeMs : null;
-        const entry = { name, version, ctimeMs, mtimeMs, size, ino };
-        store.entries.saveEntry(workDir, parentPath, entry);
-        entries.set(name, entry);
-      } else {
-        store.entries.deleteEntry(workDir, parentPath, name);
-        entries.delete(name);
-      }
-      return state.content?.length ?? 0;
+  /** Returns the number of bytes that it read. */
+  function updateEntry(
+    staleEntry: StaleEntry,
+    scanStartedAt: number,
+    onChange: ChangeListener,
+  ): number {
+    const { parentPath, name, oldVersion, stats } = staleEntry;
+    const path = joinPath(parentPath, name);
+    const entries = getEntries(parentPath);
+    const oldEntry = entries.get(name);
+    const state = readState(path, staleEntry);
+    const { version } = state;
+    store.contents.saveContent(state);
+    const isRewritten = oldEntry && stats && !hasSameData(oldEntry, stats);
+    if (version !== oldVersion || (version === 'unstored' && isRewritten))
+      onChange({ path, oldVersion, newVersion: version, ctimeMs: stats?.ctimeMs });
+    if (stats) {
+      const { mtimeMs, size, ino } = stats;
+      const isRead = version !== 'unstored' && version !== 'absent';
+      const isSettled = isRead && stats.ctimeMs < scanStartedAt - TIMESTAMP_RESOLUTION_MS;
+      const entry = {
+        name,
+        version,
+        ctimeMs: isSettled ? stats.ctimeMs : null,
+        mtimeMs,
+        size,
+        ino,
+      };
+      store.entries.saveEntry(workDir, parentPath, entry);
+      entries.set(name, entry);
+    } else {
+      store.entries.deleteEntry(workDir, parentPath, name);
+      entries.delete(name);
     }
+    return state.content?.length ?? 0;
+  }
 
-    const staleEntries = (yield* findStaleEntries({ workDir, rules, getListing })).reverse();
+  const updateIndex: DirectoryIndex['scan'] = async (pendingRules, onChange) => {
+    const startedAt = clock.now();
+    const knownPaths = [...(previousWalk?.fingerprints.keys() ?? [])];
+    const [rules, prefetched] = await Promise.all([
+      pendingRules,
+      prefetchDirectories(workDir, knownPaths, previousWalk?.entryCount ?? 0),
+    ]);
+    const walk = findStaleEntries({ workDir, rules, getEntries, previousWalk, prefetched });
+    let step = walk.next();
+    for (; !step.done; step = walk.next()) await setImmediate(undefined, { signal });
+    const { staleEntries, ...summary } = step.value;
+
+    staleEntries.reverse();
     while (staleEntries.length > 0) {
       store.runTransaction(() => {
         store.entries.addWorkDir(workDir);
         for (let byteCount = 0; byteCount < BYTES_PER_STEP;) {
           const staleEntry = staleEntries.pop();
           if (!staleEntry) break;
-          byteCount += ENTRY_COST_BYTES + updateEntry(staleEntry);
+          byteCount += ENTRY_COST_BYTES + updateEntry(staleEntry, startedAt, onChange);
         }
       });
-      if (staleEntries.length > 0) yield;
+      if (staleEntries.length > 0) await setImmediate(undefined, { signal });
     }
-  }
+    previousWalk = summary;
+  };
 
   return {
     getVersion,
     isInMemory: () => listings.size > 0,
     releaseMemory: () => listings.clear(),
-    async scan(rules, onChange) {
-      try {
-        const steps = updateEntries(rules, onChange);
-        while (!steps.next().done) await setImmediate(undefined, { signal });
-      } catch (error) {
-        // The listings can be ahead of the database.
+    scan: (rules, onChange) =>
+      updateIndex(rules, onChange).catch((error: unknown) => {
+        // The listings can be ahead of the database, and the entries can reflect either set of rules.
         listings.clear();
+        previousWalk = undefined;
         throw error;
-      }
-    },
+      }),
   };
 }

@@ -1,10 +1,13 @@
+import { availableParallelism } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestWorkspace } from '../../../../../dev/test-companion/workspace.ts';
 import { createRepositoryDriver } from '../../../../../dev/test-repository/index.ts';
-import { findStaleEntries } from './directory-walk.ts';
+import { findStaleEntries, hasDirectoryMode } from './directory-walk.ts';
 import { createExclusionRules } from './exclusion-rules.ts';
 import { joinPath } from './file-version.ts';
 import { createGitStateReader } from './git-state.ts';
+import { MIN_ENTRIES_PER_WORKER, prefetchDirectories } from './prefetch-directories.ts';
+import { readDirectory } from './read-directory.ts';
 
 function createRepository() {
   const { projectDirectory, environment, removeFiles } = createTestWorkspace();
@@ -22,12 +25,12 @@ function createRepository() {
       workDir,
       rules,
       limits,
-      getListing: () => ({ entries: new Map() }),
+      getEntries: () => new Map(),
     });
     let step = walk.next();
     while (!step.done) step = walk.next();
-    return step.value
-      .filter(({ stats, isExcluded }) => stats.isFile() && !isExcluded)
+    return step.value.staleEntries
+      .filter(({ stats, isExcluded }) => !hasDirectoryMode(stats) && !isExcluded)
       .map(({ parentPath, name }) => joinPath(parentPath, name))
       .sort();
   }
@@ -83,3 +86,14 @@ test.each([
   const { listCoveredFiles } = createRepository();
   await expect(listCoveredFiles('.', limits)).rejects.toMatchObject({ code: 'limit_exceeded' });
 });
+
+test.runIf(availableParallelism() > 1)(
+  'worker threads read what the main thread would',
+  async () => {
+    const { repository } = createRepository();
+    const paths = ['', 'src', 'missing', 'README.md'];
+    expect(
+      await prefetchDirectories(repository.getPath('.'), paths, 2 * MIN_ENTRIES_PER_WORKER),
+    ).toEqual(new Map(paths.map((path) => [path, readDirectory(repository.getPath(path))])));
+  },
+);

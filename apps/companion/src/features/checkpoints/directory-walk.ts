@@ -1,26 +1,15 @@
-import { readdirSync, type Stats } from 'node:fs';
+import { constants, statSync } from 'node:fs';
 import { CommandError, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
-import { readStats } from '../files/project-path.ts';
 import type { Entry } from './entry-repository.ts';
 import type { ExclusionRules } from './exclusion-rules.ts';
 import { hasContent, joinPath, type FileVersion } from './file-version.ts';
-
-export interface DirectoryLimits {
-  entryCount: number;
-  byteCount: number;
-}
+import type { PrefetchedDirectories } from './prefetch-directories.ts';
+import { readDirectory, unpackDirectory, type EntryStats } from './read-directory.ts';
 
 const GIB = 1024 ** 3;
-const DEFAULT_LIMITS: DirectoryLimits = { entryCount: 250_000, byteCount: 2 * GIB };
+const DEFAULT_LIMITS = { entryCount: 250_000, byteCount: 2 * GIB };
 /** About 4 ms of `lstat` calls. */
 const ENTRIES_PER_STEP = 1024;
-
-/** The indexed entries of one directory. */
-export interface Listing {
-  entries: Map<string, Entry>;
-  /** Of the rules that the entries were last matched against. */
-  rulesFingerprint?: string;
-}
 
 /** An indexed entry that may differ from the disk. */
 export interface StaleEntry {
@@ -28,46 +17,50 @@ export interface StaleEntry {
   name: string;
   oldVersion: FileVersion;
   /** Without it, the entry leaves the index. */
-  stats: Stats | undefined;
+  stats: EntryStats | undefined;
   isExcluded: boolean;
+}
+
+/** What a walk leaves for the next one. */
+export interface WalkSummary {
+  /** For each directory, the fingerprint of the rules that its entries were matched against. */
+  fingerprints: Map<string, string>;
+  entryCount: number;
 }
 
 interface WalkOptions {
   workDir: string;
   rules: ExclusionRules;
-  getListing: (directoryPath: string) => Listing;
-  limits?: DirectoryLimits;
+  /** The indexed entries of a directory, by name. */
+  getEntries: (directoryPath: string) => Map<string, Entry>;
+  previousWalk?: WalkSummary;
+  prefetched?: PrefetchedDirectories;
+  limits?: typeof DEFAULT_LIMITS;
 }
 
 /** Compares the fields that a write changes, unlike a new permission or hard link. */
-export function hasSameData(entry: Entry, { mtimeMs, size, ino }: Stats): boolean {
+export function hasSameData(entry: Entry, { mtimeMs, size, ino }: EntryStats): boolean {
   return entry.mtimeMs === mtimeMs && entry.size === size && entry.ino === ino;
 }
 
-/** Returns `undefined` unless the directory can be both listed and searched. */
-function findNames(directory: string): string[] | undefined {
-  try {
-    return readdirSync(`${directory}/.`);
-  } catch (error) {
-    const { code = '' } = error as NodeJS.ErrnoException;
-    if (['ENOENT', 'ENOTDIR'].includes(code)) return [];
-    if (['EACCES', 'EPERM'].includes(code)) return undefined;
-    throw error;
-  }
-}
+export const hasDirectoryMode = ({ mode }: EntryStats): boolean =>
+  (mode & constants.S_IFMT) === constants.S_IFDIR;
 
 /**
  * Compares a directory tree with its index by `lstat` alone, and yields between steps. Synchronous
- * calls take a fraction of the time of those in the thread pool. The result is ordered so that the
- * index is consistent after each prefix of it has been stored.
+ * calls take a fraction of the time of those in the thread pool. `staleEntries` is ordered so that
+ * the index is consistent after each prefix of it has been stored.
  */
 export function* findStaleEntries({
   workDir,
   rules,
-  getListing,
+  getEntries,
+  previousWalk,
+  prefetched,
   limits = DEFAULT_LIMITS,
-}: WalkOptions): Generator<undefined, StaleEntry[]> {
+}: WalkOptions): Generator<undefined, WalkSummary & { staleEntries: StaleEntry[] }> {
   const staleEntries: StaleEntry[] = [];
+  const fingerprints = new Map<string, string>();
   let entryCount = 0;
   let byteCount = 0;
 
@@ -80,9 +73,13 @@ export function* findStaleEntries({
     );
   }
 
+  function readChildren(path: string): EntryStats[] | null {
+    const directory = prefetched?.get(path) ?? readDirectory(`${workDir}/${path}`);
+    return directory && unpackDirectory(directory);
+  }
+
   function removeChildren(parentPath: string, isExcluded: boolean): void {
-    for (const entry of getListing(parentPath).entries.values())
-      removeEntry(parentPath, entry, isExcluded);
+    for (const entry of getEntries(parentPath).values()) removeEntry(parentPath, entry, isExcluded);
   }
 
   function removeEntry(parentPath: string, { name, version }: Entry, isExcluded: boolean): void {
@@ -93,49 +90,50 @@ export function* findStaleEntries({
   /** `unlistedVersion` is the old version of the entries that the index lacks. */
   function* walkDirectory(
     parentPath: string,
-    names: string[],
+    diskEntries: EntryStats[],
     unlistedVersion: 'absent' | 'excluded',
   ): Generator<undefined> {
-    const listing = getListing(parentPath);
+    const entries = getEntries(parentPath);
     const fingerprint = rules.getFingerprint(parentPath);
-    const hasSameRules = listing.rulesFingerprint === fingerprint;
-    listing.rulesFingerprint = fingerprint;
-    const foundNames: string[] = [];
+    const hasSameRules = previousWalk?.fingerprints.get(parentPath) === fingerprint;
+    fingerprints.set(parentPath, fingerprint);
+    let foundCount = 0;
 
-    for (const name of names) {
+    for (const stats of diskEntries) {
       if (++entryCount % ENTRIES_PER_STEP === 0) yield;
+      const { name } = stats;
       const path = joinPath(parentPath, name);
-      const stats = readStats(`${workDir}/${path}`);
-      if (!stats) continue;
-      const entry = listing.entries.get(name);
-      if (entry) foundNames.push(name);
+      const entry = entries.get(name);
+      if (entry) foundCount++;
       const oldVersion = entry?.version ?? unlistedVersion;
       const wasExcluded = oldVersion === 'excluded';
       const isUnchanged = entry?.ctimeMs === stats.ctimeMs && hasSameData(entry, stats);
-      const isDirectory = stats.isDirectory();
+      const isDirectory = hasDirectoryMode(stats);
       const isIgnored =
         isUnchanged && hasSameRules ? wasExcluded : rules.isExcluded(path, isDirectory);
-      const childNames = isDirectory && !isIgnored ? findNames(`${workDir}/${path}`) : undefined;
-      const isExcluded = isDirectory ? !childNames : isIgnored;
+      const children = isDirectory && !isIgnored ? readChildren(path) : null;
+      const isExcluded = isDirectory ? !children : isIgnored;
       if (!isExcluded && stats.size <= MAX_FILE_CONTENT_BYTES) byteCount += stats.size;
       checkLimits();
 
       // A directory stays `excluded` until its children are stored, so none of them counts as new.
-      if (childNames && wasExcluded) yield* walkDirectory(path, childNames, 'excluded');
+      if (children && wasExcluded) yield* walkDirectory(path, children, 'excluded');
       if (!isUnchanged || isExcluded !== wasExcluded) {
-        if (!childNames && entry && !hasContent(oldVersion))
-          removeChildren(path, isDirectory && isExcluded);
+        if (!children && entry && !hasContent(oldVersion)) removeChildren(path, isDirectory);
         staleEntries.push({ parentPath, name, oldVersion, stats, isExcluded });
       }
-      if (childNames && !wasExcluded) yield* walkDirectory(path, childNames, 'absent');
+      if (children && !wasExcluded) yield* walkDirectory(path, children, 'absent');
     }
 
-    if (foundNames.length === listing.entries.size) return;
-    const existingNames = new Set(foundNames);
-    for (const entry of listing.entries.values())
+    if (foundCount === entries.size) return;
+    const existingNames = new Set(diskEntries.map(({ name }) => name));
+    for (const entry of entries.values())
       if (!existingNames.has(entry.name)) removeEntry(parentPath, entry, false);
   }
 
-  yield* walkDirectory('', readdirSync(workDir), 'absent');
-  return staleEntries;
+  // An unmounted volume must not count as the deletion of every file.
+  const rootEntries = statSync(workDir).isDirectory() && readChildren('');
+  if (!rootEntries) throw new Error(`workDir ${workDir} is not a readable directory`);
+  yield* walkDirectory('', rootEntries, 'absent');
+  return { staleEntries, fingerprints, entryCount };
 }

@@ -49,7 +49,7 @@ export function createFileState(kind: 'file' | 'link', mode: number, content: Bu
   return { version: `${kind}:${permissions}:${hash('sha256', content, 'base64url')}`, content };
 }
 
-export function getDirectoryVersion({ mode }: Stats): FileVersion {
+export function getDirectoryVersion({ mode }: Pick<Stats, 'mode'>): FileVersion {
   return `directory:${mode & PERMISSION_MASK}`;
 }
 

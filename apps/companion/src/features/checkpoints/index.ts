@@ -71,6 +71,18 @@ export function registerCheckpoints(
     );
   }
 
+  /** An empty diff would wrongly say that a turn without a checkpoint changed nothing. */
+  function checkLatestTurn(sessionId: string): void {
+    const turnId = turns.listTurns(sessionId).at(-1)?.id;
+    const checkpoint = store.checkpoints.listCheckpoints(sessionId).find(({ id }) => id === turnId);
+    if (!checkpoint?.failure) return;
+    throw new CommandError(
+      'unavailable',
+      `turnId ${checkpoint.id} has no checkpoint`,
+      `This turn’s changes weren’t recorded. ${checkpoint.failure}`,
+    );
+  }
+
   return {
     canRestore: (sessionId, absolutePaths) =>
       Promise.try(() => absolutePaths.every((path) => canRestoreFile(sessionId, path))).catch(
@@ -81,12 +93,7 @@ export function registerCheckpoints(
       const recording = findRecording(sessionId);
       if (!paths && recording?.checkpoint.failure === null) await recording.directory.requestScan();
       const baselines = store.baselines.listBaselines(sessionId, scope);
-      const failure =
-        baselines.length === 0 && turns.listTurns(sessionId).at(-1)?.checkpointFailure;
-      if (failure) {
-        const message = `the latest turn of sessionId ${sessionId} has no checkpoint`;
-        throw new CommandError('unavailable', message, `This turn has no checkpoint. ${failure}`);
-      }
+      if (baselines.length === 0) checkLatestTurn(sessionId);
       const selected = baselines.filter(({ path }) => paths?.includes(path) ?? true);
       return createBaselineDiff(location, selected, store.contents);
     },

@@ -79,24 +79,25 @@ export function trackDirectory(context: TrackingContext, workDir: string): Track
       }
     });
 
-  async function readRules(): Promise<[ExclusionRules, Head]> {
+  async function readGitState(): Promise<{ rules: ExclusionRules; head: Head }> {
     const isRecording = runningTurns.values().some(({ checkpoint }) => checkpoint.failure === null);
-    if (rules && isRecording) return [rules, await git.readHead()];
+    if (rules && isRecording) return { rules, head: await git.readHead() };
     const { head, repositoryRules } = await git.readState();
     const dataPath = findProjectFile(workDir, context.dataDirectory)?.relativePath;
     rules = createExclusionRules(workDir, repositoryRules, dataPath);
-    return [rules, head];
+    return { rules, head };
   }
 
   const scan: TrackedDirectory['scan'] = async (restore) => {
-    const [currentRules, head] = await readRules();
+    const gitState = readGitState();
     const recorder = createChangeRecorder(store, (id) => context.findWorkDir(id) === workDir);
     const restoredVersions = new Map(
       restore?.changes.map(({ path, newVersion }) => [path, newVersion]),
     );
     const scanCallbacks = [...runningTurns].map(({ activity }) => activity.startScan());
+    const pendingRules = gitState.then((state) => state.rules);
     try {
-      await index.scan(currentRules, (change) => {
+      await index.scan(pendingRules, (change) => {
         if (restore && restoredVersions.get(change.path) === change.newVersion)
           recorder.isolateChange(change, [restore.sessionId]);
         else recorder.recordChange(change, [...runningTurns]);
@@ -110,7 +111,7 @@ export function trackDirectory(context: TrackingContext, workDir: string): Track
     await recorder
       .mergeBaselines(getEnvironment)
       .catch((error: unknown) => logger.warn('merging baselines failed', describeError(error)));
-    return head;
+    return (await gitState).head;
   };
 
   return {

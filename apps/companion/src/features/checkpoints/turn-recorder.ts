@@ -12,6 +12,7 @@ import { createTurnActivity } from './turn-activity.ts';
 
 /** How long a prompt, or the end of a turn, waits for its checkpoint. */
 export const CHECKPOINT_TIMEOUT_MS = 10_000;
+const CONSEQUENCE_TEXT = 'This turn can’t be undone, so allowed edits ask again.';
 const TIMEOUT_TEXT = 'Saving the project’s files took too long.';
 
 interface Recording extends RunningTurn {
@@ -94,7 +95,8 @@ export function recordTurns(
       logFailure(error);
       failure = describeFailure(error);
     }
-    return { checkpointFailure: startRecording({ failure }).failure };
+    const cause = startRecording({ failure }).failure;
+    return { checkpointFailure: cause && `${CONSEQUENCE_TEXT} ${cause}` };
   }
 
   /** Lets an undo name the edits that no scan can see. */

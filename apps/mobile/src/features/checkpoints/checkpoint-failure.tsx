@@ -12,14 +12,7 @@ export function CheckpointFailure(): ReactNode {
     return turn?.state === 'running' ? turn.checkpointFailure : null;
   });
   if (failure === null) return null;
-  return (
-    <Banner
-      tone="warning"
-      message="This turn can’t be undone, so “allow edits” doesn’t apply"
-      detail={failure}
-      style={styles.banner}
-    />
-  );
+  return <Banner tone="warning" message={failure} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({ banner: { margin: spacing.sm } });
