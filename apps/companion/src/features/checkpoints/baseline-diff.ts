@@ -12,8 +12,8 @@ import {
 import { createBackgroundGit } from '../git/git-runner.ts';
 import { runInTemporaryDirectory } from '../git/temporary-directory.ts';
 import type { GitLocation } from '../git/working-tree.ts';
-import type { Baseline } from './baseline-repository.ts';
-import type { ContentRepository } from './content-repository.ts';
+import type { Baseline } from './store/baseline-repository.ts';
+import type { ContentRepository } from './store/content-repository.ts';
 import {
   changesFile,
   isDirectory,

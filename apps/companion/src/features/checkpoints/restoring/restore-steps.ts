@@ -1,12 +1,12 @@
 import type { KeptFile } from '@voice-coding/protocol';
-import type { RecordedChange } from './checkpoint-repository.ts';
+import type { RecordedChange } from '../store/checkpoint-repository.ts';
 import {
   isCovered,
   isDirectory,
   listAncestors,
   type FileChange,
   type FileVersion,
-} from './file-version.ts';
+} from '../file-version.ts';
 
 /** A step gives a path `newVersion`, provided that it still has `oldVersion`. */
 export interface RestoreSteps {

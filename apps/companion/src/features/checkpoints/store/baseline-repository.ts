@@ -1,6 +1,6 @@
 import type { DiffScope } from '@voice-coding/protocol';
 import type { Database } from 'better-sqlite3';
-import type { FileVersion } from './file-version.ts';
+import type { FileVersion } from '../file-version.ts';
 
 export type BaselineScope = Exclude<DiffScope, 'workingTree'>;
 

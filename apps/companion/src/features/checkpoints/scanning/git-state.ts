@@ -1,7 +1,7 @@
 import { join, resolve } from 'node:path';
-import { readStats } from '../files/project-path.ts';
-import { BACKGROUND_VARIABLES, runGit, splitRecords } from '../git/git-runner.ts';
-import { hasGitEntry, type GitLocation } from '../git/working-tree.ts';
+import { readStats } from '../../files/project-path.ts';
+import { BACKGROUND_VARIABLES, runGit, splitRecords } from '../../git/git-runner.ts';
+import { hasGitEntry, type GitLocation } from '../../git/working-tree.ts';
 
 /** Excluded unless tracked, also outside a repository. A `.gitignore` can negate them. */
 export const DEFAULT_IGNORE_PATTERNS = ['node_modules/', '.venv/', '__pycache__/', '.DS_Store'];

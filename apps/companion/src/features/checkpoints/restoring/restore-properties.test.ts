@@ -14,9 +14,9 @@ import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createCommandStep } from '../../../../../dev/test-repository/checkpoint-session.ts';
-import { readTree } from '../../../../../dev/test-repository/read-tree.ts';
-import { startCheckpointTest } from '../../../../../dev/test-repository/vitest.ts';
+import { createCommandStep } from '../../../../../../dev/test-repository/checkpoint-session.ts';
+import { readTree } from '../../../../../../dev/test-repository/read-tree.ts';
+import { startCheckpointTest } from '../../../../../../dev/test-repository/vitest.ts';
 
 const PROPERTY_OPTIONS = { seed: 13, numRuns: 30, endOnFailure: true };
 

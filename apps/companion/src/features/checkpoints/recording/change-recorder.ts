@@ -1,14 +1,14 @@
-import type { Baseline } from './baseline-repository.ts';
-import type { Checkpoint, RecordedChange } from './checkpoint-repository.ts';
-import type { CheckpointStore } from './checkpoint-store.ts';
-import type { ObservedChange } from './directory-index.ts';
+import type { Baseline } from '../store/baseline-repository.ts';
+import type { Checkpoint, RecordedChange } from '../store/checkpoint-repository.ts';
+import type { CheckpointStore } from '../store/checkpoint-store.ts';
+import type { ObservedChange } from '../scanning/directory-index.ts';
 import {
   changesFile,
   createFileState,
   getPermissions,
   isRegularFile,
   type FileChange,
-} from './file-version.ts';
+} from '../file-version.ts';
 import { mergeEdit } from './merge-edit.ts';
 import type { TurnActivity } from './turn-activity.ts';
 

@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import { parseCommand } from '../../shell/parse-command.ts';
+import { parseCommand } from '../../../shell/parse-command.ts';
 
 /** Matched against a program's name and arguments, joined by spaces. The texts are for the user. */
 const ACTIONS: [pattern: RegExp, text: string][] = [

@@ -1,8 +1,8 @@
-import { describeError } from '../../logging/logger.ts';
-import type { ProcessSupervisor } from '../../processes/index.ts';
-import type { FeatureContext } from '../feature-context.ts';
-import type { SessionService } from '../sessions/index.ts';
-import type { CheckpointStore } from './checkpoint-store.ts';
+import { describeError } from '../../../logging/logger.ts';
+import type { ProcessSupervisor } from '../../../processes/index.ts';
+import type { FeatureContext } from '../../feature-context.ts';
+import type { SessionService } from '../../sessions/index.ts';
+import type { CheckpointStore } from '../store/checkpoint-store.ts';
 import { trackDirectory, type TrackedDirectory } from './tracked-directory.ts';
 
 export interface DirectoryRegistry {

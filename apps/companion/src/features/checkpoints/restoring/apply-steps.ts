@@ -21,7 +21,7 @@ import {
   readFileState,
   type FileChange,
   type FileVersion,
-} from './file-version.ts';
+} from '../file-version.ts';
 
 const OWNER_PERMISSIONS = 0o700;
 

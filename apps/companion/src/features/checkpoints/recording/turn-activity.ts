@@ -1,6 +1,6 @@
-import { isFileEdit, type ToolCall } from '../../agents/acp/tool-call.ts';
-import { findProjectFile } from '../files/project-path.ts';
-import type { ObservedChange } from './directory-index.ts';
+import { isFileEdit, type ToolCall } from '../../../agents/acp/tool-call.ts';
+import { findProjectFile } from '../../files/project-path.ts';
+import type { ObservedChange } from '../scanning/directory-index.ts';
 
 const READ_ONLY_TOOL_KINDS = new Set(['read', 'search', 'think', 'fetch', 'switch_mode']);
 

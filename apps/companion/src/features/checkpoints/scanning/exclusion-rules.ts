@@ -3,7 +3,7 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { Ignore } from 'ignore';
-import { listAncestors, splitPath } from './file-version.ts';
+import { listAncestors, splitPath } from '../file-version.ts';
 import { DEFAULT_IGNORE_PATTERNS, NO_REPOSITORY_RULES, type RepositoryRules } from './git-state.ts';
 
 const MATCHER_OPTIONS = { ignoreCase: process.platform !== 'linux', allowRelativePaths: true };

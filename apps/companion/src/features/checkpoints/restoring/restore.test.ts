@@ -4,9 +4,9 @@ import { describe, expect, test } from 'vitest';
 import {
   createCommandStep,
   createEditStep,
-} from '../../../../../dev/test-repository/checkpoint-session.ts';
-import { readTree } from '../../../../../dev/test-repository/read-tree.ts';
-import { startCheckpointTest } from '../../../../../dev/test-repository/vitest.ts';
+} from '../../../../../../dev/test-repository/checkpoint-session.ts';
+import { readTree } from '../../../../../../dev/test-repository/read-tree.ts';
+import { startCheckpointTest } from '../../../../../../dev/test-repository/vitest.ts';
 
 const REDO = { type: 'redo' };
 

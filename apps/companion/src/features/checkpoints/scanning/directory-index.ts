@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import type { Clock } from '@voice-coding/protocol';
-import type { CheckpointStore } from './checkpoint-store.ts';
+import type { CheckpointStore } from '../store/checkpoint-store.ts';
 import {
   findStaleEntries,
   hasDirectoryMode,
@@ -9,7 +9,7 @@ import {
   type StaleEntry,
   type WalkSummary,
 } from './directory-walk.ts';
-import type { Entry } from './entry-repository.ts';
+import type { Entry } from '../store/entry-repository.ts';
 import type { ExclusionRules } from './exclusion-rules.ts';
 import {
   getDirectoryVersion,
@@ -20,7 +20,7 @@ import {
   type FileChange,
   type FileState,
   type FileVersion,
-} from './file-version.ts';
+} from '../file-version.ts';
 import { prefetchDirectories } from './prefetch-directories.ts';
 
 /** That of FAT. A file that changed more recently can change again and keep its timestamps. */

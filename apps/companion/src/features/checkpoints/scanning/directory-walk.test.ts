@@ -1,10 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
-import { createTestWorkspace } from '../../../../../dev/test-companion/workspace.ts';
-import { createRepositoryDriver } from '../../../../../dev/test-repository/index.ts';
+import { createTestWorkspace } from '../../../../../../dev/test-companion/workspace.ts';
+import { createRepositoryDriver } from '../../../../../../dev/test-repository/index.ts';
 import { findStaleEntries, hasDirectoryMode } from './directory-walk.ts';
 import { createExclusionRules } from './exclusion-rules.ts';
-import { joinPath } from './file-version.ts';
+import { joinPath } from '../file-version.ts';
 import { createGitStateReader } from './git-state.ts';
 import { MIN_ENTRIES_PER_WORKER, prefetchDirectories } from './prefetch-directories.ts';
 import { readDirectory } from './read-directory.ts';

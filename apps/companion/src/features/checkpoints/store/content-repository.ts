@@ -1,5 +1,5 @@
 import type { Database } from 'better-sqlite3';
-import type { FileState, FileVersion } from './file-version.ts';
+import type { FileState, FileVersion } from '../file-version.ts';
 
 /** Triggers delete a content with the last row that refers to its version. */
 export interface ContentRepository {

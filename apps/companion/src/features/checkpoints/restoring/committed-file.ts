@@ -1,13 +1,13 @@
 import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
-import { runGit } from '../git/git-runner.ts';
-import type { WorkingTree } from '../git/working-tree.ts';
+import { runGit } from '../../git/git-runner.ts';
+import type { WorkingTree } from '../../git/working-tree.ts';
 import {
   createFileState,
   getPermissions,
   isRegularFile,
   type FileState,
   type FileVersion,
-} from './file-version.ts';
+} from '../file-version.ts';
 
 const GIT_MODES = {
   directory: '040000',

@@ -1,12 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { CommandError, type RestoreTarget } from '@voice-coding/protocol';
-import { getWorkingTree } from '../git/git-dependencies.ts';
-import type { Checkpoint, RecordedChange } from './checkpoint-repository.ts';
-import type { CheckpointServices } from './checkpoint-services.ts';
+import { getWorkingTree } from '../../git/git-dependencies.ts';
+import type { Checkpoint, RecordedChange } from '../store/checkpoint-repository.ts';
+import type { CheckpointServices } from '../checkpoint-services.ts';
 import { readCommittedFile } from './committed-file.ts';
-import { changesFile, joinPath, readProjectFile, type FileState } from './file-version.ts';
-import type { Head } from './git-state.ts';
+import { changesFile, joinPath, readProjectFile, type FileState } from '../file-version.ts';
+import type { Head } from '../scanning/git-state.ts';
 import { planReversal, type DirectoryView, type RestoreSteps } from './restore-steps.ts';
 import { describeEmptyPlan } from './restore-text.ts';
 

@@ -1,5 +1,5 @@
 import type { Database } from 'better-sqlite3';
-import type { FileVersion } from './file-version.ts';
+import type { FileVersion } from '../file-version.ts';
 
 const DELETION_BATCH_LENGTH = 256;
 

@@ -1,5 +1,5 @@
 import type { Database } from 'better-sqlite3';
-import type { FileChange, FileVersion } from './file-version.ts';
+import type { FileChange, FileVersion } from '../file-version.ts';
 
 interface CheckpointDetails {
   kind: 'turn' | 'undo' | 'discard';
