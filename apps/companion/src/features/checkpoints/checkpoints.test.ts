@@ -1,4 +1,12 @@
-import { existsSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  linkSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { systemClock } from '@voice-coding/protocol';
 import SqliteDatabase from 'better-sqlite3';
@@ -14,7 +22,7 @@ import { startCheckpointTest } from '../../../../../dev/test-repository/vitest.t
 import { CHECKPOINT_TIMEOUT_MS } from './recording/turn-recorder.ts';
 
 test.each(['plain directory', 'worktree', 'subdirectory', 'ignored subdirectory'])(
-  'records and restores a %s',
+  'records and restores the layout: %s',
   async (layout) => {
     const { companion, repository } = await startCheckpointTest();
     const path = {
@@ -109,6 +117,38 @@ test('names the changed paths that it does not cover', async () => {
   });
 });
 
+test('an edit grant is offered only for a file that the checkpoint can restore', async () => {
+  const { companion, repository, openSession } = await startCheckpointTest();
+  repository.commitFiles({ 'tracked.log': '' });
+  repository.commitFiles({ '.gitignore': '*.log\nbuild/\n', 'old.log': '', '../outside': '' });
+  repository.runGit('init', 'nested');
+  repository.writeFiles({ large: 'a'.repeat(10 * 1024 * 1024 + 1) });
+  linkSync(repository.getPath('../outside'), repository.getPath('hard-link'));
+  symlinkSync('old.log', repository.getPath('link'));
+  const offeredPaths = [];
+  companion.getCompanion().eventLog.subscribe(({ approval }) => {
+    if (approval?.grantOffers.edits.scope) offeredPaths.push(approval.filePath);
+  });
+  const restorablePaths = ['README.md', 'new/directory/a.ts', 'tracked.log'];
+  const otherPaths = [
+    'old.log',
+    'new.log',
+    'build/a.ts',
+    'nested/a.ts',
+    'large',
+    'hard-link',
+    'link',
+  ];
+
+  const session = await openSession();
+  await session.runTurn(
+    // What counts is the size and the rules at the turn's start.
+    createCommandStep('echo small > large; rm .gitignore'),
+    ...[...restorablePaths, ...otherPaths].map((path) => createEditStep(path, 'agent')),
+  );
+  expect(offeredPaths).toEqual(restorablePaths);
+});
+
 test('omits the data directory of a project that contains it', async () => {
   const { companion, openSession } = await startCheckpointTest();
   const session = await openSession(companion.rootDirectory);
@@ -170,13 +210,14 @@ test('runs the turn when its checkpoint times out, and records the next turn', a
   const session = await openSession();
   await session.runTurn();
   writeFileSync(lockPath, '');
+  onTestFinished(() => rmSync(lockPath, { force: true }));
   timeouts.length = 0;
 
-  const turn = session.runTurn(createEditStep('a.txt', 'first'));
+  const turn = session.runTurn({ type: 'reply', text: 'Done.' });
   await expect.poll(() => timeouts).toHaveLength(1);
   timeouts[0]();
   expect((await turn).checkpointFailure).toContain('Saving the project’s files took too long.');
-  renameSync(lockPath, `${lockPath}.released`);
+  rmSync(lockPath);
   await session.runTurn(createEditStep('b.txt', 'second'));
   expect((await session.planRestore()).deletedPaths).toEqual(['b.txt']);
 });

@@ -14,25 +14,34 @@ export interface TurnActivity {
   /** Call before a scan, and its result afterwards: that forgets the calls that had ended before. */
   startScan: () => () => void;
   rateEvidence: (path: string) => number;
-  /** Whether the file is as a reported edit left it. */
+  /** Whether only reported edits have changed the file. */
   isExplained: (change: ObservedChange) => boolean;
   /** Of completed edits. A path outside the directory is absolute. */
   listEditedPaths: () => string[];
 }
 
+/** A file when its edit was announced. */
+interface AnnouncedFile {
+  ctimeMs: number | undefined;
+  /** Something other than a reported edit had changed it during the turn. */
+  wasChanged: boolean;
+}
+
 interface ActiveCall {
-  /** `null` for a command or another tool that can change any file. */
-  paths: string[] | null;
+  /** By path. `null` for a command or another tool that can change any file. */
+  files: Map<string, AnnouncedFile> | null;
   isRunning: boolean;
 }
 
 export function createTurnActivity(
   workDir: string,
+  startedAt: number,
   isAwaitingApproval: () => boolean,
 ): TurnActivity {
   /** The calls that are running, or have ended since the previous scan. */
   const activeCalls = new Map<string, ActiveCall>();
   const ctimeMsAfterEdit = new Map<string, number | undefined>();
+  const pathsChangedBeforeEdit = new Set<string>();
 
   /** A turn's only running call does nothing while it waits for approval. */
   function listExecutedCalls(): ActiveCall[] {
@@ -41,11 +50,24 @@ export function createTurnActivity(
     return calls.length === endedCalls.length + 1 && isAwaitingApproval() ? endedCalls : calls;
   }
 
-  function recordEditedPath(absolutePath: string, isCompleted: boolean): string {
-    const file = findProjectFile(workDir, absolutePath);
-    const path = file?.relativePath ?? absolutePath;
-    if (isCompleted) ctimeMsAfterEdit.set(path, file?.stats?.ctimeMs);
-    return path;
+  const isBeingEdited = (path: string): boolean =>
+    listExecutedCalls().some(({ files, isRunning }) => isRunning && files?.has(path));
+
+  function recordEdit({ id, paths, status }: ToolCall): ActiveCall['files'] {
+    const files = activeCalls.get(id)?.files ?? new Map<string, AnnouncedFile>();
+    for (const absolutePath of paths) {
+      const file = findProjectFile(workDir, absolutePath);
+      const path = file?.relativePath ?? absolutePath;
+      const ctimeMs = file?.stats?.ctimeMs;
+      const isNewer = (ctimeMs ?? 0) > (ctimeMsAfterEdit.get(path) ?? startedAt);
+      const announced = files.get(path) ?? { ctimeMs, wasChanged: isNewer && !isBeingEdited(path) };
+      files.set(path, announced);
+      if (status !== 'completed') continue;
+      ctimeMsAfterEdit.set(path, ctimeMs);
+      // With equal times, the change was this edit, which overtook its announcement.
+      if (announced.wasChanged && announced.ctimeMs !== ctimeMs) pathsChangedBeforeEdit.add(path);
+    }
+    return files;
   }
 
   return {
@@ -55,11 +77,8 @@ export function createTurnActivity(
       if (!isEdit && READ_ONLY_TOOL_KINDS.has(kind)) return false;
       const isRunning = status === 'running';
       const wasRunning = activeCalls.get(id)?.isRunning;
-      const paths = isEdit
-        ? toolCall.paths.map((path) => recordEditedPath(path, status === 'completed'))
-        : null;
       if (isEdit && status === 'failed') activeCalls.delete(id);
-      else activeCalls.set(id, { paths, isRunning });
+      else activeCalls.set(id, { files: isEdit ? recordEdit(toolCall) : null, isRunning });
       return isRunning !== wasRunning;
     },
     startScan() {
@@ -68,13 +87,18 @@ export function createTurnActivity(
     },
     rateEvidence(path) {
       const calls = listExecutedCalls();
-      if (calls.some(({ paths }) => paths?.includes(path))) return EVIDENCE.edit;
-      return calls.some(({ paths }) => paths === null) ? EVIDENCE.command : EVIDENCE.none;
+      if (calls.some(({ files }) => files?.has(path))) return EVIDENCE.edit;
+      return calls.some(({ files }) => files === null) ? EVIDENCE.command : EVIDENCE.none;
     },
-    isExplained: ({ path, ctimeMs }) =>
-      (ctimeMsAfterEdit.has(path) &&
-        (ctimeMs ?? Infinity) <= (ctimeMsAfterEdit.get(path) ?? Infinity)) ||
-      listExecutedCalls().some(({ paths, isRunning }) => isRunning && paths?.includes(path)),
+    isExplained({ path, ctimeMs }) {
+      if (pathsChangedBeforeEdit.has(path)) return false;
+      const editCtimeMs = ctimeMsAfterEdit.get(path);
+      const isAsEdited =
+        ctimeMs === undefined || editCtimeMs === undefined
+          ? ctimeMsAfterEdit.has(path) && ctimeMs === editCtimeMs
+          : ctimeMs <= editCtimeMs;
+      return isAsEdited || isBeingEdited(path);
+    },
     listEditedPaths: () => [...ctimeMsAfterEdit.keys()],
   };
 }

@@ -1,5 +1,5 @@
 import { CommandError, type Clock, type Turn } from '@voice-coding/protocol';
-import type { ToolCall } from '../../../agents/acp/tool-call.ts';
+import { getCommandLine, type ToolCall } from '../../../agents/acp/tool-call.ts';
 import { describeError } from '../../../logging/logger.ts';
 import type { FeatureContext } from '../../feature-context.ts';
 import type { RunningTurn } from './change-recorder.ts';
@@ -52,6 +52,7 @@ export function recordTurns(
   function addRunningTurn(directory: TrackedDirectory, checkpoint: Checkpoint): Recording {
     const activity = createTurnActivity(
       directory.workDir,
+      clock.now(),
       () => sessions.findSession(checkpoint.sessionId)?.status === 'awaitingApproval',
     );
     const recording = { directory, checkpoint, activity };
@@ -143,9 +144,9 @@ export function recordTurns(
   function recordToolCall({ directory, checkpoint, activity }: Recording, call: ToolCall): void {
     const { sessionId, irreversibleActions } = checkpoint;
     if (!activity.recordToolCall(call)) return;
-    if (call.kind === 'execute' && call.status === 'completed') {
-      const { command } = call.input;
-      const actions = listIrreversibleActions(typeof command === 'string' ? command : call.title);
+    const commandLine = getCommandLine(call);
+    if (commandLine !== undefined && call.status === 'completed') {
+      const actions = listIrreversibleActions(commandLine);
       checkpoint.irreversibleActions = [...new Set([...irreversibleActions, ...actions])];
     }
     // The shorter the interval between scans, the fewer sessions can have made a change in it.

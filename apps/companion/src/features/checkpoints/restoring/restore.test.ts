@@ -125,14 +125,22 @@ describe('undo', () => {
   test('reports the changes that the user made during the turn as unexplained', async () => {
     const { repository, openSession } = await startCheckpointTest();
     const session = await openSession();
-    const endTurn = await session.startTurn([
-      createEditStep('both.txt', 'agent'),
-      createEditStep('agent.txt', 'agent'),
-      createCommandStep('sleep 0.05'),
-    ]);
-    repository.writeFiles({ 'both.txt': 'agent, user', 'user.txt': 'user' });
+    const endTurn = await session.startTurn(
+      [
+        createEditStep('both.txt', 'agent'),
+        createEditStep('agent.txt', 'agent'),
+        createEditStep('agent.txt', 'agent, agent'),
+        createCommandStep('sleep 0.05'),
+      ],
+      [createCommandStep('sleep 0.05'), createEditStep('earlier.txt', 'user, agent')],
+    );
+    repository.writeFiles({ 'both.txt': 'agent, user', 'earlier.txt': 'user', 'user.txt': 'user' });
     await endTurn();
-    expect((await session.planRestore()).unexplainedPaths).toEqual(['both.txt', 'user.txt']);
+    expect((await session.planRestore()).unexplainedPaths).toEqual([
+      'both.txt',
+      'earlier.txt',
+      'user.txt',
+    ]);
   });
 
   test('keeps the files of a concurrent turn, and those that either turn can have changed', async () => {
