@@ -9,6 +9,7 @@ export type * from './output/sound-player.ts';
 export * from './output/speech-synthesizer.ts';
 export { superviseOutput } from './output/supervise-output.ts';
 export { matchApprovalDecision, type ApprovalDecision } from './intents/approval-decision.ts';
+export { matchConfirmation } from './intents/match-confirmation.ts';
 export { classifyTurnEnd } from './intents/turn-end.ts';
 export {
   hasLineCounts,
@@ -19,6 +20,8 @@ export { describeCommand } from './readout/commands/describe-command.ts';
 export { parseMarkdown, type MarkdownToken } from './readout/markdown/markdown-parser.ts';
 export { getReadoutSentences } from './readout/markdown/sentence-stream.ts';
 export { correctTranscript } from './input/vocabulary/correct-transcript.ts';
+export { splitName } from './input/vocabulary/name-index.ts';
+export { DEVELOPER_PHRASES, OPENING_WORDS } from './locales/en/lexicon.ts';
 export { COMMAND_GROUPS } from './locales/en/command-table.ts';
 export type { ReviewFocus } from './dialogue/effects.ts';
 export type { ScreenEvent } from './dialogue/events.ts';

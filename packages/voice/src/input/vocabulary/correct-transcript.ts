@@ -1,3 +1,4 @@
+import { correctTerms } from './correct-terms.ts';
 import {
   appendPart,
   getNameIndex,
@@ -72,8 +73,15 @@ function findLongestName(
   return match;
 }
 
-/** Replaces spoken forms of the names in `vocabulary`. An ambiguous form stays as it is. */
+/**
+ * Replaces spoken forms of the names in `vocabulary`, then those of the developer lexicon. An
+ * ambiguous form stays as it is.
+ */
 export function correctTranscript(transcript: string, vocabulary: readonly string[]): string {
+  return correctTerms(correctNames(transcript, vocabulary));
+}
+
+function correctNames(transcript: string, vocabulary: readonly string[]): string {
   const nameIndex = getNameIndex(vocabulary);
   const tokens = tokenizeTranscript(transcript);
   const parts = tokens.map((token) => token.part);

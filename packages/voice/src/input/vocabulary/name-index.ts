@@ -18,6 +18,12 @@ export function getSpelling(name: string): Spelling {
   return spelling;
 }
 
+/** The lower-case words of a file, branch or symbol name. */
+export function splitName(name: string): string[] {
+  const words = name.match(/[A-Z]?[a-z]+|[A-Z]+(?![a-z])|\d+/g) ?? [];
+  return words.map((word) => word.toLowerCase());
+}
+
 export function isSeparator(part: string): boolean {
   return part.length === 1 && './_-'.includes(part);
 }
