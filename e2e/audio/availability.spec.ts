@@ -9,7 +9,9 @@ test('shows progress while the models load, and recovers from a failed download'
   sayClip,
 }) => {
   const { promise: failure, resolve: failDownload } = Promise.withResolvers();
-  await page.route('**/silero.onnx', (route) => failure.then(() => route.abort()), { times: 1 });
+  await page.route('**/chunks/silero-*', (route) => failure.then(() => route.abort()), {
+    times: 1,
+  });
   await openSession(page, companion, await companion.createSession());
   await expect(page.getByRole('progressbar', { name: /speech/i })).toBeVisible();
 

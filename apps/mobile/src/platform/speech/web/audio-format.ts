@@ -3,6 +3,7 @@ export const SAMPLE_RATE = 16_000;
 /** The window of Silero VAD. */
 export const FRAME_SAMPLE_COUNT = 512;
 export const FRAME_DURATION_MS = (FRAME_SAMPLE_COUNT / SAMPLE_RATE) * 1000;
+const NORMALIZED_PEAK = 0.5;
 
 export interface AudioFrame {
   samples: Float32Array;
@@ -26,9 +27,9 @@ export function measureVolumeDb(samples: Float32Array): number {
   return Math.max(-100, 10 * Math.log10(power));
 }
 
-export function normalizePeak(samples: Float32Array, targetPeak: number): Float32Array {
+export function normalizePeak(samples: Float32Array): Float32Array {
   const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 1e-4);
-  return samples.map((sample) => (sample * targetPeak) / peak);
+  return samples.map((sample) => (sample * NORMALIZED_PEAK) / peak);
 }
 
 /** Decodes 16-bit little-endian PCM. */

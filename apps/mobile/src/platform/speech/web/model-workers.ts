@@ -1,11 +1,12 @@
 import { transfer, wrap } from 'comlink';
-import { downloadModelFiles, SPEECH_ASSET_PATH } from './speech-assets.ts';
+import { downloadModelFiles } from './model-download.ts';
+import { SPEECH_ASSET_PATH } from './speech-assets.ts';
 import type { SpeechModels } from './speech-models.ts';
 import type { DetectionWorker } from './workers/detection-worker.ts';
 import type { RecognitionWorker } from './workers/recognition-worker.ts';
 
 /** The remainder of the progress bar stands for compiling the models. */
-const DOWNLOAD_PROGRESS_SHARE = 0.8;
+const DOWNLOAD_PROGRESS_SHARE = 0.9;
 const LOAD_TIMEOUT_MS = 120_000;
 const CALL_TIMEOUT_MS = 25_000;
 
@@ -43,8 +44,11 @@ export async function startModelWorkers(
       applyTimeout(detection.detectSpeech(samples, isFirstFrame), CALL_TIMEOUT_MS),
     transcribe(request, signal) {
       const jobId = ++jobCount;
+      // The listener's hints also hold functions, which a message cannot.
+      const { vocabulary, expectsDecision, expectsConfirmation, expectedPhrases } = request.hints;
+      const hints = { vocabulary, expectsDecision, expectsConfirmation, expectedPhrases };
       signal.addEventListener('abort', () => void recognition.cancel(jobId));
-      return applyTimeout(recognition.transcribe(jobId, request), CALL_TIMEOUT_MS);
+      return applyTimeout(recognition.transcribe(jobId, { ...request, hints }), CALL_TIMEOUT_MS);
     },
   };
 }

@@ -1,8 +1,8 @@
-import type { TimeRange } from '@voice-coding/voice';
+import type { RecognitionHints, RecognitionResult, TimeRange } from '@voice-coding/voice';
 import { concatenateSamples, FRAME_DURATION_MS } from './audio-format.ts';
 import { getConfirmedText, type PartialTranscript } from './confirmed-text.ts';
 import { containsClearSpeech, findQuietestTime, type MeasuredFrame } from './measured-frames.ts';
-import type { Expectations, SpeechModels } from './speech-models.ts';
+import type { SpeechModels } from './speech-models.ts';
 
 const PRE_ROLL_MS = 200;
 const POST_ROLL_MS = 200;
@@ -16,7 +16,6 @@ const MAX_SEGMENT_MS = 8000;
 const CAPTION_INTERVAL_MS = 1200;
 /** A longer utterance is neither a decision nor a command. */
 const MAX_SHORT_UTTERANCE_MS = 1600;
-const NO_EXPECTATIONS: Expectations = { expectsDecision: false, expectedPhrases: [] };
 
 interface Job {
   speechEndedAt: number;
@@ -29,13 +28,14 @@ interface Job {
 interface Segment {
   /** Oldest first. */
   transcripts: PartialTranscript[];
+  /** Applies to the latest transcript. */
+  isUncertain?: boolean;
   job?: Job;
 }
 
 interface SegmentedTranscriptionOptions {
   transcribe: SpeechModels['transcribe'];
-  expectations: Expectations;
-  prefersSpeed: boolean;
+  hints: RecognitionHints;
   onTranscript: (transcript: string) => void;
   onError: (error: unknown) => void;
 }
@@ -44,7 +44,7 @@ interface SegmentedTranscription {
   addFrame: (frame: MeasuredFrame) => void;
   trackSpeech: (speech: TimeRange, isPaused: boolean) => void;
   isSettled: () => boolean;
-  finish: (speech: TimeRange) => Promise<string>;
+  finish: (speech: TimeRange) => Promise<RecognitionResult>;
   abort: () => void;
 }
 
@@ -55,7 +55,8 @@ interface SegmentedTranscription {
 export function createSegmentedTranscription(
   options: SegmentedTranscriptionOptions,
 ): SegmentedTranscription {
-  const minSegmentMs = options.prefersSpeed ? MIN_FAST_SEGMENT_MS : MIN_SEGMENT_MS;
+  const { prefersSpeed } = options.hints;
+  const minSegmentMs = prefersSpeed ? MIN_FAST_SEGMENT_MS : MIN_SEGMENT_MS;
   let openSegment: Segment = { transcripts: [] };
   const segments = [openSegment];
   /** The audio of `openSegment`. */
@@ -74,14 +75,16 @@ export function createSegmentedTranscription(
       samples: concatenateSamples(audio.map(({ samples }) => samples)),
       isClearSpeech,
       confirmedText: getConfirmedText(transcripts, audioEndedAt),
-      draftText: options.prefersSpeed ? (transcripts.at(-1)?.text ?? '') : '',
-      ...(isShort && !isCaption ? options.expectations : NO_EXPECTATIONS),
+      draftText: prefersSpeed ? (transcripts.at(-1)?.text ?? '') : '',
+      hints: options.hints,
+      isShortUtterance: isShort && !isCaption,
     };
     segment.job?.controller.abort();
-    const result = options.transcribe(request, controller.signal).then((text) => {
+    const result = options.transcribe(request, controller.signal).then((recognition) => {
       if (controller.signal.aborted) return;
       job.isSettled = true;
-      segment.transcripts.push({ text, audioEndedAt });
+      segment.transcripts.push({ text: recognition.transcript, audioEndedAt });
+      segment.isUncertain = recognition.isUncertain;
       options.onTranscript(joinSegments(segments));
     });
     result.catch(options.onError);
@@ -132,7 +135,8 @@ export function createSegmentedTranscription(
     async finish(speech) {
       trackSpeech(speech, true);
       await Promise.all(segments.flatMap(({ job }) => job?.result ?? []));
-      return joinSegments(segments);
+      const isUncertain = segments.some((segment) => segment.isUncertain);
+      return { transcript: joinSegments(segments), isUncertain };
     },
     abort: () => segments.forEach(({ job }) => job?.controller.abort()),
   };

@@ -1,7 +1,7 @@
-import type { ActivityFrame, Capture, CaptureEvent } from '@voice-coding/voice';
+import type { ActivityFrame, Capture, CaptureEvent, RecognitionHints } from '@voice-coding/voice';
 import { FRAME_DURATION_MS, measureVolumeDb, type AudioFrame } from './audio-format.ts';
 import { createSegmentedTranscription } from './segmented-transcription.ts';
-import type { Expectations, SpeechModels } from './speech-models.ts';
+import type { SpeechModels } from './speech-models.ts';
 
 export interface WebCapture extends Capture {
   addFrame: (frame: AudioFrame) => void;
@@ -9,22 +9,20 @@ export interface WebCapture extends Capture {
 
 interface WebCaptureOptions {
   models: SpeechModels;
-  expectations: Expectations;
-  prefersSpeed: boolean;
+  hints: RecognitionHints;
   onEvent: (event: CaptureEvent) => void;
   onEnd: () => void;
   onError: (error: unknown) => void;
 }
 
 export function startWebCapture(options: WebCaptureOptions): WebCapture {
-  const { models, expectations, prefersSpeed, onEvent, onEnd, onError } = options;
+  const { models, hints, onEvent, onEnd, onError } = options;
   let isActive = true;
   let isFirstFrame = true;
 
   const transcription = createSegmentedTranscription({
     transcribe: models.transcribe,
-    expectations,
-    prefersSpeed,
+    hints,
     onError,
     onTranscript: (transcript) => emitEvent({ type: 'transcript', transcript }),
   });
@@ -50,9 +48,9 @@ export function startWebCapture(options: WebCaptureOptions): WebCapture {
     },
     trackSpeech: transcription.trackSpeech,
     isTranscriptCurrent: transcription.isSettled,
-    async finish(speech) {
+    finish(speech) {
       endCapture();
-      return { transcript: await transcription.finish(speech), isUncertain: false };
+      return transcription.finish(speech);
     },
     abort() {
       endCapture();

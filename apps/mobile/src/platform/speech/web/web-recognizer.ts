@@ -5,8 +5,10 @@ import type { MicrophoneListener, MicrophoneStatus } from './microphone.ts';
 import type { SpeechModels } from './speech-models.ts';
 import { startWebCapture, type WebCapture } from './web-capture.ts';
 
-/** Moonshine Tiny is an English model. */
+/** Moonshine Base is an English model. */
 const LANGUAGES = ['en-US', 'en-GB'];
+/** The models outlast a closed microphone by this long, so a visit to another screen reloads nothing. */
+export const MODEL_RETENTION_MS = 60_000;
 
 interface WebRecognizerOptions {
   openMicrophone: (listener: MicrophoneListener) => Dispose;
@@ -19,7 +21,7 @@ type ModelState =
   | { status: 'loading'; progress: number }
   | { status: 'loaded'; models: SpeechModels };
 
-/** The models load once the microphone is permitted, and stay loaded until one of them fails. */
+/** The models load once the microphone is permitted, and are released after a failure or disuse. */
 export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecognizer {
   const { openMicrophone, loadModels, clock } = options;
   let modelState: ModelState = { status: 'unloaded' };
@@ -27,6 +29,7 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
   let capture: WebCapture | null = null;
   let captureEndedAt = -Infinity;
   let unmutedAt = 0;
+  let cancelRelease: Dispose | undefined;
 
   function setModelState(state: ModelState): void {
     modelState = state;
@@ -43,6 +46,18 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
 
   function handleModelError(error: unknown): void {
     console.error('Speech models failed', error);
+    releaseModels();
+  }
+
+  function scheduleRelease(): void {
+    cancelRelease?.();
+    cancelRelease = clock.setTimeout(
+      () => (modelState.status === 'loading' ? scheduleRelease() : releaseModels()),
+      MODEL_RETENTION_MS,
+    );
+  }
+
+  function releaseModels(): void {
     if (modelState.status === 'loaded') modelState.models.release();
     setModelState({ status: 'unloaded' });
   }
@@ -60,6 +75,7 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
 
   return {
     open(_language, onAvailability) {
+      cancelRelease?.();
       const closeMicrophone = openMicrophone({
         onStatus(status) {
           const isPermitted = status === 'ready' || status === 'needsGesture';
@@ -74,9 +90,10 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
       return () => {
         reportAvailability = null;
         closeMicrophone();
+        scheduleRelease();
       };
     },
-    startCapture({ expectsDecision, expectedPhrases = [], prefersSpeed = false }, onEvent) {
+    startCapture(hints, onEvent) {
       const stateAtStart = modelState;
       if (stateAtStart.status !== 'loaded') {
         throw new Error(`startCapture requires loaded models, but they are ${stateAtStart.status}`);
@@ -85,8 +102,7 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
       if (clock.now() - captureEndedAt > FRAME_DURATION_MS) unmutedAt = clock.now();
       capture = startWebCapture({
         models: stateAtStart.models,
-        expectations: { expectsDecision, expectedPhrases },
-        prefersSpeed,
+        hints,
         onEvent,
         onEnd() {
           capture = null;

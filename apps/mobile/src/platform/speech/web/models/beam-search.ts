@@ -1,74 +1,163 @@
-import { END_TOKEN, getLogNormalizer, type DecoderState } from './moonshine.ts';
+import { END_TOKEN, type Decoder, type DecoderState, type DecoderStep } from './moonshine.ts';
+import { findLikelyTokens } from './token-probabilities.ts';
+import { decodeTokens, normalizeText } from './tokenizer.ts';
+import { MAX_WORD_BONUS } from './word-bonuses.ts';
 
-const MAX_BEAM_WIDTH = 3;
-/** Hypotheses this far below the best log-probability are dropped, so clear speech has only one. */
-const PRUNING_MARGIN = 1.2;
+const BEAM_WIDTH = 4;
+/** Further beams for the prefixes of expected phrases, and their pruning margin. */
+const EXPECTED_BEAM_WIDTH = 3;
+const EXPECTED_PRUNING_MARGIN = 5;
+const MAX_EXTENSION_COUNT = 32;
+/** An ended hypothesis competes for this many further steps. After more, it would beat any long one. */
+const MAX_LENGTH_DIFFERENCE = 2;
 
+/** Scores and margins are natural logarithms. */
 export interface Hypothesis {
+  /** Includes the prefix, and excludes the end token. */
   tokens: number[];
+  text: string;
+  normalizedText: string;
+  /** The sum over all spellings of `normalizedText` that the search has visited. */
   logProbability: number;
+  /** `logProbability` plus the bonus. */
+  score: number;
 }
 
-interface Beam extends Hypothesis {
-  /** Null after the end token. */
-  getState: (() => Promise<DecoderState>) | null;
-}
-
-interface SearchLimits {
+export interface SearchOptions {
+  /** The tokens that the decoder was forced through. */
+  prefixTokens: number[];
   maxTokenCount: number;
-  /** The hypotheses may differ only in this many final tokens. */
-  maxUndecidedTokenCount: number;
+  /** A hypothesis this far below the best score is dropped. */
+  pruningMargin: number;
+  /** Excludes an end right after the prefix, which the model sometimes prefers for clear speech. */
+  requiresText: boolean;
+  /** Normalized transcripts that the search also follows outside the beam. */
+  expectedPhrases: readonly string[];
+  getBonus: (normalizedText: string, isLastWordComplete: boolean) => number;
+  /** Awaited before each decoder run; false ends the search with the best so far. */
+  shouldContinue: () => Promise<boolean>;
 }
 
-interface ScoredToken {
-  token: number;
-  logit: number;
+export interface SearchResult {
+  best: Hypothesis;
+  /** Each hypothesis that reached the end token, by descending score. */
+  alternatives: Hypothesis[];
+  /** The hypotheses that were still open when `best` ended. No completion can be likelier. */
+  unfinishedAlternatives: Hypothesis[];
 }
 
-/** `shouldContinue` is awaited before each token; false ends the search with the best so far. */
-export async function searchBestHypothesis(
-  initialState: DecoderState,
-  { maxTokenCount, maxUndecidedTokenCount }: SearchLimits,
-  shouldContinue: () => Promise<boolean>,
-): Promise<Hypothesis> {
-  let best: Beam = { tokens: [], logProbability: 0, getState: () => Promise.resolve(initialState) };
+type Candidate = Hypothesis & DecoderStep;
+
+export async function searchHypotheses(
+  decoder: Decoder,
+  options: SearchOptions,
+): Promise<SearchResult> {
+  let best = createHypothesis(options.prefixTokens, 0, false, options);
   let beams = [best];
-  while (best.getState && best.tokens.length < maxTokenCount && (await shouldContinue())) {
-    const candidates: Beam[] = [];
-    for (const beam of beams) candidates.push(...(await extendBeam(beam)));
-    candidates.sort((first, second) => second.logProbability - first.logProbability);
-    best = candidates[0] ?? { ...best, getState: null };
-    const minLogProbability = best.logProbability - PRUNING_MARGIN;
-    const decidedIndex = best.tokens.length - 1 - maxUndecidedTokenCount;
-    beams = candidates
-      .filter((beam) => beam.logProbability >= minLogProbability)
-      .filter((beam) => beam.tokens[decidedIndex] === best.tokens[decidedIndex])
-      .slice(0, MAX_BEAM_WIDTH);
+  let states = [decoder.initialState];
+  let alternatives: Hypothesis[] = [];
+  let unfinishedAlternatives: Hypothesis[] = [];
+  let isBestFinal = false;
+
+  for (let tokenCount = best.tokens.length; tokenCount <= options.maxTokenCount; tokenCount++) {
+    const candidates = states.flatMap((state, index) =>
+      extendHypothesis(beams[index] ?? best, state, options),
+    );
+    const ended = candidates.flatMap(({ state, token, ...hypothesis }) =>
+      token === END_TOKEN ? hypothesis : [],
+    );
+    alternatives = mergeSpellings([...alternatives, ...ended], (item) => item.normalizedText);
+    const unfinished = mergeSpellings(
+      candidates.filter(({ token }) => token !== END_TOKEN),
+      ({ text, normalizedText }) => `${normalizedText}${endsWithPunctuation(text) ? '.' : ''}`,
+    );
+    if (!isBestFinal) {
+      const minTokenCount = tokenCount - MAX_LENGTH_DIFFERENCE;
+      const bestEnded = alternatives.find(({ tokens }) => tokens.length >= minTokenCount);
+      isBestFinal = (bestEnded?.score ?? -Infinity) >= (unfinished[0]?.score ?? -Infinity);
+      best = (isBestFinal ? bestEnded : unfinished[0]) ?? best;
+      unfinishedAlternatives = unfinished;
+    }
+    const steps = selectBeams(unfinished, best, isBestFinal, options);
+    if (steps.length === 0 || !(await options.shouldContinue())) break;
+    beams = steps;
+    states = await decoder.appendTokens(steps);
   }
-  return best;
+  return { best, alternatives, unfinishedAlternatives };
 }
 
-/** An ended beam has no extension: it would otherwise beat every longer transcript. */
-async function extendBeam({ tokens, logProbability, getState }: Beam): Promise<Beam[]> {
-  if (!getState) return [];
-  const { logits, appendToken } = await getState();
-  const logNormalizer = getLogNormalizer(logits);
-  return findLikelyTokens(logits).map(({ token, logit }) => ({
-    tokens: token === END_TOKEN ? tokens : [...tokens, token],
-    logProbability: logProbability + logit - logNormalizer,
-    getState: token === END_TOKEN ? null : () => appendToken(token),
-  }));
+function selectBeams(
+  candidates: Candidate[],
+  best: Hypothesis,
+  isBestFinal: boolean,
+  { pruningMargin, expectedPhrases }: SearchOptions,
+): Candidate[] {
+  const openBeams = candidates
+    .filter(({ score }) => !isBestFinal && score >= best.score - pruningMargin)
+    .slice(0, BEAM_WIDTH);
+  const phrases = expectedPhrases.filter(
+    (phrase) => !isBestFinal || phrase !== best.normalizedText,
+  );
+  const expectedBeams = candidates
+    .slice(openBeams.length)
+    .filter(
+      ({ normalizedText, logProbability }) =>
+        logProbability >= best.logProbability - EXPECTED_PRUNING_MARGIN &&
+        normalizedText !== '' &&
+        phrases.some((phrase) => phrase.startsWith(normalizedText)),
+    );
+  return [...openBeams, ...expectedBeams.slice(0, EXPECTED_BEAM_WIDTH)];
 }
 
-/** Returns the tokens within `PRUNING_MARGIN` of the likeliest, in one pass over the vocabulary. */
-function findLikelyTokens(logits: Float32Array): ScoredToken[] {
-  const candidates: ScoredToken[] = [];
-  let minLogit = -Infinity;
-  for (let token = 0; token < logits.length; token++) {
-    const logit = logits[token] ?? -Infinity;
-    if (logit < minLogit) continue;
-    candidates.push({ token, logit });
-    minLogit = Math.max(minLogit, logit - PRUNING_MARGIN);
+function extendHypothesis(
+  parent: Hypothesis,
+  state: DecoderState,
+  options: SearchOptions,
+): Candidate[] {
+  const excludesEnd = options.requiresText && parent.tokens.length === options.prefixTokens.length;
+  return findLikelyTokens(state.logits, options.pruningMargin + MAX_WORD_BONUS, excludesEnd)
+    .slice(0, MAX_EXTENSION_COUNT)
+    .map(({ token, logProbability }) => {
+      const isEnd = token === END_TOKEN;
+      const tokens = isEnd ? parent.tokens : [...parent.tokens, token];
+      const total = parent.logProbability + logProbability;
+      return { ...createHypothesis(tokens, total, isEnd, options), state, token };
+    });
+}
+
+function createHypothesis(
+  tokens: number[],
+  logProbability: number,
+  hasEnded: boolean,
+  { getBonus }: SearchOptions,
+): Hypothesis {
+  const text = decodeTokens(tokens);
+  const normalizedText = normalizeText(text);
+  const bonus = getBonus(normalizedText, hasEnded || endsWithPunctuation(text));
+  return { tokens, text, normalizedText, logProbability, score: logProbability + bonus };
+}
+
+function endsWithPunctuation(text: string): boolean {
+  return /[^\p{L}\p{N}'’]$/u.test(text);
+}
+
+/** Sums the probabilities of hypotheses with equal keys into the best one, and sorts by score. */
+function mergeSpellings<Item extends Hypothesis>(
+  hypotheses: Item[],
+  getKey: (hypothesis: Item) => string,
+): Item[] {
+  const compareScores = (first: Item, second: Item): number => second.score - first.score;
+  const merged = new Map<string, Item>();
+  for (const hypothesis of hypotheses.sort(compareScores)) {
+    const key = getKey(hypothesis);
+    const kept = merged.get(key);
+    const gain = kept ? Math.log1p(Math.exp(hypothesis.score - kept.score)) : 0;
+    const { logProbability, score } = kept ?? hypothesis;
+    merged.set(key, {
+      ...(kept ?? hypothesis),
+      logProbability: logProbability + gain,
+      score: score + gain,
+    });
   }
-  return candidates.filter(({ logit }) => logit >= minLogit);
+  return [...merged.values()].sort(compareScores);
 }

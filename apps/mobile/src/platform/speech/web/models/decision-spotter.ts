@@ -1,72 +1,90 @@
-import type { DecoderState } from './moonshine.ts';
-import { capitalizePhrase, scorePhrase, type PhraseScore } from './phrase-scoring.ts';
+import type { ApprovalDecision, RecognitionResult } from '@voice-coding/voice';
+import { searchHypotheses, type SearchResult } from './beam-search.ts';
+import type { CarrierPhrase } from './carrier-phrases.ts';
+import { endsInVoicelessFricative } from './final-voicing.ts';
+import { canReplaceTranscript, getMargin } from './hypothesis-comparison.ts';
+import type { StartDecoding } from './moonshine.ts';
+import { encodeText, normalizeText } from './tokenizer.ts';
 
-/** A decision word must score higher than each phrase that sounds like it and that users may say. */
-const DECISIONS = [
-  {
-    word: 'approve',
-    competitors: [
-      'I approve',
-      'approval',
-      'improve',
-      'prove',
-      'remove',
-      'a group',
-      'group',
-      'reject',
-    ],
-  },
-  { word: 'reject', competitors: ['eject', 'inject', 'object', 'project'] },
-];
+const DECISION_WORDS: ApprovalDecision[] = ['approve', 'reject'];
 
-// Scores are log-probabilities.
-/** Limits the effect of one context in which the model has not heard the word at all. */
-const SCORE_FLOOR = -12;
-const MIN_MEAN_SCORE = -6;
-const MIN_BEST_SCORE = -2.5;
-/** Below it, more syllables follow the word, as in "approve what". */
-const MIN_MEAN_END_SCORE = -0.5;
+// Margins are those of `getMargin`.
+const MIN_CERTAIN_MEAN_MARGIN = 0.6;
+const MIN_UNCERTAIN_MEAN_MARGIN = -1;
+/** Limits the effect of a carrier phrase in which the model has not heard the utterance at all. */
+const MARGIN_FLOOR = -2;
+/** A word that is this clear on its own needs no carrier phrase. "Reject" usually is. */
+const MIN_CERTAIN_ISOLATED_MARGIN = 4;
+/** The model hears "approve" as up to this many words: "I pray with". */
+const MAX_MISHEARD_WORD_COUNT = 3;
+const MAX_SLOT_TOKEN_COUNT = 8;
+const PRUNING_MARGIN = 5;
 
-/** The decoder at the start of one utterance: on its own, and after each carrier phrase. */
-interface DecodingContexts {
-  isolated: DecoderState;
-  afterCarriers: DecoderState[];
+interface DecisionSpotterOptions {
+  startDecoding: StartDecoding;
+  carrierPhrases: CarrierPhrase[];
+  shouldContinue: () => Promise<boolean>;
 }
 
-/** Resolves with the decision word that is the whole utterance, or null. */
-export async function spotDecision(contexts: DecodingContexts): Promise<string | null> {
-  for (const { word, competitors } of DECISIONS) {
-    if (await matchesWord(contexts, word, competitors)) return word;
+/**
+ * Resolves with the decision word that is the whole of `samples`, or null. The word competes with
+ * whatever else a search finds, in each carrier phrase. `isolated` is the search without one.
+ */
+export async function spotDecision(
+  samples: Float32Array,
+  isolated: SearchResult,
+  options: DecisionSpotterOptions,
+): Promise<RecognitionResult | null> {
+  const { normalizedText } = isolated.best;
+  if (normalizedText.split(' ').length > MAX_MISHEARD_WORD_COUNT) return null;
+  const words = DECISION_WORDS.filter((word) => canReplaceTranscript(normalizedText, word));
+  const clearWord = words.find(
+    (word) => getPhraseMargin(isolated, word) >= MIN_CERTAIN_ISOLATED_MARGIN,
+  );
+  const best = clearWord
+    ? { word: clearWord, margin: Infinity }
+    : await compareInCarrierPhrases(samples, words, options);
+  if (!best || best.margin < MIN_UNCERTAIN_MEAN_MARGIN) return null;
+  const hasWrongEnding = best.word === 'approve' && endsInVoicelessFricative(samples);
+  return {
+    transcript: best.word,
+    isUncertain: best.margin < MIN_CERTAIN_MEAN_MARGIN || hasWrongEnding,
+  };
+}
+
+/** Resolves with the one of `words` that has the highest mean margin. */
+async function compareInCarrierPhrases(
+  samples: Float32Array,
+  words: ApprovalDecision[],
+  { startDecoding, carrierPhrases, shouldContinue }: DecisionSpotterOptions,
+): Promise<{ word: ApprovalDecision; margin: number } | undefined> {
+  let candidates = words.map((word) => ({ word, margin: 0 }));
+  for (const [carrierIndex, { prefix, suffix, insertUtterance }] of carrierPhrases.entries()) {
+    if (candidates.length === 0 || !(await shouldContinue())) return undefined;
+    const getSentence = (word: string): string => normalizeText(`${prefix} ${word} ${suffix}`);
+    const prefixTokens = encodeText(prefix);
+    const search = await searchHypotheses(
+      await startDecoding(insertUtterance(samples), prefixTokens),
+      {
+        prefixTokens,
+        maxTokenCount: prefixTokens.length + MAX_SLOT_TOKEN_COUNT,
+        pruningMargin: PRUNING_MARGIN,
+        requiresText: true,
+        expectedPhrases: candidates.map(({ word }) => getSentence(word)),
+        getBonus: () => 0,
+        shouldContinue,
+      },
+    );
+    candidates = candidates.flatMap(({ word, margin: meanMargin }) => {
+      const margin = Math.max(MARGIN_FLOOR, getPhraseMargin(search, getSentence(word)));
+      // Other short speech ends here, in time for the end of its turn.
+      if (carrierIndex === 0 && margin === MARGIN_FLOOR) return [];
+      return { word, margin: meanMargin + margin / carrierPhrases.length };
+    });
   }
-  return null;
+  return candidates.sort((first, second) => second.margin - first.margin)[0];
 }
 
-async function matchesWord(
-  contexts: DecodingContexts,
-  word: string,
-  competitors: string[],
-): Promise<boolean> {
-  const scores = await scoreInAllContexts(contexts, word);
-  const meanScore = getMean(scores, 'score');
-  if (meanScore < MIN_MEAN_SCORE || getMean(scores, 'endScore') < MIN_MEAN_END_SCORE) return false;
-  if (scores.every(({ score }) => score < MIN_BEST_SCORE)) return false;
-  for (const competitor of competitors) {
-    if (getMean(await scoreInAllContexts(contexts, competitor), 'score') >= meanScore) return false;
-  }
-  return true;
-}
-
-async function scoreInAllContexts(
-  contexts: DecodingContexts,
-  phrase: string,
-): Promise<PhraseScore[]> {
-  const scores = [await scorePhrase(contexts.isolated, capitalizePhrase(phrase), SCORE_FLOOR)];
-  for (const state of contexts.afterCarriers) {
-    scores.push(await scorePhrase(state, phrase, SCORE_FLOOR));
-  }
-  return scores;
-}
-
-function getMean(scores: PhraseScore[], key: keyof PhraseScore): number {
-  return scores.reduce((sum, phraseScore) => sum + phraseScore[key], 0) / scores.length;
+function getPhraseMargin(search: SearchResult, phrase: string): number {
+  return getMargin(search, ({ normalizedText }) => normalizedText === phrase);
 }

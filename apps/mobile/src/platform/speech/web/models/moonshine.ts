@@ -1,123 +1,132 @@
 import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+import { WEIGHTS_PATH, type ModelFiles } from '../speech-assets.ts';
 import { getOutput } from './onnx-runtime.ts';
 
 const START_TOKEN = 1;
 export const END_TOKEN = 2;
-const CACHE_INPUT_PREFIX = 'past_key_values';
 const HEAD_COUNT = 8;
-const HEAD_SIZE = 36;
+const HEAD_SIZE = 52;
 
-type Cache = Record<string, Tensor>;
+/** The self-attention cache of a sequence: the first `tokenCount` tokens of one row of `outputs`. */
+interface CacheReference {
+  outputs: InferenceSession.ReturnType;
+  batchIndex: number;
+  tokenCount: number;
+}
 
 /** The decoder after a sequence of tokens. It is immutable, so a search can branch from it. */
 export interface DecoderState {
-  /** Unnormalised scores of the next token. */
+  /** Unnormalized scores of the next token. */
   logits: Float32Array;
-  appendToken: (token: number) => Promise<DecoderState>;
+  cache: CacheReference;
+  /** The next draft token, and the state after it. */
+  draft?: DecoderStep;
+}
+
+export interface DecoderStep {
+  state: DecoderState;
+  token: number;
+}
+
+export interface Decoder {
+  initialState: DecoderState;
+  /** Runs `steps`, whose states have equal lengths, as one batch: four cost 1.4 times one. */
+  appendTokens: (steps: DecoderStep[]) => Promise<DecoderState[]>;
 }
 
 /**
  * Encodes `samples` and forces the decoder through `prefixTokens`. The states along `draftTokens`,
- * a guess at what follows, come from the same run, at a fifth of the cost of a run for each.
+ * a guess at what follows, come from the same run, at an eighth of the cost of a run for each.
  */
 export type StartDecoding = (
   samples: Float32Array,
   prefixTokens: number[],
   draftTokens?: number[],
-) => Promise<DecoderState>;
+) => Promise<Decoder>;
 
+const EMPTY_CACHE: CacheReference = { outputs: {}, batchIndex: 0, tokenCount: 0 };
+
+/** Takes the graphs that `scripts/convert-moonshine.ts` writes. */
 export async function loadMoonshine(
-  encoderModel: Uint8Array,
-  decoderModel: Uint8Array,
+  files: Pick<ModelFiles, `${'encoder' | 'decoder'}${'Graph' | 'Weights'}`>,
 ): Promise<StartDecoding> {
-  const encoder = await InferenceSession.create(encoderModel);
-  const decoder = await InferenceSession.create(decoderModel, {
-    // Dequantizes the output projection once, instead of for each token.
-    extra: { session: { disable_quant_qdq: '1' } },
-  });
-  const cacheNames = decoder.inputNames.filter((name) => name.startsWith(CACHE_INPUT_PREFIX));
-  const emptyCache = Object.fromEntries(
-    cacheNames.map((name) => [name, new Tensor(new Float32Array(), [0, HEAD_COUNT, 1, HEAD_SIZE])]),
-  );
-
-  async function runDecoder(
-    audio: Tensor,
-    tokens: number[],
-    draftTokens: number[],
-    cache?: Cache,
-  ): Promise<DecoderState> {
-    const inputTokens = [...tokens, ...draftTokens];
-    const outputs = await decoder.run({
-      input_ids: new Tensor('int64', inputTokens, [1, inputTokens.length]),
-      encoder_hidden_states: audio,
-      use_cache_branch: new Tensor('bool', [cache !== undefined]),
-      ...(cache ?? emptyCache),
-    });
-    const logits = getOutput(outputs, 'logits').data as Float32Array;
-    const vocabularySize = logits.length / inputTokens.length;
-
-    function getCacheTensor(name: string, droppedTokenCount: number): Tensor {
-      const tensor = getOutput(outputs, name.replace(CACHE_INPUT_PREFIX, 'present'));
-      // Only the first run outputs the cross-attention cache.
-      if (name.includes('.encoder.')) return cache?.[name] ?? tensor;
-      return droppedTokenCount === 0 ? tensor : dropCachedTokens(tensor, droppedTokenCount);
-    }
-
-    function createState(remainingDraft: number[]): DecoderState {
-      const nextStates: Partial<Record<number, Promise<DecoderState>>> = {};
-      const endIndex = logits.length - remainingDraft.length * vocabularySize;
-
-      async function computeNextState(token: number): Promise<DecoderState> {
-        if (token === remainingDraft[0]) return createState(remainingDraft.slice(1));
-        const tensors = cacheNames.map(
-          (name) => [name, getCacheTensor(name, remainingDraft.length)] as const,
-        );
-        return runDecoder(audio, [token], [], Object.fromEntries(tensors));
-      }
-
-      return {
-        logits: logits.subarray(endIndex - vocabularySize, endIndex),
-        appendToken: (token) => (nextStates[token] ??= computeNextState(token)),
-      };
-    }
-
-    return createState(draftTokens);
-  }
+  const decoder = await createSession(files.decoderGraph, files.decoderWeights);
+  const encoder = await createSession(files.encoderGraph, files.encoderWeights);
+  const cacheNames = decoder.inputNames.filter((name) => name.includes('.decoder.'));
 
   return async (samples, prefixTokens, draftTokens = []) => {
-    const outputs = await encoder.run({ input_values: new Tensor(samples, [1, samples.length]) });
-    const audio = getOutput(outputs, 'last_hidden_state');
-    return runDecoder(audio, [START_TOKEN, ...prefixTokens], draftTokens);
+    const audio = await encoder.run({ input_values: new Tensor(samples, [1, samples.length]) });
+
+    /** `tokens` has one row for each of `caches`. Returns the state after `tokens[index]`. */
+    async function runDecoder(
+      tokens: number[],
+      caches: CacheReference[],
+    ): Promise<(index: number) => DecoderState> {
+      const rowLength = tokens.length / caches.length;
+      const cachedTokenCount = caches[0]?.tokenCount ?? 0;
+      const outputs = await decoder.run({
+        input_ids: new Tensor('int64', tokens, [caches.length, rowLength]),
+        ...audio,
+        ...Object.fromEntries(
+          cacheNames.map((name) => [name, stackCaches(caches, name, cachedTokenCount)]),
+        ),
+      });
+      const logits = getOutput(outputs, 'logits').data as Float32Array;
+      const vocabularySize = logits.length / tokens.length;
+      return (index) => ({
+        logits: logits.subarray(index * vocabularySize, (index + 1) * vocabularySize),
+        cache: {
+          outputs,
+          batchIndex: Math.floor(index / rowLength),
+          tokenCount: cachedTokenCount + (index % rowLength) + 1,
+        },
+      });
+    }
+
+    const getState = await runDecoder(
+      [START_TOKEN, ...prefixTokens, ...draftTokens],
+      [EMPTY_CACHE],
+    );
+    return {
+      initialState: draftTokens.reduceRight<DecoderState>(
+        (state, token, index) => ({
+          ...getState(prefixTokens.length + index),
+          draft: { token, state },
+        }),
+        getState(prefixTokens.length + draftTokens.length),
+      ),
+      async appendTokens(steps) {
+        const draftStates = steps.flatMap(({ state: { draft }, token }) =>
+          draft?.token === token ? draft.state : [],
+        );
+        if (draftStates.length === steps.length) return draftStates;
+        const getNextState = await runDecoder(
+          steps.map(({ token }) => token),
+          steps.map(({ state }) => state.cache),
+        );
+        return steps.map((_step, index) => getNextState(index));
+      },
+    };
   };
 }
 
-/** Shortens the third axis of a self-attention cache of the shape [1, head, token, channel]. */
-function dropCachedTokens({ data, size }: Tensor, droppedTokenCount: number): Tensor {
-  const headLength = size / HEAD_COUNT;
-  const keptLength = headLength - droppedTokenCount * HEAD_SIZE;
-  const keptData = new Float32Array(HEAD_COUNT * keptLength);
-  for (let headIndex = 0; headIndex < HEAD_COUNT; headIndex++) {
-    const head = (data as Float32Array).subarray(headIndex * headLength);
-    keptData.set(head.subarray(0, keptLength), headIndex * keptLength);
-  }
-  return new Tensor(keptData, [1, HEAD_COUNT, keptLength / HEAD_SIZE, HEAD_SIZE]);
+function createSession(graph: Uint8Array, weights: Uint8Array): Promise<InferenceSession> {
+  return InferenceSession.create(graph, { externalData: [{ path: WEIGHTS_PATH, data: weights }] });
 }
 
-/** The value that turns a logit into a log-probability when subtracted from it. */
-export function getLogNormalizer(logits: Float32Array): number {
-  let totalWeight = 0;
-  for (const logit of logits) totalWeight += Math.exp(logit);
-  return Math.log(totalWeight);
-}
-
-/** The log-probability that the next token is one of `tokens`. */
-export function getLogProbability(logits: Float32Array, tokens: readonly number[]): number {
-  const weight = tokens.reduce((sum, token) => sum + Math.exp(logits[token] ?? -Infinity), 0);
-  return Math.log(weight) - getLogNormalizer(logits);
-}
-
-export function excludeNextTokens(state: DecoderState, tokens: readonly number[]): DecoderState {
-  const logits = state.logits.slice();
-  for (const token of tokens) logits[token] = -Infinity;
-  return { ...state, logits };
+/** Builds the decoder's input `inputName`, of the shape [batch, head, token, channel]. */
+function stackCaches(caches: CacheReference[], inputName: string, tokenCount: number): Tensor {
+  const headLength = tokenCount * HEAD_SIZE;
+  const data = new Float32Array(caches.length * HEAD_COUNT * headLength);
+  caches.forEach(({ outputs, batchIndex }, rowIndex) => {
+    if (tokenCount === 0) return;
+    const source = getOutput(outputs, inputName.replace('past_key_values', 'present'));
+    const sourceHeadLength = (source.dims[2] ?? 0) * HEAD_SIZE;
+    for (let headIndex = 0; headIndex < HEAD_COUNT; headIndex++) {
+      const offset = (batchIndex * HEAD_COUNT + headIndex) * sourceHeadLength;
+      const head = (source.data as Float32Array).subarray(offset, offset + headLength);
+      data.set(head, (rowIndex * HEAD_COUNT + headIndex) * headLength);
+    }
+  });
+  return new Tensor(data, [caches.length, HEAD_COUNT, tokenCount, HEAD_SIZE]);
 }
