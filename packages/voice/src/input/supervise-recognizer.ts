@@ -103,7 +103,8 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
       } else if (suspensionCause && availability.status === 'ready') {
         cancelRecovery?.();
         cancelRecovery = probeCapture(() => reportAvailability(availability));
-      } else if (!suspensionCause || availability.status !== 'loading') {
+      } else if (!suspensionCause || availability.status !== 'loading' || availability.progress) {
+        // Each restart can report `loading`, so only its progress ends a suspension.
         reportAvailability(availability);
       }
     }

@@ -213,6 +213,17 @@ test('reports each change of the suspension cause', async () => {
   ]);
 });
 
+test('reports a download that resumes after a failure once it makes progress', async () => {
+  const { microphone, getSummary } = await startListener();
+  microphone.failCapture();
+  microphone.setAvailability({ status: 'loading', progress: 0 });
+  await advanceTime(1000);
+  expect(getSummary()).toEqual(['ready', 'suspended']);
+  microphone.setAvailability({ status: 'loading', progress: 0.5 });
+  microphone.setAvailability({ status: 'ready' });
+  expect(getSummary()).toEqual(['ready', 'suspended', 'loading', 'ready']);
+});
+
 test('reopens a recognizer whose frames stop', async () => {
   let isHung = false;
   const { open, getSummary, say } = await startListener((startCapture, hints, emit) =>
