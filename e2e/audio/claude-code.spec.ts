@@ -1,7 +1,9 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startMockModel } from '../agents/mock-model.ts';
+import { callTool } from '../agents/setups/agent-setup.ts';
 import { claudeSetup } from '../agents/setups/claude.ts';
 import { expect, openSession } from '../fixtures/index.ts';
 import { test as audioTest } from './fixtures.ts';
@@ -13,6 +15,8 @@ const test = audioTest.extend({
     await use(model);
     await model.stop();
   },
+  waitForSentence: ({ getSpokenTexts }, use) =>
+    use((pattern) => expect.poll(() => getSpokenTexts().at(-1) ?? '').toMatch(pattern)),
   async companionOptions({ model }, use) {
     const homeDirectory = mkdtempSync(join(tmpdir(), 'agent-home-'));
     await use({ environment: model.createEnvironment(homeDirectory) });
@@ -26,14 +30,13 @@ test('Claude Code edits a file after a spoken "approve", and not after a spoken 
   model,
   audio,
   sayClip,
+  waitForSentence,
   getSpokenTexts,
 }) => {
   const requestOrigins = new Set();
   page.context().on('request', (request) => requestOrigins.add(new URL(request.url()).origin));
   const filePath = join(companion.projectDirectory, 'src/parser.ts');
   const readSource = () => readFileSync(filePath, 'utf8');
-  const waitForSentence = (pattern) =>
-    expect.poll(() => getSpokenTexts().at(-1) ?? '').toMatch(pattern);
   const originalSource = readSource();
   const expectedSource = originalSource.replace('seconds = Number', 'seconds += Number');
   await openSession(
@@ -49,9 +52,9 @@ test('Claude Code edits a file after a spoken "approve", and not after a spoken 
     },
     { content: 'The parser now adds every unit of the duration.' },
   );
-  await sayClip('run-the-tests-and-tell-me-what-failed');
+  await sayClip('fix-the-type-error-in-the-user-service');
   await waitForSentence(/^Approve or reject/);
-  expect(model.requestBodies[0]).toMatch(/and tell me what failed/i);
+  expect(model.requestBodies[0]).toMatch(/fix the type error in the user service/i);
   expect(getSpokenTexts()).toContain('I found the cause.');
   expect(readSource()).toBe(originalSource);
 
@@ -71,4 +74,65 @@ test('Claude Code edits a file after a spoken "approve", and not after a spoken 
   expect(getSpokenTexts()).toContain('Rejected.');
   expect(readSource()).toBe(expectedSource);
   expect([...requestOrigins]).toEqual([companion.webUrl]);
+});
+
+test('Claude Code makes ten edits and three test runs with two decisions, and "undo that" restores the tree', async ({
+  pairedPage: page,
+  companion,
+  model,
+  sayClip,
+  waitForSentence,
+  getSpokenTexts,
+}) => {
+  const filePath = join(companion.projectDirectory, 'src/parser.ts');
+  const readGitStatus = () =>
+    execFileSync('git', ['status', '--porcelain'], {
+      cwd: companion.projectDirectory,
+      encoding: 'utf8',
+    });
+  const runTests = claudeSetup.runCommand('node --test src/parser.spec.ts');
+  const createFile = (name) =>
+    callTool('Write', {
+      file_path: join(companion.projectDirectory, 'src', name),
+      content: 'export {};\n',
+    });
+  await openSession(
+    page,
+    companion,
+    await companion.createSession('Parser', { agentId: 'claude' }),
+  );
+  model.enqueueResponses(
+    ...Object.entries({ d: 86_400, w: 604_800, f: 1_209_600, q: 7_776_000, y: 31_536_000 }).map(
+      ([unit, seconds]) =>
+        claudeSetup.editFile(filePath, '  s: 1,', `  s: 1,\n  ${unit}: ${seconds},`),
+    ),
+    runTests,
+    claudeSetup.editFile(filePath, 'seconds = Number', 'seconds += Number'),
+    runTests,
+    ...['units.ts', 'format.ts', 'round.ts', 'compare.ts'].map(createFile),
+    runTests,
+    { content: 'The parser has five more units.' },
+  );
+
+  await sayClip('run-the-tests-and-tell-me-what-failed');
+  for (const [requestPattern, clipName] of [
+    [/edit parser\.ts.*Approve or reject/i, 'allow-edits'],
+    [/node.*Approve or reject/, 'always-allow-this'],
+  ]) {
+    await expect.poll(() => getSpokenTexts().slice(-2).join(' ')).toMatch(requestPattern);
+    await sayClip(clipName);
+    await expect
+      .poll(() => getSpokenTexts().slice(-3).join(' '))
+      .toMatch(/without asking.*Approve or reject/);
+    await sayClip('approve');
+  }
+  await waitForSentence(/^5 files changed\.$/);
+  expect(getSpokenTexts().filter((text) => text === 'Approved.')).toHaveLength(2);
+  expect(readGitStatus().trim().split('\n')).toHaveLength(5);
+
+  await sayClip('undo-that');
+  await expect.poll(() => getSpokenTexts().join(' ')).toMatch(/restores parser\.ts.*Yes or no\?$/);
+  await sayClip('yes');
+  await waitForSentence(/^Undid the changes to 5 files\.$/);
+  expect(readGitStatus()).toBe('');
 });

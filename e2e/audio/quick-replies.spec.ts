@@ -3,7 +3,7 @@ import { createSilence, readClip } from '../../dev/speech/clips.ts';
 import { expect, openSession } from '../fixtures/index.ts';
 import { test, waitUntilListening } from './fixtures.ts';
 
-test('with quick replies, speech after a short pause reaches the agent once and whole', async ({
+test('with quick replies, a request is sent in a short pause, and the speech after it follows once and whole', async ({
   page,
   companion,
   session,
@@ -24,8 +24,11 @@ test('with quick replies, speech after a short pause reaches the agent once and 
     ),
   );
 
-  // A slow machine has no transcript within the pause, and sends one message.
+  // The pause is shorter than the silence that ends a turn, so only a quick reply gives two messages.
   await expect
-    .poll(() => companion.agent.getPromptTexts().join(' '))
-    .toMatch(/^run the tests?\W+explain what this function does\W*$/i);
+    .poll(companion.agent.getPromptTexts)
+    .toEqual([
+      expect.stringMatching(/^run the tests?\W*$/i),
+      expect.stringMatching(/^explain what this function does\W*$/i),
+    ]);
 });
