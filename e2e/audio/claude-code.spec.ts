@@ -123,7 +123,7 @@ test('Claude Code makes ten edits and three test runs with two decisions, and "u
     await sayClip(clipName);
     await expect
       .poll(() => getSpokenTexts().slice(-3).join(' '))
-      .toMatch(/without asking.*Approve or reject/);
+      .toMatch(/in this session.*Approve or reject/);
     await sayClip('approve');
   }
   await waitForSentence(/^5 files changed\.$/);

@@ -3,10 +3,25 @@ const EXCERPT_WORD_COUNT = 60;
 const MIN_REMAINDER_WORD_COUNT = 10;
 /** Chinese and Japanese have no spaces, and about two characters per word. */
 const WORD = /[\u3040-\u9fff]{1,2}|[^\s\u3040-\u9fff]+/g;
+/** A heading, or a line that introduces a list. */
+const INTRODUCTION = /:$|^(?:\S+ ){0,2}\S*\w$/;
 const QUESTION_END = /[?？؟]["'”)]?$/;
 
 function countWords(text: string): number {
   return text.match(WORD)?.length ?? 0;
+}
+
+function findCutIndex(sentences: readonly string[]): number {
+  let wordCount = 0;
+  const limitIndex = sentences.findIndex((sentence, index) => {
+    wordCount += countWords(sentence);
+    return index > 0 && wordCount > EXCERPT_WORD_COUNT;
+  });
+  if (limitIndex === -1) return sentences.length;
+  const lastIndex = sentences
+    .slice(0, limitIndex)
+    .findLastIndex((sentence) => !INTRODUCTION.test(sentence));
+  return lastIndex === -1 ? limitIndex + 1 : lastIndex + 1;
 }
 
 /** Splits a reply into whole sentences of about 60 words, with any closing question, and the rest. */
@@ -14,12 +29,8 @@ export function abridgeReply(sentences: readonly string[]): {
   excerpt: readonly string[];
   remainder: readonly string[];
 } {
-  let wordCount = 0;
-  const cutIndex = sentences.findIndex((sentence, index) => {
-    wordCount += countWords(sentence);
-    return index > 0 && wordCount > EXCERPT_WORD_COUNT;
-  });
-  const remainder = cutIndex === -1 ? [] : sentences.slice(cutIndex);
+  const cutIndex = findCutIndex(sentences);
+  const remainder = sentences.slice(cutIndex);
   const questionIndex = remainder.findLastIndex((sentence) => !QUESTION_END.test(sentence)) + 1;
   if (countWords(remainder.slice(0, questionIndex).join(' ')) < MIN_REMAINDER_WORD_COUNT) {
     return { excerpt: sentences, remainder: [] };
