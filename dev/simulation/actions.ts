@@ -3,6 +3,8 @@ import { clearQueue, resumeQueue, sendNow, stopAgent, type QueueAction } from '.
 import type { SimulatedDevice } from './simulated-device.ts';
 import type { SimulationState } from './simulation-state.ts';
 
+const MAX_POWER_LOSS_DELAY_MS = 300;
+
 type Action = (state: SimulationState, device: SimulatedDevice) => unknown;
 
 /** Half of the messages to a session that displays an approval are speech during that approval. */
@@ -66,6 +68,14 @@ const simulatePowerLoss: Action = ({ network, desktop }) => {
   return desktop.simulatePowerLoss();
 };
 
+/** Aims at the sync of a decision or an answer, which an independent power loss seldom interrupts. */
+const respondBeforePowerLoss: Action = async (state, device) => {
+  decideApproval(state, device);
+  answerQuestion(state, device);
+  await state.clock.advance(state.random.getInteger(MAX_POWER_LOSS_DELAY_MS));
+  await simulatePowerLoss(state, device);
+};
+
 const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [18, sendMessage],
   [3, retryMessage],
@@ -80,9 +90,10 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [3, (_state, device) => device.client.reconnect()],
   [2, (_state, device) => device.restart()],
   [1, crashCompanion],
-  [2, simulatePowerLoss],
+  [1, simulatePowerLoss],
+  [2, respondBeforePowerLoss],
   [1, ({ desktop }) => desktop.stop()],
-  [12, ({ desktop }) => desktop.start()],
+  [18, ({ desktop }) => desktop.start()],
 ];
 const ACTIONS = WEIGHTED_ACTIONS.flatMap(([weight, action]) => Array<Action>(weight).fill(action));
 
