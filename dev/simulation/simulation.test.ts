@@ -33,10 +33,19 @@ test('keeps every invariant under faults, and repeats a run exactly from its see
 test('fails when commands are not deduplicated', () => {
   const { status, stderr } = runWithStub(
     'command-journal.ts',
-    `const runAlways = (command, operation) => operation();
-     export const createCommandJournal = () => ({ runTransaction: runAlways, runEffect: runAlways });`,
+    `export const createCommandJournal = (storage) => ({
+       runEffect: (command, operation) => operation(),
+       async runTransaction(command, operation) {
+         const result = storage.runTransaction(operation);
+         await storage.syncToDisk();
+         return result;
+       },
+     });`,
   );
-  expect(stderr).toContain('a prompt reached the agent twice');
+  // A repeat of a message that is still queued violates a unique constraint.
+  expect(stderr).toMatch(
+    /reached the agent twice|removed message .* was delivered|SQLITE_CONSTRAINT/,
+  );
   expect(status).toBe(1);
 });
 
