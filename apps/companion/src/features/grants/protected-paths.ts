@@ -3,6 +3,7 @@ import { isAbsolute, join, resolve } from 'node:path';
 import type { Environment } from '../../processes/environment.ts';
 import { findProjectFile } from '../files/project-path.ts';
 import { runGit, splitRecords } from '../git/git-runner.ts';
+import { hasGitEntry } from '../git/working-tree.ts';
 import { toSessionPath } from '../sessions/session-path.ts';
 import type { RefusalReason } from './refusals.ts';
 
@@ -28,6 +29,7 @@ export async function listGitControlPaths(
   rootDirectory: string,
   environment: Environment,
 ): Promise<string[]> {
+  if (!hasGitEntry(rootDirectory)) return [];
   // The exit codes besides 0 stand for no repository and for no matching setting.
   const [locations, settings] = await Promise.all([
     runGit(rootDirectory, ['rev-parse', '--git-path', 'hooks', '--git-common-dir', '--show-cdup'], {
