@@ -1,4 +1,4 @@
-import type { ConnectionState, Host, HostChannel, OutboxEntry } from '@voice-coding/client';
+import type { HostChannel } from '@voice-coding/client';
 import {
   CommandError,
   createEmitter,
@@ -13,29 +13,22 @@ import {
   type Session,
   type Turn,
 } from '@voice-coding/protocol';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createOutbox } from '../../packages/client/src/outbox/outbox.ts';
-import { createHostStores } from '../../packages/client/src/stores/host-stores.ts';
-import { createApproval, createQuestionField, createSession, createTurn } from './records.ts';
+import { createStore } from 'zustand/vanilla';
+import { createHostClient, type HostClient } from './host-client.ts';
+import {
+  CONNECTED,
+  createApproval,
+  createQuestionField,
+  createSession,
+  createTurn,
+  RECONNECTING,
+  SESSION_STATUSES,
+} from './records.ts';
 
 type Responder = (input: never) => unknown;
-type OutboxParameters = Parameters<typeof createOutbox>;
 
-const SESSION_STATUSES = {
-  running: 'running',
-  finished: 'finished',
-  cancelled: 'idle',
-  failed: 'error',
-  interrupted: 'error',
-} as const;
-const CONNECTED: ConnectionState = { status: 'connected', address: { host: '127.0.0.1', port: 1 } };
-
-/** The client's real stores and outbox over a channel whose events and results the test supplies. */
-export interface FakeHost extends Pick<
-  Host,
-  'id' | 'connection' | 'channel' | 'stores' | 'outbox' | 'drafts'
-> {
-  record: StoreApi<{ name: string }>;
+/** A host whose events and results the test supplies. */
+export interface FakeHost extends HostClient {
   emit: (event: ServerEvent) => void;
   setResponder: (type: CommandType, respond: Responder) => void;
   getRequests: (type: CommandType) => unknown[];
@@ -62,8 +55,7 @@ export interface FakeHost extends Pick<
 export function createFakeHost(id: string): FakeHost {
   const events = createEmitter<Parameters<Parameters<HostChannel['onEvent']>[0]>>();
   const connections = createEmitter();
-  const connection = createStore<ConnectionState>(() => CONNECTED);
-  const texts = createStore<ReadonlyMap<string, string>>(() => new Map());
+  const connection = createStore(() => CONNECTED);
   const responders = new Map<CommandType, Responder>();
   const requests: { type: CommandType; input: unknown }[] = [];
   const histories = new Map<string, Message[]>();
@@ -82,7 +74,8 @@ export function createFakeHost(id: string): FakeHost {
     onSnapshot: () => () => undefined,
     onConnected: connections.subscribe,
   };
-  const stores = createHostStores(channel);
+  const hostClient = createHostClient({ id, channel, connection }, systemClock, systemRandomSource);
+  const { stores } = hostClient;
 
   function getHistory(sessionId: string): Message[] {
     const history = histories.get(sessionId) ?? [];
@@ -107,31 +100,14 @@ export function createFakeHost(id: string): FakeHost {
   }
 
   const host: FakeHost = {
-    id,
-    record: createStore(() => ({ name: id })),
-    connection,
-    channel,
-    stores,
-    outbox: createOutbox(
-      { clock: systemClock, random: systemRandomSource } as OutboxParameters[0],
-      { channel, state: connection } as OutboxParameters[1],
-      createStore<readonly OutboxEntry[]>(() => []),
-    ),
-    drafts: {
-      texts,
-      setDraft: (sessionId, text) =>
-        texts.setState(new Map(texts.getState()).set(sessionId, text), true),
-    },
+    ...hostClient,
     emit(event) {
       if (!isDroppingEvents) events.emit(event, { isReplay: false });
     },
     setResponder: (type, respond) => void responders.set(type, respond),
     getRequests: (type) => requests.filter((item) => item.type === type).map(({ input }) => input),
     setConnected(isConnected) {
-      connection.setState(
-        isConnected ? CONNECTED : { status: 'reconnecting', retryAt: null },
-        true,
-      );
+      connection.setState(isConnected ? CONNECTED : RECONNECTING, true);
       if (isConnected) connections.emit();
     },
     updateSession(sessionId, changes) {
@@ -188,6 +164,9 @@ export function createFakeHost(id: string): FakeHost {
     },
     requestApproval(sessionId, changes) {
       const approval = createApproval({ id: `approval-${++approvalCount}`, sessionId, ...changes });
+      const detail = { kind: 'approval', approvalId: approval.id, state: 'pending' } as const;
+      const message = appendMessage(sessionId, { role: 'system', text: approval.title, detail });
+      host.emit({ type: 'message.update', sessionId, message });
       host.emit({ type: 'approval.request', sessionId, approval });
       host.updateSession(sessionId, { status: 'awaitingApproval', unread: true });
     },

@@ -1,4 +1,6 @@
+import type { ConnectionState } from '@voice-coding/client';
 import type { Approval, QuestionField, Session, Turn } from '@voice-coding/protocol';
+import type { DialogueSettings } from '@voice-coding/voice';
 import { parseCommand } from '../../apps/companion/src/shell/parse-command.ts';
 
 const DIFF = `--- a/src/parser.ts
@@ -8,6 +10,33 @@ const DIFF = `--- a/src/parser.ts
 -  const timeout = 30;
 +  const timeout = 60;
 `;
+
+export const SESSION_STATUSES = {
+  running: 'running',
+  finished: 'finished',
+  cancelled: 'idle',
+  failed: 'error',
+  interrupted: 'error',
+} as const;
+export const CONNECTED: ConnectionState = {
+  status: 'connected',
+  address: { host: '127.0.0.1', port: 1 },
+};
+export const RECONNECTING: ConnectionState = { status: 'reconnecting', retryAt: null };
+
+export const DEFAULT_SETTINGS: DialogueSettings = {
+  microphone: true,
+  readouts: true,
+  briefReadouts: true,
+  voiceCommands: true,
+  quickReplies: false,
+  summaries: true,
+  chime: true,
+  vadSensitivity: 'medium',
+  speechRate: 1,
+  language: 'en-US',
+  voiceId: null,
+};
 
 export function createSession(id: string): Session {
   return {

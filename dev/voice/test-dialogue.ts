@@ -14,6 +14,7 @@ import {
   type ScriptedSpeech,
 } from '../mobile/scripted-speech/scripted-speech.ts';
 import { createFakeHost, type FakeHost } from './fake-host.ts';
+import { DEFAULT_SETTINGS } from './records.ts';
 
 const SENTENCE_DURATION_MS = 1000;
 const TIME_STEP_MS = 10;
@@ -48,17 +49,7 @@ export async function startTestDialogue(
   const hosts = createStore<ReadonlyMap<string, FakeHost>>(() => new Map());
   const isForeground = createStore(() => true);
   const settings = createStore<DialogueSettings>(() => ({
-    microphone: true,
-    readouts: true,
-    briefReadouts: true,
-    voiceCommands: true,
-    quickReplies: false,
-    summaries: true,
-    chime: true,
-    vadSensitivity: 'medium',
-    speechRate: 1,
-    language: 'en-US',
-    voiceId: null,
+    ...DEFAULT_SETTINGS,
     ...initialSettings,
   }));
 

@@ -75,7 +75,9 @@ export function createScriptedRecognizer(clock: Clock): {
 
       const signal = { volumeDb: phrase ? -20 : -60, speechProbability: phrase ? 1 : 0 };
       emit({ type: 'frame', frame: { ...range, ...signal } });
-      if (phrase) emit({ type: 'transcript', transcript: getSpokenWords(phrase, spokenMs) });
+      // Earlier words would count as quiet speech from before the microphone opened.
+      if (phrase && hasSpeechStarted)
+        emit({ type: 'transcript', transcript: getSpokenWords(phrase, spokenMs) });
     }
 
     function endCapture(isPhraseConsumed: boolean): RecognitionResult {

@@ -1,10 +1,11 @@
-import { AGENT_PHRASES } from '../locales/en/dialogue/sessions.ts';
+import { AGENT_PHRASES, SESSION_PHRASES } from '../locales/en/dialogue/sessions.ts';
 import type { CommandHandlers } from './commands.ts';
 import { sendCommand } from './effects.ts';
 import { askConfirmation } from './follow-up.ts';
 import { hasRunningTurn, type SessionKey } from './hosts.ts';
+import { queueSessionReadout } from './live-readouts.ts';
 import { getActivity } from './progress.ts';
-import { removeReadouts, sayAnswer, sayError, sayFeedback } from './readout-actions.ts';
+import { createAnswerRequest, removeReadouts, sayError, sayFeedback } from './readout-actions.ts';
 import { isControllable } from './readouts.ts';
 import { describeStatus } from './session-summary.ts';
 import type { Action } from './state.ts';
@@ -44,9 +45,19 @@ export const AGENT_COMMANDS = {
       sayFeedback(AGENT_PHRASES.queueCleared(removedCount)),
     ]),
   ],
-  status: (target, state) => [
-    sayAnswer(target, describeStatus(target, getActivity(target, state)), target.sessionId),
-  ],
+  status(target, state) {
+    const { sessionId, session } = target;
+    // These two can change faster than they are spoken, so they are not live.
+    const activity = getActivity(target, state);
+    const branch = session.branch === '' ? [] : [SESSION_PHRASES.branch(session)];
+    const request = { ...createAnswerRequest(target), namedSessionId: sessionId };
+    return [
+      queueSessionReadout(target, request, (currentTarget) => [
+        ...describeStatus(currentTarget, activity),
+        ...branch,
+      ]),
+    ];
+  },
   clearSession({ hostId, sessionId, session }) {
     const clear = sendCommand(
       hostId,
@@ -54,6 +65,8 @@ export const AGENT_COMMANDS = {
       { sessionId, text: '/clear' },
       ({ isQueued }) => [sayFeedback(isQueued ? AGENT_PHRASES.clearQueued : AGENT_PHRASES.cleared)],
     );
-    return [askConfirmation([AGENT_PHRASES.confirmClear(session.label)], { onYes: [clear] })];
+    return [
+      askConfirmation([AGENT_PHRASES.confirmClear(session.label)], { sessionId, onYes: [clear] }),
+    ];
   },
 } satisfies CommandHandlers;

@@ -150,7 +150,7 @@ test('decides nothing after a tap has stopped the announcement', async () => {
   expect(await sayAndWait('approve')).toEqual([
     ANNOUNCEMENT[0],
     'Nothing was decided.',
-    ...REPEATED_ANNOUNCEMENT,
+    ...ANNOUNCEMENT,
   ]);
 });
 
@@ -160,7 +160,7 @@ test('decides nothing after the synthesizer has failed on the announcement', asy
   host.requestApproval('backend');
   await vi.advanceTimersByTimeAsync(60_000);
   speech.configure({ sentenceResult: 'completed' });
-  expect((await sayAndWait('approve')).slice(-2)).toEqual(REPEATED_ANNOUNCEMENT);
+  expect((await sayAndWait('approve')).slice(-2)).toEqual(ANNOUNCEMENT);
   expect(host.getRequests('approval.decide')).toEqual([]);
 });
 
@@ -212,4 +212,65 @@ test('says why an approval expired, and stops its announcement', async () => {
   host.requestApproval('backend');
   host.resolveApproval('approval-1', { state: 'expired', expiryReason: 'withdrawn' });
   expect(await waitForSpokenSentences()).toEqual([ANNOUNCEMENT[0], 'The request was withdrawn.']);
+});
+
+test('says nothing when an approval expires that was not presented', async () => {
+  const { host, waitForSpokenSentences } = await startWithApproval();
+  host.requestApproval('backend');
+  host.resolveApproval('approval-2', { state: 'expired', expiryReason: 'withdrawn' });
+  expect(await waitForSpokenSentences()).toEqual([]);
+});
+
+test("repeats the app's own question when it is answered with a decision word", async () => {
+  const { host, sayAndWait } = await startWithApproval();
+  const question = await sayAndWait('Clear session.');
+  expect(await sayAndWait('Approve.')).toEqual(question);
+  expect(host.getRequests('approval.decide')).toEqual([]);
+});
+
+test('closes the sheet while a decision awaits its ack, and announces it again after a failure', async () => {
+  const { dialogue, host, getStatus, sayAndWait } = await startWithApproval();
+  const ack = Promise.withResolvers();
+  host.setResponder('approval.decide', () => ack.promise);
+  await sayAndWait('Approve.');
+  dialogue.dispatch({ type: 'requestDismissed' });
+  expect(getStatus().request.isDismissed).toBe(true);
+  ack.reject(new Error('no ack'));
+  expect(await sayAndWait('Approve.')).toContain('Nothing was decided.');
+});
+
+test('reads each of two pending approvals after its own explanation', async () => {
+  const { host, showSession, waitForSpokenSentences, sayAndWait } = await startTestDialogue();
+  for (const text of ['This drops the table.', 'This is harmless.']) {
+    host.streamReply('docs', text);
+    host.requestApproval('docs');
+  }
+  await waitForSpokenSentences();
+  showSession('docs');
+  expect(await waitForSpokenSentences()).toEqual([
+    'This drops the table.',
+    ...REPEATED_ANNOUNCEMENT,
+  ]);
+  expect(await sayAndWait('Reject.')).toEqual([
+    'Rejected.',
+    'This is harmless.',
+    ...REPEATED_ANNOUNCEMENT,
+  ]);
+});
+
+test('says that the explanation is missing, and announces the approval again once it loads', async () => {
+  const { host, showSession, waitForSpokenSentences } = await startTestDialogue();
+  host.streamReply('docs', 'This drops the table.');
+  host.requestApproval('docs');
+  host.setConnected(false);
+  await waitForSpokenSentences();
+  showSession('docs');
+  expect(await waitForSpokenSentences()).toContain(
+    'I could not load what the agent wrote before this.',
+  );
+  host.setConnected(true);
+  expect((await waitForSpokenSentences()).slice(1)).toEqual([
+    'This drops the table.',
+    ...REPEATED_ANNOUNCEMENT,
+  ]);
 });

@@ -1,6 +1,7 @@
 import type { Utterance } from '../input/listener-types.ts';
-import type { Readout } from '../output/readout-queue.ts';
+import { getNextPart, type Readout } from '../output/readout-queue.ts';
 import type { PlaybackResult } from '../output/speech-synthesizer.ts';
+import type { DictationState } from './dictation.ts';
 import type { SessionKey } from './hosts.ts';
 import { isAudioSuspended } from './microphone.ts';
 import { findNextReadout, hasSynthesisFailed, isPlayable } from './readouts.ts';
@@ -17,10 +18,16 @@ interface SpeechOrigin {
   session: SessionKey | null;
   approvalId: string | null;
   interval: ListeningInterval | null;
+  dictationName: DictationState['name'];
 }
 
 export interface Speech extends Utterance {
   origin: SpeechOrigin;
+}
+
+/** "Not SQLite" is transcribed as "SQLite" if its first word falls in the muted period. */
+export function isDoubtful({ isUncertain = false, isStartClipped }: Speech): boolean {
+  return isUncertain || isStartClipped;
 }
 
 /**
@@ -64,12 +71,13 @@ export function getAudioDeadline({ audio: { owner } }: DialogueState): number {
   return 'endsAt' in owner ? owner.endsAt : Infinity;
 }
 
-function getOrigin({ audio: { owner }, focus, request }: DialogueState): SpeechOrigin {
+function getOrigin({ audio: { owner }, focus, request, dictation }: DialogueState): SpeechOrigin {
   if (owner.name === 'user') return owner.origin;
   return {
     session: focus.session,
     approvalId: request?.kind === 'approval' ? request.id : null,
     interval: owner.name === 'listening' ? owner.interval : null,
+    dictationName: dictation.name,
   };
 }
 
@@ -107,12 +115,13 @@ function schedulePlayback(owner: AudioOwner, state: DialogueState): Transition<A
   if (owner.name === 'app') {
     const readout = state.readouts.queue.find(({ id }) => id === owner.readout.id);
     const isSuspended = isAudioSuspended(state) && readout?.kind !== 'alert';
-    if (readout && !readout.isPaused && !isSuspended) return [owner];
+    const isUnchanged = readout && getNextPart(readout) === getNextPart(owner.readout);
+    if (isUnchanged && !readout.isPaused && !isSuspended) return [owner];
     const [nextOwner, ...actions] = schedulePlayback(startDraining(state, owner.mutedSince), state);
     return [nextOwner, { effect: 'stopPlayback' }, ...actions];
   }
   const readout = findNextReadout(state);
-  const part = readout?.parts[readout.nextIndex];
+  const part = readout && getNextPart(readout);
   const isReserved = 'interval' in owner && owner.interval !== null && readout?.kind !== 'alert';
   if (!readout || part === undefined || owner.name === 'user' || isReserved) return [owner];
 
@@ -159,9 +168,9 @@ const reduceOwner: Reducer<AudioOwner> = (owner, event, state) => {
     }
     case 'discarded': {
       const { reason, transcript } = event;
-      const { session } = getOrigin(state);
+      const origin = getOrigin(state);
       return reason === 'interrupted' && transcript !== ''
-        ? [releaseAudio(owner, false), { type: 'speechInterrupted', transcript, session }]
+        ? [releaseAudio(owner, false), { type: 'speechInterrupted', transcript, origin }]
         : [releaseAudio(owner, true)];
     }
     default:

@@ -4,9 +4,10 @@ import type { ReadoutPart } from '../output/readout-queue.ts';
 import type { DialogueEvent } from './events.ts';
 import { isFocused } from './focus.ts';
 import { askConfirmation } from './follow-up.ts';
-import { findOldestApproval, listSessions, type HostedSession } from './hosts.ts';
-import { switchSession } from './navigation-commands.ts';
-import { queueReadout, removeReadouts, sayError } from './readout-actions.ts';
+import { countHeldPrompts, findOldestApproval, listSessions, type HostedSession } from './hosts.ts';
+import { queueLiveReadout, queueSessionReadout } from './live-readouts.ts';
+import { requestSwitch } from './navigation-commands.ts';
+import { removeReadouts, sayError } from './readout-actions.ts';
 import {
   describeAttention,
   getRequestKind,
@@ -16,6 +17,7 @@ import {
 import type { Action, DialogueState } from './state.ts';
 
 const KEY_PREFIX = 'background:';
+const CHIME: ReadoutPart = { soundName: 'chime' };
 
 type Topic = 'request' | 'outcome' | 'queue';
 
@@ -35,28 +37,39 @@ export function offerNamedSession(state: DialogueState): Action {
     [REQUEST_PHRASES.notDecided, REQUEST_PHRASES.switchOffer(target.session.label)],
     {
       namedSessionId: target.sessionId,
-      onYes: switchSession(target, state),
+      onYes: [requestSwitch(target)],
     },
   );
 }
 
 function announceSession(
-  { sessionId }: HostedSession,
+  target: HostedSession,
   topic: Topic,
-  sentences: string[],
+  describeSession: (target: HostedSession) => string[],
   state: DialogueState,
 ): Action[] {
+  const { sessionId } = target;
   const { settings, isForeground } = state.environment;
   if (isFocused(state, sessionId) || !isForeground) return [];
-  const chime: ReadoutPart[] = settings.chime ? [{ soundName: 'chime' }] : [];
+  const kind = topic === 'request' ? 'attention' : 'background';
+  const key = `${KEY_PREFIX}${sessionId}:${topic}`;
   return [
-    queueReadout({
-      kind: topic === 'request' ? 'attention' : 'background',
-      key: `${KEY_PREFIX}${sessionId}:${topic}`,
-      namedSessionId: sessionId,
-      parts: [...chime, ...(settings.summaries ? sentences : [])],
+    queueSessionReadout(target, { kind, key, namedSessionId: sessionId }, (currentTarget) => {
+      const sentences = describeSession(currentTarget);
+      if (sentences.length === 0) return [];
+      return [...(settings.chime ? [CHIME] : []), ...(settings.summaries ? sentences : [])];
     }),
   ];
+}
+
+function describeRequest(target: HostedSession): string[] {
+  const requestKind = getRequestKind(target);
+  return requestKind ? [SESSION_PHRASES.attention[requestKind](target.session.label)] : [];
+}
+
+function describeHeldQueue(target: HostedSession): string[] {
+  const hasHeldPrompts = countHeldPrompts(target) > 0;
+  return hasHeldPrompts ? [SESSION_PHRASES.attention.heldQueue(target.session.label)] : [];
 }
 
 function cancelAnnouncements(keySuffix: string): Action {
@@ -64,15 +77,13 @@ function cancelAnnouncements(keySuffix: string): Action {
 }
 
 /** The focused session reads its own request and result. */
-function announceReturn(state: DialogueState): Action {
-  const sessions = listSessions(state.hosts).filter(
-    ({ sessionId }) => !isFocused(state, sessionId),
+function announceReturn(): Action {
+  return queueLiveReadout({ kind: 'attention', key: KEY_PREFIX }, (state) =>
+    describeAttention(
+      listSessions(state.hosts).filter(({ sessionId }) => !isFocused(state, sessionId)),
+      state,
+    ),
   );
-  return queueReadout({
-    kind: 'attention',
-    key: KEY_PREFIX,
-    ...describeAttention(sessions, undefined),
-  });
 }
 
 /** Announces the sessions without the focus, and on return to the foreground all that wait. */
@@ -86,33 +97,16 @@ export function announceBackgroundSessions(event: DialogueEvent, state: Dialogue
         hasFailed(turn),
         turn.notice ?? turn.summary,
       );
-      return announceSession(target, 'outcome', sentences, state);
+      return announceSession(target, 'outcome', () => sentences, state);
     }
-    case 'requestKindChanged': {
-      const { target } = event;
-      const requestKind = getRequestKind(target);
-      if (!requestKind) return [cancelAnnouncements(`${target.sessionId}:request`)];
-      return announceSession(
-        target,
-        'request',
-        [SESSION_PHRASES.attention[requestKind](target.session.label)],
-        state,
-      );
-    }
-    case 'heldCountChanged': {
-      const { target, heldCountChange } = event;
-      if (heldCountChange < 0) return [cancelAnnouncements(`${target.sessionId}:queue`)];
-      return announceSession(
-        target,
-        'queue',
-        [SESSION_PHRASES.attention.heldQueue(target.session.label)],
-        state,
-      );
-    }
+    case 'requestOpened':
+      return announceSession(event.target, 'request', describeRequest, state);
+    case 'promptsHeld':
+      return announceSession(event.target, 'queue', describeHeldQueue, state);
     case 'focusChanged':
       return state.focus.session ? [cancelAnnouncements(`${state.focus.session.sessionId}:`)] : [];
     case 'foregroundChanged':
-      return [cancelAnnouncements(''), ...(event.isForeground ? [announceReturn(state)] : [])];
+      return [cancelAnnouncements(''), ...(event.isForeground ? [announceReturn()] : [])];
     default:
       return [];
   }

@@ -90,3 +90,12 @@ describe('"read everything"', () => {
     ]);
   });
 });
+
+test('"read everything" reads the same turn again if it was not heard to its end', async () => {
+  const { dialogue, host, say, sayAndWait, waitForSpokenSentences } = await startTestDialogue();
+  host.finishTurn('backend', 'One. Two.');
+  await say('Read everything.');
+  dialogue.dispatch({ type: 'stopSpeakingPressed' });
+  await waitForSpokenSentences();
+  expect(await sayAndWait('Read everything.')).toEqual(['One.', 'Two.']);
+});

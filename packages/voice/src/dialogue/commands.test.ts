@@ -76,6 +76,31 @@ describe('agent commands', () => {
     expect(getSentTexts()).toEqual(['Keep this']);
   });
 
+  test('"scratch that" does not claim to withdraw a message that left before a disconnection', async () => {
+    const { host, say, sayAndWait } = await startTestDialogue();
+    const ack = Promise.withResolvers();
+    host.setResponder('user.message', () => ack.promise);
+    await say('Delete the tests');
+    host.setConnected(false);
+    ack.reject(new CommandError('offline', 'the socket closed'));
+    expect((await sayAndWait('Scratch that.')).at(-1)).toBe(
+      'The agent may already have that message.',
+    );
+  });
+
+  test('"scratch that" takes back the last message, not a task that was acknowledged after it', async () => {
+    const { host, say } = await startTestDialogue();
+    const ack = Promise.withResolvers();
+    host.setResponder('task.create', () => ack.promise);
+    await say('Add to tasks, upgrade the linter.');
+    await vi.advanceTimersByTimeAsync(2000);
+    await say('Delete the tests');
+    ack.resolve({ task: { id: 'task' } });
+    await say('Scratch that.');
+    expect(host.getRequests('task.delete')).toEqual([]);
+    expect(host.getRequests('prompt.withdraw')).toHaveLength(1);
+  });
+
   test('"scratch that" at the end of an utterance discards only that utterance', async () => {
     const { host, sayAndWait, getSentTexts } = await startTestDialogue();
     expect(await sayAndWait('Delete everything, scratch that.')).toEqual(['Discarded.']);
@@ -97,10 +122,11 @@ describe('message commands', () => {
   });
 
   test('"retry sending" resends an undelivered message, which was announced once', async () => {
-    const { host, sayAndWait, getSentTexts } = await startTestDialogue();
+    const { host, speech, sayAndWait, getSentTexts } = await startTestDialogue();
     host.setResponder('user.message', () => Promise.reject(new CommandError('timeout', 'no ack')));
     expect(await sayAndWait('First')).toEqual([expect.stringContaining('not delivered')]);
     expect(await sayAndWait('Second')).toEqual([]);
+    expect(speech.speaker.sounds).toEqual(['failed', 'failed']);
     host.setResponder('user.message', () => ({ isQueued: false }));
     expect(await sayAndWait('Retry sending.')).toEqual(['Sending again.']);
     expect(getSentTexts()).toEqual(['First', 'Second', 'First', 'Second']);

@@ -1,7 +1,8 @@
 import { CONNECTION_PHRASES, MESSAGE_PHRASES } from '../locales/en/dialogue/messages.ts';
-import { hasKey } from '../output/readout-queue.ts';
+import type { ReadoutPart } from '../output/readout-queue.ts';
 import { isConnected, type HostState } from './hosts.ts';
-import { queueReadout, removeReadouts } from './readout-actions.ts';
+import { queueLiveReadout } from './live-readouts.ts';
+import { sayError } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
 /** A sleeping phone always drops its socket. That is reported only if it lasts this long after a wake. */
@@ -11,7 +12,7 @@ interface HostReport {
   /** What the user believes. A host that has not been reached since the start is not `lost`. */
   announcedState: 'unknown' | 'connected' | 'lost';
   isConnected: boolean;
-  hasUndeliveredMessage: boolean;
+  undeliveredCount: number;
 }
 
 export interface ConnectionsState {
@@ -28,7 +29,7 @@ export const INITIAL_CONNECTIONS: ConnectionsState = {
 const INITIAL_REPORT: HostReport = {
   announcedState: 'unknown',
   isConnected: false,
-  hasUndeliveredMessage: false,
+  undeliveredCount: 0,
 };
 
 function getAnnouncedState(
@@ -39,6 +40,22 @@ function getAnnouncedState(
   if (announcedState === 'unknown') return isConnected(host) ? 'connected' : 'unknown';
   if (!canAnnounce || host.connectionStatus === 'connecting') return announcedState;
   return isConnected(host) ? 'connected' : 'lost';
+}
+
+function countUndeliveredMessages({ unsentMessages }: HostState): number {
+  return unsentMessages.filter(({ state }) => state === 'notDelivered').length;
+}
+
+function queueHostReadout(
+  { id }: HostState,
+  topic: 'connection' | 'outbox',
+  parts: ReadoutPart[],
+  isTrue: (host: HostState) => boolean,
+): Action {
+  return queueLiveReadout({ kind: 'connection', key: `${topic}:${id}` }, ({ hosts }) => {
+    const host = hosts.get(id);
+    return { parts: host && isTrue(host) ? parts : [] };
+  });
 }
 
 function announceChanges(
@@ -56,15 +73,15 @@ function announceChanges(
       ? CONNECTION_PHRASES.restored
       : CONNECTION_PHRASES.lost;
     const parts = [describeChange(hosts.size > 1 ? host.name : undefined)];
-    actions.push(queueReadout({ kind: 'connection', key: `connection:${host.id}`, parts }));
+    const isTrue = (item: HostState): boolean => isConnected(item) === report.isConnected;
+    actions.push(queueHostReadout(host, 'connection', parts, isTrue));
   }
-  if (report.hasUndeliveredMessage !== previous.hasUndeliveredMessage) {
-    const key = `outbox:${host.id}`;
+  if (report.undeliveredCount > previous.undeliveredCount) {
     const parts = [{ soundName: 'failed' } as const, MESSAGE_PHRASES.notDelivered];
     actions.push(
-      report.hasUndeliveredMessage
-        ? queueReadout({ kind: 'connection', key, parts })
-        : removeReadouts(hasKey(key)),
+      previous.undeliveredCount === 0
+        ? queueHostReadout(host, 'outbox', parts, (item) => countUndeliveredMessages(item) > 0)
+        : sayError(),
     );
   }
   return actions;
@@ -81,9 +98,7 @@ function updateReports(
     const report = {
       announcedState: getAnnouncedState(previous, host, canAnnounce),
       isConnected: isConnected(host),
-      hasUndeliveredMessage: host.unsentMessages.some(
-        (message) => message.state === 'notDelivered',
-      ),
+      undeliveredCount: countUndeliveredMessages(host),
     };
     reports.set(host.id, report);
     return announceChanges(previous, report, host, state);
@@ -91,7 +106,7 @@ function updateReports(
   return [{ ...connections, reports }, ...actions];
 }
 
-/** Speaks a lost connection, its return and an undelivered message, once each. */
+/** Speaks a lost connection, its return and an undelivered message; further ones get an earcon. */
 export const reduceConnections: Reducer<ConnectionsState> = (connections, event, state) => {
   switch (event.type) {
     case 'hostChanged':

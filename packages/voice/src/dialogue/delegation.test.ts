@@ -24,6 +24,30 @@ describe('grants', () => {
     expect(host.getRequests('approval.decide')).toEqual([{ id: 'approval-1', ...decision }]);
   });
 
+  test('states the scope again when it widens before the decision', async () => {
+    const { host, waitForSpokenSentences, sayAndWait } = await startTestDialogue();
+    host.requestApproval('backend', EDIT_FIELDS);
+    await sayAndWait('Allow edits.');
+    const offer = { ...EDIT_OFFER, letsAgentRunOwnCode: true };
+    const grantOffers = { edits: offer, command: offer };
+    host.emit({
+      type: 'grant.offers',
+      sessionId: 'backend',
+      approvalId: 'approval-1',
+      grantOffers,
+    });
+    expect(await waitForSpokenSentences()).toContain('The agent can then run code it wrote.');
+  });
+
+  test('"allow edits" opens a sheet of its own while a decision awaits its ack', async () => {
+    const { host, say } = await startTestDialogue();
+    host.requestApproval('backend', EDIT_FIELDS);
+    host.setResponder('approval.decide', () => Promise.withResolvers().promise);
+    await say('Approve.');
+    await say('Allow edits.');
+    expect(host.getRequests('grant.request')).toHaveLength(1);
+  });
+
   test('a refusal is spoken, and leaves the request open for one decision', async () => {
     const { host, waitForSpokenSentences, sayAndWait } = await startTestDialogue();
     const offer = { refusal: 'A deletion always asks.' };

@@ -3,7 +3,7 @@ import { getLastAudibleTime } from './audio.ts';
 import { appendToDraft } from './effects.ts';
 import type { EventOf } from './events.ts';
 import {
-  findOldestApproval,
+  findAgentApproval,
   hasRunningTurn,
   isConnected,
   listWaitingMessages,
@@ -32,8 +32,7 @@ export const INITIAL_DELIVERY: DeliveryState = {
 /** Text that the outbox refuses goes to the draft. */
 export function sendText(target: HostedSession, text: string, isContinuation = false): Action {
   const { hostId, sessionId } = target;
-  const approval = findOldestApproval(target);
-  const pendingApprovalId = approval?.action.type === 'grant' ? undefined : approval?.id;
+  const pendingApprovalId = findAgentApproval(target)?.id;
   return {
     effect: 'sendMessage',
     hostId,
@@ -43,7 +42,7 @@ export function sendText(target: HostedSession, text: string, isContinuation = f
   };
 }
 
-function draftText(session: HostedSession, text: string): Action[] {
+export function draftText(session: HostedSession, text: string): Action[] {
   return [appendToDraft(session, text), { type: 'textDrafted', session, text }];
 }
 
@@ -61,7 +60,7 @@ function deliverSpeech(
     listWaitingMessages(target).filter(({ spoken }) => spoken).length >=
       MAX_WAITING_UTTERANCE_COUNT;
   // All speech during an approval becomes one message.
-  if (isQueueFull && !findOldestApproval(target)) {
+  if (isQueueFull && !findAgentApproval(target)) {
     return [next, { type: 'messageRefused', target, text, refusal: MESSAGE_PHRASES.queueLimit }];
   }
   const isContinuation =

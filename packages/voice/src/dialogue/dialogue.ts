@@ -10,6 +10,7 @@ import { reduceFocus } from './focus.ts';
 import { getFollowUpDeadline, reduceFollowUp } from './follow-up.ts';
 import { reduceHosts } from './host-changes.ts';
 import { INITIAL_LAST_UTTERANCE, reduceLastUtterance } from './last-utterance.ts';
+import { reduceLiveReadouts } from './live-readouts.ts';
 import { reduceMicrophone } from './microphone.ts';
 import { getProgressDeadline, reduceProgress } from './progress.ts';
 import { reduceReadEverything } from './read-everything.ts';
@@ -38,6 +39,7 @@ const REDUCERS: { [Name in keyof Concerns]: Reducer<Concerns[Name]> } = {
   microphone: reduceMicrophone,
   vocabulary: reduceVocabulary,
   readouts: reduceReadouts,
+  liveReadouts: reduceLiveReadouts,
   audio: reduceAudio,
   replies: reduceReplies,
   readEverything: reduceReadEverything,
@@ -64,6 +66,7 @@ export function createDialogueState(environment: Environment, now: number): Dial
     microphone: { name: 'closed' },
     vocabulary: [],
     readouts: INITIAL_READOUTS,
+    liveReadouts: new Map(),
     audio: INITIAL_AUDIO,
     replies: INITIAL_REPLIES,
     readEverything: null,
@@ -91,12 +94,14 @@ function reduceDialogue(
   event: DialogueEvent,
 ): Transition<DialogueState> {
   let state = initialState;
-  const raisedActions = CONCERN_NAMES.flatMap((name) => {
-    const [concern, ...actions] = reduceConcern(name, event, state);
-    if (concern !== state[name]) state = { ...state, [name]: concern };
-    return actions;
-  });
-  return [state, ...raisedActions, ...STATELESS_HANDLERS.flatMap((handle) => handle(event, state))];
+  const raisedActions: Action[] = [];
+  for (const name of CONCERN_NAMES) {
+    const transition = reduceConcern(name, event, state);
+    if (transition[0] !== state[name]) state = { ...state, [name]: transition[0] };
+    if (transition.length > 1) raisedActions.push(...(transition.slice(1) as Action[]));
+  }
+  for (const handleEvent of STATELESS_HANDLERS) raisedActions.push(...handleEvent(event, state));
+  return [state, ...raisedActions];
 }
 
 /**

@@ -71,3 +71,39 @@ describe('dictation', () => {
     expect(getSentTexts()).toEqual(['Run the tests.']);
   });
 });
+
+describe('a touch during speech', () => {
+  test('on Stop moves an unfinished sentence to the draft', async () => {
+    const { dialogue, host, say, waitForSpokenSentences, getSentTexts } = await startTestDialogue();
+    await say('Delete the');
+    dialogue.dispatch({ type: 'stopAgentPressed' });
+    expect(await waitForSpokenSentences()).toContain('What you were saying is in the draft.');
+    await vi.advanceTimersByTimeAsync(5000);
+    expect(getSentTexts()).toEqual([]);
+    expect(host.drafts.texts.getState().get('backend')).toBe('Delete the');
+  });
+
+  test('on another session leaves the dictated words in the draft', async () => {
+    const { host, say, sayAndWait, showSession, getSentTexts } = await startTestDialogue();
+    await sayAndWait('Start dictation.');
+    setTimeout(() => showSession('docs'), 1000);
+    await say('Delete the cache.', 2000);
+    expect(getSentTexts()).toEqual([]);
+    expect(host.drafts.texts.getState().get('backend')).toBe('Delete the cache.');
+  });
+
+  test('on another session keeps "start dictation" from starting there', async () => {
+    const { say, showSession, getStatus } = await startTestDialogue();
+    setTimeout(() => showSession('docs'), 500);
+    await say('Start dictation.');
+    expect(getStatus().isDictating).toBe(false);
+  });
+
+  test('that ends a pause sends none of the speech', async () => {
+    const { dialogue, say, sayAndWait, getSentTexts } = await startTestDialogue();
+    await sayAndWait('Pause listening.');
+    setTimeout(() => dialogue.dispatch({ type: 'listeningResumed' }), 1000);
+    await say('A large coffee, please.', 2000);
+    expect(getSentTexts()).toEqual([]);
+  });
+});

@@ -4,12 +4,12 @@ import { classifyTurnEnd } from '../intents/turn-end.ts';
 import type { CommandId } from '../locales/en/command-table.ts';
 import { LISTENING_PHRASES } from '../locales/en/dialogue/listening.ts';
 import { isEnglish } from '../locales/en/language.ts';
-import type { Speech } from './audio.ts';
-import { appendToDraft } from './effects.ts';
+import { isDoubtful, type Speech } from './audio.ts';
+import { draftText } from './delivery.ts';
 import type { IntentEvent } from './events.ts';
 import { findSession, getDraft, type SessionKey } from './hosts.ts';
 import { interpretSpeech } from './interpret-speech.ts';
-import { sayError, sayFeedback, setReadoutsPaused } from './readout-actions.ts';
+import { queueReadout, sayError, sayFeedback, setReadoutsPaused } from './readout-actions.ts';
 import { isControllable } from './readouts.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
@@ -54,7 +54,12 @@ function saveInDraft(
   session: SessionKey | null,
   state: DialogueState,
 ): Action[] {
-  return session ? [appendToDraft(session, correctTranscript(transcript, state.vocabulary))] : [];
+  const target = findSession(state.hosts, session);
+  if (!target) return [sayError(LISTENING_PHRASES.noSession)];
+  return [
+    ...draftText(target, correctTranscript(transcript, state.vocabulary)),
+    queueReadout({ kind: 'feedback', key: 'draft', parts: [LISTENING_PHRASES.savedInDraft] }),
+  ];
 }
 
 /** Acts on `speech`, unless more words are likely to belong to it. */
@@ -68,19 +73,31 @@ function handleSpeech(speech: Speech, state: DialogueState): Transition<Dictatio
     hasFreeText &&
     isEnglish(state.environment.settings.language) &&
     classifyTurnEnd(speech.transcript) === 'unfinished';
-  if (!isSentenceOpen && !isCommand(intent, TEXT_COMMAND_IDS)) return [OFF, raiseIntent(intent)];
+  const awaitsText = isCommand(intent, TEXT_COMMAND_IDS) && !isDoubtful(speech);
+  if (!isSentenceOpen && !awaitsText) return [OFF, raiseIntent(intent)];
   const timeoutMs = isSentenceOpen ? UNFINISHED_SENTENCE_TIMEOUT_MS : TEXT_COMMAND_TIMEOUT_MS;
   return [{ name: 'unfinished', speech, isSentenceOpen, endsAt: state.now + timeoutMs }];
 }
 
+/** Moves an unfinished sentence to the draft. */
+function abandonSentence(
+  dictation: DictationState,
+  state: DialogueState,
+): Transition<DictationState> {
+  if (dictation.name !== 'unfinished') return [dictation];
+  const { transcript, origin } = dictation.speech;
+  return [OFF, ...saveInDraft(transcript, origin.session, state)];
+}
+
 function continueSpeech(
-  { speech: start, isSentenceOpen }: Unfinished,
+  dictation: Unfinished,
   speech: Speech,
   state: DialogueState,
 ): Transition<DictationState> {
+  const { speech: start, isSentenceOpen } = dictation;
   const intent = findIntent(speech, state);
   if (intent && isSentenceOpen && isCommand(intent, STOP_COMMAND_IDS)) {
-    return [OFF, ...saveInDraft(start.transcript, start.origin.session, state), intent];
+    return [...abandonSentence(dictation, state), intent];
   }
   const standsAlone =
     intent?.type === 'decisionSpoken' ||
@@ -92,7 +109,12 @@ function continueSpeech(
   }
   // A recognizer ends even half a sentence with a full stop.
   const transcript = `${start.transcript.replace(/[.…]{1,3}$/, '')} ${speech.transcript}`;
-  const joinedSpeech = { ...start, transcript, endedAt: speech.endedAt };
+  const joinedSpeech = {
+    ...start,
+    transcript,
+    endedAt: speech.endedAt,
+    ...(isSentenceOpen && speech.isUncertain && { isUncertain: true }),
+  };
   return intent && isCommand(intent, ['scratch'])
     ? [OFF, { type: 'retractionSpoken', speech: joinedSpeech, target: intent.target }]
     : handleSpeech(joinedSpeech, state);
@@ -114,6 +136,11 @@ function routeSpeech(
     case 'unfinished':
       return continueSpeech(dictation, speech, state);
     case 'off': {
+      // A touch has ended the pause or the dictation while the user was speaking.
+      const { dictationName, session } = speech.origin;
+      if (dictationName === 'paused') return [dictation];
+      if (dictationName === 'dictating')
+        return [dictation, ...saveInDraft(speech.transcript, session, state)];
       const [next, ...actions] = handleSpeech(speech, state);
       // A paused explanation would let its request be read first.
       const pausesReadouts =
@@ -140,14 +167,16 @@ export const reduceDictation: Reducer<DictationState> = (dictation, event, state
         ? [OFF, raiseIntent(findIntent(dictation.speech, state))]
         : [dictation];
     case 'speechInterrupted': {
-      if (dictation.name === 'paused') return [dictation];
-      const isUnfinished = dictation.name === 'unfinished';
-      const start = isUnfinished ? `${dictation.speech.transcript} ` : '';
+      const { transcript, origin } = event;
+      if (origin.dictationName === 'paused') return [dictation];
       return [
-        isUnfinished ? OFF : dictation,
-        ...saveInDraft(start + event.transcript, event.session, state),
+        ...abandonSentence(dictation, state),
+        ...saveInDraft(transcript, origin.session, state),
       ];
     }
+    case 'stopAgentPressed':
+      // Sending the sentence would start the agent again.
+      return abandonSentence(dictation, state);
     case 'listeningPaused':
       return [{ name: 'paused' }];
     case 'listeningResumed':

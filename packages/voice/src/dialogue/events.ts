@@ -9,6 +9,7 @@ import type { Speech } from './audio.ts';
 import type { FollowUp } from './follow-up.ts';
 import type { HostedSession, HostState, SessionKey } from './hosts.ts';
 import type { RetractableInput } from './last-utterance.ts';
+import type { LiveReadout } from './live-readouts.ts';
 import type { MessageFeed } from './replies.ts';
 import type { GrantKind } from './request.ts';
 import type { Review } from './review.ts';
@@ -35,7 +36,7 @@ type RuntimeEvent =
   | { type: 'hostChanged'; host: HostState; isInitial: boolean }
   | { type: 'hostRemoved'; hostId: string }
   | { type: 'messagesChanged'; sessionId: string; feed: MessageFeed }
-  | { type: 'approvalExpired'; sessionId: string; reason: NonNullable<Approval['expiryReason']> }
+  | { type: 'approvalExpired'; approvalId: string; reason: NonNullable<Approval['expiryReason']> }
   | { type: 'sessionRead'; sessionId: string }
   | { type: 'spokenMessageDelivered'; isQueued: boolean }
   | { type: 'playbackEnded'; result: PlaybackResult }
@@ -57,23 +58,26 @@ export type IntentEvent = { speech: Speech; target: HostedSession } & (
 type InternalEvent =
   | { type: 'foregroundChanged'; isForeground: boolean }
   | { type: 'focusChanged' }
-  | { type: 'switchRequested'; session: SessionKey }
+  | { type: 'switchRequested'; session: SessionKey; confirmation: string }
+  | { type: 'sessionSwitched'; target: HostedSession }
+  | { type: 'sessionRemoved'; sessionId: string }
   | { type: 'turnStarted' | 'turnEnded'; target: HostedSession; turn: Turn }
   | { type: 'checkpointFailed'; sessionId: string; cause: string }
-  | { type: 'requestKindChanged'; target: HostedSession }
-  | { type: 'heldCountChanged'; target: HostedSession; heldCountChange: number }
+  | { type: 'requestOpened' | 'promptsHeld'; target: HostedSession }
   | { type: 'connectionRestored'; hostId: string }
   | { type: 'listeningStarted' }
   | { type: 'vocabularyLoaded'; sessionId: string; terms: readonly string[] }
   // Speech
   | { type: 'speechRecognized'; speech: Speech }
-  | { type: 'speechInterrupted'; transcript: string; session: SessionKey | null }
+  | { type: 'speechInterrupted'; transcript: string; origin: Speech['origin'] }
   | { type: 'listeningPaused' }
   | { type: 'dictationStarted'; target: HostedSession }
   | { type: 'dictationEnded' }
   | { type: 'commandAccepted'; command: CommandMatch; speech: Speech }
   | { type: 'commandDeclined'; speech: Speech }
   | { type: 'inputRecorded'; input: RetractableInput | null }
+  /** The companion has stored `input`, which came from `speech`. */
+  | { type: 'inputAcknowledged'; input: RetractableInput; speech: Speech }
   | { type: 'textDrafted'; session: SessionKey; text: string }
   | { type: 'messageAccepted'; target: HostedSession; messageId: string }
   | { type: 'messageRefused'; target: HostedSession; text: string; refusal: string }
@@ -81,19 +85,21 @@ type InternalEvent =
   | { type: 'announcementRequested' }
   | { type: 'grantRequested'; grantKind: GrantKind }
   | { type: 'decisionConfirmed'; requestId: string; decision: ApprovalDecision }
+  | { type: 'decisionDenied'; requestId: string }
   | { type: 'answerConfirmed'; requestId: string; values: string[] }
   | { type: 'responseRetracted' }
   | { type: 'responseSettled'; requestId: string }
   | { type: 'followUpAsked'; followUp: FollowUp }
   // Readouts
   | { type: 'readoutQueued'; request: ReadoutRequest }
+  | ({ type: 'liveReadoutQueued' } & LiveReadout)
   | { type: 'readoutsRemoved'; isMatch: ReadoutFilter }
   | { type: 'readoutsUpdated'; isMatch: ReadoutFilter; changes: Partial<ReadoutRequest> }
   | { type: 'sessionNamed'; sessionId: string }
   | { type: 'partEnded'; readoutId: number; result: PlaybackResult }
   | { type: 'readoutEnded'; readout: Readout; wasHeard: boolean }
   | { type: 'narrationRequested' }
-  | { type: 'turnRead'; firstPosition: number }
+  | { type: 'turnLoaded'; target: HostedSession; firstPosition: number; sentences: string[] }
   | { type: 'reviewAdvanced'; review: Review }
   /** All consequences of an outside event have been applied. */
   | { type: 'stateSettled' }

@@ -37,15 +37,14 @@ export const reduceFocus: Reducer<FocusState> = (focus, event, state) => {
       return session && session.sessionId !== event.session?.sessionId
         ? [focus, { effect: 'showSession', session }]
         : [focus];
-    case 'switchRequested':
-      return moveFocus(focus, event.session, { effect: 'showSession', session: event.session });
+    case 'sessionSwitched':
+      return moveFocus(focus, event.target, { effect: 'showSession', session: event.target });
     case 'touchLockChanged':
       return [{ ...focus, isTouchLocked: event.isLocked }];
-    case 'hostChanged':
-    case 'hostRemoved':
-      return getFocusedSession(state)
-        ? [focus]
-        : moveFocus(focus, null, sayFeedback(SESSION_PHRASES.removed));
+    case 'sessionRemoved':
+      return isFocused(state, event.sessionId)
+        ? moveFocus(focus, null, sayFeedback(SESSION_PHRASES.removed))
+        : [focus];
     default:
       return [focus];
   }

@@ -1,10 +1,11 @@
+import { matchApprovalDecision } from '../intents/approval-decision.ts';
 import { matchConfirmation } from '../intents/match-confirmation.ts';
 import { matchOptions } from '../intents/match-options.ts';
-import { FOLLOW_UP_PHRASES } from '../locales/en/dialogue/requests.ts';
+import { FOLLOW_UP_PHRASES, REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
 import { describeOptions } from '../readout/question-field.ts';
 import type { Speech } from './audio.ts';
 import { isFocused } from './focus.ts';
-import { queueReadout, removeReadouts, sayFeedback } from './readout-actions.ts';
+import { queueReadout, removeReadouts, sayError, sayFeedback } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
 const READOUT_KEY = 'followUp';
@@ -16,6 +17,8 @@ export interface FollowUp {
   /** If set, the question is dropped unless this session still has the focus. */
   sessionId?: string;
   namedSessionId?: string;
+  /** The question is about the presented approval, so a decision word still refers to that. */
+  allowsDecision?: boolean;
   /** Returns null if `transcript` is no answer. */
   matchAnswer: (transcript: string) => { actions: readonly Action[]; isCertain: boolean } | null;
 }
@@ -25,21 +28,29 @@ export type FollowUpState =
   | { name: 'asking'; followUp: FollowUp }
   | { name: 'asked'; followUp: FollowUp; askedAt: number };
 
-interface ConfirmationOptions extends Pick<FollowUp, 'sessionId' | 'namedSessionId'> {
+interface ConfirmationOptions extends Omit<FollowUp, 'sentences' | 'matchAnswer'> {
   onYes: readonly Action[];
   onNo?: readonly Action[];
+  /** True for words that resemble a "yes" but ask for something else. */
+  isOtherRequest?: (transcript: string) => boolean;
 }
 
 export function askConfirmation(
   sentences: readonly string[],
   options: ConfirmationOptions,
 ): Action {
-  const { onYes, onNo = [sayFeedback(FOLLOW_UP_PHRASES.cancelled)], ...sessionIds } = options;
+  const {
+    onYes,
+    onNo = [sayFeedback(FOLLOW_UP_PHRASES.cancelled)],
+    isOtherRequest,
+    ...fields
+  } = options;
   const followUp: FollowUp = {
     sentences: [...sentences, FOLLOW_UP_PHRASES.yesOrNo],
-    ...sessionIds,
+    ...fields,
     matchAnswer(transcript) {
       const answer = matchConfirmation(transcript, sentences.join(' '));
+      if (answer === 'yes' && isOtherRequest?.(transcript)) return null;
       return answer && { actions: answer === 'yes' ? onYes : onNo, isCertain: true };
     },
   };
@@ -65,19 +76,23 @@ export function askChoice(choices: readonly Choice[], namedSessionId?: string): 
   return { type: 'followUpAsked', followUp };
 }
 
-/** Returns what `speech` selects. An answer that is doubtful or too early repeats the question. */
+/**
+ * Returns what `speech` selects. An answer that is doubtful or too early repeats the question. So
+ * does a decision word, which may be meant as "yes" or "no".
+ */
 export function matchFollowUpAnswer(
   speech: Speech,
   state: FollowUpState,
 ): readonly Action[] | null {
   if (state.name === 'none') return null;
   const { followUp } = state;
+  const repetition: Action[] = [{ type: 'followUpAsked', followUp }];
+  if (matchApprovalDecision(speech.transcript)) return followUp.allowsDecision ? null : repetition;
   const answer = followUp.matchAnswer(speech.transcript);
   if (!answer) return null;
+  if (speech.isStartClipped) return [sayError(REQUEST_PHRASES.tooEarly), ...repetition];
   const wasAsked = state.name === 'asked' && speech.startedAt >= state.askedAt;
-  return wasAsked && answer.isCertain && !speech.isUncertain
-    ? answer.actions
-    : [{ type: 'followUpAsked', followUp }];
+  return wasAsked && answer.isCertain && !speech.isUncertain ? answer.actions : repetition;
 }
 
 /** An answer that has begun is not cut off. */
@@ -128,8 +143,10 @@ export const reduceFollowUp: Reducer<FollowUpState> = (current, event, state) =>
       return state.now < getFollowUpDeadline(state) ? [current] : closeFollowUp(current, state);
     case 'speechRecognized':
     case 'focusChanged':
-    case 'foregroundChanged':
       return closeFollowUp(current, state);
+    case 'foregroundChanged':
+      // The rest of a question would make no sense later.
+      return current.name === 'asking' ? closeFollowUp(current, state) : [current];
     default:
       return [current];
   }

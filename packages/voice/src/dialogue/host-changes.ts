@@ -33,11 +33,13 @@ function listSessionChanges(target: HostedSession, previous: HostedSession): Dia
   if (turn && turn.state !== 'running' && (isNewTurn || previousTurn?.state === 'running')) {
     events.push({ type: 'turnEnded', target, turn });
   }
-  if (getRequestKind(target) !== getRequestKind(previous)) {
-    events.push({ type: 'requestKindChanged', target });
+  const requestKind = getRequestKind(target);
+  if (requestKind && requestKind !== getRequestKind(previous)) {
+    events.push({ type: 'requestOpened', target });
   }
-  const heldCountChange = countHeldPrompts(target) - countHeldPrompts(previous);
-  if (heldCountChange !== 0) events.push({ type: 'heldCountChanged', target, heldCountChange });
+  if (countHeldPrompts(target) > countHeldPrompts(previous)) {
+    events.push({ type: 'promptsHeld', target });
+  }
   return events;
 }
 
@@ -54,6 +56,12 @@ function listHostChanges(host: HostState, previousHost: HostState): DialogueEven
   });
 }
 
+function listRemovals(host: HostState | undefined, previousHost?: HostState): DialogueEvent[] {
+  return [...(previousHost?.sessions.keys() ?? [])]
+    .filter((sessionId) => !host?.sessions.has(sessionId))
+    .map((sessionId) => ({ type: 'sessionRemoved', sessionId }));
+}
+
 /** Stores each host's state, and raises an event for each change that concerns the listener. */
 export const reduceHosts: Reducer<Hosts> = (hosts, event) => {
   switch (event.type) {
@@ -61,10 +69,13 @@ export const reduceHosts: Reducer<Hosts> = (hosts, event) => {
       const { host, isInitial } = event;
       const previousHost = hosts.get(host.id);
       const changes = previousHost && !isInitial ? listHostChanges(host, previousHost) : [];
-      return [new Map(hosts).set(host.id, host), ...changes];
+      return [new Map(hosts).set(host.id, host), ...listRemovals(host, previousHost), ...changes];
     }
     case 'hostRemoved':
-      return [new Map([...hosts].filter(([hostId]) => hostId !== event.hostId))];
+      return [
+        new Map([...hosts].filter(([hostId]) => hostId !== event.hostId)),
+        ...listRemovals(undefined, hosts.get(event.hostId)),
+      ];
     default:
       return [hosts];
   }

@@ -14,6 +14,7 @@ export interface UnsentMessage {
   sessionId: string;
   spoken?: boolean;
   state: 'queued' | 'sending' | 'notDelivered';
+  failure: { code: string } | null;
 }
 
 export type ConnectionStatus =
@@ -75,6 +76,13 @@ export function isConnected({ connectionStatus }: HostState): boolean {
 
 export function findOldestApproval({ host, sessionId }: HostedSession): Approval | undefined {
   return [...host.approvals.values()].find((approval) => approval.sessionId === sessionId);
+}
+
+/** The oldest approval that the agent waits for. It does not wait for a grant's own sheet. */
+export function findAgentApproval({ host, sessionId }: HostedSession): Approval | undefined {
+  return [...host.approvals.values()].find(
+    (approval) => approval.sessionId === sessionId && approval.action.type !== 'grant',
+  );
 }
 
 export function findOldestQuestion({ host, sessionId }: HostedSession): Question | undefined {

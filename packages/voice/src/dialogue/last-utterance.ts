@@ -1,7 +1,7 @@
 import { correctTranscript } from '../input/vocabulary/correct-transcript.ts';
 import type { CommandId } from '../locales/en/command-table.ts';
 import type { IntentEvent } from './events.ts';
-import type { SessionKey } from './hosts.ts';
+import { isConnected, type SessionKey } from './hosts.ts';
 import type { DialogueState, Reducer } from './state.ts';
 
 /** These refer to the previous utterance, so they do not replace it. */
@@ -9,7 +9,8 @@ const REFERRING_COMMAND_IDS: readonly CommandId[] = ['readBack', 'send', 'scratc
 
 /** What "scratch that" takes back. */
 export type RetractableInput =
-  | { kind: 'message'; session: SessionKey; messageId: string }
+  /** `wasTransmitted`: the companion may have it, even while it is still in the outbox. */
+  | { kind: 'message'; session: SessionKey; messageId: string; wasTransmitted: boolean }
   /** Consecutive utterances at the end of the draft, oldest first. */
   | { kind: 'draft'; session: SessionKey; texts: readonly string[] }
   | { kind: 'task'; session: SessionKey; taskId: string }
@@ -21,6 +22,7 @@ export type RetractableInput =
 
 export interface LastUtteranceState {
   text: string | null;
+  startedAt: number | null;
   session: SessionKey | null;
   /** The words did not go to the agent, so "send that" can still send them. */
   isUnsent: boolean;
@@ -29,6 +31,7 @@ export interface LastUtteranceState {
 
 export const INITIAL_LAST_UTTERANCE: LastUtteranceState = {
   text: null,
+  startedAt: null,
   session: null,
   isUnsent: false,
   input: null,
@@ -40,7 +43,13 @@ function recordUtterance(
   { vocabulary }: DialogueState,
 ): LastUtteranceState {
   const text = correctTranscript(speech.transcript, vocabulary);
-  return { text, session: { hostId, sessionId }, isUnsent, input: null };
+  return {
+    text,
+    startedAt: speech.startedAt,
+    session: { hostId, sessionId },
+    isUnsent,
+    input: null,
+  };
 }
 
 export const reduceLastUtterance: Reducer<LastUtteranceState> = (last, event, state) => {
@@ -53,9 +62,8 @@ export const reduceLastUtterance: Reducer<LastUtteranceState> = (last, event, st
       ];
     case 'retractionSpoken':
     case 'decisionSpoken':
-      return [recordUtterance(event, true, state)];
     case 'answerSpoken':
-      return [recordUtterance(event, false, state)];
+      return [recordUtterance(event, true, state)];
     case 'messageSpoken':
       return [{ ...recordUtterance(event, false, state), input: last.input }];
     case 'textDrafted': {
@@ -65,8 +73,16 @@ export const reduceLastUtterance: Reducer<LastUtteranceState> = (last, event, st
     }
     case 'messageAccepted': {
       const { target: session, messageId } = event;
-      return [{ ...last, isUnsent: false, input: { kind: 'message', session, messageId } }];
+      const wasTransmitted = isConnected(session.host);
+      const input = { kind: 'message', session, messageId, wasTransmitted } as const;
+      return [{ ...last, isUnsent: false, input }];
     }
+    case 'connectionRestored':
+      return last.input?.kind === 'message' && last.input.session.hostId === event.hostId
+        ? [{ ...last, input: { ...last.input, wasTransmitted: true } }]
+        : [last];
+    case 'inputAcknowledged':
+      return [event.speech.startedAt === last.startedAt ? { ...last, input: event.input } : last];
     case 'inputRecorded':
       return [
         { ...last, isUnsent: last.isUnsent && event.input?.kind !== 'final', input: event.input },

@@ -260,3 +260,12 @@ describe('microphone', () => {
     expect(vi.getTimerCount()).toBe(0);
   });
 });
+
+test('keeps the focus on a session that is shown before its record arrives', async () => {
+  const { host, showSession, say, getSentTexts } = await startTestDialogue();
+  showSession('site');
+  host.updateSession('docs', { tokensIn: 1 });
+  host.updateSession('site');
+  await say('Run the tests.');
+  expect(getSentTexts()).toEqual(['Run the tests.']);
+});

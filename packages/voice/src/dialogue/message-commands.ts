@@ -4,6 +4,7 @@ import { getReadoutSentences } from '../readout/markdown/sentence-stream.ts';
 import type { CommandHandlers } from './commands.ts';
 import { sendText } from './delivery.ts';
 import { replaceDraft, sendCommand } from './effects.ts';
+import { isFocused } from './focus.ts';
 import {
   findLatestTurn,
   findSession,
@@ -68,10 +69,10 @@ export const MESSAGE_COMMANDS = {
       ? [...retries, sayFeedback(MESSAGE_PHRASES.resending)]
       : [retryLatestTurn(target)];
   },
-  startDictation: (target) => [
-    { type: 'dictationStarted', target },
-    sayFeedback(LISTENING_PHRASES.dictationStarted),
-  ],
+  startDictation: (target, state) =>
+    isFocused(state, target.sessionId)
+      ? [{ type: 'dictationStarted', target }, sayFeedback(LISTENING_PHRASES.dictationStarted)]
+      : [sayFeedback(LISTENING_PHRASES.notDictating)],
   cancelDictation(target, { dictation }) {
     if (dictation.name !== 'dictating') return [sayFeedback(LISTENING_PHRASES.notDictating)];
     return [

@@ -1,7 +1,7 @@
 import type { RecognizerAvailability } from '../input/speech-recognizer.ts';
 import { LISTENING_PHRASES } from '../locales/en/dialogue/listening.ts';
-import { hasKey, type ReadoutPart } from '../output/readout-queue.ts';
-import { queueReadout, removeReadouts } from './readout-actions.ts';
+import { queueLiveReadout } from './live-readouts.ts';
+import { queueReadout } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
 const READOUT_KEY = 'microphone';
@@ -29,10 +29,12 @@ function signalListeningEnd(): Action {
   return queueReadout({ kind: 'alert', parts: [{ soundName: 'paused' }] });
 }
 
-function sayMicrophoneState(part: ReadoutPart | undefined): Action {
-  return part
-    ? queueReadout({ kind: 'feedback', key: READOUT_KEY, parts: [part] })
-    : removeReadouts(hasKey(READOUT_KEY));
+function sayLossCause(): Action {
+  return queueLiveReadout({ kind: 'feedback', key: READOUT_KEY }, ({ microphone }) => {
+    const status = microphone.name === 'closed' ? undefined : microphone.availability?.status;
+    const cause = status && LISTENING_PHRASES.lossCauses.get(status);
+    return { parts: cause ? [cause] : [] };
+  });
 }
 
 function applyAvailability(
@@ -42,13 +44,15 @@ function applyAvailability(
   if (name === 'closed') return [{ name }];
   if (availability.status === 'ready') {
     const next = { name: 'listening', availability } as const;
-    return name === 'lost' ? [next, sayMicrophoneState({ soundName: 'sent' })] : [next];
+    return name === 'lost'
+      ? [next, queueReadout({ kind: 'feedback', key: READOUT_KEY, parts: [{ soundName: 'sent' }] })]
+      : [next];
   }
   if (name === 'opening') return [{ name, availability }];
   return [
     { name: 'lost', availability },
     ...(name === 'listening' ? [signalListeningEnd()] : []),
-    sayMicrophoneState(LISTENING_PHRASES.lossCauses.get(availability.status)),
+    sayLossCause(),
   ];
 }
 

@@ -5,16 +5,20 @@ import { NAVIGATION_PHRASES, SESSION_PHRASES } from '../locales/en/dialogue/sess
 import type { Speech } from './audio.ts';
 import type { CommandHandlers } from './commands.ts';
 import { sendCommand } from './effects.ts';
+import type { EventOf } from './events.ts';
+import { isFocused } from './focus.ts';
 import { askChoice, askConfirmation, type Choice } from './follow-up.ts';
 import {
   createHostedSession,
+  findSession,
   isConnected,
   listSessions,
   type HostedSession,
   type Hosts,
   type HostState,
 } from './hosts.ts';
-import { queueReadout, removeReadouts, sayAnswer } from './readout-actions.ts';
+import { queueLiveReadout } from './live-readouts.ts';
+import { createAnswerRequest, queueReadout, sayError } from './readout-actions.ts';
 import { resumeInterruptedReadouts } from './readouts.ts';
 import { describeAttention } from './session-summary.ts';
 import type { Action, DialogueState } from './state.ts';
@@ -53,48 +57,47 @@ function describeSession({ host, session }: HostedSession, hosts: Hosts): string
   );
 }
 
-export function switchSession(
+export function requestSwitch(
   session: HostedSession,
-  state: DialogueState,
   confirmation = NAVIGATION_PHRASES.switched(session.session.label),
+): Action {
+  return { type: 'switchRequested', session, confirmation };
+}
+
+/** The session may have been deleted while the app asked about it. */
+export function switchSession(
+  { session, confirmation }: EventOf<'switchRequested'>,
+  state: DialogueState,
 ): Action[] {
+  const target = findSession(state.hosts, session);
+  if (!target) return [sayError(NAVIGATION_PHRASES.sessionRemoved)];
   return [
-    queueReadout({ kind: 'feedback', namedSessionId: session.sessionId, parts: [confirmation] }),
-    removeReadouts(({ kind }) => kind === 'answer'),
+    queueReadout({ kind: 'feedback', namedSessionId: target.sessionId, parts: [confirmation] }),
     resumeInterruptedReadouts(state),
-    { type: 'switchRequested', session },
+    { type: 'sessionSwitched', target },
   ];
 }
 
-function createSession(
-  host: HostState,
-  projectId: string,
-  label: string,
-  state: DialogueState,
-): Action {
-  return sendCommand(host.id, 'session.create', { projectId, label }, ({ session }) =>
-    switchSession(
-      createHostedSession(host, session),
-      state,
-      NAVIGATION_PHRASES.created(session.label),
-    ),
-  );
+function createSession(hostId: string, projectId: string, label: string): Action {
+  return sendCommand(hostId, 'session.create', { projectId, label }, ({ session }) => [
+    {
+      type: 'switchRequested',
+      session: { hostId, sessionId: session.id },
+      confirmation: NAVIGATION_PHRASES.created(session.label),
+    },
+  ]);
 }
 
-function openProject({ host, project }: HostedProject, state: DialogueState): Action[] {
+function openProject({ host, project }: HostedProject): Action {
   const [session] = [...host.sessions.values()]
     .filter(({ projectId }) => projectId === project.id)
     .sort((left, right) => right.updatedAt - left.updatedAt);
   if (!session) {
-    const onYes = [createSession(host, project.id, project.name, state)];
-    return [askConfirmation([NAVIGATION_PHRASES.emptyProject(project.name)], { onYes })];
+    const onYes = [createSession(host.id, project.id, project.name)];
+    return askConfirmation([NAVIGATION_PHRASES.emptyProject(project.name)], { onYes });
   }
   const name = NAVIGATION_PHRASES.sessionName(session.label, project.name);
-  return switchSession(
-    createHostedSession(host, session),
-    state,
-    NAVIGATION_PHRASES.switched(name),
-  );
+  return requestSwitch(createHostedSession(host, session), NAVIGATION_PHRASES.switched(name));
 }
 
 /** Asks which of several is meant, and confirms a match by sound. */
@@ -116,32 +119,37 @@ function selectDestination(
 }
 
 export const NAVIGATION_COMMANDS = {
-  listAttention(target, { hosts }) {
-    const { parts, namedSessionId } = describeAttention(listSessions(hosts), target.sessionId);
-    const caveats = [...hosts.values()]
-      .filter((host) => !isConnected(host))
-      .map(({ name }) => SESSION_PHRASES.unreachableHost(name));
-    const sentences = parts.length > 0 ? parts : [SESSION_PHRASES.noAttention];
-    return [sayAnswer(target, [...sentences, ...caveats], namedSessionId)];
-  },
-  switchSession({ sessionId }, state, { argument, speech }) {
-    const { items, isCertain } = matchSessions(argument, state.hosts);
-    const choices = items.map((item) => ({
+  listAttention: (target) => [
+    queueLiveReadout(createAnswerRequest(target), (state) => {
+      const { parts, namedSessionId } = describeAttention(listSessions(state.hosts), state);
+      const caveats = [...state.hosts.values()]
+        .filter((host) => !isConnected(host))
+        .map(({ name }) => SESSION_PHRASES.unreachableHost(name));
+      const sentences = parts.length > 0 ? parts : [SESSION_PHRASES.noAttention];
+      return { parts: [...sentences, ...caveats], namedSessionId };
+    }),
+  ],
+  switchSession(_target, state, { argument, speech, isCertain }) {
+    const match = matchSessions(argument, state.hosts);
+    const choices = match.items.map((item) => ({
       label: describeSession(item, state.hosts),
-      actions: switchSession(item, state),
+      actions: [requestSwitch(item)],
     }));
-    const namedSessionId = items.find((item) => item.sessionId !== sessionId)?.sessionId;
-    return selectDestination(choices, { isCertain, speech, namedSessionId });
+    return selectDestination(choices, {
+      isCertain: isCertain && match.isCertain,
+      speech,
+      namedSessionId: match.items.find((item) => !isFocused(state, item.sessionId))?.sessionId,
+    });
   },
-  openProject(_target, state, { argument, speech }) {
-    const { items, isCertain } = matchProjects(argument, state.hosts);
-    const choices = items.map((item) => ({
-      label: describeProject(item, state.hosts),
-      actions: openProject(item, state),
+  openProject(_target, { hosts }, { argument, speech, isCertain }) {
+    const match = matchProjects(argument, hosts);
+    const choices = match.items.map((item) => ({
+      label: describeProject(item, hosts),
+      actions: [openProject(item)],
     }));
-    return selectDestination(choices, { isCertain, speech });
+    return selectDestination(choices, { isCertain: isCertain && match.isCertain, speech });
   },
-  createSession: ({ host, session }, state, { argument }) => [
-    createSession(host, session.projectId, argument, state),
+  createSession: ({ hostId, session }, _state, { argument }) => [
+    createSession(hostId, session.projectId, argument),
   ],
 } satisfies CommandHandlers;

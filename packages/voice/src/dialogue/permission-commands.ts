@@ -2,10 +2,15 @@ import { PERMISSION_PHRASES } from '../locales/en/dialogue/requests.ts';
 import type { CommandHandlers } from './commands.ts';
 import { sendCommand } from './effects.ts';
 import { sayFeedback } from './readout-actions.ts';
+import type { RequestState } from './request.ts';
+
+function isUndecidedApproval(request: RequestState): boolean {
+  return request?.kind === 'approval' && request.phase.name !== 'sending';
+}
 
 export const PERMISSION_COMMANDS = {
   allowEdits({ hostId, sessionId }, { request }) {
-    if (request?.kind === 'approval') return [{ type: 'grantRequested', grantKind: 'edits' }];
+    if (isUndecidedApproval(request)) return [{ type: 'grantRequested', grantKind: 'edits' }];
     // The companion opens an approval of its own, which is announced like any other.
     return [
       sendCommand(hostId, 'grant.request', { sessionId }, ({ isGranted }) =>
@@ -14,7 +19,7 @@ export const PERMISSION_COMMANDS = {
     ];
   },
   allowCommand: (_target, { request }) => [
-    request?.kind === 'approval'
+    isUndecidedApproval(request)
       ? { type: 'grantRequested', grantKind: 'command' }
       : sayFeedback(PERMISSION_PHRASES.noRequest),
   ],

@@ -106,3 +106,10 @@ test('"scratch that" asks the previous field again', async () => {
     { answers: { database: ['PostgreSQL'], tests: ['Yes'] } },
   ]);
 });
+
+test('takes no answer in a listening interval before the whole question has been read', async () => {
+  const { host, say } = await startTestDialogue();
+  host.askQuestion('backend', { text: `${'I checked. '.repeat(25)}Which one shall I delete?` });
+  await say('SQLite.');
+  expect(host.getRequests('question.answer')).toEqual([]);
+});

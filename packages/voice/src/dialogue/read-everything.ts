@@ -8,13 +8,26 @@ import type { Action, DialogueState, Reducer } from './state.ts';
 
 const PAGE_LENGTH = 200;
 
-/** Where the previous "read everything" began. The next one reads the turn before that. */
-export type ReadEverythingState = { firstPosition: number } | null;
+/** Once a turn has been heard to its end, the next "read everything" reads the turn before it. */
+export type ReadEverythingState = {
+  /** The replies from this position on have been heard. */
+  heardPosition?: number;
+  reading: { readoutId: number; firstPosition: number };
+} | null;
 
 export const reduceReadEverything: Reducer<ReadEverythingState> = (current, event, state) => {
   switch (event.type) {
-    case 'turnRead':
-      return [{ firstPosition: event.firstPosition }];
+    case 'turnLoaded': {
+      const { target, firstPosition, sentences } = event;
+      const reading = { readoutId: state.readouts.nextId, firstPosition };
+      return [{ ...current, reading }, sayAnswer(target, sentences)];
+    }
+    case 'readoutEnded':
+      return event.readout.id === current?.reading.readoutId &&
+        event.wasHeard &&
+        state.environment.settings.readouts
+        ? [{ ...current, heardPosition: current.reading.firstPosition }]
+        : [current];
     case 'turnStarted':
     case 'turnEnded':
       return [event.turn.sessionId === state.focus.session?.sessionId ? null : current];
@@ -50,7 +63,7 @@ function loadMessages(
 /** Reads every reply of the latest turn, and of the turns before it that ran unattended. */
 export function readEverything(target: HostedSession, state: DialogueState): Action {
   const { sessionId } = target;
-  const beforePosition = state.readEverything?.firstPosition;
+  const beforePosition = state.readEverything?.heardPosition;
   const maxStartPosition = Math.min(
     findLatestTurn(target)?.chainFirstPosition ?? Infinity,
     state.replies.cursors.get(sessionId)?.backlogPosition ?? Infinity,
@@ -62,15 +75,19 @@ export function readEverything(target: HostedSession, state: DialogueState): Act
       role === 'agent' ? getReadoutSentences(text) : [],
     );
     return [
-      { type: 'turnRead', firstPosition: firstMessage.position },
       removeReadouts(
         (readout) =>
           readout.kind === 'reply' && readout.sessionId === sessionId && !readout.isStreaming,
       ),
-      sayAnswer(target, [
-        ...(beforePosition === undefined ? [] : [READOUT_PHRASES.previousTurn]),
-        ...(sentences.length > 0 ? sentences : [READOUT_PHRASES.noReply]),
-      ]),
+      {
+        type: 'turnLoaded',
+        target,
+        firstPosition: firstMessage.position,
+        sentences: [
+          ...(beforePosition === undefined ? [] : [READOUT_PHRASES.previousTurn]),
+          ...(sentences.length > 0 ? sentences : [READOUT_PHRASES.noReply]),
+        ],
+      },
     ];
   });
 }

@@ -23,11 +23,15 @@ export function sayError(...sentences: string[]): DialogueEvent {
   return sayFeedback({ soundName: 'failed' }, ...sentences);
 }
 
-/** Replaces the answer to an earlier command. */
+/** Its key replaces the answer to an earlier command. */
+export function createAnswerRequest({ sessionId }: SessionKey): Omit<ReadoutRequest, 'parts'> {
+  return { kind: 'answer', key: 'answer', sessionId };
+}
+
 export function sayAnswer(
-  { sessionId }: SessionKey,
+  session: SessionKey,
   parts: readonly string[],
   namedSessionId?: string,
 ): DialogueEvent {
-  return queueReadout({ kind: 'answer', key: 'answer', sessionId, namedSessionId, parts });
+  return queueReadout({ ...createAnswerRequest(session), namedSessionId, parts });
 }

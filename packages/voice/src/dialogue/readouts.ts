@@ -2,6 +2,7 @@ import { READOUT_PHRASES } from '../locales/en/dialogue/readouts.ts';
 import {
   addReadout,
   findFirstReadout,
+  getNextPart,
   isFinished,
   isSkippable,
   updateReadouts,
@@ -11,9 +12,9 @@ import {
   type ReadoutQueue,
 } from '../output/readout-queue.ts';
 import type { PlaybackResult } from '../output/speech-synthesizer.ts';
-import { isFocused } from './focus.ts';
+import { getFocusedSession, isFocused } from './focus.ts';
 import { isAudioSuspended } from './microphone.ts';
-import { queueReadout, setReadoutsPaused } from './readout-actions.ts';
+import { queueReadout, removeReadouts, setReadoutsPaused } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
 const UNREPEATED_KINDS: readonly ReadoutKind[] = ['alert', 'feedback', 'progress'];
@@ -83,8 +84,8 @@ export function findNextReadout(state: DialogueState): Readout | undefined {
   );
 }
 
-export function hasSynthesisFailed({ parts, nextIndex }: Readout, result: PlaybackResult): boolean {
-  return typeof parts[nextIndex] === 'string' && (result === 'failed' || result === 'stopped');
+export function hasSynthesisFailed(readout: Readout, result: PlaybackResult): boolean {
+  return typeof getNextPart(readout) === 'string' && (result === 'failed' || result === 'stopped');
 }
 
 /** A failed sentence is tried once more, and then replaced by an earcon. */
@@ -100,8 +101,8 @@ function getProgress(readout: Readout, result: PlaybackResult): Partial<Readout>
 
 function recordPart(readouts: ReadoutsState, readout: Readout, endedAt: number): ReadoutsState {
   const { last } = readouts;
-  const { id, kind, sessionId, namedSessionId, parts, nextIndex } = readout;
-  const part = parts[nextIndex];
+  const { id, kind, sessionId, namedSessionId } = readout;
+  const part = getNextPart(readout);
   if (typeof part !== 'string' || UNREPEATED_KINDS.includes(kind)) return readouts;
   const followsReply = kind === 'outcome' && last?.kind === 'reply' && last.sessionId === sessionId;
   const previousSentences = last && (last.id === id || followsReply) ? last.sentences : [];
@@ -123,6 +124,27 @@ function setQueue(
       .filter(hasEnded)
       .map((readout): Action => ({ type: 'readoutEnded', readout, wasHeard: !readout.hasFailed })),
   ];
+}
+
+function endPart(
+  readouts: ReadoutsState,
+  readout: Readout,
+  result: PlaybackResult,
+  state: DialogueState,
+): Transition<ReadoutsState> {
+  const part = getNextPart(readout);
+  const progress = getProgress(readout, result);
+  const queue = updateReadouts(readouts.queue, (item) => item === readout, progress);
+  if (typeof part !== 'string') return setQueue(readouts, queue, state);
+  const session = getFocusedSession(state)?.session;
+  const namesFocus =
+    session && readout.namedSessionId === session.id && part.includes(session.label);
+  const next = {
+    ...recordPart(readouts, readout, state.now),
+    namedSessionId: namesFocus && result === 'completed' ? session.id : readouts.namedSessionId,
+    hasOfflineVoice: result !== 'noOfflineVoice',
+  };
+  return setQueue(next, queue, state);
 }
 
 /** Pauses the skippable readouts. Any other one that is playing ends unheard. */
@@ -154,21 +176,19 @@ export const reduceReadouts: Reducer<ReadoutsState> = (readouts, event, state) =
       return setQueue(readouts, queue, state);
     case 'partEnded': {
       const readout = queue.find(({ id }) => id === event.readoutId);
-      if (!readout) return [readouts];
-      const progress = getProgress(readout, event.result);
-      const isSentence = typeof readout.parts[readout.nextIndex] === 'string';
-      const next = {
-        ...recordPart(readouts, readout, state.now),
-        hasOfflineVoice: isSentence ? event.result !== 'noOfflineVoice' : readouts.hasOfflineVoice,
-      };
-      return setQueue(
-        next,
-        updateReadouts(queue, (item) => item === readout, progress),
-        state,
-      );
+      return readout ? endPart(readouts, readout, event.result, state) : [readouts];
     }
     case 'sessionNamed':
-      return [{ ...readouts, namedSessionId: event.sessionId }];
+      // The focused session counts as named only once a sentence with its label has completed.
+      return isFocused(state, event.sessionId)
+        ? [readouts]
+        : [{ ...readouts, namedSessionId: event.sessionId }];
+    case 'sessionSwitched':
+      return [{ ...readouts, namedSessionId: event.target.sessionId }];
+    case 'focusChanged':
+      return [readouts, removeReadouts(({ kind }) => kind === 'answer')];
+    case 'sessionRemoved':
+      return [readouts, removeReadouts(({ sessionId }) => sessionId === event.sessionId)];
     case 'voicesChecked':
       return [{ ...readouts, hasOfflineVoice: event.hasOfflineVoice }];
     case 'stopSpeakingPressed':

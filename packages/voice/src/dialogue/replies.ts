@@ -1,6 +1,6 @@
 import type { Message, Turn } from '@voice-coding/protocol';
 import { getFocusedSession, isFocused } from './focus.ts';
-import { findLatestTurn, findSession, type HostedSession } from './hosts.ts';
+import { findAgentApproval, findLatestTurn, type HostedSession } from './hosts.ts';
 import { queueReadout } from './readout-actions.ts';
 import {
   extendStreamingReplies,
@@ -55,16 +55,30 @@ function updateCursor(
   };
 }
 
-function listReplies({ messages }: LoadedFeed, firstPosition: number): Message[] {
-  const startIndex = Math.max(0, firstPosition - (messages[0]?.position ?? 0));
-  return messages.slice(startIndex).filter(({ role }) => role === 'agent');
+/** A running turn's replies stop at its pending approval: later ones would seem to explain it. */
+function getEndPosition({ messages }: LoadedFeed, turn: Turn, target: HostedSession): number {
+  const latestTurn = findLatestTurn(target);
+  if (latestTurn && latestTurn.id !== turn.id) return latestTurn.firstPosition;
+  const approval = turn.state === 'running' && findAgentApproval(target);
+  if (!approval) return Infinity;
+  const message = messages.findLast(
+    ({ detail }) => detail.kind === 'approval' && detail.approvalId === approval.id,
+  );
+  return message?.position ?? Infinity;
 }
 
-function listUnreadReplies({ feed, cursors }: RepliesState, turn: Turn): Message[] {
-  const nextPosition = cursors.get(turn.sessionId)?.nextPosition ?? 0;
-  return feed.name === 'loaded'
-    ? listReplies(feed, Math.max(nextPosition, turn.firstPosition))
-    : [];
+function listReplies({ feed }: RepliesState, turn: Turn, target: HostedSession): Message[] {
+  if (feed.name !== 'loaded') return [];
+  const startIndex = Math.max(0, turn.firstPosition - (feed.messages[0]?.position ?? 0));
+  const endPosition = getEndPosition(feed, turn, target);
+  return feed.messages
+    .slice(startIndex)
+    .filter(({ role, position }) => role === 'agent' && position < endPosition);
+}
+
+function listUnreadReplies(replies: RepliesState, turn: Turn, target: HostedSession): Message[] {
+  const nextPosition = replies.cursors.get(turn.sessionId)?.nextPosition ?? 0;
+  return listReplies(replies, turn, target).filter(({ position }) => position >= nextPosition);
 }
 
 /** The last of `replies` and those that directly precede it, with no tool call in between. */
@@ -78,7 +92,7 @@ function getLastRun(replies: readonly Message[]): Message[] {
 /** What the agent wrote last in its running turn, if that has not been read. */
 export function findNarration(replies: RepliesState, target: HostedSession): Message[] {
   const turn = findLatestTurn(target);
-  return turn?.state === 'running' ? getLastRun(listUnreadReplies(replies, turn)) : [];
+  return turn?.state === 'running' ? getLastRun(listUnreadReplies(replies, turn, target)) : [];
 }
 
 function advanceCursor(
@@ -97,13 +111,17 @@ function advanceCursor(
 function selectStreamedReplies(
   replies: RepliesState,
   feed: LoadedFeed,
-  turn: Turn,
+  target: HostedSession,
   state: DialogueState,
 ): Message[] {
-  const unreadReplies = listUnreadReplies(replies, turn).slice(replies.isCatchingUp ? -1 : 0);
+  const turn = findLatestTurn(target);
+  if (turn?.state !== 'running') return [];
+  const unreadReplies = listUnreadReplies(replies, turn, target).slice(
+    replies.isCatchingUp ? -1 : 0,
+  );
   if (!state.environment.settings.briefReadouts) return unreadReplies;
   const hasTurnStart = (feed.messages[0]?.position ?? 0) <= turn.firstPosition;
-  const [firstReply] = hasTurnStart ? listReplies(feed, turn.firstPosition) : [];
+  const [firstReply] = hasTurnStart ? listReplies(replies, turn, target) : [];
   return unreadReplies.filter((reply) => reply === firstReply);
 }
 
@@ -115,11 +133,7 @@ function readEndedTurn(
   const { feed, cursors } = replies;
   const turn = cursors.get(target.sessionId)?.unreadTurn;
   if (!turn || feed.name === 'loading') return [replies];
-  const latestTurn = findLatestTurn(target);
-  const endPosition = latestTurn && latestTurn.id !== turn.id ? latestTurn.firstPosition : Infinity;
-  const unreadReplies = listUnreadReplies(replies, turn).filter(
-    ({ position }) => position < endPosition,
-  );
+  const unreadReplies = listUnreadReplies(replies, turn, target);
   const readsAll = !state.environment.settings.briefReadouts && !replies.isCatchingUp;
   const finalReplies = readsAll ? unreadReplies : getLastRun(unreadReplies);
   return advanceCursor(
@@ -143,9 +157,7 @@ function readNewMessages(
   const [replies, ...turnEndActions] = readEndedTurn(initialReplies, target, state);
   const { feed } = replies;
   if (feed.name !== 'loaded') return [replies, ...turnEndActions];
-  const turn = findLatestTurn(target);
-  const messages =
-    turn?.state === 'running' ? selectStreamedReplies(replies, feed, turn, state) : [];
+  const messages = selectStreamedReplies(replies, feed, target, state);
   return advanceCursor({ ...replies, isCatchingUp: false }, messages, [
     ...extendStreamingReplies(feed, state),
     ...turnEndActions,
@@ -194,10 +206,14 @@ export const reduceReplies: Reducer<RepliesState> = (replies, event, state) => {
     }
     case 'sessionRead':
       return [dropResultReadElsewhere(replies, event.sessionId, state)];
-    case 'switchRequested': {
+    case 'sessionRemoved': {
+      const cursors = [...replies.cursors].filter(([sessionId]) => sessionId !== event.sessionId);
+      return [{ ...replies, cursors: new Map(cursors) }];
+    }
+    case 'sessionSwitched': {
       // A spoken switch also reads a result from before the app started.
-      const target = findSession(state.hosts, event.session);
-      const turn = target?.session.unread ? findLatestTurn(target) : undefined;
+      const { target } = event;
+      const turn = target.session.unread ? findLatestTurn(target) : undefined;
       const isUnread =
         turn &&
         turn.endedAt !== null &&
@@ -211,10 +227,10 @@ export const reduceReplies: Reducer<RepliesState> = (replies, event, state) => {
       const turn = target && findLatestTurn(target);
       if (!target || turn?.state !== 'running' || feed.name !== 'loaded') return [replies];
       const unreadReplies = findNarration(replies, target);
-      const lastReplies = getLastRun(listReplies(feed, turn.firstPosition));
+      const lastReplies = getLastRun(listReplies(replies, turn, target));
       return advanceCursor(replies, unreadReplies, [
-        ...readReplies(unreadReplies, feed, state),
         resumeReplies(lastReplies),
+        ...readReplies(unreadReplies, feed, state),
       ]);
     }
     default:

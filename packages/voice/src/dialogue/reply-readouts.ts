@@ -65,8 +65,9 @@ export function extendStreamingReplies(feed: LoadedFeed, state: DialogueState): 
       if (!readout.isStreaming || !isFocused(state, sessionId)) return [];
       const reply = feed.messages.findLast((message) => message.id === key);
       const newParts = reply ? feed.getSentences(reply).slice(parts.length) : [READOUT_PHRASES.gap];
-      const changes = { parts: parts.concat(newParts), isStreaming: reply && isStreaming(reply) };
-      if (newParts.length === 0 && changes.isStreaming) return [];
+      const isOpen = reply !== undefined && isStreaming(reply);
+      if (newParts.length === 0 && isOpen) return [];
+      const changes = { parts: parts.concat(newParts), isStreaming: isOpen };
       return [{ type: 'readoutsUpdated', isMatch: (item) => item.id === id, changes }];
     },
   );

@@ -1,16 +1,16 @@
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
-import { hasKey } from '../output/readout-queue.ts';
 import {
   describeApproval,
   describeGrantOffer,
 } from '../readout/approvals/approval-announcement.ts';
 import { describeField } from '../readout/question-field.ts';
 import { findSession } from './hosts.ts';
-import { queueReadout, removeReadouts } from './readout-actions.ts';
+import { queueReadout, removeReadouts, sayFeedback } from './readout-actions.ts';
 import type { PresentedApproval, PresentedQuestion, PresentedRequest } from './request.ts';
-import type { DialogueState, Transition } from './state.ts';
+import type { Action, DialogueState, Transition } from './state.ts';
 
 export const ANNOUNCEMENT_KEY = 'request';
+const REMINDER_KEY = 'reminder';
 
 /** The scope of the selected grant, if there is one, and the question that ends an announcement. */
 export function describeDecision({ approval, grantKind }: PresentedApproval): string[] {
@@ -31,7 +31,10 @@ function describeQuestion(
 }
 
 /** Names the session unless it is the one that the user heard named last. */
-function describeRequest(request: PresentedRequest, { hosts, readouts }: DialogueState): string[] {
+export function describeRequest(
+  request: PresentedRequest,
+  { hosts, readouts }: DialogueState,
+): string[] {
   const target = readouts.namedSessionId === request.sessionId ? null : findSession(hosts, request);
   const label = target?.session.label ?? null;
   return request.kind === 'approval'
@@ -47,14 +50,14 @@ export function announceRequest<Request extends PresentedRequest>(
 ): Transition<Request> {
   const { sessionId } = request;
   if (state.replies.feed.name === 'loading') {
-    return [
-      { ...request, isDismissed: false, phase: { name: 'loading' } },
-      removeReadouts(hasKey(ANNOUNCEMENT_KEY)),
-    ];
+    return [{ ...request, isDismissed: false, phase: { name: 'loading' } }, cancelAnnouncement()];
   }
+  const lacksNarration = state.replies.feed.name === 'unavailable';
   return [
-    { ...request, isDismissed: false, phase: { name: 'announcing' } },
-    { type: 'narrationRequested' },
+    { ...request, isDismissed: false, lacksNarration, phase: { name: 'announcing' } },
+    lacksNarration && !request.lacksNarration
+      ? sayFeedback(REQUEST_PHRASES.narrationUnavailable)
+      : { type: 'narrationRequested' },
     queueReadout({
       kind: 'request',
       key: ANNOUNCEMENT_KEY,
@@ -64,4 +67,17 @@ export function announceRequest<Request extends PresentedRequest>(
       expectsAnswer: true,
     }),
   ];
+}
+
+export function sayReminder({ kind }: PresentedRequest): Action {
+  return queueReadout({
+    kind: 'feedback',
+    key: REMINDER_KEY,
+    parts: REQUEST_PHRASES.reminders[kind],
+  });
+}
+
+/** Withdraws what is still to be said about the presented request. */
+export function cancelAnnouncement(): Action {
+  return removeReadouts(({ key }) => key === ANNOUNCEMENT_KEY || key === REMINDER_KEY);
 }

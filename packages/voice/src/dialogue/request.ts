@@ -1,11 +1,16 @@
 import type { Approval, GrantScope, Question } from '@voice-coding/protocol';
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
-import { hasKey } from '../output/readout-queue.ts';
 import { offerNamedSession } from './background-sessions.ts';
 import { getFocusedSession, isFocused } from './focus.ts';
 import { findOldestApproval, findOldestQuestion, type SessionKey } from './hosts.ts';
-import { removeReadouts, sayError, sayFeedback } from './readout-actions.ts';
-import { announceRequest, ANNOUNCEMENT_KEY } from './request-announcement.ts';
+import { queueReadout, sayError } from './readout-actions.ts';
+import {
+  announceRequest,
+  ANNOUNCEMENT_KEY,
+  cancelAnnouncement,
+  describeRequest,
+  sayReminder,
+} from './request-announcement.ts';
 import { reduceSpokenApproval } from './spoken-approval.ts';
 import { reduceSpokenQuestion } from './spoken-question.ts';
 import type { DialogueState, Reducer, Transition } from './state.ts';
@@ -27,6 +32,8 @@ interface RequestFields extends SessionKey {
   phase: RequestPhase;
   /** The user has closed the sheet. */
   isDismissed: boolean;
+  /** It was announced while the messages before it could not be loaded. */
+  lacksNarration: boolean;
 }
 
 export interface PresentedApproval extends RequestFields {
@@ -51,7 +58,13 @@ function findPendingRequest(state: DialogueState): RequestState {
   const target = getFocusedSession(state);
   if (!target) return null;
   const { hostId, sessionId } = target;
-  const fields = { hostId, sessionId, phase: { name: 'loading' }, isDismissed: false } as const;
+  const fields = {
+    hostId,
+    sessionId,
+    phase: { name: 'loading' },
+    isDismissed: false,
+    lacksNarration: false,
+  } as const;
   const approval = findOldestApproval(target);
   if (approval) return { ...fields, kind: 'approval', id: approval.id, approval, grantKind: null };
   const question = findOldestQuestion(target);
@@ -67,31 +80,42 @@ function presentPendingRequest(
   const pendingRequest = findPendingRequest(state);
   if (pendingRequest?.id !== request?.id) {
     const [next, ...actions] = presentPendingRequest(pendingRequest, state);
-    return [next, removeReadouts(hasKey(ANNOUNCEMENT_KEY)), ...actions];
+    return [next, cancelAnnouncement(), ...actions];
   }
-  if (request?.phase.name === 'loading' && state.replies.feed.name !== 'loading') {
-    return announceRequest(request, state);
-  }
-  if (request?.kind !== 'approval' || pendingRequest?.kind !== 'approval') return [request];
+  if (!request) return [request];
+  const feedName = state.replies.feed.name;
+  const isDue =
+    request.phase.name === 'loading'
+      ? feedName !== 'loading'
+      : request.lacksNarration && feedName !== 'unavailable' && !request.isDismissed;
+  if (isDue) return announceRequest(request, state);
+  if (request.kind !== 'approval' || pendingRequest?.kind !== 'approval') return [request];
   if (pendingRequest.approval === request.approval) return [request];
   // A snapshot replaces the record, and a grant made on another device changes its offers.
-  return [{ ...request, approval: pendingRequest.approval }];
+  const next = { ...request, approval: pendingRequest.approval };
+  const isReworded = describeRequest(next, state).join() !== describeRequest(request, state).join();
+  return isReworded && !request.isDismissed ? announceRequest(next, state) : [next];
+}
+
+function setHeard(
+  request: PresentedRequest,
+  wasHeard: boolean,
+  { now }: DialogueState,
+): PresentedRequest {
+  return { ...request, phase: wasHeard ? { name: 'heard', heardAt: now } : { name: 'unheard' } };
 }
 
 const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state) => {
   const { phase } = request;
   if (phase.name === 'sending') {
+    if (event.type === 'requestDismissed') return [{ ...request, isDismissed: true }];
     const isSettled = event.type === 'responseSettled' && event.requestId === request.id;
-    return [isSettled ? { ...request, phase: { name: 'heard', heardAt: state.now } } : request];
+    return [isSettled ? setHeard(request, !request.isDismissed, state) : request];
   }
   switch (event.type) {
     case 'readoutEnded':
-      if (event.readout.key !== ANNOUNCEMENT_KEY) return [request];
       return [
-        {
-          ...request,
-          phase: event.wasHeard ? { name: 'heard', heardAt: state.now } : { name: 'unheard' },
-        },
+        event.readout.key === ANNOUNCEMENT_KEY ? setHeard(request, event.wasHeard, state) : request,
       ];
     case 'sessionNamed':
       if (event.sessionId === request.sessionId || !state.readouts.hasOfflineVoice)
@@ -107,13 +131,11 @@ const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state
     case 'requestReopened':
       return request.isDismissed ? announceRequest(request, state) : [request];
     case 'requestDismissed':
-      return [
-        { ...request, isDismissed: true, phase: { name: 'unheard' } },
-        removeReadouts(hasKey(ANNOUNCEMENT_KEY)),
-      ];
+      return [{ ...request, isDismissed: true, phase: { name: 'unheard' } }, cancelAnnouncement()];
+    case 'decisionDenied':
     case 'messageAccepted':
       if (phase.name === 'heard' || request.isDismissed) {
-        return [request, sayFeedback(...REQUEST_PHRASES.reminders[request.kind])];
+        return [request, sayReminder(request)];
       }
       return phase.name === 'unheard' ? announceRequest(request, state) : [request];
     default:
@@ -126,11 +148,15 @@ const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state
 /** Presents the focused session's request, and tracks whether it is what the user heard last. */
 export const reduceRequest: Reducer<RequestState> = (request, event, state) => {
   if (event.type === 'stateSettled') return presentPendingRequest(request, state);
-  if (event.type === 'approvalExpired' && isFocused(state, event.sessionId)) {
-    return [request, sayFeedback(REQUEST_PHRASES.expiryReasons[event.reason])];
+  if (event.type === 'approvalExpired' && event.approvalId === request?.id) {
+    const parts = [REQUEST_PHRASES.expiryReasons[event.reason]];
+    return [request, queueReadout({ kind: 'feedback', key: 'expiry', parts })];
   }
-  const isConfirmation = event.type === 'decisionConfirmed' || event.type === 'answerConfirmed';
-  if (isConfirmation && event.requestId !== request?.id) {
+  const answersFollowUp =
+    event.type === 'decisionConfirmed' ||
+    event.type === 'decisionDenied' ||
+    event.type === 'answerConfirmed';
+  if (answersFollowUp && event.requestId !== request?.id) {
     return [request, sayError(REQUEST_PHRASES.noLongerWaiting)];
   }
   if (event.type === 'decisionSpoken' && request?.kind !== 'approval') {

@@ -6,7 +6,8 @@ import type { ReviewFile, ReviewHunk } from '../readout/diffs/review-types.ts';
 import type { CommandHandler, CommandHandlers } from './commands.ts';
 import { sendCommand } from './effects.ts';
 import { findOldestApproval, type HostedSession } from './hosts.ts';
-import { sayAnswer, sayError, sayFeedback } from './readout-actions.ts';
+import { queueSessionReadout } from './live-readouts.ts';
+import { createAnswerRequest, sayError, sayFeedback } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer } from './state.ts';
 
 interface Position {
@@ -69,6 +70,14 @@ function startReview(
     : [listChanges('session')];
 }
 
+/** What describes a pending approval ends with it, since it would sound like the next one. */
+function sayReview(target: HostedSession, sentences: readonly string[]): Action {
+  const approvalId = findOldestApproval(target)?.id;
+  return queueSessionReadout(target, createAnswerRequest(target), ({ host }) =>
+    approvalId === undefined || host.approvals.has(approvalId) ? sentences : [],
+  );
+}
+
 function readChange(target: HostedSession, review: Review, position: Position): Action[] {
   const { source } = review;
   const { fileIndex, hunkIndex } = position;
@@ -85,7 +94,7 @@ function readChange(target: HostedSession, review: Review, position: Position): 
     return [
       { type: 'reviewAdvanced', review: { ...review, nextChange, nextFile } },
       { effect: 'setReviewFocus', focus },
-      sayAnswer(target, [
+      sayReview(target, [
         ...(hunkIndex === 0 ? [describeFile(file)] : []),
         ...(hunks.length > 1 ? [REVIEW_PHRASES.changeNumber(hunkIndex + 1, hunks.length)] : []),
         ...(hunk ? describeHunk(hunk) : [REVIEW_PHRASES.noText]),
@@ -121,7 +130,7 @@ const readPendingRequest: CommandHandler = (target) => {
   const approval = findOldestApproval(target);
   return [
     approval
-      ? sayAnswer(target, describeApprovalInFull(approval))
+      ? sayReview(target, describeApprovalInFull(approval))
       : sayFeedback(REVIEW_PHRASES.noRequest),
   ];
 };
@@ -147,7 +156,7 @@ function createStepCommand(step: 'nextChange' | 'nextFile'): CommandHandler {
 export const REVIEW_COMMANDS = {
   listChanges: (target, state) =>
     startReview(target, state, ({ source: { files } }) => [
-      sayAnswer(target, files.length === 0 ? [REVIEW_PHRASES.noChanges] : describeFiles(files)),
+      sayReview(target, files.length === 0 ? [REVIEW_PHRASES.noChanges] : describeFiles(files)),
     ]),
   readDiff: createReviewCommand((target, state) =>
     startReview(target, state, (review) => readChange(target, review, START)),

@@ -4,16 +4,19 @@ import type { CommandHandler } from './commands.ts';
 import { replaceDraft, sendCommand } from './effects.ts';
 import { findSession, getDraft, listUnsentMessages, type HostedSession } from './hosts.ts';
 import type { RetractableInput } from './last-utterance.ts';
-import { sayFeedback } from './readout-actions.ts';
+import { sayError, sayFeedback } from './readout-actions.ts';
 import type { Action, DialogueState } from './state.ts';
 
 /** Withdraws the message, or stops the turn that has it. No other turn is stopped. */
-function retractMessage(target: HostedSession, messageId: string): Action[] {
+function retractMessage(
+  target: HostedSession,
+  { messageId, wasTransmitted }: RetractableInput & { kind: 'message' },
+): Action[] {
   const { hostId, sessionId } = target;
   const discard: Action = { effect: 'discardMessage', hostId, messageId };
   const confirmation = sayFeedback(RETRACTION_PHRASES.messageWithdrawn);
-  const unsentMessage = listUnsentMessages(target).find(({ id }) => id === messageId);
-  if (unsentMessage?.state === 'queued') return [discard, confirmation];
+  const failure = listUnsentMessages(target).find(({ id }) => id === messageId)?.failure;
+  if (!wasTransmitted || (failure && failure.code !== 'timeout')) return [discard, confirmation];
   return [
     discard,
     sendCommand(
@@ -22,9 +25,9 @@ function retractMessage(target: HostedSession, messageId: string): Action[] {
       { sessionId, messageId },
       ({ wasQueued, runningTurnId }) => {
         if (runningTurnId !== null) return [stopAgent(target, runningTurnId)];
-        const isWithdrawn = wasQueued || unsentMessage?.state === 'notDelivered';
-        return [isWithdrawn ? confirmation : sayFeedback(RETRACTION_PHRASES.turnEnded)];
+        return [wasQueued ? confirmation : sayFeedback(RETRACTION_PHRASES.turnEnded)];
       },
+      (errorText) => [sayError(errorText, RETRACTION_PHRASES.mayBeDelivered)],
     ),
   ];
 }
@@ -51,7 +54,7 @@ function retractInput(input: RetractableInput | null, state: DialogueState): Act
   const { hostId, sessionId, session } = target;
   switch (input.kind) {
     case 'message':
-      return retractMessage(target, input.messageId);
+      return retractMessage(target, input);
     case 'draft':
       return retractDraftText(target, input.texts);
     case 'task':

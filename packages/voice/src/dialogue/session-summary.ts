@@ -1,6 +1,7 @@
 import type { Turn } from '@voice-coding/protocol';
 import { SESSION_PHRASES } from '../locales/en/dialogue/sessions.ts';
 import { summarizeMarkdown } from '../readout/summary.ts';
+import { isFocused } from './focus.ts';
 import {
   countHeldPrompts,
   findOldestApproval,
@@ -10,6 +11,7 @@ import {
   listWaitingMessages,
   type HostedSession,
 } from './hosts.ts';
+import type { DialogueState } from './state.ts';
 
 const MAX_SUMMARY_SENTENCE_COUNT = 2;
 
@@ -47,11 +49,11 @@ function getAttentionReason(target: HostedSession): AttentionReason | null {
 
 /**
  * One sentence for each session that needs the user, the most urgent first. `namedSessionId` is the
- * first of them other than `focusedSessionId`.
+ * first of them without the focus.
  */
 export function describeAttention(
   sessions: readonly HostedSession[],
-  focusedSessionId: string | undefined,
+  state: DialogueState,
 ): { parts: string[]; namedSessionId: string | undefined } {
   const reasons = sessions.map(getAttentionReason);
   const entries = ATTENTION_REASONS.flatMap((reason) =>
@@ -61,7 +63,7 @@ export function describeAttention(
   );
   return {
     parts: entries.map(({ session, reason }) => SESSION_PHRASES.attention[reason](session.label)),
-    namedSessionId: entries.find(({ session }) => session.id !== focusedSessionId)?.session.id,
+    namedSessionId: entries.find(({ session }) => !isFocused(state, session.id))?.session.id,
   };
 }
 
@@ -75,16 +77,14 @@ function describeState(target: HostedSession, activity: string): string[] {
     : [SESSION_PHRASES.idle(label)];
 }
 
-/** The answer to "status". `activity` says what a running agent is doing. */
+/** The answer to "status", up to the branch. `activity` says what a running agent is doing. */
 export function describeStatus(target: HostedSession, activity: string): string[] {
-  const { host, session } = target;
   const waitingCount = listWaitingMessages(target).length;
   const heldCount = countHeldPrompts(target);
   return [
-    !isConnected(host) && SESSION_PHRASES.outdated,
+    !isConnected(target.host) && SESSION_PHRASES.outdated,
     ...describeState(target, activity),
     waitingCount > 0 && SESSION_PHRASES.waitingMessages(waitingCount),
     heldCount > 0 && SESSION_PHRASES.heldMessages(heldCount),
-    session.branch !== '' && SESSION_PHRASES.branch(session),
   ].filter((sentence) => sentence !== false);
 }

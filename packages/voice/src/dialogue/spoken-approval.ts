@@ -1,6 +1,5 @@
 import type { ApprovalDecision } from '../intents/approval-decision.ts';
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
-import { getLastAudibleTime } from './audio.ts';
 import { findNamedApprovalSession } from './background-sessions.ts';
 import { sendCommand } from './effects.ts';
 import type { EventOf } from './events.ts';
@@ -52,16 +51,16 @@ function handleDecision(
   if (phase.name !== 'heard') return [request, sayError(REQUEST_PHRASES.notDecided)];
 
   // "Don't approve" is transcribed as "approve" if its first word falls in the muted period.
-  const earliestStart = Math.max(phase.heardAt, getLastAudibleTime(state));
-  if (speech.isStartClipped || speech.startedAt < earliestStart) {
-    return [request, sayError(...REQUEST_PHRASES.tooEarly)];
+  if (speech.isStartClipped || speech.startedAt < phase.heardAt) {
+    return [request, sayError(REQUEST_PHRASES.tooEarly, REQUEST_PHRASES.help.approval)];
   }
   if (!speech.isUncertain) return sendDecision(request, decision);
   return [
     request,
     askConfirmation([REQUEST_PHRASES.confirmDecision(decision)], {
+      allowsDecision: true,
       onYes: [{ type: 'decisionConfirmed', requestId: request.id, decision }],
-      onNo: [sayFeedback(...REQUEST_PHRASES.reminders.approval)],
+      onNo: [{ type: 'decisionDenied', requestId: request.id }],
     }),
   ];
 }

@@ -2,13 +2,14 @@ import type { QuestionField } from '@voice-coding/protocol';
 import { matchAnswer, type AnswerMatch } from '../intents/match-answer.ts';
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
 import { hasKey } from '../output/readout-queue.ts';
+import { getReadoutSentences } from '../readout/markdown/sentence-stream.ts';
 import { listAnswerLabels } from '../readout/question-field.ts';
-import type { Speech } from './audio.ts';
+import { isDoubtful, type Speech } from './audio.ts';
 import { sendCommand } from './effects.ts';
 import type { EventOf } from './events.ts';
 import { askConfirmation } from './follow-up.ts';
-import { removeReadouts, sayError, sayFeedback } from './readout-actions.ts';
-import { announceRequest, ANNOUNCEMENT_KEY } from './request-announcement.ts';
+import { sayError, sayFeedback } from './readout-actions.ts';
+import { announceRequest, ANNOUNCEMENT_KEY, cancelAnnouncement } from './request-announcement.ts';
 import type { PresentedQuestion } from './request.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
@@ -16,21 +17,24 @@ import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 function wasAskedBefore(
   speech: Speech,
   { phase }: PresentedQuestion,
+  field: QuestionField,
   state: DialogueState,
 ): boolean {
   if (phase.name === 'heard') return speech.startedAt >= phase.heardAt;
-  const nextIndex = state.readouts.queue.find(hasKey(ANNOUNCEMENT_KEY))?.nextIndex ?? 0;
-  return phase.name === 'announcing' && nextIndex > 1;
+  const announcement = state.readouts.queue.find(hasKey(ANNOUNCEMENT_KEY));
+  if (!announcement || announcement.hasFailed) return false;
+  // One sentence introduces the question.
+  return announcement.nextIndex > getReadoutSentences(field.text).length;
 }
 
 /** Free text counts only for a question that the user has heard; otherwise it is a message. */
 export function matchPresentedAnswer(speech: Speech, state: DialogueState): AnswerMatch | null {
   const { request } = state;
-  if (request?.kind !== 'question' || request.sessionId !== speech.origin.session?.sessionId)
-    return null;
+  if (request?.kind !== 'question') return null;
   const field = request.question.fields[request.answers.length];
-  const answer = field ? matchAnswer(field, speech.transcript) : null;
-  if (wasAskedBefore(speech, request, state)) return answer;
+  if (!field) return null;
+  const answer = matchAnswer(field, speech.transcript);
+  if (wasAskedBefore(speech, request, field, state)) return answer;
   return request.phase.name === 'unheard' && answer?.kind !== 'freeText' ? answer : null;
 }
 
@@ -61,7 +65,7 @@ function applyAnswer(
   const settlement: Action = { type: 'responseSettled', requestId: id };
   return [
     { ...request, phase: { name: 'sending' } },
-    removeReadouts(hasKey(ANNOUNCEMENT_KEY)),
+    cancelAnnouncement(),
     { type: 'inputRecorded', input: { kind: 'final' } },
     sendCommand(
       hostId,
@@ -79,11 +83,8 @@ function handleAnswer(
   { answer, speech }: EventOf<'answerSpoken'>,
   state: DialogueState,
 ): Transition<PresentedQuestion> {
-  if (request.phase.name === 'unheard') {
-    return [...announceRequest(request, state), sayError(REQUEST_PHRASES.notAnswered)];
-  }
   const { values, kind, isCertain } = answer;
-  if (isCertain && (kind === 'freeText' || !speech.isUncertain)) {
+  if (isCertain && (kind === 'freeText' || !isDoubtful(speech))) {
     return applyAnswer(request, field, values, state);
   }
   return [
@@ -107,9 +108,13 @@ export const reduceSpokenQuestion: Reducer<PresentedQuestion> = (request, event,
   const { answers } = request;
   const field = request.question.fields[answers.length];
   if (!field) return [request];
+  const isAnswer = event.type === 'answerSpoken' || event.type === 'answerConfirmed';
+  if (isAnswer && request.phase.name === 'unheard') {
+    return [...announceRequest(request, state), sayError(REQUEST_PHRASES.notAnswered)];
+  }
   switch (event.type) {
     case 'answerSpoken':
-      return handleAnswer(request, field, event, state);
+      return handleAnswer(request, field, event);
     case 'answerConfirmed':
       return applyAnswer(request, field, event.values, state);
     case 'responseRetracted':

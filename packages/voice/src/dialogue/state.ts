@@ -10,6 +10,7 @@ import type { FocusState } from './focus.ts';
 import type { FollowUpState } from './follow-up.ts';
 import type { Hosts } from './hosts.ts';
 import type { LastUtteranceState } from './last-utterance.ts';
+import type { LiveReadoutsState } from './live-readouts.ts';
 import type { MicrophoneState } from './microphone.ts';
 import type { ProgressState } from './progress.ts';
 import type { ReadEverythingState } from './read-everything.ts';
@@ -51,6 +52,7 @@ export interface Concerns {
   vocabulary: readonly string[];
   audio: AudioState;
   readouts: ReadoutsState;
+  liveReadouts: LiveReadoutsState;
   replies: RepliesState;
   readEverything: ReadEverythingState;
   progress: ProgressState;

@@ -3,6 +3,7 @@ import type { RecognizerAvailability } from '../input/speech-recognizer.ts';
 import { FIXED_COMMAND_PHRASES } from '../intents/match-command.ts';
 import { classifyTurnEnd } from '../intents/turn-end.ts';
 import { isEnglish } from '../locales/en/language.ts';
+import { getNextPart } from '../output/readout-queue.ts';
 import { isAudible } from './audio.ts';
 import { getFocusedSession, type FocusState } from './focus.ts';
 import { hasRunningTurn, isConnected } from './hosts.ts';
@@ -31,7 +32,7 @@ export interface DialogueStatus {
 export function getStatus(state: DialogueState): DialogueStatus {
   const { focus, request, microphone, audio, followUp, dictation, readouts } = state;
   const { owner } = audio;
-  const part = owner.name === 'app' ? owner.readout.parts[owner.readout.nextIndex] : undefined;
+  const part = owner.name === 'app' ? getNextPart(owner.readout) : undefined;
   return {
     focus,
     request,

@@ -6,12 +6,16 @@ import { sendCommand } from './effects.ts';
 import { sayAnswer, sayFeedback } from './readout-actions.ts';
 
 export const TASK_COMMANDS = {
-  addTask(target, { vocabulary }, { argument }) {
+  addTask(target, { vocabulary }, { argument, speech }) {
     const description = correctTranscript(argument, vocabulary);
     const input = { projectId: target.session.projectId, description };
     return [
       sendCommand(target.hostId, 'task.create', input, ({ task }) => [
-        { type: 'inputRecorded', input: { kind: 'task', session: target, taskId: task.id } },
+        {
+          type: 'inputAcknowledged',
+          speech,
+          input: { kind: 'task', session: target, taskId: task.id },
+        },
         sayFeedback(TASK_PHRASES.taskAdded(description)),
       ]),
     ];
@@ -26,7 +30,7 @@ export const TASK_COMMANDS = {
     );
     return [sayAnswer(target, [TASK_PHRASES.openTasks(tasks.length), ...items])];
   },
-  addMemory(target, { vocabulary }, { argument }) {
+  addMemory(target, { vocabulary }, { argument, speech }) {
     const { hostId, sessionId, session } = target;
     const text = correctTranscript(argument, vocabulary);
     return [
@@ -35,7 +39,7 @@ export const TASK_COMMANDS = {
         'memory.append',
         { projectId: session.projectId, sessionId, text },
         () => [
-          { type: 'inputRecorded', input: { kind: 'memory', session: target, text } },
+          { type: 'inputAcknowledged', speech, input: { kind: 'memory', session: target, text } },
           sayFeedback(TASK_PHRASES.memoryAdded(text)),
         ],
       ),

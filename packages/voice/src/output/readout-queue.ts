@@ -23,7 +23,7 @@ const RANKS = {
 };
 export type ReadoutKind = keyof typeof RANKS;
 
-/** An agent can write faster than anyone listens. Past this, the oldest waiting reply is dropped. */
+/** An agent can write faster than anyone listens. Past this, old replies and facts are dropped. */
 const MAX_QUEUE_LENGTH = 50;
 
 /** A sentence or an earcon. */
@@ -59,10 +59,14 @@ export interface Readout extends ReadoutRequest {
 export type ReadoutQueue = readonly Readout[];
 export type ReadoutFilter = (readout: Readout) => boolean;
 
+/** An outcome with a key replaces its predecessor, so those do not accumulate. */
+function isExpendable({ kind, key, nextIndex }: Readout): boolean {
+  return nextIndex === 0 && (kind === 'reply' || (kind === 'outcome' && key === undefined));
+}
+
 export function addReadout(queue: ReadoutQueue, id: number, request: ReadoutRequest): ReadoutQueue {
-  const excessReadout =
-    queue.length >= MAX_QUEUE_LENGTH &&
-    queue.filter(({ kind, nextIndex }) => kind === 'reply' && nextIndex === 0)[1];
+  // The first of them may be playing.
+  const excessReadout = queue.length >= MAX_QUEUE_LENGTH && queue.filter(isExpendable)[1];
   const isReplaced: ReadoutFilter = ({ key }) => key !== undefined && key === request.key;
   return [
     ...queue.filter((readout) => readout !== excessReadout && !isReplaced(readout)),
@@ -80,6 +84,10 @@ export function updateReadouts(
 
 export function hasKey(key: string): ReadoutFilter {
   return (readout) => readout.key === key;
+}
+
+export function getNextPart({ parts, nextIndex }: Readout): ReadoutPart | undefined {
+  return parts[nextIndex];
 }
 
 export function isFinished({ isStreaming, nextIndex, parts }: Readout): boolean {

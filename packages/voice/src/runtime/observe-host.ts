@@ -51,7 +51,7 @@ export function observeHost(host: DialogueHost, dispatch: Dispatch): Dispose {
       if (event.type === 'approval.resolved' && event.expiryReason) {
         dispatch({
           type: 'approvalExpired',
-          sessionId: event.sessionId,
+          approvalId: event.id,
           reason: event.expiryReason,
         });
       } else if (event.type === 'session.status' && !event.unread) {

@@ -10,6 +10,7 @@ export const LISTENING_PHRASES = {
     ['permissionDenied', 'Microphone access was turned off, so I cannot listen.'],
   ]),
   noSession: 'That was not sent, because its session is gone.',
+  savedInDraft: 'What you were saying is in the draft.',
   dictationStarted: `Dictating. Say ${quoteCommand('send')} when you are done.`,
   dictationCancelled: 'Dictation cancelled. Nothing was sent.',
   dictationLeft: 'Dictation ended. Your words are in the draft.',

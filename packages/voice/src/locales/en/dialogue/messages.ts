@@ -15,6 +15,7 @@ export const RETRACTION_PHRASES = {
   discarded: 'Discarded.',
   nothing: 'There is nothing to take back.',
   messageWithdrawn: 'Message withdrawn.',
+  mayBeDelivered: 'The agent may already have that message.',
   removedFromDraft: 'Removed from the draft.',
   taskRemoved: 'Task removed.',
   memoryRemoved: 'Removed from memory.',

@@ -11,7 +11,8 @@ export const REQUEST_PHRASES = {
   rejected: 'Rejected.',
   notDecided: 'Nothing was decided.',
   noLongerWaiting: 'That request is no longer waiting.',
-  tooEarly: ['Please wait a moment before you answer.', DECISION_HINT],
+  narrationUnavailable: 'I could not load what the agent wrote before this.',
+  tooEarly: 'Please wait a moment before you answer.',
   confirmDecision: (decision: string): string => `Did you say ${decision}?`,
   switchHint: (label: string): string =>
     `For the other request, say ${quoteCommand('switchSession', label)} first.`,

@@ -45,6 +45,7 @@ export const NAVIGATION_PHRASES = {
   sessionName: (label: string, projectName?: string): string =>
     projectName ? `${label} in ${projectName}` : label,
   switched: (name: string): string => `Switched to ${name}.`,
+  sessionRemoved: 'That session is gone.',
   confirmSwitch: (name: string): string => `Switch to ${name}?`,
   created: (label: string): string => `Started the session ${label}.`,
   emptyProject: (name: string): string => `${name} has no sessions. Start one?`,

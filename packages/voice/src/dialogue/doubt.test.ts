@@ -1,0 +1,76 @@
+import { expect, test, vi } from 'vitest';
+import { startTestDialogue } from '../../../../dev/voice/test-dialogue.ts';
+
+async function startWithDoubtfulSpeech() {
+  const testDialogue = await startTestDialogue();
+  const { microphone } = testDialogue.speech;
+  const createSpeaker = (speak) => async (text) => {
+    await Promise.all([speak(text), vi.advanceTimersByTimeAsync(1600)]);
+    return testDialogue.waitForSpokenSentences();
+  };
+  return {
+    ...testDialogue,
+    /** Valid at the moment that the microphone opens. */
+    sayClipped: createSpeaker(microphone.continueSpeech),
+    sayUnclearly: createSpeaker(microphone.sayUnclearly),
+  };
+}
+
+test('confirms a command whose start is clipped, and takes no clipped "yes"', async () => {
+  const { host, sayAndWait, sayClipped } = await startWithDoubtfulSpeech();
+  const question = ['Did you mean "clear the queue"?', 'Yes or no?'];
+  await sayAndWait('Status.');
+  expect(await sayClipped('clear the queue')).toEqual(question);
+  expect(await sayClipped('yes')).toEqual(['Please wait a moment before you answer.', ...question]);
+  expect(host.getRequests('queue.clear')).toEqual([]);
+});
+
+test('confirms an answer whose start is clipped', async () => {
+  const { host, waitForSpokenSentences, sayClipped } = await startWithDoubtfulSpeech();
+  host.askQuestion('backend', {});
+  await waitForSpokenSentences();
+  expect(await sayClipped('PostgreSQL')).toContain('Did you mean PostgreSQL?');
+});
+
+test('does not take another command with the same verb as "yes"', async () => {
+  const { host, sayAndWait, sayUnclearly } = await startWithDoubtfulSpeech();
+  await sayUnclearly('Clear the queue.');
+  expect((await sayAndWait('Clear session.'))[0]).toMatch(/^Clear backend\?/);
+  expect(host.getRequests('queue.clear')).toEqual([]);
+});
+
+test('asks once about an uncertain switch, and does not switch to a session deleted meanwhile', async () => {
+  const { host, getStatus, sayAndWait, sayUnclearly } = await startWithDoubtfulSpeech();
+  expect(await sayUnclearly('Switch to docs.')).toEqual(['Switch to docs in shop?', 'Yes or no?']);
+  host.emit({ type: 'session.removed', sessionId: 'docs' });
+  expect(await sayAndWait('Yes.')).toEqual(['That session is gone.']);
+  expect(getStatus().focus.session.sessionId).toBe('backend');
+});
+
+test.each(['Yes.', 'No.'])(
+  'answers %j about an approval that has been decided elsewhere',
+  async (text) => {
+    const { host, waitForSpokenSentences, sayAndWait, sayUnclearly } =
+      await startWithDoubtfulSpeech();
+    host.requestApproval('backend');
+    await waitForSpokenSentences();
+    await sayUnclearly('Approve.');
+    host.resolveApproval('approval-1', { state: 'rejected' });
+    expect(await sayAndWait(text)).toEqual(['That request is no longer waiting.']);
+  },
+);
+
+test('asks about an uncertain task at once, so that no further speech joins it', async () => {
+  const { sayUnclearly } = await startWithDoubtfulSpeech();
+  expect(await sayUnclearly('Add to tasks, upgrade the linter.')).toContain('Yes or no?');
+});
+
+test('sends no confirmed answer once the sheet has been closed', async () => {
+  const { dialogue, host, waitForSpokenSentences, sayAndWait, sayUnclearly } =
+    await startWithDoubtfulSpeech();
+  host.askQuestion('backend', {});
+  await waitForSpokenSentences();
+  await sayUnclearly('SQLite.');
+  dialogue.dispatch({ type: 'requestDismissed' });
+  expect(await sayAndWait('Yes.')).toContain('Nothing was answered.');
+});
