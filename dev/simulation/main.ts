@@ -1,27 +1,17 @@
 // npm run test:simulation -- --seed N --run-count M
-import { inspect, parseArgs } from 'node:util';
+import { inspect } from 'node:util';
+import { parseRunOptions } from './run-options.ts';
 import { runSimulation } from './simulation.ts';
 
 const REPORT_INTERVAL = 100;
 
-const { values } = parseArgs({
-  options: {
-    seed: { type: 'string', default: '1' },
-    'run-count': { type: 'string', default: '1000' },
-  },
-});
-if (!/^\d{1,15}$/.test(values.seed) || !/^[1-9]\d*$/.test(values['run-count'])) {
-  console.error('--seed must be an integer from 0, and --run-count an integer from 1.');
-  process.exit(2);
-}
-
-const runCount = Number(values['run-count']);
+const { firstSeed, runCount } = parseRunOptions();
 let passedCount = 0;
 let promptCount = 0;
 let editCount = 0;
 let heldCount = 0;
 try {
-  for await (const summary of runSimulation(Number(values.seed), runCount)) {
+  for await (const summary of runSimulation(firstSeed, runCount)) {
     passedCount++;
     promptCount += summary.promptCount;
     editCount += summary.editCount;

@@ -1,0 +1,136 @@
+import type { Dispose } from '@voice-coding/protocol';
+import {
+  asAgent,
+  askQuestion,
+  createTap,
+  dropConnection,
+  endTurn,
+  enterBackground,
+  failMicrophone,
+  failSynthesizer,
+  removeSession,
+  requestApproval,
+  resolveElsewhere,
+  slowLink,
+  toggleSetting,
+  typePrompt,
+  widenGrantOffers,
+  writeReply,
+  type Disturbance,
+} from './disturbances.ts';
+import type { Observation } from './observations.ts';
+import { createPicker, pickOne, type Scenario, type WeightedItems } from './scenario.ts';
+import { showAnySession } from './simulated-user.ts';
+import { describeObservation } from './trace.ts';
+
+const HOST_DISTURBANCES: WeightedItems<Disturbance> = [
+  [3, asAgent(writeReply)],
+  [6, asAgent(requestApproval)],
+  [3, asAgent(askQuestion)],
+  [1, asAgent((_scenario, session) => session.addToolCall())],
+  [2, endTurn],
+  [2, typePrompt],
+  [3, resolveElsewhere],
+  [1, widenGrantOffers],
+  [1, removeSession],
+  [1, dropConnection],
+  [2, slowLink],
+];
+
+const PHONE_DISTURBANCES: WeightedItems<Disturbance> = [
+  [1, createTap('keepReadingPressed')],
+  [4, showAnySession],
+  [1, ({ phone }) => phone.showSession(null)],
+  [3, createTap('stopSpeakingPressed')],
+  [1, createTap('stopAgentPressed')],
+  [2, createTap('requestDismissed')],
+  [1, createTap('requestReopened')],
+  [2, enterBackground],
+  [2, toggleSetting],
+  [2, failMicrophone],
+  [3, failSynthesizer],
+];
+
+function inOtherSession(disturb: Disturbance): Disturbance {
+  return (scenario, session) => {
+    const otherSessions = [...scenario.companion.sessions.values()].filter(
+      (item) => item !== session,
+    );
+    disturb(scenario, pickOne(scenario.random, otherSessions));
+  };
+}
+
+function combineDisturbances(...disturbances: Disturbance[]): Disturbance {
+  return (scenario, session) => disturbances.forEach((disturb) => disturb(scenario, session));
+}
+
+const dismissRequest = createTap('requestDismissed');
+const replaceRequest = combineDisturbances(resolveElsewhere, asAgent(requestApproval));
+const stopSpeaking = createTap('stopSpeakingPressed');
+
+/** The races that random timing rarely hits: a line of the trace, and what may directly follow it. */
+const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[] = [
+  [
+    /says (<chime>|Remark|\w+ is waiting)|begins "(undo|clear)/,
+    [failSynthesizer, asAgent(requestApproval)],
+  ],
+  [/says .*request\d|says (Question|\w+ asks):/, [stopSpeaking, failSynthesizer]],
+  [
+    /says (Approve or|Option 3)/,
+    [dismissRequest, widenGrantOffers, inOtherSession(asAgent(requestApproval))],
+  ],
+  [/says Yes or no/, [dismissRequest, showAnySession, inOtherSession(removeSession)]],
+  [/Did you (say|mean)/, [replaceRequest]],
+  [/begins "(Approve|Option)/i, [replaceRequest, asAgent(askQuestion), showAnySession]],
+  [/begins "(Approve|undo|Fix)/i, [slowLink]],
+  [
+    /sends (approval.decide|user.message)/,
+    [resolveElsewhere, combineDisturbances(dismissRequest, dropConnection)],
+  ],
+  [/sends checkpoint.plan|ends ".* (and|to)"/, [showAnySession, createTap('stopAgentPressed')]],
+  [/says The \w+ is still waiting/, [resolveElsewhere]],
+  [/says (Lost the|Connected to)/, [enterBackground]],
+  [/says Still working/, [endTurn]],
+];
+
+/** Disturbs the conversation, at random times and in `RACES`, until disposed. */
+export function startDisturbances(scenario: Scenario): Dispose {
+  const { random, clock, companion, phone } = scenario;
+  const pickHostDisturbance = createPicker(random, HOST_DISTURBANCES);
+  const pickPhoneDisturbance = createPicker(random, PHONE_DISTURBANCES);
+  const maxIntervalMs = pickOne(random, [3000, 6000, 12_000]);
+  const phoneShare = pickOne(random, [0, 0.2, 0.4]);
+  let cancelTimer = clock.setTimeout(applyDisturbance, 0);
+
+  function applyDisturbance(): void {
+    cancelTimer = clock.setTimeout(applyDisturbance, random.getInteger(maxIntervalMs));
+    const shownSession = companion.sessions.get(phone.getShownSessionId() ?? '');
+    const session =
+      shownSession && random.getBoolean(0.6)
+        ? shownSession
+        : pickOne(random, [...companion.sessions.values()]);
+    const disturbsPhone = !scenario.isPhoneUndisturbed && random.getBoolean(phoneShare);
+    (disturbsPhone ? pickPhoneDisturbance() : pickHostDisturbance())(scenario, session);
+  }
+
+  const raceProbability = pickOne(random, [0, 0.15, 0.4]);
+  const races = RACES.filter(() => random.getBoolean(0.5));
+  const disposers = [() => cancelTimer(), scenario.onObservation(scheduleRace)];
+
+  function applyRace(disturbances: Disturbance[]): void {
+    const session = companion.sessions.get(phone.getShownSessionId() ?? '');
+    if (session && !scenario.isPhoneUndisturbed) pickOne(random, disturbances)(scenario, session);
+  }
+
+  function scheduleRace(observation: Observation): void {
+    const line = describeObservation(observation) ?? '';
+    for (const [pattern, disturbances] of races) {
+      if (!pattern.test(line) || !random.getBoolean(raceProbability)) continue;
+      disposers.push(
+        clock.setTimeout(() => applyRace(disturbances), pickOne(random, [10, 30, 1300])),
+      );
+    }
+  }
+
+  return () => disposers.forEach((dispose) => dispose());
+}

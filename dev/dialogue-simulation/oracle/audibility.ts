@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import type { Observer, World } from '../observations.ts';
+
+/** The longest sentence or hang, which the earcon does not interrupt. */
+const MAX_EARCON_DELAY_MS = 25_000;
+
+/** The client sends or repeats these by itself. */
+const AUTOMATIC_COMMANDS = ['git.vocabulary', 'message.list', 'user.message'];
+
+/** Invariant 5: each utterance and each end of listening is followed by a sound. */
+export function monitorAudibility(world: World): Observer {
+  /** A later utterance, a touch or a change of the settings supersedes it. */
+  let unansweredText: string | null = null;
+  let isSuperseded = false;
+  let listeningEndedAt = Infinity;
+
+  return (observation) => {
+    if (!world.getSettings().readouts) listeningEndedAt = Infinity;
+    assert(
+      world.now() - listeningEndedAt < MAX_EARCON_DELAY_MS,
+      'listening ended without an earcon',
+    );
+    isSuperseded ||= !world.hasSpokenOutput();
+    switch (observation.type) {
+      case 'speechStarted':
+        isSuperseded = false;
+        unansweredText = null;
+        break;
+      case 'speechRecognized':
+      case 'speechCutOff':
+        if (!observation.speech.mode) unansweredText = observation.speech.text;
+        break;
+      case 'tapped':
+      case 'sessionShown':
+        isSuperseded ||= observation.type === 'tapped' || observation.cause === 'touch';
+        break;
+      case 'listeningEnded':
+        if (world.getSettings().readouts)
+          listeningEndedAt = Math.min(listeningEndedAt, world.now());
+        break;
+      case 'playbackStarted':
+        if (observation.text === '<paused>') listeningEndedAt = Infinity;
+        isSuperseded ||= !observation.text.startsWith('Still working');
+        break;
+      case 'silenceElapsed':
+        assert(
+          isSuperseded || unansweredText === null,
+          `"${unansweredText}" had no audible outcome`,
+        );
+        break;
+      default:
+    }
+  };
+}
+
+/** Invariant 5: the outcome of a failed command or an undelivered message is the failure's earcon. */
+export function monitorFailures(world: World): Observer {
+  const silentFailures = new Set<string>();
+  let previousUndeliveredCount = 0;
+
+  return (observation) => {
+    const undeliveredCount = world.countUndeliveredMessages();
+    if (undeliveredCount > previousUndeliveredCount) silentFailures.add('user.message');
+    if (undeliveredCount === 0) silentFailures.delete('user.message');
+    previousUndeliveredCount = undeliveredCount;
+    switch (observation.type) {
+      case 'ackReceived': {
+        const { commandType, result } = observation;
+        if (result instanceof Error && !AUTOMATIC_COMMANDS.includes(commandType))
+          silentFailures.add(commandType);
+        break;
+      }
+      case 'playbackStarted':
+        if (observation.text === '<failed>') silentFailures.clear();
+        break;
+      case 'silenceElapsed':
+        assert(silentFailures.size === 0, `${[...silentFailures].join()} failed silently`);
+        break;
+      default:
+    }
+    if (!world.getSettings().readouts) silentFailures.clear();
+  };
+}

@@ -1,0 +1,28 @@
+import type { Observer, World } from '../observations.ts';
+import { monitorAudibility, monitorFailures } from './audibility.ts';
+import { monitorDecisions } from './decisions.ts';
+import { monitorIntent } from './intent.ts';
+import { createListener } from './listener.ts';
+import { monitorOrder } from './order.ts';
+import { monitorReplyRetention, monitorSpeechRetention } from './retention.ts';
+import { monitorStops } from './stops.ts';
+import { monitorTruth } from './truth.ts';
+
+const MONITORS = [
+  monitorDecisions,
+  monitorOrder,
+  monitorReplyRetention,
+  monitorSpeechRetention,
+  monitorTruth,
+  monitorAudibility,
+  monitorFailures,
+  monitorIntent,
+  monitorStops,
+];
+
+/** Throws at the first observation that violates an invariant. It shares no code with the dialogue. */
+export function createOracle(world: World): Observer {
+  const listener = createListener(world);
+  const observers = [listener.observe, ...MONITORS.map((monitor) => monitor(world, listener))];
+  return (observation) => observers.forEach((observe) => observe(observation));
+}

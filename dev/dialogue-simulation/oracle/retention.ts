@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { listItemNames, listReplySentenceIds } from '../content.ts';
+import type { Observer, World } from '../observations.ts';
+import type { Listener } from './listener.ts';
+
+/** Invariant 3, for the agent's words: "read everything" reaches every unread sentence. */
+export function monitorReplyRetention(world: World): Observer {
+  const heardIds = new Set<string>();
+  return (observation) => {
+    if (observation.type === 'playbackEnded' && observation.result === 'completed') {
+      for (const id of listReplySentenceIds(observation.text)) heardIds.add(id);
+    } else if (observation.type === 'everythingRead') {
+      const unreadId = world
+        .listReplySentences(observation.sessionId)
+        .find((id) => !heardIds.has(id));
+      assert(unreadId === undefined, `"read everything" does not reach "${unreadId}"`);
+    }
+  };
+}
+
+/** Invariant 3, for the user's words: each reaches its own session once, or that session's draft. */
+export function monitorSpeechRetention(world: World, listener: Listener): Observer {
+  /** By item name. */
+  const sessionIds = new Map<string, string>();
+  const submittedNames = new Set<string>();
+  const unaccountedNames = new Set<string>();
+
+  function recordSpeech(): void {
+    const context = listener.getContext();
+    if (!context?.sessionId || context.speech.mode === 'paused') return;
+    const { speech, sessionId } = context;
+    if (speech.meaning === 'scratch that' || speech.meaning === 'cancel dictation')
+      unaccountedNames.clear();
+    for (const name of listItemNames(speech.text)) {
+      if (!submittedNames.has(name)) unaccountedNames.add(name);
+      // The app asks about a doubtful task or free-text answer, and the user may decline it.
+      const acceptsFreeText = [...world.stores.questions.getState().values()].some(
+        (question) => question.sessionId === sessionId && question.fields[0]?.allowsFreeText,
+      );
+      if (acceptsFreeText || speech.meaning !== context.intent) unaccountedNames.delete(name);
+    }
+  }
+
+  return (observation) => {
+    switch (observation.type) {
+      case 'speechStarted':
+        for (const name of listItemNames(observation.speech.text))
+          sessionIds.set(name, world.getShownSessionId() ?? '');
+        break;
+      case 'speechRecognized':
+      case 'speechCutOff':
+        recordSpeech();
+        break;
+      case 'playbackStarted':
+        // Words that the app has asked about are not dropped silently.
+        for (const name of listItemNames(observation.text)) unaccountedNames.delete(name);
+        break;
+      case 'screenRead':
+        for (const name of listItemNames(observation.question)) unaccountedNames.delete(name);
+        break;
+      case 'messageSubmitted':
+        for (const name of listItemNames(observation.text)) {
+          const sessionId = sessionIds.get(name);
+          assert(
+            sessionId === observation.sessionId,
+            `${name} was meant for ${sessionId}, not ${observation.sessionId}`,
+          );
+          assert(!submittedNames.has(name), `${name} was submitted twice`);
+          submittedNames.add(name);
+          unaccountedNames.delete(name);
+        }
+        break;
+      case 'commandSent':
+        for (const name of listItemNames(JSON.stringify(observation.input)))
+          unaccountedNames.delete(name);
+        break;
+      case 'runEnded':
+        for (const name of unaccountedNames) {
+          const sessionId = sessionIds.get(name) ?? '';
+          const isDeleted = !world.stores.sessions.getState().has(sessionId);
+          assert(
+            isDeleted || listItemNames(world.getDraft(sessionId)).includes(name),
+            `${name} was neither sent nor saved in the draft of ${sessionId}`,
+          );
+        }
+        break;
+      default:
+    }
+  };
+}

@@ -1,0 +1,180 @@
+import assert from 'node:assert/strict';
+import type { UserSpeech } from './observations.ts';
+import { createPicker, pickOne, type Scenario } from './scenario.ts';
+import {
+  ANSWERS,
+  definePhrase,
+  REQUEST,
+  RESPONSES,
+  UTTERANCES,
+  type SpeechFactory,
+} from './utterances.ts';
+
+const MAX_ACTION_COUNT = 24;
+const POLL_INTERVAL_MS = 500;
+const MAX_WAIT_MS = 60_000;
+/** Exceeds two ack timeouts, and an unanswered question's timeout. */
+const SILENCE_DURATION_MS = 25_000;
+const MAX_READ_EVERYTHING_COUNT = 200;
+
+type Mode = NonNullable<UserSpeech['mode']>;
+
+const MODES = {
+  dictating: {
+    phrase: 'start dictation',
+    confirmation: 'Dictating.',
+    exitPhrases: ['send that', 'cancel dictation'],
+  },
+  paused: { phrase: 'pause listening', confirmation: 'Paused.', exitPhrases: ['resume listening'] },
+};
+
+async function waitForMicrophone({ clock, phone }: Scenario): Promise<void> {
+  const endTime = clock.now() + MAX_WAIT_MS;
+  await clock.advance(0);
+  while (!phone.microphone.isListening() && clock.now() < endTime)
+    await clock.advance(POLL_INTERVAL_MS);
+}
+
+/** Returns false if something was played in each of `maxAttemptCount` periods of `durationMs`. */
+async function waitForSilence(
+  scenario: Scenario,
+  durationMs: number,
+  maxAttemptCount: number,
+): Promise<boolean> {
+  const { clock, presentedTexts, phone } = scenario;
+  for (let attempt = 0; attempt < maxAttemptCount; attempt++) {
+    const presentedCount = presentedTexts.length;
+    const wasListening = phone.microphone.isListening();
+    await clock.advance(durationMs);
+    if (presentedTexts.length === presentedCount && wasListening && phone.microphone.isListening())
+      return true;
+  }
+  return false;
+}
+
+async function say(
+  scenario: Scenario,
+  speech: UserSpeech | null,
+  hasEngineFaults = false,
+): Promise<void> {
+  const { random, clock, phone } = scenario;
+  await waitForMicrophone(scenario);
+  const recognitionMs = hasEngineFaults ? pickOne(random, [0, 0, 100, 1000]) : 0;
+  await phone.microphone.say(speech, {
+    durationMs: pickOne(random, [400, 400, 2400]),
+    recognitionMs,
+    failsRecognition: hasEngineFaults && random.getBoolean(0.03),
+  });
+  await clock.advance(recognitionMs);
+}
+
+/** Speaks in a mode that the app has confirmed, and ends the mode by voice or by touch. */
+async function useMode(
+  scenario: Scenario,
+  mode: Mode,
+  pickUtterance: () => SpeechFactory,
+): Promise<void> {
+  const { random, clock, phone, presentedTexts } = scenario;
+  const { phrase, confirmation, exitPhrases } = MODES[mode];
+
+  function endModeByTouch(): void {
+    const sessionIds = [...phone.host.stores.sessions.getState().keys()];
+    if (mode === 'paused') phone.tap('listeningResumed');
+    else phone.showSession(sessionIds.find((id) => id !== phone.getShownSessionId()) ?? null);
+  }
+
+  scenario.isPhoneUndisturbed = true;
+  if (await waitForSilence(scenario, 4000, 3)) {
+    const presentedCount = presentedTexts.length;
+    await say(scenario, definePhrase(phrase)(scenario));
+    if (presentedTexts.slice(presentedCount).some((text) => text.startsWith(confirmation))) {
+      for (let count = random.getInteger(4); count > 0; count--) {
+        const speech = pickOne(random, [
+          pickUtterance(),
+          pickUtterance(),
+          REQUEST,
+          pickOne(random, ANSWERS),
+        ])(scenario);
+        if (speech.meaning !== 'send that') await say(scenario, { ...speech, mode }, true);
+      }
+      await waitForMicrophone(scenario);
+      const endsDuringSpeech = phone.microphone.isListening() && random.getBoolean(0.3);
+      if (endsDuringSpeech) clock.setTimeout(endModeByTouch, 500);
+      const createSpeech = endsDuringSpeech ? REQUEST : definePhrase(pickOne(random, exitPhrases));
+      await say(scenario, { ...createSpeech(scenario), mode });
+    }
+    endModeByTouch();
+  }
+  scenario.isPhoneUndisturbed = false;
+}
+
+/** Answers what was said last or says anything at all, at times unclearly or too early. */
+export async function holdConversation(scenario: Scenario): Promise<void> {
+  const { random, clock, phone, presentedTexts } = scenario;
+  const pickUtterance = createPicker(random, UTTERANCES);
+  const doubtProbability = pickOne(random, [0.03, 0.1, 0.25]);
+  let lastSpeech = { text: '', presentedCount: 0 };
+
+  async function speak(): Promise<void> {
+    await waitForMicrophone(scenario);
+    const lastText =
+      presentedTexts.length > lastSpeech.presentedCount ? presentedTexts.at(-1) : lastSpeech.text;
+    const responses = RESPONSES.find(([pattern]) => pattern.test(lastText ?? ''))?.[1];
+    const createSpeech =
+      responses && random.getBoolean(0.7) ? pickOne(random, responses) : pickUtterance();
+    const speech = {
+      ...createSpeech(scenario),
+      isUncertain: random.getBoolean(doubtProbability),
+      isStartClipped: random.getBoolean(doubtProbability / 2),
+    };
+    lastSpeech = { text: speech.text, presentedCount: presentedTexts.length };
+    await say(scenario, speech, true);
+  }
+
+  const pickAction = createPicker<() => Promise<void>>(random, [
+    [60, speak],
+    [2, () => say(scenario, null)],
+    [2, () => clock.advance(SILENCE_DURATION_MS)],
+    [1, () => useMode(scenario, 'dictating', pickUtterance)],
+    [1, () => useMode(scenario, 'paused', pickUtterance)],
+  ]);
+  for (let count = 1 + random.getInteger(MAX_ACTION_COUNT); count > 0; count--) {
+    await clock.advance(pickOne(random, [0, 100, 100, 1000, 4000]));
+    if (phone.getShownSessionId() === null) showAnySession(scenario);
+    await pickAction()();
+  }
+}
+
+export function showAnySession({ phone, random }: Scenario): void {
+  phone.showSession(pickOne(random, [...phone.host.stores.sessions.getState().keys()]));
+}
+
+/** Once nothing disturbs it, the app must fall silent, and must then owe the user nothing. */
+export async function endConversation(scenario: Scenario): Promise<void> {
+  const { random, link, phone, presentedTexts, observe } = scenario;
+  if (phone.getShownSessionId() === null) showAnySession(scenario);
+  if (await waitForSilence(scenario, SILENCE_DURATION_MS, 1)) observe({ type: 'silenceElapsed' });
+  link.setLatency();
+  link.disconnect();
+  link.connect('replay');
+  // A deletion may have been in flight.
+  if (phone.getShownSessionId() === null) showAnySession(scenario);
+  assert(
+    await waitForSilence(scenario, SILENCE_DURATION_MS, 200),
+    'the app does not return to listening',
+  );
+  observe({ type: 'silenceElapsed' });
+
+  const sessionId = phone.getShownSessionId();
+  if (sessionId !== null && phone.hasSpokenOutput() && random.getBoolean(0.05)) {
+    phone.setSynthesisFaults([]);
+    const presentedCount = presentedTexts.length;
+    for (let count = 0; count < MAX_READ_EVERYTHING_COUNT; count++) {
+      await say(scenario, definePhrase('read everything')(scenario));
+      await waitForSilence(scenario, 3000, 1000);
+      if (presentedTexts.includes('There is nothing more to read.', presentedCount)) break;
+    }
+    observe({ type: 'everythingRead', sessionId });
+  }
+  observe({ type: 'runEnded' });
+}

@@ -1,0 +1,105 @@
+import { createEmitter } from '@voice-coding/protocol';
+import { createSeededRandom } from '../simulation/seeded-random.ts';
+import { createVirtualClock } from '../simulation/virtual-clock.ts';
+import { listReplySentenceIds } from './content.ts';
+import { startDisturbances } from './disturbance-schedule.ts';
+import type { Observation, Observer, World } from './observations.ts';
+import { createOracle } from './oracle/oracle.ts';
+import type { Scenario } from './scenario.ts';
+import { createSimulatedCompanion } from './simulated-companion.ts';
+import { createSimulatedLink } from './simulated-link.ts';
+import { startSimulatedPhone } from './simulated-phone.ts';
+import { endConversation, holdConversation, showAnySession } from './simulated-user.ts';
+import type { TraceEntry } from './trace.ts';
+
+interface RunResult {
+  /** Ends at the failure, if there is one. */
+  trace: TraceEntry[];
+  failure: Error | null;
+}
+
+/** Called from a microtask, the callback runs only once the microtask queue is empty. */
+function flushMicrotasks(): Promise<void> {
+  return new Promise((resolve) => process.nextTick(resolve));
+}
+
+function createWorld({ clock, companion, link, phone, explanations }: Scenario): World {
+  const { host, getSettings, hasSpokenOutput, getShownSessionId } = phone;
+  return {
+    now: clock.now,
+    stores: host.stores,
+    isConnected: link.isConnected,
+    getSettings,
+    hasSpokenOutput,
+    getShownSessionId,
+    explanations,
+    getDraft: (sessionId) => host.drafts.texts.getState().get(sessionId) ?? '',
+    countUndeliveredMessages: () =>
+      host.outbox.entries.getState().filter(({ state }) => state === 'notDelivered').length,
+    listReplySentences: (sessionId) =>
+      companion.sessions
+        .get(sessionId)
+        ?.records.messages.flatMap(({ text }) => listReplySentenceIds(text)) ?? [],
+    hasCompanionMessage: (messageId) =>
+      [...companion.sessions.values()].some(({ records }) =>
+        [...records.messages, ...records.prompts].some(({ id }) => id === messageId),
+      ),
+  };
+}
+
+/** Runs one conversation. The same `seed` gives the same trace. */
+export async function runDialogueSimulation(seed: number): Promise<RunResult> {
+  const random = createSeededRandom(seed);
+  const clock = createVirtualClock(flushMicrotasks);
+  const startTime = clock.now();
+  const result: RunResult = { trace: [], failure: null };
+  const presentedTexts: string[] = [];
+  const observations = createEmitter<[Observation]>();
+
+  // A violation is stored, since the dialogue would treat an exception as an engine failure.
+  const observe: Observer = (observation) => {
+    if (observation.type === 'playbackStarted') presentedTexts.push(observation.text);
+    if (observation.type === 'screenRead') {
+      presentedTexts.push(
+        observation.question || (observation.requestId ? 'Approve or reject' : ''),
+      );
+    }
+    observations.emit(observation);
+    if (result.failure) return;
+    result.trace.push({ elapsedMs: clock.now() - startTime, observation });
+    try {
+      checkObservation(observation);
+    } catch (error) {
+      result.failure = error as Error;
+    }
+  };
+  const companion = createSimulatedCompanion((event) => link.publish(event));
+  const link = createSimulatedLink(companion, clock, observe);
+  const phone = startSimulatedPhone(link, clock, random, observe);
+  const scenario: Scenario = {
+    random,
+    clock,
+    observe,
+    onObservation: observations.subscribe,
+    companion,
+    link,
+    phone,
+    presentedTexts,
+    explanations: new Map(),
+    isPhoneUndisturbed: false,
+  };
+  const checkObservation = createOracle(createWorld(scenario));
+
+  try {
+    await flushMicrotasks();
+    link.connect('snapshot');
+    showAnySession(scenario);
+    const stopDisturbances = startDisturbances(scenario);
+    await holdConversation(scenario);
+    stopDisturbances();
+    await endConversation(scenario);
+  } catch (error) {
+    result.failure ??= error as Error;
+  }
+  return result;
+}
