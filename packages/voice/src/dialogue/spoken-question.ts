@@ -114,7 +114,7 @@ export const reduceSpokenQuestion: Reducer<PresentedQuestion> = (request, event,
   }
   switch (event.type) {
     case 'answerSpoken':
-      return handleAnswer(request, field, event);
+      return handleAnswer(request, field, event, state);
     case 'answerConfirmed':
       return applyAnswer(request, field, event.values, state);
     case 'responseRetracted':
