@@ -49,7 +49,8 @@ export function createDirectoryRegistry(
     const sessionIds = sessions.listSessions().map(({ id }) => id);
     store.checkpoints.retainSessions(sessionIds);
     store.baselines.retainSessions(sessionIds);
-    for (const workDir of store.entries.listWorkDirs()) {
+    // A directory whose first scan is still walking has no row yet.
+    for (const workDir of new Set([...store.entries.listWorkDirs(), ...directories.keys()])) {
       if (isUsed(workDir)) continue;
       const { enqueueTask, deleteIndex } = getByWorkDir(workDir);
       await enqueueTask(deleteIndex);

@@ -24,6 +24,10 @@ import {
 } from '../file-version.ts';
 
 const OWNER_PERMISSIONS = 0o700;
+/** The file system commits concurrent syncs together. */
+const CONCURRENT_WRITE_COUNT = 16;
+
+type StepHandler = (step: FileChange) => void | Promise<void>;
 
 class VersionMismatchError extends Error {}
 
@@ -95,19 +99,26 @@ export async function applySteps(
     chmodSync(verifyPath(path, `directory:${permissions | OWNER_PERMISSIONS}`), permissions);
   }
 
+  async function tryStep(step: FileChange, applyStep: StepHandler): Promise<void> {
+    try {
+      if (!failures.has(step.path)) await applyStep(step);
+    } catch (error) {
+      const isChanged =
+        error instanceof VersionMismatchError ||
+        (error as NodeJS.ErrnoException).code === 'ENOTEMPTY';
+      failures.set(step.path, isChanged ? 'changedSince' : 'writeFailed');
+    }
+  }
+
+  /** Steps start in order, and only the write of a file continues asynchronously. */
   async function runPhase(
     phaseSteps: FileChange[],
-    applyStep: (step: FileChange) => void | Promise<void>,
+    applyStep: StepHandler,
+    batchLength = 1,
   ): Promise<void> {
-    for (const step of phaseSteps.filter(({ path }) => !failures.has(path))) {
-      try {
-        await applyStep(step);
-      } catch (error) {
-        const isChanged =
-          error instanceof VersionMismatchError ||
-          (error as NodeJS.ErrnoException).code === 'ENOTEMPTY';
-        failures.set(step.path, isChanged ? 'changedSince' : 'writeFailed');
-      }
+    for (let index = 0; index < phaseSteps.length; index += batchLength) {
+      const batch = phaseSteps.slice(index, index + batchLength);
+      await Promise.all(batch.map((step) => tryStep(step, applyStep)));
       await setImmediate();
     }
   }
@@ -117,7 +128,7 @@ export async function applySteps(
   const writeSteps = parentsFirst.filter(({ newVersion }) => newVersion !== 'absent');
   const directorySteps = childrenFirst.filter(({ newVersion }) => isDirectory(newVersion));
   await runPhase(childrenFirst.filter(needsRemoval), removePath);
-  await runPhase(writeSteps, writePath);
+  await runPhase(writeSteps, writePath, CONCURRENT_WRITE_COUNT);
   await runPhase(directorySteps, restrictDirectory);
   return failures;
 }
