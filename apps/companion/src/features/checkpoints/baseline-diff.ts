@@ -12,8 +12,6 @@ import {
 import { createBackgroundGit } from '../git/git-runner.ts';
 import { runInTemporaryDirectory } from '../git/temporary-directory.ts';
 import type { GitLocation } from '../git/working-tree.ts';
-import type { Baseline } from './store/baseline-repository.ts';
-import type { ContentRepository } from './store/content-repository.ts';
 import {
   changesFile,
   isDirectory,
@@ -21,6 +19,8 @@ import {
   type FileChange,
   type FileVersion,
 } from './file-version.ts';
+import type { Baseline } from './store/baseline-repository.ts';
+import type { ContentRepository } from './store/content-repository.ts';
 
 const NO_LINE_CHANGES = { isBinary: false, linesAdded: 0, linesRemoved: 0 };
 

@@ -4,8 +4,8 @@ import type { MessageService } from '../messages/index.ts';
 import type { PromptService } from '../prompts/index.ts';
 import type { SessionService } from '../sessions/index.ts';
 import type { TurnService } from '../turns/index.ts';
-import type { CheckpointStore } from './store/checkpoint-store.ts';
 import type { DirectoryRegistry } from './recording/directory-registry.ts';
+import type { CheckpointStore } from './store/checkpoint-store.ts';
 
 export interface CheckpointDependencies {
   sessions: SessionService;

@@ -4,14 +4,14 @@ import { findProjectFile } from '../files/project-path.ts';
 import type { DiffSource } from '../git/diff-source.ts';
 import { locateSession } from '../git/git-dependencies.ts';
 import { createBaselineDiff } from './baseline-diff.ts';
-import type { BaselineScope } from './store/baseline-repository.ts';
-import type { CheckpointDependencies } from './checkpoint-services.ts';
-import { openCheckpointStore } from './store/checkpoint-store.ts';
-import { createDirectoryRegistry } from './recording/directory-registry.ts';
-import { isCovered } from './file-version.ts';
 import { migrateBaselines } from './baseline-migration/index.ts';
-import { registerRestoreCommands } from './restoring/restore-commands.ts';
+import type { CheckpointDependencies } from './checkpoint-services.ts';
+import { isCovered } from './file-version.ts';
+import { createDirectoryRegistry } from './recording/directory-registry.ts';
 import { recordTurns } from './recording/turn-recorder.ts';
+import { registerRestoreCommands } from './restoring/restore-commands.ts';
+import type { BaselineScope } from './store/baseline-repository.ts';
+import { openCheckpointStore } from './store/checkpoint-store.ts';
 
 export interface CheckpointService {
   /** Whether the checkpoint of the session's running turn can restore all of `absolutePaths`. */

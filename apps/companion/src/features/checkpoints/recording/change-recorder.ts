@@ -1,7 +1,3 @@
-import type { Baseline } from '../store/baseline-repository.ts';
-import type { Checkpoint, RecordedChange } from '../store/checkpoint-repository.ts';
-import type { CheckpointStore } from '../store/checkpoint-store.ts';
-import type { ObservedChange } from '../scanning/directory-index.ts';
 import {
   changesFile,
   createFileState,
@@ -9,6 +5,10 @@ import {
   isRegularFile,
   type FileChange,
 } from '../file-version.ts';
+import type { ObservedChange } from '../scanning/directory-index.ts';
+import type { Baseline } from '../store/baseline-repository.ts';
+import type { Checkpoint, RecordedChange } from '../store/checkpoint-repository.ts';
+import type { CheckpointStore } from '../store/checkpoint-store.ts';
 import { mergeEdit } from './merge-edit.ts';
 import type { TurnActivity } from './turn-activity.ts';
 

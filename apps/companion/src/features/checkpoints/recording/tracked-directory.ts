@@ -10,12 +10,12 @@ import { coalesceCalls } from '../../../coalesce-calls.ts';
 import { describeError } from '../../../logging/logger.ts';
 import type { FeatureContext } from '../../feature-context.ts';
 import { findProjectFile } from '../../files/project-path.ts';
-import { createChangeRecorder, type RunningTurn } from './change-recorder.ts';
-import type { CheckpointStore } from '../store/checkpoint-store.ts';
+import { listAncestors, type FileChange } from '../file-version.ts';
 import { createDirectoryIndex, type DirectoryIndex } from '../scanning/directory-index.ts';
 import { createExclusionRules, type ExclusionRules } from '../scanning/exclusion-rules.ts';
-import { listAncestors, type FileChange } from '../file-version.ts';
 import { createGitStateReader, type GitStateReader, type Head } from '../scanning/git-state.ts';
+import type { CheckpointStore } from '../store/checkpoint-store.ts';
+import { createChangeRecorder, type RunningTurn } from './change-recorder.ts';
 
 const MEMORY_RETENTION_MS = 30 * 60_000;
 

@@ -2,11 +2,11 @@ import { CommandError, type Clock, type Turn } from '@voice-coding/protocol';
 import { getCommandLine, type ToolCall } from '../../../agents/acp/tool-call.ts';
 import { describeError } from '../../../logging/logger.ts';
 import type { FeatureContext } from '../../feature-context.ts';
-import type { RunningTurn } from './change-recorder.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
 import { createCheckpoint, type Checkpoint } from '../store/checkpoint-repository.ts';
-import { listIrreversibleActions } from './irreversible-actions.ts';
 import { summarizeChanges } from '../summarize-changes.ts';
+import type { RunningTurn } from './change-recorder.ts';
+import { listIrreversibleActions } from './irreversible-actions.ts';
 import type { TrackedDirectory } from './tracked-directory.ts';
 import { createTurnActivity } from './turn-activity.ts';
 

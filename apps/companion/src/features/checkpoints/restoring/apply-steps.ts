@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   chmodSync,
   mkdirSync,
+  readdirSync,
   renameSync,
   rmdirSync,
   rmSync,
@@ -30,6 +31,16 @@ const CONCURRENT_WRITE_COUNT = 16;
 type StepHandler = (step: FileChange) => void | Promise<void>;
 
 class VersionMismatchError extends Error {}
+
+/** Whether a restore created the file, which a crash can leave behind. */
+export const isTemporaryName = (name: string): boolean => /^\.restore-[\da-f-]{36}$/.test(name);
+const createTemporaryName = (): string => `.restore-${randomUUID()}`;
+
+function removeDirectory(directory: string): void {
+  for (const name of readdirSync(directory).filter(isTemporaryName))
+    unlinkSync(join(directory, name));
+  rmdirSync(directory);
+}
 
 async function syncFile(path: string): Promise<void> {
   await using file = await open(path, 'r+');
@@ -62,7 +73,7 @@ export async function applySteps(
   }
 
   function removePath({ path, oldVersion }: FileChange): void {
-    (isDirectory(oldVersion) ? rmdirSync : unlinkSync)(verifyPath(path, oldVersion));
+    (isDirectory(oldVersion) ? removeDirectory : unlinkSync)(verifyPath(path, oldVersion));
   }
 
   async function writePath(step: FileChange): Promise<void> {
@@ -78,7 +89,7 @@ export async function applySteps(
     const content = findContent(newVersion);
     if (!content) throw new Error(`version ${newVersion} has no stored content`);
     mkdirSync(dirname(absolutePath), { recursive: true });
-    const temporaryPath = join(dirname(absolutePath), `.restore-${randomUUID()}`);
+    const temporaryPath = join(dirname(absolutePath), createTemporaryName());
     try {
       if (isRegularFile(newVersion)) {
         writeFileSync(temporaryPath, content, { flag: 'wx', mode: 0o600 });

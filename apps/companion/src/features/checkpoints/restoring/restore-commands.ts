@@ -6,11 +6,11 @@ import {
 } from '@voice-coding/protocol';
 import type { FeatureContext } from '../../feature-context.ts';
 import { createExpiringCache } from '../../files/expiring-cache.ts';
-import { applySteps } from './apply-steps.ts';
-import { createCheckpoint, type Checkpoint } from '../store/checkpoint-repository.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
 import { changesFile, hasContent } from '../file-version.ts';
 import type { Head } from '../scanning/git-state.ts';
+import { createCheckpoint, type Checkpoint } from '../store/checkpoint-repository.ts';
+import { applySteps } from './apply-steps.ts';
 import { checkBranch, planRestore, type PlannedRestore } from './restore-planner.ts';
 import type { RestoreSteps } from './restore-steps.ts';
 import { describeEmptyPlan, formatAgentNote, formatChatNotice } from './restore-text.ts';

@@ -2,11 +2,12 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { CommandError, type RestoreTarget } from '@voice-coding/protocol';
 import { getWorkingTree } from '../../git/git-dependencies.ts';
-import type { Checkpoint, RecordedChange } from '../store/checkpoint-repository.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
-import { readCommittedFile } from './committed-file.ts';
 import { changesFile, joinPath, readProjectFile, type FileState } from '../file-version.ts';
 import type { Head } from '../scanning/git-state.ts';
+import type { Checkpoint, RecordedChange } from '../store/checkpoint-repository.ts';
+import { isTemporaryName } from './apply-steps.ts';
+import { readCommittedFile } from './committed-file.ts';
 import { planReversal, type DirectoryView, type RestoreSteps } from './restore-steps.ts';
 import { describeEmptyPlan } from './restore-text.ts';
 
@@ -45,7 +46,10 @@ export async function planRestore(
       // The path can have become ignored after the start of the turn.
       return version === 'excluded' ? readProjectFile(workDir, path).version : version;
     },
-    listChildren: (path) => readdirSync(join(workDir, path)).map((name) => joinPath(path, name)),
+    listChildren: (path) =>
+      readdirSync(join(workDir, path))
+        .filter((name) => !isTemporaryName(name))
+        .map((name) => joinPath(path, name)),
     isFromOtherSession: (path, version) =>
       store.checkpoints
         .listAuthorIds(path, version)

@@ -1,5 +1,4 @@
 import type { KeptFile } from '@voice-coding/protocol';
-import type { RecordedChange } from '../store/checkpoint-repository.ts';
 import {
   isCovered,
   isDirectory,
@@ -7,6 +6,7 @@ import {
   type FileChange,
   type FileVersion,
 } from '../file-version.ts';
+import type { RecordedChange } from '../store/checkpoint-repository.ts';
 
 /** A step gives a path `newVersion`, provided that it still has `oldVersion`. */
 export interface RestoreSteps {

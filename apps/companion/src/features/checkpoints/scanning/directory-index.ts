@@ -1,16 +1,6 @@
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import type { Clock } from '@voice-coding/protocol';
-import type { CheckpointStore } from '../store/checkpoint-store.ts';
-import {
-  findStaleEntries,
-  hasDirectoryMode,
-  hasSameData,
-  type StaleEntry,
-  type WalkSummary,
-} from './directory-walk.ts';
-import type { Entry } from '../store/entry-repository.ts';
-import type { ExclusionRules } from './exclusion-rules.ts';
 import {
   getDirectoryVersion,
   isDirectory,
@@ -21,6 +11,16 @@ import {
   type FileState,
   type FileVersion,
 } from '../file-version.ts';
+import type { CheckpointStore } from '../store/checkpoint-store.ts';
+import type { Entry } from '../store/entry-repository.ts';
+import {
+  findStaleEntries,
+  hasDirectoryMode,
+  hasSameData,
+  type StaleEntry,
+  type WalkSummary,
+} from './directory-walk.ts';
+import type { ExclusionRules } from './exclusion-rules.ts';
 import { prefetchDirectories } from './prefetch-directories.ts';
 
 /** That of FAT. A file that changed more recently can change again and keep its timestamps. */

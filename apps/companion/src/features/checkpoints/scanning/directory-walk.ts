@@ -1,8 +1,8 @@
 import { constants, statSync } from 'node:fs';
 import { CommandError, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
+import { hasContent, joinPath, type FileVersion } from '../file-version.ts';
 import type { Entry } from '../store/entry-repository.ts';
 import type { ExclusionRules } from './exclusion-rules.ts';
-import { hasContent, joinPath, type FileVersion } from '../file-version.ts';
 import type { PrefetchedDirectories } from './prefetch-directories.ts';
 import { readDirectory, unpackDirectory, type EntryStats } from './read-directory.ts';
 

@@ -2,9 +2,9 @@ import { mkdtempDisposableSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { createFileState } from '../file-version.ts';
 import { createCheckpoint } from './checkpoint-repository.ts';
 import { MAX_CHECKPOINT_COUNT, openCheckpointStore } from './checkpoint-store.ts';
-import { createFileState } from '../file-version.ts';
 
 test('prunes the oldest checkpoints, and the contents that only they refer to', async () => {
   using directory = mkdtempDisposableSync(join(tmpdir(), 'checkpoint-store-'));

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { openStorage, type Storage } from '../../../storage/storage.ts';
 import type { FeatureContext } from '../../feature-context.ts';
+import { summarizeChanges } from '../summarize-changes.ts';
 import { createBaselineRepository, type BaselineRepository } from './baseline-repository.ts';
 import {
   createCheckpointRepository,
@@ -9,7 +10,6 @@ import {
 } from './checkpoint-repository.ts';
 import { createContentRepository, type ContentRepository } from './content-repository.ts';
 import { createEntryRepository, type EntryRepository } from './entry-repository.ts';
-import { summarizeChanges } from '../summarize-changes.ts';
 
 /** Per session. The latest checkpoint is kept whatever its size. */
 export const MAX_CHECKPOINT_COUNT = 100;
