@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { createEmitter } from '@voice-coding/protocol';
 import { createSeededRandom } from '../simulation/seeded-random.ts';
 import { createVirtualClock } from '../simulation/virtual-clock.ts';
@@ -11,6 +12,9 @@ import { createSimulatedLink } from './simulated-link.ts';
 import { startSimulatedPhone } from './simulated-phone.ts';
 import { endConversation, holdConversation, showAnySession } from './simulated-user.ts';
 import type { TraceEntry } from './trace.ts';
+
+/** Far above any run, so that a timer loop fails instead of hanging. */
+const MAX_STEP_COUNT = 30_000;
 
 interface RunResult {
   /** Ends at the failure, if there is one. */
@@ -50,7 +54,11 @@ function createWorld({ clock, companion, link, phone, explanations }: Scenario):
 /** Runs one conversation. The same `seed` gives the same trace. */
 export async function runDialogueSimulation(seed: number): Promise<RunResult> {
   const random = createSeededRandom(seed);
-  const clock = createVirtualClock(flushMicrotasks);
+  let stepCount = 0;
+  const clock = createVirtualClock(() => {
+    assert(++stepCount < MAX_STEP_COUNT, `the run exceeds ${MAX_STEP_COUNT} steps of the clock`);
+    return flushMicrotasks();
+  });
   const startTime = clock.now();
   const result: RunResult = { trace: [], failure: null };
   const presentedTexts: string[] = [];

@@ -63,6 +63,10 @@ export function monitorFailures(world: World): Observer {
     if (undeliveredCount > previousUndeliveredCount) silentFailures.add('user.message');
     if (undeliveredCount === 0) silentFailures.delete('user.message');
     previousUndeliveredCount = undeliveredCount;
+    if (!world.getSettings().readouts) {
+      silentFailures.clear();
+      return;
+    }
     switch (observation.type) {
       case 'ackReceived': {
         const { commandType, result } = observation;
@@ -78,6 +82,5 @@ export function monitorFailures(world: World): Observer {
         break;
       default:
     }
-    if (!world.getSettings().readouts) silentFailures.clear();
   };
 }

@@ -92,7 +92,7 @@ export function createListener(world: World): Listener {
   }
 
   function findConfirmedMeaning(): string | null {
-    const question = recentSentences.slice(0, 5).join(' ');
+    const question = recentSentences.join(' ');
     if (!recentSentences.some((sentence) => sentence.endsWith('Yes or no?'))) return null;
     const confirmation = CONFIRMATIONS.find(([pattern]) => pattern.test(question));
     return confirmation

@@ -11,6 +11,7 @@ export function monitorStops(world: World, listener: Listener): Observer {
   const uncountedSessionIds = new Set<string>();
   const heldCounts = new Map<string, number>();
   let stopRequestedAt = Infinity;
+  let wasStopSentDuringSpeech = false;
 
   return (observation) => {
     assert(world.now() <= stopRequestedAt, '"stop the agent" sent no session.cancel');
@@ -26,6 +27,7 @@ export function monitorStops(world: World, listener: Listener): Observer {
         stoppedSessionIds.clear();
         uncountedSessionIds.delete(shownSessionId);
         if (
+          !wasStopSentDuringSpeech &&
           listener.getIntent() === 'stop the agent' &&
           world.getSettings().voiceCommands &&
           listener.getContext()?.sessionId === shownSessionId &&
@@ -35,6 +37,7 @@ export function monitorStops(world: World, listener: Listener): Observer {
         }
         break;
       case 'speechStarted':
+        wasStopSentDuringSpeech = false;
         // A quick reply is sent before the utterance ends.
         stoppedSessionIds.clear();
         break;
@@ -45,6 +48,7 @@ export function monitorStops(world: World, listener: Listener): Observer {
         if (observation.commandType !== 'session.cancel' || observation.input.turnId !== undefined)
           break;
         stopRequestedAt = Infinity;
+        wasStopSentDuringSpeech = true;
         if (listener.getContext()?.isRecognized) stoppedSessionIds.add(observation.input.sessionId);
         break;
       case 'messageSubmitted':

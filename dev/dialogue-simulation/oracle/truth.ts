@@ -65,6 +65,8 @@ export function monitorTruth(world: World): Observer {
   /** "Repeat that" quotes, so it claims nothing. */
   let quotableSentences = new Set<string>();
   let shownSessionId = '';
+  /** Set if the playing sentence was false at its start. One that is stopped at once makes no sound. */
+  let falseSince = Infinity;
   /** How often each confirmation has been earned but not spoken. */
   const confirmationCounts = new Map([
     ['approved.', 0],
@@ -73,13 +75,10 @@ export function monitorTruth(world: World): Observer {
   const discardedIds: string[] = [];
   let withdrawalCount = 0;
 
-  function checkSentence(sentence: string): void {
+  function isSentenceTrue(sentence: string): boolean {
     const isTrue = CLAIMS.find(([pattern]) => pattern.test(sentence))?.[1];
-    if (!isTrue || quotableSentences.has(sentence)) return;
-    assert(
-      isTrue(world, findSessionId(sentence) ?? shownSessionId, sentence),
-      `"${sentence}" is false`,
-    );
+    if (!isTrue || quotableSentences.has(sentence)) return true;
+    return isTrue(world, findSessionId(sentence) ?? shownSessionId, sentence);
   }
 
   function countConfirmation(sentence: string, change: number): void {
@@ -93,12 +92,13 @@ export function monitorTruth(world: World): Observer {
     switch (observation.type) {
       case 'playbackStarted':
         shownSessionId = world.getShownSessionId() ?? '';
-        checkSentence(observation.text);
+        falseSince = isSentenceTrue(observation.text) ? Infinity : world.now();
         playedSentences.add(observation.text);
         break;
       case 'playbackEnded':
+        assert(world.now() <= falseSince, `"${observation.text}" was false at its start`);
         if (observation.result !== 'completed') break;
-        checkSentence(observation.text);
+        assert(isSentenceTrue(observation.text), `"${observation.text}" is false`);
         countConfirmation(observation.text.toLowerCase(), -1);
         if (observation.text === 'Message withdrawn.') withdrawalCount++;
         break;

@@ -66,7 +66,7 @@ export function runCommands(event: DialogueEvent, state: DialogueState): Action[
         askConfirmation([FOLLOW_UP_PHRASES.confirmCommand(command.id, command.argument)], {
           onYes: [acceptance],
           onNo: [{ type: 'commandDeclined', speech }],
-          isOtherRequest: (transcript) => (matchCommand(transcript) ?? command).id !== command.id,
+          isOwnRequest: (transcript) => matchCommand(transcript)?.isCertain ?? false,
         }),
       ];
     }

@@ -83,6 +83,14 @@ describe('a touch during speech', () => {
     expect(host.drafts.texts.getState().get('backend')).toBe('Delete the');
   });
 
+  test('on Stop moves the rest of an unfinished sentence to the draft too', async () => {
+    const { dialogue, host, say } = await startTestDialogue();
+    await say('Fix the test and');
+    setTimeout(() => dialogue.dispatch({ type: 'stopAgentPressed' }), 1000);
+    await say('resume the queue.', 2000);
+    expect(host.drafts.texts.getState().get('backend')).toBe('Fix the test and resume the queue.');
+  });
+
   test('on another session leaves the dictated words in the draft', async () => {
     const { host, say, sayAndWait, showSession, getSentTexts } = await startTestDialogue();
     await sayAndWait('Start dictation.');

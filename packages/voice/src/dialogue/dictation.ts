@@ -136,10 +136,10 @@ function routeSpeech(
     case 'unfinished':
       return continueSpeech(dictation, speech, state);
     case 'off': {
-      // A touch has ended the pause or the dictation while the user was speaking.
+      // A touch has ended the pause, the dictation or the sentence while the user was speaking.
       const { dictationName, session } = speech.origin;
       if (dictationName === 'paused') return [dictation];
-      if (dictationName === 'dictating')
+      if (dictationName !== 'off')
         return [dictation, ...saveInDraft(speech.transcript, session, state)];
       const [next, ...actions] = handleSpeech(speech, state);
       // A paused explanation would let its request be read first.

@@ -39,6 +39,14 @@ test('does not take another command with the same verb as "yes"', async () => {
   expect(host.getRequests('queue.clear')).toEqual([]);
 });
 
+test('stops the agent on a clear repetition, also before the question has been asked', async () => {
+  const { host, speech, say } = await startWithDoubtfulSpeech();
+  speech.configure({ sentenceResult: 'failed' });
+  void speech.microphone.sayUnclearly('Stop the agent.');
+  await say('Stop the agent.');
+  expect(host.getRequests('session.cancel')).toHaveLength(1);
+});
+
 test('asks once about an uncertain switch, and does not switch to a session deleted meanwhile', async () => {
   const { host, getStatus, sayAndWait, sayUnclearly } = await startWithDoubtfulSpeech();
   expect(await sayUnclearly('Switch to docs.')).toEqual(['Switch to docs in shop?', 'Yes or no?']);

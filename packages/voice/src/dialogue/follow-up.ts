@@ -31,8 +31,8 @@ export type FollowUpState =
 interface ConfirmationOptions extends Omit<FollowUp, 'sentences' | 'matchAnswer'> {
   onYes: readonly Action[];
   onNo?: readonly Action[];
-  /** True for words that resemble a "yes" but ask for something else. */
-  isOtherRequest?: (transcript: string) => boolean;
+  /** True for words that resemble a "yes" but are interpreted by themselves. */
+  isOwnRequest?: (transcript: string) => boolean;
 }
 
 export function askConfirmation(
@@ -42,7 +42,7 @@ export function askConfirmation(
   const {
     onYes,
     onNo = [sayFeedback(FOLLOW_UP_PHRASES.cancelled)],
-    isOtherRequest,
+    isOwnRequest,
     ...fields
   } = options;
   const followUp: FollowUp = {
@@ -50,7 +50,7 @@ export function askConfirmation(
     ...fields,
     matchAnswer(transcript) {
       const answer = matchConfirmation(transcript, sentences.join(' '));
-      if (answer === 'yes' && isOtherRequest?.(transcript)) return null;
+      if (answer === 'yes' && isOwnRequest?.(transcript)) return null;
       return answer && { actions: answer === 'yes' ? onYes : onNo, isCertain: true };
     },
   };
