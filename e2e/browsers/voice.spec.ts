@@ -63,6 +63,7 @@ test('on the iOS path, one tap after a reload starts voice and keeps the screen 
   await using page = await launchWebKit(audio.launchOptions.env, IOS_SCRIPT);
   const app = createVoiceApp(page, audio, companion);
   await app.openSession();
+  await app.waitForText(/^Tap to start$/im);
   await app.reloadPage();
   await app.waitForText(/^Tap to start$/im);
   await page.clickElement('[aria-label="Start listening"]');
