@@ -141,7 +141,11 @@ export async function holdConversation(scenario: Scenario): Promise<void> {
   for (let count = 1 + random.getInteger(MAX_ACTION_COUNT); count > 0; count--) {
     await clock.advance(pickOne(random, [0, 100, 100, 1000, 4000]));
     if (phone.getShownSessionId() === null) showAnySession(scenario);
-    await pickAction()();
+    // Only a dictation that begins after a request could be taken as the response to it.
+    const followsRequest = /^(Option 3|Approve or)/.test(presentedTexts.at(-1) ?? '');
+    if (followsRequest && random.getBoolean(0.05))
+      await useMode(scenario, 'dictating', pickUtterance);
+    else await pickAction()();
   }
 }
 

@@ -105,7 +105,7 @@ export const RESPONSES: readonly (readonly [pattern: RegExp, responses: SpeechFa
   ],
   [/Yes or no/, [YES, YES, YES, YES, NO, APPROVE]],
   [/^Option|^Which store|^This is request/, [...ANSWERS, REQUEST]],
-  [/is waiting for|has a question|finished|<failed>/, [APPROVE, APPROVE, YES, ...ANSWERS]],
+  [/is waiting for|has a question|finished|failed/, [APPROVE, APPROVE, YES, ...ANSWERS]],
   [/on hold|when you are ready/, [definePhrase('resume the queue'), REQUEST]],
   [/^undo that/, [YES, REQUEST]],
   [/ (and|to)$/, [APPROVE, REQUEST, STOP_AGENT, SCRATCH]],
