@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import {
   changesFile,
   createFileState,
@@ -16,6 +17,9 @@ export interface RunningTurn {
   /** With a `failure`, the turn's changes are not recorded, but no other turn receives them. */
   checkpoint: Checkpoint;
   activity: TurnActivity;
+
+  /** Of the turns that have run at the same time in a parent or child directory. */
+  overlappingActivities: TurnActivity[];
 }
 
 /** Assigns the changes that one scan finds to the turns that made them. */
@@ -35,13 +39,15 @@ function selectAuthors(path: string, runningTurns: RunningTurn[]): RunningTurn[]
 
 export function createChangeRecorder(
   { baselines, checkpoints, contents, runTransaction }: CheckpointStore,
-  isInDirectory: (sessionId: string) => boolean,
+  workDir: string,
+  findWorkDir: (sessionId: string) => string | undefined,
 ): ChangeRecorder {
   const pendingMerges: { baseline: Baseline; before: Buffer; after: Buffer }[] = [];
 
   function isolateChange({ path, oldVersion, newVersion }: FileChange, authorIds: string[]): void {
     for (const baseline of baselines.listPathBaselines(path)) {
-      if (authorIds.includes(baseline.sessionId) || !isInDirectory(baseline.sessionId)) continue;
+      if (authorIds.includes(baseline.sessionId) || findWorkDir(baseline.sessionId) !== workDir)
+        continue;
       if (baseline.version === oldVersion) {
         baselines.updateBaseline({ ...baseline, version: newVersion });
       } else if ([baseline.version, oldVersion, newVersion].every(isRegularFile)) {
@@ -52,14 +58,17 @@ export function createChangeRecorder(
   }
 
   function getOrigin(
-    { checkpoint, activity }: RunningTurn,
+    { checkpoint, activity, overlappingActivities }: RunningTurn,
     change: ObservedChange,
   ): RecordedChange['origin'] {
     const previous = checkpoints.findChange(checkpoint.id, change.path);
     // The version in between is another session's.
     if (previous && previous.newVersion !== change.oldVersion) return 'shared';
-    if (previous && previous.origin !== 'reported') return previous.origin;
-    return activity.isExplained(change) ? 'reported' : 'unexplained';
+    if (previous?.origin === 'shared') return 'shared';
+    if (previous?.origin !== 'unexplained' && activity.isExplained(change)) return 'reported';
+    const absolutePath = join(workDir, change.path);
+    const isShared = overlappingActivities.some((other) => other.canHaveChanged(absolutePath));
+    return isShared ? 'shared' : 'unexplained';
   }
 
   return {

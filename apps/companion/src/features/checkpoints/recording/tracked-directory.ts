@@ -90,7 +90,7 @@ export function trackDirectory(context: TrackingContext, workDir: string): Track
 
   const scan: TrackedDirectory['scan'] = async (restore) => {
     const gitState = readGitState();
-    const recorder = createChangeRecorder(store, (id) => context.findWorkDir(id) === workDir);
+    const recorder = createChangeRecorder(store, workDir, context.findWorkDir);
     const restoredVersions = new Map(
       restore?.changes.map(({ path, newVersion }) => [path, newVersion]),
     );

@@ -1,5 +1,7 @@
+import { isAbsolute } from 'node:path';
 import { isFileEdit, type ToolCall } from '../../../agents/acp/tool-call.ts';
 import { findProjectFile } from '../../files/project-path.ts';
+import { toSessionPath } from '../../sessions/session-path.ts';
 import type { ObservedChange } from '../scanning/directory-index.ts';
 
 const READ_ONLY_TOOL_KINDS = new Set(['read', 'search', 'think', 'fetch', 'switch_mode']);
@@ -14,6 +16,9 @@ export interface TurnActivity {
   /** Call before a scan, and its result afterwards: that forgets the calls that had ended before. */
   startScan: () => () => void;
   rateEvidence: (path: string) => number;
+
+  /** Whether the file is in the directory, and the turn has so far edited it or run any command. */
+  canHaveChanged: (absolutePath: string) => boolean;
   /** Whether only reported edits have changed the file. */
   isExplained: (change: ObservedChange) => boolean;
   /** Of completed edits. A path outside the directory is absolute. */
@@ -42,6 +47,7 @@ export function createTurnActivity(
   const activeCalls = new Map<string, ActiveCall>();
   const ctimeMsAfterEdit = new Map<string, number | undefined>();
   const pathsChangedBeforeEdit = new Set<string>();
+  let hasRunCommand = false;
 
   /** A turn's only running call does nothing while it waits for approval. */
   function listExecutedCalls(): ActiveCall[] {
@@ -75,6 +81,7 @@ export function createTurnActivity(
       const { id, kind, status } = toolCall;
       const isEdit = isFileEdit(toolCall);
       if (!isEdit && READ_ONLY_TOOL_KINDS.has(kind)) return false;
+      hasRunCommand ||= !isEdit;
       const isRunning = status === 'running';
       const wasRunning = activeCalls.get(id)?.isRunning;
       if (isEdit && status === 'failed') activeCalls.delete(id);
@@ -90,6 +97,12 @@ export function createTurnActivity(
       if (calls.some(({ files }) => files?.has(path))) return EVIDENCE.edit;
       return calls.some(({ files }) => files === null) ? EVIDENCE.command : EVIDENCE.none;
     },
+    canHaveChanged(absolutePath) {
+      const path = toSessionPath(workDir, absolutePath);
+      if (isAbsolute(path)) return false;
+      return hasRunCommand || ctimeMsAfterEdit.has(path) || isBeingEdited(path);
+    },
+
     isExplained({ path, ctimeMs }) {
       if (pathsChangedBeforeEdit.has(path)) return false;
       const editCtimeMs = ctimeMsAfterEdit.get(path);

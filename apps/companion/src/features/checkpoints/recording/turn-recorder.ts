@@ -1,7 +1,9 @@
+import { isAbsolute } from 'node:path';
 import { CommandError, type Clock, type Turn } from '@voice-coding/protocol';
 import { getCommandLine, type ToolCall } from '../../../agents/acp/tool-call.ts';
 import { describeError } from '../../../logging/logger.ts';
 import type { FeatureContext } from '../../feature-context.ts';
+import { toSessionPath } from '../../sessions/session-path.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
 import { createCheckpoint, type Checkpoint } from '../store/checkpoint-repository.ts';
 import { summarizeChanges } from '../summarize-changes.ts';
@@ -17,6 +19,10 @@ const TIMEOUT_TEXT = 'Saving the project’s files took too long.';
 
 interface Recording extends RunningTurn {
   directory: TrackedDirectory;
+}
+
+function isParentDirectory(parent: TrackedDirectory, child: TrackedDirectory): boolean {
+  return parent !== child && !isAbsolute(toSessionPath(parent.workDir, child.workDir));
 }
 
 function describeFailure(error: unknown): string {
@@ -55,7 +61,16 @@ export function recordTurns(
       clock.now(),
       () => sessions.findSession(checkpoint.sessionId)?.status === 'awaitingApproval',
     );
-    const recording = { directory, checkpoint, activity };
+    const recording: Recording = { directory, checkpoint, activity, overlappingActivities: [] };
+    for (const other of recordings.values()) {
+      if (
+        isParentDirectory(directory, other.directory) ||
+        isParentDirectory(other.directory, directory)
+      ) {
+        recording.overlappingActivities.push(other.activity);
+        other.overlappingActivities.push(activity);
+      }
+    }
     directory.runningTurns.add(recording);
     return recording;
   }

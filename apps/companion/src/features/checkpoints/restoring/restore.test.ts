@@ -167,6 +167,44 @@ describe('undo', () => {
     expect((await endOtherTurn()).changes).toMatchObject({ fileCount: 3, deletedPaths: [] });
   });
 
+  test('keeps the edits of a concurrent turn in a parent directory', async () => {
+    const { repository, openSession } = await startCheckpointTest();
+    const [parent, child] = [await openSession(), await openSession(repository.getPath('src'))];
+    const endTurn = await child.startTurn(
+      [createEditStep('both.txt', 'child'), createCommandStep('touch child.txt')],
+      [createEditStep('both.txt', 'child, parent, child')],
+    );
+    await parent.runTurn(
+      createEditStep('src/both.txt', 'child, parent'),
+      createEditStep('src/parent.txt', 'parent'),
+    );
+    await endTurn();
+
+    expect(await child.restoreFiles()).toEqual({
+      restoredPaths: [],
+      deletedPaths: ['child.txt'],
+      keptFiles: ['both.txt', 'parent.txt'].map((path) => ({ path, reason: 'otherSession' })),
+    });
+  });
+
+  test('keeps what a concurrent command in a child directory can have changed', async () => {
+    const { repository, openSession } = await startCheckpointTest();
+    const [parent, child] = [await openSession(), await openSession(repository.getPath('src'))];
+    const endChildTurn = await child.startTurn([], [createCommandStep('touch child.txt')]);
+    const endParentTurn = await parent.startTurn([
+      createEditStep('src/parent.txt', 'parent'),
+      createCommandStep('touch parent.txt'),
+    ]);
+    await endChildTurn();
+    await endParentTurn();
+
+    expect(await parent.restoreFiles()).toEqual({
+      restoredPaths: [],
+      deletedPaths: ['parent.txt', 'src/parent.txt'],
+      keptFiles: [{ path: 'src/child.txt', reason: 'otherSession' }],
+    });
+  });
+
   test('names a commit and a push, and leaves them', async () => {
     const { companion, repository, openSession } = await startCheckpointTest();
     const remoteDirectory = join(companion.rootDirectory, 'remote.git');
