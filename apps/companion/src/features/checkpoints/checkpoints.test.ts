@@ -88,6 +88,16 @@ test('fixes the ignore rules at the start of the turn', async () => {
   expect(readTree(companion.projectDirectory)).toEqual(changedTree);
 });
 
+test('omits an untracked .env file that no ignore rule matches', async () => {
+  const { repository, openSession } = await startCheckpointTest();
+  const paths = ['.env', '.env.example', 'src/.env.production.local'];
+  repository.writeFiles(Object.fromEntries(paths.map((path) => [path, 'KEY=1\n'])));
+  const session = await openSession();
+
+  await session.runTurn(...paths.map((path) => createEditStep(path, 'KEY=2\n')));
+  expect(await session.listChanges('turn')).toMatchObject([{ path: '.env.example' }]);
+});
+
 test('names the changed paths that it does not cover', async () => {
   const { repository, openSession } = await startCheckpointTest();
   repository.commitFiles({ '.gitignore': '.env*\n*.log\n', '.env.local': 'KEY=1\n' });

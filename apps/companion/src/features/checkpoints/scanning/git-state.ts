@@ -4,7 +4,14 @@ import { BACKGROUND_VARIABLES, runGit, splitRecords } from '../../git/git-runner
 import { hasGitEntry, type GitLocation } from '../../git/working-tree.ts';
 
 /** Excluded unless tracked, also outside a repository. A `.gitignore` can negate them. */
-export const DEFAULT_IGNORE_PATTERNS = ['node_modules/', '.venv/', '__pycache__/', '.DS_Store'];
+export const DEFAULT_IGNORE_PATTERNS = [
+  '.env',
+  '.env*.local',
+  'node_modules/',
+  '.venv/',
+  '__pycache__/',
+  '.DS_Store',
+];
 
 /** Both fields are empty outside a repository and before its first commit. */
 export interface Head {
