@@ -19,9 +19,9 @@ const MAX_WORD_COUNT = 200;
 /** An interpreter with one of these as its first argument reads no code from its input. */
 const INTERPRETER_ACTION = /^(?:\S+ (?:--version|--help)|python\S* -V|(?:node|tsx) (?:-v|--test))$/;
 const INLINE_CODE_OPTION = /^(?:-[a-zA-Z]*[ceEiprs]|--(?:eval|print|command|interactive)|-$)/;
-/** Elsewhere, as in `npm run ci`, these words install nothing. Yarn installs by default. */
+/** Elsewhere, as in `npm run ci`, these words change no package. Yarn installs by default. */
 const INSTALL_ALIAS =
-  /^(?:(?:p?npm|bun|deno) (?:i|it|cit?|up|(?:clean-)?install\S*)|yarn (?:up)?)$/;
+  /^(?:(?:p?npm|bun|deno) (?:i|it|cit?|r|un|up|audit|init|(?:clean-)?install\S*)|yarn (?:up)?)$/;
 
 const isOption = (word: string): boolean => /^[-+]/.test(word);
 const isPath = (word: string): boolean => /[./]/.test(word);
@@ -46,8 +46,9 @@ function isKnownProgram(word: string): boolean {
   return (isListed && name !== '.') || /^(?:git|p?npm|npx|yarn|bun|uv|pip3?|cargo)$/.test(name);
 }
 
+/** Checks each part of a name such as `db:drop`. What follows `test:` names the tests. */
 function findSubcommandRefusal(subcommands: string[]): Refusal | undefined {
-  for (const word of subcommands) {
+  for (const word of subcommands.flatMap((name) => name.replace(/^test:.*/, '').split(':'))) {
     const reason =
       findRefusal(PROGRAM_REFUSALS, getProgramName(word)) ?? findRefusal(SUBCOMMAND_REFUSALS, word);
     if (reason) return { reason };
@@ -66,7 +67,12 @@ function measureSubcommand(words: string[], startIndex: number): PrefixLength {
   const programOffset = candidates.findIndex(isKnownProgram);
   if (programOffset !== -1) return measurePrefix(words, startIndex + programOffset);
   const isGroup = GROUP_SUBCOMMANDS.test(words[index] ?? '') || words[index - 1] === 'workspace';
-  return isGroup ? measureSubcommand(words, index + 1) : index + 1;
+  if (isGroup) return measureSubcommand(words, index + 1);
+
+  // An unlisted group: the grant for `docker builder ls` must not cover `docker builder prune`.
+  const operand = words[index] === 'test' ? '' : words[findOperandIndex(words, index + 1) ?? -1];
+  const reason = findRefusal(SUBCOMMAND_REFUSALS, operand ?? '');
+  return reason ? { reason } : index + 1;
 }
 
 /** A script takes either files or a subcommand, as in `manage.py test`. */
@@ -92,7 +98,9 @@ function measureInterpreter(words: string[], programIndex: number, name: string)
 function findGitRefusal([subcommand = '', ...args]: string[]): RefusalReason | undefined {
   // Options such as -c and -C select other programs and repositories; `commit -n` skips the hooks.
   const skipsHooks = subcommand === 'commit' && args.some((word) => /^-[a-z]*n/.test(word));
-  if (isOption(subcommand) || skipsHooks) return 'argument';
+  const addsIgnoredFiles =
+    subcommand === 'add' && args.some((word) => /^-(?:-|[a-zA-Z]*)f/.test(word));
+  if (isOption(subcommand) || skipsHooks || addsIgnoredFiles) return 'argument';
   if (GIT_SUBCOMMANDS.test(subcommand)) return undefined;
   if (subcommand === 'config') return 'protectedPath';
   return findRefusal(SUBCOMMAND_REFUSALS, subcommand) ?? 'history';

@@ -29,7 +29,8 @@ export const GROUP_SUBCOMMANDS = compileWords(`
 
 export const PROGRAM_REFUSALS: RefusalRules = {
   deletion: compileWords(`
-    rm rmdir rimraf del unlink shred trash truncate dd mkfs(?:[.].+)? mv cp ln tee tar unzip dropdb`),
+    rm rmdir rimraf del unlink shred trash truncate dd mkfs(?:[.].+)? mv cp ln tee dropdb
+    tar unzip gzip gunzip bzip2 xz`),
   privilege: compileWords(`
     sudo sudoedit su doas pkexec runas chmod chown chgrp chattr setfacl chroot nsenter u?mount
     kill pkill killall systemctl launchctl crontab shutdown reboot`),
@@ -46,6 +47,7 @@ export const PROGRAM_REFUSALS: RefusalRules = {
 export const LEADING_PROGRAM_REFUSALS: RefusalRules = {
   deletion: compileWords('install patch rename rd erase remove-item'),
   network: compileWords('https? xh aws az mail sendmail'),
+  history: compileWords('git-.+ hg jj svn'),
   inlineCode: compileWords('trap watch script parallel cmd ed ex n?vim? at let fc r'),
   environment: compileWords(`
     cd chdir pushd popd export declare typeset local readonly unset set setopt unsetopt shopt emulate
@@ -54,10 +56,12 @@ export const LEADING_PROGRAM_REFUSALS: RefusalRules = {
 };
 
 export const SUBCOMMAND_REFUSALS: RefusalRules = {
-  deletion: compileWords('rmi? remove delete destroy drop clean prune purge uninstall down flush'),
+  deletion: compileWords(`
+    rmi? remove delete destroy drop clean clear prune purge wipe uninstall down flush`),
   network: compileWords(`
     install add update upgrade sync get dlx create fetch pull push clone download upload
-    publish deploy login`),
+    (?:un)?publish deploy apply login`),
+  history: compileWords('reset'),
   inlineCode: compileWords('eval repl shell'),
 };
 
