@@ -1,5 +1,5 @@
 import { runDemo } from './demo/index.ts';
-import { runCommand } from './steps/command.ts';
+import { runCommand, scheduleCommand } from './steps/command.ts';
 import { editFile } from './steps/edit.ts';
 import {
   blockProcess,
@@ -31,6 +31,7 @@ const STEP_HANDLERS = {
   read: readProjectFile,
   edit: editFile,
   command: runCommand,
+  backgroundCommand: scheduleCommand,
   toolRequest: requestToolCall,
   question: askQuestion,
   plan: sendPlan,

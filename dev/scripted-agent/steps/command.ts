@@ -2,6 +2,7 @@ import { exec } from 'node:child_process';
 import type { Turn } from '../turn.ts';
 import { requestPermission, type PermissionOptions } from './permission.ts';
 import { announceToolCall, finishToolCall } from './tool-call.ts';
+import { waitForRelease } from './wait.ts';
 
 interface CommandResult {
   output: string;
@@ -30,4 +31,9 @@ export async function runCommand(
   });
   await finishToolCall(turn, toolCall, result);
   return result;
+}
+
+/** Lets the turn end, and requests `command` when the test releases `gate`. */
+export function scheduleCommand(turn: Turn, options: { command: string; gate?: string }): void {
+  void waitForRelease(turn, options).then(() => runCommand(turn, options));
 }

@@ -228,3 +228,20 @@ test.each([
   expect((await session.waitForApproval()).filePath).toBe('a.ts');
   expect(listGrants(session)).toHaveLength(remainingCount);
 });
+
+test('a grant approves nothing that the agent requests after its turn has failed', async () => {
+  const { companion, session, startSteps } = await startGrantTest();
+  const command = 'node --version';
+  await startSteps([
+    createCommandStep(command),
+    { type: 'backgroundCommand', command, gate: 'background' },
+    { type: 'fail', message: 'Usage limit reached' },
+  ]);
+  await session.decideApproval(true, 'command');
+  await session.waitForStatus('error');
+
+  companion.agent.releaseGate('background');
+
+  const { grantOffers } = await session.waitForApproval();
+  expect(grantOffers.command).toEqual({ refusal: REFUSAL_TEXTS.noTurn });
+});

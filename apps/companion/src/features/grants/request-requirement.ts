@@ -57,6 +57,8 @@ export async function getRequestRequirement(
   request: ApprovalRequest,
 ): Promise<GrantRequirement> {
   const { sessionId, action, command: commandLine, workDir } = request;
+  // An agent can continue by itself after a stop, as when its background command ends.
+  if (!dependencies.turns.findRunningTurn(sessionId)) return { reason: 'noTurn' };
   if (action.type === 'files') return getEditRequirement(dependencies, request);
   if (action.type !== 'command' || !commandLine || !workDir) return { reason: 'otherAction' };
   const boundary = await readBoundary(dependencies, sessionId);
