@@ -115,6 +115,14 @@ test.each([
   expect(JSON.stringify(parsedCommand).length).toBeLessThan(100_000);
 });
 
+test('skips the parser for deeply nested expansions, but not for many consecutive ones', () => {
+  for (const opening of ['$(', '$((', '$[', '${a:-', '<(']) {
+    const parsedCommand = parseCommand(`a; b ${opening.repeat(20_000)}`);
+    expect(parsedCommand, opening).toEqual({ commands: [], isComplete: false });
+  }
+  expect(parseCommand(`cat <<'END'\n${'$(a) ${b}\n'.repeat(5000)}END`).isComplete).toBe(true);
+});
+
 test.skipIf(process.platform === 'win32')(
   'lists each call that bash makes, with its literal arguments',
   async () => {

@@ -76,6 +76,17 @@ function checkLimit(name: string, value: number, limit: number): void {
   if (value > limit) throw new RangeError(`${name} ${value} exceeds the limit ${limit}`);
 }
 
+/** Ignores quoting, so the result is an estimate. */
+function estimateExpansionDepth(source: string): number {
+  let depth = 0;
+  let maxDepth = 0;
+  for (const [, opening] of source.matchAll(/(\$[({[]|[<>]\()|[)}\]]/g)) {
+    depth = opening ? depth + 1 : Math.max(0, depth - 1);
+    maxDepth = Math.max(maxDepth, depth);
+  }
+  return maxDepth;
+}
+
 /** Lists the simple commands of a Bash command line. It accepts any text and executes nothing. */
 export function parseCommand(commandLine: string): ParsedCommand {
   // Loaded on first use, to keep it out of the companion's start.
@@ -122,6 +133,8 @@ export function parseCommand(commandLine: string): ParsedCommand {
 
   function addScript(source: string, scopes: Scope[]): void {
     checkLimit('sourceLength', source.length, MAX_TEXT_LENGTH);
+    // The parser reads the text of an expansion again at each of up to 256 levels.
+    checkLimit('expansionDepth', estimateExpansionDepth(source), MAX_NESTING_DEPTH);
     if (source !== '') visitNode(parse(source), source, scopes);
   }
 
