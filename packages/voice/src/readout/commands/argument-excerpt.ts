@@ -13,6 +13,7 @@ const OMISSION = '…';
 const LEADING_ARGUMENT_COUNT = 4;
 const LEADING_WORD_COUNT = 6;
 const MAX_WORD_LENGTH = 100;
+const POSSIBLE_SUBCOMMAND = /^[a-z][a-z:-]+$/;
 
 /** Keeps the first words of a quoted text, and those from each consequential statement on. */
 function excerptText(text: string): string {
@@ -39,13 +40,15 @@ function isConsequential(argument: string): boolean {
 }
 
 /**
- * Returns the program and its first arguments. It returns all of them if one is consequential, or
- * if they may determine what the next command acts on.
+ * Returns the program and its first arguments. It returns all of them if one is consequential, if
+ * a later one may be the subcommand, or if they may determine what the next command acts on.
  */
 export function excerptInvocation(invocation: Invocation): string {
   const { program, args, inputText, isOutputUsed, formatPath } = invocation;
   const readsAll = isOutputUsed || [program, ...args].some(isConsequential);
-  const isShortened = !readsAll && args.length > LEADING_ARGUMENT_COUNT + 1;
+  const laterArgs = args.slice(LEADING_ARGUMENT_COUNT);
+  const isShortened =
+    !readsAll && laterArgs.length > 1 && !laterArgs.some((word) => POSSIBLE_SUBCOMMAND.test(word));
 
   function formatWord(word: string): string {
     // `./ls` must not sound like `ls`.

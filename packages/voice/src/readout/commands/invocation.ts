@@ -21,7 +21,13 @@ export interface ParsedArguments {
   getValues: (names: string) => string[];
 }
 
-/** Parses as getopt does. `valueOptionNames` are the options that take a value. */
+/** Returns the one of `names` that `option` is or abbreviates, as `--amen` does `--amend`. */
+function findOptionName(option: string, names: string[]): string | undefined {
+  if (names.includes(option)) return option;
+  return /^--./.test(option) ? names.find((name) => name.startsWith(option)) : undefined;
+}
+
+/** Parses as getopt_long does. `valueOptionNames` are the options that take a value. */
 export function parseArguments(args: readonly string[], valueOptionNames = ''): ParsedArguments {
   const valueOptions = valueOptionNames.split(' ');
   const options: { name: string; value?: string }[] = [];
@@ -34,7 +40,8 @@ export function parseArguments(args: readonly string[], valueOptionNames = ''): 
       break;
     }
     if (argument.startsWith('--')) {
-      const [name = '', ...valueParts] = argument.split('=');
+      const [option = '', ...valueParts] = argument.split('=');
+      const name = findOptionName(option, valueOptions) ?? option;
       const takesNext = valueParts.length === 0 && valueOptions.includes(name);
       options.push({ name, value: takesNext ? args[++index] : valueParts.join('=') });
     } else if (/^-./.test(argument)) {
@@ -53,8 +60,10 @@ export function parseArguments(args: readonly string[], valueOptionNames = ''): 
   }
 
   function filterOptions(names: string): typeof options {
-    const nameSet = new Set(names.split(/\s+/));
-    return options.filter(({ name }) => nameSet.has(name));
+    const candidates = names.split(/\s+/);
+    return options.filter(({ name }) =>
+      valueOptions.includes(name) ? candidates.includes(name) : findOptionName(name, candidates),
+    );
   }
 
   return {

@@ -16,7 +16,8 @@ function createClientDescriber(options: ClientOptions): Describer {
   const { output, method, data, uploadedFile } = options;
   return ({ args, formatPath }) => {
     const { operands, hasOption, getValues } = parseArguments(
-      args,
+      // This option of curl is no abbreviation of `--header`.
+      args.filter((argument) => argument !== '--head'),
       Object.values(options).join(' '),
     );
     if (operands.length === 0) return undefined;
