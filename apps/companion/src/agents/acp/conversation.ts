@@ -1,5 +1,6 @@
 import type { ContentBlock } from '@agentclientprotocol/sdk';
 import type { Dispose, RandomSource } from '@voice-coding/protocol';
+import { waitWithTimeout } from '../../wait-with-timeout.ts';
 import { PLANNING_MODE_ID } from '../agent-profile.ts';
 import { createAgentActivity } from './agent-activity.ts';
 import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
@@ -54,11 +55,7 @@ export async function openConversation(
   }
 
   function waitForInput(toolCall: ToolCall): Promise<ToolCall['input'] | undefined> {
-    const timeout = Promise.withResolvers<undefined>();
-    const cancelTimer = clock.setTimeout(() => timeout.resolve(undefined), START_INPUT_TIMEOUT_MS);
-    return Promise.race([decoder.waitForStartInput(toolCall), timeout.promise]).finally(
-      cancelTimer,
-    );
+    return waitWithTimeout(clock, START_INPUT_TIMEOUT_MS, decoder.waitForStartInput(toolCall));
   }
 
   const requestPermission: ClientHandlers['requestPermission'] = async (toolCall, signal) => {

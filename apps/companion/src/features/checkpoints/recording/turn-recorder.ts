@@ -2,6 +2,7 @@ import { isAbsolute } from 'node:path';
 import { CommandError, type Clock, type Turn } from '@voice-coding/protocol';
 import { getCommandLine, type ToolCall } from '../../../agents/acp/tool-call.ts';
 import { describeError } from '../../../logging/logger.ts';
+import { waitWithTimeout } from '../../../wait-with-timeout.ts';
 import type { FeatureContext } from '../../feature-context.ts';
 import { toSessionPath } from '../../sessions/session-path.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
@@ -30,16 +31,6 @@ function describeFailure(error: unknown): string {
   return describeError(error).errorCode === 'SQLITE_FULL'
     ? 'Your desktop’s disk is full.'
     : 'The project’s files couldn’t be read.';
-}
-
-/** Resolves with `undefined` at the timeout, while `operation` continues. */
-async function waitWithTimeout<Result>(
-  clock: Clock,
-  operation: Promise<Result>,
-): Promise<Result | undefined> {
-  const timeout = Promise.withResolvers<undefined>();
-  const cancelTimer = clock.setTimeout(() => timeout.resolve(undefined), CHECKPOINT_TIMEOUT_MS);
-  return Promise.race([operation, timeout.promise]).finally(cancelTimer);
 }
 
 /** Scans before and after each turn. Returns a function that finds a session's running turn. */
@@ -106,7 +97,7 @@ export function recordTurns(
     let failure = TIMEOUT_TEXT;
     try {
       directory.throwIfPastLimit();
-      await waitWithTimeout(clock, directory.enqueueTask(takeCheckpoint));
+      await waitWithTimeout(clock, CHECKPOINT_TIMEOUT_MS, directory.enqueueTask(takeCheckpoint));
     } catch (error) {
       logFailure(error);
       failure = describeFailure(error);
@@ -153,7 +144,8 @@ export function recordTurns(
     recordings.delete(sessionId);
     const isRecorded = recording.checkpoint.failure === null;
     const changes = finishRecording(recording).catch(logFailure);
-    return { changes: (isRecorded ? await waitWithTimeout(clock, changes) : null) ?? null };
+    if (!isRecorded) return { changes: null };
+    return { changes: (await waitWithTimeout(clock, CHECKPOINT_TIMEOUT_MS, changes)) ?? null };
   }
 
   function recordToolCall({ directory, checkpoint, activity }: Recording, call: ToolCall): void {
