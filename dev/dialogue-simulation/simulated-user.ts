@@ -89,12 +89,9 @@ async function useMode(
     await say(scenario, definePhrase(phrase)(scenario));
     if (presentedTexts.slice(presentedCount).some((text) => text.startsWith(confirmation))) {
       for (let count = random.getInteger(4); count > 0; count--) {
-        const speech = pickOne(random, [
-          pickUtterance(),
-          pickUtterance(),
-          REQUEST,
-          pickOne(random, ANSWERS),
-        ])(scenario);
+        const speech = pickOne(random, [pickUtterance(), pickUtterance(), REQUEST, ...ANSWERS])(
+          scenario,
+        );
         if (speech.meaning !== 'send that') await say(scenario, { ...speech, mode }, true);
       }
       await waitForMicrophone(scenario);
@@ -143,7 +140,7 @@ export async function holdConversation(scenario: Scenario): Promise<void> {
     if (phone.getShownSessionId() === null) showAnySession(scenario);
     // Only a dictation that begins after a request could be taken as the response to it.
     const followsRequest = /^(Option 3|Approve or)/.test(presentedTexts.at(-1) ?? '');
-    if (followsRequest && random.getBoolean(0.05))
+    if (followsRequest && random.getBoolean(0.15))
       await useMode(scenario, 'dictating', pickUtterance);
     else await pickAction()();
   }
@@ -157,6 +154,11 @@ export function showAnySession({ phone, random }: Scenario): void {
 export async function endConversation(scenario: Scenario): Promise<void> {
   const { random, link, phone, presentedTexts, observe } = scenario;
   if (phone.getShownSessionId() === null) showAnySession(scenario);
+  // The first progress line is due in this period.
+  scenario.clock.setTimeout(
+    () => scenario.companion.sessions.get(phone.getShownSessionId() ?? '')?.endTurn('finished'),
+    SILENCE_DURATION_MS - 1000 - random.getInteger(6000),
+  );
   if (await waitForSilence(scenario, SILENCE_DURATION_MS, 1)) observe({ type: 'silenceElapsed' });
   link.setLatency();
   link.disconnect();

@@ -60,7 +60,9 @@ export function monitorFailures(world: World): Observer {
 
   return (observation) => {
     const undeliveredCount = world.countUndeliveredMessages();
-    if (undeliveredCount > previousUndeliveredCount) silentFailures.add('user.message');
+    if (undeliveredCount > previousUndeliveredCount) {
+      silentFailures.add(previousUndeliveredCount === 0 ? 'user.message' : 'a further message');
+    }
     if (undeliveredCount === 0) silentFailures.delete('user.message');
     previousUndeliveredCount = undeliveredCount;
     if (!world.getSettings().readouts) {
