@@ -3,8 +3,10 @@
 
 const CACHE_NAME = 'entry';
 const PAGE_PATH = '/';
+/** The workers and the list of model chunks. The page caches the chunks itself. */
+const SPEECH_ASSET_URL = /\/speech\/[^/]+$/;
 /** A VPN that is off can leave a connection attempt pending instead of refusing it. */
-const PAGE_TIMEOUT_MS = 3000;
+const NETWORK_TIMEOUT_MS = 3000;
 
 /** Replaces the cache's content with `response` and the scripts that it references. */
 async function cacheEntry(response) {
@@ -23,7 +25,7 @@ async function cacheEntry(response) {
 
 /** Every route has the same page. The network comes first, so a reachable companion always serves its own build. */
 async function loadPage(event) {
-  const signal = AbortSignal.timeout(PAGE_TIMEOUT_MS);
+  const signal = AbortSignal.timeout(NETWORK_TIMEOUT_MS);
   const response = await fetch(PAGE_PATH, { signal }).catch(() => Response.error());
   if (!response.ok) return (await caches.match(PAGE_PATH)) ?? response;
   event.waitUntil(cacheEntry(response.clone()));
@@ -34,10 +36,25 @@ async function loadScript(request) {
   return (await caches.match(request)) ?? fetch(request);
 }
 
+/** The page releases its models when the microphone is off, and may need them again while offline. */
+async function loadSpeechAsset({ url }) {
+  const cache = await caches.open(CACHE_NAME);
+  const cachedResponse = await cache.match(url);
+  const signal = cachedResponse && AbortSignal.timeout(NETWORK_TIMEOUT_MS);
+  const response = await fetch(url, { signal }).catch(() => Response.error());
+  if (!response.ok) return cachedResponse ?? response;
+  return cache.put(url, response.clone()).then(
+    () => response,
+    () => cachedResponse ?? response,
+  );
+}
+
 self.addEventListener('install', (event) => event.waitUntil(loadPage(event)));
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   if (request.mode === 'navigate') event.respondWith(loadPage(event));
+  else if (SPEECH_ASSET_URL.test(request.url)) event.respondWith(loadSpeechAsset(request));
   else if (request.destination === 'script') event.respondWith(loadScript(request));
 });

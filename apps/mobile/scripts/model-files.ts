@@ -31,8 +31,9 @@ export function readModelFiles(): ModelFiles {
     encoderWeights: encoder.weights,
     decoderGraph: decoder.graph,
     decoderWeights: decoder.weights,
-    maleCarrier: readBytes(CARRIER_DIRECTORY, 'then-click-on.pcm'),
-    femaleCarrier: readBytes(CARRIER_DIRECTORY, 'click-on-the.pcm'),
-    femaleCarrierSuffix: readBytes(CARRIER_DIRECTORY, 'button.pcm'),
+    thenClickOnCarrier: readBytes(CARRIER_DIRECTORY, 'then-click-on.pcm'),
+    clickOnTheCarrier: readBytes(CARRIER_DIRECTORY, 'click-on-the.pcm'),
+    buttonCarrier: readBytes(CARRIER_DIRECTORY, 'button.pcm'),
+    andThenSelectCarrier: readBytes(CARRIER_DIRECTORY, 'and-then-select.pcm'),
   };
 }

@@ -1,3 +1,4 @@
+import { COMMANDS } from './command-table.ts';
 import { IMPERATIVE_VERBS, QUESTION_WORDS } from './request-words.ts';
 
 /** How recognizers write `term`. A form that is also prose counts only in a context. */
@@ -10,9 +11,9 @@ export interface MisheardTerm {
 
 /** Products. A hyphen marks where recognizers split a name whose parts are no English phrase. */
 const PRODUCT_NAMES = `Android Angular Ansible Apache Astro Axios Babel Bash Bazel Bit-bucket Cargo
-  Celery Chrome Chromium Claude Clippy Cloud-flare CMake Codex Cypress Datadog Debian Deno Django
+  Celery Chrome Chromium Clippy Cloud-flare CMake Cypress Datadog Debian Deno Django
   Docker Docker-file Drizzle Dynamo-DB Elastic-search Electron ES-Lint Expo Express Fastify Figma
-  Fire-base Firefox Flask Flutter Gemini Git-Hub Git-Lab Gradle Grafana Graph-QL Helm Heroku
+  Fire-base Firefox Flask Flutter Git-Hub Git-Lab Gradle Grafana Graph-QL Helm Heroku
   Homebrew Java Java-Script Jenkins Jest Jira Jupyter Kafka Kotlin Kubernetes Laravel Linux Lodash
   Makefile Markdown Maven Mocha Mongo-DB MySQL Netlify Nginx Node Num-Py Nuxt OAuth OpenAPI pandas
   Playwright Postgres Postgre-SQL Prettier Prisma Prometheus Puppeteer Pydantic py-test Python
@@ -144,6 +145,9 @@ export const SPLIT_TERMS: readonly string[][] = [
 export const DEVELOPER_PHRASES: readonly string[] = [
   ...MARKED_TERMS.flatMap((term) => [term.replace('-', ''), term.replace('-', ' ')]),
   ...ABBREVIATIONS.split(/\s+/),
+  // The commands that take an argument, which cannot be expected as whole phrases.
+  ...COMMANDS.flatMap(({ phrase }) => /^.+(?= [A-Z]+$)/.exec(phrase) ?? []),
+  ...GIT_SUBCOMMANDS.map((subcommand) => `get ${subcommand}`),
   ...COLLOCATIONS.split(/,\s+/),
   ...MISHEARD_TERMS.flatMap(({ term, forms, contexts }) => [term, ...(contexts ? [] : forms)]),
 ];

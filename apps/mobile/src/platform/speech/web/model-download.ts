@@ -1,4 +1,5 @@
 import {
+  freeBytes,
   MODEL_MANIFEST_NAME,
   SPEECH_ASSET_PATH,
   type ModelChunk,
@@ -30,7 +31,9 @@ export async function downloadModelFiles(
     const file = new Uint8Array(countBytes(chunks));
     let offset = 0;
     for (const chunk of chunks) {
-      file.set(await loadChunk(chunk, cache, signal), offset);
+      const content = await loadChunk(chunk, cache, signal);
+      file.set(content, offset);
+      freeBytes(content);
       signal.throwIfAborted();
       offset += chunk.byteCount;
       loadedByteCount += chunk.byteCount;
@@ -62,7 +65,7 @@ async function loadChunk(
   { path, byteCount }: ModelChunk,
   cache: Cache | null,
   signal: AbortSignal,
-): Promise<Uint8Array> {
+): Promise<Uint8Array<ArrayBuffer>> {
   const cachedContent = await cache
     ?.match(path)
     .then((response) => response?.arrayBuffer())

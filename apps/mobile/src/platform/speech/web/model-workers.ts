@@ -29,7 +29,7 @@ export async function startModelWorkers(
     );
     const buffers = Object.values(files).map(({ buffer }) => buffer);
     const loads = [
-      detection.load(files.runtime, silero),
+      detection.load({ runtime: files.runtime, silero }),
       recognition.load(transfer(files, buffers)),
     ];
     await applyTimeout(Promise.all(loads), LOAD_TIMEOUT_MS);
@@ -45,8 +45,15 @@ export async function startModelWorkers(
     transcribe(request, signal) {
       const jobId = ++jobCount;
       // The listener's hints also hold functions, which a message cannot.
-      const { vocabulary, expectsDecision, expectsConfirmation, expectedPhrases } = request.hints;
-      const hints = { vocabulary, expectsDecision, expectsConfirmation, expectedPhrases };
+      const { vocabulary, expectsDecision, expectsConfirmation, expectedPhrases, prefersSpeed } =
+        request.hints;
+      const hints = {
+        vocabulary,
+        expectsDecision,
+        expectsConfirmation,
+        expectedPhrases,
+        prefersSpeed,
+      };
       signal.addEventListener('abort', () => void recognition.cancel(jobId));
       return applyTimeout(recognition.transcribe(jobId, { ...request, hints }), CALL_TIMEOUT_MS);
     },

@@ -12,7 +12,7 @@ const IDLE_BUFFER_FRAME_COUNT = Math.ceil(3000 / FRAME_DURATION_MS);
 const MIN_SEGMENT_MS = 4000;
 const MIN_FAST_SEGMENT_MS = 2000;
 /** Bounds the audio that remains to be recognised during the final silence. */
-const MAX_SEGMENT_MS = 8000;
+const MAX_SEGMENT_MS = 7000;
 const CAPTION_INTERVAL_MS = 1200;
 /** A longer utterance is neither a decision nor a command. */
 const MAX_SHORT_UTTERANCE_MS = 1600;
@@ -55,8 +55,7 @@ interface SegmentedTranscription {
 export function createSegmentedTranscription(
   options: SegmentedTranscriptionOptions,
 ): SegmentedTranscription {
-  const { prefersSpeed } = options.hints;
-  const minSegmentMs = prefersSpeed ? MIN_FAST_SEGMENT_MS : MIN_SEGMENT_MS;
+  const minSegmentMs = options.hints.prefersSpeed ? MIN_FAST_SEGMENT_MS : MIN_SEGMENT_MS;
   let openSegment: Segment = { transcripts: [] };
   const segments = [openSegment];
   /** The audio of `openSegment`. */
@@ -75,7 +74,7 @@ export function createSegmentedTranscription(
       samples: concatenateSamples(audio.map(({ samples }) => samples)),
       isClearSpeech,
       confirmedText: getConfirmedText(transcripts, audioEndedAt),
-      draftText: prefersSpeed ? (transcripts.at(-1)?.text ?? '') : '',
+      draftText: transcripts.findLast((item) => item.audioEndedAt <= audioEndedAt)?.text ?? '',
       hints: options.hints,
       isShortUtterance: isShort && !isCaption,
     };

@@ -4,12 +4,10 @@ export const MODEL_MANIFEST_NAME = 'models.json';
 /** The name by which a graph refers to its external weights. */
 export const WEIGHTS_PATH = 'weights';
 
-export type ModelFileName =
-  | 'runtime'
-  | 'silero'
-  | `${'encoder' | 'decoder'}${'Graph' | 'Weights'}`
-  | `${'male' | 'female'}Carrier`
-  | 'femaleCarrierSuffix';
+export type CarrierFileName = `${'thenClickOn' | 'clickOnThe' | 'button' | 'andThenSelect'}Carrier`;
+
+type ModelFileName =
+  'runtime' | 'silero' | `${'encoder' | 'decoder'}${'Graph' | 'Weights'}` | CarrierFileName;
 
 export type ModelFiles = Record<ModelFileName, Uint8Array<ArrayBuffer>>;
 
@@ -20,3 +18,8 @@ export interface ModelChunk {
 }
 
 export type ModelManifest = Record<ModelFileName, ModelChunk[]>;
+
+/** Detaches the buffer of `bytes`. An idle worker may not collect it for minutes. */
+export function freeBytes(bytes: Uint8Array<ArrayBuffer>): void {
+  bytes.buffer.transfer(0);
+}

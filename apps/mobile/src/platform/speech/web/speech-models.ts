@@ -9,7 +9,7 @@ export interface TranscriptionRequest {
   isClearSpeech: boolean;
   /** The known start of the transcript, which is not searched again. */
   confirmedText: string;
-  /** A guess at the whole transcript. Unless it is empty, the search is faster and less thorough. */
+  /** The transcript of a part of `samples`. What the model still agrees with is not searched. */
   draftText: string;
 }
 

@@ -4,6 +4,8 @@ import { decodeTokens, normalizeText } from './tokenizer.ts';
 import { MAX_WORD_BONUS } from './word-bonuses.ts';
 
 const BEAM_WIDTH = 4;
+/** Kept whatever the bonuses, so that a favored phrase is compared with its real competitors. */
+const UNBIASED_BEAM_WIDTH = 2;
 /** Further beams for the prefixes of expected phrases, and their pruning margin. */
 const EXPECTED_BEAM_WIDTH = 3;
 const EXPECTED_PRUNING_MARGIN = 5;
@@ -24,12 +26,12 @@ export interface Hypothesis {
 }
 
 export interface SearchOptions {
-  /** The tokens that the decoder was forced through. */
+  /** The start of every hypothesis, and of the decoder's forced tokens. */
   prefixTokens: number[];
   maxTokenCount: number;
   /** A hypothesis this far below the best score is dropped. */
   pruningMargin: number;
-  /** Excludes an end right after the prefix, which the model sometimes prefers for clear speech. */
+  /** Excludes an end with no word after the prefix, which the model sometimes prefers for clear speech. */
   requiresText: boolean;
   /** Normalized transcripts that the search also follows outside the beam. */
   expectedPhrases: readonly string[];
@@ -54,7 +56,7 @@ export async function searchHypotheses(
 ): Promise<SearchResult> {
   let best = createHypothesis(options.prefixTokens, 0, false, options);
   let beams = [best];
-  let states = [decoder.initialState];
+  let states = [decoder.getForcedState(best.tokens.length)];
   let alternatives: Hypothesis[] = [];
   let unfinishedAlternatives: Hypothesis[] = [];
   let isBestFinal = false;
@@ -98,15 +100,21 @@ function selectBeams(
   const phrases = expectedPhrases.filter(
     (phrase) => !isBestFinal || phrase !== best.normalizedText,
   );
-  const expectedBeams = candidates
+  const otherCandidates = candidates
     .slice(openBeams.length)
-    .filter(
-      ({ normalizedText, logProbability }) =>
-        logProbability >= best.logProbability - EXPECTED_PRUNING_MARGIN &&
-        normalizedText !== '' &&
-        phrases.some((phrase) => phrase.startsWith(normalizedText)),
-    );
-  return [...openBeams, ...expectedBeams.slice(0, EXPECTED_BEAM_WIDTH)];
+    .filter((item) => item.logProbability >= best.logProbability - EXPECTED_PRUNING_MARGIN);
+  const isExpected = ({ normalizedText }: Candidate): boolean =>
+    normalizedText !== '' && phrases.some((phrase) => phrase.startsWith(normalizedText));
+  const likeliestCandidates = [...candidates]
+    .sort((first, second) => second.logProbability - first.logProbability)
+    .slice(0, openBeams.some(isExpected) ? UNBIASED_BEAM_WIDTH : 0);
+  return [
+    ...new Set([
+      ...openBeams,
+      ...otherCandidates.filter((candidate) => likeliestCandidates.includes(candidate)),
+      ...otherCandidates.filter(isExpected).slice(0, EXPECTED_BEAM_WIDTH),
+    ]),
+  ];
 }
 
 function extendHypothesis(
@@ -114,7 +122,9 @@ function extendHypothesis(
   state: DecoderState,
   options: SearchOptions,
 ): Candidate[] {
-  const excludesEnd = options.requiresText && parent.tokens.length === options.prefixTokens.length;
+  const excludesEnd =
+    options.requiresText &&
+    !normalizeText(decodeTokens(parent.tokens.slice(options.prefixTokens.length)));
   return findLikelyTokens(state.logits, options.pruningMargin + MAX_WORD_BONUS, excludesEnd)
     .slice(0, MAX_EXTENSION_COUNT)
     .map(({ token, logProbability }) => {

@@ -1,5 +1,5 @@
 import { concatenateSamples, decodePcm, normalizePeak, SAMPLE_RATE } from '../audio-format.ts';
-import type { ModelFiles } from '../speech-assets.ts';
+import type { CarrierFileName, ModelFiles } from '../speech-assets.ts';
 
 /** Amplitudes after `normalizePeak`. A final consonant is quieter than an onset. */
 const ONSET_AMPLITUDE = 0.01;
@@ -19,9 +19,7 @@ export interface CarrierPhrase {
   insertUtterance: (samples: Float32Array) => Float32Array;
 }
 
-export function createCarrierPhrases(
-  files: Pick<ModelFiles, 'maleCarrier' | 'femaleCarrier' | 'femaleCarrierSuffix'>,
-): CarrierPhrase[] {
+export function createCarrierPhrases(files: Pick<ModelFiles, CarrierFileName>): CarrierPhrase[] {
   const decodeRecording = (pcm: Uint8Array): Float32Array => normalizePeak(decodePcm(pcm));
   const surroundWith =
     (prefix: Float32Array, ...suffix: Float32Array[]) =>
@@ -31,16 +29,21 @@ export function createCarrierPhrases(
     {
       prefix: 'Then click on',
       suffix: '',
-      insertUtterance: surroundWith(decodeRecording(files.maleCarrier), LONG_SILENCE),
+      insertUtterance: surroundWith(decodeRecording(files.thenClickOnCarrier), LONG_SILENCE),
     },
     {
       prefix: 'Click on the',
       suffix: 'button',
       insertUtterance: surroundWith(
-        decodeRecording(files.femaleCarrier),
-        decodeRecording(files.femaleCarrierSuffix),
+        decodeRecording(files.clickOnTheCarrier),
+        decodeRecording(files.buttonCarrier),
         SHORT_SILENCE,
       ),
+    },
+    {
+      prefix: 'And then select',
+      suffix: '',
+      insertUtterance: surroundWith(decodeRecording(files.andThenSelectCarrier), LONG_SILENCE),
     },
   ];
 }

@@ -10,15 +10,24 @@ const DECISION_WORDS: ApprovalDecision[] = ['approve', 'reject'];
 
 // Margins are those of `getMargin`.
 const MIN_CERTAIN_MEAN_MARGIN = 0.6;
-const MIN_UNCERTAIN_MEAN_MARGIN = -1;
+/** In any one carrier phrase, since the model may ignore a voice that differs from the carrier's. */
+const MIN_UNCERTAIN_MARGIN = -1;
 /** Limits the effect of a carrier phrase in which the model has not heard the utterance at all. */
 const MARGIN_FLOOR = -2;
+/** Other short speech ends after the first carrier phrase, in time for the end of its turn. */
+const MIN_FIRST_MARGIN = -4;
 /** A word that is this clear on its own needs no carrier phrase. "Reject" usually is. */
 const MIN_CERTAIN_ISOLATED_MARGIN = 4;
 /** The model hears "approve" as up to this many words: "I pray with". */
 const MAX_MISHEARD_WORD_COUNT = 3;
 const MAX_SLOT_TOKEN_COUNT = 8;
 const PRUNING_MARGIN = 5;
+
+interface Candidate {
+  word: ApprovalDecision;
+  /** One for each carrier phrase so far. */
+  margins: number[];
+}
 
 interface DecisionSpotterOptions {
   startDecoding: StartDecoding;
@@ -41,48 +50,55 @@ export async function spotDecision(
   const clearWord = words.find(
     (word) => getPhraseMargin(isolated, word) >= MIN_CERTAIN_ISOLATED_MARGIN,
   );
-  const best = clearWord
-    ? { word: clearWord, margin: Infinity }
+  const result = clearWord
+    ? { transcript: clearWord, isUncertain: false }
     : await compareInCarrierPhrases(samples, words, options);
-  if (!best || best.margin < MIN_UNCERTAIN_MEAN_MARGIN) return null;
-  const hasWrongEnding = best.word === 'approve' && endsInVoicelessFricative(samples);
-  return {
-    transcript: best.word,
-    isUncertain: best.margin < MIN_CERTAIN_MEAN_MARGIN || hasWrongEnding,
-  };
+  const isHomophone = result?.transcript === 'approve' && endsInVoicelessFricative(samples);
+  return isHomophone ? { ...result, isUncertain: true } : result;
 }
 
-/** Resolves with the one of `words` that has the highest mean margin. */
 async function compareInCarrierPhrases(
   samples: Float32Array,
   words: ApprovalDecision[],
   { startDecoding, carrierPhrases, shouldContinue }: DecisionSpotterOptions,
-): Promise<{ word: ApprovalDecision; margin: number } | undefined> {
-  let candidates = words.map((word) => ({ word, margin: 0 }));
-  for (const [carrierIndex, { prefix, suffix, insertUtterance }] of carrierPhrases.entries()) {
-    if (candidates.length === 0 || !(await shouldContinue())) return undefined;
+): Promise<RecognitionResult | null> {
+  let candidates = words.map((word): Candidate => ({ word, margins: [] }));
+  for (const { prefix, suffix, insertUtterance } of carrierPhrases) {
+    if (!candidates.some(needsMoreEvidence)) break;
+    if (!(await shouldContinue())) return null;
     const getSentence = (word: string): string => normalizeText(`${prefix} ${word} ${suffix}`);
     const prefixTokens = encodeText(prefix);
-    const search = await searchHypotheses(
-      await startDecoding(insertUtterance(samples), prefixTokens),
-      {
-        prefixTokens,
-        maxTokenCount: prefixTokens.length + MAX_SLOT_TOKEN_COUNT,
-        pruningMargin: PRUNING_MARGIN,
-        requiresText: true,
-        expectedPhrases: candidates.map(({ word }) => getSentence(word)),
-        getBonus: () => 0,
-        shouldContinue,
-      },
-    );
-    candidates = candidates.flatMap(({ word, margin: meanMargin }) => {
-      const margin = Math.max(MARGIN_FLOOR, getPhraseMargin(search, getSentence(word)));
-      // Other short speech ends here, in time for the end of its turn.
-      if (carrierIndex === 0 && margin === MARGIN_FLOOR) return [];
-      return { word, margin: meanMargin + margin / carrierPhrases.length };
+    const decoder = await startDecoding(insertUtterance(samples), prefixTokens);
+    const search = await searchHypotheses(decoder, {
+      prefixTokens,
+      maxTokenCount: prefixTokens.length + MAX_SLOT_TOKEN_COUNT,
+      pruningMargin: PRUNING_MARGIN,
+      requiresText: true,
+      expectedPhrases: candidates.map(({ word }) => getSentence(word)),
+      getBonus: () => 0,
+      shouldContinue,
+    });
+    candidates = candidates.flatMap(({ word, margins }) => {
+      const margin = getPhraseMargin(search, getSentence(word));
+      if (margins.length === 0 && margin < MIN_FIRST_MARGIN) return [];
+      return { word, margins: [...margins, Math.max(MARGIN_FLOOR, margin)] };
     });
   }
-  return candidates.sort((first, second) => second.margin - first.margin)[0];
+  const [best] = candidates.sort((first, second) => getMeanMargin(second) - getMeanMargin(first));
+  if (!best || Math.max(...best.margins) < MIN_UNCERTAIN_MARGIN) return null;
+  const isCertain =
+    best.margins[0] !== MARGIN_FLOOR && getMeanMargin(best) >= MIN_CERTAIN_MEAN_MARGIN;
+  return { transcript: best.word, isUncertain: !isCertain };
+}
+
+/** Two carrier phrases decide, unless the word leads in them only narrowly. */
+function needsMoreEvidence(candidate: Candidate): boolean {
+  const margin = getMeanMargin(candidate);
+  return candidate.margins.length < 2 || (margin >= 0 && margin < MIN_CERTAIN_MEAN_MARGIN);
+}
+
+function getMeanMargin({ margins }: Candidate): number {
+  return margins.reduce((sum, margin) => sum + margin / margins.length, 0);
 }
 
 function getPhraseMargin(search: SearchResult, phrase: string): number {

@@ -1,5 +1,5 @@
 import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
-import { WEIGHTS_PATH, type ModelFiles } from '../speech-assets.ts';
+import { freeBytes, WEIGHTS_PATH, type ModelFiles } from '../speech-assets.ts';
 import { getOutput } from './onnx-runtime.ts';
 
 const START_TOKEN = 1;
@@ -19,8 +19,6 @@ export interface DecoderState {
   /** Unnormalized scores of the next token. */
   logits: Float32Array;
   cache: CacheReference;
-  /** The next draft token, and the state after it. */
-  draft?: DecoderStep;
 }
 
 export interface DecoderStep {
@@ -29,24 +27,18 @@ export interface DecoderStep {
 }
 
 export interface Decoder {
-  initialState: DecoderState;
+  /** The state after the first `tokenCount` of the forced tokens. */
+  getForcedState: (tokenCount: number) => DecoderState;
   /** Runs `steps`, whose states have equal lengths, as one batch: four cost 1.4 times one. */
   appendTokens: (steps: DecoderStep[]) => Promise<DecoderState[]>;
 }
 
-/**
- * Encodes `samples` and forces the decoder through `prefixTokens`. The states along `draftTokens`,
- * a guess at what follows, come from the same run, at an eighth of the cost of a run for each.
- */
-export type StartDecoding = (
-  samples: Float32Array,
-  prefixTokens: number[],
-  draftTokens?: number[],
-) => Promise<Decoder>;
+/** Encodes `samples` and decodes `forcedTokens` in one run, at an eighth of the cost of one each. */
+export type StartDecoding = (samples: Float32Array, forcedTokens: number[]) => Promise<Decoder>;
 
 const EMPTY_CACHE: CacheReference = { outputs: {}, batchIndex: 0, tokenCount: 0 };
 
-/** Takes the graphs that `scripts/convert-moonshine.ts` writes. */
+/** Takes the graphs that `scripts/convert-moonshine.ts` writes, and frees their weights. */
 export async function loadMoonshine(
   files: Pick<ModelFiles, `${'encoder' | 'decoder'}${'Graph' | 'Weights'}`>,
 ): Promise<StartDecoding> {
@@ -54,7 +46,7 @@ export async function loadMoonshine(
   const encoder = await createSession(files.encoderGraph, files.encoderWeights);
   const cacheNames = decoder.inputNames.filter((name) => name.includes('.decoder.'));
 
-  return async (samples, prefixTokens, draftTokens = []) => {
+  return async (samples, forcedTokens) => {
     const audio = await encoder.run({ input_values: new Tensor(samples, [1, samples.length]) });
 
     /** `tokens` has one row for each of `caches`. Returns the state after `tokens[index]`. */
@@ -83,23 +75,9 @@ export async function loadMoonshine(
       });
     }
 
-    const getState = await runDecoder(
-      [START_TOKEN, ...prefixTokens, ...draftTokens],
-      [EMPTY_CACHE],
-    );
     return {
-      initialState: draftTokens.reduceRight<DecoderState>(
-        (state, token, index) => ({
-          ...getState(prefixTokens.length + index),
-          draft: { token, state },
-        }),
-        getState(prefixTokens.length + draftTokens.length),
-      ),
+      getForcedState: await runDecoder([START_TOKEN, ...forcedTokens], [EMPTY_CACHE]),
       async appendTokens(steps) {
-        const draftStates = steps.flatMap(({ state: { draft }, token }) =>
-          draft?.token === token ? draft.state : [],
-        );
-        if (draftStates.length === steps.length) return draftStates;
         const getNextState = await runDecoder(
           steps.map(({ token }) => token),
           steps.map(({ state }) => state.cache),
@@ -110,8 +88,14 @@ export async function loadMoonshine(
   };
 }
 
-function createSession(graph: Uint8Array, weights: Uint8Array): Promise<InferenceSession> {
-  return InferenceSession.create(graph, { externalData: [{ path: WEIGHTS_PATH, data: weights }] });
+async function createSession(
+  graph: Uint8Array,
+  weights: Uint8Array<ArrayBuffer>,
+): Promise<InferenceSession> {
+  const externalData = [{ path: WEIGHTS_PATH, data: weights }];
+  const session = await InferenceSession.create(graph, { externalData });
+  freeBytes(weights);
+  return session;
 }
 
 /** Builds the decoder's input `inputName`, of the shape [batch, head, token, channel]. */

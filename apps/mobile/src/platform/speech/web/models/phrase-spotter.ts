@@ -6,7 +6,7 @@ import { canReplaceTranscript, getMargin } from './hypothesis-comparison.ts';
 const MAX_SCORE_DEFICIT = { word: 1.5, phrase: 3 };
 // Margins are those of `getMargin`.
 const MIN_CERTAIN_COMMAND_MARGIN = 0;
-const MIN_CERTAIN_YES_MARGIN = 3.5;
+const MIN_CERTAIN_YES_MARGIN = 3;
 
 /** Returns the transcript if it means "yes". */
 export function spotAffirmation(search: SearchResult): RecognitionResult | null {
