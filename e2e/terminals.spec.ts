@@ -271,7 +271,7 @@ test('H3: neither a reconnect at 1 Mbit/s nor a layout change replays 200,000 li
     data: 'seq 200000; touch done\r',
   });
   await expect.poll(() => existsSync(join(session.workDir, 'done'))).toBe(true);
-  proxy.limitBandwidth(1_000_000);
+  proxy.shapeLink({ roundTripMs: 0, bitsPerSecond: 1_000_000 });
   proxy.restore();
   await expect(page.getByText('Reconnecting…')).toBeHidden();
   await page.getByRole('tab', { name: 'Terminal' }).click();

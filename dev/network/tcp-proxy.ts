@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { setTimeout } from 'node:timers/promises';
+import { createLinkShaper, type LinkShape } from './link-shaper.ts';
 import type { Direction } from './memory-link.ts';
 
 const LOOPBACK_HOST = '127.0.0.1';
+const PACKET_BYTES = 1400;
 
 const DIRECTIONS: Direction[] = ['toCompanion', 'toClient'];
 
@@ -21,8 +22,8 @@ export interface TcpProxy {
   blackhole: (direction?: Direction) => void;
   /** Forwards new connections again. A blackholed connection stays half-open. */
   restore: () => void;
-  /** Applies to each direction of each connection. */
-  limitBandwidth: (bitsPerSecond: number) => void;
+  /** Delays all later traffic. The connections share the bandwidth. */
+  shapeLink: (shape: LinkShape) => void;
   setTargetPort: (port: number) => void;
   /** The number of open sockets to the companion. */
   getUpstreamCount: () => number;
@@ -31,16 +32,17 @@ export interface TcpProxy {
   close: () => Promise<void>;
 }
 
-async function forwardWithDelay(
-  source: Socket,
-  destination: Socket,
-  data: Buffer,
-  bitsPerSecond: number,
-): Promise<void> {
-  source.pause();
-  await setTimeout((data.length * 8 * 1000) / bitsPerSecond);
-  destination.write(data);
-  source.resume();
+/** Calls each `deliver` in order, when its packet has crossed the link. */
+type PacketScheduler = (byteCount: number, deliver: () => void) => void;
+
+function createPacketScheduler(shape: LinkShape): PacketScheduler {
+  const getDelayMs = createLinkShaper(shape, () => performance.now());
+  const deliveries: (() => void)[] = [];
+  return (byteCount, deliver) => {
+    deliveries.push(deliver);
+    // Timers with different delays can fire out of order.
+    setTimeout(() => deliveries.shift()?.(), getDelayMs(byteCount)).unref();
+  };
 }
 
 export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy> {
@@ -49,7 +51,7 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
   let targetPort = initialTargetPort;
   let upstreamCount = 0;
   let isCut = false;
-  let maxBitsPerSecond: number | undefined;
+  let schedulers: Record<Direction, PacketScheduler> | undefined;
   let discardedDirections: Direction[] = [];
 
   function proxyConnection(client: Socket): void {
@@ -63,13 +65,18 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
       source.on('data', (data: Buffer) => {
         recording.push(data);
         if (connection.discardedDirections.has(direction)) return;
-        if (maxBitsPerSecond === undefined) destination.write(data);
-        else void forwardWithDelay(source, destination, data, maxBitsPerSecond);
+        if (!schedulers) destination.write(data);
+        for (let offset = 0; schedulers && offset < data.length; offset += PACKET_BYTES) {
+          const packet = data.subarray(offset, offset + PACKET_BYTES);
+          schedulers[direction](packet.length, () => destination.write(packet));
+        }
       });
       source.on('error', () => source.destroy());
       source.on('close', () => {
-        if (!connection.discardedDirections.has(direction)) destination.end();
         if (destination.destroyed) connections.delete(connection);
+        if (connection.discardedDirections.has(direction)) return;
+        if (schedulers) schedulers[direction](0, () => destination.end());
+        else destination.end();
       });
     }
 
@@ -104,8 +111,11 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
       isCut = false;
       discardedDirections = [];
     },
-    limitBandwidth(bitsPerSecond) {
-      maxBitsPerSecond = bitsPerSecond;
+    shapeLink(shape) {
+      schedulers = {
+        toCompanion: createPacketScheduler(shape),
+        toClient: createPacketScheduler(shape),
+      };
     },
     setTargetPort(port) {
       targetPort = port;
