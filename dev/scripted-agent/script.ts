@@ -16,6 +16,7 @@ import { askQuestion } from './steps/question.ts';
 import { readProjectFile } from './steps/read.ts';
 import { echoPrompt, recallPrompts, scheduleReply, sendReply } from './steps/reply.ts';
 import { requestToolCall } from './steps/tool-request.ts';
+import { sendUpdates } from './steps/updates.ts';
 import { setUsage } from './steps/usage.ts';
 import { waitForRelease } from './steps/wait.ts';
 import type { Turn } from './turn.ts';
@@ -36,6 +37,7 @@ const STEP_HANDLERS = {
   plan: sendPlan,
   switchMode,
   usage: setUsage,
+  updates: sendUpdates,
   mcpTool: callMcpTool,
   wait: waitForRelease,
   fail: failPrompt,

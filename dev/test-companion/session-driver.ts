@@ -73,6 +73,8 @@ export function createSessionDriver(host: Host, sessionId: string): SessionDrive
     items: ReadonlyMap<string, Item>,
   ): Item | undefined => items.values().find((item) => item.sessionId === sessionId);
 
+  host.channel.subscribeToSession(sessionId);
+
   const driver: SessionDriver = {
     sessionId,
     host,

@@ -81,6 +81,7 @@ export function createFakeHost(id: string): FakeHost {
     onEvent: events.subscribe,
     onSnapshot: () => () => undefined,
     onConnected: connections.subscribe,
+    subscribeToSession: () => () => undefined,
   };
   const stores = createHostStores(channel);
 
@@ -211,8 +212,10 @@ export function createFakeHost(id: string): FakeHost {
   host.setResponder('git.vocabulary', () => ({ terms: ['src/parser.spec.ts'] }));
   host.setResponder(
     'message.list',
-    ({ sessionId, beforePosition, limit }: CommandInput<'message.list'>) => {
-      const messages = getHistory(sessionId).slice(0, beforePosition);
+    ({ sessionId, beforePosition, limit, omit }: CommandInput<'message.list'>) => {
+      const messages = getHistory(sessionId)
+        .slice(0, beforePosition)
+        .filter(({ role }) => omit !== 'toolCalls' || role !== 'tool');
       return {
         messages: structuredClone(messages.slice(-limit)),
         hasOlder: messages.length > limit,

@@ -10,6 +10,10 @@ export { sendNotification } from './connection/send-notification.ts';
 export type { Collection, CollectionStore } from './stores/collection-store.ts';
 export type { HostStores } from './stores/host-stores.ts';
 export type { MessageHistory } from './stores/messages/message-history.ts';
+export {
+  subscribeToToolOutput,
+  type ToolOutputState,
+} from './stores/messages/tool-output-subscription.ts';
 export type { ClientOptions } from './client-context.ts';
 export { createClient, type Client, type PairingResult } from './client.ts';
 export type { ConnectionState, OutdatedSide } from './connection/connection-state.ts';

@@ -76,4 +76,5 @@ export {
 export type { Turn } from './schemas/turns.ts';
 export * from './system-runtime.ts';
 export * from './task-queue.ts';
+export * from './tool-output.ts';
 export * from './uuid.ts';

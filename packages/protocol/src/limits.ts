@@ -16,6 +16,9 @@ export const MAX_SCROLLBACK_LINES = 10_000;
 export const MAX_OUTBOX_LENGTH = 20;
 export const MAX_LABEL_LENGTH = 80;
 export const MAX_MESSAGE_PAGE_LENGTH = 1000;
+/** In UTF-16 code units. About 250,000 tokens. */
+export const MAX_REPLY_LENGTH = MIB;
+export const MAX_TOOL_OUTPUT_LENGTH = 8 * KIB;
 
 export const PIN_LENGTH = 6;
 /** Also the lifetime of a desktop token. */
@@ -39,5 +42,9 @@ export const SEND_WINDOW_BYTES = 256 * KIB;
 export const MAX_COMMAND_BYTES = 16 * MIB;
 /** Unsent JSON, in UTF-16 code units, above which the companion disconnects a device. */
 export const MAX_BACKLOG_LENGTH = 32 * MIB;
-/** JSON of the latest events, in UTF-16 code units, that `resume` can replay. */
-export const MAX_REPLAY_LENGTH = 4 * MIB;
+/** JSON of the latest events, in UTF-16 code units, from which `resume` selects its replay. */
+export const MAX_REPLAY_BUFFER_LENGTH = 4 * MIB;
+/** A longer replay would take more time than a snapshot. */
+export const MAX_REPLAY_LENGTH = 128 * KIB;
+/** A longer replay of one session's messages would take more time than their latest page. */
+export const MAX_STREAM_REPLAY_LENGTH = 32 * KIB;

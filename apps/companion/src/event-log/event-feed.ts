@@ -1,33 +1,40 @@
 import {
   createEmitter,
   createUuid,
+  MAX_REPLAY_BUFFER_LENGTH,
   MAX_REPLAY_LENGTH,
   serializePayload,
-  type Dispose,
+  type Clock,
   type HostPayload,
   type RandomSource,
   type Resume,
   type SerializedPayload,
 } from '@voice-coding/protocol';
+import {
+  createEventFilter,
+  serializeEvent,
+  sumJsonLengths,
+  type EventFilter,
+  type SerializedEvent,
+} from './event-filter.ts';
 import type { EventLog } from './event-log.ts';
 import { createReplayBuffer } from './replay-buffer.ts';
 
+export type FeedSubscription = Pick<EventFilter, 'setSessionIds' | 'dispose'>;
+
 /** The event log as devices receive it: numbered, serialised once, and replayable. */
 export interface EventFeed {
-  /** Sends the events after `cursor`, or a snapshot if they are gone, and then each new event. */
-  subscribe: (
-    cursor: Pick<Resume, 'logEpoch' | 'afterSeq'>,
-    send: (payload: SerializedPayload) => void,
-  ) => Dispose;
+  /** Sends the missed events, or a snapshot if they are evicted or too many, and then each new event. */
+  subscribe: (resume: Resume, send: (payload: SerializedPayload) => void) => FeedSubscription;
 }
 
-export function createEventFeed(eventLog: EventLog, random: RandomSource): EventFeed {
+export function createEventFeed(eventLog: EventLog, clock: Clock, random: RandomSource): EventFeed {
   const logEpoch = createUuid(random);
-  const buffer = createReplayBuffer(MAX_REPLAY_LENGTH);
-  const appended = createEmitter<[SerializedPayload]>();
+  const buffer = createReplayBuffer(MAX_REPLAY_BUFFER_LENGTH);
+  const appended = createEmitter<[SerializedEvent]>();
 
   eventLog.subscribe((event) => {
-    const payload = serializePayload({ eventSeq: buffer.getLastSeq() + 1, ...event });
+    const payload = serializeEvent(event, buffer.getLastSeq() + 1);
     buffer.append(payload);
     appended.emit(payload);
   });
@@ -39,10 +46,20 @@ export function createEventFeed(eventLog: EventLog, random: RandomSource): Event
   }
 
   return {
-    subscribe(cursor, send) {
-      const missedEvents = cursor.logEpoch === logEpoch ? buffer.readAfter(cursor.afterSeq) : null;
-      for (const payload of missedEvents ?? [serializeSnapshot()]) send(payload);
-      return appended.subscribe(send);
+    subscribe(resume, send) {
+      const filter = createEventFilter(clock, resume.sessionIds, send);
+      const missedEvents = resume.logEpoch === logEpoch ? buffer.readAfter(resume.afterSeq) : null;
+      const replay = missedEvents && filter.selectReplay(missedEvents);
+      const isReplayable = replay !== null && sumJsonLengths(replay) <= MAX_REPLAY_LENGTH;
+      for (const payload of isReplayable ? replay : [serializeSnapshot()]) send(payload);
+      const unsubscribe = appended.subscribe(filter.forwardEvent);
+      return {
+        setSessionIds: filter.setSessionIds,
+        dispose() {
+          unsubscribe();
+          filter.dispose();
+        },
+      };
     },
   };
 }

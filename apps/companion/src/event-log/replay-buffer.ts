@@ -1,16 +1,16 @@
-import type { SerializedPayload } from '@voice-coding/protocol';
+import type { SerializedEvent } from './event-filter.ts';
 
 export interface ReplayBuffer {
   /** Stores the event whose `eventSeq` is `getLastSeq() + 1`. */
-  append: (event: SerializedPayload) => void;
+  append: (event: SerializedEvent) => void;
   getLastSeq: () => number;
   /** Returns null if an event after `afterSeq` has been evicted, or `afterSeq` was never assigned. */
-  readAfter: (afterSeq: number) => SerializedPayload[] | null;
+  readAfter: (afterSeq: number) => SerializedEvent[] | null;
 }
 
 /** Keeps the newest events whose JSON has at most `maxLength` UTF-16 code units in total. */
 export function createReplayBuffer(maxLength: number): ReplayBuffer {
-  const eventsBySeq = new Map<number, SerializedPayload>();
+  const eventsBySeq = new Map<number, SerializedEvent>();
   let lastSeq = 0;
   let lastEvictedSeq = 0;
   let totalLength = 0;

@@ -6,6 +6,7 @@ import {
   MAX_COMMAND_BYTES,
   resumeSchema,
   serializePayload,
+  subscribeSchema,
   type ChannelKeys,
   type Clock,
   type Device,
@@ -15,7 +16,7 @@ import {
   type RandomSource,
   type SerializedPayload,
 } from '@voice-coding/protocol';
-import type { EventFeed } from '../event-log/event-feed.ts';
+import type { EventFeed, FeedSubscription } from '../event-log/event-feed.ts';
 import { describeError, type Logger } from '../logging/logger.ts';
 import type { CommandDispatcher } from './command-dispatcher.ts';
 import type { DeviceConnection } from './command-registry.ts';
@@ -51,7 +52,8 @@ export function serveConnection(
 ): ServedConnection {
   const closed = createEmitter();
   let isClosed = false;
-  let handlePayload = handleResume;
+  /** Set by `resume`. */
+  let subscription: FeedSubscription | undefined;
   const channel = createSecureChannel({
     socket,
     keys,
@@ -71,7 +73,7 @@ export function serveConnection(
     },
     onFault(fault) {
       logger.warn(fault, { deviceId });
-      if (handlePayload === handleResume) channel.close();
+      if (!subscription) channel.close();
     },
     onClose() {
       isClosed = true;
@@ -104,11 +106,17 @@ export function serveConnection(
     }
   }
 
+  function handlePayload(payload: Payload): void {
+    if (!subscription) handleResume(payload);
+    else if (payload.type !== 'subscribe') handleCommand(payload);
+    else subscription.setSessionIds(subscribeSchema.parse(payload).sessionIds);
+  }
+
   function handleResume(payload: Payload): void {
     const resume = resumeSchema.parse(payload);
-    handlePayload = handleCommand;
     onAuthenticated(resume.instanceId);
-    connection.onClose(eventFeed.subscribe(resume, sendPayload));
+    subscription = eventFeed.subscribe(resume, sendPayload);
+    connection.onClose(subscription.dispose);
     sendPayload(serializePayload({ type: 'resumed', ...describeHost() } satisfies HostPayload));
   }
 

@@ -35,7 +35,7 @@ export function createTransport(
   const { identity, devices } = pairing;
   const sockets = new Set<MessageSocket>();
   const connections = createConnectionRegistry(eventLog, devices);
-  const eventFeed = createEventFeed(eventLog, random);
+  const eventFeed = createEventFeed(eventLog, clock, random);
   const dependencies = { dispatchCommand, eventFeed, describeHost, clock, random, logger };
   let isClosed = false;
 

@@ -7,6 +7,7 @@ import { useSessionScope } from './session-scope.ts';
 export function useEventInvalidation(eventType: EventType, commandType: CommandType): void {
   const { host, sessionId } = useSessionScope();
   const queryClient = useQueryClient();
+  useEffect(() => host.channel.subscribeToSession(sessionId), [host, sessionId]);
   useEffect(
     () =>
       host.channel.onEvent((event, { isReplay }) => {

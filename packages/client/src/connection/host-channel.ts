@@ -36,4 +36,6 @@ export interface HostChannel {
   onSnapshot: (listener: (snapshot: Snapshot) => void) => Dispose;
   /** Called after each new socket has caught up. Per-connection subscriptions are renewed here. */
   onConnected: (listener: () => void) => Dispose;
+  /** Adds the session's message events and `git.changed` to `onEvent`, also across reconnects. */
+  subscribeToSession: (sessionId: string) => Dispose;
 }

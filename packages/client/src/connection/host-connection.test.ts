@@ -1,10 +1,20 @@
-import { MAX_BACKLOG_LENGTH, MAX_COMMAND_BYTES, MAX_REPLAY_LENGTH } from '@voice-coding/protocol';
+import {
+  MAX_BACKLOG_LENGTH,
+  MAX_COMMAND_BYTES,
+  MAX_REPLAY_BUFFER_LENGTH,
+} from '@voice-coding/protocol';
 import { expect, test, vi } from 'vitest';
 import { createMemoryLink } from '../../../../dev/network/memory-link.ts';
 import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
 import { waitForStatus } from '../../../../dev/network/test-client.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { openSocketIoSocket } from './socket-io-socket.ts';
+
+/** The ack shows that the companion has read the subscription. */
+function subscribeToReplies(channel) {
+  channel.subscribeToSession('s1');
+  return channel.request('device.list', {});
+}
 
 async function setUpConnection() {
   const companion = await startTestCompanion();
@@ -14,6 +24,7 @@ async function setUpConnection() {
   const { publish } = companion.getCompanion().eventLog;
   const onSnapshot = vi.fn();
   const replies = [];
+  await subscribeToReplies(channel);
   channel.onSnapshot(onSnapshot);
   channel.onEvent(({ type, text }, { isReplay }) => {
     if (type === 'agent.message' && text) replies.push({ text, isReplay });
@@ -54,6 +65,7 @@ test('C1: resumes with each missed message once and in order', async () => {
   const steps = texts.map((text) => ({ type: 'reply', text, chunkLength: text.length }));
   companion.agent.setScript('start', steps.toSpliced(3, 0, { type: 'wait' }));
   const { id: sessionId } = await companion.createSession();
+  host.channel.subscribeToSession(sessionId);
   host.outbox.send({ sessionId, text: 'start' });
   await expect.poll(() => replies).toHaveLength(3);
 
@@ -74,7 +86,7 @@ test('takes a snapshot when the missed events have left the replay buffer', asyn
     await setUpConnection();
   await goOffline();
   await companion.request('project.remove', { projectId: companion.project.id });
-  publishReply('a'.repeat(MAX_REPLAY_LENGTH));
+  publishReply('a'.repeat(MAX_REPLAY_BUFFER_LENGTH));
   await goOnline();
 
   expect(onSnapshot).toHaveBeenCalledOnce();
@@ -165,6 +177,7 @@ test('refuses an oversized command, and any command while offline', async () => 
 test('disconnects a slow device while another keeps receiving', async () => {
   const { companion, proxy, publishReply } = await setUpConnection();
   const { host: fastHost } = await companion.pairClient();
+  await subscribeToReplies(fastHost.channel);
   const text = 'a'.repeat(MAX_BACKLOG_LENGTH / 8);
   proxy.blackhole('toCompanion');
   for (let index = 0; index < 10; index++) {

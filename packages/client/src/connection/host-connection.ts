@@ -17,6 +17,7 @@ import { createEventReceiver } from './event-receiver.ts';
 import type { HelloSource } from './hello-source.ts';
 import type { HostChannel } from './host-channel.ts';
 import { startHostSocket, type HostSocket } from './host-socket.ts';
+import { createSessionSubscriptions } from './session-subscriptions.ts';
 
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
@@ -47,6 +48,9 @@ export function createHostConnection(
   const events = createEventReceiver(context.logWarning);
   const instanceId = createUuid(context.random);
   let currentSocket: HostSocket | undefined;
+  const { getSessionIds, subscribeToSession } = createSessionSubscriptions((sessionIds) =>
+    currentSocket?.setSessionIds(sessionIds),
+  );
   /** Cancels the attempt in progress, or the backoff delay before the next. */
   let cancelAttempt: Dispose | undefined;
   let backoffMs = MIN_BACKOFF_MS;
@@ -105,6 +109,7 @@ export function createHostConnection(
     const socket = startHostSocket(context, {
       ...accepted,
       instanceId,
+      sessionIds: getSessionIds(),
       events,
       onResumed(payload) {
         backoffMs = MIN_BACKOFF_MS;
@@ -132,6 +137,7 @@ export function createHostConnection(
             ),
       onEvent: events.onEvent,
       onSnapshot: events.onSnapshot,
+      subscribeToSession,
       onConnected: (listener) =>
         state.subscribe(({ status }) => {
           if (status === 'connected') listener();

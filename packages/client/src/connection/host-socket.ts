@@ -6,6 +6,7 @@ import {
   type HostPayload,
   type Payload,
   type Resume,
+  type Subscribe,
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
 import { createCommandSender } from './command-sender.ts';
@@ -15,6 +16,8 @@ import type { EventOrigin, HostChannel } from './host-channel.ts';
 
 export interface HostSocketOptions extends AcceptedSocket {
   instanceId: string;
+  /** The subscribed sessions. */
+  sessionIds: string[];
   events: EventReceiver;
   onResumed: (payload: HostPayload<'resumed'>) => void;
   onRevoked: () => void;
@@ -25,13 +28,14 @@ export interface HostSocket {
   /** False until the companion has answered `resume`. Before that it accepts only small frames. */
   isAuthenticated: () => boolean;
   request: HostChannel['request'];
+  setSessionIds: (sessionIds: string[]) => void;
   close: () => void;
 }
 
 /** Resumes on one accepted socket, and routes its payloads until it closes. */
 export function startHostSocket(context: ClientContext, options: HostSocketOptions): HostSocket {
   const { primitives, clock, random, logWarning } = context;
-  const { socket, keys, instanceId, events } = options;
+  const { socket, keys, instanceId, sessionIds, events } = options;
   let origin: EventOrigin = { isReplay: true };
   let isAuthenticated = false;
 
@@ -87,12 +91,16 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
     },
   });
   const commands = createCommandSender(context, channel);
-  const resume: Resume = { type: 'resume', instanceId, ...events.getCursor() };
+  const resume: Resume = { type: 'resume', instanceId, sessionIds, ...events.getCursor() };
   channel.send(serializePayload(resume));
 
   return {
     isAuthenticated: () => isAuthenticated,
     request: commands.request,
+    setSessionIds: (nextIds) =>
+      channel.send(
+        serializePayload({ type: 'subscribe', sessionIds: nextIds } satisfies Subscribe),
+      ),
     close: channel.close,
   };
 }

@@ -8,6 +8,7 @@ import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
 import { createOutbox } from '../outbox/outbox.ts';
 import type { Pairing } from '../pairing/pairing-initiator.ts';
 import { createHostStores } from '../stores/host-stores.ts';
+import { persistMessageCache } from '../stores/messages/message-cache.ts';
 import { listCandidateAddresses, mergeReportedAddresses } from './host-record.ts';
 import type { Host } from './host.ts';
 import { attachOfflineCache } from './offline-cache.ts';
@@ -43,14 +44,19 @@ export async function openHost(
     }
   });
 
-  const { channel, reconnect, close } = connection;
+  const { channel, reconnect } = connection;
   const stores = createHostStores(channel);
-  const [outboxEntries, drafts, attachments] = await Promise.all([
+  const [outboxEntries, drafts, attachments, closeMessageCache] = await Promise.all([
     loadOutboxEntries(documents, initialRecord),
     loadDrafts(documents, id, channel),
     loadAttachments(documents, id, channel),
+    persistMessageCache(context, id, { cache: stores.messages.cache, sessions: stores.sessions }),
     attachOfflineCache(documents, id, stores),
   ]);
+  connection.state.subscribe(({ status }) => {
+    // A later write would restore the document that revocation deletes.
+    if (status === 'revoked') closeMessageCache();
+  });
 
   return {
     id,
@@ -66,6 +72,9 @@ export async function openHost(
       reconnect();
     },
     reconnect,
-    close,
+    close() {
+      connection.close();
+      closeMessageCache();
+    },
   };
 }

@@ -45,6 +45,7 @@ export function createPairingRepository(context: ClientContext): PairingReposito
         stored === secretKey ? undefined : stored,
       );
       documents.remove(getHostKey(record.id, 'cache'));
+      documents.remove(getHostKey(record.id, 'messages'));
       updateRecords((records) => records.filter(({ deviceId }) => deviceId !== record.deviceId));
     },
   };

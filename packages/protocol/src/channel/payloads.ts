@@ -43,8 +43,14 @@ export const resumeSchema = z.object({
   logEpoch: id.nullable(),
   /** Random per app process or browser tab, whose previous socket this one replaces. */
   instanceId: id,
+  /** The sessions whose streams to send, without tool output. By default no event is filtered. */
+  sessionIds: z.array(id).optional(),
 });
 export type Resume = z.infer<typeof resumeSchema>;
+
+/** Replaces the `sessionIds` of `resume`. It has no ack. */
+export const subscribeSchema = z.object({ type: z.literal('subscribe'), sessionIds: z.array(id) });
+export type Subscribe = z.infer<typeof subscribeSchema>;
 
 /** What the companion sends besides events. */
 export const hostPayloadSchema = z.discriminatedUnion('type', [

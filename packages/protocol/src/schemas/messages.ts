@@ -17,6 +17,7 @@ const messageDetail = z.discriminatedUnion('kind', [
     toolKind: z.string(),
     status: z.enum(['running', 'completed', 'failed']),
     filePath: z.string().nullable(),
+    /** The end of the output. Empty where it is omitted; `toolOutput.subscribe` loads it. */
     output: z.string(),
   }),
   /** Role `system`. `text` is the approval's title. */
@@ -52,6 +53,8 @@ const searchResult = message
   .extend({ excerpt: z.array(z.object({ text: z.string(), isMatch: z.boolean() })) });
 export type MessageSearchResult = z.infer<typeof searchResult>;
 
+const toolCallKey = { sessionId: id, messageId: id };
+
 export const commands = {
   /** Returns the latest `limit` messages before `beforePosition`, oldest first. */
   'message.list': defineCommand(
@@ -59,6 +62,7 @@ export const commands = {
       sessionId: id,
       beforePosition: count.optional(),
       limit: z.int().min(1).max(MAX_MESSAGE_PAGE_LENGTH),
+      omit: z.enum(['toolOutput', 'toolCalls']).optional(),
     },
     { messages: z.array(message), hasOlder: z.boolean() },
   ),
@@ -66,10 +70,17 @@ export const commands = {
     { query: z.string().max(500) },
     { results: z.array(searchResult) },
   ),
+  /** Sends the whole output and then its changes, as `toolOutput.update`, until the socket closes. */
+  'toolOutput.subscribe': defineCommand(toolCallKey, {}),
+  'toolOutput.unsubscribe': defineCommand(toolCallKey, {}),
 };
 
 export const events = {
-  /** Inserts or replaces a user, tool or system message. */
+  /** The session's stream starts here. Its earlier messages must be loaded with `message.list`. */
+  'message.gap': z.object({ sessionId: id }),
+  /** `text` replaces the output. With `isDelta` it is appended, and `truncateToolOutput` applies. */
+  'toolOutput.update': z.object({ ...toolCallKey, text: z.string(), isDelta: z.boolean() }),
+  /** Inserts or replaces a user, tool or system message. A change of tool output alone sends none. */
   'message.update': z.object({ sessionId: id, message }),
   /** Appends `text` to an agent message at `offset`, in UTF-16 code units. Offset 0 starts the message. */
   'agent.message': z.object({

@@ -23,7 +23,12 @@ function retryLatestTurn(target: HostedSession): Action {
   const firstPosition = findLatestTurn(target)?.firstPosition;
   const beforePosition =
     firstPosition === undefined ? undefined : firstPosition + SEARCHED_MESSAGE_COUNT;
-  const input = { sessionId, beforePosition, limit: SEARCHED_MESSAGE_COUNT };
+  const input = {
+    sessionId,
+    beforePosition,
+    limit: SEARCHED_MESSAGE_COUNT,
+    omit: 'toolOutput',
+  } as const;
   return sendCommand(hostId, 'message.list', input, ({ messages }) => {
     const prompts = messages.filter(({ role }) => role === 'user');
     const minPosition = Math.min(firstPosition ?? Infinity, prompts.at(-1)?.position ?? 0);

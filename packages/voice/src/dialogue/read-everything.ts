@@ -6,7 +6,8 @@ import { findLatestTurn, type HostedSession } from './hosts.ts';
 import { removeReadouts, sayAnswer, sayFeedback } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer } from './state.ts';
 
-const PAGE_LENGTH = 200;
+/** Tool calls do not count. */
+const PAGE_LENGTH = 50;
 
 /** Where the previous "read everything" began. The next one reads the turn before that. */
 export type ReadEverythingState = { firstPosition: number } | null;
@@ -34,7 +35,7 @@ function loadMessages(
 ): Action {
   const { hostId, sessionId } = target;
   const { maxStartPosition, beforePosition } = range;
-  const input = { sessionId, beforePosition, limit: PAGE_LENGTH };
+  const input = { sessionId, beforePosition, limit: PAGE_LENGTH, omit: 'toolCalls' } as const;
   return sendCommand(hostId, 'message.list', input, ({ messages, hasOlder }) => {
     const startIndex = messages.findLastIndex(
       ({ role, position }) => role === 'user' && position <= maxStartPosition,

@@ -1,8 +1,7 @@
 import { resolve } from 'node:path';
+import { truncateToolOutput } from '@voice-coding/protocol';
 import * as z from 'zod';
 import { unwrapShell } from '../../shell/unwrap-shell.ts';
-
-const MAX_OUTPUT_LENGTH = 8192;
 
 /** `oldText` is the whole file, a fragment of it, or empty when `newText` is the whole file. */
 export interface FileChange {
@@ -91,11 +90,6 @@ export function getCommandLine({ kind, title, input }: ToolCall): string | undef
   return commandLine && unwrapShell(commandLine);
 }
 
-/** Keeps the end of the output, where a command reports its result. */
-function truncateOutput(output: string): string {
-  return output.length > MAX_OUTPUT_LENGTH ? `…${output.slice(1 - MAX_OUTPUT_LENGTH)}` : output;
-}
-
 export function mergeToolCall(
   toolCall: ToolCall,
   update: ToolCallUpdate,
@@ -128,6 +122,6 @@ export function mergeToolCall(
     paths: [...new Set([...toolCall.paths, ...paths])],
     changes: changes.length > 0 ? changes : toolCall.changes,
     input: update.rawInput ?? toolCall.input,
-    output: truncateOutput(text || toolCall.output + outputDelta),
+    output: truncateToolOutput(text || toolCall.output + outputDelta),
   };
 }

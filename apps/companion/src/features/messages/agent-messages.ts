@@ -3,6 +3,7 @@ import { createUuid, type RandomSource, type Session } from '@voice-coding/proto
 import type { ToolCall } from '../../agents/acp/tool-call.ts';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import { toSessionPath } from '../sessions/session-path.ts';
+import { limitReplyText } from './reply-limit.ts';
 import type { MessageDraft, Timeline } from './timeline.ts';
 
 function toToolMessage({ id: sessionId, workDir }: Session, toolCall: ToolCall): MessageDraft {
@@ -55,14 +56,14 @@ export function toHistoryMessages(
     const { role, text, startsMessage } = update;
     const last = drafts.at(-1);
     if (last?.role === role && !startsMessage) {
-      last.text += text;
+      last.text += limitReplyText(text, last.text.length);
       continue;
     }
     drafts.push({
       id: createUuid(random),
       sessionId: session.id,
       role,
-      text,
+      text: limitReplyText(text, 0),
       detail:
         role === 'user'
           ? { kind: 'prompt', isInterrupted: false }

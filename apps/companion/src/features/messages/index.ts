@@ -1,4 +1,10 @@
-import { createEmitter, createUuid, type Dispose, type Message } from '@voice-coding/protocol';
+import {
+  createEmitter,
+  createUuid,
+  omitToolOutput,
+  type Dispose,
+  type Message,
+} from '@voice-coding/protocol';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
@@ -7,6 +13,7 @@ import { recordUpdates, toHistoryMessages } from './agent-messages.ts';
 import { createMessageRepository } from './message-repository.ts';
 import { registerMessageSearch } from './message-search.ts';
 import { createTimeline, getNextPosition, type Timeline } from './timeline.ts';
+import { registerToolOutput } from './tool-output.ts';
 
 /** A page ends early at this much text, so that long messages cannot exceed a payload. */
 const MAX_PAGE_TEXT_LENGTH = 1024 * 1024;
@@ -34,7 +41,7 @@ export function registerMessages(
 ): MessageService {
   const { storage, commands, random } = context;
   const repository = createMessageRepository(storage);
-  const timeline = createTimeline(context, repository);
+  const timeline = createTimeline(context, repository, registerToolOutput(context, repository));
   const { saveMessage } = timeline;
   const agentOutput = createEmitter<[string, AgentUpdate[]]>();
   const completeReply = (sessionId: string): void => timeline.appendReplyText(sessionId, '', true);
@@ -77,13 +84,12 @@ export function registerMessages(
       ),
   });
 
-  commands.registerRequest('message.list', ({ sessionId, beforePosition, limit }) => {
+  commands.registerRequest('message.list', ({ sessionId, beforePosition, limit, omit }) => {
     const messages: Message[] = [];
     let textLength = 0;
-    for (const message of repository.iterateMessages(
-      sessions.getSession(sessionId).id,
-      beforePosition,
-    )) {
+    const filter = { beforePosition, omitsToolCalls: omit === 'toolCalls' };
+    for (const stored of repository.iterateMessages(sessions.getSession(sessionId).id, filter)) {
+      const message = omit === 'toolOutput' ? omitToolOutput(stored) : stored;
       messages.push(message);
       textLength +=
         message.text.length + ('output' in message.detail ? message.detail.output.length : 0);
@@ -108,7 +114,7 @@ export function registerMessages(
     },
     findFinalReply(sessionId, firstPosition) {
       const message = repository
-        .iterateMessages(sessionId)
+        .iterateMessages(sessionId, { omitsToolCalls: true })
         .find(({ role }) => role === 'agent' || role === 'user');
       return message?.role === 'agent' && message.position >= firstPosition ? message : undefined;
     },

@@ -1,5 +1,6 @@
-import type { Message, MessageDetail } from '@voice-coding/protocol';
+import { MAX_REPLY_LENGTH, type Message, type MessageDetail } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
+import { limitReplyText, READABLE_TEXT_SQL } from './reply-limit.ts';
 
 /** The last message of a session. */
 export interface TimelineEnd extends Pick<Message, 'id' | 'position' | 'createdAt'> {
@@ -7,11 +8,16 @@ export interface TimelineEnd extends Pick<Message, 'id' | 'position' | 'createdA
   streamedLength: number;
 }
 
+interface MessageFilter {
+  beforePosition?: number;
+  omitsToolCalls?: boolean;
+}
+
 export interface MessageRepository {
   findMessage: (messageId: string) => Message | undefined;
   findTimelineEnd: (sessionId: string) => TimelineEnd | undefined;
   /** Newest first. */
-  iterateMessages: (sessionId: string, beforePosition?: number) => IteratorObject<Message>;
+  iterateMessages: (sessionId: string, filter: MessageFilter) => IteratorObject<Message>;
   /** Streaming replies and running tool calls, of one session or of all. */
   listOpenMessages: (sessionId: string | null) => Message[];
   insertMessage: (message: Message) => void;
@@ -23,7 +29,8 @@ export interface MessageRepository {
 
 type MessageRow = Omit<Message, 'spoken' | 'detail'> & { spoken: number; detail: string };
 
-const SELECT_MESSAGES = `SELECT id, session_id AS sessionId, position, role, text,
+const SELECT_MESSAGES = `SELECT id, session_id AS sessionId, position, role,
+  ${READABLE_TEXT_SQL} AS text,
   image_ref AS imageRef, spoken, created_at AS createdAt, detail FROM messages`;
 
 function isStreaming(detail: MessageDetail): boolean {
@@ -40,8 +47,9 @@ export function createMessageRepository(storage: Storage): MessageRepository {
   const { database } = storage;
   const selectById = database.prepare<[string], MessageRow>(`${SELECT_MESSAGES} WHERE id = ?`);
   // A unary plus keeps SQLite from planning a query again for each bound value.
-  const selectBefore = database.prepare<[string, number], MessageRow>(
-    `${SELECT_MESSAGES} WHERE session_id = +? AND position < +? ORDER BY position DESC`,
+  const selectBefore = database.prepare<[string, number, 'tool' | null], MessageRow>(
+    `${SELECT_MESSAGES} WHERE session_id = +? AND position < +? AND role IS NOT +?
+     ORDER BY position DESC`,
   );
   const selectOpen = database.prepare<[string | null], MessageRow>(
     `${SELECT_MESSAGES} INDEXED BY unindexed_messages
@@ -70,8 +78,15 @@ export function createMessageRepository(storage: Storage): MessageRepository {
   );
   const deleteChunks = database.prepare<[string]>('DELETE FROM reply_chunks WHERE message_id = +?');
 
-  const joinChunks = (messageId: string): string =>
-    Buffer.concat(selectChunks.all(messageId)).toString('utf16le');
+  /** Stops at `MAX_REPLY_LENGTH`, which a stored reply can predate. */
+  function joinChunks(messageId: string): string {
+    let text = '';
+    for (const chunk of selectChunks.iterate(messageId)) {
+      text += chunk.toString('utf16le');
+      if (text.length > MAX_REPLY_LENGTH) break;
+    }
+    return limitReplyText(text, 0);
+  }
 
   function toMessage(row: MessageRow): Message {
     const detail = JSON.parse(row.detail) as MessageDetail;
@@ -88,8 +103,10 @@ export function createMessageRepository(storage: Storage): MessageRepository {
       return row && toMessage(row);
     },
     findTimelineEnd: (sessionId) => selectEnd.get(sessionId),
-    iterateMessages: (sessionId, beforePosition = Number.MAX_SAFE_INTEGER) =>
-      Iterator.from(selectBefore.iterate(sessionId, beforePosition)).map(toMessage),
+    iterateMessages: (sessionId, { beforePosition = Number.MAX_SAFE_INTEGER, omitsToolCalls }) =>
+      Iterator.from(
+        selectBefore.iterate(sessionId, beforePosition, omitsToolCalls ? 'tool' : null),
+      ).map(toMessage),
     listOpenMessages: (sessionId) => selectOpen.all(sessionId).map(toMessage),
     insertMessage({ spoken, detail, ...fields }) {
       insert.run(

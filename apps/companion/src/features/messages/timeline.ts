@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Message } from '@voice-coding/protocol';
+import { omitToolOutput, type Message } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import type { MessageRepository, TimelineEnd } from './message-repository.ts';
+import { limitReplyText } from './reply-limit.ts';
 
 export type MessageDraft = Pick<Message, 'id' | 'sessionId' | 'role' | 'text' | 'detail'> &
   Partial<Pick<Message, 'imageRef' | 'spoken'>>;
@@ -25,9 +26,14 @@ export interface Timeline {
 export const getNextPosition = (end: TimelineEnd | undefined): number =>
   end ? end.position + 1 : 0;
 
+function hasSameContent(first: Message, second: Message): boolean {
+  return first.text === second.text && isDeepStrictEqual(first.detail, second.detail);
+}
+
 export function createTimeline(
   { eventLog, clock }: FeatureContext,
   repository: MessageRepository,
+  onToolCallChange: (messageId: string) => void,
 ): Timeline {
   function insertMessage(draft: MessageDraft, position: number): Message {
     const { id, sessionId, role, text, imageRef = null, spoken = false, detail } = draft;
@@ -88,8 +94,10 @@ export function createTimeline(
     publishChunk(reply, reply.streamedLength, chunk);
   }
 
-  function appendReplyText(sessionId: string, text: string, isComplete: boolean): void {
+  function appendReplyText(sessionId: string, agentText: string, isComplete: boolean): void {
     const end = repository.findTimelineEnd(sessionId);
+    const text = limitReplyText(agentText, end?.streamedLength ?? 0);
+    if (text === '' && !isComplete) return;
     if (end?.streamedLength) extendReply(end, { sessionId, text, isComplete });
     else if (text !== '') startReply(getNextPosition(end), { sessionId, text, isComplete });
   }
@@ -106,10 +114,13 @@ export function createTimeline(
     const stored = repository.findMessage(id);
     if (!stored) {
       appendMessage(draft);
-    } else if (stored.text !== text || !isDeepStrictEqual(stored.detail, detail)) {
-      repository.updateMessage(draft);
-      publishMessage({ ...stored, text, detail });
+      return;
     }
+    const message = { ...stored, text, detail };
+    if (hasSameContent(stored, message)) return;
+    repository.updateMessage(message);
+    if (detail.kind === 'toolCall') onToolCallChange(id);
+    if (!hasSameContent(omitToolOutput(stored), omitToolOutput(message))) publishMessage(message);
   }
 
   return { appendMessage, saveMessage, appendReplyText };

@@ -27,7 +27,7 @@ export function MessageRow({ history, position }: MessageRowProps): ReactNode {
     case 'reply':
       return /\S/.test(text) && <AgentBubble text={text} isStreaming={!detail.isComplete} />;
     case 'toolCall':
-      return <ToolLine sessionId={sessionId} title={text} call={detail} />;
+      return <ToolLine sessionId={sessionId} messageId={message.id} title={text} call={detail} />;
     case 'approval':
       return <ApprovalBubble {...detail} title={text} />;
     case 'notice':

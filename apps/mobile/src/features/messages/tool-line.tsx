@@ -20,7 +20,7 @@ import {
   Touchable,
 } from '../../design-system/index.ts';
 import { openFile } from '../files/file-viewer-store.ts';
-import { CodeBlock } from '../markdown/code-block.tsx';
+import { ToolOutput } from './tool-output.tsx';
 
 const ICONS_BY_TOOL_KIND = new Map<string, LucideIcon>([
   ['read', FileText],
@@ -32,13 +32,14 @@ const ICONS_BY_TOOL_KIND = new Map<string, LucideIcon>([
 
 interface ToolLineProps {
   sessionId: string;
+  messageId: string;
   title: string;
   call: Extract<MessageDetail, { kind: 'toolCall' }>;
 }
 
-export function ToolLine({ sessionId, title, call }: ToolLineProps): ReactNode {
+export function ToolLine({ sessionId, messageId, title, call }: ToolLineProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { toolKind, status, filePath, output } = call;
+  const { toolKind, status, filePath } = call;
   return (
     <View role="article" aria-label="Tool">
       <Touchable
@@ -62,7 +63,13 @@ export function ToolLine({ sessionId, title, call }: ToolLineProps): ReactNode {
           <Icon icon={isExpanded ? ChevronDown : ChevronRight} color="textMuted" size={16} />
         </View>
       </Touchable>
-      {isExpanded && output !== '' && <CodeBlock text={output} />}
+      {isExpanded && (
+        <ToolOutput
+          key={messageId}
+          messageId={messageId}
+          emptyText={filePath === null ? 'No output' : null}
+        />
+      )}
       {isExpanded && filePath !== null && (
         <View style={styles.accessories}>
           <Pill
@@ -72,11 +79,6 @@ export function ToolLine({ sessionId, title, call }: ToolLineProps): ReactNode {
             onPress={() => openFile({ sessionId, path: filePath })}
           />
         </View>
-      )}
-      {isExpanded && output === '' && filePath === null && (
-        <Text variant="caption" color="textMuted" style={styles.noOutput}>
-          No output
-        </Text>
       )}
     </View>
   );
@@ -93,5 +95,4 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1, minWidth: 0 },
   accessories: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  noOutput: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { CommandError } from '@voice-coding/protocol';
+import type { CommandError, Message } from '@voice-coding/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { HostChannel } from '../../connection/host-channel.ts';
 import {
@@ -6,6 +6,7 @@ import {
   applyMessageEvent,
   EMPTY_WINDOW,
   prependPage,
+  replaceEnd,
   type MessageEvent,
   type MessageWindow,
 } from './message-window.ts';
@@ -14,7 +15,7 @@ export const PAGE_LENGTH = 50;
 
 /** A message keeps its identity until an event or a reload replaces it. */
 export interface MessageHistoryState extends MessageWindow {
-  /** False before the first page, and from a snapshot until its reload. `messages` may be outdated. */
+  /** False before the first page, and from missed events until the reload. `messages` may be outdated. */
   isSynchronized: boolean;
   isLoading: boolean;
   /** The position that `jumpTo` requested. */
@@ -38,7 +39,10 @@ export interface ManagedMessageHistory extends MessageHistory {
   applyEvent: (event: MessageEvent) => void;
   /** Records that events were missed. The messages stay readable until the next load. */
   invalidate: () => void;
-  clear: () => void;
+  /** Like `invalidate`, but keeps a pending reload, whose page is read after the `message.gap`. */
+  handleGap: () => void;
+  /** Returns to the latest page, and shows `cachedMessages` until that is loaded. */
+  reset: (cachedMessages?: readonly Message[]) => void;
 }
 
 interface PageRange {
@@ -63,11 +67,14 @@ export function createMessageHistory(
   /** The events since the pending request was sent. Replacing the array supersedes that request. */
   let concurrentEvents: MessageEvent[] | null = null;
   let reloadRange = LATEST_RANGE;
+  /** The messages before this position were kept across missed events, and await their reload. */
+  let staleEndPosition = 0;
 
   /** A page may be older or newer than the events that race with it, so they are applied to it again. */
   async function loadPage(
     range: PageRange,
     mergePage: (window: MessageWindow, page: MessageWindow) => MessageWindow,
+    onMerged?: (page: MessageWindow) => Promise<void> | void,
   ): Promise<void> {
     const window = store.getState();
     const events: MessageEvent[] = [];
@@ -77,7 +84,7 @@ export function createMessageHistory(
     const onTimeout = (error: CommandError): void => {
       if (concurrentEvents === events) store.setState({ error });
     };
-    const input = { sessionId, ...range };
+    const input = { sessionId, ...range, omit: 'toolOutput' } as const;
     const outcome = await channel.request('message.list', input, { onTimeout }).then(
       (page) => ({ page }),
       (error: unknown) => ({ error: error as CommandError }),
@@ -92,19 +99,37 @@ export function createMessageHistory(
     const hasNewer = outcome.page.messages.some(
       ({ position }) => position + 1 === range.beforePosition,
     );
+    const page = { ...outcome.page, hasNewer };
     const mergedWindow = events.reduce<MessageWindow | null>(
       (result, event) => result && applyMessageEvent(result, event),
-      mergePage(window, { ...outcome.page, hasNewer }),
+      mergePage(window, page),
     );
-    if (mergedWindow)
-      store.setState({ ...mergedWindow, isSynchronized: true, isLoading: false, error: null });
-    else await replaceWindow(getCurrentRange());
+    if (!mergedWindow) return replaceWindow(getCurrentRange());
+    store.setState({ ...mergedWindow, isSynchronized: true, isLoading: false, error: null });
+    await onMerged?.(page);
   }
 
+  /** A long window that ends at the latest message is synchronized as soon as its last page is. */
   function replaceWindow(range: PageRange): Promise<void> {
     reloadRange = range;
     store.setState({ isSynchronized: false });
-    return loadPage(range, (_window, page) => page);
+    if (range !== LATEST_RANGE || store.getState().messages.length <= PAGE_LENGTH) {
+      staleEndPosition = 0;
+      return loadPage(range, (_window, page) => page);
+    }
+    return loadPage(range, replaceEnd, ({ messages }) => {
+      staleEndPosition = messages[0]?.position ?? 0;
+      return reloadStaleMessages();
+    });
+  }
+
+  async function reloadStaleMessages(): Promise<void> {
+    const limit = staleEndPosition - (store.getState().messages[0]?.position ?? staleEndPosition);
+    if (limit <= 0) staleEndPosition = 0;
+    if (staleEndPosition === 0 || !canExtendWindow()) return;
+    await loadPage({ beforePosition: staleEndPosition, limit }, prependPage, () => {
+      staleEndPosition = 0;
+    });
   }
 
   function getCurrentRange(): PageRange {
@@ -114,12 +139,18 @@ export function createMessageHistory(
     const lastMessage = messages.at(-1);
     return hasNewer && lastMessage
       ? { beforePosition: lastMessage.position + 1, limit }
-      : { limit };
+      : LATEST_RANGE;
   }
 
   function canExtendWindow(): boolean {
     const { isSynchronized, isLoading } = store.getState();
     return isSynchronized && !isLoading;
+  }
+
+  function invalidate(): void {
+    reloadRange = getCurrentRange();
+    concurrentEvents = null;
+    store.setState({ isSynchronized: false, isLoading: false });
   }
 
   return {
@@ -143,7 +174,8 @@ export function createMessageHistory(
     },
     async synchronize() {
       const { isSynchronized, isLoading, error } = store.getState();
-      if (!isSynchronized && (!isLoading || error)) await replaceWindow(reloadRange);
+      if (isSynchronized) await reloadStaleMessages();
+      else if (!isLoading || error) await replaceWindow(reloadRange);
     },
     applyEvent(event) {
       concurrentEvents?.push(event);
@@ -153,15 +185,16 @@ export function createMessageHistory(
       if (window) store.setState(window);
       else void replaceWindow(getCurrentRange());
     },
-    invalidate() {
-      reloadRange = getCurrentRange();
-      concurrentEvents = null;
-      store.setState({ isSynchronized: false, isLoading: false });
+    invalidate,
+    handleGap() {
+      // The events so far belong to an earlier subscription, and their successors are missing.
+      if (concurrentEvents && !store.getState().isSynchronized) concurrentEvents.length = 0;
+      else invalidate();
     },
-    clear() {
+    reset(messages = []) {
       reloadRange = LATEST_RANGE;
       concurrentEvents = null;
-      store.setState(INITIAL_STATE);
+      store.setState({ ...INITIAL_STATE, messages, hasOlder: (messages[0]?.position ?? 0) > 0 });
     },
   };
 }

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { PAGE_LENGTH } from './message-history.ts';
-import { createMessageStore, MAX_CLOSED_HISTORY_COUNT } from './message-store.ts';
+import { createMessageStore } from './message-store.ts';
 import { MAX_WINDOW_LENGTH } from './message-window.ts';
 
 const sessionId = 'session';
@@ -16,6 +16,7 @@ function createFakeHost(initialMessageCount = 0) {
   const pendingRequests = [];
   const pendingAcks = [];
   let isConnected = true;
+  let subscriberCount = 0;
 
   const store = createMessageStore({
     request: (_type, input) =>
@@ -26,8 +27,15 @@ function createFakeHost(initialMessageCount = 0) {
     onEvent: events.subscribe,
     onSnapshot: snapshots.subscribe,
     onConnected: connections.subscribe,
+    subscribeToSession() {
+      if (subscriberCount++ === 0) publishEvent({ type: 'message.gap', sessionId });
+      return () => subscriberCount--;
+    },
   });
 
+  function publishEvent(event) {
+    if (subscriberCount > 0) pendingEvents.push(event);
+  }
   function createMessage(role, detail) {
     const position = messages.length;
     const fields = { text: '', imageRef: null, spoken: false, createdAt: position };
@@ -35,7 +43,7 @@ function createFakeHost(initialMessageCount = 0) {
   }
   function saveMessage(message) {
     messages[message.position] = message;
-    pendingEvents.push({ type: 'message.update', sessionId, message });
+    publishEvent({ type: 'message.update', sessionId, message });
   }
 
   const host = {
@@ -57,7 +65,7 @@ function createFakeHost(initialMessageCount = 0) {
       const detail = { kind: 'reply', isComplete };
       messages[position] = { ...reply, text: reply.text + text, detail };
       const chunk = { messageId, position, createdAt, offset: reply.text.length, text, isComplete };
-      pendingEvents.push({ type: 'agent.message', sessionId, ...chunk });
+      publishEvent({ type: 'agent.message', sessionId, ...chunk });
     },
     emitEvent: (event) => events.emit(event, { isReplay: false }),
     deliverEvent() {
@@ -187,19 +195,46 @@ test('reloads when a chunk starts past the end of its text', async () => {
   expect(host.getState().messages).toMatchObject([{ text: 'one two three' }]);
 });
 
-test('reopens a recently closed history without a request, and evicts the oldest', async () => {
+test('synchronizes a long window with its latest page, and then reloads the older messages', async () => {
+  const { host } = await openSession(0);
+  for (let index = 0; index < 3 * PAGE_LENGTH; index++) host.addNotice();
+  await host.settle();
+  host.disconnect();
+  host.updateNotice(2 * PAGE_LENGTH);
+  host.addNotice();
+  await host.connect({ hasSnapshot: true });
+  expect(host.pendingRequests).toMatchObject([{ input: { limit: PAGE_LENGTH } }]);
+
+  host.readPage();
+  host.deliverAck();
+  await flushPromises();
+  expect(host.getState().isSynchronized).toBe(true);
+  expect(host.getState().messages).toHaveLength(host.messages.length);
+
+  await host.settle();
+  expect(host.getState().messages).toEqual(host.messages);
+});
+
+test('reopens a history with its cached messages, unsynchronized until the page arrives', async () => {
   const { host, closeHistory } = await openSession(1);
   closeHistory();
   host.addNotice();
-  await host.settle();
-  host.store.openHistory(sessionId)();
-  expect(host.pendingRequests).toEqual([]);
-  expect(host.getState().messages).toEqual(host.messages);
+  host.store.openHistory(sessionId);
+  expect(host.getState()).toMatchObject({ messages: [host.messages[0]], isSynchronized: false });
 
-  for (let index = 0; index < MAX_CLOSED_HISTORY_COUNT; index++) {
-    host.store.openHistory(`other-${index}`)();
-  }
-  expect(host.getState().messages).toEqual([]);
+  await host.settle();
+  expect(host.getState()).toMatchObject({ messages: host.messages, isSynchronized: true });
+});
+
+test('does not apply an event of an earlier subscription to a newer page', async () => {
+  const { host, closeHistory } = await openSession(1);
+  host.updateNotice(0);
+  closeHistory();
+  host.updateNotice(0);
+  host.store.openHistory(sessionId);
+
+  await host.settle();
+  expect(host.getState().messages).toMatchObject([{ text: '++' }]);
 });
 
 test('routes events by sessionId and releases a removed session', async () => {
@@ -212,9 +247,9 @@ test('routes events by sessionId and releases a removed session', async () => {
   expect(host.getState().messages).toEqual([]);
 });
 
-test('converges on the host for any interleaving of pages, events and reconnects', async () => {
+test('converges on the host for any interleaving of pages, events, reopening and reconnects', async () => {
   const step = fc.oneof(
-    fc.tuple(fc.constantFrom('addNotice', 'deliverEvent', 'readPage', 'deliverAck')),
+    fc.tuple(fc.constantFrom('addNotice', 'deliverEvent', 'readPage', 'deliverAck', 'reopen')),
     fc.tuple(fc.constantFrom('deliverEvent', 'readPage', 'deliverAck', 'settle', 'disconnect')),
     fc.tuple(fc.constant('streamChunk'), fc.string({ maxLength: 4 }), fc.boolean()),
     fc.tuple(fc.constant('updateNotice'), fc.nat(2 * PAGE_LENGTH)),
@@ -224,7 +259,11 @@ test('converges on the host for any interleaving of pages, events and reconnects
   const steps = fc.array(step, { maxLength: 60, size: 'max' });
   const property = fc.asyncProperty(fc.nat(150), steps, async (messageCount, sequence) => {
     const host = createFakeHost(messageCount);
-    host.store.openHistory(sessionId);
+    let closeHistory = host.store.openHistory(sessionId);
+    host.reopen = () => {
+      closeHistory();
+      closeHistory = host.store.openHistory(sessionId);
+    };
     for (const [name, ...values] of sequence) {
       if (name in host) await host[name](...values);
       else void host.history[name](...values);

@@ -1,5 +1,7 @@
 import type { Dispose } from '@voice-coding/protocol';
+import { createStore } from 'zustand/vanilla';
 import type { HostChannel } from '../../connection/host-channel.ts';
+import { cacheMessages, type CacheEntries, type MessageCache } from './message-cache.ts';
 import {
   createMessageHistory,
   type ManagedMessageHistory,
@@ -7,13 +9,12 @@ import {
   type MessageHistoryState,
 } from './message-history.ts';
 
-/** This many closed histories keep following events, so that switching back needs no request. */
-export const MAX_CLOSED_HISTORY_COUNT = 4;
-
 export interface MessageStore {
+  /** Updated when a history is loaded or closed, and when its agent stops or asks. */
+  cache: MessageCache;
   /** Returns the same object for the same session. It is empty until `openHistory` loads it. */
   getHistory: (sessionId: string) => MessageHistory;
-  /** Loads the session's latest messages and keeps them current, also across reconnects. */
+  /** Shows the session's cached messages, loads the latest ones and keeps them current, also across reconnects. */
   openHistory: (sessionId: string) => Dispose;
   /** Reports the session's latest messages now and after each change, wherever its chat is scrolled. */
   followLatest: (sessionId: string, listener: (state: MessageHistoryState) => void) => Dispose;
@@ -24,44 +25,62 @@ export function createMessageStore(channel: HostChannel): MessageStore {
   /** The latest messages of the followed sessions whose chat shows older ones. */
   const tailHistories = new Map<ManagedMessageHistory, string>();
   const openHandles = new Set<{ sessionId: string }>();
-  /** Least recently closed first. */
-  const closedHistories = new Set<ManagedMessageHistory>();
+  const cache = createStore<CacheEntries>(() => new Map());
 
-  function getHistory(sessionId: string): ManagedMessageHistory {
-    const history = histories.get(sessionId) ?? createMessageHistory(channel, sessionId);
+  function addHistory(sessionId: string): ManagedMessageHistory {
+    const history = createMessageHistory(channel, sessionId);
+    history.store.subscribe((_state, { isSynchronized: wasSynchronized }) => {
+      if (!wasSynchronized) updateCache(sessionId);
+    });
     histories.set(sessionId, history);
     return history;
   }
 
-  function getOpenSessionIds(): Set<string> {
-    return new Set(Array.from(openHandles, ({ sessionId }) => sessionId));
+  function getHistory(sessionId: string): ManagedMessageHistory {
+    return histories.get(sessionId) ?? addHistory(sessionId);
+  }
+
+  function listHistories(sessionId: string): ManagedMessageHistory[] {
+    const history = histories.get(sessionId);
+    const tails = [...tailHistories].flatMap(([tail, id]) => (id === sessionId ? tail : []));
+    return history ? [history, ...tails] : tails;
+  }
+
+  function isOpen(sessionId: string): boolean {
+    return [...openHandles].some((handle) => handle.sessionId === sessionId);
   }
 
   function synchronizeOpenHistories(): void {
-    for (const sessionId of getOpenSessionIds()) void histories.get(sessionId)?.synchronize();
+    for (const { sessionId } of openHandles) void histories.get(sessionId)?.synchronize();
     for (const history of tailHistories.keys()) void history.synchronize();
   }
 
-  function closeHistory(history: ManagedMessageHistory): void {
-    // A session reopens at its latest message.
-    const { hasNewer, focusPosition } = history.store.getState();
-    if (hasNewer || focusPosition !== null) history.clear();
-    closedHistories.add(history);
-    for (const evictedHistory of [...closedHistories].slice(0, -MAX_CLOSED_HISTORY_COUNT)) {
-      closedHistories.delete(evictedHistory);
-      evictedHistory.clear();
-    }
+  function updateCache(sessionId: string): void {
+    const state = histories.get(sessionId)?.store.getState();
+    if (state?.isSynchronized && !state.hasNewer)
+      cache.setState(cacheMessages(cache.getState(), sessionId, state.messages), true);
   }
 
   channel.onEvent((event) => {
-    if (event.type === 'message.update' || event.type === 'agent.message') {
-      histories.get(event.sessionId)?.applyEvent(event);
-      for (const [history, sessionId] of tailHistories) {
-        if (sessionId === event.sessionId) history.applyEvent(event);
-      }
-    } else if (event.type === 'session.removed') {
-      histories.get(event.sessionId)?.clear();
-      histories.delete(event.sessionId);
+    switch (event.type) {
+      case 'message.update':
+      case 'agent.message':
+        for (const history of listHistories(event.sessionId)) history.applyEvent(event);
+        break;
+      case 'message.gap':
+        for (const history of listHistories(event.sessionId)) history.handleGap();
+        synchronizeOpenHistories();
+        break;
+      case 'turn.end':
+      case 'approval.request':
+      case 'question.request':
+        updateCache(event.sessionId);
+        break;
+      case 'session.removed':
+        histories.get(event.sessionId)?.reset();
+        histories.delete(event.sessionId);
+        break;
+      default:
     }
   });
   channel.onSnapshot(() => {
@@ -72,13 +91,20 @@ export function createMessageStore(channel: HostChannel): MessageStore {
 
   function openHistory(sessionId: string): Dispose {
     const history = getHistory(sessionId);
+    const unsubscribe = channel.subscribeToSession(sessionId);
+    if (!isOpen(sessionId)) {
+      // The page of an earlier `jumpTo` was requested without a subscription.
+      if (history.store.getState().focusPosition !== null) history.invalidate();
+      else history.reset(cache.getState().get(sessionId));
+    }
     const handle = { sessionId };
     openHandles.add(handle);
-    closedHistories.delete(history);
     void history.synchronize();
     return () => {
-      const wasOpen = openHandles.delete(handle);
-      if (wasOpen && !getOpenSessionIds().has(sessionId)) closeHistory(history);
+      unsubscribe();
+      if (!openHandles.delete(handle) || isOpen(sessionId)) return;
+      updateCache(sessionId);
+      history.reset();
     };
   }
 
@@ -108,5 +134,5 @@ export function createMessageStore(channel: HostChannel): MessageStore {
     return () => disposers.forEach((dispose) => dispose());
   };
 
-  return { getHistory, openHistory, followLatest };
+  return { cache, getHistory, openHistory, followLatest };
 }

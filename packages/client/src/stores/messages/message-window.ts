@@ -14,14 +14,25 @@ export interface MessageWindow {
 
 export const EMPTY_WINDOW: MessageWindow = { messages: [], hasOlder: false, hasNewer: false };
 
-/** Adds the messages of `page` that precede `window`, and drops the newest past `MAX_WINDOW_LENGTH`. */
+/** Puts `page` before the later messages of `window`, and drops the newest past `MAX_WINDOW_LENGTH`. */
 export function prependPage(window: MessageWindow, page: MessageWindow): MessageWindow {
-  const messages = [...page.messages, ...window.messages];
+  const lastPosition = page.messages.at(-1)?.position ?? -1;
+  const laterMessages = window.messages.filter(({ position }) => position > lastPosition);
+  const messages = [...page.messages, ...laterMessages];
   return {
     messages: messages.slice(0, MAX_WINDOW_LENGTH),
     hasOlder: page.hasOlder,
     hasNewer: window.hasNewer || messages.length > MAX_WINDOW_LENGTH,
   };
+}
+
+/** Returns `page`, preceded by the older messages of `window` if their positions are consecutive. */
+export function replaceEnd(window: MessageWindow, page: MessageWindow): MessageWindow {
+  const firstPosition = page.messages[0]?.position ?? 0;
+  const messages = window.messages.filter(({ position }) => position < firstPosition);
+  return messages.at(-1)?.position === firstPosition - 1
+    ? appendPage({ messages, hasOlder: window.hasOlder, hasNewer: false }, page)
+    : page;
 }
 
 /** Drops the oldest message of a window that has `MAX_WINDOW_LENGTH` messages. */
