@@ -21,5 +21,10 @@ export function openSocketIoSocket({ host, port, isSecure }: HostAddress): Messa
   });
   const messageSocket = createMessageSocket(socket);
   socket.on('connect_error', messageSocket.close);
+  messageSocket.onClose(() => {
+    // Engine.IO leaves an opening WebSocket open, and a browser queues the next one behind it.
+    const { id, transport } = socket.io.engine;
+    if (!id) transport.close();
+  });
   return messageSocket;
 }
