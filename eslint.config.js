@@ -134,7 +134,7 @@ export default defineConfig(
 
   restrictImports(
     ['packages/protocol/src/**/*.ts'],
-    [allowOnly('zod', 'tweetnacl', '@noble', '@scure')],
+    [allowOnly('zod', 'fflate', 'tweetnacl', '@noble', '@scure')],
   ),
   restrictImports(
     ['packages/client/src/**/*.ts'],

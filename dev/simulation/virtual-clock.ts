@@ -27,6 +27,7 @@ export function createVirtualClock(waitUntilIdle = waitForImmediates): VirtualCl
 
   return {
     now: () => now,
+    getMonotonicTime: () => now,
     setTimeout(callback, delayMs) {
       const timer = { dueAt: now + delayMs, callback };
       timers.splice(timers.findLastIndex(({ dueAt }) => dueAt <= timer.dueAt) + 1, 0, timer);

@@ -1,6 +1,7 @@
 export * from './browser/execute-action.ts';
 export * from './browser/page-tracker.ts';
 export * from './byte-length.ts';
+export type { Priority } from './channel/frame-sender.ts';
 export { deriveId, PROTOCOL_VERSION } from './channel/handshake-fields.ts';
 export { answerHello, createHello, type Hello } from './channel/hello.ts';
 export * from './channel/message-socket.ts';

@@ -37,8 +37,13 @@ export const MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 4;
 export const CHUNK_BYTES = 16 * KIB;
 /** A sealed chunk in Base64, with its envelope. */
 export const MAX_FRAME_BYTES = 2 * CHUNK_BYTES;
-/** Plaintext without a receipt. It bounds how long an urgent payload waits on a slow link. */
-export const SEND_WINDOW_BYTES = 256 * KIB;
+/** A payload with longer JSON, in UTF-16 code units, is compressed and sent in chunks. */
+export const MAX_UNCHUNKED_LENGTH = 2 * KIB;
+/** A larger payload is not deflated, which bounds the receiver's memory and the sender's blocking time. */
+export const MAX_INFLATED_BYTES = 4 * MIB;
+export const RECEIPT_INTERVAL_BYTES = 2 * KIB;
+/** Plaintext without a receipt, on a fast link. */
+export const MAX_SEND_WINDOW_BYTES = 256 * KIB;
 export const MAX_COMMAND_BYTES = 16 * MIB;
 /** Unsent JSON, in UTF-16 code units, above which the companion disconnects a device. */
 export const MAX_BACKLOG_LENGTH = 32 * MIB;

@@ -2,8 +2,10 @@
 export type Dispose = () => void;
 
 export interface Clock {
-  /** Milliseconds since the Unix epoch. */
+  /** Milliseconds since the Unix epoch, for timestamps. It jumps when the system's time is set. */
   now: () => number;
+  /** Milliseconds since an arbitrary origin, for durations within one process. */
+  getMonotonicTime: () => number;
   setTimeout: (callback: () => void, delayMs: number) => Dispose;
 }
 

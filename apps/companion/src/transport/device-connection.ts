@@ -21,6 +21,7 @@ import { describeError, type Logger } from '../logging/logger.ts';
 import type { CommandDispatcher } from './command-dispatcher.ts';
 import type { DeviceConnection } from './command-registry.ts';
 import { nodePrimitives } from './node-primitives.ts';
+import { getAckPriority, getEventPriority } from './payload-priority.ts';
 
 export interface ConnectionDependencies {
   dispatchCommand: CommandDispatcher['dispatchCommand'];
@@ -90,16 +91,16 @@ export function serveConnection(
     },
     close: channel.close,
     revoke() {
-      channel.sendUrgent(serializePayload({ type: 'revoked' } satisfies HostPayload));
+      channel.send(serializePayload({ type: 'revoked' } satisfies HostPayload), 'urgent');
       channel.flush();
       channel.close();
     },
   };
 
-  function sendPayload(payload: SerializedPayload): void {
+  function sendPayload(payload: SerializedPayload, priority = getEventPriority(payload)): void {
     if (isClosed) return;
     if (channel.getBacklogLength() <= MAX_BACKLOG_LENGTH) {
-      channel.send(payload);
+      channel.send(payload, priority);
     } else {
       logger.warn('slow device disconnected', { deviceId });
       channel.close();
@@ -123,9 +124,10 @@ export function serveConnection(
   function handleCommand(payload: Payload): void {
     const { type, commandId } = commandHeaderSchema.parse(payload);
     const context = { commandId, role, device: { id: deviceId, connection } };
-    void dispatchCommand(type, payload, context).then((outcome) =>
-      sendPayload(serializePayload({ type: 'ack', commandId, outcome } satisfies HostPayload)),
-    );
+    void dispatchCommand(type, payload, context).then((outcome) => {
+      const ack = serializePayload({ type: 'ack', commandId, outcome } satisfies HostPayload);
+      sendPayload(ack, getAckPriority(type, ack));
+    });
   }
 
   return connection;

@@ -1,4 +1,5 @@
-import { KEY_BYTES, type Primitives } from '@voice-coding/protocol';
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import { DEFLATE_LEVEL, KEY_BYTES, type Primitives } from '@voice-coding/protocol';
 import sodium from 'sodium-native';
 
 const TAG_BYTES = sodium.crypto_secretbox_MACBYTES;
@@ -40,4 +41,6 @@ export const nodePrimitives: Primitives = {
   decodeUtf8: (bytes) => toBuffer(bytes).toString(),
   encodeBase64: (bytes) => toBuffer(bytes).toString('base64'),
   decodeBase64: (text) => Buffer.from(text, 'base64'),
+  deflate: (bytes) => deflateRawSync(bytes, { level: DEFLATE_LEVEL }),
+  inflate: (bytes, maxOutputLength) => inflateRawSync(bytes, { maxOutputLength }),
 };

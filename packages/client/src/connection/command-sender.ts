@@ -15,14 +15,8 @@ import {
   type SecureChannel,
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
+import { getCommandPriority, type SentCommand } from './command-priority.ts';
 import type { HostChannel, RequestOptions } from './host-channel.ts';
-
-/** These may overtake a large payload. */
-const URGENT_COMMANDS = new Set<CommandType>([
-  'approval.decide',
-  'question.answer',
-  'session.cancel',
-]);
 
 /** Covers the start of an agent process, and the checkout of a worktree. */
 const AGENT_START_TIMEOUT_MS = 90_000;
@@ -45,7 +39,7 @@ const TIMEOUT_MS_BY_COMMAND: Partial<Record<CommandType, number>> = {
   'session.listConversations': AGENT_START_TIMEOUT_MS,
 };
 
-interface PendingCommand {
+interface PendingCommand extends SentCommand {
   commandId: string;
   restartTimeout: () => void;
   settle: (outcome: CommandOutcome) => void;
@@ -55,7 +49,7 @@ interface PendingCommand {
 export interface CommandSender {
   request: HostChannel['request'];
   handleAck: (commandId: string, outcome: CommandOutcome) => void;
-  /** Call while a large payload makes progress, because every ack waits behind it. */
+  /** Call while a large payload makes progress, because an ack can wait behind it. */
   restartTimeouts: () => void;
   rejectAll: () => void;
 }
@@ -67,13 +61,16 @@ export function createCommandSender(
   const pendingCommands = new Set<PendingCommand>();
 
   function waitForOutcome(
-    type: CommandType,
+    { type, sessionId, priority }: SentCommand,
     commandId: string,
     { timeoutMs = TIMEOUT_MS_BY_COMMAND[type] ?? ACK_TIMEOUT_MS, onTimeout }: RequestOptions,
   ): Promise<CommandOutcome> {
     return new Promise((resolve) => {
       let cancelTimeout = clock.setTimeout(handleTimeout, timeoutMs);
       const command: PendingCommand = {
+        type,
+        sessionId,
+        priority,
         commandId,
         restartTimeout() {
           cancelTimeout();
@@ -106,10 +103,11 @@ export function createCommandSender(
     if (exceedsUtf8Bytes(payload.json, MAX_COMMAND_BYTES - CHUNK_BYTES)) {
       throw new CommandError('limit_exceeded', `${type} exceeds ${MAX_COMMAND_BYTES} bytes`);
     }
-    if (URGENT_COMMANDS.has(type)) channel.sendUrgent(payload);
-    else channel.send(payload);
+    const priority = getCommandPriority(payload, pendingCommands);
+    channel.send(payload, priority);
 
-    const outcome = await waitForOutcome(type, commandId, options);
+    const { sessionId } = payload;
+    const outcome = await waitForOutcome({ type, sessionId, priority }, commandId, options);
     if (!outcome.ok) {
       const { code, message, userMessage } = outcome.error;
       throw new CommandError(code, message, userMessage);

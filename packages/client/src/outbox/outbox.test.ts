@@ -158,3 +158,14 @@ test('restarts the ack timeout while the chunks of an image are acknowledged', a
   // The ack waits for a real disk sync, which the virtual clock does not control.
   await expect.poll(() => device.clock.advance(1000).then(() => getEntries().length)).toBe(0);
 });
+
+test("a message overtakes another session's image, but not that of its own session", async () => {
+  const { companion, device, send } = await setUpOutbox();
+  const otherSession = await companion.createSession('Other');
+  const deliveredTexts = [];
+  device.host.outbox.onDelivered(({ text }) => deliveredTexts.push(text));
+  send('look', { image: createImage(2_000_000) });
+  send('same session');
+  send('other session', { sessionId: otherSession.id });
+  await expect.poll(() => deliveredTexts).toEqual(['other session', 'look', 'same session']);
+});

@@ -1,12 +1,20 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
 import * as z from 'zod';
-import { CHUNK_BYTES, SEND_WINDOW_BYTES } from '../limits.ts';
-import { decodePayload, openFrame, type FrameCipher, type OpenedFrame } from './frame.ts';
+import { exceedsUtf8Bytes } from '../byte-length.ts';
+import { RECEIPT_INTERVAL_BYTES } from '../limits.ts';
+import {
+  chunkHeaderSchema,
+  openFrame,
+  parsePayload,
+  type FrameCipher,
+  type OpenedFrame,
+} from './frame.ts';
+import { decodeBody } from './payload-body.ts';
 import { payloadSchema, type Payload } from './payloads.ts';
 
-const RECEIPT_INTERVAL_BYTES = SEND_WINDOW_BYTES / 4;
+/** A smaller chunk counts as this size, which bounds the number of chunks that are kept. */
+const MIN_COUNTED_CHUNK_BYTES = 1024;
 
-const chunkSchema = z.object({ isLast: z.boolean() });
 const batchSchema = z.object({ payloads: z.array(payloadSchema) });
 
 export type Reception =
@@ -16,29 +24,48 @@ export type Reception =
       isChunk: boolean;
       /** Set when a `receipt` is due: the plaintext bytes received on this connection. */
       receiptByteCount: number | null;
+      announcesExtendedFraming: boolean;
     }
   /** The frame is not authentic, or repeats a `seq`. */
   | { status: 'dropped' }
   /** The connection cannot continue. */
   | { status: 'failed'; reason: 'sequence gap' | 'invalid payload' };
 
+interface PartialBody {
+  chunks: Uint8Array[];
+  byteCount: number;
+}
+
 /** Returns a function that turns each incoming message into the payloads that it completes. */
 export function createFrameReceiver(
   cipher: FrameCipher,
   maxPayloadBytes: number,
 ): (message: unknown) => Reception {
-  const chunks: Uint8Array[] = [];
+  const normalBody: PartialBody = { chunks: [], byteCount: 0 };
+  const bulkBody: PartialBody = { chunks: [], byteCount: 0 };
   let lastSeq = 0;
   let receivedByteCount = 0;
   let reportedByteCount = 0;
 
   function addChunk({ payload, data }: OpenedFrame): Payload | null {
-    if (chunks.length * CHUNK_BYTES + data.length > maxPayloadBytes) {
+    const { isLast, isBulk, encoding } = chunkHeaderSchema.parse(payload);
+    const body = isBulk ? bulkBody : normalBody;
+    body.byteCount += Math.max(data.length, MIN_COUNTED_CHUNK_BYTES);
+    if (body.byteCount > maxPayloadBytes) {
       throw new RangeError(`chunked payload exceeds maxPayloadBytes ${maxPayloadBytes}`);
     }
-    chunks.push(data);
-    const { isLast } = chunkSchema.parse(payload);
-    return isLast ? decodePayload(cipher.primitives, concatBytes(...chunks.splice(0))) : null;
+    body.chunks.push(data);
+    if (!isLast) return null;
+
+    body.byteCount = 0;
+    const json = decodeBody(cipher.primitives, {
+      bytes: concatBytes(...body.chunks.splice(0)),
+      encoding,
+    });
+    if (exceedsUtf8Bytes(json, maxPayloadBytes)) {
+      throw new RangeError(`decoded payload exceeds maxPayloadBytes ${maxPayloadBytes}`);
+    }
+    return parsePayload(json);
   }
 
   function extractPayloads(frame: OpenedFrame): Payload[] {
@@ -63,6 +90,7 @@ export function createFrameReceiver(
         payloads: extractPayloads(frame),
         isChunk,
         receiptByteCount: isReceiptDue ? receivedByteCount : null,
+        announcesExtendedFraming: frame.payload.extendedFraming === true,
       };
     } catch {
       return { status: 'failed', reason: 'invalid payload' };

@@ -1,4 +1,5 @@
-import { CHUNK_BYTES, SEND_WINDOW_BYTES } from '../limits.ts';
+import { CHUNK_BYTES, MAX_SEND_WINDOW_BYTES, MAX_UNCHUNKED_LENGTH } from '../limits.ts';
+import type { Clock } from '../runtime.ts';
 import {
   encodeChunkPlaintext,
   encodePlaintext,
@@ -6,80 +7,112 @@ import {
   type Frame,
   type FrameCipher,
 } from './frame.ts';
-import { createPayloadQueue } from './payload-queue.ts';
+import { compressBody, type PayloadBody } from './payload-body.ts';
+import { createPayloadQueue, type PayloadQueue } from './payload-queue.ts';
 import { serializePayload, type SerializedPayload } from './payloads.ts';
+import { createSendWindow } from './send-window.ts';
 
-/** At 3 bytes per UTF-16 code unit, this still fits one frame. */
-const MAX_URGENT_LENGTH = CHUNK_BYTES / 4;
+const CHUNKS_PER_WINDOW = 4;
+/** Leaves room for `normal` payloads when `bulk` ones have filled the window, and one chunk more. */
+const NORMAL_WINDOW_RATIO = 1.5;
+
+/**
+ * Payloads of one priority keep their order. `normal` overtakes `bulk`, also between its chunks.
+ * A small `urgent` payload ignores the send window, so it overtakes whatever waits for it.
+ */
+export type Priority = 'urgent' | 'normal' | 'bulk';
 
 export interface FrameSender {
-  /** Payloads arrive in the order of these calls. */
-  send: (payload: SerializedPayload) => void;
-  /** Overtakes the payloads that are waiting for the send window. */
-  sendUrgent: (payload: SerializedPayload) => void;
-  /** Urgent, and replaces a receipt that has not been sent yet. */
+  send: (payload: SerializedPayload, priority?: Priority) => void;
+  /** Replaces a receipt that has not been sent yet. */
   sendReceipt: (receivedByteCount: number) => void;
   flush: () => void;
   /** Opens the send window. Returns whether the peer was still receiving chunks. */
   acknowledge: (receivedByteCount: number) => boolean;
+  /** Enables the bulk lane, compression and the adaptive window. */
+  enableExtendedFraming: () => void;
   /** The JSON length of the payloads that are waiting for the send window. */
   getBacklogLength: () => number;
 }
 
+interface Lane {
+  queue: PayloadQueue;
+  /** The rest of the payload that is being sent in chunks. */
+  unsentBody?: PayloadBody;
+}
+
 export function createFrameSender(
   cipher: FrameCipher,
+  clock: Clock,
   transmitFrame: (frame: Frame) => void,
   scheduleFlush: (flush: () => void) => void,
 ): FrameSender {
   const { primitives } = cipher;
-  const queue = createPayloadQueue();
+  const sendWindow = createSendWindow(clock);
+  const normalLane: Lane = { queue: createPayloadQueue() };
+  const bulkLane: Lane = { queue: createPayloadQueue() };
   const urgentPayloads: SerializedPayload[] = [];
-  let unsentChunkBytes: Uint8Array = new Uint8Array();
   let receiptByteCount: number | null = null;
   let nextSeq = 1;
-  let sentByteCount = 0;
-  let acknowledgedByteCount = 0;
-  let lastChunkEndOffset = 0;
+  let hasExtendedFraming = false;
   let isFlushScheduled = false;
 
   function sendFrame(plaintext: Uint8Array, type: string, sessionId?: string): void {
-    sentByteCount += plaintext.length;
+    sendWindow.recordFrame(plaintext.length, type === 'chunk');
     transmitFrame(sealFrame(cipher, { type, sessionId, seq: nextSeq++ }, plaintext));
   }
 
-  function sendChunk(): void {
-    const data = unsentChunkBytes.subarray(0, CHUNK_BYTES);
-    const isLast = unsentChunkBytes.length <= CHUNK_BYTES;
-    // An empty view would keep the whole payload in memory.
-    unsentChunkBytes = isLast ? new Uint8Array() : unsentChunkBytes.subarray(CHUNK_BYTES);
-    sendFrame(encodeChunkPlaintext(primitives, nextSeq, data, isLast), 'chunk');
-    lastChunkEndOffset = sentByteCount;
+  function sendUnchunked(payload: SerializedPayload): void {
+    sendFrame(encodePlaintext(primitives, nextSeq, payload), payload.type, payload.sessionId);
   }
 
-  function fillWindow(): void {
-    while (sentByteCount - acknowledgedByteCount < SEND_WINDOW_BYTES) {
-      if (unsentChunkBytes.length > 0) {
-        sendChunk();
+  function sendChunk(lane: Lane, { bytes, encoding }: PayloadBody, chunkBytes: number): void {
+    const isLast = bytes.length <= chunkBytes;
+    lane.unsentBody = isLast ? undefined : { bytes: bytes.subarray(chunkBytes), encoding };
+    const header = {
+      isLast,
+      ...(lane === bulkLane && { isBulk: true }),
+      ...(isLast && { encoding }),
+    };
+    sendFrame(
+      encodeChunkPlaintext(primitives, nextSeq, header, bytes.subarray(0, chunkBytes)),
+      'chunk',
+    );
+  }
+
+  function encodeBody({ json }: SerializedPayload): PayloadBody {
+    return hasExtendedFraming
+      ? compressBody(primitives, json)
+      : { bytes: primitives.encodeUtf8(json) };
+  }
+
+  function fillWindow(lane: Lane, windowBytes: number): void {
+    const chunkBytes = Math.min(Math.floor(windowBytes / CHUNKS_PER_WINDOW), CHUNK_BYTES);
+    while (sendWindow.getInFlightByteCount() < windowBytes) {
+      if (lane.unsentBody) {
+        sendChunk(lane, lane.unsentBody, chunkBytes);
         continue;
       }
-      const payload = queue.takeBatch();
+      const payload = lane.queue.takeBatch();
       if (!payload) return;
-      const plaintext = encodePlaintext(primitives, nextSeq, payload);
-      if (plaintext.length > CHUNK_BYTES) unsentChunkBytes = plaintext;
-      else sendFrame(plaintext, payload.type, payload.sessionId);
+      if (payload.json.length > MAX_UNCHUNKED_LENGTH) lane.unsentBody = encodeBody(payload);
+      else sendUnchunked(payload);
     }
   }
 
   function flush(): void {
     isFlushScheduled = false;
     if (receiptByteCount !== null) {
-      urgentPayloads.push(serializePayload({ type: 'receipt', byteCount: receiptByteCount }));
+      sendUnchunked(serializePayload({ type: 'receipt', byteCount: receiptByteCount }));
       receiptByteCount = null;
     }
-    fillWindow();
-    for (const payload of urgentPayloads.splice(0)) {
-      sendFrame(encodePlaintext(primitives, nextSeq, payload), payload.type, payload.sessionId);
-    }
+    const windowBytes = sendWindow.getWindowBytes();
+    fillWindow(
+      normalLane,
+      hasExtendedFraming ? NORMAL_WINDOW_RATIO * windowBytes : MAX_SEND_WINDOW_BYTES,
+    );
+    urgentPayloads.splice(0).forEach(sendUnchunked);
+    fillWindow(bulkLane, windowBytes);
   }
 
   function requestFlush(): void {
@@ -89,12 +122,12 @@ export function createFrameSender(
   }
 
   return {
-    send(payload) {
-      queue.push(payload);
-      requestFlush();
-    },
-    sendUrgent(payload) {
-      (payload.json.length > MAX_URGENT_LENGTH ? queue : urgentPayloads).push(payload);
+    send(payload, priority = 'normal') {
+      if (priority === 'urgent' && payload.json.length <= MAX_UNCHUNKED_LENGTH) {
+        urgentPayloads.push(payload);
+      } else {
+        (priority === 'bulk' && hasExtendedFraming ? bulkLane : normalLane).queue.push(payload);
+      }
       requestFlush();
     },
     sendReceipt(receivedByteCount) {
@@ -103,11 +136,13 @@ export function createFrameSender(
     },
     flush,
     acknowledge(receivedByteCount) {
-      const hadChunksInFlight = acknowledgedByteCount < lastChunkEndOffset;
-      acknowledgedByteCount = Math.min(receivedByteCount, sentByteCount);
+      const hadChunksInFlight = sendWindow.recordReceipt(receivedByteCount);
       requestFlush();
       return hadChunksInFlight;
     },
-    getBacklogLength: queue.getLength,
+    enableExtendedFraming() {
+      hasExtendedFraming = true;
+    },
+    getBacklogLength: () => normalLane.queue.getLength() + bulkLane.queue.getLength(),
   };
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { RandomSource } from '../runtime.ts';
 import { count, id } from '../schemas/fields.ts';
 import { PROTOCOL_VERSION } from './handshake-fields.ts';
+import { bodyEncodingSchema } from './payload-body.ts';
 import { getSessionId, payloadSchema, type Payload, type SerializedPayload } from './payloads.ts';
 import type { Primitives } from './primitives.ts';
 
@@ -19,6 +20,14 @@ const frameSchema = z.object({
 });
 export type Frame = z.infer<typeof frameSchema>;
 export type FrameHeader = Pick<Frame, 'type' | 'sessionId' | 'seq'>;
+
+export const chunkHeaderSchema = z.object({
+  isLast: z.boolean(),
+  /** The chunks of one bulk payload and of one other payload can alternate. */
+  isBulk: z.boolean().optional(),
+  /** On the last chunk. */
+  encoding: bodyEncodingSchema.optional(),
+});
 
 export interface FrameCipher {
   key: Uint8Array;
@@ -38,24 +47,27 @@ export interface OpenedFrame {
 export function encodePlaintext(
   { encodeUtf8 }: Primitives,
   seq: number,
-  { json }: SerializedPayload,
+  { json }: Pick<SerializedPayload, 'json'>,
 ): Uint8Array {
-  return encodeUtf8(`{"seq":${seq},${json.slice(1)}`);
+  // Promises to read `isBulk` and `encoding`, and to send a receipt per `RECEIPT_INTERVAL_BYTES`.
+  const announcement = seq === 1 ? '"extendedFraming":true,' : '';
+  return encodeUtf8(`{"seq":${seq},${announcement}${json.slice(1)}`);
 }
 
 /** `data` follows a line feed, which `JSON.stringify` never writes, so it needs no escaping. */
 export function encodeChunkPlaintext(
-  { encodeUtf8 }: Primitives,
+  primitives: Primitives,
   seq: number,
+  header: z.infer<typeof chunkHeaderSchema>,
   data: Uint8Array,
-  isLast: boolean,
 ): Uint8Array {
-  return concatBytes(encodeUtf8(`${JSON.stringify({ seq, type: 'chunk', isLast })}\n`), data);
+  const json = `${JSON.stringify({ type: 'chunk', ...header })}\n`;
+  return concatBytes(encodePlaintext(primitives, seq, { json }), data);
 }
 
-/** Throws unless `bytes` hold a JSON object with a `type`. */
-export function decodePayload({ decodeUtf8 }: Primitives, bytes: Uint8Array): Payload {
-  return payloadSchema.parse(JSON.parse(decodeUtf8(bytes)));
+/** Throws unless `json` is an object with a `type`. */
+export function parsePayload(json: string): Payload {
+  return payloadSchema.parse(JSON.parse(json));
 }
 
 export function sealFrame(
@@ -80,7 +92,7 @@ export function openFrame({ key, primitives }: FrameCipher, message: unknown): O
     const plaintext = openBox(decodeBase64(box), decodeBase64(nonce), key);
     if (!plaintext) return null;
     const jsonEnd = type === 'chunk' ? plaintext.indexOf(LINE_FEED) : plaintext.length;
-    const payload = decodePayload(primitives, plaintext.subarray(0, jsonEnd));
+    const payload = parsePayload(primitives.decodeUtf8(plaintext.subarray(0, jsonEnd)));
     if (payload.type !== type || getSessionId(payload) !== sessionId || payload.seq !== seq)
       return null;
     const data = plaintext.subarray(jsonEnd + 1);

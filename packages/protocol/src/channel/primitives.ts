@@ -1,4 +1,5 @@
 import { base64 } from '@scure/base';
+import { deflateSync, inflateSync } from 'fflate';
 import nacl from 'tweetnacl';
 
 // Node, browsers and Expo all provide these, but the ECMAScript library does not declare them.
@@ -10,6 +11,8 @@ const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 
 export const KEY_BYTES = 32;
+/** Higher levels take about twice as long, for a few percent. */
+export const DEFLATE_LEVEL = 3;
 
 /** An X25519 key pair. */
 export interface KeyPair {
@@ -17,7 +20,7 @@ export interface KeyPair {
   getSharedSecret: (remotePublicKey: Uint8Array) => Uint8Array;
 }
 
-/** The operations that dominate the cost of a connection. Every implementation gives the same bytes. */
+/** The operations that dominate the cost of a connection. All implementations interoperate. */
 export interface Primitives {
   createKeyPair: (secretKey: Uint8Array) => KeyPair;
   /** NaCl `secretbox`. */
@@ -28,6 +31,10 @@ export interface Primitives {
   decodeUtf8: (bytes: Uint8Array) => string;
   encodeBase64: (bytes: Uint8Array) => string;
   decodeBase64: (text: string) => Uint8Array;
+  /** Raw DEFLATE. */
+  deflate: (bytes: Uint8Array) => Uint8Array;
+  /** Throws if `bytes` are malformed. Past `maxByteCount`, it throws or truncates the output. */
+  inflate: (bytes: Uint8Array, maxByteCount: number) => Uint8Array;
 }
 
 /** Runs on Hermes, in browsers and in Node. */
@@ -49,4 +56,6 @@ export const portablePrimitives: Primitives = {
     for (let index = 0; index < length; index++) bytes[index] = byteString.charCodeAt(index);
     return bytes;
   },
+  deflate: (bytes) => deflateSync(bytes, { level: DEFLATE_LEVEL }),
+  inflate: (bytes, maxByteCount) => inflateSync(bytes, { out: new Uint8Array(maxByteCount) }),
 };

@@ -1,30 +1,42 @@
+import { randomBytes } from 'node:crypto';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createLinkShaper, MOBILE_LINK } from '../../../../dev/network/link-shaper.ts';
 import { createMemoryLink } from '../../../../dev/network/memory-link.ts';
 import { createVirtualClock } from '../../../../dev/simulation/virtual-clock.ts';
 import {
   CHUNK_BYTES,
   HEARTBEAT_TIMEOUT_MS,
   MAX_FRAME_BYTES,
-  SEND_WINDOW_BYTES,
+  MAX_SEND_WINDOW_BYTES,
 } from '../limits.ts';
 import { systemRandomSource as random } from '../system-runtime.ts';
 import { serializePayload } from './payloads.ts';
 import { portablePrimitives } from './primitives.ts';
 import { createSecureChannel } from './secure-channel.ts';
 
-const MAX_PAYLOAD_BYTES = 4 * SEND_WINDOW_BYTES;
+const MAX_PAYLOAD_BYTES = 4 * MAX_SEND_WINDOW_BYTES;
+
+const UNLIMITED_LINK = { roundTripMs: 0, bitsPerSecond: Infinity };
+
+/** Deflates to about `byteCount` bytes. */
+const createRandomText = (byteCount) => randomBytes(byteCount).toString('base64');
 
 /** `transformFrame` maps each of the sender's frames to the frames that arrive. */
-function connectChannels(transformFrame = (frame) => [frame]) {
+function connectChannels(transformFrame = (frame) => [frame], shape = UNLIMITED_LINK) {
   const clock = createVirtualClock();
   const sentFrames = [];
+  const shapers = {
+    toClient: createLinkShaper(shape, clock.now),
+    toCompanion: createLinkShaper(shape, clock.now),
+  };
   const link = createMemoryLink(clock, (json, direction) => {
-    if (direction === 'toClient') return [{ json, delayMs: 0 }];
+    const delayMs = shapers[direction](json.length);
+    if (direction === 'toClient') return [{ json, delayMs }];
     sentFrames.push(JSON.parse(json));
     return transformFrame(JSON.parse(json)).map((frame) => ({
       json: JSON.stringify(frame),
-      delayMs: 0,
+      delayMs,
     }));
   });
 
@@ -43,8 +55,8 @@ function connectChannels(transformFrame = (frame) => [frame]) {
       onClose: () => (peer.isClosed = true),
     });
     return Object.assign(peer, {
-      sendText: (text) => channel.send(serializePayload({ type: 'text', text })),
-      sendUrgentText: (text) => channel.sendUrgent(serializePayload({ type: 'text', text })),
+      sendText: (text, priority) =>
+        channel.send(serializePayload({ type: 'text', text }), priority),
     });
   }
 
@@ -59,35 +71,63 @@ function connectChannels(transformFrame = (frame) => [frame]) {
     }
   }
 
-  return { clock, link, sender, receiver, sentFrames, sendSeparately };
+  /** Returns the virtual time until `text` has arrived, to the next 10 ms. */
+  async function measureDeliveryMs(text, priority) {
+    const startedAt = clock.now();
+    sender.sendText(text, priority);
+    while (!receiver.texts.includes(text) && !receiver.isClosed) await clock.advance(10);
+    return clock.now() - startedAt;
+  }
+
+  return { clock, link, sender, receiver, sentFrames, sendSeparately, measureDeliveryMs };
 }
 
-test('delivers payloads of any size once and in order, in frames within the size limit', async () => {
-  const length = fc.oneof(
-    fc.nat(50),
-    fc.integer({ min: CHUNK_BYTES - 99, max: CHUNK_BYTES }),
-    fc.nat(5 * CHUNK_BYTES),
-  );
-  const text = fc
-    .tuple(fc.constantFrom('a', '\n', '测', '😀'), length)
-    .map(([unit, count]) => unit.repeat(count));
-  await fc.assert(
-    fc.asyncProperty(fc.array(text), async (texts) => {
-      const { clock, sender, receiver, sentFrames } = connectChannels();
-      texts.forEach(sender.sendText);
-      await clock.advance(0);
-      expect(receiver.texts).toEqual(texts);
-      expect(sentFrames.filter((frame) => JSON.stringify(frame).length > MAX_FRAME_BYTES)).toEqual(
-        [],
-      );
-    }),
-    { seed: 1, numRuns: 25 },
-  );
-});
+/** The sender has had the receiver's first frame, which announces extended framing. */
+async function connectExtendedChannels(shape) {
+  const channels = connectChannels(undefined, shape);
+  channels.receiver.sendText('first');
+  await channels.clock.advance(1000);
+  return channels;
+}
+
+test.each([
+  ['basic', connectChannels],
+  ['extended', connectExtendedChannels],
+])(
+  'delivers payloads of any size once and in order per priority, in %s frames within the size limit',
+  async (_name, connect) => {
+    const length = fc.oneof(
+      fc.nat(50),
+      fc.integer({ min: CHUNK_BYTES - 99, max: CHUNK_BYTES }),
+      fc.nat(5 * CHUNK_BYTES),
+    );
+    const text = fc
+      .tuple(fc.constantFrom('a', '\n', '测', '😀'), length)
+      .map(([unit, count]) => unit.repeat(count));
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.tuple(fc.constantFrom('normal', 'bulk'), text)),
+        async (payloads) => {
+          const { clock, sender, receiver, sentFrames } = await connect();
+          const texts = payloads.map((payload) => payload.join(' '));
+          payloads.forEach(([priority], index) => sender.sendText(texts[index], priority));
+          await clock.advance(0);
+          const groupByPriority = (values) =>
+            Object.groupBy(values, (value) => value.split(' ')[0]);
+          expect(groupByPriority(receiver.texts)).toEqual(groupByPriority(texts));
+          expect(
+            sentFrames.filter((frame) => JSON.stringify(frame).length > MAX_FRAME_BYTES),
+          ).toEqual([]);
+        },
+      ),
+      { seed: 1, numRuns: 25 },
+    );
+  },
+);
 
 test('combines the payloads of one tick into one frame', async () => {
   const { clock, sender, receiver, sentFrames } = connectChannels();
-  ['a', 'b', 'c'].forEach(sender.sendText);
+  for (const text of ['a', 'b', 'c']) sender.sendText(text);
   await clock.advance(0);
   expect(sentFrames).toMatchObject([{ type: 'batch', seq: 1 }]);
   expect(receiver.texts).toEqual(['a', 'b', 'c']);
@@ -95,16 +135,90 @@ test('combines the payloads of one tick into one frame', async () => {
 
 test('lets an urgent payload overtake a large one, but not a small one', async () => {
   const { clock, sender, receiver } = connectChannels();
-  ['first', 'large'.padEnd(2 * SEND_WINDOW_BYTES), 'last'].forEach(sender.sendText);
-  sender.sendUrgentText('urgent');
+  for (const text of ['first', 'large'.padEnd(2 * MAX_SEND_WINDOW_BYTES), 'last'])
+    sender.sendText(text);
+  sender.sendText('urgent', 'urgent');
   await clock.advance(0);
   expect(receiver.texts.map((text) => text.trim())).toEqual(['first', 'urgent', 'large', 'last']);
 });
 
 test('sends no more than the window without a receipt', async () => {
   const { sendSeparately, sentFrames } = connectChannels(() => []);
-  await sendSeparately('a'.repeat(3 * SEND_WINDOW_BYTES));
-  expect(sentFrames).toHaveLength(SEND_WINDOW_BYTES / CHUNK_BYTES);
+  await sendSeparately('a'.repeat(3 * MAX_SEND_WINDOW_BYTES));
+  expect(sentFrames).toHaveLength(MAX_SEND_WINDOW_BYTES / CHUNK_BYTES);
+});
+
+test('neither compresses nor reorders bulk payloads for a peer without extended framing', async () => {
+  const { clock, sender, receiver, sentFrames } = connectChannels();
+  sender.sendText('bulk'.padEnd(3 * CHUNK_BYTES), 'bulk');
+  sender.sendText('normal');
+  await clock.advance(0);
+  expect(receiver.texts.map((text) => text.trim())).toEqual(['bulk', 'normal']);
+  expect(sentFrames.filter(({ type }) => type === 'chunk')).toHaveLength(4);
+});
+
+test('sends a chunked payload between the chunks of a bulk payload', async () => {
+  const { clock, sender, receiver } = await connectExtendedChannels(MOBILE_LINK);
+  const [bulkText, normalText] = [createRandomText(200_000), createRandomText(30_000)];
+  sender.sendText(bulkText, 'bulk');
+  await clock.advance(1000);
+  sender.sendText(normalText);
+  await clock.advance(10_000);
+  expect(receiver.texts).toEqual([normalText, bulkText]);
+});
+
+test.each([
+  { ...MOBILE_LINK, maxQueueDelayMs: 500 },
+  { roundTripMs: 300, bitsPerSecond: 100_000, maxQueueDelayMs: 1500 },
+  { roundTripMs: 600, bitsPerSecond: 1_000_000, maxQueueDelayMs: 700 },
+  { roundTripMs: 50, bitsPerSecond: 1_500_000, maxQueueDelayMs: 300 },
+])(
+  'fills a link of $bitsPerSecond bit/s with a bulk payload, and keeps its queue short',
+  async ({ maxQueueDelayMs, ...shape }) => {
+    const { clock, sender, sentFrames, measureDeliveryMs } = await connectExtendedChannels(shape);
+    for (let count = 0; count < 3; count++) sender.sendText(createRandomText(600_000), 'bulk');
+    await clock.advance(6000);
+    sentFrames.length = 0;
+    await clock.advance(4000);
+    const bitsPerSecond = (8 * JSON.stringify(sentFrames).length) / 4;
+    expect(bitsPerSecond).toBeGreaterThan(0.9 * shape.bitsPerSecond);
+    expect((await measureDeliveryMs('speech')) - shape.roundTripMs / 2).toBeLessThan(
+      maxQueueDelayMs,
+    );
+  },
+);
+
+test.each([
+  { roundTripMs: 10, maxRoundTripCount: 7 },
+  { roundTripMs: 150, maxRoundTripCount: 8 },
+])(
+  'opens the window of a fast link with a round trip of $roundTripMs ms',
+  async ({ roundTripMs, maxRoundTripCount }) => {
+    const { measureDeliveryMs } = await connectExtendedChannels({
+      roundTripMs,
+      bitsPerSecond: 1e9,
+    });
+    const deliveryMs = await measureDeliveryMs(createRandomText(700_000), 'bulk');
+    expect(deliveryMs / roundTripMs).toBeLessThan(maxRoundTripCount);
+  },
+);
+
+test('shrinks the window when the link slows down during a transfer', async () => {
+  const shape = { roundTripMs: 150, bitsPerSecond: 4_000_000 };
+  const { clock, sender, receiver, measureDeliveryMs } = await connectExtendedChannels(shape);
+  for (let count = 0; count < 3; count++) sender.sendText(createRandomText(600_000), 'bulk');
+  await clock.advance(1500);
+  shape.bitsPerSecond = MOBILE_LINK.bitsPerSecond;
+  await clock.advance(8000);
+  expect(await measureDeliveryMs('speech')).toBeLessThan(600);
+  expect(receiver.texts.length).toBeLessThan(4);
+});
+
+test('closes when a compressed payload inflates past maxPayloadBytes', async () => {
+  const { sendSeparately, receiver, sentFrames } = await connectExtendedChannels();
+  await sendSeparately('a'.repeat(MAX_PAYLOAD_BYTES));
+  expect(sentFrames).toHaveLength(1);
+  expect(receiver).toMatchObject({ texts: [], faults: ['invalid payload'], isClosed: true });
 });
 
 test('drops a repeated frame as an integrity error and stays open', async () => {

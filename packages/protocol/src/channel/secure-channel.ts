@@ -28,8 +28,11 @@ export interface SecureChannelOptions {
   onClose: () => void;
 }
 
-/** Ordered, sealed and flow-controlled payloads over one socket. The same on both sides. */
-export interface SecureChannel extends Omit<FrameSender, 'acknowledge' | 'sendReceipt'> {
+/** Prioritised, sealed and flow-controlled payloads over one socket. The same on both sides. */
+export interface SecureChannel extends Omit<
+  FrameSender,
+  'acknowledge' | 'sendReceipt' | 'enableExtendedFraming'
+> {
   /** Discards unsent payloads and calls `onClose` synchronously. */
   close: () => void;
 }
@@ -37,8 +40,9 @@ export interface SecureChannel extends Omit<FrameSender, 'acknowledge' | 'sendRe
 export function createSecureChannel(options: SecureChannelOptions): SecureChannel {
   const { socket, keys, primitives, random } = options;
   let isClosed = false;
-  const { acknowledge, sendReceipt, ...sender } = createFrameSender(
+  const { acknowledge, sendReceipt, enableExtendedFraming, ...sender } = createFrameSender(
     { key: keys.sendKey, primitives, random },
+    options.clock,
     (frame) => socket.send(frame.type, frame),
     options.scheduleFlush,
   );
@@ -53,7 +57,7 @@ export function createSecureChannel(options: SecureChannelOptions): SecureChanne
   );
 
   function sendControl(payload: Payload): void {
-    sender.sendUrgent(serializePayload(payload));
+    sender.send(serializePayload(payload), 'urgent');
   }
 
   function close(): void {
@@ -98,6 +102,7 @@ export function createSecureChannel(options: SecureChannelOptions): SecureChanne
     } else {
       const { payloads, isChunk, receiptByteCount } = reception;
       heartbeat.recordActivity();
+      if (reception.announcesExtendedFraming) enableExtendedFraming();
       if (receiptByteCount !== null) sendReceipt(receiptByteCount);
       if (isChunk) options.onProgress?.();
       payloads.forEach(handlePayload);

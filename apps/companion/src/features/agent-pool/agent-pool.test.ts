@@ -12,6 +12,7 @@ async function openSessionWithClock() {
   const timers = new Set();
   let offsetMs = 0;
   const clock = {
+    ...systemClock,
     now: () => Date.now() + offsetMs,
     setTimeout(callback, delayMs) {
       const cancelTimer = () => timers.delete(timer) && (cancelSystemTimer(), true);
