@@ -3,7 +3,6 @@ import SqliteDatabase, { type Database } from 'better-sqlite3';
 import { describeError, type Logger } from '../logging/logger.ts';
 import { createDiskSync, type SyncFile } from './disk-sync.ts';
 import { applyMigrations } from './migrations.ts';
-import { createWalMonitor } from './wal-monitor.ts';
 
 export interface Storage {
   database: Database;
@@ -15,8 +14,6 @@ export interface Storage {
   runAfterCommit: (callback: () => void) => void;
   /** A commit survives `kill -9` at once, and a power loss when a later call of this has resolved. */
   syncToDisk: () => Promise<void>;
-  /** Like `syncToDisk`, but a failure is only logged. */
-  syncInBackground: () => void;
   close: () => Promise<void>;
 }
 
@@ -34,13 +31,8 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
 
   const runAtomically = database.transaction((operation: () => unknown) => operation());
   const { syncToDisk, closeDatabase } = createDiskSync(database, syncFile);
-  const checkWalGrowth = createWalMonitor(database, syncInBackground);
   const pendingCallbacks: (() => void)[] = [];
   let isDraining = false;
-
-  function syncInBackground(): void {
-    syncToDisk().catch((error: unknown) => logger.error('syncToDisk failed', describeError(error)));
-  }
 
   // A callback may commit a transaction of its own. That one's callbacks join the end of the
   // queue, so that events are published in commit order.
@@ -62,7 +54,6 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
   function runTransaction<Result>(operation: () => Result): Result {
     const callbackCount = pendingCallbacks.length;
     try {
-      pendingCallbacks.push(checkWalGrowth);
       return runAtomically(operation) as Result;
     } catch (error) {
       pendingCallbacks.length = callbackCount;
@@ -82,7 +73,6 @@ export function openStorage(databasePath: string, logger: Logger, syncFile?: Syn
       drainCallbacks();
     },
     syncToDisk,
-    syncInBackground,
     close: closeDatabase,
   };
 }
