@@ -38,6 +38,7 @@ export async function startScriptedCompanion(
   const commands = createCommandDispatcher(createCommandJournal(storage), console);
   const context: FeatureContext = {
     storage,
+    restoreState: { isFirstStart: false, restoredAt: null },
     eventLog,
     commands,
     clock: systemClock,

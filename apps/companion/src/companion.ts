@@ -1,5 +1,4 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Clock, RandomSource } from '@voice-coding/protocol';
 import { createProcessLauncher, type AgentLauncher } from './agents/agent-launcher.ts';
 import type { AgentProfile } from './agents/agent-profile.ts';
@@ -30,6 +29,9 @@ import type { Logger } from './logging/logger.ts';
 import type { SleepInhibitor } from './power/sleep-inhibitor.ts';
 import type { Environment } from './processes/environment.ts';
 import { registerProcesses } from './processes/index.ts';
+import { completeRestore, readRestoreState } from './storage/backups/restore-state.ts';
+import { getDataPaths } from './storage/data-paths.ts';
+import { assertDatabasesUsable, findDamage, isCorruptionError } from './storage/database-damage.ts';
 import type { SyncFile } from './storage/disk-sync.ts';
 import { openStorage } from './storage/storage.ts';
 import { createCommandDispatcher, type CommandDispatcher } from './transport/command-dispatcher.ts';
@@ -63,16 +65,15 @@ export interface Companion {
   close: () => Promise<void>;
 }
 
-export function createCompanion(options: CompanionOptions): Companion {
+function registerFeatures(options: CompanionOptions, resources: AsyncDisposableStack): Companion {
   const { dataDirectory, clock, random, logger } = options;
-  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
-  const resources = new AsyncDisposableStack();
-  const storage = openStorage(join(dataDirectory, 'companion.sqlite'), logger, options.syncFile);
+  const storage = openStorage(getDataPaths(dataDirectory).database, logger, options.syncFile);
   resources.defer(storage.close);
   const eventLog = createEventLog(storage);
   const commands = createCommandDispatcher(createCommandJournal(storage), logger);
   const context: FeatureContext = {
     storage,
+    restoreState: readRestoreState(storage.database, clock),
     eventLog,
     commands,
     clock,
@@ -130,6 +131,7 @@ export function createCompanion(options: CompanionOptions): Companion {
   registerDesktop(context, options.inhibitSleep);
   // Disposed first, so that no command reaches a feature that has shut down.
   resources.defer(transport.close);
+  completeRestore(storage.database, context.restoreState);
 
   return {
     dispatchCommand: commands.dispatchCommand,
@@ -139,4 +141,20 @@ export function createCompanion(options: CompanionOptions): Companion {
     clock,
     close: () => resources.disposeAsync(),
   };
+}
+
+/** Throws `DatabaseDamageError` rather than start on a damaged or lost database. */
+export function createCompanion(options: CompanionOptions): Companion {
+  const { dataDirectory } = options;
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  assertDatabasesUsable(dataDirectory);
+  const resources = new AsyncDisposableStack();
+  try {
+    return registerFeatures(options, resources);
+  } catch (error) {
+    const damage = isCorruptionError(error) ? findDamage(dataDirectory) : undefined;
+    // A failure of the clean-up must not replace `error`.
+    resources.disposeAsync().catch(() => undefined);
+    throw damage ?? error;
+  }
 }

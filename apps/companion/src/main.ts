@@ -1,6 +1,7 @@
 // Compiles each schema at its first use. It applies only to schemas that are created after it.
 import 'zod/compile';
 import { registerAgentCommand } from './cli/agent.ts';
+import { registerBackupCommand } from './cli/backup.ts';
 import { createCli } from './cli/context.ts';
 import { registerDeviceCommand } from './cli/device.ts';
 import { registerDiagnoseCommand } from './cli/diagnose.ts';
@@ -23,5 +24,6 @@ registerStatusCommand(program, context);
 registerProjectCommand(program, context);
 registerDeviceCommand(program, context);
 registerAgentCommand(program, context);
+registerBackupCommand(program, context);
 registerDiagnoseCommand(program, context);
 await runProgram();

@@ -138,6 +138,8 @@ test('diagnose gives a remedy for each problem and fails on an error', async () 
     'Device port': { detail: `listening on ${companion.port}` },
     Addresses: { status: 'warning', remedy },
     'Demo agent': { status: 'ok' },
+    Database: { status: 'ok' },
+    Backup: { status: 'ok', detail: 'none yet' },
   });
   expect(exitCode).toBe(1);
 });

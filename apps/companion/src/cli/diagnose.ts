@@ -14,7 +14,11 @@ export function registerDiagnoseCommand(program: Command, context: CliContext): 
     .description('check this computer and name the remedy for each problem')
     .action(async () => {
       const { runDiagnostics } = await import('../diagnostics/index.ts');
-      const findings = await runDiagnostics(context.control, context.environment);
+      const findings = await runDiagnostics(
+        context.control,
+        context.environment,
+        context.dataDirectory,
+      );
       context.printResult({ findings }, formatTable(findings.flatMap(toRows)));
       if (findings.some(({ status }) => status === 'error')) process.exitCode = 1;
     });

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import type { AgentProfile } from '../agents/agent-profile.ts';
 import { createSleepInhibitor } from '../power/sleep-inhibitor.ts';
 import type { CompanionServer } from '../server/start-server.ts';
+import { describeRestoreRemedy } from '../storage/backups/restore-remedy.ts';
 import type { WebApp } from '../web/web-listener.ts';
 import { parsePort, parsePublicOrigin } from './arguments.ts';
 import type { CliContext } from './context.ts';
@@ -46,6 +47,7 @@ export async function tryStartServer(
   { app, agentProfiles }: { app: WebApp; agentProfiles?: AgentProfile[] },
 ): Promise<CompanionServer | null> {
   const { AlreadyRunningError, startServer } = await import('../server/start-server.ts');
+  const { DatabaseDamageError } = await import('../storage/database-damage.ts');
   try {
     return await startServer({
       dataDirectory,
@@ -57,7 +59,10 @@ export async function tryStartServer(
     });
   } catch (error) {
     if (error instanceof AlreadyRunningError) return null;
-    const message = describeStartError(error, options);
+    const message =
+      error instanceof DatabaseDamageError
+        ? `${error.message}\n${describeRestoreRemedy(dataDirectory, error.path)}`
+        : describeStartError(error, options);
     throw message ? new Error(message, { cause: error }) : error;
   }
 }

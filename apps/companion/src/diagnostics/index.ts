@@ -6,6 +6,7 @@ import { resolveLoginEnvironment, type Environment } from '../processes/environm
 import { DEFAULT_PORTS } from '../server/default-ports.ts';
 import { listReachableAddresses } from '../transport/network-addresses.ts';
 import { checkAgent } from './agents.ts';
+import { checkBackups, checkDatabases } from './database.ts';
 import type { Finding } from './finding.ts';
 import { checkAddresses, checkFreePort } from './network.ts';
 import { checkChromium, checkGit, checkNode, checkSleepPrevention } from './programs.ts';
@@ -41,6 +42,7 @@ async function checkStoppedCompanion(environment: Environment): Promise<Finding[
 export async function runDiagnostics(
   control: ControlClient,
   processEnvironment: Environment,
+  dataDirectory: string,
 ): Promise<Finding[]> {
   const environment = await resolveLoginEnvironment(processEnvironment);
   const findings = await Promise.all([
@@ -53,5 +55,10 @@ export async function runDiagnostics(
       throw error;
     }),
   ]);
-  return [checkNode(), ...findings.flat()];
+  return [
+    checkNode(),
+    ...findings.flat(),
+    checkDatabases(dataDirectory),
+    checkBackups(dataDirectory),
+  ];
 }

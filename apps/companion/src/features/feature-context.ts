@@ -2,12 +2,14 @@ import type { Clock, RandomSource } from '@voice-coding/protocol';
 import type { EventLog } from '../event-log/event-log.ts';
 import type { Logger } from '../logging/logger.ts';
 import type { Environment } from '../processes/environment.ts';
+import type { RestoreState } from '../storage/backups/restore-state.ts';
 import type { Storage } from '../storage/storage.ts';
 import type { CommandRegistry } from '../transport/command-registry.ts';
 
 /** What every feature receives. Services of other features are separate parameters. */
 export interface FeatureContext {
   storage: Storage;
+  restoreState: RestoreState;
   eventLog: EventLog;
   commands: CommandRegistry;
   clock: Clock;

@@ -1,9 +1,10 @@
-import { join } from 'node:path';
 import { systemClock, systemRandomSource } from '@voice-coding/protocol';
 import { createCompanion, type Companion, type CompanionOptions } from '../companion.ts';
 import { startControlServer, type ServerStatus } from '../control/control-server.ts';
 import { createFileLogger, getLogPath } from '../logging/file-logger.ts';
 import type { Logger } from '../logging/logger.ts';
+import { startDailyBackups } from '../storage/backups/daily-backups.ts';
+import { getDataPaths } from '../storage/data-paths.ts';
 import { tryLockFile } from '../storage/file-lock.ts';
 import { startDeviceListener, type DeviceListenerOptions } from '../transport/device-listener.ts';
 import { startWebListener, type WebListenerOptions } from '../web/web-listener.ts';
@@ -32,7 +33,7 @@ export class AlreadyRunningError extends Error {
 export async function startServer(options: ServerOptions): Promise<CompanionServer> {
   const { dataDirectory, clock = systemClock, random = systemRandomSource } = options;
   // Locked first, because crash recovery would end the processes of a running instance.
-  const releaseLock = tryLockFile(join(dataDirectory, 'instance.lock'));
+  const releaseLock = tryLockFile(getDataPaths(dataDirectory).instanceLock);
   if (!releaseLock) {
     throw new AlreadyRunningError(`another companion is using dataDirectory ${dataDirectory}`);
   }
@@ -42,6 +43,7 @@ export async function startServer(options: ServerOptions): Promise<CompanionServ
     const logger = options.logger ?? createFileLogger(getLogPath(dataDirectory), clock);
     const companion = createCompanion({ ...options, clock, random, logger });
     resources.defer(companion.close);
+    resources.defer(startDailyBackups({ ...options, clock, logger }));
     const deviceListener = await startDeviceListener(companion, options.deviceListener);
     resources.defer(deviceListener.close);
     const webListener = await startWebListener(companion, options.webListener);

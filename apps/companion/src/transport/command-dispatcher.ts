@@ -8,10 +8,13 @@ import {
 } from '@voice-coding/protocol';
 import * as z from 'zod';
 import { describeError, type Logger } from '../logging/logger.ts';
+import { isCorruptionError } from '../storage/database-damage.ts';
 import type { CommandJournal, RunOnce } from './command-journal.ts';
 import type { CommandContext, CommandRegistry } from './command-registry.ts';
 
 const STORAGE_FULL_CODES = new Set<unknown>(['SQLITE_FULL', 'ENOSPC', 'EDQUOT']);
+const DAMAGED_DATABASE_TEXT =
+  'The desktop’s database is damaged. Run “npm run companion -- diagnose” there to see how to restore it.';
 
 interface Registration {
   handler: (input: never, context: CommandContext) => unknown;
@@ -64,7 +67,8 @@ export function createCommandDispatcher(
     const errorFields = describeError(error);
     logger.error('command failed', { type, ...errorFields });
     const code = STORAGE_FULL_CODES.has(errorFields.errorCode) ? 'storage_full' : 'internal';
-    return new CommandError(code, `${type} failed: ${String(error)}`);
+    const userText = isCorruptionError(error) ? DAMAGED_DATABASE_TEXT : undefined;
+    return new CommandError(code, `${type} failed: ${String(error)}`, userText);
   }
 
   return {

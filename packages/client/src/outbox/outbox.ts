@@ -67,11 +67,11 @@ export function createOutbox(
   }
 
   /** Transmits `entry` if the host is connected, and returns its new status. */
-  function transmitEntry(entry: OutboxEntry): DeliveryStatus {
+  function transmitEntry(entry: OutboxEntry, ageMs?: number): DeliveryStatus {
     if (connectionState.getState().status !== 'connected') return QUEUED;
     const { id, createdAt, state, failure, ...message } = entry;
     const onTimeout = (error: CommandError): void => handleFailure(id, error);
-    channel.request('user.message', message, { commandId: id, onTimeout }).then(
+    channel.request('user.message', { ...message, ageMs }, { commandId: id, onTimeout }).then(
       (result) => {
         removeEntry(id);
         delivered.emit(entry, result);
@@ -81,10 +81,13 @@ export function createOutbox(
     return SENDING;
   }
 
+  const retransmitEntry = (entry: OutboxEntry): DeliveryStatus =>
+    transmitEntry(entry, clock.now() - entry.createdAt);
+
   // This subscription precedes the app's, so no new message can overtake the waiting ones.
   channel.onConnected(() =>
     updateEntries(
-      (entry) => (!entry.failure || entry.failure.code === 'timeout') && transmitEntry(entry),
+      (entry) => (!entry.failure || entry.failure.code === 'timeout') && retransmitEntry(entry),
     ),
   );
 
@@ -105,7 +108,7 @@ export function createOutbox(
     },
     retry: (entryId) =>
       updateEntries(
-        (entry) => entry.id === entryId && entry.state === 'notDelivered' && transmitEntry(entry),
+        (entry) => entry.id === entryId && entry.state === 'notDelivered' && retransmitEntry(entry),
       ),
     discard: removeEntry,
     onDelivered: delivered.subscribe,

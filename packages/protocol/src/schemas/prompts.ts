@@ -40,6 +40,8 @@ export const commands = {
       isContinuation: z.boolean().optional(),
       /** The approval that was pending while this was spoken. The message waits for its decision. */
       pendingApprovalId: id.optional(),
+      /** How long a delayed or repeated message has waited. It is held if it predates a restore. */
+      ageMs: z.number().optional(),
     },
     { messageId: id, isQueued: z.boolean() },
   ),

@@ -10,6 +10,8 @@ export interface ControlsRepository {
   saveControls: (controls: StoredControls) => void;
   findSelection: (sessionId: string) => Selection | undefined;
   saveSelection: (sessionId: string, selection: Partial<Selection>) => void;
+  /** Clears each selected mode, and each reported mode that does not ask. */
+  resetModes: () => void;
 }
 
 const parseControls = (json: string): StoredControls => JSON.parse(json) as StoredControls;
@@ -43,5 +45,11 @@ export function createControlsRepository(storage: Storage): ControlsRepository {
     findSelection: (sessionId) => selectSelection.get(sessionId),
     saveSelection: (sessionId, { modeId = null, modelId = null }) =>
       void updateSelection.run({ modeId, modelId }, sessionId),
+    resetModes: () =>
+      void database.exec(
+        `UPDATE session_controls SET selected_mode_id = NULL,
+           controls = iif(controls ->> 'asksBeforeActing', controls,
+             json_set(controls, '$.modeId', NULL, '$.asksBeforeActing', json('true')))`,
+      ),
   };
 }

@@ -46,10 +46,12 @@ function assertOffered(choices: { id: string }[], parameterName: string, choiceI
 }
 
 export function registerControls(
-  { storage, eventLog, commands }: FeatureContext,
+  { storage, restoreState, eventLog, commands }: FeatureContext,
   { sessions, agents, agentPool, messages }: ControlsDependencies,
 ): ControlsService {
   const repository = createControlsRepository(storage);
+  // A backup may have a mode that does not ask, which the user has left since.
+  if (restoreState.isFirstStart) repository.resetModes();
   // Each agent process reports these again. Stored for every session, they would dominate the snapshot.
   const slashCommandsBySession = new Map<string, SessionControls['slashCommands']>();
   /** Sessions with an unanswered mode request, which the agent can confirm by reporting that mode. */

@@ -93,6 +93,9 @@ export function registerGrants(
     return grants;
   }
 
+  // The user may have revoked any grant of a backup since.
+  if (context.restoreState.isFirstStart)
+    for (const { id } of repository.listAllGrants()) repository.deleteGrant(id);
   eventLog.registerSnapshot('grants', repository.listAllGrants);
   eventLog.subscribe((event) => {
     if (event.type === 'session.cleared') writeWithRetry(() => revokeGrants(event.sessionId));

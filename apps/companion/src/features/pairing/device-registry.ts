@@ -1,6 +1,8 @@
 import { CommandError, deriveId, type Device } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
+import { getDataPaths } from '../../storage/data-paths.ts';
 import type { FeatureContext } from '../feature-context.ts';
+import { readDeviceList, writeDeviceList } from './device-list-file.ts';
 
 type DeviceRecord = Device & { publicKey: Uint8Array };
 type DeviceRow = Omit<DeviceRecord, 'role' | 'isConnected'>;
@@ -37,6 +39,26 @@ export function createDeviceRegistry(context: FeatureContext): DeviceRegistry {
     'UPDATE devices SET last_seen_at = ? WHERE id = ?',
   );
   const deleteById = database.prepare<[string]>('DELETE FROM devices WHERE id = ?');
+  const deviceListPath = getDataPaths(context.dataDirectory).deviceList;
+
+  /** Keeps a current copy of the table outside the database, for the next restore. */
+  function saveDeviceList(): void {
+    const devices = selectAll.all();
+    try {
+      writeDeviceList(deviceListPath, devices);
+    } catch (error) {
+      logger.error('device list was not saved', describeError(error));
+    }
+  }
+
+  function restoreDeviceList(): void {
+    database.exec('DELETE FROM devices');
+    for (const device of readDeviceList(deviceListPath))
+      replace.run({ ...device, lastSeenAt: device.pairedAt });
+  }
+
+  if (context.restoreState.isFirstStart) storage.runTransaction(restoreDeviceList);
+  else saveDeviceList();
   const records = new Map<string, DeviceRecord>(
     selectAll.all().map((row) => [row.id, { ...row, role: 'device', isConnected: false }]),
   );
@@ -52,6 +74,7 @@ export function createDeviceRegistry(context: FeatureContext): DeviceRegistry {
       const now = clock.now();
       const record = { ...fields, id, pairedAt: now, lastSeenAt: now, isConnected: false };
       if (record.role === 'device') replace.run(record);
+      saveDeviceList();
       records.set(id, record);
       logger.info('device paired', { deviceId: id, role: record.role });
       eventLog.publish({ type: 'device.paired', device: toDevice(record) });
@@ -64,6 +87,7 @@ export function createDeviceRegistry(context: FeatureContext): DeviceRegistry {
       deleteById.run(deviceId);
       storage.runAfterCommit(() => {
         records.delete(deviceId);
+        saveDeviceList();
         logger.info('device removed', { deviceId });
       });
       eventLog.publish({ type: 'device.removed', deviceId });

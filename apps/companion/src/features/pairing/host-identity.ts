@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { hostname } from 'node:os';
-import { join } from 'node:path';
 import { deriveId, KEY_BYTES, type KeyPair, type RandomSource } from '@voice-coding/protocol';
+import { getDataPaths } from '../../storage/data-paths.ts';
 import { nodePrimitives } from '../../transport/node-primitives.ts';
 
 const KEY_FILE_PATTERN = /^v1 ([\da-f]{64})\s*$/;
@@ -21,7 +21,7 @@ function createKeyFile(keyPath: string, random: RandomSource): void {
 
 /** Creates the host's key at the first start. A damaged key file is never replaced silently. */
 export function loadHostIdentity(dataDirectory: string, random: RandomSource): HostIdentity {
-  const keyPath = join(dataDirectory, 'host.key');
+  const keyPath = getDataPaths(dataDirectory).hostKey;
   if (!existsSync(keyPath)) createKeyFile(keyPath, random);
   const secretKeyHex = KEY_FILE_PATTERN.exec(readFileSync(keyPath, 'utf8'))?.[1];
   if (!secretKeyHex) {

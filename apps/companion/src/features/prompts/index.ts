@@ -4,6 +4,10 @@ import { isSlashCommand, validateImage, validateText } from './prompt-content.ts
 import { createPromptRepository, type Prompt, type PromptKey } from './prompt-repository.ts';
 import { createPromptScheduler, type SchedulerDependencies } from './prompt-scheduler.ts';
 import { createQueueStore } from './queue-store.ts';
+import { discardRestoredPrompts } from './restored-prompts.ts';
+
+const HELD_AFTER_RESTORE_TEXT =
+  'A backup was restored. A message from before that is on hold, because it may have run already.';
 
 /** The companion's own texts for the agent. They do not appear in the history. */
 export interface PromptService {
@@ -17,9 +21,11 @@ export function registerPrompts(
   context: FeatureContext,
   dependencies: SchedulerDependencies,
 ): PromptService {
-  const { storage, eventLog, commands, random } = context;
+  const { storage, restoreState, eventLog, commands, clock, random } = context;
   const { sessions, messages, turns } = dependencies;
   const repository = createPromptRepository(storage);
+  if (restoreState.isFirstStart)
+    storage.runTransaction(() => discardRestoredPrompts(repository, messages));
   const queue = createQueueStore(eventLog, repository, messages);
   const scheduler = createPromptScheduler(context, repository, queue, dependencies);
   const { locks, updateQueue } = scheduler;
@@ -59,6 +65,11 @@ export function registerPrompts(
   const isOnlyWaitingPrompt = ({ id, sessionId }: Prompt): boolean =>
     queue.getQueue(sessionId).prompts.every((prompt) => prompt.isHeld || prompt.id === id);
 
+  function precedesRestore(ageMs: number | undefined): boolean {
+    const { restoredAt } = restoreState;
+    return ageMs !== undefined && restoredAt !== null && clock.now() - ageMs < restoredAt;
+  }
+
   eventLog.registerSnapshot('promptQueues', () =>
     repository.listSessionIds('queued').map(queue.getQueue),
   );
@@ -76,14 +87,17 @@ export function registerPrompts(
       text,
       imageRef: image ? (input.imageRef ?? commandId) : null,
       spoken: input.spoken ?? false,
-      isHeld: false,
+      // The command journal that would identify a repeat was lost with the replaced database.
+      isHeld: precedesRestore(input.ageMs),
       // A slash command cannot be joined with other speech.
       pendingApprovalId: isSlashCommand(text) ? null : (input.pendingApprovalId ?? null),
     };
     updateQueue(sessionId, () => {
       repository.savePrompt(prompt);
       if (image) repository.insertImage(prompt.id, image);
-      if (prompt.pendingApprovalId) scheduler.releaseSpeech(sessionId, prompt.pendingApprovalId);
+      if (prompt.isHeld) messages.addNotice(sessionId, 'info', HELD_AFTER_RESTORE_TEXT);
+      else if (prompt.pendingApprovalId)
+        scheduler.releaseSpeech(sessionId, prompt.pendingApprovalId);
       // A continuation must not overtake the queued message that it continues.
       else if (input.isContinuation && isOnlyWaitingPrompt(prompt)) scheduler.deliverPrompt(prompt);
     });

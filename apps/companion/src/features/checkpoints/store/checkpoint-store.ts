@@ -1,4 +1,4 @@
-import { join } from 'node:path';
+import { getDataPaths } from '../../../storage/data-paths.ts';
 import { openStorage, type Storage } from '../../../storage/storage.ts';
 import type { FeatureContext } from '../../feature-context.ts';
 import { createBaselineRepository, type BaselineRepository } from './baseline-repository.ts';
@@ -29,7 +29,7 @@ export function openCheckpointStore({
   dataDirectory,
   logger,
 }: Pick<FeatureContext, 'dataDirectory' | 'logger'>): CheckpointStore {
-  const storage = openStorage(join(dataDirectory, 'checkpoints.sqlite'), logger);
+  const storage = openStorage(getDataPaths(dataDirectory).checkpointDatabase, logger);
   const { database, runTransaction, syncToDisk, close } = storage;
   // Returns the pages of deleted contents to the file system. The setting takes effect with VACUUM.
   if (database.pragma('auto_vacuum', { simple: true }) === 0)
