@@ -11,7 +11,7 @@ import type { FeatureContext } from '../feature-context.ts';
 import type { SessionService } from '../sessions/index.ts';
 import { recordUpdates, toHistoryMessages } from './agent-messages.ts';
 import { createMessageRepository } from './message-repository.ts';
-import { registerMessageSearch } from './message-search.ts';
+import { registerMessageSearch } from './search/message-search.ts';
 import { createTimeline, getNextPosition, type Timeline } from './timeline.ts';
 import { registerToolOutput } from './tool-output.ts';
 

@@ -1,27 +1,29 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Dispose } from '@voice-coding/protocol';
-import { describeError } from '../../logging/logger.ts';
-import type { FeatureContext } from '../feature-context.ts';
+import { describeError } from '../../../logging/logger.ts';
+import type { FeatureContext } from '../../feature-context.ts';
 import { toSearchText } from './search-text.ts';
 
 /** Indexing waits this long after the last turn, and pauses between batches, to stay off the reply path. */
 const START_DELAY_MS = 1000;
 const BATCH_PAUSE_MS = 25;
 const MAX_BATCH_ROW_COUNT = 100;
-/** A background batch ends at this much text, which takes a few milliseconds. */
-const BACKGROUND_BATCH_TEXT_LENGTH = 16 * 1024;
+/** A batch ends at this much text, which takes a few milliseconds. */
+const BATCH_TEXT_LENGTH = 16 * 1024;
+/** Indexing a longer message would block the event loop, so each search scans it instead. */
+export const MAX_INDEXED_MESSAGE_BYTES = 64 * 1024;
 
 interface UnindexedRow {
   rowId: number;
   text: string;
 }
 
-/** Adds each final message to the search index once. Returns a function that indexes all that wait. */
-export function startMessageIndexer(context: FeatureContext): () => Promise<void> {
+/** Adds each final message to the search index once. Returns a function that schedules this. */
+export function startMessageIndexer(context: FeatureContext): () => void {
   const { storage, eventLog, clock, logger } = context;
   const { database } = storage;
   const selectUnindexed = database.prepare<[], UnindexedRow>(
     `SELECT row_id AS rowId, text FROM messages WHERE stage != 'indexed' AND stage = 'final'
+       AND octet_length(text) <= ${MAX_INDEXED_MESSAGE_BYTES}
      LIMIT ${MAX_BATCH_ROW_COUNT}`,
   );
   const markIndexed = database.prepare<[number]>(
@@ -33,13 +35,13 @@ export function startMessageIndexer(context: FeatureContext): () => Promise<void
   let cancelTimer: Dispose | undefined;
 
   /** Returns whether it found a message to index. */
-  function indexBatch(maxTextLength: number): boolean {
+  function indexBatch(): boolean {
     const rows: UnindexedRow[] = [];
     let textLength = 0;
     for (const row of selectUnindexed.iterate()) {
       rows.push(row);
       textLength += row.text.length;
-      if (textLength >= maxTextLength) break;
+      if (textLength >= BATCH_TEXT_LENGTH) break;
     }
     storage.runTransaction(() => {
       // An update between two inserts would make FTS5 write a segment for each.
@@ -53,7 +55,7 @@ export function startMessageIndexer(context: FeatureContext): () => Promise<void
     cancelTimer?.();
     cancelTimer = clock.setTimeout(() => {
       try {
-        if (indexBatch(BACKGROUND_BATCH_TEXT_LENGTH)) scheduleBatch(BATCH_PAUSE_MS);
+        if (indexBatch()) scheduleBatch(BATCH_PAUSE_MS);
       } catch (error) {
         logger.error('message indexing failed', describeError(error));
       }
@@ -68,7 +70,5 @@ export function startMessageIndexer(context: FeatureContext): () => Promise<void
     cancelTimer?.();
   });
 
-  return async () => {
-    while (indexBatch(Infinity)) await setImmediate();
-  };
+  return () => scheduleBatch(START_DELAY_MS);
 }
