@@ -1,5 +1,6 @@
 import { CHUNK_BYTES } from '@voice-coding/protocol';
 import { clearQueue, resumeQueue, sendNow, stopAgent, type QueueAction } from './queue-actions.ts';
+import { expandToolCall, toggleSession } from './screen-actions.ts';
 import type { SimulatedDevice } from './simulated-device.ts';
 import type { SimulationState } from './simulation-state.ts';
 
@@ -81,6 +82,8 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [3, retryMessage],
   [8, decideApproval],
   [3, answerQuestion],
+  [4, toggleSession],
+  [3, expandToolCall],
   [2, bindToRandomSession(stopAgent)],
   [2, bindToRandomSession(resumeQueue)],
   [1, bindToRandomSession(clearQueue)],

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import { MAX_MESSAGE_PAGE_LENGTH, type Message } from '@voice-coding/protocol';
+import { MAX_MESSAGE_PAGE_LENGTH, omitToolOutput, type Message } from '@voice-coding/protocol';
+import type { SimulatedDevice } from './simulated-device.ts';
 import type { SimulationState } from './simulation-state.ts';
 
 function checkDelivery(
@@ -67,10 +68,7 @@ function assertConverged(storeName: string, actual: unknown, expected: unknown):
   throw new Error(`a device's ${storeName} did not converge`, { cause: { actual, expected } });
 }
 
-function checkConvergence(
-  { desktop, devices }: SimulationState,
-  histories: Map<string, Message[]>,
-): void {
+function checkConvergence({ desktop, devices }: SimulationState): void {
   const snapshot = desktop.start().eventLog.readSnapshot();
   for (const device of devices) {
     const { stores } = device.getHost();
@@ -88,10 +86,38 @@ function checkConvergence(
       queues.flatMap(({ prompts }) => prompts),
       [],
     );
-    for (const [sessionId, history] of histories) {
-      const { messages, hasOlder } = stores.messages.getHistory(sessionId).store.getState();
-      assertConverged('messages', messages, hasOlder ? history.slice(-messages.length) : history);
-    }
+  }
+}
+
+/** Checks the open sessions and tool calls, and what the next app process shows before it connects. */
+async function checkScreen(
+  device: SimulatedDevice,
+  histories: Map<string, Message[]>,
+): Promise<void> {
+  const { isSessionOpen, toolOutputs } = device.getScreen();
+  const openIds = [...histories.keys()].filter(isSessionOpen);
+
+  function checkHistory(storeName: string, sessionId: string): void {
+    const { messages, hasOlder } = device
+      .getHost()
+      .stores.messages.getHistory(sessionId)
+      .store.getState();
+    const history = histories.get(sessionId)?.map(omitToolOutput);
+    assertConverged(storeName, messages, hasOlder ? history?.slice(-messages.length) : history);
+  }
+
+  for (const sessionId of openIds) checkHistory('messages', sessionId);
+  for (const { id, detail } of [...histories.values()].flat()) {
+    if (detail.kind === 'toolCall' && toolOutputs.has(id))
+      assertConverged('tool output', toolOutputs.get(id), { output: detail.output });
+  }
+
+  openIds.forEach(device.getScreen().toggleSession);
+  await device.restart();
+  const screen = device.getScreen();
+  for (const sessionId of openIds) {
+    if (!screen.isSessionOpen(sessionId)) screen.toggleSession(sessionId);
+    checkHistory('message cache', sessionId);
   }
 }
 
@@ -108,7 +134,8 @@ export async function checkInvariants(state: SimulationState): Promise<void> {
   const messages = [...histories.values()].flat();
   await checkEdits(state, messages);
   checkAnswers(state, messages);
-  checkConvergence(state, histories);
+  checkConvergence(state);
+  for (const device of state.devices) await checkScreen(device, histories);
 
   const expectedWarnings = new Set(['integrity error', 'sequence gap', 'heartbeat timeout']);
   assert.deepEqual([...state.clientWarnings.difference(expectedWarnings)], []);

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { PassThrough } from 'node:stream';
 import type { AgentLauncher } from '@voice-coding/companion';
-import type { Clock } from '@voice-coding/protocol';
+import { MAX_STREAM_REPLAY_LENGTH, type Clock } from '@voice-coding/protocol';
 import type { SeededRandom } from './seeded-random.ts';
 
 const MAX_STEP_DELAY_MS = 400;
@@ -101,6 +101,18 @@ export function createSimulatedAgents(clock: Clock, random: SeededRandom): Simul
       }
     }
 
+    /** Its output can exceed `MAX_TOOL_OUTPUT_LENGTH`. */
+    async function runCommand(): Promise<void> {
+      const toolCallId = `command-${++requestCount}`;
+      const call = { sessionUpdate: 'tool_call_update', toolCallId, title: 'Build' };
+      for (let index = 0; index < 4; index++) {
+        const data = `step ${index}\n`.repeat(random.getInteger(800));
+        sendUpdate({ ...call, _meta: { terminal_output_delta: { data } } });
+        await waitForStep();
+      }
+      sendUpdate({ ...call, status: 'completed' });
+    }
+
     async function askQuestion(): Promise<void> {
       const message = `Question ${++requestCount}?`;
       const requestedSchema = { type: 'object', properties: { answer: { type: 'string' } } };
@@ -115,11 +127,13 @@ export function createSimulatedAgents(clock: Clock, random: SeededRandom): Simul
     async function runTurn(id: IncomingMessage['id']): Promise<void> {
       const turn: AgentTurn = { isCancelled: false, unusedSteering: [] };
       runningTurn = turn;
-      for (const text of ['One. ', 'Two. ', 'Three.']) {
+      const firstLength = random.getBoolean(0.1) ? MAX_STREAM_REPLAY_LENGTH : 0;
+      for (const text of ['One. '.padEnd(firstLength, 'More. '), 'Two. ', 'Three.']) {
         await waitForStep();
         sendText(text);
         if (random.getBoolean(0.2)) await proposeEdit(turn);
         else if (random.getBoolean(0.05)) await askQuestion();
+        else if (random.getBoolean(0.15)) await runCommand();
         if (turn.isCancelled) break;
       }
       runningTurn = undefined;

@@ -1,9 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Host } from '@voice-coding/client';
 import { createSeededRandom, type SeededRandom } from './seeded-random.ts';
 import { createSimulatedAgents, type SimulatedAgents } from './simulated-agent.ts';
 import { createSimulatedDesktop, type SimulatedDesktop } from './simulated-desktop.ts';
 import { startSimulatedDevice, type SimulatedDevice } from './simulated-device.ts';
 import { createSimulatedNetwork, type SimulatedNetwork } from './simulated-network.ts';
+import { createSimulatedScreen, type SimulatedScreen } from './simulated-screen.ts';
 import { createTurnMonitor, type TurnMonitor } from './turn-monitor.ts';
 import { createVirtualClock, type VirtualClock } from './virtual-clock.ts';
 
@@ -56,9 +58,15 @@ export async function createSimulationState(
   const logWarning = (message: string): void => void clientWarnings.add(message);
   const clientOptions = { clock, random, openSocket: network.openSocket, logWarning };
 
+  function openScreen(host: Host): SimulatedScreen {
+    const screen = createSimulatedScreen(host, monitor);
+    sessionIds.filter(() => random.getBoolean(0.7)).forEach(screen.toggleSession);
+    return screen;
+  }
+
   desktop.start();
   const devices = await Promise.all(
-    deviceStorages.map((items) => startSimulatedDevice(clientOptions, new Map(items), sessionIds)),
+    deviceStorages.map((items) => startSimulatedDevice(clientOptions, new Map(items), openScreen)),
   );
   const approvedFileNames = new Set<string>();
   return {

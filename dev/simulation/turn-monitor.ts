@@ -1,4 +1,4 @@
-import type { QueuedPrompt, ServerEvent, Snapshot } from '@voice-coding/protocol';
+import type { Message, QueuedPrompt, ServerEvent, Snapshot } from '@voice-coding/protocol';
 
 /** Follows the companion's events and checks the rules for turns and held queues as they happen. */
 export interface TurnMonitor {
@@ -9,6 +9,8 @@ export interface TurnMonitor {
   stoppedIds: Set<string>;
   /** For each message that was spoken during an approval, the id of that approval. */
   approvalIdsBySpeech: Map<string, string>;
+  /** By `getMilestoneId`: the last message of the session at that event. */
+  milestonePositions: Map<string, Pick<Message, 'sessionId' | 'position'>>;
   getQueue: (sessionId: string) => QueuedPrompt[];
   /** Call at each start of the companion. */
   applySnapshot: (snapshot: Snapshot) => void;
@@ -28,9 +30,18 @@ interface RunningTurn {
   hasOpenReply: boolean;
 }
 
+/** Identifies an event that the messages before it must precede on every device. */
+export function getMilestoneId(event: ServerEvent): string | undefined {
+  if (event.type === 'turn.end') return event.turn.id;
+  if (event.type === 'approval.request') return event.approval.id;
+  return event.type === 'question.request' ? event.question.id : undefined;
+}
+
 export function createTurnMonitor(): TurnMonitor {
   const queues = new Map<string, QueuedPrompt[]>();
   const runningTurns = new Map<string, RunningTurn>();
+  /** By `sessionId`. */
+  const lastPositions = new Map<string, number>();
   const pendingApprovalIds = new Set<string>();
   /** Messages that must not be delivered until the user releases them. */
   const blockedIds = new Set<string>();
@@ -80,7 +91,20 @@ export function createTurnMonitor(): TurnMonitor {
     runningTurns.get(sessionId)?.messageIds.push(id);
   }
 
+  function recordPosition(event: ServerEvent): void {
+    if (!('sessionId' in event)) return;
+    const { sessionId } = event;
+    const lastPosition = lastPositions.get(sessionId) ?? 0;
+    const milestoneId = getMilestoneId(event);
+    if (milestoneId)
+      monitor.milestonePositions.set(milestoneId, { sessionId, position: lastPosition });
+    if (event.type !== 'agent.message' && event.type !== 'message.update') return;
+    const { position } = event.type === 'agent.message' ? event : event.message;
+    lastPositions.set(sessionId, Math.max(position, lastPosition));
+  }
+
   function applyEvent(event: ServerEvent): void {
+    recordPosition(event);
     if (event.type === 'turn.start') {
       const { id } = event.turn;
       checkRule(!runningTurns.has(event.sessionId), `turn ${id} overlaps another`);
@@ -118,10 +142,17 @@ export function createTurnMonitor(): TurnMonitor {
     delayedIds: new Set(),
     stoppedIds: new Set(),
     approvalIdsBySpeech: new Map(),
+    milestonePositions: new Map(),
     getQueue,
     applyEvent,
     applySnapshot({ turns, promptQueues }) {
-      for (const collection of [queues, runningTurns, pendingApprovalIds, blockedIds])
+      for (const collection of [
+        queues,
+        runningTurns,
+        lastPositions,
+        pendingApprovalIds,
+        blockedIds,
+      ])
         collection.clear();
       for (const { id, state } of turns)
         checkRule(state !== 'running', `turn ${id} is running after a restart`);
