@@ -1,4 +1,5 @@
 import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
+import { createSessionDriver } from '../dev/test-companion/session-driver.ts';
 import { test as baseTest, expect } from './fixtures/index.ts';
 import { getVoiceIndicator } from './fixtures/voice-indicator.ts';
 
@@ -226,4 +227,42 @@ test('announces a pairing and an agent that were added while the app was closed'
 
   await page.goto(url);
   await expect(page.getByText(/“Laptop” was paired.+“Local” was added/)).toBeVisible();
+});
+
+test('cached messages open offline, are not read aloud, and are replaced by the latest page', async ({
+  page,
+  session,
+  chat,
+  speech,
+  companion,
+  tcpProxy,
+  banner,
+}) => {
+  companion.agent.setScript('read', [
+    { type: 'read', path: 'src/parser.ts' },
+    { type: 'reply', text: 'The parser is fine.' },
+  ]);
+  companion.agent.setScript('recite', [{ type: 'history', messageCount: 200 }]);
+  await chat.sendMessage('read');
+  await expect(page.getByText('Finished', { exact: true })).toBeVisible();
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toContain('toolCall');
+
+  tcpProxy.cut();
+  await page.reload();
+  await expect(banner).toBeVisible();
+  await expect(chat.getBubbles('Agent')).toHaveText(['The parser is fine.']);
+  await chat.getBubbles('Tool').getByRole('button', { expanded: false }).click();
+  await expect(chat.getBubbles('Tool')).toContainText('loads when your desktop is reachable');
+  tcpProxy.restore();
+  await expect(chat.getBubbles('Tool')).toContainText('SECONDS_PER_UNIT');
+  expect(await speech.getSpokenTexts()).not.toContain('The parser is fine.');
+
+  tcpProxy.cut();
+  await page.reload();
+  await expect(chat.getBubbles('Agent')).toHaveText(['The parser is fine.']);
+  await createSessionDriver((await companion.pairClient()).host, session.id).runTurn('recite');
+  tcpProxy.restore();
+  await expect(chat.getBubbles('Agent').getByText('part 200')).toBeInViewport();
 });
