@@ -44,7 +44,7 @@ test('fails when commands are not deduplicated', () => {
   );
   // A repeat of a message that is still queued violates a unique constraint.
   expect(stderr).toMatch(
-    /reached the agent twice|removed message .* was delivered|SQLITE_CONSTRAINT/,
+    /reached the agent twice|(removed|held) message .* was delivered|SQLITE_CONSTRAINT/,
   );
   expect(status).toBe(1);
 });
