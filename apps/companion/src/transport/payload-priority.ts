@@ -7,7 +7,11 @@ import {
 } from '@voice-coding/protocol';
 
 /** No stored state depends on the order between these and other events. */
-const BULK_EVENTS: ReadonlySet<string> = new Set<EventType>(['browser.frame', 'terminal.output']);
+const BULK_EVENTS: ReadonlySet<string> = new Set<EventType>([
+  'browser.frame',
+  'terminal.output',
+  'toolOutput.update',
+]);
 
 /** Reads whose callers accept a result that is older than the events that precede it. */
 const BULK_READS: ReadonlySet<string> = new Set<CommandType>([
