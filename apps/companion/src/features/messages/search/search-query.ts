@@ -1,5 +1,6 @@
 import type { MessageSearchResult } from '@voice-coding/protocol';
 import type { Database } from 'better-sqlite3';
+import { MAX_READABLE_TEXT_BYTES } from '../reply-limit.ts';
 import { createExcerpt } from './search-excerpt.ts';
 import { toSearchText } from './search-text.ts';
 
@@ -13,8 +14,9 @@ const RESULT_COLUMNS = `row_id AS rowId, id, session_id AS sessionId, position, 
 /** SQLite folds ASCII text several times faster than a call to JavaScript does, except whitespace. */
 const FOLDED_TEXT = `iif(length(messages.text) = octet_length(messages.text) AND NOT instr(value, ' '),
   lower(messages.text), to_search_text(messages.text))`;
-/** The parameter is a JSON array. */
-const HAS_TERMS = `NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(${FOLDED_TEXT}, value) = 0)`;
+/** The parameter is a JSON array. `octet_length` skips an oversized message without reading it. */
+const HAS_TERMS = `octet_length(messages.text) <= ${MAX_READABLE_TEXT_BYTES}
+  AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(${FOLDED_TEXT}, value) = 0)`;
 
 /** The returned function can block for seconds, so only a worker thread calls it. */
 export function prepareSearchQuery(
