@@ -102,7 +102,7 @@ export function createSimulatedAgents(clock: Clock, random: SeededRandom): Simul
     }
 
     /** Its output can exceed `MAX_TOOL_OUTPUT_LENGTH`. */
-    async function runCommand(): Promise<void> {
+    async function runCommand(turn: AgentTurn): Promise<void> {
       const toolCallId = `command-${++requestCount}`;
       const call = { sessionUpdate: 'tool_call_update', toolCallId, title: 'Build' };
       for (let index = 0; index < 4; index++) {
@@ -110,6 +110,7 @@ export function createSimulatedAgents(clock: Clock, random: SeededRandom): Simul
         sendUpdate({ ...call, _meta: { terminal_output_delta: { data } } });
         await waitForStep();
       }
+      turn.unusedSteering = [];
       sendUpdate({ ...call, status: 'completed' });
     }
 
@@ -133,7 +134,7 @@ export function createSimulatedAgents(clock: Clock, random: SeededRandom): Simul
         sendText(text);
         if (random.getBoolean(0.2)) await proposeEdit(turn);
         else if (random.getBoolean(0.05)) await askQuestion();
-        else if (random.getBoolean(0.15)) await runCommand();
+        else if (random.getBoolean(0.15)) await runCommand(turn);
         if (turn.isCancelled) break;
       }
       runningTurn = undefined;
