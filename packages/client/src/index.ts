@@ -8,7 +8,9 @@ export { serveWebView } from './browser/serve-web-view.ts';
 export type { EventOrigin, HostChannel, RequestOptions } from './connection/host-channel.ts';
 export { sendNotification } from './connection/send-notification.ts';
 export type { Collection, CollectionStore } from './stores/collection-store.ts';
+export { groupByProject } from './stores/group-by-project.ts';
 export type { HostStores } from './stores/host-stores.ts';
+export type { PagedStore } from './stores/paged-store.ts';
 export type { MessageHistory } from './stores/messages/message-history.ts';
 export {
   subscribeToToolOutput,

@@ -10,6 +10,7 @@ import {
   type Resume,
   type SerializedPayload,
 } from '@voice-coding/protocol';
+import { createEventCompactor } from './event-compactor.ts';
 import {
   createEventFilter,
   serializeEvent,
@@ -18,6 +19,7 @@ import {
   type SerializedEvent,
 } from './event-filter.ts';
 import type { EventLog } from './event-log.ts';
+import { readPartialSnapshot } from './partial-snapshot.ts';
 import { createReplayBuffer } from './replay-buffer.ts';
 
 export type FeedSubscription = Pick<EventFilter, 'setSessionIds' | 'dispose'>;
@@ -32,16 +34,17 @@ export function createEventFeed(eventLog: EventLog, clock: Clock, random: Random
   const logEpoch = createUuid(random);
   const buffer = createReplayBuffer(MAX_REPLAY_BUFFER_LENGTH);
   const appended = createEmitter<[SerializedEvent]>();
+  const compactEvent = createEventCompactor();
 
   eventLog.subscribe((event) => {
-    const payload = serializeEvent(event, buffer.getLastSeq() + 1);
+    const payload = serializeEvent(event, compactEvent(event), buffer.getLastSeq() + 1);
     buffer.append(payload);
     appended.emit(payload);
   });
 
-  function serializeSnapshot(): SerializedPayload {
+  function serializeSnapshot({ sessionIds }: Resume): SerializedPayload {
     const lastSeq = buffer.getLastSeq();
-    const state = eventLog.readSnapshot();
+    const state = sessionIds ? readPartialSnapshot(eventLog, sessionIds) : eventLog.readSnapshot();
     return serializePayload({ type: 'snapshot', logEpoch, lastSeq, state } satisfies HostPayload);
   }
 
@@ -51,7 +54,7 @@ export function createEventFeed(eventLog: EventLog, clock: Clock, random: Random
       const missedEvents = resume.logEpoch === logEpoch ? buffer.readAfter(resume.afterSeq) : null;
       const replay = missedEvents && filter.selectReplay(missedEvents);
       const isReplayable = replay !== null && sumJsonLengths(replay) <= MAX_REPLAY_LENGTH;
-      for (const payload of isReplayable ? replay : [serializeSnapshot()]) send(payload);
+      for (const payload of isReplayable ? replay : [serializeSnapshot(resume)]) send(payload);
       const unsubscribe = appended.subscribe(filter.forwardEvent);
       return {
         setSessionIds: filter.setSessionIds,

@@ -1,6 +1,5 @@
 import {
   MAX_STREAM_REPLAY_LENGTH,
-  omitToolOutput,
   serializePayload,
   type Clock,
   type Dispose,
@@ -19,8 +18,8 @@ const STREAM_EVENT_TYPES = new Set<string>([
 export const STATS_DELAY_MS = 30_000;
 
 export interface SerializedEvent extends SerializedPayload {
-  /** Present if the event has tool output. */
-  withoutToolOutput?: SerializedPayload;
+  /** Replaces the event on a connection with `sessionIds`. */
+  compactPayload?: SerializedPayload;
 }
 
 /** Selects the events of one connection. Without `sessionIds`, every event passes unchanged. */
@@ -32,12 +31,14 @@ export interface EventFilter {
   dispose: Dispose;
 }
 
-export function serializeEvent(event: ServerEvent, eventSeq: number): SerializedEvent {
+export function serializeEvent(
+  event: ServerEvent,
+  compactEvent: ServerEvent,
+  eventSeq: number,
+): SerializedEvent {
   const payload: SerializedEvent = serializePayload({ eventSeq, ...event });
-  if (event.type !== 'message.update') return payload;
-  const message = omitToolOutput(event.message);
-  if (message !== event.message)
-    payload.withoutToolOutput = serializePayload({ eventSeq, ...event, message });
+  if (compactEvent !== event)
+    payload.compactPayload = serializePayload({ eventSeq, ...compactEvent });
   return payload;
 }
 
@@ -68,8 +69,9 @@ export function createEventFilter(
   }
 
   function selectPayload(event: SerializedEvent): SerializedPayload | undefined {
-    if (!sessionIds || !STREAM_EVENT_TYPES.has(event.type)) return event;
-    return isSubscribed(event) ? (event.withoutToolOutput ?? event) : undefined;
+    if (!sessionIds) return event;
+    if (STREAM_EVENT_TYPES.has(event.type) && !isSubscribed(event)) return undefined;
+    return event.compactPayload ?? event;
   }
 
   function flushStats(): void {

@@ -23,7 +23,9 @@ const BULK_READS: ReadonlySet<string> = new Set<CommandType>([
   'git.vocabulary',
   'message.list',
   'message.search',
+  'session.list',
   'session.listConversations',
+  'task.list',
 ]);
 
 export function getEventPriority({ type }: SerializedPayload): Priority {

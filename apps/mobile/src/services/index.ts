@@ -1,6 +1,7 @@
 export { showErrorToast, useCommand, useCommandQuery } from './commands.ts';
 export { getErrorText } from './error-text.ts';
 export { useDesktopHost, useHost, useHosts, useIsConnected, useItems } from './hosts.ts';
+export { useKnownProjectItems, useProjectItems } from './project-items.ts';
 export { useServices } from './services.ts';
 export { useSession, useSessionScope } from './session-scope.ts';
 export { useCountdown } from './use-countdown.ts';

@@ -33,6 +33,8 @@ const TIMEOUT_MS_BY_COMMAND: Partial<Record<CommandType, number>> = {
   'checkpoint.restore': RESTORE_TIMEOUT_MS,
   'controls.selectMode': AGENT_START_TIMEOUT_MS,
   'git.commit': COMMIT_TIMEOUT_MS,
+  // It deletes the history of every session in batches.
+  'project.remove': 300_000,
   'session.create': AGENT_START_TIMEOUT_MS,
   // It ends process trees and removes a worktree.
   'session.delete': 60_000,

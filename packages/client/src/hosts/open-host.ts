@@ -46,16 +46,23 @@ export async function openHost(
 
   const { channel, reconnect } = connection;
   const stores = createHostStores(channel);
+  const offlineCache = await attachOfflineCache(context, id, stores);
   const [outboxEntries, drafts, attachments, closeMessageCache] = await Promise.all([
     loadOutboxEntries(documents, initialRecord),
-    loadDrafts(documents, id, channel),
-    loadAttachments(documents, id, channel),
+    loadDrafts(documents, id, { channel, stores }),
+    loadAttachments(documents, id, { channel, stores }),
     persistMessageCache(context, id, { cache: stores.messages.cache, sessions: stores.sessions }),
-    attachOfflineCache(documents, id, stores),
   ]);
+
+  function closeCaches(): void {
+    offlineCache.close();
+    closeMessageCache();
+  }
+
   connection.state.subscribe(({ status }) => {
-    // A later write would restore the document that revocation deletes.
-    if (status === 'revoked') closeMessageCache();
+    // A later write would restore the documents that revocation deletes.
+    if (status === 'revoked') closeCaches();
+    else if (status !== 'connected') offlineCache.writePendingChanges();
   });
 
   return {
@@ -74,7 +81,7 @@ export async function openHost(
     reconnect,
     close() {
       connection.close();
-      closeMessageCache();
+      closeCaches();
     },
   };
 }

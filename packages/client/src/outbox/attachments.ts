@@ -1,9 +1,8 @@
 import type { ImageAttachment } from '@voice-coding/protocol';
-import type { HostChannel } from '../connection/host-channel.ts';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
 import type { CollectionStore } from '../stores/collection-store.ts';
-import { loadSessionValues } from './session-values.ts';
+import { loadSessionValues, type SessionSource } from './session-values.ts';
 
 /** The image that `sendMessage` attaches to a session's next message. Persisted. */
 export interface Attachments {
@@ -15,9 +14,9 @@ export interface Attachments {
 export async function loadAttachments(
   documents: DocumentStorage,
   hostId: string,
-  channel: HostChannel,
+  source: SessionSource,
 ): Promise<Attachments> {
   const key = getHostKey(hostId, 'attachments');
-  const { values, setValue } = await loadSessionValues<ImageAttachment>(documents, key, channel);
+  const { values, setValue } = await loadSessionValues<ImageAttachment>(documents, key, source);
   return { images: values, setImage: setValue };
 }

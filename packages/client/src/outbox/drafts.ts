@@ -1,8 +1,7 @@
-import type { HostChannel } from '../connection/host-channel.ts';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
 import type { CollectionStore } from '../stores/collection-store.ts';
-import { loadSessionValues } from './session-values.ts';
+import { loadSessionValues, type SessionSource } from './session-values.ts';
 
 /** Unsent composer text. Persisted. */
 export interface Drafts {
@@ -15,9 +14,9 @@ export interface Drafts {
 export async function loadDrafts(
   documents: DocumentStorage,
   hostId: string,
-  channel: HostChannel,
+  source: SessionSource,
 ): Promise<Drafts> {
   const key = getHostKey(hostId, 'drafts');
-  const { values, setValue } = await loadSessionValues<string>(documents, key, channel);
+  const { values, setValue } = await loadSessionValues<string>(documents, key, source);
   return { texts: values, setDraft: (sessionId, text) => setValue(sessionId, text || null) };
 }

@@ -7,6 +7,12 @@ import {
   type Collection,
   type CollectionStore,
 } from '../stores/collection-store.ts';
+import type { HostStores } from '../stores/host-stores.ts';
+
+export interface SessionSource {
+  channel: HostChannel;
+  stores: Pick<HostStores, 'sessions'>;
+}
 
 interface SessionValues<Value> {
   values: CollectionStore<Value>;
@@ -18,7 +24,7 @@ interface SessionValues<Value> {
 export async function loadSessionValues<Value>(
   documents: DocumentStorage,
   key: string,
-  channel: HostChannel,
+  { channel, stores: { sessions } }: SessionSource,
 ): Promise<SessionValues<Value>> {
   const storedValues = await documents.read<[sessionId: string, value: Value][]>(key);
   const values = createStore<Collection<Value>>(() => new Map(storedValues));
@@ -45,9 +51,10 @@ export async function loadSessionValues<Value>(
   channel.onEvent((event) => {
     if (event.type === 'session.removed') setValue(event.sessionId, null);
   });
-  channel.onSnapshot(({ sessions }) => {
+  sessions.unloadedProjectIds.subscribe((projectIds) => {
+    if (projectIds.size > 0) return;
     for (const sessionId of values.getState().keys()) {
-      if (!sessions.some(({ id }) => id === sessionId)) setValue(sessionId, null);
+      if (!sessions.getState().has(sessionId)) setValue(sessionId, null);
     }
   });
   return { values, setValue };

@@ -9,6 +9,12 @@ export const promptQueueCollection: CollectionDefinition<PromptQueue> = {
         const { type, ...promptQueue } = event;
         return setItem(promptQueues, event.sessionId, promptQueue);
       }
+      case 'prompt.splice': {
+        const { sessionId, index, deleteCount } = event;
+        const prompts = [...(promptQueues.get(sessionId)?.prompts ?? [])];
+        prompts.splice(index, deleteCount, ...event.prompts);
+        return setItem(promptQueues, sessionId, { sessionId, prompts });
+      }
       case 'session.removed':
         return removeItem(promptQueues, event.sessionId);
       default:

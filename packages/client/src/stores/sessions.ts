@@ -1,8 +1,19 @@
-import type { Session } from '@voice-coding/protocol';
-import { indexBy, removeItem, setItem, type CollectionDefinition } from './collection-store.ts';
+import { SESSION_DIGEST_FIELDS, type Session } from '@voice-coding/protocol';
+import { removeItem, setItem } from './collection-store.ts';
+import type { PagedDefinition } from './paged-store.ts';
 
-export const sessionCollection: CollectionDefinition<Session> = {
-  readSnapshot: (snapshot) => indexBy(snapshot.sessions, 'id'),
+export const sessionCollection: PagedDefinition<Session> = {
+  digestFields: SESSION_DIGEST_FIELDS,
+  readSnapshot: ({ sessions, sessionDigests, projects }) => ({
+    items: sessions,
+    digests: sessionDigests,
+    // A voice command can name any session.
+    preloadedIds: [...sessions.map(({ projectId }) => projectId), ...projects.map(({ id }) => id)],
+  }),
+  async requestPage(channel, request) {
+    const { sessions, nextCursor } = await channel.request('session.list', request);
+    return { items: sessions, nextCursor };
+  },
   applyEvent(sessions, event) {
     switch (event.type) {
       case 'session.update':

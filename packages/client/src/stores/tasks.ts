@@ -1,8 +1,18 @@
-import type { Task } from '@voice-coding/protocol';
-import { indexBy, removeItem, setItem, type CollectionDefinition } from './collection-store.ts';
+import { TASK_DIGEST_FIELDS, type Task } from '@voice-coding/protocol';
+import { removeItem, setItem } from './collection-store.ts';
+import type { PagedDefinition } from './paged-store.ts';
 
-export const taskCollection: CollectionDefinition<Task> = {
-  readSnapshot: (snapshot) => indexBy(snapshot.tasks, 'id'),
+export const taskCollection: PagedDefinition<Task> = {
+  digestFields: TASK_DIGEST_FIELDS,
+  readSnapshot: ({ tasks, taskDigests, sessions }) => ({
+    items: tasks,
+    digests: taskDigests,
+    preloadedIds: sessions.map(({ projectId }) => projectId),
+  }),
+  async requestPage(channel, request) {
+    const { tasks, nextCursor } = await channel.request('task.list', request);
+    return { items: tasks, nextCursor };
+  },
   applyEvent(tasks, event) {
     switch (event.type) {
       case 'task.update':

@@ -5,7 +5,7 @@ import { id } from './fields.ts';
 const choice = z.object({ id: z.string(), name: z.string(), description: z.string().nullable() });
 
 /** What the session's agent offers and has selected. */
-const sessionControls = z.object({
+export const sessionControls = z.object({
   sessionId: id,
   modes: z.array(choice),
   modeId: z.string().nullable(),

@@ -66,6 +66,10 @@ export const commands = {
   ),
 };
 
-export const events = { 'prompt.queue': promptQueue };
+export const events = {
+  'prompt.queue': promptQueue,
+  /** Replaces `deleteCount` prompts of the queue, from `index` on, with `prompts`. */
+  'prompt.splice': promptQueue.extend({ index: count, deleteCount: count }),
+};
 
 export const snapshot = { promptQueues: z.array(promptQueue) };

@@ -1,6 +1,9 @@
 import * as z from 'zod';
+import { sessionControls } from './controls.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id, label, timestamp } from './fields.ts';
+import { nextCursor, pageRequest, projectDigests } from './paging.ts';
+import { turn } from './turns.ts';
 
 const statusFields = {
   status: z.enum(['idle', 'running', 'awaitingApproval', 'finished', 'error']),
@@ -43,6 +46,13 @@ const agentConversation = z.object({
 export type AgentConversation = z.infer<typeof agentConversation>;
 
 export const commands = {
+  /** Oldest first. */
+  'session.list': defineCommand(pageRequest.shape, { sessions: z.array(session), nextCursor }),
+  /** What a snapshot has for each session in it. */
+  'session.get': defineCommand(
+    { sessionId: id },
+    { session, turn: turn.optional(), controls: sessionControls.optional() },
+  ),
   'session.create': defineCommand(
     {
       projectId: id,
@@ -76,4 +86,4 @@ export const events = {
   stats: z.object({ sessionId: id, ...stats.shape }),
 };
 
-export const snapshot = { sessions: z.array(session) };
+export const snapshot = { sessions: z.array(session), sessionDigests: projectDigests };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_TASK_TEXT_LENGTH } from '../limits.ts';
 import { defineCommand } from './define-command.ts';
 import { id, timestamp } from './fields.ts';
+import { nextCursor, pageRequest, projectDigests } from './paging.ts';
 
 const text = z.string().trim().max(MAX_TASK_TEXT_LENGTH);
 const description = text.min(1);
@@ -19,6 +20,8 @@ export type Task = z.infer<typeof task>;
 const editableFields = task.pick({ description: true, resolution: true, state: true }).partial();
 
 export const commands = {
+  /** Oldest first. */
+  'task.list': defineCommand(pageRequest.shape, { tasks: z.array(task), nextCursor }),
   'task.create': defineCommand({ projectId: id, description }, { task }),
   'task.edit': defineCommand({ id, ...editableFields.shape }, { task }),
   'task.delete': defineCommand({ id }, {}),
@@ -29,4 +32,4 @@ export const events = {
   'task.removed': z.object({ id }),
 };
 
-export const snapshot = { tasks: z.array(task) };
+export const snapshot = { taskDigests: projectDigests, tasks: z.array(task) };

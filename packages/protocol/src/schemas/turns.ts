@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { count, id, timestamp } from './fields.ts';
 
 /** The agent's work on one prompt and on those that steer it, or its output outside a prompt. */
-const turn = z.object({
+export const turn = z.object({
   id,
   sessionId: id,
   /** `interrupted`: the companion exited during the turn. A turn that a rejection ends is `finished`. */

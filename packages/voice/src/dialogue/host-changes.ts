@@ -3,12 +3,24 @@ import {
   countHeldPrompts,
   createHostedSession,
   findLatestTurn,
+  hasRunningTurn,
   type HostedSession,
   type Hosts,
   type HostState,
 } from './hosts.ts';
 import { getRequestKind } from './session-summary.ts';
 import type { Reducer } from './state.ts';
+
+/** True if the session's latest turn has only now been loaded: a new turn changes `lastMessageAt`. */
+function hasLoadedOldTurn(target: HostedSession, previous: HostedSession): boolean {
+  const { lastMessageAt } = target.session;
+  return (
+    !findLatestTurn(previous) &&
+    !hasRunningTurn(target) &&
+    lastMessageAt !== null &&
+    lastMessageAt === previous.session.lastMessageAt
+  );
+}
 
 /**
  * Compares two states instead of reading server events, so that a change behind a snapshot counts.
@@ -17,7 +29,7 @@ import type { Reducer } from './state.ts';
 function listSessionChanges(target: HostedSession, previous: HostedSession): DialogueEvent[] {
   const events: DialogueEvent[] = [];
   const [turn, previousTurn] = [target, previous].map(findLatestTurn);
-  const isNewTurn = turn?.id !== previousTurn?.id;
+  const isNewTurn = turn?.id !== previousTurn?.id && !hasLoadedOldTurn(target, previous);
   if (turn && isNewTurn) events.push({ type: 'turnStarted', target, turn });
   if (
     turn?.checkpointFailure &&

@@ -35,6 +35,8 @@ export interface HostState extends HostCollections {
   id: string;
   name: string;
   connectionStatus: ConnectionStatus;
+  projectIdsWithUnloadedSessions: ReadonlySet<string>;
+  projectIdsWithUnloadedTasks: ReadonlySet<string>;
   unsentMessages: readonly UnsentMessage[];
   /** By `sessionId`. */
   drafts: ReadonlyMap<string, string>;
@@ -71,6 +73,10 @@ export function listSessions(hosts: Hosts): HostedSession[] {
 
 export function isConnected({ connectionStatus }: HostState): boolean {
   return connectionStatus === 'connected';
+}
+
+export function hasUnloadedSessions(host: HostState): boolean {
+  return host.projectIdsWithUnloadedSessions.size > 0;
 }
 
 export function findOldestApproval({ host, sessionId }: HostedSession): Approval | undefined {

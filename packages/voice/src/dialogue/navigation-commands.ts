@@ -8,13 +8,14 @@ import { sendCommand } from './effects.ts';
 import { askChoice, askConfirmation, type Choice } from './follow-up.ts';
 import {
   createHostedSession,
+  hasUnloadedSessions,
   isConnected,
   listSessions,
   type HostedSession,
   type Hosts,
   type HostState,
 } from './hosts.ts';
-import { queueReadout, removeReadouts, sayAnswer } from './readout-actions.ts';
+import { queueReadout, removeReadouts, sayAnswer, sayFeedback } from './readout-actions.ts';
 import { resumeInterruptedReadouts } from './readouts.ts';
 import { describeAttention } from './session-summary.ts';
 import type { Action, DialogueState } from './state.ts';
@@ -37,7 +38,10 @@ function matchProjects(name: string, hosts: Hosts): NameMatch<HostedProject> {
 
 /** True for "switch to TypeScript", which is a request to the agent. */
 export function hasUnknownName({ id, argument }: CommandMatch, { hosts }: DialogueState): boolean {
-  if (id === 'switchSession') return matchSessions(argument, hosts).items.length === 0;
+  if (id === 'switchSession') {
+    const areAllLoaded = ![...hosts.values()].some(hasUnloadedSessions);
+    return areAllLoaded && matchSessions(argument, hosts).items.length === 0;
+  }
   return id === 'openProject' && matchProjects(argument, hosts).items.length === 0;
 }
 
@@ -86,6 +90,8 @@ function openProject({ host, project }: HostedProject, state: DialogueState): Ac
     .filter(({ projectId }) => projectId === project.id)
     .sort((left, right) => right.updatedAt - left.updatedAt);
   if (!session) {
+    if (host.projectIdsWithUnloadedSessions.has(project.id))
+      return [sayFeedback(NAVIGATION_PHRASES.unloadedProject(project.name))];
     const onYes = [createSession(host, project.id, project.name, state)];
     return [askConfirmation([NAVIGATION_PHRASES.emptyProject(project.name)], { onYes })];
   }
@@ -121,11 +127,18 @@ export const NAVIGATION_COMMANDS = {
     const caveats = [...hosts.values()]
       .filter((host) => !isConnected(host))
       .map(({ name }) => SESSION_PHRASES.unreachableHost(name));
+    // A snapshot omits a session that needs the user only if it has many others that do.
+    if ([...hosts.values()].filter(isConnected).some(hasUnloadedSessions) && parts.length > 0)
+      caveats.push(SESSION_PHRASES.loadingSessions);
     const sentences = parts.length > 0 ? parts : [SESSION_PHRASES.noAttention];
     return [sayAnswer(target, [...sentences, ...caveats], namedSessionId)];
   },
   switchSession({ sessionId }, state, { argument, speech }) {
     const { items, isCertain } = matchSessions(argument, state.hosts);
+    if (items.length === 0) {
+      const onYes: Action[] = [{ type: 'commandDeclined', speech }];
+      return [askConfirmation(NAVIGATION_PHRASES.unloadedSession(argument), { onYes })];
+    }
     const choices = items.map((item) => ({
       label: describeSession(item, state.hosts),
       actions: switchSession(item, state),

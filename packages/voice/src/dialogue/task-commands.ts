@@ -21,10 +21,13 @@ export const TASK_COMMANDS = {
     const tasks = [...host.tasks.values()].filter(
       ({ projectId, state }) => projectId === session.projectId && state === 'open',
     );
+    const isLoaded = !host.projectIdsWithUnloadedTasks.has(session.projectId);
+    if (!isLoaded && tasks.length === 0) return [sayAnswer(target, [TASK_PHRASES.unloadedTasks])];
     const items = tasks.map(({ description }, index) =>
       TASK_PHRASES.task(index + 1, getReadoutSentences(description)[0] ?? ''),
     );
-    return [sayAnswer(target, [TASK_PHRASES.openTasks(tasks.length), ...items])];
+    const caveats = isLoaded ? [] : [TASK_PHRASES.outdatedTasks];
+    return [sayAnswer(target, [TASK_PHRASES.openTasks(tasks.length), ...items, ...caveats])];
   },
   addMemory(target, { vocabulary }, { argument }) {
     const { hostId, sessionId, session } = target;

@@ -22,14 +22,16 @@ function readHostState({
     questions: stores.questions.getState(),
     promptQueues: stores.promptQueues.getState(),
     tasks: stores.tasks.getState(),
+    projectIdsWithUnloadedSessions: stores.sessions.unloadedProjectIds.getState(),
+    projectIdsWithUnloadedTasks: stores.tasks.unloadedProjectIds.getState(),
     unsentMessages: outbox.entries.getState(),
     drafts: drafts.texts.getState(),
   };
 }
 
-/** Reports the host's state after each server event or snapshot, so that its stores always agree. */
+/** Reports the host's state after each event, snapshot or page, so that its stores always agree. */
 export function observeHost(host: DialogueHost, dispatch: Dispatch): Dispose {
-  const { channel, connection, outbox, drafts } = host;
+  const { channel, connection, stores, outbox, drafts } = host;
   let hostState = readHostState(host);
   let hasSnapshot = hostState.connectionStatus === 'connected';
 
@@ -43,6 +45,7 @@ export function observeHost(host: DialogueHost, dispatch: Dispatch): Dispose {
   dispatch({ type: 'hostChanged', host: hostState, isInitial: true });
   const subscriptions = [
     ...[connection, outbox.entries, drafts.texts].map((store) => store.subscribe(reportChanges)),
+    stores.onLoaded(reportChanges),
     channel.onSnapshot(() => {
       reportChanges();
       hasSnapshot = true;

@@ -26,6 +26,10 @@ interface Observable<Value> {
   subscribe: (listener: (value: Value) => void) => Dispose;
 }
 
+interface PagedCollection {
+  unloadedProjectIds: Observable<ReadonlySet<string>>;
+}
+
 export interface LatestMessages {
   messages: readonly Message[];
   isSynchronized: boolean;
@@ -47,6 +51,9 @@ export interface DialogueHost {
     onSnapshot: (listener: () => void) => Dispose;
   };
   stores: { [Name in keyof HostCollections]: Observable<HostCollections[Name]> } & {
+    sessions: PagedCollection;
+    tasks: PagedCollection;
+    onLoaded: (listener: () => void) => Dispose;
     messages: {
       followLatest: (sessionId: string, listener: (latest: LatestMessages) => void) => Dispose;
     };

@@ -151,7 +151,10 @@ export function registerControls(
     );
   }
 
-  eventLog.registerSnapshot('controls', () => repository.listControls().map(addSlashCommands));
+  eventLog.registerSnapshot('controls', (sessionIds) => {
+    const selectedControls = sessionIds?.flatMap((id) => repository.findControls(id) ?? []);
+    return (selectedControls ?? repository.listControls()).map(addSlashCommands);
+  });
   eventLog.subscribe((event) => {
     if (event.type === 'session.removed') slashCommandsBySession.delete(event.sessionId);
     if (event.type === 'session.cleared')

@@ -11,7 +11,7 @@ export function startSleepPrevention(
   { eventLog, onShutdown }: FeatureContext,
   inhibitSleep: SleepInhibitor,
 ): { setEnabled: (isEnabled: boolean) => void } {
-  const { devices } = eventLog.readSnapshot();
+  const devices = eventLog.readCollection('devices');
   const phoneIds = new Set(devices.flatMap(({ id, role }) => (role === 'device' ? id : [])));
   const busySessionIds = new Set<string>();
   let isEnabled = false;

@@ -17,16 +17,17 @@ export function trackSessionStats(
   context: FeatureContext,
   { sessions, processes }: GitDependencies,
 ): (session: Session) => void {
-  const { eventLog, onShutdown } = context;
+  const { storage, eventLog, onShutdown } = context;
   /** By directory, least recently used first. */
   const monitors = new Map<string, WorkingTreeMonitor>();
 
   function publishStats(workDir: string, stats: GitStats): void {
-    for (const session of sessions.listSessions()) {
-      if (session.workDir !== workDir) continue;
-      sessions.updateGitStats(session.id, stats);
-      if (stats.branch !== '') eventLog.publish({ type: 'git.changed', sessionId: session.id });
-    }
+    storage.runTransaction(() => {
+      for (const sessionId of sessions.listSessionIds({ workDir })) {
+        sessions.updateGitStats(sessionId, stats);
+        if (stats.branch !== '') eventLog.publish({ type: 'git.changed', sessionId });
+      }
+    });
   }
 
   async function closeMonitors(workDirs: string[]): Promise<void> {
@@ -53,7 +54,7 @@ export function trackSessionStats(
   sessions.onOpened(trackSession);
   const unsubscribe = eventLog.subscribe((event) => {
     if (event.type === 'session.removed') {
-      const usedDirectories = new Set(sessions.listSessions().map((session) => session.workDir));
+      const usedDirectories = sessions.listWorkDirs();
       void closeMonitors([...monitors.keys()].filter((workDir) => !usedDirectories.has(workDir)));
     } else if (event.type === 'turn.end') {
       const session = sessions.findSession(event.sessionId);

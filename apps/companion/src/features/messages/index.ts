@@ -65,6 +65,7 @@ export function registerMessages(
 
   storage.runTransaction(() => closeOpenMessages(null, 'failed'));
   registerMessageSearch(context);
+  sessions.addBatchDeleter(repository.deleteOldestBatch);
   agentPool.onUpdates((session, updates) => {
     agentOutput.emit(session.id, updates);
     recordUpdates(timeline, session, updates);

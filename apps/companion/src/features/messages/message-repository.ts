@@ -25,9 +25,13 @@ export interface MessageRepository {
   insertChunk: (messageId: string, endOffset: number, text: string) => void;
   /** Moves the chunks of a streaming reply into its message. */
   completeReply: (messageId: string) => void;
+  /** Deletes the session's oldest messages, and returns whether there were any. The latest batch stays. */
+  deleteOldestBatch: (sessionId: string) => boolean;
 }
 
 type MessageRow = Omit<Message, 'spoken' | 'detail'> & { spoken: number; detail: string };
+
+const DELETION_BATCH_LENGTH = 200;
 
 const SELECT_MESSAGES = `SELECT id, session_id AS sessionId, position, role,
   ${READABLE_TEXT_SQL} AS text,
@@ -77,6 +81,12 @@ export function createMessageRepository(storage: Storage): MessageRepository {
     'INSERT INTO reply_chunks VALUES (?, ?, ?)',
   );
   const deleteChunks = database.prepare<[string]>('DELETE FROM reply_chunks WHERE message_id = +?');
+  const deleteOldest = database.prepare<{ sessionId: string }>(
+    `DELETE FROM messages WHERE row_id IN (
+       SELECT row_id FROM messages WHERE session_id = :sessionId AND position <=
+         (SELECT max(position) FROM messages WHERE session_id = :sessionId) - ${DELETION_BATCH_LENGTH}
+       ORDER BY position LIMIT ${DELETION_BATCH_LENGTH})`,
+  );
 
   /** Stops at `MAX_REPLY_LENGTH`, which a stored reply can predate. */
   function joinChunks(messageId: string): string {
@@ -107,6 +117,7 @@ export function createMessageRepository(storage: Storage): MessageRepository {
       Iterator.from(
         selectBefore.iterate(sessionId, beforePosition, omitsToolCalls ? 'tool' : null),
       ).map(toMessage),
+    deleteOldestBatch: (sessionId) => deleteOldest.run({ sessionId }).changes > 0,
     listOpenMessages: (sessionId) => selectOpen.all(sessionId).map(toMessage),
     insertMessage({ spoken, detail, ...fields }) {
       insert.run(

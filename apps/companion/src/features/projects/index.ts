@@ -1,20 +1,16 @@
 import { basename } from 'node:path';
-import {
-  CommandError,
-  createEmitter,
-  createUuid,
-  type Dispose,
-  type Project,
-} from '@voice-coding/protocol';
+import { CommandError, createUuid, type Project } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import { createProjectRepository } from './project-repository.ts';
 import { resolveDirectory } from './resolve-directory.ts';
 
+type SessionDeleter = (projectId: string) => Promise<void>;
+
 export interface ProjectService {
   /** Throws `not_found`. */
   getProject: (projectId: string) => Project;
-  /** `listener` runs inside the removing transaction, before the row is deleted. Throwing refuses the removal. */
-  onRemoving: (listener: (project: Project) => void) => Dispose;
+  /** `deleter` deletes a project's sessions before its removal. */
+  setSessionDeleter: (deleter: SessionDeleter) => void;
 }
 
 export function registerProjects({
@@ -25,7 +21,7 @@ export function registerProjects({
   environment,
 }: FeatureContext): ProjectService {
   const repository = createProjectRepository(storage);
-  const removing = createEmitter<[Project]>();
+  let deleteSessions: SessionDeleter | undefined;
 
   function getProject(projectId: string): Project {
     const project = repository.findProject(projectId);
@@ -54,12 +50,12 @@ export function registerProjects({
     return {};
   });
 
-  commands.registerTransaction('project.remove', ({ projectId }) => {
-    removing.emit(getProject(projectId));
+  commands.registerEffect('project.remove', async ({ projectId }) => {
+    await deleteSessions?.(getProject(projectId).id);
     repository.deleteProject(projectId);
     eventLog.publish({ type: 'project.removed', projectId });
     return {};
   });
 
-  return { getProject, onRemoving: removing.subscribe };
+  return { getProject, setSessionDeleter: (deleter) => void (deleteSessions = deleter) };
 }

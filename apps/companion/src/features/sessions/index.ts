@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   createEmitter,
   createUuid,
@@ -14,10 +15,17 @@ import { createWorktree, removeWorktree } from './worktrees.ts';
 
 type TokenCounts = Pick<SessionStats, 'tokensIn' | 'tokensOut'>;
 type ConversationImporter = (sessionId: string, conversationId: string) => Promise<unknown>;
+/** Deletes a batch of the session's rows, and returns whether more may remain. */
+type BatchDeleter = (sessionId: string) => boolean;
 
 export interface SessionService extends Pick<
   SessionStore,
-  'getSession' | 'findSession' | 'listSessions' | 'recordActivity' | 'reportUnsavedFailure'
+  | 'getSession'
+  | 'findSession'
+  | 'listSessionIds'
+  | 'listWorkDirs'
+  | 'recordActivity'
+  | 'reportUnsavedFailure'
 > {
   updateGitStats: (sessionId: string, stats: Omit<SessionStats, keyof TokenCounts>) => void;
   addTokens: (sessionId: string, tokens: TokenCounts) => void;
@@ -27,6 +35,8 @@ export interface SessionService extends Pick<
   onOpened: (listener: (session: Session) => void) => Dispose;
   /** `importer` attaches a conversation from the agent's own CLI to a new session. */
   setConversationImporter: (importer: ConversationImporter) => void;
+  /** For a table whose rows are too many for the cascade of one session's deletion. */
+  addBatchDeleter: (deleteBatch: BatchDeleter) => void;
 }
 
 interface SessionDependencies {
@@ -41,24 +51,48 @@ export function registerSessions(
 ): SessionService {
   const { eventLog, commands, random, dataDirectory } = context;
   const store = createSessionStore(context);
-  const { getSession, findSession, listSessions, recordActivity, updateStats } = store;
+  const { getSession, findSession, listSessionIds, recordActivity, updateStats } = store;
   const opened = createEmitter<[Session]>();
   let importConversation: ConversationImporter | undefined;
+  const batchDeleters: BatchDeleter[] = [];
 
-  const listProjectSessions = (projectId: string): Session[] =>
-    listSessions().filter((session) => session.projectId === projectId);
+  function findLatestSession(projectId: string): Session | undefined {
+    const sessionId = listSessionIds({ projectId }).at(-1);
+    return sessionId === undefined ? undefined : getSession(sessionId);
+  }
 
-  eventLog.registerSnapshot('sessions', listSessions);
-  projects.onRemoving((project) => {
-    for (const session of listProjectSessions(project.id)) store.removeSession(session.id);
+  async function deleteSession(sessionId: string): Promise<void> {
+    for (const deleteBatch of batchDeleters) while (deleteBatch(sessionId)) await setImmediate();
+    store.removeSession(sessionId);
+  }
+
+  eventLog.registerSnapshot('sessions', store.listSessions);
+  projects.setSessionDeleter(async (projectId) => {
+    // The query repeats, because a session can be created meanwhile.
+    let session: Session | undefined;
+    while ((session = findLatestSession(projectId))) {
+      await deleteSession(session.id);
+      await setImmediate();
+    }
   });
+
+  commands.registerRequest('session.list', (request) => {
+    const { items, nextCursor } = store.readPage(request);
+    return { sessions: items, nextCursor };
+  });
+
+  commands.registerRequest('session.get', ({ sessionId }) => ({
+    session: getSession(sessionId),
+    turn: eventLog.readCollection('turns', [sessionId])[0],
+    controls: eventLog.readCollection('controls', [sessionId])[0],
+  }));
 
   commands.registerEffect('session.create', async (input) => {
     const { projectId, label, conversationId } = input;
     const projectPath = projects.getProject(projectId).path;
     const agentId = input.agentId
       ? agents.getProfile(input.agentId).id
-      : await agents.selectDefaultAgentId(listProjectSessions(projectId).at(-1)?.agentId);
+      : await agents.selectDefaultAgentId(findLatestSession(projectId)?.agentId);
     const sessionId = createUuid(random);
     // An agent finds a conversation only in the directory where it was started.
     const location =
@@ -97,7 +131,7 @@ export function registerSessions(
   commands.registerEffect('session.delete', async ({ sessionId }) => {
     const { projectId, worktreePath } = store.getIdentity(sessionId);
     const projectPath = projects.getProject(projectId).path;
-    store.removeSession(sessionId);
+    await deleteSession(sessionId);
     if (worktreePath === null) return { retainedWorktreePath: null };
     // A running process could write to the worktree after git has found it clean.
     await processes.terminateSessionTrees(sessionId);
@@ -112,11 +146,13 @@ export function registerSessions(
   return {
     getSession,
     findSession,
-    listSessions,
+    listSessionIds,
+    listWorkDirs: store.listWorkDirs,
     recordActivity,
     reportUnsavedFailure: store.reportUnsavedFailure,
     onOpened: opened.subscribe,
     setConversationImporter: (importer) => void (importConversation = importer),
+    addBatchDeleter: (deleteBatch) => void batchDeleters.push(deleteBatch),
     updateGitStats: (sessionId, stats) => updateStats(sessionId, () => stats),
     addTokens: (sessionId, tokens) =>
       updateStats(sessionId, ({ tokensIn, tokensOut }) => ({

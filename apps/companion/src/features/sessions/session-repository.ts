@@ -1,5 +1,6 @@
 import type { Session, SessionStats } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
+import { createPageReader, type PageReader } from '../projects/page-reader.ts';
 import { getStatus, type SessionState } from './session-state.ts';
 
 export interface SessionIdentity extends Pick<
@@ -9,9 +10,15 @@ export interface SessionIdentity extends Pick<
   worktreePath: string | null;
 }
 
+type SessionFilter = Partial<Pick<Session, 'projectId' | 'workDir'>>;
+
 export interface SessionRepository {
   /** Oldest first. */
   listSessions: () => Session[];
+  /** Oldest first. */
+  listSessionIds: (filter?: SessionFilter) => string[];
+  listWorkDirs: () => Set<string>;
+  readPage: PageReader<Session>;
   findSession: (sessionId: string) => Session | undefined;
   findIdentity: (sessionId: string) => SessionIdentity | undefined;
   findState: (sessionId: string) => SessionState | undefined;
@@ -32,7 +39,8 @@ const STATE_COLUMNS = `turn_status AS turnStatus, pending_approval_count AS pend
   unread, status_text AS statusText, last_message_at AS lastMessageAt, updated_at AS updatedAt`;
 const STATS_COLUMNS = `branch, lines_added AS linesAdded, lines_removed AS linesRemoved,
   tokens_in AS tokensIn, tokens_out AS tokensOut`;
-const SELECT_SESSIONS = `SELECT ${IDENTITY_COLUMNS}, ${STATE_COLUMNS}, ${STATS_COLUMNS} FROM sessions`;
+const COLUMNS = `${IDENTITY_COLUMNS}, ${STATE_COLUMNS}, ${STATS_COLUMNS}`;
+const SELECT_SESSIONS = `SELECT ${COLUMNS} FROM sessions`;
 
 function toSession(row: SessionRow): Session {
   const { worktreePath, turnStatus, pendingApprovalCount, unread, ...fields } = row;
@@ -48,6 +56,16 @@ export function createSessionRepository(storage: Storage): SessionRepository {
   storage.applyMigrations('sessions', import.meta.dirname);
   const { database } = storage;
   const selectAll = database.prepare<[], SessionRow>(`${SELECT_SESSIONS} ORDER BY rowid`);
+  const selectIds = database
+    .prepare<[string | null, string | null], string>(
+      `SELECT id FROM sessions
+       WHERE project_id = coalesce(?, project_id) AND work_dir = coalesce(?, work_dir) ORDER BY rowid`,
+    )
+    .pluck();
+  const selectWorkDirs = database
+    .prepare<[], string>('SELECT DISTINCT work_dir FROM sessions')
+    .pluck();
+  const readRows = createPageReader<SessionRow>(database, 'sessions', COLUMNS);
   const selectById = database.prepare<[string], SessionRow>(`${SELECT_SESSIONS} WHERE id = ?`);
   const selectIdentity = database.prepare<[string], SessionIdentity>(
     `SELECT ${IDENTITY_COLUMNS} FROM sessions WHERE id = ?`,
@@ -78,6 +96,13 @@ export function createSessionRepository(storage: Storage): SessionRepository {
 
   return {
     listSessions: () => selectAll.all().map(toSession),
+    listSessionIds: ({ projectId, workDir } = {}) =>
+      selectIds.all(projectId ?? null, workDir ?? null),
+    listWorkDirs: () => new Set(selectWorkDirs.all()),
+    readPage(request) {
+      const { items, nextCursor } = readRows(request);
+      return { items: items.map(toSession), nextCursor };
+    },
     findSession(sessionId) {
       const row = selectById.get(sessionId);
       return row && toSession(row);

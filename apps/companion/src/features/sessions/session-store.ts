@@ -1,7 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { CommandError, type Session, type SessionStats } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
-import { createSessionRepository, type SessionIdentity } from './session-repository.ts';
+import {
+  createSessionRepository,
+  type SessionIdentity,
+  type SessionRepository,
+} from './session-repository.ts';
 import {
   applyActivity,
   toStatusFields,
@@ -10,7 +14,10 @@ import {
 } from './session-state.ts';
 
 /** Stores each change of a session and publishes it. `get…` functions throw `not_found`. */
-export interface SessionStore {
+export interface SessionStore extends Pick<
+  SessionRepository,
+  'listSessionIds' | 'listWorkDirs' | 'readPage'
+> {
   getIdentity: (sessionId: string) => SessionIdentity;
   getSession: (sessionId: string) => Session;
   findSession: (sessionId: string) => Session | undefined;
@@ -57,6 +64,12 @@ export function createSessionStore({ storage, eventLog, clock }: FeatureContext)
     getSession,
     findSession,
     listSessions: () => repository.listSessions().map(applyUnsavedStatus),
+    listSessionIds: repository.listSessionIds,
+    listWorkDirs: repository.listWorkDirs,
+    readPage(request) {
+      const { items, nextCursor } = repository.readPage(request);
+      return { items: items.map(applyUnsavedStatus), nextCursor };
+    },
     saveSession(identity) {
       repository.saveIdentity(identity, clock.now());
       const session = getSession(identity.id);

@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { DatabaseSync } from 'node:sqlite';
+import { setImmediate } from 'node:timers/promises';
+import { expect, onTestFinished, test } from 'vitest';
 import { openSession } from '../../../../../dev/test-companion/session-driver.ts';
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
 import { createRepositoryDriver } from '../../../../../dev/test-repository/index.ts';
@@ -41,6 +43,38 @@ test('removing a project removes its sessions and their approvals, and no file',
   await companion.stop();
   expect(readFileSync(join(companion.projectDirectory, 'README.md'), 'utf8')).not.toBe('');
   expect(companion.readLog()).not.toContain('failed');
+});
+
+test('removing a project deletes a long history in batches, and no other history', async () => {
+  const companion = await startTestCompanion();
+  const { project } = await companion.request('project.add', { path: companion.homeDirectory });
+  await companion.createSession('Removed');
+  const retainedSession = await companion.createSession('Retained', { projectId: project.id });
+  const database = new DatabaseSync(join(companion.dataDirectory, 'companion.sqlite'));
+  onTestFinished(() => database.close());
+  database.exec(`WITH numbers (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM numbers LIMIT 1000)
+    INSERT INTO messages (id, session_id, position, role, text, spoken, created_at, detail, stage)
+    SELECT id || n, id, n, 'agent', '', 0, 0, '{}', 'final' FROM sessions, numbers`);
+  const selectCounts = database.prepare(
+    'SELECT session_id AS sessionId, count(*) AS count FROM messages GROUP BY 1 ORDER BY 2',
+  );
+
+  const context = { commandId: 'removal', role: 'control' };
+  const input = { projectId: companion.project.id };
+  let outcome;
+  void companion
+    .getCompanion()
+    .dispatchCommand('project.remove', input, context)
+    .then((result) => (outcome = result));
+  const observedCounts = new Set();
+  while (!outcome) {
+    observedCounts.add(selectCounts.get().count);
+    await setImmediate();
+  }
+
+  expect(outcome.ok).toBe(true);
+  expect(observedCounts.size).toBeGreaterThan(2);
+  expect(selectCounts.all()).toEqual([{ sessionId: retainedSession.id, count: 1000 }]);
 });
 
 test('D3: sessions in one directory stay isolated, also across a restart', async () => {

@@ -17,6 +17,11 @@ export function registerTasks(
 
   eventLog.registerSnapshot('tasks', repository.listTasks);
 
+  commands.registerRequest('task.list', (request) => {
+    const { items, nextCursor } = repository.readPage(request);
+    return { tasks: items, nextCursor };
+  });
+
   commands.registerTransaction('task.create', ({ projectId, description }) => {
     const project = services.projects.getProject(projectId);
     return { task: tasks.createTask({ projectId: project.id, description }) };

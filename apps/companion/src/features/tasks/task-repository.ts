@@ -1,13 +1,16 @@
 import type { Task } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
+import { createPageReader, type PageReader } from '../projects/page-reader.ts';
 
-const SELECT_TASKS = `SELECT id, project_id AS projectId, description, resolution, state,
-  updated_at AS updatedAt FROM tasks`;
+const COLUMNS =
+  'id, project_id AS projectId, description, resolution, state, updated_at AS updatedAt';
+const SELECT_TASKS = `SELECT ${COLUMNS} FROM tasks`;
 
 export interface TaskRepository {
   /** Oldest first. */
   listTasks: () => Task[];
   listProjectTasks: (projectId: string) => Task[];
+  readPage: PageReader<Task>;
   findTask: (taskId: string) => Task | undefined;
   saveTask: (task: Task) => void;
   deleteTask: (taskId: string) => void;
@@ -32,6 +35,7 @@ export function createTaskRepository(storage: Storage): TaskRepository {
   return {
     listTasks: () => selectAll.all(),
     listProjectTasks: (projectId) => selectByProject.all(projectId),
+    readPage: createPageReader(database, 'tasks', COLUMNS),
     findTask: (taskId) => selectById.get(taskId),
     saveTask: (task) => void upsert.run(task),
     deleteTask: (taskId) => void deleteById.run(taskId),

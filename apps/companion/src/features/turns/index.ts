@@ -112,7 +112,11 @@ export function registerTurns(
     if (state === 'running')
       saveTurnEnd(sessionId, () => store.endTurn(sessionId, { state: 'interrupted' }));
   }
-  eventLog.registerSnapshot('turns', store.listLatestTurns);
+  eventLog.registerSnapshot(
+    'turns',
+    (sessionIds) =>
+      sessionIds?.flatMap((id) => store.findLatestTurn(id) ?? []) ?? store.listLatestTurns(),
+  );
   agentPool.onUpdates((session, updates) => {
     const progress = progressBySession.get(session.id);
     if (!progress || progress.controller.signal.aborted) return;

@@ -11,7 +11,10 @@ type TurnFacts = Partial<Pick<Turn, 'failedCommands' | 'changes' | 'checkpointFa
  * Stores and publishes each change of a turn, together with its messages and session status.
  * Call the functions that write inside a transaction.
  */
-export interface TurnStore extends Pick<TurnRepository, 'listTurns' | 'listLatestTurns'> {
+export interface TurnStore extends Pick<
+  TurnRepository,
+  'findLatestTurn' | 'listTurns' | 'listLatestTurns'
+> {
   findRunningTurn: (sessionId: string) => Turn | undefined;
   /** `predecessor` is the turn whose end starts this one. */
   addTurn: (sessionId: string, predecessor?: Turn) => Turn;
@@ -37,6 +40,7 @@ export function createTurnStore(
 
   return {
     findRunningTurn,
+    findLatestTurn: repository.findLatestTurn,
     listTurns: repository.listTurns,
     listLatestTurns: repository.listLatestTurns,
     onEnded: ended.subscribe,

@@ -1,10 +1,12 @@
 import type { Host } from '@voice-coding/client';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { EmptyState, Header, LoadingState, Screen } from '../../design-system/index.ts';
+import { useStore } from 'zustand';
+import { EmptyState, Header, Screen } from '../../design-system/index.ts';
 import { goBack, openProjects } from '../../navigation/navigation.ts';
 import { useIsConnected } from '../../services/index.ts';
 import { ConnectionBanner } from './connection-banner.tsx';
+import { UnloadedState } from './unloaded-state.tsx';
 
 interface UnavailableScreenProps {
   host: Host;
@@ -14,17 +16,21 @@ interface UnavailableScreenProps {
 /** Replaces the screen of a project or session that is not in the host's stores. */
 export function UnavailableScreen({ host, subject }: UnavailableScreenProps): ReactNode {
   const isConnected = useIsConnected(host);
+  const isLoaded = useStore(
+    host.stores.sessions.unloadedProjectIds,
+    (ids) => subject === 'Project' || ids.size === 0,
+  );
   return (
     <Screen header={<Header title={subject} onBack={goBack} />}>
       <ConnectionBanner host={host} />
-      {isConnected ? (
+      {isConnected && isLoaded ? (
         <EmptyState
           icon={SearchX}
           title={`This ${subject.toLowerCase()} no longer exists`}
           action={{ label: 'Go to projects', onPress: openProjects }}
         />
       ) : (
-        <LoadingState label="Waiting for your desktop…" />
+        <UnloadedState host={host} />
       )}
     </Screen>
   );

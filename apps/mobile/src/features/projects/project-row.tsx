@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, ListRow, spacing, StatusIndicator, Text } from '../../design-system/index.ts';
 import { openProject } from '../../navigation/navigation.ts';
-import { useItems } from '../../services/index.ts';
+import { useItems, useKnownProjectItems } from '../../services/index.ts';
 import { summarizeSessions } from '../sessions/session-status.ts';
 import type { HostProject } from './use-all-projects.ts';
 
 export function ProjectRow({ host, project }: HostProject): ReactNode {
-  const sessions = useItems(host.stores.sessions, ({ projectId }) => projectId === project.id);
-  const indicators = summarizeSessions(sessions, useItems(host.stores.questions));
+  const { items: sessions, isLoaded } = useKnownProjectItems(host.stores.sessions, project.id);
+  const indicators = summarizeSessions(sessions, useItems(host.stores.questions), isLoaded);
   const unreadCount = sessions.filter(({ unread }) => unread).length;
   const descriptions = [...indicators.map(({ label }) => label), project.path];
   if (unreadCount > 0) descriptions.push(`${unreadCount} unread`);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
@@ -22,7 +22,11 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
   const { host, sessionId, position, role, createdAt, excerpt } = result;
   const session = useStore(host.stores.sessions, (sessions) => sessions.get(sessionId));
   const project = useStore(host.stores.projects, (items) => items.get(session?.projectId ?? ''));
-  if (!session) return null;
+  const isMissing = !session;
+  useEffect(() => {
+    if (isMissing) return host.stores.openSession(sessionId);
+  }, [host, isMissing, sessionId]);
+  if (isMissing) return null;
 
   const time = formatTimestamp(createdAt, clock.now());
   const origin = [AUTHORS[role], project?.name, host.record.getState().name].join(' · ');

@@ -5,7 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState, spacing, Switch } from '../../design-system/index.ts';
-import { useItems } from '../../services/index.ts';
+import { useProjectItems } from '../../services/index.ts';
+import { UnloadedState } from '../connection/unloaded-state.tsx';
 import { settingsStore, updateSettings } from '../settings/settings-store.ts';
 import { DeleteSessionDialog } from './delete-session-dialog.tsx';
 import { RenameSessionSheet } from './rename-session-sheet.tsx';
@@ -38,7 +39,7 @@ export function SessionList({
   onOpen,
 }: SessionListProps): ReactNode {
   const activeOnly = useStore(settingsStore, (settings) => settings.activeOnly);
-  const sessions = useItems(host.stores.sessions, (session) => session.projectId === projectId);
+  const { items: sessions, isLoaded } = useProjectItems(host.stores.sessions, projectId);
   const [sessionToRename, setSessionToRename] = useState<Session | null>(null);
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
   const listedSessions = sessions
@@ -55,7 +56,7 @@ export function SessionList({
           style={styles.filter}
         />
       )}
-      {listedSessions.length === 0 ? (
+      {isLoaded && listedSessions.length === 0 ? (
         <EmptyState
           icon={MessagesSquare}
           {...(sessions.length > 0 ? NO_ACTIVE_SESSIONS : NO_SESSIONS)}
@@ -64,6 +65,7 @@ export function SessionList({
         <FlatList
           data={listedSessions}
           contentContainerStyle={styles.list}
+          ListFooterComponent={isLoaded ? undefined : <UnloadedState host={host} />}
           renderItem={({ item }) => (
             <SessionRow
               host={host}

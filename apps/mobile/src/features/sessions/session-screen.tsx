@@ -21,6 +21,10 @@ function HostSession({ host, sessionId }: { host: Host; sessionId: string }): Re
   const project = useThrottledStore(host.stores.projects, (projects) => projects.get(projectId));
   const scope = useMemo(() => ({ host, sessionId, projectId }), [host, sessionId, projectId]);
 
+  useEffect(() => host.stores.openSession(sessionId), [host, sessionId]);
+  // For the voice command "list tasks".
+  useEffect(() => host.stores.tasks.openProject(projectId), [host, projectId]);
+
   const isDeleted = !session && project !== undefined;
   const isFocused = useIsFocused();
   useEffect(() => {

@@ -28,7 +28,11 @@ export function getSessionIndicator(session: Session, questions: Question[]): In
 }
 
 /** Counts the sessions that wait, failed or run. Without any, it counts all sessions. */
-export function summarizeSessions(sessions: Session[], questions: Question[]): Indicator[] {
+export function summarizeSessions(
+  sessions: Session[],
+  questions: Question[],
+  isLoaded: boolean,
+): Indicator[] {
   const statuses = sessions.map((session) => getDisplayStatus(session, questions));
   function countStatuses(text: string, color: ColorName, ...counted: DisplayStatus[]): Indicator[] {
     const count = statuses.filter((status) => counted.includes(status)).length;
@@ -39,6 +43,8 @@ export function summarizeSessions(sessions: Session[], questions: Question[]): I
     ...countStatuses('failed', 'danger', 'error'),
     ...countStatuses('running', 'accent', 'running'),
   ];
+  if (indicators.length > 0) return indicators;
+  if (!isLoaded && sessions.length === 0) return [{ label: 'Not loaded yet', color: 'textMuted' }];
   const label = sessions.length === 1 ? '1 session' : `${sessions.length || 'No'} sessions`;
-  return indicators.length > 0 ? indicators : [{ label, color: 'textMuted' }];
+  return [{ label, color: 'textMuted' }];
 }

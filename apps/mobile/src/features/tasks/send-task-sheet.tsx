@@ -10,7 +10,8 @@ import {
   Text,
 } from '../../design-system/index.ts';
 import { openSession } from '../../navigation/navigation.ts';
-import { useItems } from '../../services/index.ts';
+import { useItems, useProjectItems } from '../../services/index.ts';
+import { UnloadedState } from '../connection/unloaded-state.tsx';
 import { describeRefusal } from '../prompts/describe-refusal.ts';
 import { getSessionIndicator } from '../sessions/session-status.ts';
 
@@ -25,10 +26,7 @@ function formatTaskPrompt({ id, description }: Task): string {
 }
 
 export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): ReactNode {
-  const sessions = useItems(
-    host.stores.sessions,
-    (session) => session.projectId === task.projectId,
-  );
+  const { items: sessions, isLoaded } = useProjectItems(host.stores.sessions, task.projectId);
   const questions = useItems(host.stores.questions);
 
   function sendTask(sessionId: string): void {
@@ -42,7 +40,7 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
   return (
     <Sheet title="Send to a session" onClose={onClose}>
       <Text color="textSecondary" numberOfLines={3}>
-        {sessions.length > 0
+        {sessions.length > 0 || !isLoaded
           ? task.description
           : 'This project has no sessions yet. Start one, then send the task to it.'}
       </Text>
@@ -62,6 +60,7 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
           })}
         </Section>
       )}
+      {!isLoaded && <UnloadedState host={host} />}
     </Sheet>
   );
 }

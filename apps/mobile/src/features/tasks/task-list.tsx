@@ -5,9 +5,16 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, Text } from '../../design-system/index.ts';
 import { useCommand } from '../../services/index.ts';
+import { UnloadedState } from '../connection/unloaded-state.tsx';
 import { SendTaskSheet } from './send-task-sheet.tsx';
 import { TaskRow } from './task-row.tsx';
 import { EditTaskSheet } from './task-sheet.tsx';
+
+interface TaskListProps {
+  host: Host;
+  tasks: Task[];
+  isLoaded: boolean;
+}
 
 type TaskListItem = Task | { id: string; title: string };
 
@@ -24,7 +31,7 @@ function getListItems(tasks: Task[]): TaskListItem[] {
   return [...createSection('Open', openTasks), ...createSection('Resolved', resolvedTasks)];
 }
 
-export function TaskList({ host, tasks }: { host: Host; tasks: Task[] }): ReactNode {
+export function TaskList({ host, tasks, isLoaded }: TaskListProps): ReactNode {
   const [sheet, setSheet] = useState<{ kind: 'edit' | 'send'; task: Task } | null>(null);
   const editTask = useCommand(host, 'task.edit');
 
@@ -62,6 +69,7 @@ export function TaskList({ host, tasks }: { host: Host; tasks: Task[] }): ReactN
         renderItem={renderItem}
         keyExtractor={(item) => item.id}
         getItemType={(item) => ('title' in item ? 'heading' : 'task')}
+        ListFooterComponent={isLoaded ? undefined : <UnloadedState host={host} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

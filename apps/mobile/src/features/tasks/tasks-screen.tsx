@@ -6,14 +6,17 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button, EmptyState, Header, Screen, spacing } from '../../design-system/index.ts';
 import { goBack } from '../../navigation/navigation.ts';
-import { useHost, useItems } from '../../services/index.ts';
+import { useHost, useProjectItems } from '../../services/index.ts';
+import { UnavailableScreen } from '../connection/unavailable-screen.tsx';
 import { TaskList } from './task-list.tsx';
 import { NewTaskSheet } from './task-sheet.tsx';
 
 function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): ReactNode {
   const projectName = useStore(host.stores.projects, (projects) => projects.get(projectId)?.name);
-  const tasks = useItems(host.stores.tasks, (task) => task.projectId === projectId);
+  const { items: tasks, isLoaded } = useProjectItems(host.stores.tasks, projectId);
   const [isCreating, setIsCreating] = useState(false);
+  if (projectName === undefined) return <UnavailableScreen host={host} subject="Project" />;
+
   const newTaskButton = (
     <Button
       label="New task"
@@ -31,8 +34,8 @@ function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): R
         <Header title="Tasks" subtitle={projectName} onBack={goBack} actions={newTaskButton} />
       }
     >
-      {tasks.length > 0 ? (
-        <TaskList host={host} tasks={tasks} />
+      {tasks.length > 0 || !isLoaded ? (
+        <TaskList host={host} tasks={tasks} isLoaded={isLoaded} />
       ) : (
         <EmptyState
           icon={ListChecks}

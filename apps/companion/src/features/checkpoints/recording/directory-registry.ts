@@ -41,18 +41,16 @@ export function createDirectoryRegistry(
     return directory;
   }
 
-  function isUsed(workDir: string): boolean {
-    return sessions.listSessions().some((session) => session.workDir === workDir);
-  }
-
   async function deleteUnusedData(): Promise<void> {
-    const sessionIds = sessions.listSessions().map(({ id }) => id);
+    const sessionIds = sessions.listSessionIds();
     store.checkpoints.retainSessions(sessionIds);
     store.baselines.retainSessions(sessionIds);
+    let usedWorkDirs = sessions.listWorkDirs();
     for (const workDir of store.entries.listWorkDirs()) {
-      if (isUsed(workDir)) continue;
+      if (usedWorkDirs.has(workDir)) continue;
       const { enqueueTask, deleteIndex } = getByWorkDir(workDir);
       await enqueueTask(deleteIndex);
+      usedWorkDirs = sessions.listWorkDirs();
     }
   }
 

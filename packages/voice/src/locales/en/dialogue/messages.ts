@@ -33,5 +33,7 @@ export const TASK_PHRASES = {
   memoryAdded: (text: string): string => `Added to memory: ${text}.`,
   openTasks: (count: number): string =>
     count === 0 ? 'There are no open tasks.' : `${formatCount(count, 'open task')}.`,
+  unloadedTasks: 'The tasks have not loaded yet.',
+  outdatedTasks: 'The latest list has not loaded yet, so there may be more.',
   task: (number: number, description: string): string => `${number}: ${description}`,
 };

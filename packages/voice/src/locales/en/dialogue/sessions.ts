@@ -14,6 +14,7 @@ export const SESSION_PHRASES = {
   },
   noAttention: 'Nothing needs you.',
   unreachableHost: (name: string): string => `${name} is unreachable, so there may be more.`,
+  loadingSessions: 'Older sessions are still loading, so there may be more.',
   outdated: 'The desktop is unreachable, so this may be out of date.',
   idle: (label: string): string => `${label} is idle.`,
   working: (label: string, activity: string): string => `${label} is working: ${activity}.`,
@@ -47,5 +48,10 @@ export const NAVIGATION_PHRASES = {
   switched: (name: string): string => `Switched to ${name}.`,
   confirmSwitch: (name: string): string => `Switch to ${name}?`,
   created: (label: string): string => `Started the session ${label}.`,
+  unloadedSession: (name: string): string[] => [
+    `Not all sessions have loaded, and none so far is called ${name}.`,
+    'Send that to the agent instead?',
+  ],
+  unloadedProject: (name: string): string => `The sessions of ${name} have not loaded yet.`,
   emptyProject: (name: string): string => `${name} has no sessions. Start one?`,
 };
