@@ -45,7 +45,7 @@ export type {
 export type { ModePurpose, SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';
-export type { ChangedFile, DiffScope } from './schemas/git.ts';
+export { sortChangedFiles, type ChangedFile, type DiffScope } from './schemas/git.ts';
 export type { Grant, GrantOffer, GrantOffers, GrantScope } from './schemas/grants.ts';
 export type { MemoryFile, MemoryTarget } from './schemas/memory.ts';
 export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';

@@ -32,11 +32,26 @@ const changedFile = z.object({
 });
 export type ChangedFile = z.infer<typeof changedFile>;
 
+export function sortChangedFiles(files: Iterable<ChangedFile>): ChangedFile[] {
+  return [...files].sort((first, second) => (first.path < second.path ? -1 : 1));
+}
+
 export const commands = {
   'git.changes': defineCommand(
-    { sessionId: id, scope: diffScope },
-    /** `omittedFileCount` counts the untracked files past `MAX_UNTRACKED_FILES`. */
-    { files: z.array(changedFile), omittedFileCount: count },
+    {
+      sessionId: id,
+      scope: diffScope,
+      /** The `listRevision` of the list that the caller has. */
+      baseRevision: z.string().optional(),
+    },
+    {
+      files: z.array(changedFile),
+      /** Untracked files in generated directories, and files past `MAX_UNTRACKED_FILES`. */
+      omittedFileCount: count,
+      listRevision: z.string(),
+      /** If present, the result updates the list of `baseRevision`, and `files` omits equal entries. */
+      removedPaths: z.array(z.string()).optional(),
+    },
   ),
   /** One page of a file's unified diff, without the file header. A hunk can span pages. */
   'git.diff': defineCommand(

@@ -6,10 +6,13 @@ import {
   describeChangedFile,
   DIFF_ARGS,
   DIFF_CONFIG_ARGS,
+  NO_LINE_CHANGES,
   parseNumstat,
   type DiffSource,
 } from '../git/diff-source.ts';
 import { createBackgroundGit } from '../git/git-runner.ts';
+import { mapInBatches } from '../git/map-in-batches.ts';
+import { limitPaths } from '../git/path-selection.ts';
 import { runInTemporaryDirectory } from '../git/temporary-directory.ts';
 import type { GitLocation } from '../git/working-tree.ts';
 import type { Baseline } from './store/baseline-repository.ts';
@@ -21,8 +24,6 @@ import {
   type FileChange,
   type FileVersion,
 } from './file-version.ts';
-
-const NO_LINE_CHANGES = { isBinary: false, linesAdded: 0, linesRemoved: 0 };
 
 const isMissing = (version: FileVersion): boolean => version === 'absent' || isDirectory(version);
 
@@ -43,8 +44,11 @@ export function createBaselineDiff(
   const runDiff = (formatArgs: string[]): Promise<{ changes: FileChange[]; output: string }> =>
     runInTemporaryDirectory(async (directory) => {
       const changes: FileChange[] = [];
+      const allPaths = baselines.map(({ path }) => path);
+      const listedPaths = new Set(await limitPaths(allPaths, MAX_UNTRACKED_FILES));
       for (const side of ['a', 'b']) await mkdir(join(directory, side));
-      for (const { path, version: oldVersion } of baselines.slice(0, MAX_UNTRACKED_FILES)) {
+      for (const { path, version: oldVersion } of baselines) {
+        if (!listedPaths.has(path)) continue;
         await setImmediate();
         const { version: newVersion, content } = readProjectFile(workDir, path);
         const change = { path, oldVersion, newVersion };
@@ -74,17 +78,16 @@ export function createBaselineDiff(
         }),
       );
       const renameSources = new Set(entries.values().map(({ renameSource }) => renameSource));
-      const files = changes
-        .filter((change) => !renameSources.has(change))
-        .map((change) => {
-          const entry = entries.get(change);
-          const { path: oldPath, oldVersion } = entry?.renameSource ?? change;
-          const counts = { ...(entry ?? NO_LINE_CHANGES), oldPath, newPath: change.path };
-          const status = entry?.renameSource ? 'renamed' : getStatus(change);
-          return describeChangedFile(workDir, oldVersion.slice(-12), counts, status);
-        });
+      const listedChanges = changes.filter((change) => !renameSources.has(change));
+      const files = await mapInBatches(listedChanges, (change) => {
+        const entry = entries.get(change);
+        const { path: oldPath, oldVersion } = entry?.renameSource ?? change;
+        const counts = { ...(entry ?? NO_LINE_CHANGES), oldPath, newPath: change.path };
+        const status = entry?.renameSource ? 'renamed' : getStatus(change);
+        return describeChangedFile(workDir, oldVersion.slice(-12), counts, status);
+      });
       const omittedFileCount = Math.max(0, baselines.length - MAX_UNTRACKED_FILES);
-      return { files: await Promise.all(files), omittedFileCount };
+      return { files, omittedFileCount };
     },
     readPatch: async () => (await runDiff(['--patch'])).output,
   };

@@ -1,6 +1,6 @@
 import type { Clock, Dispose } from '@voice-coding/protocol';
 
-const MAX_ENTRY_COUNT = 4;
+const DEFAULT_MAX_ENTRY_COUNT = 4;
 
 export interface ExpiringCache<Value> {
   get: (key: string) => Value | undefined;
@@ -9,7 +9,11 @@ export interface ExpiringCache<Value> {
 }
 
 /** Holds a few large values, and releases each one `lifetimeMs` after it was set. */
-export function createExpiringCache<Value>(clock: Clock, lifetimeMs: number): ExpiringCache<Value> {
+export function createExpiringCache<Value>(
+  clock: Clock,
+  lifetimeMs: number,
+  maxEntryCount = DEFAULT_MAX_ENTRY_COUNT,
+): ExpiringCache<Value> {
   const entries = new Map<string, { value: Value; cancelTimer: Dispose }>();
 
   function deleteEntry(key: string): void {
@@ -25,7 +29,7 @@ export function createExpiringCache<Value>(clock: Clock, lifetimeMs: number): Ex
         value,
         cancelTimer: clock.setTimeout(() => deleteEntry(key), lifetimeMs),
       });
-      [...entries.keys()].slice(0, -MAX_ENTRY_COUNT).forEach(deleteEntry);
+      [...entries.keys()].slice(0, -maxEntryCount).forEach(deleteEntry);
     },
     clear: () => entries.keys().forEach(deleteEntry),
   };

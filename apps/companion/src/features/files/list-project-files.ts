@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import { splitRecords } from '../git/git-runner.ts';
+import { omitGeneratedPaths } from '../git/path-selection.ts';
 import type { WorkingTree } from '../git/working-tree.ts';
 
 /** Bounds the cost of a project such as a home directory. */
@@ -36,5 +37,5 @@ export async function listProjectFiles(
   for (const path of tree.modifiedPaths) {
     if (!existsSync(join(directory, path))) trackedPaths.delete(path);
   }
-  return [...trackedPaths, ...tree.untrackedPaths];
+  return [...trackedPaths, ...omitGeneratedPaths(tree.untrackedPaths)];
 }

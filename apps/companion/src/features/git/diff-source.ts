@@ -24,6 +24,8 @@ export interface NumstatEntry {
   linesRemoved: number;
 }
 
+export const NO_LINE_CHANGES = { isBinary: false, linesAdded: 0, linesRemoved: 0 };
+
 /** Parses `--numstat -z`, whose entries have one path, or an empty field and two paths. */
 export function parseNumstat(output: string): NumstatEntry[] {
   const matches = output.matchAll(/([\d-]+)\t([\d-]+)\t(?:\0([^\0]+)\0)?([^\0]+)\0/gy);

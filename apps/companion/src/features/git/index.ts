@@ -2,6 +2,7 @@ import type { DiffScope } from '@voice-coding/protocol';
 import type { CheckpointService } from '../checkpoints/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import { createTextPager } from '../files/text-pager.ts';
+import { createChangeListEncoder } from './change-list-encoder.ts';
 import { commitFiles } from './commit-files.ts';
 import type { DiffSource } from './diff-source.ts';
 import { getWorkingTree, locateSession, type GitDependencies } from './git-dependencies.ts';
@@ -18,6 +19,7 @@ export function registerGit(
 ): void {
   const { commands } = context;
   const readTextPage = createTextPager(context);
+  const encodeChangeList = createChangeListEncoder(context);
   const trackSession = trackSessionStats(context, dependencies);
 
   async function getDiffSource(
@@ -30,9 +32,10 @@ export function registerGit(
       : dependencies.checkpoints.getDiffSource(sessionId, scope, paths);
   }
 
-  commands.registerRequest('git.changes', async ({ sessionId, scope }) => {
+  commands.registerRequest('git.changes', async ({ sessionId, scope, baseRevision }) => {
     trackSession(dependencies.sessions.getSession(sessionId));
-    return (await getDiffSource(sessionId, scope)).listChanges();
+    const { files, omittedFileCount } = await (await getDiffSource(sessionId, scope)).listChanges();
+    return { ...encodeChangeList(files, baseRevision), omittedFileCount };
   });
 
   commands.registerRequest('git.diff', ({ sessionId, scope, path, oldPath, pageIndex }) =>

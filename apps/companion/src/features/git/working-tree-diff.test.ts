@@ -1,8 +1,9 @@
-import { renameSync, rmSync, symlinkSync } from 'node:fs';
+import { renameSync, rmSync, symlinkSync, truncateSync } from 'node:fs';
 import { MAX_DISPLAYED_LINE_LENGTH, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
 import { createSourceText } from '../../../../../dev/test-repository/index.ts';
 import { startRepositoryTest } from '../../../../../dev/test-repository/vitest.ts';
+import { MAX_UNTRACKED_BYTES } from './diff-selection.ts';
 
 async function startDiffTest(subdirectory = '') {
   const { companion, repository, openSession } = await startRepositoryTest();
@@ -11,6 +12,8 @@ async function startDiffTest(subdirectory = '') {
     scope: 'workingTree',
   };
   return {
+    companion,
+    key,
     repository,
     listChanges: async () => (await companion.request('git.changes', key)).files,
     readDiff: (path, options = {}) =>
@@ -42,6 +45,57 @@ test('lists new, deleted, renamed, binary and oversized files', async () => {
     "+export const item21 = createItem('value', 21);",
   ]);
   expect(await readDiff('huge.log')).toEqual({ lines: [], pageCount: 0 });
+});
+
+test('lists oversized tracked and untracked files without reading them', async () => {
+  const { repository, listChanges, readDiff } = await startDiffTest('src');
+  repository.commitFiles({ 'src/[a].db': 'small\n', 'src/a.db': 'small\n' });
+  repository.writeFiles({ 'src/a.db': 'edited\n', 'src/staged.mp4': 'x', 'src/video.mp4': '' });
+  repository.runGit('add', 'src/staged.mp4');
+  // Sparse files, which git would take minutes to hash.
+  const byteCount = 50e9;
+  for (const name of ['[a].db', 'staged.mp4', 'video.mp4'])
+    truncateSync(repository.getPath(`src/${name}`), byteCount);
+
+  expect(await listChanges()).toMatchObject([
+    { path: '[a].db', status: 'modified', contentKind: 'oversized', byteCount },
+    { path: 'a.db', status: 'modified', contentKind: 'text', linesAdded: 1 },
+    { path: 'staged.mp4', status: 'added', contentKind: 'oversized', byteCount },
+    { path: 'video.mp4', status: 'added', contentKind: 'oversized', byteCount },
+  ]);
+  for (const path of ['[a].db', 'video.mp4']) expect((await readDiff(path)).lines).toEqual([]);
+});
+
+test('compares the smallest untracked files when their total is past the limit', async () => {
+  const { repository, listChanges } = await startDiffTest();
+  const comparedCount = Math.floor(MAX_UNTRACKED_BYTES / MAX_FILE_CONTENT_BYTES);
+  for (let index = 0; index < comparedCount + 2; index++) {
+    repository.writeFiles({ [`photo-${index}.raw`]: '' });
+    truncateSync(repository.getPath(`photo-${index}.raw`), MAX_FILE_CONTENT_BYTES);
+  }
+  repository.writeFiles({ 'todo.txt': 'text\n' });
+
+  const files = await listChanges();
+  expect(files.filter(({ contentKind }) => contentKind === 'oversized')).toHaveLength(2);
+  expect(files.at(-1)).toMatchObject({ path: 'todo.txt', linesAdded: 1 });
+});
+
+test('omits the untracked files of an unignored node_modules from the list and the finder', async () => {
+  const { companion, key, repository } = await startDiffTest();
+  repository.commitFiles({ '.gitignore': '', 'node_modules/vendored/index.js': 'old\n' });
+  repository.writeFiles({
+    'node_modules/leftpad/index.js': 'generated\n',
+    'node_modules/vendored/index.js': 'patched\n',
+    'web/node_modules/leftpad/index.js': 'generated\n',
+    'web/page.ts': 'new\n',
+  });
+
+  expect(await companion.request('git.changes', key)).toMatchObject({
+    files: [{ path: 'node_modules/vendored/index.js' }, { path: 'web/page.ts' }],
+    omittedFileCount: 2,
+  });
+  const { paths } = await companion.request('file.find', { ...key, query: 'leftpad' });
+  expect(paths).toEqual([]);
 });
 
 test.each(['[id].ts', '--help', ':(top)x', '项目 "démo".ts', 'tab\there'])(

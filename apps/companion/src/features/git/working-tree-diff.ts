@@ -1,15 +1,19 @@
 import { existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
-import { MAX_UNTRACKED_FILES, type ChangedFile } from '@voice-coding/protocol';
+import { MAX_UNTRACKED_FILES, sortChangedFiles, type ChangedFile } from '@voice-coding/protocol';
+import { selectDiffPaths, type DiffSelection } from './diff-selection.ts';
 import {
   describeChangedFile,
   DIFF_ARGS,
+  NO_LINE_CHANGES,
   parseNumstat,
   DIFF_CONFIG_ARGS,
   type DiffSource,
 } from './diff-source.ts';
 import { correctFilteredFiles } from './filtered-files.ts';
+import { mapInBatches } from './map-in-batches.ts';
+import { limitPaths, omitGeneratedPaths } from './path-selection.ts';
 import { runInTemporaryDirectory } from './temporary-directory.ts';
 import { getEmptyObjectId, type WorkingTree } from './working-tree.ts';
 
@@ -21,32 +25,96 @@ const STATUS_BY_LETTER: Partial<Record<string, ChangedFile['status']>> = {
 };
 
 /** git compares only the files that an index lists, so a private copy also lists the untracked ones. */
-async function writeExtendedIndex(tree: WorkingTree, indexPath: string): Promise<void> {
+async function writeExtendedIndex(
+  tree: WorkingTree,
+  untrackedPaths: string[],
+  indexPath: string,
+): Promise<void> {
   const sourcePath = join(tree.gitDirectory, 'index');
   // git rereads the files that are as new as the index, so the copy must keep its timestamp.
   if (existsSync(sourcePath)) {
     await cp(sourcePath, indexPath, { preserveTimestamps: true, dereference: true });
   }
   const objectId = getEmptyObjectId(tree.objectFormat, 'blob');
-  const input = tree.untrackedPaths
-    .slice(0, MAX_UNTRACKED_FILES)
+  const input = untrackedPaths
     .map((path) => `100644 ${objectId}\t${tree.prefix}${path}\0`)
     .join('');
   const configArgs = ['-c', 'core.splitIndex=false', '-c', 'core.ignoreStat=false'];
   await tree.git([...configArgs, 'update-index', '-z', '--index-info'], { input, indexPath });
 }
 
-async function runDiff(tree: WorkingTree, formatArgs: string[]): Promise<string> {
-  if (tree.modifiedPaths.length + tree.untrackedPaths.length === 0) return '';
-  const args = [
-    ...[...DIFF_CONFIG_ARGS, 'diff-index', ...DIFF_ARGS, ...formatArgs],
-    ...['--relative', '--ignore-submodules=dirty', tree.baseObjectId, '--', ...tree.pathspecs],
+function getDiffArgs(
+  tree: WorkingTree,
+  formatArgs: string[],
+  paths: string[],
+  excludedPaths: string[] = [],
+): string[] {
+  return [
+    ...['--no-literal-pathspecs', ...DIFF_CONFIG_ARGS, 'diff-index', ...formatArgs],
+    ...['--relative', '--ignore-submodules=dirty', tree.baseObjectId, '--'],
+    ...paths.map((path) => `:(literal)${path}`),
+    ...excludedPaths.map((path) => `:(literal,exclude)${path}`),
   ];
-  if (tree.untrackedPaths.length === 0) return tree.git(args);
+}
+
+async function runDiff(
+  tree: WorkingTree,
+  { comparedUntrackedPaths, oversizedTrackedPaths }: DiffSelection,
+  formatArgs: string[],
+): Promise<string> {
+  if (tree.modifiedPaths.length + comparedUntrackedPaths.length === 0) return '';
+  const args = getDiffArgs(
+    tree,
+    [...DIFF_ARGS, ...formatArgs],
+    tree.pathspecs,
+    oversizedTrackedPaths,
+  );
+  if (comparedUntrackedPaths.length === 0) return tree.git(args);
   return runInTemporaryDirectory(async (temporaryDirectory) => {
     const indexPath = join(temporaryDirectory, 'index');
-    await writeExtendedIndex(tree, indexPath);
+    await writeExtendedIndex(tree, comparedUntrackedPaths, indexPath);
     return tree.git(args, { indexPath });
+  });
+}
+
+function parseStatuses(rawOutput: string): Map<string, ChangedFile['status'] | undefined> {
+  return new Map(
+    rawOutput
+      .matchAll(RAW_ENTRY)
+      .map(([, letter = '', path = '']) => [path, STATUS_BY_LETTER[letter]]),
+  );
+}
+
+const getBaseRevision = (tree: WorkingTree): string => tree.baseObjectId.slice(0, 12);
+
+async function listComparedFiles(
+  tree: WorkingTree,
+  selection: DiffSelection,
+): Promise<ChangedFile[]> {
+  const output = await runDiff(tree, selection, ['--raw', '--numstat', '-z']);
+  const statusByPath = parseStatuses(output);
+  return mapInBatches(parseNumstat(output.replace(RAW_ENTRY, '')), (entry) =>
+    describeChangedFile(
+      tree.directory,
+      getBaseRevision(tree),
+      entry,
+      statusByPath.get(entry.newPath),
+    ),
+  );
+}
+
+/** Reads no content, so a renamed file is listed as deleted and added. */
+async function listOversizedFiles(
+  tree: WorkingTree,
+  { oversizedTrackedPaths, oversizedUntrackedPaths }: DiffSelection,
+): Promise<ChangedFile[]> {
+  const args = getDiffArgs(tree, ['--raw', '-z'], oversizedTrackedPaths);
+  const statusByPath = parseStatuses(oversizedTrackedPaths.length > 0 ? await tree.git(args) : '');
+  for (const path of oversizedUntrackedPaths) statusByPath.set(path, 'added');
+  return mapInBatches([...statusByPath], async ([path, status]) => {
+    const entry = { ...NO_LINE_CHANGES, oldPath: path, newPath: path };
+    const file = await describeChangedFile(tree.directory, getBaseRevision(tree), entry, status);
+    return { ...file, contentKind: 'oversized' };
   });
 }
 
@@ -54,19 +122,21 @@ async function runDiff(tree: WorkingTree, formatArgs: string[]): Promise<string>
 export function createWorkingTreeDiff(tree: WorkingTree): DiffSource {
   return {
     async listChanges() {
-      const output = await runDiff(tree, ['--raw', '--numstat', '-z']);
-      const statusByPath = new Map(
-        output.matchAll(RAW_ENTRY).map(([, letter = '', path]) => [path, STATUS_BY_LETTER[letter]]),
+      const untrackedPaths = await limitPaths(
+        omitGeneratedPaths(tree.untrackedPaths),
+        MAX_UNTRACKED_FILES,
       );
-      const baseRevision = tree.baseObjectId.slice(0, 12);
-      const files = await Promise.all(
-        parseNumstat(output.replace(RAW_ENTRY, '')).map((entry) =>
-          describeChangedFile(tree.directory, baseRevision, entry, statusByPath.get(entry.newPath)),
-        ),
-      );
-      const omittedFileCount = Math.max(0, tree.untrackedPaths.length - MAX_UNTRACKED_FILES);
-      return { files: await correctFilteredFiles(tree, files), omittedFileCount };
+      const selection = await selectDiffPaths(tree, untrackedPaths);
+      const fileLists = await Promise.all([
+        listComparedFiles(tree, selection),
+        listOversizedFiles(tree, selection),
+      ]);
+      return {
+        files: await correctFilteredFiles(tree, sortChangedFiles(fileLists.flat())),
+        omittedFileCount: tree.untrackedPaths.length - untrackedPaths.length,
+      };
     },
-    readPatch: () => runDiff(tree, ['--patch']),
+    readPatch: async () =>
+      runDiff(tree, await selectDiffPaths(tree, tree.untrackedPaths), ['--patch']),
   };
 }

@@ -87,8 +87,11 @@ export async function readWorkingTree(
       ...['--', ...pathspecs],
     ]),
   );
+  const recordsByType = Map.groupBy(records, (record) => record[0]);
   const getValues = (tag: string): string[] =>
-    records.filter((record) => record.startsWith(tag)).map((record) => record.slice(tag.length));
+    (recordsByType.get(tag[0]) ?? [])
+      .filter((record) => record.startsWith(tag))
+      .map((record) => record.slice(tag.length));
   if (getValues('! ').some((path) => path.endsWith('/') && prefix.startsWith(path))) return null;
 
   const [commitId = ''] = getValues('# branch.oid ');
@@ -101,9 +104,9 @@ export async function readWorkingTree(
     baseObjectId: commitId === '(initial)' ? getEmptyObjectId(objectFormat, 'tree') : commitId,
     branch: head === '(detached)' ? commitId.slice(0, SHORT_HASH_LENGTH) : head,
     operation: Object.entries(OPERATION_MARKERS).find(([name]) => entryNames.includes(name))?.[1],
-    modifiedPaths: records.flatMap(
-      (record) => MODIFIED_ENTRY.exec(record)?.[1]?.slice(prefix.length) ?? [],
-    ),
+    modifiedPaths: ['1', 'u']
+      .flatMap((type) => recordsByType.get(type) ?? [])
+      .flatMap((record) => MODIFIED_ENTRY.exec(record)?.[1]?.slice(prefix.length) ?? []),
     // With `--untracked-files=all`, only a nested repository is listed as a directory.
     untrackedPaths: getValues(`? ${prefix}`).filter((path) => !path.endsWith('/')),
     ignoredPaths: new Set(getValues(`! ${prefix}`).map((path) => path.replace(/\/$/, ''))),

@@ -1,18 +1,11 @@
-import type { ChangedFile, CommandResult, DiffScope } from '@voice-coding/protocol';
+import type { ChangedFile, DiffScope } from '@voice-coding/protocol';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  createStyles,
-  IconButton,
-  spacing,
-  Text,
-} from '../../design-system/index.ts';
+import { Button, createStyles, IconButton, spacing, Text } from '../../design-system/index.ts';
 import type { SourceLine } from '../files/code/code-line.tsx';
 import { formatFileCount } from '../files/file-names.ts';
 import { ChangedFileList } from './changed-file-list.tsx';
@@ -20,8 +13,9 @@ import type { HunkPosition } from './diff/diff-rows.ts';
 import { LineCounts } from './diff/file-summary.tsx';
 import { useFileExpansion } from './use-file-expansion.ts';
 
-interface ChangeReviewProps extends CommandResult<'git.changes'> {
+interface ChangeReviewProps {
   scope: DiffScope;
+  files: ChangedFile[];
   focus: HunkPosition | null;
   /** There is room for two columns of code. */
   isWide: boolean;
@@ -34,7 +28,6 @@ interface ChangeReviewProps extends CommandResult<'git.changes'> {
 export function ChangeReview({
   scope,
   files,
-  omittedFileCount,
   focus,
   isWide,
   onPressLine,
@@ -47,14 +40,6 @@ export function ChangeReview({
   const hasExpandedFile = files.some((file) => expansion.isExpanded(file.path));
   return (
     <>
-      {omittedFileCount > 0 && (
-        <Banner
-          tone="warning"
-          message={`${formatFileCount(omittedFileCount)} not shown`}
-          detail="There are too many changed files. Add generated ones to .gitignore."
-          style={styles.banner}
-        />
-      )}
       <ChangedFileList
         scope={scope}
         files={files}
@@ -93,7 +78,6 @@ export function ChangeReview({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  banner: { margin: spacing.sm },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

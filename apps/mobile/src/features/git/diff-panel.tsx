@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import {
+  Banner,
   createStyles,
   EmptyState,
   ErrorState,
@@ -18,6 +19,7 @@ import { DiscardBanner } from '../checkpoints/discard-banner.tsx';
 import { RestoreSheet } from '../checkpoints/restore-sheet.tsx';
 import type { SourceLine } from '../files/code/code-line.tsx';
 import { FileFinderSheet } from '../files/file-finder-sheet.tsx';
+import { formatFileCount } from '../files/file-names.ts';
 import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
 import type { PanelProps } from '../panels/panel-registry.ts';
 import { ChangeReview } from './change-review.tsx';
@@ -78,7 +80,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
     return (
       <ChangeReview
         key={scope}
-        {...changes}
+        files={changes.files}
         scope={scope}
         focus={focus?.scope === scope ? focus : null}
         isWide={isWide}
@@ -113,6 +115,14 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
           onDismiss={() => setRestoreId(null)}
         />
       )}
+      {changes && changes.omittedFileCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatFileCount(changes.omittedFileCount)} not shown`}
+          detail="Add generated folders, such as node_modules, to .gitignore."
+          style={styles.banner}
+        />
+      )}
       {renderChanges()}
       {restoreTarget && (
         <RestoreSheet
@@ -134,6 +144,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   panel: { flex: 1 },
+  banner: { margin: spacing.sm },
   toolbar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

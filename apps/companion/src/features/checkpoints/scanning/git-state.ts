@@ -1,10 +1,14 @@
 import { join, resolve } from 'node:path';
 import { readStats } from '../../files/project-path.ts';
 import { BACKGROUND_VARIABLES, runGit, splitRecords } from '../../git/git-runner.ts';
+import { GENERATED_DIRECTORY_NAMES } from '../../git/path-selection.ts';
 import { hasGitEntry, type GitLocation } from '../../git/working-tree.ts';
 
 /** Excluded unless tracked, also outside a repository. A `.gitignore` can negate them. */
-export const DEFAULT_IGNORE_PATTERNS = ['node_modules/', '.venv/', '__pycache__/', '.DS_Store'];
+export const DEFAULT_IGNORE_PATTERNS = [
+  ...GENERATED_DIRECTORY_NAMES.map((name) => `${name}/`),
+  '.DS_Store',
+];
 
 /** Both fields are empty outside a repository and before its first commit. */
 export interface Head {
