@@ -131,3 +131,26 @@ test('an unacknowledged message from before a restore is held, and a later one r
   await expect.poll(companion.agent.getPromptTexts).toEqual(['after']);
   expect(session.getQueuedTexts()).toEqual(['before']);
 });
+
+test('an open history and its cache go back to the backup, and then follow new turns', async () => {
+  const companion = await startTestCompanion();
+  companion.agent.setScript('', [{ type: 'reply', text: 'Done.' }]);
+  const session = await openSession(companion);
+  const { sessionId, host } = session;
+  const { openHistory, getHistory, cache } = host.stores.messages;
+  const getTextLists = () =>
+    [getHistory(sessionId).store.getState().messages, cache.getState().get(sessionId)].map(
+      (messages) => messages.map(({ text }) => text).join(' '),
+    );
+  openHistory(sessionId);
+  await session.runTurn('kept');
+  createBackup(companion.dataDirectory, BACKUP_NAME);
+  await session.runTurn('lost');
+
+  await restartFromBackup(companion);
+  await session.reconnect();
+
+  await expect.poll(getTextLists).toEqual(['kept Done.', 'kept Done.']);
+  await session.runTurn('new');
+  await expect.poll(getTextLists).toEqual(['kept Done. new Done.', 'kept Done. new Done.']);
+});
