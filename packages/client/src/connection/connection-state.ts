@@ -1,4 +1,4 @@
-import { PROTOCOL_VERSION, type HostAddress } from '@voice-coding/protocol';
+import { PROTOCOL_VERSION, snapshotSchema, type HostAddress } from '@voice-coding/protocol';
 
 export type OutdatedSide = 'app' | 'companion';
 
@@ -17,4 +17,12 @@ export type ConnectionState =
 
 export function getOutdatedSide(hostVersion: number): OutdatedSide {
   return hostVersion > PROTOCOL_VERSION ? 'app' : 'companion';
+}
+
+/** For a snapshot whose `state` fails its schema. Releases add collections and remove none. */
+export function getOutdatedSideOfSnapshot(state: unknown): OutdatedSide {
+  const names = Object.keys(state ?? {});
+  return Object.keys(snapshotSchema.shape).every((name) => names.includes(name))
+    ? 'app'
+    : 'companion';
 }

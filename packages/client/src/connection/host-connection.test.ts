@@ -164,6 +164,26 @@ test.each([
   },
 );
 
+test.each([
+  { grants: undefined, outdatedSide: 'companion' },
+  { grants: [{ scope: { kind: 'future' } }], outdatedSide: 'app' },
+])(
+  'names the $outdatedSide as outdated at a snapshot with grants $grants',
+  async ({ grants, outdatedSide }) => {
+    const companion = await startTestCompanion();
+    const device = await pairProxiedDevice(companion);
+    const { eventLog } = companion.getCompanion();
+    const snapshot = { ...eventLog.readSnapshot(), grants };
+    vi.spyOn(eventLog, 'readSnapshot').mockReturnValue(snapshot);
+    await device.relaunch();
+
+    await expect
+      .poll(device.host.connection.getState)
+      .toEqual({ status: 'incompatible', outdatedSide });
+    await expect.poll(device.proxy.getUpstreamCount).toBe(0);
+  },
+);
+
 test('refuses an oversized command, and any command while offline', async () => {
   const { host, goOffline } = await setUpConnection();
   const decideApproval = (id) => host.channel.request('approval.decide', { id, approved: true });

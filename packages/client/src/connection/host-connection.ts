@@ -117,6 +117,10 @@ export function createHostConnection(
         setState({ status: 'connected', address: accepted.address });
       },
       onRevoked: () => handleResult({ status: 'revoked' }),
+      onInvalidSnapshot(outdatedSide) {
+        disconnectSocket();
+        handleResult({ status: 'incompatible', outdatedSide });
+      },
       onClose() {
         if (currentSocket !== socket) return;
         currentSocket = undefined;

@@ -11,6 +11,7 @@ import {
 import type { ClientContext } from '../client-context.ts';
 import { createCommandSender } from './command-sender.ts';
 import type { AcceptedSocket } from './connection-attempt.ts';
+import { getOutdatedSideOfSnapshot, type OutdatedSide } from './connection-state.ts';
 import type { EventReceiver } from './event-receiver.ts';
 import type { EventOrigin, HostChannel } from './host-channel.ts';
 
@@ -21,6 +22,8 @@ export interface HostSocketOptions extends AcceptedSocket {
   events: EventReceiver;
   onResumed: (payload: HostPayload<'resumed'>) => void;
   onRevoked: () => void;
+  /** Must close the socket: without the snapshot, later events would be applied to stale state. */
+  onInvalidSnapshot: (outdatedSide: OutdatedSide) => void;
   onClose: () => void;
 }
 
@@ -59,8 +62,8 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
         break;
       case undefined:
         events.handleEvent(payload, origin);
-        // Without the snapshot, later events would be applied to stale state.
-        if (payload.type === 'snapshot') channel.close();
+        if (payload.type === 'snapshot')
+          options.onInvalidSnapshot(getOutdatedSideOfSnapshot(payload.state));
     }
   }
 
