@@ -188,6 +188,29 @@ test('voice listens only in the foreground, and again after a wake', async ({
   await expect.poll(speech.getSpokenTexts).toContain('You said: run the tests');
 });
 
+test('tasks open offline from the cache, and then synchronise', async ({
+  page,
+  companion,
+  tcpProxy,
+}) => {
+  const projectId = companion.project.id;
+  const createTask = (description) => companion.request('task.create', { projectId, description });
+  await createTask('Cached');
+  await page.goto(`/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`);
+  await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
+
+  tcpProxy.cut();
+  await createTask('Missed');
+  await page.reload();
+  await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
+  await expect(page.getByText('Waiting for your desktop…')).toBeVisible();
+  await page.screenshot({ path: '/tmp/snapshots-x/tasks.png' });
+
+  tcpProxy.restore();
+  await expect(page.getByRole('group', { name: 'Missed' })).toBeVisible();
+  await expect(page.getByText('Waiting for your desktop…')).toBeHidden();
+});
+
 test('a failed write on the device is shown, and repeated until it succeeds', async ({
   page,
   chat,

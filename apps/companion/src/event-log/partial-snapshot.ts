@@ -9,8 +9,8 @@ import {
 } from '@voice-coding/protocol';
 import type { EventLog } from './event-log.ts';
 
-/** The JSON of about 30 sessions or 40 tasks. */
-const MAX_RECENT_ITEMS_LENGTH = 16 * 1024;
+/** The JSON of about 15 sessions or 20 tasks. */
+const MAX_RECENT_ITEMS_LENGTH = 8 * 1024;
 
 function selectRecentIds(items: ProjectItem[]): string[] {
   const sortedItems = items.toSorted((first, second) => second.updatedAt - first.updatedAt);

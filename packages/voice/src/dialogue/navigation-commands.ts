@@ -127,8 +127,7 @@ export const NAVIGATION_COMMANDS = {
     const caveats = [...hosts.values()]
       .filter((host) => !isConnected(host))
       .map(({ name }) => SESSION_PHRASES.unreachableHost(name));
-    // A snapshot omits a session that needs the user only if it has many others that do.
-    if ([...hosts.values()].filter(isConnected).some(hasUnloadedSessions) && parts.length > 0)
+    if ([...hosts.values()].filter(isConnected).some(hasUnloadedSessions))
       caveats.push(SESSION_PHRASES.loadingSessions);
     const sentences = parts.length > 0 ? parts : [SESSION_PHRASES.noAttention];
     return [sayAnswer(target, [...sentences, ...caveats], namedSessionId)];

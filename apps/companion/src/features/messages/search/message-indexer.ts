@@ -9,6 +9,7 @@ const BATCH_PAUSE_MS = 25;
 const MAX_BATCH_ROW_COUNT = 100;
 /** A batch ends at this much text, which takes a few milliseconds. */
 const BATCH_TEXT_LENGTH = 16 * 1024;
+const MERGE_PAGE_COUNT = 16;
 /** Indexing a longer message would block the event loop, so each search scans it instead. */
 export const MAX_INDEXED_MESSAGE_BYTES = 64 * 1024;
 
@@ -32,7 +33,18 @@ export function startMessageIndexer(context: FeatureContext): () => void {
   const insertIntoIndex = database.prepare<[bigint, string]>(
     'INSERT INTO message_index (rowid, text) VALUES (?, ?)',
   );
+  const mergePages = database.prepare(
+    `INSERT INTO message_index (message_index, rank) VALUES ('merge', ${MERGE_PAGE_COUNT})`,
+  );
+  const selectChangeCount = database.prepare<[], number>('SELECT total_changes()').pluck();
   let cancelTimer: Dispose | undefined;
+
+  /** Returns whether it found segments to merge, which FTS5 reports as two or more changes. */
+  function mergeSegments(): boolean {
+    const initialCount = selectChangeCount.get() ?? 0;
+    mergePages.run();
+    return (selectChangeCount.get() ?? 0) - initialCount >= 2;
+  }
 
   /** Returns whether it found a message to index. */
   function indexBatch(): boolean {
@@ -55,7 +67,7 @@ export function startMessageIndexer(context: FeatureContext): () => void {
     cancelTimer?.();
     cancelTimer = clock.setTimeout(() => {
       try {
-        if (indexBatch()) scheduleBatch(BATCH_PAUSE_MS);
+        if (mergeSegments() || indexBatch()) scheduleBatch(BATCH_PAUSE_MS);
       } catch (error) {
         logger.error('message indexing failed', describeError(error));
       }
@@ -63,7 +75,7 @@ export function startMessageIndexer(context: FeatureContext): () => void {
   }
 
   const unsubscribe = eventLog.subscribe((event) => {
-    if (event.type === 'turn.end') scheduleBatch(START_DELAY_MS);
+    if (event.type === 'turn.end' || event.type === 'session.removed') scheduleBatch(START_DELAY_MS);
   });
   context.onShutdown(() => {
     unsubscribe();
