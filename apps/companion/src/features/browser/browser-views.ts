@@ -69,7 +69,7 @@ export function createBrowserViews(
     }
     const owner =
       deviceId === null
-        ? createDesktopOwner(sessionId, chromium, tracker, handlePageClose)
+        ? createDesktopOwner(sessionId, chromium, clock, tracker, handlePageClose)
         : createDeviceOwner(sessionId, deviceId, tracker, random);
     const view: OpenView = { owner, tracker };
     views.get(sessionId)?.owner.close();

@@ -1,4 +1,4 @@
-import { executeBrowserAction, type PageTracker } from '@voice-coding/protocol';
+import { executeBrowserAction, type Clock, type PageTracker } from '@voice-coding/protocol';
 import { createChromiumDriver } from './chromium-driver.ts';
 import type { ChromiumProcess } from './chromium-process.ts';
 import { createScreencast, type Screencast } from './screencast.ts';
@@ -13,6 +13,7 @@ export interface DesktopOwner extends WebViewOwner {
 export function createDesktopOwner(
   sessionId: string,
   chromium: ChromiumProcess,
+  clock: Clock,
   tracker: PageTracker,
   onClose: () => void,
 ): DesktopOwner {
@@ -20,7 +21,7 @@ export function createDesktopOwner(
     page.once('close', onClose);
     const devTools = await page.context().newCDPSession(page);
     const driver = await createChromiumDriver(page, devTools, tracker);
-    return { page, driver, screencast: createScreencast(sessionId, page, devTools) };
+    return { page, driver, screencast: createScreencast(sessionId, page, clock) };
   });
   opening.catch(onClose);
 

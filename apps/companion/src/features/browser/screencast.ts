@@ -1,13 +1,14 @@
-import type { Dispose, PageImage, PageInput, Viewport } from '@voice-coding/protocol';
+import type { Clock, Dispose, PageInput, Viewport } from '@voice-coding/protocol';
 import type { CDPSession, Page } from 'playwright-core';
 import type { DeviceConnection } from '../../transport/command-registry.ts';
+import { createFrameStream, QUALITY_LEVELS, type QualityLevel } from './frame-stream.ts';
 
-const FRAME_OPTIONS = { format: 'jpeg', quality: 70, maxWidth: 1600, maxHeight: 1600 } as const;
+/** In pixels. */
+const MAX_FRAME_DIMENSION = 1600;
 
 interface Subscriber {
-  /** The frame that is not yet acknowledged. Frames in between are skipped. */
-  pendingImage?: PageImage;
-  removeCloseListener: Dispose;
+  acknowledge: () => void;
+  dispose: Dispose;
 }
 
 /** Shows a Chromium page on devices and applies their input to it. */
@@ -28,51 +29,66 @@ async function dispatchInput({ mouse, keyboard }: Page, input: PageInput): Promi
   if (input.kind === 'scroll') await mouse.wheel(input.deltaX, input.deltaY);
 }
 
-export function createScreencast(sessionId: string, page: Page, devTools: CDPSession): Screencast {
+export function createScreencast(sessionId: string, page: Page, clock: Clock): Screencast {
   const subscribers = new Map<DeviceConnection, Subscriber>();
-  let latestImage: PageImage | undefined;
 
-  function sendLatestImage(subscriber: Subscriber, connection: DeviceConnection): void {
-    if (!latestImage || subscriber.pendingImage) return;
-    subscriber.pendingImage = latestImage;
-    connection.sendEvent({ type: 'browser.frame', sessionId, image: latestImage });
+  /** Each subscriber has a DevTools session, so a slow link lowers no other device's quality. */
+  function createSubscriber(connection: DeviceConnection, viewport: Viewport): Subscriber {
+    const devTools = page.context().newCDPSession(page);
+    const stream = createFrameStream({
+      clock,
+      sendImage: (image) => connection.sendEvent({ type: 'browser.frame', sessionId, image }),
+      setQualityLevel: startCapture,
+    });
+    const removeCloseListener = connection.onClose(() => unsubscribe(connection));
+
+    /** `operation` fails only when the page has closed or the session has been detached. */
+    function callDevTools(operation: (session: CDPSession) => unknown): void {
+      devTools.then(operation).catch(() => undefined);
+    }
+
+    function startCapture({ quality, scale }: QualityLevel): void {
+      const maxWidth = Math.min(Math.ceil(scale * viewport.width), MAX_FRAME_DIMENSION);
+      const maxHeight = Math.min(Math.ceil(scale * viewport.height), MAX_FRAME_DIMENSION);
+      callDevTools((session) => session.send('Page.stopScreencast'));
+      callDevTools((session) =>
+        session.send('Page.startScreencast', { format: 'jpeg', quality, maxWidth, maxHeight }),
+      );
+    }
+
+    callDevTools((session) =>
+      session.on('Page.screencastFrame', ({ data, metadata, sessionId: frameId }) => {
+        const { deviceWidth, deviceHeight } = metadata;
+        stream.addFrame({ data, width: Math.round(deviceWidth), height: Math.round(deviceHeight) });
+        callDevTools(() => session.send('Page.screencastFrameAck', { sessionId: frameId }));
+      }),
+    );
+    startCapture(QUALITY_LEVELS[0]);
+
+    return {
+      acknowledge: stream.acknowledge,
+      dispose() {
+        removeCloseListener();
+        stream.dispose();
+        callDevTools((session) => session.detach());
+      },
+    };
   }
 
   function unsubscribe(connection: DeviceConnection): void {
-    subscribers.get(connection)?.removeCloseListener();
+    subscribers.get(connection)?.dispose();
     subscribers.delete(connection);
-    // This and the frame ack below fail only when the page has closed.
-    if (subscribers.size === 0) devTools.send('Page.stopScreencast').catch(() => undefined);
   }
 
-  devTools.on('Page.screencastFrame', ({ data, metadata, sessionId: frameId }) => {
-    latestImage = {
-      data,
-      width: Math.round(metadata.deviceWidth),
-      height: Math.round(metadata.deviceHeight),
-    };
-    subscribers.forEach(sendLatestImage);
-    devTools.send('Page.screencastFrameAck', { sessionId: frameId }).catch(() => undefined);
-  });
   page.once('close', () => subscribers.keys().forEach(unsubscribe));
 
   return {
     async subscribe(connection, viewport) {
-      const isRunning = subscribers.size > 0;
-      subscribers.get(connection)?.removeCloseListener();
-      const subscriber = { removeCloseListener: connection.onClose(() => unsubscribe(connection)) };
-      subscribers.set(connection, subscriber);
-      sendLatestImage(subscriber, connection);
-      if (!isRunning) await devTools.send('Page.startScreencast', FRAME_OPTIONS);
+      unsubscribe(connection);
+      subscribers.set(connection, createSubscriber(connection, viewport));
       await page.setViewportSize(viewport);
     },
-    acknowledge(connection) {
-      const subscriber = subscribers.get(connection);
-      if (!subscriber) return;
-      const hasSkippedFrames = subscriber.pendingImage !== latestImage;
-      subscriber.pendingImage = undefined;
-      if (hasSkippedFrames) sendLatestImage(subscriber, connection);
-    },
+    acknowledge: (connection) => subscribers.get(connection)?.acknowledge(),
     unsubscribe,
     applyInput: (input) => dispatchInput(page, input),
   };
