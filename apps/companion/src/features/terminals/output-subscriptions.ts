@@ -9,7 +9,7 @@ import {
 import type { DeviceConnection } from '../../transport/command-registry.ts';
 import type { TerminalProcess } from './terminal-process.ts';
 
-/** Under a second at 1 Mbit/s: the longest that a flood can delay chat on the same socket. */
+/** How far a subscriber may fall behind before it skips ahead. */
 const WINDOW_LENGTH = 4 * TERMINAL_ACKNOWLEDGE_LENGTH;
 const RECENT_SCROLLBACK_LINE_COUNT = 500;
 /** Serializing a screen takes milliseconds, so a flood gets one per interval and one at its end. */
@@ -43,7 +43,7 @@ export function createOutputSubscriptions(
   clock: Clock,
 ): OutputSubscriptions {
   const subscriptions = new Map<DeviceConnection, Subscription>();
-  let outputCount = 0;
+  let outputLength = 0;
 
   function sendOutput(subscription: Subscription, output: TerminalOutput): void {
     if (output.kind === 'screen') subscription.screenLength = output.data.length;
@@ -78,20 +78,42 @@ export function createOutputSubscriptions(
     subscriptions.delete(connection);
   }
 
-  function scheduleResynchronization(subscription: Subscription, maxDelayMs: number): void {
-    const previousOutputCount = outputCount;
-    subscription.cancelResynchronization?.();
-    subscription.cancelResynchronization = clock.setTimeout(() => {
-      if (outputCount > previousOutputCount && maxDelayMs > FLOOD_END_SILENCE_MS) {
-        scheduleResynchronization(subscription, maxDelayMs - FLOOD_END_SILENCE_MS);
-        return;
-      }
-      void sendScreen(subscription, RECENT_SCROLLBACK_LINE_COUNT);
-    }, FLOOD_END_SILENCE_MS);
+  /** Scrollback would be outdated on arrival, so the subscriber stays stale until the flood ends. */
+  async function sendFloodScreen(subscription: Subscription): Promise<void> {
+    const screen = await terminalProcess.readScreen(0);
+    if (subscriptions.get(subscription.connection) !== subscription) return;
+    subscription.cancelResynchronization = undefined;
+    if (screen.kind === 'screen') sendOutput(subscription, { ...screen, hasOlderLines: false });
+    scheduleResynchronization(subscription);
+  }
+
+  /** Waits for the subscriber's acknowledgements, so the rate of screens follows its link. */
+  function scheduleResynchronization(subscription: Subscription): void {
+    const { isStale, cancelResynchronization, unacknowledgedLength } = subscription;
+    if (!isStale || cancelResynchronization || unacknowledgedLength >= TERMINAL_ACKNOWLEDGE_LENGTH)
+      return;
+    const initialOutputLength = outputLength;
+
+    function waitForSilence(maxDelayMs: number): void {
+      const previousOutputLength = outputLength;
+      subscription.cancelResynchronization = clock.setTimeout(() => {
+        const isSilent = outputLength === previousOutputLength;
+        if (!isSilent && maxDelayMs > FLOOD_END_SILENCE_MS) {
+          waitForSilence(maxDelayMs - FLOOD_END_SILENCE_MS);
+        } else if (!isSilent && outputLength - initialOutputLength > WINDOW_LENGTH) {
+          void sendFloodScreen(subscription);
+        } else {
+          subscription.cancelResynchronization = undefined;
+          void sendScreen(subscription, RECENT_SCROLLBACK_LINE_COUNT);
+        }
+      }, FLOOD_END_SILENCE_MS);
+    }
+
+    waitForSilence(FLOOD_SCREEN_INTERVAL_MS);
   }
 
   terminalProcess.onOutput((output) => {
-    outputCount++;
+    if (output.kind === 'data') outputLength += output.data.length;
     for (const subscription of subscriptions.values()) {
       if (subscription.pendingOutputs) subscription.pendingOutputs.push(output);
       else forwardOutput(subscription, output);
@@ -120,9 +142,7 @@ export function createOutputSubscriptions(
         0,
         subscription.unacknowledgedLength - dataLength,
       );
-      if (!subscription.isStale || subscription.unacknowledgedLength >= TERMINAL_ACKNOWLEDGE_LENGTH)
-        return;
-      scheduleResynchronization(subscription, FLOOD_SCREEN_INTERVAL_MS);
+      scheduleResynchronization(subscription);
     },
     unsubscribe,
     unsubscribeAll: () => subscriptions.keys().forEach(unsubscribe),

@@ -1,4 +1,4 @@
-import type { Clock, TerminalKey } from '@voice-coding/protocol';
+import type { TerminalKey } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import type { OutputSubscriptions } from './output-subscriptions.ts';
 import type { TerminalProcess } from './terminal-process.ts';
@@ -8,28 +8,13 @@ export interface TerminalStreams {
   subscriptions: OutputSubscriptions;
 }
 
-const ECHO_TIMEOUT_MS = 20;
-
-function waitForOutput({ onOutput }: TerminalProcess, clock: Clock): Promise<void> {
-  return new Promise((resolve) => {
-    const disposers = [onOutput(settle), clock.setTimeout(settle, ECHO_TIMEOUT_MS)];
-    function settle(): void {
-      for (const dispose of disposers) dispose();
-      resolve();
-    }
-  });
-}
-
 /** Registers the commands that carry a terminal's input and output. */
 export function registerTerminalStreams(
-  { commands, clock }: FeatureContext,
+  { commands }: FeatureContext,
   getStreams: (key: TerminalKey) => TerminalStreams,
 ): void {
-  commands.registerRequest('terminal.input', async ({ data, ...key }) => {
-    const { terminalProcess } = getStreams(key);
-    terminalProcess.writeInput(data);
-    // The ack shares the frame of the echo, which a frame of its own would delay.
-    await waitForOutput(terminalProcess, clock);
+  commands.registerRequest('terminal.input', ({ data, ...key }) => {
+    getStreams(key).terminalProcess.writeInput(data);
     return {};
   });
 
