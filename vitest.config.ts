@@ -4,8 +4,6 @@ export default defineConfig({
   test: {
     include: ['{packages,apps,dev}/**/*.test.ts'],
     exclude: [...defaultExclude, '**/*.native.test.ts', '**/*.conformance.test.ts'],
-    // As in the companion's entry.
-    setupFiles: ['zod/compile'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },

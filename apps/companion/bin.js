@@ -3,5 +3,13 @@
 import { enableCompileCache } from 'node:module';
 import { join } from 'node:path';
 
+/** Under load, V8 would grow its young generation to 128 MiB. It reads this flag only at start-up. */
+const HEAP_FLAG = '--max-semi-space-size=4';
+
+const { argv, execArgv, execPath, platform } = process;
+if (argv.includes('start') && !execArgv.includes(HEAP_FLAG) && platform !== 'win32') {
+  process.execve(execPath, [execPath, HEAP_FLAG, ...execArgv, ...argv.slice(1)], process.env);
+}
+
 enableCompileCache(join(import.meta.dirname, '.cache'));
 await import('./src/main.ts');

@@ -1,5 +1,3 @@
-// Compiles each schema at its first use. It applies only to schemas that are created after it.
-import 'zod/compile';
 import { registerAgentCommand } from './cli/agent.ts';
 import { registerBackupCommand } from './cli/backup.ts';
 import { createCli } from './cli/context.ts';

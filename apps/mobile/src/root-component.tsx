@@ -1,9 +1,9 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import type { PlatformServices } from './services/services.ts';
+import { startApp } from './start-app.tsx';
 
 export function createRootComponent(platform: PlatformServices): ComponentType {
-  // The dynamic import splits the web bundle into scripts that a browser parses in parallel.
-  const startup = import('./start-app.tsx').then(({ startApp }) => startApp(platform));
+  const startup = startApp(platform);
 
   return function RootComponent() {
     // Suspense would delay the first screen by React's 300 ms fallback throttle.

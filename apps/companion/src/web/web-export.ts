@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { glob, readdir, readFile, writeFile } from 'node:fs/promises';
+import { glob, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -14,9 +14,6 @@ const EXPO_VARIABLES = {
   // Expo sets it per command, unless a test runner already has.
   NODE_ENV: undefined,
 };
-
-const SCRIPT_DIRECTORY = '_expo/static/js/web';
-const APP_SCRIPT_PREFIX = 'start-app-';
 
 /** Its output goes to stderr, which keeps stdout free for `--json`. It ends when this process exits. */
 function spawnNode(project: WebProject, args: string[], variables?: Environment): ChildProcess {
@@ -57,22 +54,6 @@ export async function generateWebAssets(
   }
 }
 
-/**
- * References the script that the entry imports dynamically at every start, ahead of the entry.
- * It then loads in parallel with the entry, and the service worker caches it.
- */
-async function addAppScriptToPage(outputDirectory: string): Promise<void> {
-  const fileNames = await readdir(join(outputDirectory, SCRIPT_DIRECTORY));
-  const fileName = fileNames.find((name) => name.startsWith(APP_SCRIPT_PREFIX));
-  if (!fileName) throw new Error(`${SCRIPT_DIRECTORY} has no file named ${APP_SCRIPT_PREFIX}*`);
-
-  const pagePath = join(outputDirectory, 'index.html');
-  const html = await readFile(pagePath, 'utf8');
-  const entryIndex = html.lastIndexOf('<script ');
-  const element = `<script src="/${SCRIPT_DIRECTORY}/${fileName}" defer></script>`;
-  await writeFile(pagePath, html.slice(0, entryIndex) + element + html.slice(entryIndex));
-}
-
 export async function exportWebApp(project: WebProject, outputDirectory: string): Promise<void> {
   console.error(
     `Building the web app in ${project.directory}. The first build takes a minute or two.`,
@@ -80,7 +61,6 @@ export async function exportWebApp(project: WebProject, outputDirectory: string)
   await waitForSuccess(
     spawnExpo(project, ['export', '--platform', 'web', '--output-dir', outputDirectory]),
   );
-  await addAppScriptToPage(outputDirectory);
   await generateWebAssets(project, outputDirectory);
 
   for await (const fileName of glob('**/*.{css,js,mjs,wasm}', { cwd: outputDirectory })) {
