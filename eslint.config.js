@@ -131,6 +131,16 @@ export default defineConfig(
     },
   },
   { files: ['{apps,dev}/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['{packages/voice/src,apps/mobile/src/platform/speech}/**/*.ts'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'clock', property: 'now', message: 'Speech is timed by getMonotonicTime.' },
+      ],
+    },
+  },
 
   restrictImports(
     ['packages/protocol/src/**/*.ts'],

@@ -32,7 +32,7 @@ export function createFakeMicrophone(clock: Clock): FakeMicrophone {
         const samples = new Float32Array(FRAME_SAMPLE_COUNT);
         samples.set(pendingSamples.subarray(0, FRAME_SAMPLE_COUNT));
         pendingSamples = pendingSamples.subarray(FRAME_SAMPLE_COUNT);
-        if (status === 'ready') listener.onFrame({ samples, endedAt: clock.now() });
+        if (status === 'ready') listener.onFrame({ samples, endedAt: clock.getMonotonicTime() });
       }
 
       return () => {

@@ -50,7 +50,7 @@ export function createScriptedRecognizer(clock: Clock): {
   let emitToEndedCapture: ((event: CaptureEvent) => void) | null = null;
 
   const startCapture: SpeechRecognizer['startCapture'] = (hints, emit) => {
-    const captureStartedAt = clock.now();
+    const captureStartedAt = clock.getMonotonicTime();
     let frameStartedAt = captureStartedAt;
     let spokenMs = 0;
     let isAudible = false;
@@ -61,7 +61,7 @@ export function createScriptedRecognizer(clock: Clock): {
     function emitFrame(): void {
       cancelTimer = clock.setTimeout(emitFrame, FRAME_DURATION_MS);
       const phrase = isAudible ? phrases[0] : undefined;
-      const range = { startedAt: frameStartedAt, endedAt: clock.now() };
+      const range = { startedAt: frameStartedAt, endedAt: clock.getMonotonicTime() };
       frameStartedAt = range.endedAt;
       if (phrase) spokenMs += range.endedAt - range.startedAt;
       if (!phrase && spokenMs > 0 && !hasSpeechStarted) {

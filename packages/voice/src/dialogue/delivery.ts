@@ -77,7 +77,10 @@ function scheduleEarcon(
   soundName: 'sent' | 'queued',
   now: number,
 ): DeliveryState {
-  const dueAt = Math.max(now, (delivery.lastMessage?.endedAt ?? 0) + CONTINUATION_WINDOW_MS);
+  const dueAt = Math.max(
+    now,
+    (delivery.lastMessage?.endedAt ?? -Infinity) + CONTINUATION_WINDOW_MS,
+  );
   return { ...delivery, earcon: { soundName, scheduledAt: now, dueAt } };
 }
 

@@ -34,7 +34,7 @@ export interface RecognitionHints {
   prefersSpeed?: boolean;
 }
 
-/** One measurement of the microphone signal. Times are `Clock.now()` values. */
+/** One measurement of the microphone signal. Times are `Clock.getMonotonicTime()` values. */
 export interface ActivityFrame {
   startedAt: number;
   endedAt: number;

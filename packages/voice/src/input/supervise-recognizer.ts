@@ -117,8 +117,9 @@ export function superviseRecognizer(recognizer: SpeechRecognizer, clock: Clock):
 
     function scheduleRestart(cause: SuspensionCause): void {
       cancelRecovery?.();
-      if (clock.now() - lastFailureAt > BACKOFF_RESET_MS) restartDelayMs = MIN_RESTART_DELAY_MS;
-      lastFailureAt = clock.now();
+      if (clock.getMonotonicTime() - lastFailureAt > BACKOFF_RESET_MS)
+        restartDelayMs = MIN_RESTART_DELAY_MS;
+      lastFailureAt = clock.getMonotonicTime();
       cancelRecovery = clock.setTimeout(openEngine, restartDelayMs);
       restartDelayMs = Math.min(restartDelayMs * 2, MAX_RESTART_DELAY_MS);
       if (cause === suspensionCause) return;

@@ -43,7 +43,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   let isAborted = false;
   let cancelTimer: Dispose | undefined;
   const capture = recognizer.startCapture(getSettings(), handleCaptureEvent);
-  let state = createEndpointerState(clock.now(), {
+  let state = createEndpointerState(clock.getMonotonicTime(), {
     prefersSpeed: getSettings().prefersSpeed,
     isStreaming: capture.isStreaming,
   });
@@ -75,7 +75,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   function updateTranscript(text: string): void {
     const wasSpeaking = state.phase.name === 'speech';
     transcript = text;
-    applyInput({ type: 'words', time: clock.now() });
+    applyInput({ type: 'words', time: clock.getMonotonicTime() });
     if (wasSpeaking) emitPartial();
   }
 
@@ -125,7 +125,7 @@ export function startUtteranceCapture(options: UtteranceCaptureOptions): Utteran
   function scheduleDeadline(time: number | null): void {
     cancelTimer?.();
     if (time === null) return;
-    const delayMs = Math.max(0, Math.ceil(time - clock.now()));
+    const delayMs = Math.max(0, Math.ceil(time - clock.getMonotonicTime()));
     cancelTimer = clock.setTimeout(() => applyInput({ type: 'deadline', time }), delayMs);
   }
 

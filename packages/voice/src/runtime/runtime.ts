@@ -32,7 +32,7 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
       outputLatencyMs: engines.outputLatencyMs,
       parseDiff: ports.diffs.parseDiff,
     },
-    clock.now(),
+    clock.getMonotonicTime(),
   );
   /** The first step is being applied. An effect can cause the next one synchronously. */
   const pendingSteps: Action[][] = [];
@@ -57,7 +57,7 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
       // A timer can fire a moment early. The same deadline then needs a new one.
       setDeadline(null);
       dispatch({ type: 'deadlineReached' });
-    }, deadline - clock.now()),
+    }, deadline - clock.getMonotonicTime()),
   );
   const setFollowedSession = createKeyedSubscription(({ hostId, sessionId }: SessionKey) => {
     const host = hosts.getState().get(hostId);
@@ -72,7 +72,7 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
   });
 
   function applyStep(actions: Action[]): void {
-    const result = advanceDialogue(state, actions, clock.now());
+    const result = advanceDialogue(state, actions, clock.getMonotonicTime());
     state = result.state;
     // The microphone is muted before a playback starts.
     microphone.applyState(state);

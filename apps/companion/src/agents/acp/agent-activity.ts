@@ -1,9 +1,11 @@
-import type { Clock, Dispose } from '@voice-coding/protocol';
+import { createEmitter, type Clock, type Dispose } from '@voice-coding/protocol';
 
 /** The `reason` of the signal of a request that the agent no longer waits for. */
 export type WithdrawalReason = 'withdrawn' | 'agentExited';
 
 const REQUEST_CANCELLED_CODE = -32800;
+/** Timeouts are minutes long, and restarting them for every message would slow a burst. */
+const ACTIVITY_RESOLUTION_MS = 100;
 
 /** Tracks when an agent was last active, and which of its requests wait for the user. */
 export interface AgentActivity {
@@ -28,11 +30,15 @@ function toWithdrawalReason(sdkReason: unknown): WithdrawalReason {
 
 export function createAgentActivity(clock: Clock): AgentActivity {
   const openRequests = new Set<(reason: WithdrawalReason) => void>();
-  let lastActivityAt = clock.now();
+  const activity = createEmitter();
+  let lastEmittedAt = -Infinity;
   let isRefusing = false;
 
   function recordActivity(): void {
-    lastActivityAt = clock.now();
+    const time = clock.getMonotonicTime();
+    if (time - lastEmittedAt < ACTIVITY_RESOLUTION_MS) return;
+    lastEmittedAt = time;
+    activity.emit();
   }
 
   function withdrawRequests(): void {
@@ -61,14 +67,24 @@ export function createAgentActivity(clock: Clock): AgentActivity {
       return () => void (isRefusing = false);
     },
     onInactive(timeoutMs, isBusy, listener) {
-      let cancelTimer = clock.setTimeout(checkActivity, timeoutMs);
-      function checkActivity(): void {
-        const inactiveMs = openRequests.size > 0 || isBusy() ? 0 : clock.now() - lastActivityAt;
-        const remainingMs = timeoutMs - inactiveMs;
-        if (remainingMs > 0) cancelTimer = clock.setTimeout(checkActivity, remainingMs);
-        else listener();
+      let cancelTimer = clock.setTimeout(handleTimeout, timeoutMs);
+      const unsubscribe = activity.subscribe(restartTimer);
+      function restartTimer(): void {
+        cancelTimer();
+        cancelTimer = clock.setTimeout(handleTimeout, timeoutMs);
       }
-      return () => cancelTimer();
+      function handleTimeout(): void {
+        if (openRequests.size > 0 || isBusy()) {
+          restartTimer();
+          return;
+        }
+        unsubscribe();
+        listener();
+      }
+      return () => {
+        unsubscribe();
+        cancelTimer();
+      };
     },
   };
 }

@@ -12,8 +12,8 @@ async function openSessionWithClock() {
   const timers = new Set();
   let offsetMs = 0;
   const clock = {
-    ...systemClock,
     now: () => Date.now() + offsetMs,
+    getMonotonicTime: () => performance.now() + offsetMs,
     setTimeout(callback, delayMs) {
       const cancelTimer = () => timers.delete(timer) && (cancelSystemTimer(), true);
       const timer = { dueAt: clock.now() + delayMs, run: () => cancelTimer() && callback() };

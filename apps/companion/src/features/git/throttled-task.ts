@@ -22,17 +22,21 @@ export function createThrottledTask(clock: Clock, task: () => Promise<void>): Th
   let isClosed = false;
 
   async function runTask(): Promise<void> {
-    const startTime = clock.now();
+    const startTime = clock.getMonotonicTime();
     isRequested = false;
     await task();
-    earliestStartTime = clock.now() + (clock.now() - startTime) * DELAY_TO_DURATION_RATIO;
+    earliestStartTime =
+      clock.getMonotonicTime() + (clock.getMonotonicTime() - startTime) * DELAY_TO_DURATION_RATIO;
     cancelTimer = undefined;
     startTimer();
   }
 
   function startTimer(): void {
     if (!isRequested || isClosed || cancelTimer) return;
-    const delayMs = Math.min(Math.max(earliestStartTime - clock.now(), MIN_DELAY_MS), MAX_DELAY_MS);
+    const delayMs = Math.min(
+      Math.max(earliestStartTime - clock.getMonotonicTime(), MIN_DELAY_MS),
+      MAX_DELAY_MS,
+    );
     cancelTimer = clock.setTimeout(() => void (currentRun = runTask()), delayMs);
   }
 

@@ -71,7 +71,7 @@ export function startNativeCapture(options: NativeCaptureOptions): Capture {
   }
 
   function onVolume(volume: number): void {
-    const endedAt = clock.now();
+    const endedAt = clock.getMonotonicTime();
     const startedAt = Math.max(lastVolumeAt, endedAt - VOLUME_INTERVAL_MS);
     lastVolumeAt = endedAt;
     // On iOS, the library maps -60 to 0 dBFS onto -2 to 10, which is the usual range on Android.
@@ -79,7 +79,7 @@ export function startNativeCapture(options: NativeCaptureOptions): Capture {
   }
 
   function startSession(): void {
-    const sessionStartedAt = clock.now();
+    const sessionStartedAt = clock.getMonotonicTime();
     finalText = getTranscript();
     resetInactivityTimeout();
     stopSession = runSession({
@@ -88,7 +88,10 @@ export function startNativeCapture(options: NativeCaptureOptions): Capture {
       onVolume,
       onEnd(errorCode) {
         const isTimeout = [null, 'no-speech', 'speech-timeout'].includes(errorCode);
-        if (isTimeout && clock.now() - sessionStartedAt >= MIN_SESSION_DURATION_MS[platform]) {
+        if (
+          isTimeout &&
+          clock.getMonotonicTime() - sessionStartedAt >= MIN_SESSION_DURATION_MS[platform]
+        ) {
           startSession();
         } else {
           void stopCapture();

@@ -7,7 +7,7 @@ const NORMALIZED_PEAK = 0.5;
 
 export interface AudioFrame {
   samples: Float32Array;
-  /** `Clock.now()` at the last sample. */
+  /** `Clock.getMonotonicTime()` at the last sample. */
   endedAt: number;
 }
 

@@ -19,11 +19,13 @@ async function readFrames(durationMs, getArrivalTime) {
     },
   );
   const frames = [];
-  const onFrame = (frame) => frames.push({ ...frame, ageMs: Date.now() - frame.endedAt });
+  const onFrame = (frame) => frames.push({ ...frame, ageMs: performance.now() - frame.endedAt });
   void readWithTrackProcessor({}, { onFrame, onStatus: () => undefined });
   const writer = writable.getWriter();
   for (let startMs = 0; startMs < durationMs; startMs += CHUNK_DURATION_MS) {
-    vi.advanceTimersByTime(Math.round(getArrivalTime(startMs + CHUNK_DURATION_MS)) - Date.now());
+    vi.advanceTimersByTime(
+      Math.round(getArrivalTime(startMs + CHUNK_DURATION_MS)) - performance.now(),
+    );
     const { promise: closed, resolve: close } = Promise.withResolvers();
     await writer.write({
       timestamp: 5e9 + startMs * 1000,

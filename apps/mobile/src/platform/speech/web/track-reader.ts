@@ -46,7 +46,7 @@ export function readWithTrackProcessor(
   }
 
   function write(data: AudioData): void {
-    const endedAt = Date.now() - measureAgeMs(data);
+    const endedAt = performance.now() - measureAgeMs(data);
     if (!addChunk) {
       addChunk = createFrameResampler(data.sampleRate, onFrame);
       onStatus('ready');

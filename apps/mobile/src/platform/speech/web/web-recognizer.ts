@@ -99,14 +99,15 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
         throw new Error(`startCapture requires loaded models, but they are ${stateAtStart.status}`);
       }
       // Frames can arrive late. They belong to this capture only if it directly follows another.
-      if (clock.now() - captureEndedAt > FRAME_DURATION_MS) unmutedAt = clock.now();
+      if (clock.getMonotonicTime() - captureEndedAt > FRAME_DURATION_MS)
+        unmutedAt = clock.getMonotonicTime();
       capture = startWebCapture({
         models: stateAtStart.models,
         hints,
         onEvent,
         onEnd() {
           capture = null;
-          captureEndedAt = clock.now();
+          captureEndedAt = clock.getMonotonicTime();
         },
         onError(error) {
           if (modelState === stateAtStart) handleModelError(error);

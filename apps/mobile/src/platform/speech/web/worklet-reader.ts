@@ -26,8 +26,11 @@ export async function readWithWorklet(
   // Audio passes the device's buffer and the context's buffer before it reaches the worklet.
   const inputLatencyMs = MIN_DEVICE_LATENCY_MS + Math.round(context.baseLatency * 1000);
   const addChunk = createFrameResampler(context.sampleRate, onFrame);
-  const forwardChunk = ({ data }: MessageEvent<AudioFrame>): void =>
-    addChunk({ samples: data.samples, endedAt: data.endedAt - inputLatencyMs });
+  function forwardChunk({ data }: MessageEvent<AudioFrame>): void {
+    // A worklet has only the wall clock, which may have been set back since.
+    const ageMs = Math.max(Date.now() - data.endedAt, 0) + inputLatencyMs;
+    addChunk({ samples: data.samples, endedAt: performance.now() - ageMs });
+  }
   worklet.port.addEventListener('message', forwardChunk, { signal });
   worklet.port.start();
   const source = context.createMediaStreamSource(new MediaStream([track]));
