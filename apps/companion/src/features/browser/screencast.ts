@@ -1,10 +1,11 @@
 import type { Clock, Dispose, PageInput, Viewport } from '@voice-coding/protocol';
 import type { CDPSession, Page } from 'playwright-core';
 import type { DeviceConnection } from '../../transport/command-registry.ts';
-import { createFrameStream, QUALITY_LEVELS, type QualityLevel } from './frame-stream.ts';
+import { createFrameStream } from './frame-stream.ts';
 
 /** In pixels. */
 const MAX_FRAME_DIMENSION = 1600;
+const RESTART_DELAY_MS = 100;
 
 interface Subscriber {
   acknowledge: () => void;
@@ -38,16 +39,22 @@ export function createScreencast(sessionId: string, page: Page, clock: Clock): S
     const stream = createFrameStream({
       clock,
       sendImage: (image) => connection.sendEvent({ type: 'browser.frame', sessionId, image }),
-      setQualityLevel: startCapture,
+      restartCapture: startCapture,
     });
     const removeCloseListener = connection.onClose(() => unsubscribe(connection));
+    let cancelRestart: Dispose | undefined;
+    let isDisposed = false;
 
-    /** `operation` fails only when the page has closed or the session has been detached. */
+    /** Chromium refuses these calls while a navigation commits, so a failure restarts the capture. */
     function callDevTools(operation: (session: CDPSession) => unknown): void {
-      devTools.then(operation).catch(() => undefined);
+      devTools.then(operation).catch(() => {
+        cancelRestart?.();
+        if (!isDisposed) cancelRestart = clock.setTimeout(startCapture, RESTART_DELAY_MS);
+      });
     }
 
-    function startCapture({ quality, scale }: QualityLevel): void {
+    function startCapture(): void {
+      const { quality, scale } = stream.getQualityLevel();
       const maxWidth = Math.min(Math.ceil(scale * viewport.width), MAX_FRAME_DIMENSION);
       const maxHeight = Math.min(Math.ceil(scale * viewport.height), MAX_FRAME_DIMENSION);
       callDevTools((session) => session.send('Page.stopScreencast'));
@@ -63,11 +70,13 @@ export function createScreencast(sessionId: string, page: Page, clock: Clock): S
         callDevTools(() => session.send('Page.screencastFrameAck', { sessionId: frameId }));
       }),
     );
-    startCapture(QUALITY_LEVELS[0]);
+    startCapture();
 
     return {
       acknowledge: stream.acknowledge,
       dispose() {
+        isDisposed = true;
+        cancelRestart?.();
         removeCloseListener();
         stream.dispose();
         callDevTools((session) => session.detach());
