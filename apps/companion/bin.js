@@ -2,6 +2,7 @@
 // cache, Node then never loads its type stripper, which costs about 20 MiB and 60 ms.
 import { enableCompileCache } from 'node:module';
 import { join } from 'node:path';
+import process from 'node:process';
 
 /** Under load, V8 would grow its young generation to 128 MiB. It reads this flag only at start-up. */
 const HEAP_FLAG = '--max-semi-space-size=4';

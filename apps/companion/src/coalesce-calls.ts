@@ -3,14 +3,17 @@ import { createTaskQueue } from '@voice-coding/protocol';
 
 /**
  * Returns a function that settles with a run of `operation` which starts after the call. Runs do
- * not overlap: the calls of one event-loop iteration, or those during a run, share the next run.
+ * not overlap: the calls during a run, or until `waitForCalls` resolves, share the next run.
  */
-export function coalesceCalls<Result>(operation: () => Promise<Result>): () => Promise<Result> {
+export function coalesceCalls<Result>(
+  operation: () => Promise<Result>,
+  waitForCalls: () => Promise<void> = setImmediate,
+): () => Promise<Result> {
   const { enqueueTask } = createTaskQueue();
   let nextRun: Promise<Result> | undefined;
 
   async function startRun(): Promise<Result> {
-    await setImmediate();
+    await waitForCalls();
     nextRun = undefined;
     return operation();
   }

@@ -13,6 +13,11 @@ export interface DiskSync {
 
 const syncDescriptor = promisify(fdatasync);
 
+/** The sync then starts before the command's events are sealed and sent, and runs meanwhile. */
+function waitForMicrotasks(): Promise<void> {
+  return new Promise((resolve) => process.nextTick(resolve));
+}
+
 /** Syncs the WAL in the thread pool. `synchronous = FULL` would block the event loop at each commit. */
 export function createDiskSync(database: Database, syncFile?: SyncFile): DiskSync {
   let walDescriptor: number | undefined;
@@ -21,7 +26,7 @@ export function createDiskSync(database: Database, syncFile?: SyncFile): DiskSyn
   const syncToDisk = coalesceCalls(async () => {
     // Closing the database syncs it and deletes the WAL.
     if (database.open && !database.memory) await syncWal(`${database.name}-wal`);
-  });
+  }, waitForMicrotasks);
 
   return {
     syncToDisk,

@@ -103,9 +103,9 @@ export function createSecureChannel(options: SecureChannelOptions): SecureChanne
       const { payloads, isChunk, receiptByteCount } = reception;
       heartbeat.recordActivity();
       if (reception.announcesExtendedFraming) enableExtendedFraming();
-      if (receiptByteCount !== null) sendReceipt(receiptByteCount);
       if (isChunk) options.onProgress?.();
       payloads.forEach(handlePayload);
+      if (receiptByteCount !== null) sendReceipt(receiptByteCount);
     }
   });
 
