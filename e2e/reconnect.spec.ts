@@ -1,4 +1,5 @@
 import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
+import { createSessionDriver } from '../dev/test-companion/session-driver.ts';
 import { test as baseTest, expect } from './fixtures/index.ts';
 import { getVoiceIndicator } from './fixtures/voice-indicator.ts';
 
@@ -187,6 +188,29 @@ test('voice listens only in the foreground, and again after a wake', async ({
   await expect.poll(speech.getSpokenTexts).toContain('You said: run the tests');
 });
 
+test('tasks open offline from the cache, and then synchronise', async ({
+  page,
+  companion,
+  tcpProxy,
+}) => {
+  const projectId = companion.project.id;
+  const createTask = (description) => companion.request('task.create', { projectId, description });
+  await createTask('Cached');
+  await page.goto(`/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`);
+  await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
+
+  tcpProxy.cut();
+  await createTask('Missed');
+  await page.reload();
+  await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
+  await expect(page.getByText('Waiting for your desktop…')).toBeVisible();
+  await page.screenshot({ path: '/tmp/snapshots-x/tasks.png' });
+
+  tcpProxy.restore();
+  await expect(page.getByRole('group', { name: 'Missed' })).toBeVisible();
+  await expect(page.getByText('Waiting for your desktop…')).toBeHidden();
+});
+
 test('a failed write on the device is shown, and repeated until it succeeds', async ({
   page,
   chat,
@@ -226,4 +250,42 @@ test('announces a pairing and an agent that were added while the app was closed'
 
   await page.goto(url);
   await expect(page.getByText(/“Laptop” was paired.+“Local” was added/)).toBeVisible();
+});
+
+test('cached messages open offline, are not read aloud, and are replaced by the latest page', async ({
+  page,
+  session,
+  chat,
+  speech,
+  companion,
+  tcpProxy,
+  banner,
+}) => {
+  companion.agent.setScript('read', [
+    { type: 'read', path: 'src/parser.ts' },
+    { type: 'reply', text: 'The parser is fine.' },
+  ]);
+  companion.agent.setScript('recite', [{ type: 'history', messageCount: 200 }]);
+  await chat.sendMessage('read');
+  await expect(page.getByText('Finished', { exact: true })).toBeVisible();
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toContain('toolCall');
+
+  tcpProxy.cut();
+  await page.reload();
+  await expect(banner).toBeVisible();
+  await expect(chat.getBubbles('Agent')).toHaveText(['The parser is fine.']);
+  await chat.getBubbles('Tool').getByRole('button', { expanded: false }).click();
+  await expect(chat.getBubbles('Tool')).toContainText('loads when your desktop is reachable');
+  tcpProxy.restore();
+  await expect(chat.getBubbles('Tool')).toContainText('SECONDS_PER_UNIT');
+  expect(await speech.getSpokenTexts()).not.toContain('The parser is fine.');
+
+  tcpProxy.cut();
+  await page.reload();
+  await expect(chat.getBubbles('Agent')).toHaveText(['The parser is fine.']);
+  await createSessionDriver((await companion.pairClient()).host, session.id).runTurn('recite');
+  tcpProxy.restore();
+  await expect(chat.getBubbles('Agent').getByText('part 200')).toBeInViewport();
 });

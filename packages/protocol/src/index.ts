@@ -1,6 +1,7 @@
 export * from './browser/execute-action.ts';
 export * from './browser/page-tracker.ts';
 export * from './byte-length.ts';
+export type { Priority } from './channel/frame-sender.ts';
 export { deriveId, PROTOCOL_VERSION } from './channel/handshake-fields.ts';
 export { answerHello, createHello, type Hello } from './channel/hello.ts';
 export * from './channel/message-socket.ts';
@@ -10,8 +11,10 @@ export * from './channel/primitives.ts';
 export * from './channel/secure-channel.ts';
 export * from './clear-command.ts';
 export * from './command-error.ts';
+export * from './digest.ts';
 export * from './emitter.ts';
 export * from './host-address.ts';
+export * from './json-length.ts';
 export * from './limits.ts';
 export * from './pairing-link.ts';
 export type { KeyConfirmation, KeyExchange } from './pairing/key-exchange.ts';
@@ -42,10 +45,11 @@ export type {
 export type { ModePurpose, SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';
-export type { ChangedFile, DiffScope } from './schemas/git.ts';
+export { sortChangedFiles, type ChangedFile, type DiffScope } from './schemas/git.ts';
 export type { Grant, GrantOffer, GrantOffers, GrantScope } from './schemas/grants.ts';
 export type { MemoryFile, MemoryTarget } from './schemas/memory.ts';
 export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';
+export type { PageRequest, ProjectDigest } from './schemas/paging.ts';
 export type { Device, DeviceRole, ReportedAddress } from './schemas/pairing.ts';
 export * from './schemas/parse-event.ts';
 export type { Project } from './schemas/projects.ts';
@@ -76,4 +80,5 @@ export {
 export type { Turn } from './schemas/turns.ts';
 export * from './system-runtime.ts';
 export * from './task-queue.ts';
+export * from './tool-output.ts';
 export * from './uuid.ts';

@@ -16,6 +16,9 @@ export const MAX_SCROLLBACK_LINES = 10_000;
 export const MAX_OUTBOX_LENGTH = 20;
 export const MAX_LABEL_LENGTH = 80;
 export const MAX_MESSAGE_PAGE_LENGTH = 1000;
+/** In UTF-16 code units. About 250,000 tokens. */
+export const MAX_REPLY_LENGTH = MIB;
+export const MAX_TOOL_OUTPUT_LENGTH = 8 * KIB;
 
 export const PIN_LENGTH = 6;
 /** Also the lifetime of a desktop token. */
@@ -34,10 +37,19 @@ export const MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 4;
 export const CHUNK_BYTES = 16 * KIB;
 /** A sealed chunk in Base64, with its envelope. */
 export const MAX_FRAME_BYTES = 2 * CHUNK_BYTES;
-/** Plaintext without a receipt. It bounds how long an urgent payload waits on a slow link. */
-export const SEND_WINDOW_BYTES = 256 * KIB;
+/** A payload with longer JSON, in UTF-16 code units, is compressed and sent in chunks. */
+export const MAX_UNCHUNKED_LENGTH = 2 * KIB;
+/** A larger payload is not deflated, which bounds the receiver's memory and the sender's blocking time. */
+export const MAX_INFLATED_BYTES = 4 * MIB;
+export const RECEIPT_INTERVAL_BYTES = 2 * KIB;
+/** Plaintext without a receipt, on a fast link. */
+export const MAX_SEND_WINDOW_BYTES = 256 * KIB;
 export const MAX_COMMAND_BYTES = 16 * MIB;
 /** Unsent JSON, in UTF-16 code units, above which the companion disconnects a device. */
 export const MAX_BACKLOG_LENGTH = 32 * MIB;
-/** JSON of the latest events, in UTF-16 code units, that `resume` can replay. */
-export const MAX_REPLAY_LENGTH = 4 * MIB;
+/** JSON of the latest events, in UTF-16 code units, from which `resume` selects its replay. */
+export const MAX_REPLAY_BUFFER_LENGTH = 4 * MIB;
+/** A longer replay would take more time than a snapshot. */
+export const MAX_REPLAY_LENGTH = 128 * KIB;
+/** A longer replay of one session's messages would take more time than their latest page. */
+export const MAX_STREAM_REPLAY_LENGTH = 32 * KIB;

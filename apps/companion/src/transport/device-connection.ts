@@ -6,6 +6,7 @@ import {
   MAX_COMMAND_BYTES,
   resumeSchema,
   serializePayload,
+  subscribeSchema,
   type ChannelKeys,
   type Clock,
   type Device,
@@ -15,11 +16,12 @@ import {
   type RandomSource,
   type SerializedPayload,
 } from '@voice-coding/protocol';
-import type { EventFeed } from '../event-log/event-feed.ts';
+import type { EventFeed, FeedSubscription } from '../event-log/event-feed.ts';
 import { describeError, type Logger } from '../logging/logger.ts';
 import type { CommandDispatcher } from './command-dispatcher.ts';
 import type { DeviceConnection } from './command-registry.ts';
 import { nodePrimitives } from './node-primitives.ts';
+import { getAckPriority, getEventPriority } from './payload-priority.ts';
 
 export interface ConnectionDependencies {
   dispatchCommand: CommandDispatcher['dispatchCommand'];
@@ -51,7 +53,8 @@ export function serveConnection(
 ): ServedConnection {
   const closed = createEmitter();
   let isClosed = false;
-  let handlePayload = handleResume;
+  /** Set by `resume`. */
+  let subscription: FeedSubscription | undefined;
   const channel = createSecureChannel({
     socket,
     keys,
@@ -71,7 +74,7 @@ export function serveConnection(
     },
     onFault(fault) {
       logger.warn(fault, { deviceId });
-      if (handlePayload === handleResume) channel.close();
+      if (!subscription) channel.close();
     },
     onClose() {
       isClosed = true;
@@ -88,36 +91,43 @@ export function serveConnection(
     },
     close: channel.close,
     revoke() {
-      channel.sendUrgent(serializePayload({ type: 'revoked' } satisfies HostPayload));
+      channel.send(serializePayload({ type: 'revoked' } satisfies HostPayload), 'urgent');
       channel.flush();
       channel.close();
     },
   };
 
-  function sendPayload(payload: SerializedPayload): void {
+  function sendPayload(payload: SerializedPayload, priority = getEventPriority(payload)): void {
     if (isClosed) return;
     if (channel.getBacklogLength() <= MAX_BACKLOG_LENGTH) {
-      channel.send(payload);
+      channel.send(payload, priority);
     } else {
       logger.warn('slow device disconnected', { deviceId });
       channel.close();
     }
   }
 
+  function handlePayload(payload: Payload): void {
+    if (!subscription) handleResume(payload);
+    else if (payload.type !== 'subscribe') handleCommand(payload);
+    else subscription.setSessionIds(subscribeSchema.parse(payload).sessionIds);
+  }
+
   function handleResume(payload: Payload): void {
     const resume = resumeSchema.parse(payload);
-    handlePayload = handleCommand;
     onAuthenticated(resume.instanceId);
-    connection.onClose(eventFeed.subscribe(resume, sendPayload));
+    subscription = eventFeed.subscribe(resume, sendPayload);
+    connection.onClose(subscription.dispose);
     sendPayload(serializePayload({ type: 'resumed', ...describeHost() } satisfies HostPayload));
   }
 
   function handleCommand(payload: Payload): void {
     const { type, commandId } = commandHeaderSchema.parse(payload);
     const context = { commandId, role, device: { id: deviceId, connection } };
-    void dispatchCommand(type, payload, context).then((outcome) =>
-      sendPayload(serializePayload({ type: 'ack', commandId, outcome } satisfies HostPayload)),
-    );
+    void dispatchCommand(type, payload, context).then((outcome) => {
+      const ack = serializePayload({ type: 'ack', commandId, outcome } satisfies HostPayload);
+      sendPayload(ack, getAckPriority(type, ack));
+    });
   }
 
   return connection;

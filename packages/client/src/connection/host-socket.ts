@@ -6,18 +6,24 @@ import {
   type HostPayload,
   type Payload,
   type Resume,
+  type Subscribe,
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
 import { createCommandSender } from './command-sender.ts';
 import type { AcceptedSocket } from './connection-attempt.ts';
+import { getOutdatedSideOfSnapshot, type OutdatedSide } from './connection-state.ts';
 import type { EventReceiver } from './event-receiver.ts';
 import type { EventOrigin, HostChannel } from './host-channel.ts';
 
 export interface HostSocketOptions extends AcceptedSocket {
   instanceId: string;
+  /** The subscribed sessions. */
+  sessionIds: string[];
   events: EventReceiver;
   onResumed: (payload: HostPayload<'resumed'>) => void;
   onRevoked: () => void;
+  /** Must close the socket: without the snapshot, later events would be applied to stale state. */
+  onInvalidSnapshot: (outdatedSide: OutdatedSide) => void;
   onClose: () => void;
 }
 
@@ -25,13 +31,14 @@ export interface HostSocket {
   /** False until the companion has answered `resume`. Before that it accepts only small frames. */
   isAuthenticated: () => boolean;
   request: HostChannel['request'];
+  setSessionIds: (sessionIds: string[]) => void;
   close: () => void;
 }
 
 /** Resumes on one accepted socket, and routes its payloads until it closes. */
 export function startHostSocket(context: ClientContext, options: HostSocketOptions): HostSocket {
   const { primitives, clock, random, logWarning } = context;
-  const { socket, keys, instanceId, events } = options;
+  const { socket, keys, instanceId, sessionIds, events } = options;
   let origin: EventOrigin = { isReplay: true };
   let isAuthenticated = false;
 
@@ -55,8 +62,8 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
         break;
       case undefined:
         events.handleEvent(payload, origin);
-        // Without the snapshot, later events would be applied to stale state.
-        if (payload.type === 'snapshot') channel.close();
+        if (payload.type === 'snapshot')
+          options.onInvalidSnapshot(getOutdatedSideOfSnapshot(payload.state));
     }
   }
 
@@ -87,12 +94,16 @@ export function startHostSocket(context: ClientContext, options: HostSocketOptio
     },
   });
   const commands = createCommandSender(context, channel);
-  const resume: Resume = { type: 'resume', instanceId, ...events.getCursor() };
+  const resume: Resume = { type: 'resume', instanceId, sessionIds, ...events.getCursor() };
   channel.send(serializePayload(resume));
 
   return {
     isAuthenticated: () => isAuthenticated,
     request: commands.request,
+    setSessionIds: (nextIds) =>
+      channel.send(
+        serializePayload({ type: 'subscribe', sessionIds: nextIds } satisfies Subscribe),
+      ),
     close: channel.close,
   };
 }

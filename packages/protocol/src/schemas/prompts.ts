@@ -40,6 +40,8 @@ export const commands = {
       isContinuation: z.boolean().optional(),
       /** The approval that was pending while this was spoken. The message waits for its decision. */
       pendingApprovalId: id.optional(),
+      /** How long a delayed or repeated message has waited. It is held if it predates a restore. */
+      ageMs: z.number().optional(),
     },
     { messageId: id, isQueued: z.boolean() },
   ),
@@ -64,6 +66,10 @@ export const commands = {
   ),
 };
 
-export const events = { 'prompt.queue': promptQueue };
+export const events = {
+  'prompt.queue': promptQueue,
+  /** Replaces `deleteCount` prompts of the queue, from `index` on, with `prompts`. */
+  'prompt.splice': promptQueue.extend({ index: count, deleteCount: count }),
+};
 
 export const snapshot = { promptQueues: z.array(promptQueue) };

@@ -11,6 +11,7 @@ import { askChoice, askConfirmation, type Choice } from './follow-up.ts';
 import {
   createHostedSession,
   findSession,
+  hasUnloadedSessions,
   isConnected,
   listSessions,
   type HostedSession,
@@ -18,7 +19,7 @@ import {
   type HostState,
 } from './hosts.ts';
 import { queueLiveReadout } from './live-readouts.ts';
-import { createAnswerRequest, queueReadout, sayError } from './readout-actions.ts';
+import { createAnswerRequest, queueReadout, sayError, sayFeedback } from './readout-actions.ts';
 import { resumeInterruptedReadouts } from './readouts.ts';
 import { describeAttention } from './session-summary.ts';
 import type { Action, DialogueState } from './state.ts';
@@ -41,7 +42,10 @@ function matchProjects(name: string, hosts: Hosts): NameMatch<HostedProject> {
 
 /** True for "switch to TypeScript", which is a request to the agent. */
 export function hasUnknownName({ id, argument }: CommandMatch, { hosts }: DialogueState): boolean {
-  if (id === 'switchSession') return matchSessions(argument, hosts).items.length === 0;
+  if (id === 'switchSession') {
+    const areAllLoaded = ![...hosts.values()].some(hasUnloadedSessions);
+    return areAllLoaded && matchSessions(argument, hosts).items.length === 0;
+  }
   return id === 'openProject' && matchProjects(argument, hosts).items.length === 0;
 }
 
@@ -93,6 +97,8 @@ function openProject({ host, project }: HostedProject): Action {
     .filter(({ projectId }) => projectId === project.id)
     .sort((left, right) => right.updatedAt - left.updatedAt);
   if (!session) {
+    if (host.projectIdsWithUnloadedSessions.has(project.id))
+      return sayFeedback(NAVIGATION_PHRASES.unloadedProject(project.name));
     const onYes = [createSession(host.id, project.id, project.name)];
     return askConfirmation([NAVIGATION_PHRASES.emptyProject(project.name)], { onYes });
   }
@@ -125,12 +131,18 @@ export const NAVIGATION_COMMANDS = {
       const caveats = [...state.hosts.values()]
         .filter((host) => !isConnected(host))
         .map(({ name }) => SESSION_PHRASES.unreachableHost(name));
+      if ([...state.hosts.values()].filter(isConnected).some(hasUnloadedSessions))
+        caveats.push(SESSION_PHRASES.loadingSessions);
       const sentences = parts.length > 0 ? parts : [SESSION_PHRASES.noAttention];
       return { parts: [...sentences, ...caveats], namedSessionId };
     }),
   ],
   switchSession(_target, state, { argument, speech, isCertain }) {
     const match = matchSessions(argument, state.hosts);
+    if (match.items.length === 0) {
+      const onYes: Action[] = [{ type: 'commandDeclined', speech }];
+      return [askConfirmation(NAVIGATION_PHRASES.unloadedSession(argument), { onYes })];
+    }
     const choices = match.items.map((item) => ({
       label: describeSession(item, state.hosts),
       actions: [requestSwitch(item)],

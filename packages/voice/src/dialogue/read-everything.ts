@@ -6,7 +6,8 @@ import { findLatestTurn, type HostedSession } from './hosts.ts';
 import { removeReadouts, sayAnswer, sayFeedback } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer } from './state.ts';
 
-const PAGE_LENGTH = 200;
+/** Tool calls do not count. */
+const PAGE_LENGTH = 50;
 
 /** Once a turn has been heard to its end, the next "read everything" reads the turn before it. */
 export type ReadEverythingState = {
@@ -47,7 +48,7 @@ function loadMessages(
 ): Action {
   const { hostId, sessionId } = target;
   const { maxStartPosition, beforePosition } = range;
-  const input = { sessionId, beforePosition, limit: PAGE_LENGTH };
+  const input = { sessionId, beforePosition, limit: PAGE_LENGTH, omit: 'toolCalls' } as const;
   return sendCommand(hostId, 'message.list', input, ({ messages, hasOlder }) => {
     const startIndex = messages.findLastIndex(
       ({ role, position }) => role === 'user' && position <= maxStartPosition,

@@ -13,6 +13,7 @@ async function openSessionWithClock() {
   let offsetMs = 0;
   const clock = {
     now: () => Date.now() + offsetMs,
+    getMonotonicTime: () => performance.now() + offsetMs,
     setTimeout(callback, delayMs) {
       const cancelTimer = () => timers.delete(timer) && (cancelSystemTimer(), true);
       const timer = { dueAt: clock.now() + delayMs, run: () => cancelTimer() && callback() };

@@ -41,19 +41,17 @@ export function createDirectoryRegistry(
     return directory;
   }
 
-  function isUsed(workDir: string): boolean {
-    return sessions.listSessions().some((session) => session.workDir === workDir);
-  }
-
   async function deleteUnusedData(): Promise<void> {
-    const sessionIds = sessions.listSessions().map(({ id }) => id);
+    const sessionIds = sessions.listSessionIds();
     store.checkpoints.retainSessions(sessionIds);
     store.baselines.retainSessions(sessionIds);
+    let usedWorkDirs = sessions.listWorkDirs();
     // A directory whose first scan is still walking has no row yet.
     for (const workDir of new Set([...store.entries.listWorkDirs(), ...directories.keys()])) {
-      if (isUsed(workDir)) continue;
+      if (usedWorkDirs.has(workDir)) continue;
       const { enqueueTask, deleteIndex } = getByWorkDir(workDir);
       await enqueueTask(deleteIndex);
+      usedWorkDirs = sessions.listWorkDirs();
     }
   }
 
