@@ -134,6 +134,8 @@ export function createSimulatedCompanion(
         grants: [],
         tasks: [],
         terminals: [],
+        sessionDigests: [],
+        taskDigests: [],
       };
     },
     removeSession(sessionId) {

@@ -113,6 +113,7 @@ export function createSimulatedLink(
       onEvent: events.subscribe,
       onSnapshot: snapshots.subscribe,
       onConnected: connections.subscribe,
+      subscribeToSession: () => () => undefined,
     },
     connection,
     isConnected,
