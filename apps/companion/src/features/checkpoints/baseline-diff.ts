@@ -9,12 +9,12 @@ import {
   NO_LINE_CHANGES,
   parseNumstat,
   type DiffSource,
-} from '../git/diff-source.ts';
-import { createBackgroundGit } from '../git/git-runner.ts';
-import { mapInBatches } from '../git/map-in-batches.ts';
-import { limitPaths } from '../git/path-selection.ts';
-import { runInTemporaryDirectory } from '../git/temporary-directory.ts';
-import type { GitLocation } from '../git/working-tree.ts';
+} from '../../git/diff-source.ts';
+import { createBackgroundGit } from '../../git/git-runner.ts';
+import { mapInBatches } from '../../file-system/map-in-batches.ts';
+import { limitPaths } from '../../git/path-selection.ts';
+import { runInTemporaryDirectory } from '../../file-system/temporary-directory.ts';
+import type { GitLocation } from '../../git/working-tree.ts';
 import {
   changesFile,
   isDirectory,

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { readFileSync, readlinkSync, type Stats } from 'node:fs';
 import { join } from 'node:path';
 import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
-import { readStats } from '../files/project-path.ts';
+import { readStats } from '../../file-system/project-path.ts';
 
 const PERMISSION_MASK = 0o7777;
 

@@ -1,8 +1,8 @@
 import { CommandError, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
-import { findProjectFile } from '../files/project-path.ts';
-import type { DiffSource } from '../git/diff-source.ts';
-import { locateSession } from '../git/git-dependencies.ts';
+import { findProjectFile } from '../../file-system/project-path.ts';
+import type { DiffSource } from '../../git/diff-source.ts';
+import { locateSession } from '../sessions/session-working-tree.ts';
 import { createBaselineDiff } from './baseline-diff.ts';
 import { migrateBaselines } from './baseline-migration/index.ts';
 import type { CheckpointDependencies } from './checkpoint-services.ts';

@@ -4,13 +4,13 @@ import { buffer } from 'node:stream/consumers';
 import { CommandError, MAX_FILE_CONTENT_BYTES, type ContentKind } from '@voice-coding/protocol';
 import type { ProcessSupervisor } from '../../processes/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
-import { readWorkingTree } from '../git/working-tree.ts';
+import { readWorkingTree } from '../../git/working-tree.ts';
 import type { SessionService } from '../sessions/index.ts';
-import { createExpiringCache } from './expiring-cache.ts';
-import { listProjectFiles } from './list-project-files.ts';
-import { findProjectFile } from './project-path.ts';
+import { createExpiringCache } from '../../expiring-cache.ts';
+import { listProjectFiles } from '../../git/list-project-files.ts';
+import { findProjectFile } from '../../file-system/project-path.ts';
 import { rankPaths } from './rank-paths.ts';
-import { createTextPager } from './text-pager.ts';
+import { createTextPager } from '../text-pager.ts';
 
 /** Long enough for typing one query. */
 const FILE_LIST_LIFETIME_MS = 10_000;

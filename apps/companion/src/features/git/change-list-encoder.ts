@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { ChangedFile, CommandResult } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
-import { createExpiringCache } from '../files/expiring-cache.ts';
+import { createExpiringCache } from '../../expiring-cache.ts';
 
 const LIST_LIFETIME_MS = 30 * 60_000;
 const MAX_LIST_COUNT = 8;

@@ -1,8 +1,8 @@
 import { existsSync, lstatSync } from 'node:fs';
 import { join } from 'node:path';
 import { COMMIT_TIMEOUT_MS, CommandError } from '@voice-coding/protocol';
-import { GitError, runGit, splitRecords } from './git-runner.ts';
-import type { WorkingTree } from './working-tree.ts';
+import { GitError, runGit, splitRecords } from '../../git/git-runner.ts';
+import type { WorkingTree } from '../../git/working-tree.ts';
 
 const MAX_OUTPUT_LENGTH = 2000;
 

@@ -1,8 +1,8 @@
 import { lstat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
-import { mapInBatches } from './map-in-batches.ts';
-import type { WorkingTree } from './working-tree.ts';
+import { mapInBatches } from '../../file-system/map-in-batches.ts';
+import type { WorkingTree } from '../../git/working-tree.ts';
 
 export const MAX_UNTRACKED_BYTES = 64 * 1024 * 1024;
 

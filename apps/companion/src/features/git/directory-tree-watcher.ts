@@ -1,7 +1,7 @@
 import { lstat, readdir } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import type { Dispose } from '@voice-coding/protocol';
-import { watchDirectory } from '../files/watch-directory.ts';
+import { watchDirectory } from '../../file-system/watch-directory.ts';
 
 /** Half of the smallest default inotify limit, which all of the user's programs share. */
 const MAX_WATCHER_COUNT = 4096;

@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { ChangedFile } from '@voice-coding/protocol';
-import type { WorkingTree } from './working-tree.ts';
+import type { WorkingTree } from '../../git/working-tree.ts';
 
 const FILTER_ATTRIBUTE = /([^\0]+)\0filter\0([^\0]*)\0/gy;
 const LFS_POINTER = /^version \S+\noid sha256:(\w{64})\nsize (\d+)\n/;

@@ -1,11 +1,15 @@
 import type { DiffScope } from '@voice-coding/protocol';
 import type { CheckpointService } from '../checkpoints/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
-import { createTextPager } from '../files/text-pager.ts';
+import { createTextPager } from '../text-pager.ts';
 import { createChangeListEncoder } from './change-list-encoder.ts';
 import { commitFiles } from './commit-files.ts';
-import type { DiffSource } from './diff-source.ts';
-import { getWorkingTree, locateSession, type GitDependencies } from './git-dependencies.ts';
+import type { DiffSource } from '../../git/diff-source.ts';
+import {
+  getWorkingTree,
+  locateSession,
+  type GitDependencies,
+} from '../sessions/session-working-tree.ts';
 import { trackSessionStats } from './session-stats.ts';
 import { readVocabulary } from './vocabulary.ts';
 import { createWorkingTreeDiff } from './working-tree-diff.ts';

@@ -1,6 +1,6 @@
 import type { Session } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
-import type { GitDependencies } from './git-dependencies.ts';
+import type { GitDependencies } from '../sessions/session-working-tree.ts';
 import {
   monitorWorkingTree,
   type GitStats,

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { posix } from 'node:path';
-import { listProjectFiles } from '../files/list-project-files.ts';
-import { findProjectFile } from '../files/project-path.ts';
-import { splitRecords } from './git-runner.ts';
-import { readWorkingTree, type GitLocation, type WorkingTree } from './working-tree.ts';
+import { listProjectFiles } from '../../git/list-project-files.ts';
+import { findProjectFile } from '../../file-system/project-path.ts';
+import { splitRecords } from '../../git/git-runner.ts';
+import { readWorkingTree, type GitLocation, type WorkingTree } from '../../git/working-tree.ts';
 
 const MAX_BRANCH_COUNT = 20;
 const MAX_TERM_COUNT = 2000;

@@ -10,12 +10,12 @@ import {
   parseNumstat,
   DIFF_CONFIG_ARGS,
   type DiffSource,
-} from './diff-source.ts';
+} from '../../git/diff-source.ts';
 import { correctFilteredFiles } from './filtered-files.ts';
-import { mapInBatches } from './map-in-batches.ts';
-import { limitPaths, omitGeneratedPaths } from './path-selection.ts';
-import { runInTemporaryDirectory } from './temporary-directory.ts';
-import { getEmptyObjectId, type WorkingTree } from './working-tree.ts';
+import { mapInBatches } from '../../file-system/map-in-batches.ts';
+import { limitPaths, omitGeneratedPaths } from '../../git/path-selection.ts';
+import { runInTemporaryDirectory } from '../../file-system/temporary-directory.ts';
+import { getEmptyObjectId, type WorkingTree } from '../../git/working-tree.ts';
 
 /** An entry of `--raw -z`: a rename with two paths, or a status letter with one. */
 const RAW_ENTRY = /:[^\0]* (?:R\d+\0[^\0]+\0[^\0]+|([A-Z])\0([^\0]+))\0/gy;

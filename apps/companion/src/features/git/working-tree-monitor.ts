@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import type { ChangedFile, Dispose, SessionStats } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
 import type { FeatureContext } from '../feature-context.ts';
-import { watchDirectory } from '../files/watch-directory.ts';
+import { watchDirectory } from '../../file-system/watch-directory.ts';
 import { createDirectoryTreeWatcher, type DirectoryTreeWatcher } from './directory-tree-watcher.ts';
 import { createThrottledTask } from './throttled-task.ts';
 import { createWorkingTreeDiff } from './working-tree-diff.ts';
-import { readWorkingTree, type WorkingTree } from './working-tree.ts';
+import { readWorkingTree, type WorkingTree } from '../../git/working-tree.ts';
 
 /** Entries of a git directory, or their lock files, that change with HEAD, the index or an operation. */
 const GIT_STATE_ENTRY = /HEAD|^index|^rebase-|^tables\.list/;

@@ -1,9 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { isAbsolute, join, resolve } from 'node:path';
 import type { Environment } from '../../processes/environment.ts';
-import { findProjectFile } from '../files/project-path.ts';
-import { runGit, splitRecords } from '../git/git-runner.ts';
-import { hasGitEntry } from '../git/working-tree.ts';
+import { findProjectFile } from '../../file-system/project-path.ts';
+import { runGit, splitRecords } from '../../git/git-runner.ts';
+import { hasGitEntry } from '../../git/working-tree.ts';
 import { toSessionPath } from '../sessions/session-path.ts';
 import type { RefusalReason } from './refusals.ts';
 

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { hash } from 'node:crypto';
 import { access, constants, readFile } from 'node:fs/promises';
 import { CommandError, MAX_MEMORY_FILE_BYTES } from '@voice-coding/protocol';
-import { findProjectFile } from '../files/project-path.ts';
+import { findProjectFile } from '../../file-system/project-path.ts';
 import { toFileText } from './text-format.ts';
 
 const MISSING_FILE_VERSION = 0;

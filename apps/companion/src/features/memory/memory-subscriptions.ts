@@ -1,8 +1,8 @@
 import { basename, dirname, join } from 'node:path';
 import type { Dispose } from '@voice-coding/protocol';
 import type { DeviceConnection } from '../../transport/command-registry.ts';
-import { findProjectFile } from '../files/project-path.ts';
-import { watchDirectory } from '../files/watch-directory.ts';
+import { findProjectFile } from '../../file-system/project-path.ts';
+import { watchDirectory } from '../../file-system/watch-directory.ts';
 
 export interface MemoryLocation {
   projectId: string;

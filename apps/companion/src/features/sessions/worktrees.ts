@@ -3,7 +3,7 @@ import { mkdir, realpath } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import { CommandError } from '@voice-coding/protocol';
 import type { Environment } from '../../processes/environment.ts';
-import { GitError, runGit, splitRecords } from '../git/git-runner.ts';
+import { GitError, runGit, splitRecords } from '../../git/git-runner.ts';
 
 const MAX_SLUG_LENGTH = 40;
 /** Ignored entries with these names hold only what a tool can generate again. */

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { runGit } from '../../git/git-runner.ts';
-import { runInTemporaryDirectory } from '../../git/temporary-directory.ts';
+import { runGit } from '../../../git/git-runner.ts';
+import { runInTemporaryDirectory } from '../../../file-system/temporary-directory.ts';
 
 /** With this exit code, as for a binary file, `git merge-file` leaves its target unchanged. */
 const MERGE_REFUSED_EXIT_CODE = 255;

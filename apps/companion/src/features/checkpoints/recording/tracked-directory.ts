@@ -9,7 +9,7 @@ import {
 import { coalesceCalls } from '../../../coalesce-calls.ts';
 import { describeError } from '../../../logging/logger.ts';
 import type { FeatureContext } from '../../feature-context.ts';
-import { findProjectFile } from '../../files/project-path.ts';
+import { findProjectFile } from '../../../file-system/project-path.ts';
 import { listAncestors, type FileChange } from '../file-version.ts';
 import { createDirectoryIndex, type DirectoryIndex } from '../scanning/directory-index.ts';
 import { createExclusionRules, type ExclusionRules } from '../scanning/exclusion-rules.ts';

@@ -1,6 +1,6 @@
 import { isAbsolute } from 'node:path';
 import { isFileEdit, type ToolCall } from '../../../agents/acp/tool-call.ts';
-import { findProjectFile } from '../../files/project-path.ts';
+import { findProjectFile } from '../../../file-system/project-path.ts';
 import { toSessionPath } from '../../sessions/session-path.ts';
 import type { ObservedChange } from '../scanning/directory-index.ts';
 

@@ -1,6 +1,6 @@
 import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
-import { runGit } from '../../git/git-runner.ts';
-import type { WorkingTree } from '../../git/working-tree.ts';
+import { runGit } from '../../../git/git-runner.ts';
+import type { WorkingTree } from '../../../git/working-tree.ts';
 import {
   createFileState,
   getPermissions,

@@ -5,7 +5,7 @@ import {
   type RestoreTarget,
 } from '@voice-coding/protocol';
 import type { FeatureContext } from '../../feature-context.ts';
-import { createExpiringCache } from '../../files/expiring-cache.ts';
+import { createExpiringCache } from '../../../expiring-cache.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
 import { changesFile, hasContent } from '../file-version.ts';
 import type { Head } from '../scanning/git-state.ts';

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { CommandError, type RestoreTarget } from '@voice-coding/protocol';
-import { getWorkingTree } from '../../git/git-dependencies.ts';
+import { getWorkingTree } from '../../sessions/session-working-tree.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
 import { changesFile, joinPath, readProjectFile, type FileState } from '../file-version.ts';
 import type { Head } from '../scanning/git-state.ts';

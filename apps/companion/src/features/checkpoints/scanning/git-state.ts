@@ -1,8 +1,8 @@
 import { join, resolve } from 'node:path';
-import { readStats } from '../../files/project-path.ts';
-import { BACKGROUND_VARIABLES, runGit, splitRecords } from '../../git/git-runner.ts';
-import { GENERATED_DIRECTORY_NAMES } from '../../git/path-selection.ts';
-import { hasGitEntry, type GitLocation } from '../../git/working-tree.ts';
+import { readStats } from '../../../file-system/project-path.ts';
+import { BACKGROUND_VARIABLES, runGit, splitRecords } from '../../../git/git-runner.ts';
+import { GENERATED_DIRECTORY_NAMES } from '../../../git/path-selection.ts';
+import { hasGitEntry, type GitLocation } from '../../../git/working-tree.ts';
 
 /** Excluded unless tracked, also outside a repository. A `.gitignore` can negate them. */
 export const DEFAULT_IGNORE_PATTERNS = [

@@ -1,5 +1,5 @@
 import { readdirSync, type Stats } from 'node:fs';
-import { readStats } from '../../files/project-path.ts';
+import { readStats } from '../../../file-system/project-path.ts';
 
 const FIELDS = ['mode', 'ctimeMs', 'mtimeMs', 'size', 'ino'] as const;
 

@@ -1,6 +1,6 @@
 import { MAX_DISPLAYED_LINE_LENGTH, type TextPage } from '@voice-coding/protocol';
-import type { FeatureContext } from '../feature-context.ts';
-import { createExpiringCache } from './expiring-cache.ts';
+import type { FeatureContext } from './feature-context.ts';
+import { createExpiringCache } from '../expiring-cache.ts';
 
 /** In UTF-16 code units. Opening and parsing one page must not delay speech on a phone. */
 const PAGE_LENGTH = 32 * 1024;

@@ -1,8 +1,8 @@
 import { chmodSync, existsSync, readFileSync, statSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { createRepositoryDriver } from '../../../../../dev/test-repository/index.ts';
-import { startRepositoryTest } from '../../../../../dev/test-repository/vitest.ts';
+import { createRepositoryDriver } from '../../../../dev/test-repository/index.ts';
+import { startRepositoryTest } from '../../../../dev/test-repository/vitest.ts';
 
 async function runBackgroundCommands(companion, { id: sessionId }) {
   const scope = 'workingTree';

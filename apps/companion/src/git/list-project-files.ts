@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join, posix } from 'node:path';
-import { splitRecords } from '../git/git-runner.ts';
-import { omitGeneratedPaths } from '../git/path-selection.ts';
-import type { WorkingTree } from '../git/working-tree.ts';
+import { splitRecords } from './git-runner.ts';
+import { omitGeneratedPaths } from './path-selection.ts';
+import type { WorkingTree } from './working-tree.ts';
 
 /** Bounds the cost of a project such as a home directory. */
 const MAX_SCANNED_ENTRY_COUNT = 50_000;

@@ -1,7 +1,7 @@
 import { CommandError } from '@voice-coding/protocol';
 import type { ProcessSupervisor } from '../../processes/index.ts';
-import type { SessionService } from '../sessions/index.ts';
-import { readWorkingTree, type GitLocation, type WorkingTree } from './working-tree.ts';
+import type { SessionService } from './index.ts';
+import { readWorkingTree, type GitLocation, type WorkingTree } from '../../git/working-tree.ts';
 
 export interface GitDependencies {
   sessions: SessionService;
