@@ -15,15 +15,18 @@ describe.each([
     const data = fc.tuple(fc.base64String({ size: 'large' }), text).map((parts) => parts.join(''));
     await fc.assert(
       fc.property(text, data, text, (before, data, after) => {
-        const json = JSON.stringify({ before, data, after });
+        const json = JSON.stringify({ before, data, second: { data: after }, third: { data } });
         expect(decodeBody(receiver, compressBody(sender, json))).toBe(json);
       }),
       { seed: 1, examples: [['', `${'A'.repeat(100)}\ufeff`, '']] },
     );
   });
 
-  test('carries an image as its bytes', () => {
-    const json = JSON.stringify({ image: { data: randomBytes(30_000).toString('base64') } });
+  test('carries each attachment as its bytes', () => {
+    const attachments = [10_000, 0, 20_000].map((byteCount) => ({
+      data: randomBytes(byteCount).toString('base64'),
+    }));
+    const json = JSON.stringify({ attachments });
     const body = compressBody(sender, json);
     expect(body.bytes.length).toBeLessThan(30_100);
     expect(decodeBody(receiver, body)).toBe(json);
