@@ -59,7 +59,7 @@ test('acceptance 10: only the first message carries the annotated image', async 
   await page.getByRole('button', { name: 'Undo' }).click();
   await drawLine(page, 'Blue', 0.9);
   await page.getByRole('button', { name: 'Send with the next message' }).click();
-  await expect(page.getByRole('button', { name: 'Remove annotated snapshot' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove Annotated snapshot' })).toBeVisible();
 
   await companion.stop();
   await expect(page.getByText('Reconnecting…')).toBeVisible();
@@ -69,9 +69,9 @@ test('acceptance 10: only the first message carries the annotated image', async 
   await expect
     .poll(() => companion.agent.getPrompts().map(({ images }) => images.length))
     .toEqual([1, 0]);
-  await expect(chat.getBubbles('You').filter({ hasText: 'Annotated snapshot' })).toHaveText(
-    /move this/,
-  );
+  await expect(
+    chat.getBubbles('You').filter({ has: page.getByRole('img', { name: 'Annotated snapshot' }) }),
+  ).toHaveText(/move this/);
 
   const [{ text, images }] = companion.agent.getPrompts();
   expect(text).toContain(`${origin}/cart`);

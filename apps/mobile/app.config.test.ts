@@ -33,14 +33,16 @@ function listLibraryPermissions() {
 }
 
 describe('Info.plist', () => {
-  test('asks for the microphone, speech recognition and the local network only', () => {
+  test('asks for the microphone, speech recognition, the local network and attached photos only', () => {
     expect(
       Object.keys(infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
         .sort(),
     ).toEqual([
+      'NSCameraUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryUsageDescription',
       'NSSpeechRecognitionUsageDescription',
     ]);
     expect(infoPlist.NSMicrophoneUsageDescription).toContain('Audio never leaves this device');
@@ -61,7 +63,7 @@ describe('Info.plist', () => {
 });
 
 describe('AndroidManifest.xml', () => {
-  test('asks for audio and network permissions only, libraries included', () => {
+  test('asks for audio, camera and network permissions only, libraries included', () => {
     const entries = manifest['uses-permission'].map((element) => element.$);
     const permissions = new Set([
       ...listLibraryPermissions(),
@@ -73,6 +75,7 @@ describe('AndroidManifest.xml', () => {
     expect([...permissions].sort()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.CAMERA',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.RECORD_AUDIO',

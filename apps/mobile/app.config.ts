@@ -30,7 +30,7 @@ const config: ExpoConfig = {
     },
     // A backup would upload drafts and unsent messages, and cannot restore the pairing keys.
     allowBackup: false,
-    // Expo's project template and expo-file-system declare these.
+    // Expo's project template, expo-file-system and expo-image-picker declare these.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -60,6 +60,14 @@ const config: ExpoConfig = {
         speechRecognitionPermission:
           'Speech recognition turns what you say into text, on this device only.',
         androidSpeechServicePackages: ['com.google.android.as', 'com.google.android.tts'],
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera lets you attach a photo to a message for your coding agent.',
+        photosPermission: 'Photos that you choose are attached to a message for your coding agent.',
+        microphonePermission: MICROPHONE_PERMISSION,
       },
     ],
     [

@@ -27,6 +27,7 @@ beforeEach(async () => {
 });
 
 const listItems = (store) => [...store.getState().values()];
+const toDrawings = (image) => [{ kind: 'drawing', ...image }];
 const getSessionId = (label) => expected.sessions.find((session) => session.label === label).id;
 const isInterrupted = (sessionId) => INTERRUPTED_LABELS.map(getSessionId).includes(sessionId);
 
@@ -111,6 +112,9 @@ describe('desktop data', () => {
           ? [...storedMessages.map(interruptMessage), { detail: { kind: 'notice' } }]
           : storedMessages,
       );
+      for (const { imageRef, detail } of result.messages) {
+        expect(detail.attachments).toEqual(imageRef ? [{ kind: 'drawing' }] : undefined);
+      }
     }
   });
 
@@ -208,9 +212,15 @@ describe('device data', () => {
     const { record, outbox, drafts, attachments } = expected.phone;
     expect(host.connection.getState().status).not.toBe('connected');
     expect(host.record.getState()).toMatchObject(record);
-    expect(host.outbox.entries.getState()).toMatchObject(outbox);
+    expect(host.outbox.entries.getState()).toMatchObject(
+      outbox.map(({ image, ...entry }) =>
+        image ? { ...entry, attachments: toDrawings(image) } : entry,
+      ),
+    );
     expect([...host.drafts.texts.getState()]).toEqual(drafts);
-    expect([...host.attachments.images.getState()]).toMatchObject(attachments);
+    expect([...host.attachments.lists.getState()]).toMatchObject(
+      attachments.map(([sessionId, image]) => [sessionId, toDrawings(image)]),
+    );
     const cache = fixture.readJson('phone.json').documents[`host.${host.id}.cache`].value;
     for (const [name, items] of Object.entries(cache)) {
       expect(listItems(host.stores[name]), name).toMatchObject(items);

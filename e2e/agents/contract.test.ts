@@ -185,6 +185,22 @@ describe.each(AGENTS)('$agentId', (setup) => {
     expect(model.requestBodies[0]).toContain('http://localhost/cart');
   });
 
+  test('passes the text of a small file and the path of a binary file to the model', async () => {
+    const { model, session } = await startAgentSession(setup);
+    // Gemini asks before it opens a file outside the project.
+    void session.decideApproval(true);
+
+    await session.runTurn('read these', {
+      attachments: [
+        { kind: 'file', name: 'crash.log', data: btoa('segfault at 4821') },
+        { kind: 'file', name: 'core dump.bin', data: btoa('\0\x01') },
+      ],
+    });
+
+    expect(model.requestBodies[0]).toContain('segfault at 4821');
+    expect(model.requestBodies[0]).toContain('/1/core dump.bin');
+  });
+
   test('creates a task with the task tool', async () => {
     const { model, session } = await startAgentSession(setup);
     const approvals = [];

@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+import * as mockImageModules from './fake-image-modules.ts';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -20,3 +21,6 @@ jest.mock('expo-sqlite/kv-store', () => ({}));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('react-native-webview', () => jest.requireActual('./fake-native-web-view.ts'));
 jest.mock('@expo/dom-webview', () => jest.requireActual('./fake-native-web-view.ts'));
+jest.mock('expo-image-manipulator', () => mockImageModules.imageManipulator);
+jest.mock('expo-file-system', () => mockImageModules.fileSystem);
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { captureRef } from 'react-native-view-shot';
 import { createPlatformServices } from '../../apps/mobile/src/platform/platform-services.ts';
 import { createRootComponent } from '../../apps/mobile/src/root-component.tsx';
@@ -136,6 +137,14 @@ test("annotates the phone's own web view, whose media pauses during an approval"
   );
   await pressControl('button', 'Send with the next message');
 
+  await screen.findByLabelText('Remove Annotated snapshot');
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///photo.heic', fileName: 'photo.heic', mimeType: 'image/heic' }],
+  });
+  await pressControl('button', 'Attach');
+  await pressControl('menuitem', 'Photos');
+  await screen.findByLabelText('Remove photo.heic');
+
   await enterText('Message', 'fix the parser');
   await pressControl('button', 'Send');
   const isPageAudible = () =>
@@ -146,7 +155,13 @@ test("annotates the phone's own web view, whose media pauses during an approval"
   companionProcess.send('getPrompts');
   const [prompts] = await once(companionProcess, 'message');
   expect(prompts).toMatchObject([
-    { text: expect.stringContaining('https://shop.example'), images: [{ data: btoa('drawing') }] },
+    {
+      text: expect.stringContaining('https://shop.example'),
+      images: [
+        { data: btoa(`png 1568 data:image/png;base64,${btoa('drawing')}`) },
+        { mimeType: 'image/jpeg', data: btoa('jpeg 1568 file:///photo.heic') },
+      ],
+    },
   ]);
 });
 

@@ -4,7 +4,7 @@ import type { DocumentStorage } from './storage/document-storage.ts';
 import type { KeyValueStorage } from './storage/key-value-storage.ts';
 
 export interface ClientOptions {
-  /** Must accept values of 11 MiB: a queued image, in Base64. */
+  /** Must accept values of 12 MiB: the attachments of a message, in Base64. */
   storage: KeyValueStorage;
   /** Holds one short value per host. */
   secretStorage: KeyValueStorage;

@@ -25,6 +25,14 @@ export type * from './runtime.ts';
 export type { Agent } from './schemas/agents.ts';
 export type { Approval, ApprovalAction, ApprovalFile, ApprovalState } from './schemas/approvals.ts';
 export {
+  findAttachmentRefusal,
+  summarizeAttachment,
+  type AnnotatedSnapshot,
+  type Attachment,
+  type AttachmentRefusal,
+  type AttachmentSummary,
+} from './schemas/attachments.ts';
+export {
   browserActionParameters,
   isWebUrl,
   type BrowserAction,
@@ -53,7 +61,7 @@ export type { PageRequest, ProjectDigest } from './schemas/paging.ts';
 export type { Device, DeviceRole, ReportedAddress } from './schemas/pairing.ts';
 export * from './schemas/parse-event.ts';
 export type { Project } from './schemas/projects.ts';
-export type { ImageAttachment, PromptQueue, QueuedPrompt } from './schemas/prompts.ts';
+export type { PromptQueue, QueuedPrompt } from './schemas/prompts.ts';
 export type { Question, QuestionField } from './schemas/questions.ts';
 export * from './schemas/registry.ts';
 export type {

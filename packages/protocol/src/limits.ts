@@ -2,11 +2,18 @@ const KIB = 1024;
 const MIB = 1024 * KIB;
 
 export const MAX_MESSAGE_TEXT_BYTES = 256 * KIB;
-export const MAX_IMAGE_BYTES = 8 * MIB;
+/** Per message. */
+export const MAX_ATTACHMENT_COUNT = 10;
+/** The sum over one message's attachments. In Base64, with their thumbnails, it fits in one command. */
+export const MAX_ATTACHMENT_BYTES = 8 * MIB;
+export const MAX_ATTACHMENT_NAME_LENGTH = 255;
+/** In Base64 characters. */
+export const MAX_THUMBNAIL_LENGTH = 128 * KIB;
 export const MAX_MEMORY_FILE_BYTES = MIB;
 export const MAX_FILE_CONTENT_BYTES = 10 * MIB;
 export const MAX_DISPLAYED_LINE_LENGTH = 2000;
 export const MAX_UNTRACKED_FILES = 10_000;
+export const MAX_FOUND_PATH_COUNT = 50;
 export const MAX_TASK_TEXT_LENGTH = 10_000;
 export const MAX_COMMIT_MESSAGE_LENGTH = 10_000;
 /** Includes the repository's commit hooks. */

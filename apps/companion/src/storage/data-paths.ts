@@ -3,6 +3,8 @@ import { join } from 'node:path';
 export interface DataPaths {
   database: string;
   checkpointDatabase: string;
+  /** Has one subdirectory for each session, with the files that the user attached. */
+  attachmentDirectory: string;
   hostKey: string;
   instanceLock: string;
   backupDirectory: string;
@@ -19,6 +21,7 @@ export function getDataPaths(dataDirectory: string): DataPaths {
   return {
     database: join(dataDirectory, 'companion.sqlite'),
     checkpointDatabase: join(dataDirectory, 'checkpoints.sqlite'),
+    attachmentDirectory: join(dataDirectory, 'attachments'),
     hostKey: join(dataDirectory, 'host.key'),
     instanceLock: join(dataDirectory, 'instance.lock'),
     backupDirectory,

@@ -15,6 +15,7 @@ const BULK_EVENTS: ReadonlySet<string> = new Set<EventType>([
 
 /** Reads whose callers accept a result that is older than the events that precede it. */
 const BULK_READS: ReadonlySet<string> = new Set<CommandType>([
+  'attachment.getThumbnail',
   'browser.run',
   'file.find',
   'file.read',

@@ -6,6 +6,7 @@ export { applyOpacity, type ColorName } from './colors.ts';
 export { ConfirmDialog } from './confirm-dialog.tsx';
 export { Drawer } from './drawer.tsx';
 export { ErrorBoundary } from './error-boundary.tsx';
+export { formatByteCount } from './format-byte-count.ts';
 export { formatTimestamp } from './format-timestamp.ts';
 export { FormSheet } from './form-sheet.tsx';
 export { Header } from './header.tsx';

@@ -18,7 +18,7 @@ export interface SentCommand {
 }
 
 /**
- * A large command, such as a message with an image, is `bulk`. Until its ack, so is each command
+ * A large command, such as a message with attachments, is `bulk`. Until its ack, so is each command
  * of the same type and session, which keeps a session's messages and keystrokes in order.
  */
 export function getCommandPriority(

@@ -103,10 +103,10 @@ test('unpairs on both sides, and deletes all that is stored for the host', async
   const companion = await startTestCompanion();
   const device = await pairProxiedDevice(companion);
   const { id, drafts, attachments, outbox } = device.host;
-  const image = { mimeType: 'image/png', data: '', pageUrl: '' };
+  const image = { kind: 'drawing', mimeType: 'image/png', data: '', pageUrl: '' };
   drafts.setDraft('s1', 'draft');
-  attachments.setImage('s1', image);
-  outbox.send({ sessionId: 's1', text: 'refused', image });
+  attachments.addAttachment('s1', image);
+  outbox.send({ sessionId: 's1', text: 'refused', attachments: [image] });
 
   await device.client.unpair(id);
   expect(device.client.hosts.getState().size).toBe(0);

@@ -58,7 +58,7 @@ export async function loadHostRegistry(context: ClientContext): Promise<HostRegi
       hosts.setState(removeItem(hosts.getState(), hostId), true);
       outbox.entries.setState([], true);
       drafts.texts.setState(new Map(), true);
-      attachments.images.setState(new Map(), true);
+      attachments.lists.setState(new Map(), true);
       // The companion confirms by closing the socket, and the key is deleted in any case.
       await Promise.allSettled([
         channel.request('device.unpair', {}, { timeoutMs: UNPAIR_TIMEOUT_MS }),

@@ -1,14 +1,28 @@
-import type { ImageAttachment } from '@voice-coding/protocol';
+import {
+  findAttachmentRefusal,
+  type AnnotatedSnapshot,
+  type Attachment,
+  type AttachmentRefusal,
+} from '@voice-coding/protocol';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
 import type { CollectionStore } from '../stores/collection-store.ts';
 import { loadSessionValues, type SessionSource } from './session-values.ts';
 
-/** The image that `sendMessage` attaches to a session's next message. Persisted. */
+/** What `sendMessage` attaches to a session's next message. Persisted. */
 export interface Attachments {
-  /** By `sessionId`. */
-  images: CollectionStore<ImageAttachment>;
-  setImage: (sessionId: string, image: ImageAttachment | null) => void;
+  /** By `sessionId`. No list is empty. */
+  lists: CollectionStore<Attachment[]>;
+  /** Adds nothing if the message would exceed a limit, and returns that limit. */
+  addAttachment: (sessionId: string, attachment: Attachment) => AttachmentRefusal | null;
+  removeAttachments: (sessionId: string, attachments: readonly Attachment[]) => void;
+}
+
+/** Format version 1 stores one drawing in place of a list. */
+export type StoredAttachments = Attachment[] | AnnotatedSnapshot;
+
+export function upgradeAttachments(stored: StoredAttachments): Attachment[] {
+  return Array.isArray(stored) ? stored : [{ kind: 'drawing', ...stored }];
 }
 
 export async function loadAttachments(
@@ -17,6 +31,19 @@ export async function loadAttachments(
   source: SessionSource,
 ): Promise<Attachments> {
   const key = getHostKey(hostId, 'attachments');
-  const { values, setValue } = await loadSessionValues<ImageAttachment>(documents, key, source);
-  return { images: values, setImage: setValue };
+  const { values, setValue } = await loadSessionValues(documents, key, source, upgradeAttachments);
+  const getList = (sessionId: string): Attachment[] => values.getState().get(sessionId) ?? [];
+  return {
+    lists: values,
+    addAttachment(sessionId, attachment) {
+      const list = [...getList(sessionId), attachment];
+      const refusal = findAttachmentRefusal(list);
+      if (!refusal) setValue(sessionId, list);
+      return refusal;
+    },
+    removeAttachments(sessionId, attachments) {
+      const list = getList(sessionId).filter((attachment) => !attachments.includes(attachment));
+      setValue(sessionId, list.length > 0 ? list : null);
+    },
+  };
 }

@@ -17,6 +17,11 @@ export async function loadDrafts(
   source: SessionSource,
 ): Promise<Drafts> {
   const key = getHostKey(hostId, 'drafts');
-  const { values, setValue } = await loadSessionValues<string>(documents, key, source);
+  const { values, setValue } = await loadSessionValues(
+    documents,
+    key,
+    source,
+    (text: string) => text,
+  );
   return { texts: values, setDraft: (sessionId, text) => setValue(sessionId, text || null) };
 }

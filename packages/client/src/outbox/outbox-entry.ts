@@ -1,7 +1,6 @@
-import type { CommandFailure, CommandInput } from '@voice-coding/protocol';
+import type { AttachmentRefusal, CommandFailure, CommandInput } from '@voice-coding/protocol';
 
-/** With an `image` and no `imageRef`, the outbox assigns one. */
-export type OutgoingMessage = CommandInput<'user.message'>;
+export type OutgoingMessage = Omit<CommandInput<'user.message'>, 'image'>;
 
 export interface OutboxEntry extends OutgoingMessage {
   /** Also the `commandId`, and the id of the message in the history. */
@@ -13,5 +12,5 @@ export interface OutboxEntry extends OutgoingMessage {
   failure: CommandFailure | null;
 }
 
-export type OutboxRefusal = 'outboxFull' | 'textTooLarge' | 'imageTooLarge';
+export type OutboxRefusal = 'outboxFull' | 'textTooLarge' | AttachmentRefusal;
 export type SendResult = { ok: true; entry: OutboxEntry } | { ok: false; reason: OutboxRefusal };

@@ -1,21 +1,24 @@
-import type { CommandFailure, ImageAttachment } from '@voice-coding/protocol';
+import type { CommandFailure } from '@voice-coding/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { HostRecord } from '../hosts/host-record.ts';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
+import { upgradeAttachments, type StoredAttachments } from './attachments.ts';
 import type { OutboxEntry } from './outbox-entry.ts';
 import type { Outbox } from './outbox.ts';
 
-/** An image has its own document, so that it is written once. */
-interface StoredEntry extends Omit<OutboxEntry, 'image'> {
+/** An entry's attachments have their own document, so that they are written once. */
+interface StoredEntry extends Omit<OutboxEntry, 'attachments'> {
+  /** Absent in format version 1, where `imageRef` marks an entry with a drawing. */
+  hasAttachments?: boolean;
   /** The pairing that may resend the entry unasked. Null once another window has written. */
   deviceId: string | null;
 }
 
-const IMAGE_MISSING: CommandFailure = {
+const ATTACHMENTS_MISSING: CommandFailure = {
   code: 'interrupted',
-  message: 'the image of this outbox entry is not in storage',
-  userMessage: 'The drawing was not saved. Retry sends the text alone.',
+  message: 'the attachments of this outbox entry are not in storage',
+  userMessage: 'The attachments were not saved. Retry sends the text alone.',
 };
 
 const OTHER_WRITER: CommandFailure = {
@@ -37,32 +40,38 @@ export async function loadOutboxEntries(
   record: HostRecord,
 ): Promise<Outbox['entries']> {
   const outboxKey = getHostKey(record.id, 'outbox');
-  const getImageKey = ({ id }: OutboxEntry): string => getHostKey(record.id, `image.${id}`);
+  const getAttachmentsKey = ({ id }: OutboxEntry): string => getHostKey(record.id, `image.${id}`);
 
-  async function restoreEntry({ deviceId, ...entry }: StoredEntry): Promise<OutboxEntry> {
-    const image = entry.imageRef
-      ? await documents.read<ImageAttachment>(getImageKey(entry))
+  async function restoreEntry(storedEntry: StoredEntry): Promise<OutboxEntry> {
+    const { deviceId, hasAttachments = storedEntry.imageRef !== undefined, ...entry } = storedEntry;
+    const stored = hasAttachments
+      ? await documents.read<StoredAttachments>(getAttachmentsKey(entry))
       : undefined;
-    if (entry.imageRef && !image) {
-      return { ...entry, imageRef: undefined, state: 'notDelivered', failure: IMAGE_MISSING };
+    if (hasAttachments && !stored) {
+      return { ...entry, state: 'notDelivered', failure: ATTACHMENTS_MISSING };
     }
+    const attachments = stored && upgradeAttachments(stored);
     const failure = deviceId === record.deviceId ? entry.failure : OTHER_WRITER;
-    return { ...entry, image, state: failure ? 'notDelivered' : 'queued', failure };
+    return { ...entry, attachments, state: failure ? 'notDelivered' : 'queued', failure };
   }
 
   function saveEntries(entries: readonly OutboxEntry[], previous: readonly OutboxEntry[]): void {
     documents.update<StoredEntry[]>(outboxKey, (stored = []) => {
       const mergedEntries = [
         ...subtractEntries(stored, previous).map((entry) => ({ ...entry, deviceId: null })),
-        ...entries.map(({ image, ...entry }) => ({ ...entry, deviceId: record.deviceId })),
+        ...entries.map(({ attachments, ...entry }) => ({
+          ...entry,
+          hasAttachments: attachments !== undefined,
+          deviceId: record.deviceId,
+        })),
       ];
       return mergedEntries.length > 0 ? mergedEntries : undefined;
     });
     for (const entry of subtractEntries(entries, previous)) {
-      if (entry.image) documents.write(getImageKey(entry), entry.image);
+      if (entry.attachments) documents.write(getAttachmentsKey(entry), entry.attachments);
     }
     for (const entry of subtractEntries(previous, entries)) {
-      if (entry.image) documents.remove(getImageKey(entry));
+      if (entry.attachments) documents.remove(getAttachmentsKey(entry));
     }
   }
 

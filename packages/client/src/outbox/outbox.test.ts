@@ -1,6 +1,6 @@
 import {
   ACK_TIMEOUT_MS,
-  MAX_IMAGE_BYTES,
+  MAX_ATTACHMENT_BYTES,
   MAX_MESSAGE_TEXT_BYTES,
   MAX_OUTBOX_LENGTH,
 } from '@voice-coding/protocol';
@@ -13,7 +13,12 @@ import { openSocketIoSocket } from '../connection/socket-io-socket.ts';
 
 function createImage(byteCount) {
   const bytes = Buffer.alloc(byteCount, '89504e470d0a1a0a', 'hex');
-  return { mimeType: 'image/png', data: bytes.toString('base64'), pageUrl: 'http://localhost/' };
+  return {
+    kind: 'drawing',
+    mimeType: 'image/png',
+    data: bytes.toString('base64'),
+    pageUrl: 'http://localhost/',
+  };
 }
 
 async function setUpOutbox(clientOptions) {
@@ -99,20 +104,22 @@ test('releases the draft and image of a session that was deleted while the app w
   const { session, device } = await setUpOutbox();
   device.host.drafts.setDraft(session.id, 'kept');
   device.host.drafts.setDraft('deleted', 'released');
-  device.host.attachments.setImage('deleted', createImage(100));
+  device.host.attachments.addAttachment('deleted', createImage(100));
 
   await device.relaunch();
   await waitForStatus(device.host, 'connected');
   expect([...device.host.drafts.texts.getState().values()]).toEqual(['kept']);
-  expect(device.host.attachments.images.getState().size).toBe(0);
+  expect(device.host.attachments.lists.getState().size).toBe(0);
 });
 
 test('H4: delivers a queued image of the maximum size with one message, and refuses larger input', async () => {
   const { companion, device, send, getEntries, getImageKeys } = await setUpOutbox();
   await device.goOffline();
-  expect(send('large', { image: createImage(MAX_IMAGE_BYTES + 1) }).reason).toBe('imageTooLarge');
+  expect(send('large', { attachments: [createImage(MAX_ATTACHMENT_BYTES + 1)] }).reason).toBe(
+    'attachmentsTooLarge',
+  );
   expect(send('é'.repeat(MAX_MESSAGE_TEXT_BYTES / 2 + 1)).reason).toBe('textTooLarge');
-  send('look', { image: createImage(MAX_IMAGE_BYTES) });
+  send('look', { attachments: [createImage(MAX_ATTACHMENT_BYTES)] });
   send('next');
   await device.relaunch();
   await waitForStatus(device.host, 'reconnecting');
@@ -130,13 +137,13 @@ test('H4: delivers a queued image of the maximum size with one message, and refu
 test('waits for Retry when the image of a queued message is missing from storage', async () => {
   const { device, send, getEntries, getImageKeys } = await setUpOutbox();
   await device.goOffline();
-  send('look', { image: createImage(100) });
+  send('look', { attachments: [createImage(100)] });
   await expect.poll(getImageKeys).toHaveLength(1);
   device.storedItems.delete(getImageKeys()[0]);
 
   await device.relaunch();
   expect(getEntries()).toMatchObject([
-    { text: 'look', state: 'notDelivered', imageRef: undefined },
+    { text: 'look', state: 'notDelivered', failure: { code: 'interrupted' } },
   ]);
 });
 
@@ -151,7 +158,7 @@ test('restarts the ack timeout while the chunks of an image are acknowledged', a
     return link.clientSocket;
   };
   device.host.reconnect();
-  send('look', { image: createImage(2_000_000) });
+  send('look', { attachments: [createImage(2_000_000)] });
 
   await device.clock.advance(3 * ACK_TIMEOUT_MS);
   expect(getEntries()).toMatchObject([{ state: 'sending' }]);
@@ -164,7 +171,7 @@ test("a message overtakes another session's image, but not that of its own sessi
   const otherSession = await companion.createSession('Other');
   const deliveredTexts = [];
   device.host.outbox.onDelivered(({ text }) => deliveredTexts.push(text));
-  send('look', { image: createImage(2_000_000) });
+  send('look', { attachments: [createImage(2_000_000)] });
   send('same session');
   send('other session', { sessionId: otherSession.id });
   await expect.poll(() => deliveredTexts).toEqual(['other session', 'look', 'same session']);

@@ -2,8 +2,7 @@ import {
   createEmitter,
   createUuid,
   exceedsUtf8Bytes,
-  getBase64ByteCount,
-  MAX_IMAGE_BYTES,
+  findAttachmentRefusal,
   MAX_MESSAGE_TEXT_BYTES,
   MAX_OUTBOX_LENGTH,
   type CommandError,
@@ -32,10 +31,14 @@ type DeliveryStatus = Pick<OutboxEntry, 'state' | 'failure'>;
 const QUEUED: DeliveryStatus = { state: 'queued', failure: null };
 const SENDING: DeliveryStatus = { state: 'sending', failure: null };
 
-function findRefusal({ text, image }: OutgoingMessage, entryCount: number): OutboxRefusal | null {
+function findRefusal(
+  { text, attachments = [] }: OutgoingMessage,
+  entryCount: number,
+): OutboxRefusal | null {
   if (exceedsUtf8Bytes(text, MAX_MESSAGE_TEXT_BYTES)) return 'textTooLarge';
-  if (image && getBase64ByteCount(image.data) > MAX_IMAGE_BYTES) return 'imageTooLarge';
-  return entryCount >= MAX_OUTBOX_LENGTH ? 'outboxFull' : null;
+  return (
+    findAttachmentRefusal(attachments) ?? (entryCount >= MAX_OUTBOX_LENGTH ? 'outboxFull' : null)
+  );
 }
 
 export function createOutbox(
@@ -101,7 +104,6 @@ export function createOutbox(
       const reason = findRefusal(message, retainedEntries.length);
       if (reason) return { ok: false, reason };
       const entry = { ...message, id: createUuid(random), createdAt: clock.now(), ...QUEUED };
-      if (entry.image) entry.imageRef ??= createUuid(random);
       Object.assign(entry, transmitEntry(entry));
       entries.setState([...retainedEntries, entry], true);
       return { ok: true, entry };

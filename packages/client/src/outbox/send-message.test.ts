@@ -4,9 +4,14 @@ import { createMemoryStorage, createTestClient } from '../../../../dev/network/t
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { sendMessage } from './send-message.ts';
 
-const image = { mimeType: 'image/png', data: 'iVBORw0KGgo=', pageUrl: 'http://localhost/' };
+const image = {
+  kind: 'drawing',
+  mimeType: 'image/png',
+  data: 'iVBORw0KGgo=',
+  pageUrl: 'http://localhost/',
+};
 
-test('a pending image survives a restart and reaches the agent with exactly one message', async ({
+test('pending attachments survive a restart and reach the agent with exactly one message', async ({
   onTestFinished,
 }) => {
   const companion = await startTestCompanion();
@@ -14,7 +19,8 @@ test('a pending image survives a restart and reaches the agent with exactly one 
   const { id: otherSessionId } = await companion.createSession('Other');
   const storages = { storage: createMemoryStorage(), secretStorage: createMemoryStorage() };
   const firstLaunch = await companion.pairClient(storages);
-  firstLaunch.host.attachments.setImage(sessionId, image);
+  firstLaunch.host.attachments.addAttachment(sessionId, image);
+  firstLaunch.host.attachments.addAttachment(sessionId, { ...image, data: 'AAAA' });
   await firstLaunch.client.close();
 
   const client = await createTestClient(storages);
@@ -28,6 +34,8 @@ test('a pending image survives a restart and reaches the agent with exactly one 
 
   await expect.poll(companion.agent.getPrompts).toHaveLength(3);
   const promptsWithImage = companion.agent.getPrompts().filter(({ images }) => images.length > 0);
-  expect(promptsWithImage).toMatchObject([{ text: expect.stringContaining('first') }]);
-  expect(host.attachments.images.getState().size).toBe(0);
+  expect(promptsWithImage).toMatchObject([
+    { text: expect.stringContaining('first'), images: [{ data: image.data }, { data: 'AAAA' }] },
+  ]);
+  expect(host.attachments.lists.getState().size).toBe(0);
 });

@@ -2,15 +2,14 @@ import { isClearCommand } from '@voice-coding/protocol';
 import type { Host } from '../hosts/host.ts';
 import type { OutgoingMessage, SendResult } from './outbox-entry.ts';
 
-/** Sends `message` with the session's pending image. A refused message leaves the image pending. */
-export function sendMessage(
-  { outbox, attachments }: Host,
-  message: Omit<OutgoingMessage, 'image' | 'imageRef'>,
-): SendResult {
+/** Sends `message` with the session's pending attachments. A refused message leaves them pending. */
+export function sendMessage(host: Host, message: Omit<OutgoingMessage, 'attachments'>): SendResult {
   const { sessionId, text } = message;
-  // `/clear` does not reach the agent, so it would lose the image.
-  const image = isClearCommand(text) ? undefined : attachments.images.getState().get(sessionId);
-  const result = outbox.send({ ...message, image });
-  if (result.ok && image) attachments.setImage(sessionId, null);
+  // `/clear` does not reach the agent, so it would lose the attachments.
+  const attachments = isClearCommand(text)
+    ? undefined
+    : host.attachments.lists.getState().get(sessionId);
+  const result = host.outbox.send({ ...message, attachments });
+  if (result.ok && attachments) host.attachments.removeAttachments(sessionId, attachments);
   return result;
 }

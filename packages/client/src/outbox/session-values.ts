@@ -21,13 +21,16 @@ interface SessionValues<Value> {
 }
 
 /** One value per session, persisted in the document `key` and deleted with its session. */
-export async function loadSessionValues<Value>(
+export async function loadSessionValues<Value extends Stored, Stored>(
   documents: DocumentStorage,
   key: string,
   { channel, stores: { sessions } }: SessionSource,
+  upgradeValue: (stored: Stored) => Value,
 ): Promise<SessionValues<Value>> {
-  const storedValues = await documents.read<[sessionId: string, value: Value][]>(key);
-  const values = createStore<Collection<Value>>(() => new Map(storedValues));
+  const storedValues = await documents.read<[sessionId: string, value: Stored][]>(key);
+  const values = createStore<Collection<Value>>(
+    () => new Map(storedValues?.map(([sessionId, value]) => [sessionId, upgradeValue(value)])),
+  );
 
   function setValue(sessionId: string, value: Value | null): void {
     values.setState(

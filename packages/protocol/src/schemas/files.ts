@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_FOUND_PATH_COUNT } from '../limits.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id } from './fields.ts';
 
@@ -28,7 +29,13 @@ export const commands = {
   ),
   /** Returns the best matches first. */
   'file.find': defineCommand(
-    { sessionId: id, query: z.string().max(MAX_PATH_LENGTH) },
+    {
+      sessionId: id,
+      query: z.string().max(MAX_PATH_LENGTH),
+      /** A directory's path ends in `/`. */
+      includesDirectories: z.boolean().optional(),
+      limit: z.int().min(1).max(MAX_FOUND_PATH_COUNT).optional(),
+    },
     { paths: z.array(z.string()) },
   ),
 };

@@ -1,13 +1,18 @@
 import * as z from 'zod';
 import { MAX_MESSAGE_PAGE_LENGTH } from '../limits.ts';
 import { approvalState } from './approvals.ts';
+import { attachmentSummary } from './attachments.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id, timestamp } from './fields.ts';
 import { grantScope } from './grants.ts';
 
 const messageDetail = z.discriminatedUnion('kind', [
   /** Role `user`. An interrupted prompt is sent again only by `prompt.retry`. */
-  z.object({ kind: z.literal('prompt'), isInterrupted: z.boolean() }),
+  z.object({
+    kind: z.literal('prompt'),
+    isInterrupted: z.boolean(),
+    attachments: z.array(attachmentSummary).optional(),
+  }),
   /** Role `agent`. */
   z.object({ kind: z.literal('reply'), isComplete: z.boolean() }),
   /** Role `tool`. `text` is the title of the call. */

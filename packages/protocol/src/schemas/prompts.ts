@@ -1,20 +1,14 @@
 import * as z from 'zod';
+import { annotatedSnapshot, attachment, attachmentSummary } from './attachments.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id } from './fields.ts';
-
-const imageAttachment = z.object({
-  mimeType: z.enum(['image/png', 'image/jpeg']),
-  /** Base64. */
-  data: z.string(),
-  pageUrl: z.string(),
-});
-export type ImageAttachment = z.infer<typeof imageAttachment>;
 
 /** A user message that waits for the running turn. It keeps its `id` when it enters the history. */
 const queuedPrompt = z.object({
   id,
   text: z.string(),
   imageRef: id.nullable(),
+  attachments: z.array(attachmentSummary).optional(),
   spoken: z.boolean(),
   /** It is delivered only after `queue.resume` or `prompt.sendNow`. Other messages overtake it. */
   isHeld: z.boolean(),
@@ -32,9 +26,12 @@ export const commands = {
     {
       sessionId: id,
       text: z.string(),
-      /** Identifies `image`, which travels in the same command so that both commit together. */
+      /** They travel in the same command, so that they commit together with the text. */
+      attachments: z.array(attachment).optional(),
+      /** Equivalent to a first attachment of kind `drawing`. */
+      image: annotatedSnapshot.optional(),
+      /** The `imageRef` of the message if it has an image or a drawing. Defaults to the `commandId`. */
       imageRef: id.optional(),
-      image: imageAttachment.optional(),
       spoken: z.boolean().optional(),
       /** Delivered as steering where the agent supports it, otherwise queued next. */
       isContinuation: z.boolean().optional(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import * as agents from './agents.ts';
 import * as approvals from './approvals.ts';
+import * as attachments from './attachments.ts';
 import * as browser from './browser.ts';
 import * as checkpoints from './checkpoints.ts';
 import * as controls from './controls.ts';
@@ -23,6 +24,7 @@ import * as turns from './turns.ts';
 const FEATURES = [
   agents,
   approvals,
+  attachments,
   browser,
   checkpoints,
   controls,

@@ -9,7 +9,7 @@ import type { SessionService } from '../sessions/index.ts';
 import { createExpiringCache } from '../../expiring-cache.ts';
 import { listProjectFiles } from '../../git/list-project-files.ts';
 import { findProjectFile } from '../../file-system/project-path.ts';
-import { rankPaths } from './rank-paths.ts';
+import { indexPaths, rankPaths, type IndexedPath } from './rank-paths.ts';
 import { createTextPager } from '../text-pager.ts';
 
 /** Long enough for typing one query. */
@@ -29,7 +29,7 @@ export function registerFiles(
 ): void {
   const { commands, clock, onShutdown } = context;
   const readTextPage = createTextPager(context);
-  const fileLists = createExpiringCache<string[]>(clock, FILE_LIST_LIFETIME_MS);
+  const fileLists = createExpiringCache<IndexedPath[]>(clock, FILE_LIST_LIFETIME_MS);
   onShutdown(fileLists.clear);
 
   commands.registerRequest('file.read', async ({ sessionId, path, pageIndex }) => {
@@ -56,16 +56,16 @@ export function registerFiles(
     return { contentKind, byteCount: stats.size, ...page };
   });
 
-  commands.registerRequest('file.find', async ({ sessionId, query }) => {
+  commands.registerRequest('file.find', async ({ sessionId, query, ...options }) => {
     const { workDir } = sessions.getSession(sessionId);
     // The finder opens with an empty query, which therefore lists the files again.
     let paths = query === '' ? undefined : fileLists.get(workDir);
     if (!paths) {
       const environment = await processes.getEnvironment();
       const tree = await readWorkingTree({ directory: workDir, environment });
-      paths = await listProjectFiles(workDir, tree);
+      paths = indexPaths(await listProjectFiles(workDir, tree));
       fileLists.set(workDir, paths);
     }
-    return { paths: rankPaths(paths, query) };
+    return { paths: rankPaths(paths, query, options) };
   });
 }

@@ -1,6 +1,13 @@
-import { CommandError, createUuid } from '@voice-coding/protocol';
+import {
+  CommandError,
+  createUuid,
+  summarizeAttachment,
+  type Attachment,
+} from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
-import { isSlashCommand, validateImage, validateText } from './prompt-content.ts';
+import { validateAttachments } from './attachment-content.ts';
+import { createAttachmentStore } from './attachment-store.ts';
+import { isSlashCommand, validateText } from './prompt-content.ts';
 import { createPromptRepository, type Prompt, type PromptKey } from './prompt-repository.ts';
 import { createPromptScheduler, type SchedulerDependencies } from './prompt-scheduler.ts';
 import { createQueueStore } from './queue-store.ts';
@@ -26,8 +33,15 @@ export function registerPrompts(
   const repository = createPromptRepository(storage);
   if (restoreState.isFirstStart)
     storage.runTransaction(() => discardRestoredPrompts(repository, messages));
-  const queue = createQueueStore(eventLog, repository, messages);
-  const scheduler = createPromptScheduler(context, repository, queue, dependencies);
+  const attachmentStore = createAttachmentStore(context);
+  const queue = createQueueStore(eventLog, repository, attachmentStore, messages);
+  const scheduler = createPromptScheduler(
+    context,
+    repository,
+    attachmentStore,
+    queue,
+    dependencies,
+  );
   const { locks, updateQueue } = scheduler;
 
   function findPrompt(
@@ -77,15 +91,21 @@ export function registerPrompts(
   commands.registerTransaction('user.message', (input, { commandId }) => {
     const { text, image } = input;
     const sessionId = sessions.getSession(input.sessionId).id;
-    validateText(text, image !== undefined);
-    if (image) validateImage(image);
+    const attachments: Attachment[] = [
+      ...(image ? [{ kind: 'drawing', ...image } as const] : []),
+      ...(input.attachments ?? []),
+    ];
+    validateText(text, attachments.length > 0);
+    validateAttachments(attachments);
+    const hasImage = attachments.some(({ kind }) => kind !== 'file');
     const prompt: Prompt = {
       id: commandId,
       sessionId,
       state: 'queued',
       author: 'user',
       text,
-      imageRef: image ? (input.imageRef ?? commandId) : null,
+      imageRef: hasImage ? (input.imageRef ?? commandId) : null,
+      ...(attachments.length > 0 && { attachments: attachments.map(summarizeAttachment) }),
       spoken: input.spoken ?? false,
       // The command journal that would identify a repeat was lost with the replaced database.
       isHeld: precedesRestore(input.ageMs),
@@ -94,7 +114,7 @@ export function registerPrompts(
     };
     updateQueue(sessionId, () => {
       repository.savePrompt(prompt);
-      if (image) repository.insertImage(prompt.id, image);
+      attachmentStore.saveAttachments(prompt, attachments);
       if (prompt.isHeld) messages.addNotice(sessionId, 'info', HELD_AFTER_RESTORE_TEXT);
       else if (prompt.pendingApprovalId)
         scheduler.releaseSpeech(sessionId, prompt.pendingApprovalId);
@@ -103,6 +123,10 @@ export function registerPrompts(
     });
     return { messageId: prompt.id, isQueued: repository.findPrompt(prompt.id)?.state === 'queued' };
   });
+
+  commands.registerRequest('attachment.getThumbnail', ({ sessionId, messageId, index }) => ({
+    data: attachmentStore.findThumbnail(sessionId, messageId, index) ?? null,
+  }));
 
   commands.registerRequest('prompt.lock', (key, caller) => {
     getPrompt(key, 'queued');
@@ -117,7 +141,7 @@ export function registerPrompts(
 
   commands.registerTransaction('prompt.edit', ({ text, ...key }) => {
     const prompt = getPrompt(key, 'queued');
-    validateText(text, prompt.imageRef !== null);
+    validateText(text, prompt.attachments !== undefined);
     updateQueue(key.sessionId, () => repository.savePrompt({ ...prompt, text }));
     return {};
   });

@@ -1,18 +1,14 @@
 import type { ContentBlock } from '@agentclientprotocol/sdk';
-import {
-  CommandError,
-  MAX_IMAGE_BYTES,
-  MAX_MESSAGE_TEXT_BYTES,
-  type Approval,
-  type ImageAttachment,
-} from '@voice-coding/protocol';
+import { CommandError, MAX_MESSAGE_TEXT_BYTES, type Approval } from '@voice-coding/protocol';
+import { toAttachmentBlocks } from './attachment-content.ts';
+import type { StoredAttachment } from './attachment-store.ts';
 
 export type ApprovalSummary = Pick<Approval, 'title' | 'state'>;
 
 /** The parts of one message to the agent. */
 interface MessageParts {
   texts: string[];
-  images: ImageAttachment[];
+  attachments: StoredAttachment[];
   /** The approval that was pending while `texts` were spoken. */
   approval: ApprovalSummary | undefined;
   notes: string[];
@@ -20,7 +16,7 @@ interface MessageParts {
 
 export const isSlashCommand = (text: string): boolean => /^\s*\/[\w:-]+(\s|$)/.test(text);
 
-export function validateText(text: string, hasImage: boolean): void {
+export function validateText(text: string, hasAttachments: boolean): void {
   const byteCount = Buffer.byteLength(text);
   if (byteCount > MAX_MESSAGE_TEXT_BYTES) {
     throw new CommandError(
@@ -29,29 +25,11 @@ export function validateText(text: string, hasImage: boolean): void {
       `This message is longer than ${MAX_MESSAGE_TEXT_BYTES / 1024} KB. Shorten it and send it again.`,
     );
   }
-  if (!hasImage && text.trim() === '') {
+  if (!hasAttachments && text.trim() === '') {
     throw new CommandError(
       'invalid_input',
-      'text is empty and there is no image',
+      'text is empty and there is no attachment',
       'The message is empty.',
-    );
-  }
-}
-
-export function validateImage({ data }: ImageAttachment): void {
-  const byteCount = Buffer.byteLength(data, 'base64');
-  if (byteCount > MAX_IMAGE_BYTES) {
-    throw new CommandError(
-      'limit_exceeded',
-      `image has ${byteCount} bytes; the limit is ${MAX_IMAGE_BYTES}`,
-      `This image is larger than ${MAX_IMAGE_BYTES / 1024 ** 2} MB. Send a smaller one.`,
-    );
-  }
-  if (data === '' || /[^A-Za-z\d+/=]/.test(data)) {
-    throw new CommandError(
-      'invalid_input',
-      'image.data is not Base64',
-      'This image could not be read.',
     );
   }
 }
@@ -65,20 +43,17 @@ function describeSpeechContext({ title, state }: ApprovalSummary): string {
 }
 
 /** The user's text is a block of its own, so that it reaches the agent unchanged. */
-export function toContentBlocks({ texts, images, approval, notes }: MessageParts): ContentBlock[] {
-  const blockTexts = [
-    texts.join('\n'),
-    approval ? describeSpeechContext(approval) : '',
-    ...images.map(
-      ({ pageUrl }) =>
-        pageUrl && `(The image is a snapshot of ${pageUrl} with the user's annotations.)`,
-    ),
-    ...notes,
-  ];
+export function toContentBlocks({
+  texts,
+  attachments,
+  approval,
+  notes,
+}: MessageParts): ContentBlock[] {
+  const blockTexts = [texts.join('\n'), approval ? describeSpeechContext(approval) : '', ...notes];
   return [
     ...blockTexts
       .filter((text) => text.trim() !== '')
       .map((text): ContentBlock => ({ type: 'text', text })),
-    ...images.map(({ mimeType, data }): ContentBlock => ({ type: 'image', mimeType, data })),
+    ...attachments.flatMap(toAttachmentBlocks),
   ];
 }

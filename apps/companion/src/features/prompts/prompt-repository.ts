@@ -1,4 +1,4 @@
-import type { ImageAttachment, QueuedPrompt } from '@voice-coding/protocol';
+import type { AttachmentSummary, QueuedPrompt } from '@voice-coding/protocol';
 import type { Storage } from '../../storage/storage.ts';
 
 export interface Prompt extends QueuedPrompt {
@@ -19,20 +19,24 @@ export interface PromptRepository {
   /** In delivery order: the companion's prompts, speech during an approval, then the rest by arrival. */
   listPrompts: (sessionId: string, state: Prompt['state']) => Prompt[];
   listSessionIds: (state: Prompt['state']) => string[];
-  findImage: (promptId: string) => ImageAttachment | undefined;
   /** Inserts `prompt`, or updates its `state`, `text` and `isHeld`. */
   savePrompt: (prompt: Prompt) => void;
-  insertImage: (promptId: string, image: ImageAttachment) => void;
   deletePrompt: (promptId: string) => void;
 }
 
-type PromptRow = Omit<Prompt, 'spoken' | 'isHeld'> & { spoken: number; isHeld: number };
+type PromptRow = Omit<Prompt, 'spoken' | 'isHeld' | 'attachments'> & {
+  spoken: number;
+  isHeld: number;
+  attachments: string | null;
+};
 
 const SELECT_PROMPTS = `SELECT id, session_id AS sessionId, state, author, text, spoken,
-  image_ref AS imageRef, pending_approval_id AS pendingApprovalId, is_held AS isHeld FROM prompts`;
+  image_ref AS imageRef, pending_approval_id AS pendingApprovalId, is_held AS isHeld,
+  attachments FROM prompts`;
 
-const toPrompt = (row: PromptRow): Prompt => ({
+const toPrompt = ({ attachments, ...row }: PromptRow): Prompt => ({
   ...row,
+  ...(attachments !== null && { attachments: JSON.parse(attachments) as AttachmentSummary[] }),
   spoken: row.spoken === 1,
   isHeld: row.isHeld === 1,
 });
@@ -49,17 +53,13 @@ export function createPromptRepository(storage: Storage): PromptRepository {
   const selectSessionIds = database
     .prepare<[string], string>('SELECT DISTINCT session_id FROM prompts WHERE state = ?')
     .pluck();
-  const selectImage = database.prepare<[string], ImageAttachment>(
-    'SELECT mime_type AS mimeType, page_url AS pageUrl, data FROM prompt_images WHERE prompt_id = ?',
-  );
   const upsert = database.prepare<PromptRow>(
     `INSERT INTO prompts
-       (id, session_id, state, author, text, image_ref, spoken, pending_approval_id, is_held)
-     VALUES (:id, :sessionId, :state, :author, :text, :imageRef, :spoken, :pendingApprovalId, :isHeld)
+       (id, session_id, state, author, text, image_ref, spoken, pending_approval_id, is_held,
+        attachments)
+     VALUES (:id, :sessionId, :state, :author, :text, :imageRef, :spoken, :pendingApprovalId, :isHeld,
+       :attachments)
      ON CONFLICT (id) DO UPDATE SET state = :state, text = :text, is_held = :isHeld`,
-  );
-  const insertImage = database.prepare<[string, ImageAttachment]>(
-    'INSERT INTO prompt_images VALUES (?, :mimeType, :pageUrl, :data)',
   );
   const deleteById = database.prepare<[string]>('DELETE FROM prompts WHERE id = ?');
 
@@ -67,10 +67,13 @@ export function createPromptRepository(storage: Storage): PromptRepository {
     findPrompt: (promptId) => selectById.all(promptId).map(toPrompt)[0],
     listPrompts: (sessionId, state) => selectBySession.all(sessionId, state).map(toPrompt),
     listSessionIds: (state) => selectSessionIds.all(state),
-    findImage: (promptId) => selectImage.get(promptId),
     savePrompt: (prompt) =>
-      void upsert.run({ ...prompt, spoken: Number(prompt.spoken), isHeld: Number(prompt.isHeld) }),
-    insertImage: (promptId, image) => void insertImage.run(promptId, image),
+      void upsert.run({
+        ...prompt,
+        spoken: Number(prompt.spoken),
+        isHeld: Number(prompt.isHeld),
+        attachments: prompt.attachments ? JSON.stringify(prompt.attachments) : null,
+      }),
     deletePrompt: (promptId) => void deleteById.run(promptId),
   };
 }

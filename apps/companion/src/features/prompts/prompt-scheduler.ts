@@ -8,6 +8,7 @@ import { createRetryingWriter } from '../retrying-writer.ts';
 import type { SessionService } from '../sessions/index.ts';
 import type { TurnService } from '../turns/index.ts';
 import { trackUnpromptedReplies } from '../turns/unprompted-replies.ts';
+import type { AttachmentStore } from './attachment-store.ts';
 import { createEditorLocks, type EditorLocks } from './editor-locks.ts';
 import { isSlashCommand, toContentBlocks, type ApprovalSummary } from './prompt-content.ts';
 import { createPromptDelivery, type PromptDelivery } from './prompt-delivery.ts';
@@ -43,6 +44,7 @@ export interface PromptScheduler {
 export function createPromptScheduler(
   context: FeatureContext,
   repository: PromptRepository,
+  attachmentStore: AttachmentStore,
   queue: QueueStore,
   dependencies: SchedulerDependencies,
 ): PromptScheduler {
@@ -78,7 +80,7 @@ export function createPromptScheduler(
   function readContent(batch: Prompt[], notes: Prompt[] = []): ContentBlock[] {
     return toContentBlocks({
       texts: batch.map(({ text }) => text),
-      images: batch.flatMap(({ id }) => repository.findImage(id) ?? []),
+      attachments: batch.flatMap(attachmentStore.listAttachments),
       approval: findApproval(batch[0]?.pendingApprovalId ?? null),
       notes: notes.map(({ text }) => text),
     });

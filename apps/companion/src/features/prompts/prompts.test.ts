@@ -1,4 +1,4 @@
-import { MAX_IMAGE_BYTES, MAX_MESSAGE_TEXT_BYTES } from '@voice-coding/protocol';
+import { MAX_ATTACHMENT_BYTES, MAX_MESSAGE_TEXT_BYTES } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
 import { openSession } from '../../../../../dev/test-companion/session-driver.ts';
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
@@ -134,7 +134,7 @@ test('refuses input past a limit and accepts input at the limit', async () => {
 
   for (const [input, code] of [
     [{ text: `${'é'.repeat(MAX_MESSAGE_TEXT_BYTES / 2)}a` }, 'limit_exceeded'],
-    [{ text: 'look', image: createImage(MAX_IMAGE_BYTES + 1) }, 'limit_exceeded'],
+    [{ text: 'look', image: createImage(MAX_ATTACHMENT_BYTES + 1) }, 'limit_exceeded'],
     [{ text: 'look', image: { ...createImage(1), data: 'data:image/png' } }, 'invalid_input'],
     [{ text: ' \n' }, 'invalid_input'],
   ]) {
@@ -145,7 +145,7 @@ test('refuses input past a limit and accepts input at the limit', async () => {
     );
     expect(outcome.error.code).toBe(code);
   }
-  await runTurn('a'.repeat(MAX_MESSAGE_TEXT_BYTES), { image: createImage(MAX_IMAGE_BYTES) });
+  await runTurn('a'.repeat(MAX_MESSAGE_TEXT_BYTES), { image: createImage(MAX_ATTACHMENT_BYTES) });
 
   expect(companion.agent.getPrompts()).toHaveLength(1);
 });

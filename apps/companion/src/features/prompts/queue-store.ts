@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { PromptQueue } from '@voice-coding/protocol';
 import type { EventLog } from '../../event-log/event-log.ts';
 import type { MessageService } from '../messages/index.ts';
+import type { AttachmentStore } from './attachment-store.ts';
 import type { Prompt, PromptRepository } from './prompt-repository.ts';
 
 /** Moves prompts between the queue and the history. Call the functions that write inside a transaction. */
@@ -18,13 +19,21 @@ export interface QueueStore {
 export function createQueueStore(
   eventLog: EventLog,
   repository: PromptRepository,
+  attachmentStore: AttachmentStore,
   messages: MessageService,
 ): QueueStore {
   function getQueue(sessionId: string): PromptQueue {
     const prompts = repository
       .listPrompts(sessionId, 'queued')
       .filter(({ author }) => author === 'user')
-      .map(({ id, text, imageRef, spoken, isHeld }) => ({ id, text, imageRef, spoken, isHeld }));
+      .map(({ id, text, imageRef, attachments, spoken, isHeld }) => ({
+        id,
+        text,
+        imageRef,
+        spoken,
+        isHeld,
+        ...(attachments && { attachments }),
+      }));
     return { sessionId, prompts };
   }
 
@@ -41,8 +50,12 @@ export function createQueueStore(
     moveToHistory(prompt, state) {
       repository.savePrompt({ ...prompt, state, isHeld: false });
       if (prompt.author !== 'user') return;
-      const { id, sessionId, text, imageRef, spoken } = prompt;
-      const detail = { kind: 'prompt', isInterrupted: state === 'interrupted' } as const;
+      const { id, sessionId, text, imageRef, attachments, spoken } = prompt;
+      const detail = {
+        kind: 'prompt',
+        isInterrupted: state === 'interrupted',
+        ...(attachments && { attachments }),
+      } as const;
       messages.saveMessage({ id, sessionId, role: 'user', text, imageRef, spoken, detail });
     },
     holdPrompt: (prompt) =>
@@ -52,14 +65,17 @@ export function createQueueStore(
     withdrawPrompt(prompt) {
       // A retried prompt is already in the history, where it keeps its Retry button.
       const message = messages.findMessage(prompt.id);
-      if (message)
+      if (message) {
         repository.savePrompt({
           ...prompt,
           state: 'interrupted',
           text: message.text,
           isHeld: false,
         });
-      else repository.deletePrompt(prompt.id);
+      } else {
+        repository.deletePrompt(prompt.id);
+        attachmentStore.deleteAttachments(prompt);
+      }
     },
   };
 }

@@ -18,8 +18,8 @@ export function discardRestoredPrompts(
     repository.deletePrompt(id);
     if (author !== 'user') continue;
     const message = messages.findMessage(id);
-    if (message) {
-      messages.saveMessage({ ...message, detail: { kind: 'prompt', isInterrupted: false } });
+    if (message?.detail.kind === 'prompt') {
+      messages.saveMessage({ ...message, detail: { ...message.detail, isInterrupted: false } });
     } else {
       const notice = `A backup was restored. This message was waiting then, and may have run since: ${text}`;
       messages.addNotice(sessionId, 'info', notice);

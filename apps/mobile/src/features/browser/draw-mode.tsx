@@ -1,4 +1,5 @@
-import { getBase64ByteCount, MAX_IMAGE_BYTES, type PageImage } from '@voice-coding/protocol';
+import type { PageImage } from '@voice-coding/protocol';
+import { useMutation } from '@tanstack/react-query';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,10 +10,10 @@ import {
   ConfirmDialog,
   Divider,
   IconButton,
-  showToast,
   spacing,
 } from '../../design-system/index.ts';
-import { showErrorToast, useSessionScope } from '../../services/index.ts';
+import { useSessionScope } from '../../services/index.ts';
+import { attachDrawing } from '../attachments/prepare-attachments.ts';
 import { selectTab } from '../panels/layout-store.ts';
 import { DrawingCanvas, exportDrawing, type Stroke } from './drawing-canvas.tsx';
 import { PEN_COLORS, PenPicker } from './pen-picker.tsx';
@@ -24,7 +25,7 @@ interface DrawModeProps {
 }
 
 export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode {
-  const { host, sessionId } = useSessionScope();
+  const scope = useSessionScope();
   const svgRef = useRef<Svg>(null);
   const [color, setColor] = useState(PEN_COLORS.Red);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
@@ -38,20 +39,13 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
     );
   }
 
-  async function attachDrawing(): Promise<void> {
-    if (!svgRef.current) return;
-    const data = await exportDrawing(svgRef.current, image);
-    if (getBase64ByteCount(data) > MAX_IMAGE_BYTES) {
-      showToast(
-        `The snapshot is over ${MAX_IMAGE_BYTES / 1024 ** 2} MB, which is too large to send.`,
-        'danger',
-      );
-      return;
-    }
-    host.attachments.setImage(sessionId, { mimeType: 'image/png', data, pageUrl });
-    onClose();
-    selectTab(sessionId, 'chat');
-  }
+  const attach = useMutation({
+    async mutationFn(svg: Svg) {
+      if (!(await attachDrawing(scope, await exportDrawing(svg, image), pageUrl))) return;
+      onClose();
+      selectTab(scope.sessionId, 'chat');
+    },
+  });
 
   return (
     <>
@@ -84,7 +78,8 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
             label="Send"
             accessibilityLabel="Send with the next message"
             variant="primary"
-            onPress={() => void attachDrawing().catch(showErrorToast)}
+            isLoading={attach.isPending}
+            onPress={() => svgRef.current && attach.mutate(svgRef.current)}
           />
         </ButtonRow>
       </View>

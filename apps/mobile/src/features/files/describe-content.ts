@@ -1,10 +1,5 @@
 import type { ContentKind } from '@voice-coding/protocol';
-
-function formatByteCount(byteCount: number): string {
-  if (byteCount < 1024) return `${byteCount} B`;
-  if (byteCount < 1024 ** 2) return `${Math.round(byteCount / 1024)} KB`;
-  return `${Number((byteCount / 1024 ** 2).toFixed(1))} MB`;
-}
+import { formatByteCount } from '../../design-system/index.ts';
 
 /** Says why a file that is not `text` has no lines to show. */
 export function describeContent(file: { contentKind: ContentKind; byteCount: number }): string {

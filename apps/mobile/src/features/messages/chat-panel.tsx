@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFontScale, MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
+import { AttachmentDropZone } from '../attachments/attachment-drop-zone.tsx';
 import { CheckpointFailure } from '../checkpoints/checkpoint-failure.tsx';
 import { PlanChecklist } from '../controls/plan-checklist.tsx';
 import { Composer } from '../prompts/composer.tsx';
@@ -21,7 +22,7 @@ export function ChatPanel(): ReactNode {
   // The on-screen keyboard would otherwise leave no room for the messages.
   const isCompact = useIsKeyboardVisible() && isComposerFocused;
   return (
-    <View
+    <AttachmentDropZone
       onLayout={({ nativeEvent: { layout } }) =>
         setIsShort(layout.height < MIN_FULL_CAPTION_HEIGHT * getFontScale())
       }
@@ -44,7 +45,7 @@ export function ChatPanel(): ReactNode {
           </View>
         )}
       </View>
-    </View>
+    </AttachmentDropZone>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { MessageHistory } from '@voice-coding/client';
-import type { Message } from '@voice-coding/protocol';
+import type { Message, MessageDetail } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
 import { useCommand, useSessionScope, useThrottledStore } from '../../services/index.ts';
 import { ApprovalBubble } from '../approvals/approval-bubble.tsx';
@@ -23,7 +23,7 @@ export function MessageRow({ history, position }: MessageRowProps): ReactNode {
   const { sessionId, text, detail } = message;
   switch (detail.kind) {
     case 'prompt':
-      return <PromptBubble message={message} isInterrupted={detail.isInterrupted} />;
+      return <PromptBubble message={message} detail={detail} />;
     case 'reply':
       return /\S/.test(text) && <AgentBubble text={text} isStreaming={!detail.isComplete} />;
     case 'toolCall':
@@ -37,10 +37,10 @@ export function MessageRow({ history, position }: MessageRowProps): ReactNode {
 
 interface PromptBubbleProps {
   message: Message;
-  isInterrupted: boolean;
+  detail: Extract<MessageDetail, { kind: 'prompt' }>;
 }
 
-function PromptBubble({ message, isInterrupted }: PromptBubbleProps): ReactNode {
+function PromptBubble({ message, detail }: PromptBubbleProps): ReactNode {
   const { host, sessionId } = useSessionScope();
   const retry = useCommand(host, 'prompt.retry');
   const retryPrompt = (): void => retry.mutate({ sessionId, messageId: message.id });
@@ -51,10 +51,11 @@ function PromptBubble({ message, isInterrupted }: PromptBubbleProps): ReactNode 
   };
   return (
     <UserBubble
+      messageId={message.id}
       text={message.text}
       isSpoken={message.spoken}
-      hasImage={message.imageRef !== null}
-      status={isInterrupted ? interruptedStatus : undefined}
+      attachments={detail.attachments}
+      status={detail.isInterrupted ? interruptedStatus : undefined}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { OutboxEntry } from '@voice-coding/client';
-import { CommandError } from '@voice-coding/protocol';
+import { CommandError, summarizeAttachment } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
 import { getErrorText, useSessionScope, useThrottledStore } from '../../services/index.ts';
 import { UserBubble, type DeliveryStatus } from './user-bubble.tsx';
@@ -36,9 +36,10 @@ export function OutboxBubble({ entry }: { entry: OutboxEntry }): ReactNode {
   };
   return (
     <UserBubble
+      messageId={entry.id}
       text={entry.text}
       isSpoken={entry.spoken ?? false}
-      hasImage={entry.imageRef !== undefined}
+      attachments={entry.attachments?.map(summarizeAttachment)}
       status={statuses[entry.state]}
     />
   );

@@ -1,4 +1,4 @@
-import Image from 'lucide-react-native/icons/image';
+import type { AttachmentSummary } from '@voice-coding/protocol';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import {
   Text,
   type ColorName,
 } from '../../design-system/index.ts';
+import { MessageAttachments } from '../attachments/message-attachments.tsx';
 
 export interface DeliveryStatus {
   label: string;
@@ -22,31 +23,33 @@ export interface DeliveryStatus {
 }
 
 interface UserBubbleProps {
+  messageId: string;
   text: string;
   isSpoken: boolean;
-  hasImage: boolean;
+  attachments: readonly AttachmentSummary[] | undefined;
   status?: DeliveryStatus;
 }
 
 /** Shows the text exactly as the agent receives it, without Markdown. */
-export function UserBubble({ text, isSpoken, hasImage, status }: UserBubbleProps): ReactNode {
+export function UserBubble({
+  messageId,
+  text,
+  isSpoken,
+  attachments,
+  status,
+}: UserBubbleProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="article" aria-label="You" style={styles.message}>
-      <View style={styles.row}>
-        {isSpoken && <Icon icon={Mic} label="Spoken" color="textMuted" size={14} />}
-        <View style={styles.bubble}>
-          {hasImage && (
-            <View style={styles.attachment}>
-              <Icon icon={Image} color="accent" size={16} />
-              <Text variant="label" color="accent" isBold>
-                Annotated snapshot
-              </Text>
-            </View>
-          )}
-          {text !== '' && <Text selectable>{text}</Text>}
+      {attachments && <MessageAttachments messageId={messageId} summaries={attachments} />}
+      {text !== '' && (
+        <View style={[styles.row, attachments && styles.belowAttachments]}>
+          {isSpoken && <Icon icon={Mic} label="Spoken" color="textMuted" size={14} />}
+          <View style={styles.bubble}>
+            <Text selectable>{text}</Text>
+          </View>
         </View>
-      </View>
+      )}
       {status && (
         <View style={styles.status}>
           <StatusIndicator label={status.label} color={status.color} />
@@ -69,14 +72,13 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   bubble: {
     flexShrink: 1,
-    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.panel,
     borderBottomRightRadius: spacing.xs,
     backgroundColor: applyOpacity(colors.accent, 0.14),
   },
-  attachment: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  belowAttachments: { marginTop: spacing.xs },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

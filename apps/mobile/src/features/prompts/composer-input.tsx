@@ -14,24 +14,34 @@ interface BrowserKeyEvent {
 
 interface ComposerInputProps extends ComponentProps<typeof TextInput> {
   onSend: () => void;
+  /** In a browser, receives each key first. It returns whether it has used the key. */
+  interceptKey: (key: string) => boolean;
 }
 
 /** Grows with its text. In a browser, Enter sends and Shift+Enter adds a line. */
-export function ComposerInput({ onSend, ...inputProps }: ComposerInputProps): ReactNode {
+export function ComposerInput({
+  onSend,
+  interceptKey,
+  ...inputProps
+}: ComposerInputProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
 
-  function sendOnEnter(event: TextInputKeyPressEvent): void {
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
     const { key, shiftKey, isComposing, keyCode }: BrowserKeyEvent = event.nativeEvent;
-    if (key !== 'Enter' || shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
-    event.preventDefault();
-    onSend();
+    if (shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
+    if (interceptKey(key)) {
+      event.preventDefault();
+    } else if (key === 'Enter') {
+      event.preventDefault();
+      onSend();
+    }
   }
 
   return (
     <TextInput
       {...inputProps}
-      {...(Platform.OS === 'web' && { onKeyPress: sendOnEnter, enterKeyHint: 'send' })}
+      {...(Platform.OS === 'web' && { onKeyPress: handleKeyPress, enterKeyHint: 'send' })}
       multiline
       aria-label="Message"
       placeholderTextColor={colors.textMuted}

@@ -1,24 +1,20 @@
 import { sendMessage, type OutboxRefusal } from '@voice-coding/client';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Image from 'lucide-react-native/icons/image';
 import Square from 'lucide-react-native/icons/square';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import {
-  Banner,
-  createStyles,
-  IconButton,
-  Pill,
-  radius,
-  spacing,
-} from '../../design-system/index.ts';
+import { Banner, createStyles, IconButton, radius, spacing } from '../../design-system/index.ts';
 import { useCommand, useSession, useSessionScope } from '../../services/index.ts';
+import { AttachMenu } from '../attachments/attach-menu.tsx';
+import { PendingAttachments } from '../attachments/pending-attachments.tsx';
+import { useIsPreparingAttachments } from '../attachments/prepare-attachments.ts';
 import { ControlPills } from '../controls/control-pills.tsx';
 import { ComposerInput } from './composer-input.tsx';
 import { describeRefusal } from './describe-refusal.ts';
+import { PathSuggestions } from './path-suggestions.tsx';
 import { SlashSuggestions } from './slash-suggestions.tsx';
+import { usePathCompletion } from './use-path-completion.ts';
 
 interface ComposerProps {
   isFocused: boolean;
@@ -30,8 +26,10 @@ export function Composer({ isFocused, onFocusChange }: ComposerProps): ReactNode
   const { host, sessionId } = useSessionScope();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useStore(host.drafts.texts, (texts) => texts.get(sessionId) ?? '');
-  const hasImage = useStore(host.attachments.images, (images) => images.has(sessionId));
+  const hasAttachments = useStore(host.attachments.lists, (lists) => lists.has(sessionId));
+  const isPreparingAttachments = useIsPreparingAttachments(sessionId);
   const [refusal, setRefusal] = useState<OutboxRefusal | null>(null);
+  const pathCompletion = usePathCompletion(draft, applyCompletion);
 
   function setDraft(text: string): void {
     setRefusal(null);
@@ -41,13 +39,14 @@ export function Composer({ isFocused, onFocusChange }: ComposerProps): ReactNode
   function sendDraft(): void {
     // The store is read again, because two presses can arrive before the next render.
     const text = host.drafts.texts.getState().get(sessionId)?.trimEnd() ?? '';
-    if (text === '' && !host.attachments.images.getState().has(sessionId)) return;
+    const isEmpty = text === '' && !host.attachments.lists.getState().has(sessionId);
+    if (isEmpty || isPreparingAttachments) return;
     const result = sendMessage(host, { sessionId, text });
     if (result.ok) setDraft('');
     else setRefusal(result.reason);
   }
 
-  function completeCommand(text: string): void {
+  function applyCompletion(text: string): void {
     setDraft(text);
     inputRef.current?.focus();
   }
@@ -61,22 +60,14 @@ export function Composer({ isFocused, onFocusChange }: ComposerProps): ReactNode
           onDismiss={() => setRefusal(null)}
         />
       )}
-      <SlashSuggestions draft={draft} onSelect={completeCommand} />
+      <SlashSuggestions draft={draft} onSelect={applyCompletion} />
+      <PathSuggestions completion={pathCompletion} />
       <View style={[styles.card, isFocused && styles.focusedCard]}>
-        {hasImage && (
-          <View style={styles.attachment}>
-            <Pill
-              label="Annotated snapshot"
-              accessibilityLabel="Remove annotated snapshot"
-              icon={Image}
-              trailingIcon={X}
-              color="accent"
-              onPress={() => host.attachments.setImage(sessionId, null)}
-            />
-          </View>
-        )}
+        <PendingAttachments />
         <ComposerInput
+          {...pathCompletion.inputProps}
           ref={inputRef}
+          interceptKey={pathCompletion.handleKey}
           value={draft}
           placeholder="Type a message"
           onChangeText={setDraft}
@@ -85,13 +76,14 @@ export function Composer({ isFocused, onFocusChange }: ComposerProps): ReactNode
           onBlur={() => onFocusChange(false)}
         />
         <View style={styles.toolbar}>
+          <AttachMenu />
           <ControlPills />
           <StopButton />
           <IconButton
             label="Send"
             icon={ArrowUp}
             variant="primary"
-            disabled={!hasImage && !/\S/.test(draft)}
+            disabled={isPreparingAttachments || (!hasAttachments && !/\S/.test(draft))}
             onPress={sendDraft}
           />
         </View>
@@ -124,18 +116,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   focusedCard: { borderColor: colors.accent },
-  attachment: {
-    flexDirection: 'row',
-    marginBottom: -spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
-  },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingBottom: spacing.xs,
-    paddingLeft: spacing.md,
   },
 }));

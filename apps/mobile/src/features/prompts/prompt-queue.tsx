@@ -1,5 +1,5 @@
 import type { QueuedPrompt } from '@voice-coding/protocol';
-import Image from 'lucide-react-native/icons/image';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
@@ -17,6 +17,7 @@ import {
   Touchable,
 } from '../../design-system/index.ts';
 import { useCommand, useSessionScope } from '../../services/index.ts';
+import { getAttachmentName } from '../attachments/attachment-text.ts';
 import { useControls } from '../controls/use-controls.ts';
 import { HeldQueueHeader } from './held-queue-header.tsx';
 import { NOT_QUEUED_TEXT, PromptEditor } from './prompt-editor.tsx';
@@ -80,16 +81,18 @@ function QueueRow({ prompt, onEdit }: { prompt: QueuedPrompt; onEdit: () => void
       if (!wasQueued) showToast(runningTurnId ? ALREADY_RUNNING_TEXT : NOT_QUEUED_TEXT, 'danger');
     },
   });
+  const attachmentNames = prompt.attachments?.map(getAttachmentName).join(', ');
+  const title = prompt.text || attachmentNames;
   const promptKey = { sessionId, messageId: prompt.id };
   return (
     <View role="listitem" style={styles.row}>
-      <Touchable label={`Edit ${prompt.text}`} onPress={onEdit} style={[styles.row, styles.prompt]}>
+      <Touchable label={`Edit ${title}`} onPress={onEdit} style={[styles.row, styles.prompt]}>
         {prompt.isHeld && <Icon icon={Pause} label="On hold" color="warning" size={16} />}
-        {prompt.imageRef !== null && (
-          <Icon icon={Image} label="Annotated snapshot" color="accent" size={16} />
+        {attachmentNames && (
+          <Icon icon={Paperclip} label={attachmentNames} color="accent" size={16} />
         )}
         <Text variant="label" numberOfLines={2} style={styles.text}>
-          {prompt.text}
+          {title}
         </Text>
         <Icon icon={Pencil} color="textMuted" size={14} />
       </Touchable>

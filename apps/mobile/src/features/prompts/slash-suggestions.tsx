@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Card, spacing, Text, Touchable } from '../../design-system/index.ts';
 import { useControls } from '../controls/use-controls.ts';
+import { SuggestionList } from './suggestion-list.tsx';
 
 const CLEAR_COMMAND = { name: 'clear', description: 'Start a fresh context and keep the history' };
 
@@ -19,31 +18,10 @@ export function SlashSuggestions({ draft, onSelect }: SlashSuggestionsProps): Re
     CLEAR_COMMAND,
     ...agentCommands.filter(({ name }) => name !== CLEAR_COMMAND.name),
   ].filter(({ name }) => name.toLowerCase().includes(query));
-  if (commands.length === 0) return null;
-  return (
-    <Card role="group" aria-label="Commands">
-      <ScrollView keyboardShouldPersistTaps="always" nestedScrollEnabled style={styles.scroller}>
-        {commands.map(({ name, description }) => (
-          <Touchable
-            key={name}
-            label={`/${name}, ${description}`}
-            onPress={() => onSelect(`/${name} `)}
-            style={styles.command}
-          >
-            <Text variant="code" isBold numberOfLines={1}>
-              /{name}
-            </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {description}
-            </Text>
-          </Touchable>
-        ))}
-      </ScrollView>
-    </Card>
-  );
+  const suggestions = commands.map(({ name, description }) => ({
+    value: `/${name} `,
+    title: `/${name}`,
+    description,
+  }));
+  return <SuggestionList label="Commands" suggestions={suggestions} onSelect={onSelect} />;
 }
-
-const styles = StyleSheet.create({
-  scroller: { maxHeight: 156 },
-  command: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, outlineOffset: -2 },
-});

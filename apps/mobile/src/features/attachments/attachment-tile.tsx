@@ -1,0 +1,74 @@
+import type { Attachment, AttachmentSummary } from '@voice-coding/protocol';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import type { ReactNode } from 'react';
+import { Image, View } from 'react-native';
+import {
+  createStyles,
+  formatByteCount,
+  Icon,
+  radius,
+  spacing,
+  Text,
+} from '../../design-system/index.ts';
+import { getAttachmentName } from './attachment-text.ts';
+
+export const TILE_SIZE = 72;
+
+export const toThumbnailUri = (data: string): string => `data:image/jpeg;base64,${data}`;
+
+export function getThumbnailUri(attachment: Attachment): string | undefined {
+  if (attachment.kind === 'file') return undefined;
+  const { thumbnail, mimeType, data } = attachment;
+  return thumbnail ? toThumbnailUri(thumbnail) : `data:${mimeType};base64,${data}`;
+}
+
+interface AttachmentTileProps {
+  summary: AttachmentSummary;
+  thumbnailUri: string | undefined;
+}
+
+/** An image's tile has the same size with and without its thumbnail, so that loading moves nothing. */
+export function AttachmentTile({ summary, thumbnailUri }: AttachmentTileProps): ReactNode {
+  const styles = useStyles();
+  const name = getAttachmentName(summary);
+  if (summary.kind === 'file') {
+    return (
+      <View style={[styles.tile, styles.file]}>
+        <View style={styles.fileSize}>
+          <Icon icon={FileText} color="textSecondary" size={16} />
+          <Text variant="caption" color="textMuted">
+            {formatByteCount(summary.byteCount)}
+          </Text>
+        </View>
+        <Text variant="caption" isBold numberOfLines={2}>
+          {name}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View accessible role="img" aria-label={name} style={[styles.tile, styles.image]}>
+      {thumbnailUri ? (
+        <Image source={{ uri: thumbnailUri }} style={styles.thumbnail} />
+      ) : (
+        <Icon icon={ImageIcon} color="textMuted" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    minHeight: TILE_SIZE,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.panel,
+    backgroundColor: colors.inset,
+  },
+  image: { width: TILE_SIZE, height: TILE_SIZE, alignItems: 'center', justifyContent: 'center' },
+  thumbnail: { width: '100%', height: '100%' },
+  file: { width: 2 * TILE_SIZE, justifyContent: 'space-between', padding: spacing.sm },
+  fileSize: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+}));
