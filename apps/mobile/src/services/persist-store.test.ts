@@ -11,11 +11,15 @@ async function loadSettings(storage) {
   return { store, logWarning };
 }
 
-test('restores a change at the next start', async () => {
+test('restores the changes of two windows at the next start', async () => {
   const storage = createMemoryStorage();
-  (await loadSettings(storage)).store.setState({ speechRate: 1.5 });
+  const [first, second] = [await loadSettings(storage), await loadSettings(storage)];
+  const readSettings = async () => (await loadSettings(storage)).store.getState();
+  first.store.setState({ speechRate: 1.5 });
+  await expect.poll(readSettings).toMatchObject({ speechRate: 1.5 });
+  second.store.setState({ chime: false });
 
-  expect((await loadSettings(storage)).store.getState().speechRate).toBe(1.5);
+  await expect.poll(readSettings).toMatchObject({ speechRate: 1.5, chime: false });
 });
 
 test('supplies the defaults of fields that the stored document lacks', async () => {
