@@ -1,21 +1,9 @@
-import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
 import { createSessionDriver } from '../dev/test-companion/session-driver.ts';
-import { test as baseTest, expect } from './fixtures/index.ts';
+import { expect } from './fixtures/index.ts';
+import { test as proxiedTest } from './fixtures/proxied-test.ts';
 import { getVoiceIndicator } from './fixtures/voice-indicator.ts';
 
-/** The page loads from the web listener, and its socket passes through `tcpProxy` to the device listener. */
-const test = baseTest.extend({
-  async tcpProxy({ companion }, use) {
-    const tcpProxy = await startTcpProxy(companion.port);
-    await use(tcpProxy);
-    await tcpProxy.close();
-  },
-  async pairedPage({ page, companion, tcpProxy }, use) {
-    await page.goto(`/pair?host=127.0.0.1:${tcpProxy.port}&pin=${await companion.createPin()}`);
-    await page.getByRole('button', { name: 'Pair', exact: true }).click();
-    await expect(page.getByRole('heading', { name: 'Projects', exact: true })).toBeVisible();
-    await use(page);
-  },
+const test = proxiedTest.extend({
   banner: ({ page }, use) => use(page.getByRole('alert').getByText('Reconnecting…')),
 });
 
@@ -196,7 +184,9 @@ test('tasks open offline from the cache, and then synchronise', async ({
   const projectId = companion.project.id;
   const createTask = (description) => companion.request('task.create', { projectId, description });
   await createTask('Cached');
-  await page.goto(`/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`);
+  await page.goto(
+    `/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`,
+  );
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
 
   tcpProxy.cut();

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { setTimeout } from 'node:timers';
 import { createLinkShaper, type LinkShape } from './link-shaper.ts';
 import type { Direction } from './memory-link.ts';
 

@@ -1,6 +1,11 @@
+import { getFormDraft } from '@voice-coding/client';
 import { commandDefinitions, MAX_PIN_ATTEMPTS } from '@voice-coding/protocol';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { persistedMemoryDrafts } from '../../apps/mobile/src/features/memory/memory-drafts.ts';
+import {
+  getMemoryFormKey,
+  migrateMemoryDrafts,
+  version1MemoryDrafts,
+} from '../../apps/mobile/src/features/memory/memory-drafts.ts';
 import { persistedLayouts } from '../../apps/mobile/src/features/panels/layout-store.ts';
 import { persistedSettings } from '../../apps/mobile/src/features/settings/settings-store.ts';
 import { persistStore } from '../../apps/mobile/src/services/persist-store.ts';
@@ -239,12 +244,24 @@ describe('device data', () => {
     Object.entries({
       settings: persistedSettings,
       layouts: persistedLayouts,
-      memoryDrafts: persistedMemoryDrafts,
     }),
   )('restores %s', async ([name, persistedStore]) => {
     const { storage } = fixture.createDeviceStorage('phone.json');
     await persistStore(persistedStore, { storage, logWarning: console.warn });
     expect(persistedStore.store.getState()).toMatchObject(expected.phone[name]);
+  });
+
+  test("moves the memory drafts to their host's drafts", async () => {
+    const { storage } = fixture.createDeviceStorage('phone.json');
+    await persistStore(version1MemoryDrafts, { storage, logWarning: console.warn });
+    const { host } = await startDevice();
+    migrateMemoryDrafts(host);
+
+    const [[key, draft]] = Object.entries(expected.phone.memoryDrafts);
+    expect(getFormDraft(host.drafts, getMemoryFormKey(key.replace(`${host.id}:`, '')))).toEqual(
+      draft,
+    );
+    await expect.poll(() => storage.getItem('memoryDrafts')).toBe('{"version":1,"state":{}}');
   });
 
   test('a revoked device stays revoked, and keeps its own count of failed PIN attempts', async () => {

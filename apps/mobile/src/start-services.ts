@@ -1,6 +1,6 @@
 import { createClient } from '@voice-coding/client';
 import { showHostNotices } from './features/connection/host-notices.ts';
-import { persistedMemoryDrafts } from './features/memory/memory-drafts.ts';
+import { migrateMemoryDrafts, version1MemoryDrafts } from './features/memory/memory-drafts.ts';
 import { pairDesktopWindow } from './features/pairing/desktop-window-pairing.ts';
 import { persistedLayouts, pruneLayoutsOnRemoval } from './features/panels/layout-store.ts';
 import { persistedSettings } from './features/settings/settings-store.ts';
@@ -20,12 +20,13 @@ export async function startServices(entryServices: PlatformServices): Promise<Se
     createClient(platform),
     persistStore(persistedSettings, platform),
     persistStore(persistedLayouts, platform),
-    persistStore(persistedMemoryDrafts, platform),
+    persistStore(version1MemoryDrafts, platform),
   ]);
   await pairDesktopWindow(client);
   const voice = startVoiceService({ ...platform, client, openSession });
   const services = { ...platform, client, voice, queryClient: createQueryClient(client) };
 
+  observeHosts(client, migrateMemoryDrafts);
   observeHosts(client, showHostNotices);
   observeHosts(client, pruneLayoutsOnRemoval);
   platform.lifecycle.onNetworkChange(client.reconnect);

@@ -6,6 +6,7 @@ export {
 } from './browser/screencast-subscription.ts';
 export { serveWebView } from './browser/serve-web-view.ts';
 export type { EventOrigin, HostChannel, RequestOptions } from './connection/host-channel.ts';
+export { createFormSender } from './connection/form-sender.ts';
 export { sendNotification } from './connection/send-notification.ts';
 export type { Collection, CollectionStore } from './stores/collection-store.ts';
 export { groupByProject } from './stores/group-by-project.ts';
@@ -23,7 +24,13 @@ export { openSocketIoSocket, type SocketFactory } from './connection/socket-io-s
 export type { HostRecord } from './hosts/host-record.ts';
 export type { Host } from './hosts/host.ts';
 export { HostAddressError, parseHostAddress } from './hosts/parse-host-address.ts';
-export type { Drafts } from './outbox/drafts.ts';
+export {
+  getFormDraft,
+  getFormDraftKey,
+  setFormDraft,
+  type Drafts,
+  type FormKey,
+} from './outbox/drafts.ts';
 export { lockPrompt } from './outbox/lock-prompt.ts';
 export type * from './outbox/outbox-entry.ts';
 export type { Outbox } from './outbox/outbox.ts';

@@ -5,14 +5,30 @@ import { Sheet } from './sheet.tsx';
 interface FormSheetProps extends ComponentProps<typeof Sheet> {
   hasUnsavedInput: boolean;
   onClose: () => void;
+  /** Runs before `onClose` when the user closes the sheet. */
+  onDiscard?: () => void;
 }
 
 /** A sheet that asks before it closes with unsaved input. */
-export function FormSheet({ hasUnsavedInput, onClose, ...sheetProps }: FormSheetProps): ReactNode {
+export function FormSheet({
+  hasUnsavedInput,
+  onClose,
+  onDiscard,
+  ...sheetProps
+}: FormSheetProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function discardInput(): void {
+    onDiscard?.();
+    onClose();
+  }
+
   return (
     <>
-      <Sheet {...sheetProps} onClose={hasUnsavedInput ? () => setIsConfirming(true) : onClose} />
+      <Sheet
+        {...sheetProps}
+        onClose={hasUnsavedInput ? () => setIsConfirming(true) : discardInput}
+      />
       {isConfirming && (
         <ConfirmDialog
           title="Discard what you typed?"
@@ -20,7 +36,7 @@ export function FormSheet({ hasUnsavedInput, onClose, ...sheetProps }: FormSheet
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           isDestructive
-          onConfirm={onClose}
+          onConfirm={discardInput}
           onCancel={() => setIsConfirming(false)}
         />
       )}

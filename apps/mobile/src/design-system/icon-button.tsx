@@ -15,6 +15,8 @@ interface IconButtonProps {
   variant?: ButtonVariant;
   /** Highlights a mode that is on. `label` must convey the state as well. */
   isActive?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

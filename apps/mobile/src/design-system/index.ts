@@ -1,4 +1,5 @@
 export { Banner } from './banner.tsx';
+export { BaseTextInput, type BaseTextInputProps } from './base-text-input.tsx';
 export { ButtonRow } from './button-row.tsx';
 export { Button } from './button.tsx';
 export { Card, Divider, Section } from './card.tsx';
@@ -34,6 +35,7 @@ export { Text } from './text.tsx';
 export * from './theme.ts';
 export { showToast, ToastViewport } from './toast.tsx';
 export { Touchable } from './touchable.tsx';
+export { setTyping, useIsTyping } from './typing.ts';
 export {
   getFontScale,
   MONOSPACE_FONT_FAMILY,

@@ -4,12 +4,15 @@ import {
   Platform,
   StyleSheet,
   View,
+  type GestureResponderEvent,
+  type PointerEvent,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { KeyboardAvoidingArea } from '../platform/keyboard';
+import { recordPointerType, registerTap } from './double-tap.ts';
 import { ToastViewport } from './toast.tsx';
 
 interface OverlayProps {
@@ -32,11 +35,16 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const requestClose = (): void => onClose?.();
+
+  function handleBackdropPress(event: GestureResponderEvent | PointerEvent): void {
+    if (!registerTap(event).isRepeat) requestClose();
+  }
+
   // A `Pressable` backdrop would receive the dialog's initial keyboard focus.
   const backdropProps: ViewProps =
     Platform.OS === 'web'
-      ? { onClick: requestClose }
-      : { onStartShouldSetResponder: () => true, onResponderRelease: requestClose };
+      ? { onPointerDown: recordPointerType, onClick: handleBackdropPress }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: handleBackdropPress };
   const content = (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <View {...backdropProps} style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]} />

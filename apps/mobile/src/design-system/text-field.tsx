@@ -1,15 +1,18 @@
-import { useId, type ComponentProps, type ReactNode } from 'react';
-import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useId, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { BaseTextInput, type BaseTextInputProps } from './base-text-input.tsx';
 import { Text } from './text.tsx';
-import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useTheme } from './theme.ts';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from './theme.ts';
 import { MONOSPACE_FONT_FAMILY, typography } from './typography.ts';
 
-interface TextFieldProps extends ComponentProps<typeof TextInput> {
+interface TextFieldProps extends BaseTextInputProps {
   label: string;
   /** Keeps `label` as the accessible name only, for search and address bars. */
   isLabelHidden?: boolean;
   hint?: string;
   error?: string | null;
+  /** A longer `value` is kept whole, with an error. */
+  maxLength?: number;
   /** Monospace, without autocorrection or capitalization. */
   isCode?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
@@ -21,15 +24,20 @@ export function TextField({
   label,
   isLabelHidden = false,
   hint,
-  error,
+  error: formError,
+  maxLength = Infinity,
   isCode = false,
   containerStyle,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const descriptionId = useId();
+  const length = inputProps.value?.length ?? 0;
+  const error =
+    length > maxLength
+      ? `Use at most ${maxLength.toLocaleString()} characters. This has ${length.toLocaleString()}.`
+      : formError;
   const description = error ?? hint;
   return (
     <View style={[styles.field, containerStyle]}>
@@ -38,12 +46,10 @@ export function TextField({
           {label}
         </Text>
       )}
-      <TextInput
+      <BaseTextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={description ? descriptionId : undefined}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.accent}
         {...(isCode && CODE_INPUT_PROPS)}
         {...inputProps}
         style={[

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { recordPointerType, registerTap } from './double-tap.ts';
 import { createStyles, MIN_TOUCH_SIZE } from './theme.ts';
 
 interface TouchableProps extends Omit<
@@ -16,6 +17,8 @@ interface TouchableProps extends Omit<
   label: string;
   role?: 'button' | 'checkbox' | 'menuitem' | 'radio' | 'switch' | 'tab';
   onPress: () => void;
+  /** For keys and steppers. Any other control ignores the second tap of a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -25,6 +28,7 @@ export function Touchable({
   label,
   role = 'button',
   onPress,
+  isRepeatable = false,
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
@@ -35,7 +39,10 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPointerDown={recordPointerType}
+      onPress={(event) => {
+        if (!registerTap(event).isRepeat || isRepeatable) onPress();
+      }}
       onKeyDown={(event) => {
         if (!needsSpaceKeyHandler || event.nativeEvent.key !== ' ') return;
         event.preventDefault();

@@ -7,13 +7,16 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Client, Host, RequestOptions } from '@voice-coding/client';
+import type { Client, Host } from '@voice-coding/client';
 import type { CommandInput, CommandResult, CommandType } from '@voice-coding/protocol';
 import { showToast } from '../design-system/index.ts';
 import { getErrorText } from './error-text.ts';
 import { observeHosts } from './observe-hosts.ts';
 
-/** Queries whose key starts with a host's id are fetched again whenever that host connects. */
+/**
+ * Queries whose key starts with a host's id are fetched again whenever that host connects, and are
+ * erased with the host's other data.
+ */
 export function createQueryClient(client: Client): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -22,9 +25,11 @@ export function createQueryClient(client: Client): QueryClient {
       mutations: { networkMode: 'always', onError: showErrorToast },
     },
   });
-  observeHosts(client, (host) =>
-    host.channel.onConnected(() => void queryClient.invalidateQueries({ queryKey: [host.id] })),
-  );
+  observeHosts(client, (host) => {
+    const filter = { queryKey: [host.id] };
+    host.onErased(() => void queryClient.resetQueries(filter));
+    return host.channel.onConnected(() => void queryClient.invalidateQueries(filter));
+  });
   return queryClient;
 }
 
@@ -50,12 +55,7 @@ export function useCommandQuery<Type extends CommandType>(
 export function useCommand<Type extends CommandType>(
   host: Host,
   type: Type,
-  options: Pick<RequestOptions, 'commandId'> &
-    UseMutationOptions<CommandResult<Type>, Error, CommandInput<Type>> = {},
+  options: UseMutationOptions<CommandResult<Type>, Error, CommandInput<Type>> = {},
 ): UseMutationResult<CommandResult<Type>, Error, CommandInput<Type>> {
-  const { commandId, ...mutationOptions } = options;
-  return useMutation({
-    ...mutationOptions,
-    mutationFn: (input) => host.channel.request(type, input, { commandId }),
-  });
+  return useMutation({ ...options, mutationFn: (input) => host.channel.request(type, input) });
 }

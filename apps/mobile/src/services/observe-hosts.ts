@@ -4,15 +4,15 @@ import type { StoreApi } from 'zustand/vanilla';
 /** Calls `attach` for every current and future host, and disposes its result when the host is removed. */
 export function observeHosts<Host>(
   client: { hosts: StoreApi<ReadonlyMap<string, Host>> },
-  attach: (host: Host) => Dispose,
+  attach: (host: Host) => Dispose | undefined,
 ): Dispose {
-  const attachments = new Map<Host, Dispose>();
+  const attachments = new Map<Host, Dispose | undefined>();
 
   function synchronizeAttachments(hosts: Host[]): void {
     for (const [host, dispose] of attachments) {
       if (hosts.includes(host)) continue;
       attachments.delete(host);
-      dispose();
+      dispose?.();
     }
     for (const host of hosts) if (!attachments.has(host)) attachments.set(host, attach(host));
   }

@@ -4,6 +4,7 @@ import { startTcpProxy } from '../../../../dev/network/tcp-proxy.ts';
 import { createMemoryStorage, waitForStatus } from '../../../../dev/network/test-client.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { openSocketIoSocket } from '../connection/socket-io-socket.ts';
+import { setFormDraft } from '../outbox/drafts.ts';
 
 const getAddress = ({ port }) => ({ host: '127.0.0.1', port });
 const listHostKeys = ({ storedItems }) =>
@@ -82,6 +83,7 @@ test('ends an open socket at device.revoke, and deletes the key', async () => {
   await companion.request('device.revoke', { deviceId: device.host.record.getState().deviceId });
 
   await waitForStatus(device.host, 'revoked');
+  expect(device.host.stores.projects.getState().size).toBe(0);
   await expect.poll(device.proxy.getUpstreamCount).toBe(0);
   expect(listHostKeys(device)).toEqual([]);
 });
@@ -105,6 +107,7 @@ test('unpairs on both sides, and deletes all that is stored for the host', async
   const { id, drafts, attachments, outbox } = device.host;
   const image = { kind: 'drawing', mimeType: 'image/png', data: '', pageUrl: '' };
   drafts.setDraft('s1', 'draft');
+  setFormDraft(drafts, { name: 'memory' }, { text: 'draft' });
   attachments.addAttachment('s1', image);
   outbox.send({ sessionId: 's1', text: 'refused', attachments: [image] });
 

@@ -1,4 +1,3 @@
-import type { Dispose } from '@voice-coding/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { ClientContext } from '../client-context.ts';
 import type { Pairing } from '../pairing/pairing-initiator.ts';
@@ -9,7 +8,7 @@ import {
   type CollectionStore,
 } from '../stores/collection-store.ts';
 import type { Host } from './host.ts';
-import { openHost } from './open-host.ts';
+import { openHost, type OpenHost } from './open-host.ts';
 import { createPairingRepository } from './pairing-repository.ts';
 
 const UNPAIR_TIMEOUT_MS = 2000;
@@ -26,16 +25,17 @@ export interface HostRegistry {
 export async function loadHostRegistry(context: ClientContext): Promise<HostRegistry> {
   const repository = createPairingRepository(context);
   const hosts = createStore<Collection<Host>>(() => new Map());
-  const entries = new Map<string, { host: Host; pairing: Pairing; close: Dispose }>();
+  const entries = new Map<string, { host: OpenHost; pairing: Pairing }>();
 
   async function startHost(pairing: Pairing): Promise<Host> {
-    entries.get(pairing.record.id)?.close();
-    const { close, ...host } = await openHost(context, pairing);
-    entries.set(host.id, { host, pairing, close });
+    entries.get(pairing.record.id)?.host.close();
+    const host = await openHost(context, pairing);
+    entries.set(host.id, { host, pairing });
     host.record.subscribe(repository.updateRecord);
     host.connection.subscribe(({ status }) => {
-      // The outbox and drafts stay: a desktop window is revoked by every restart of the companion.
-      if (status === 'revoked') repository.deletePairing(pairing);
+      if (status !== 'revoked') return;
+      host.eraseData('received');
+      repository.deletePairing(pairing);
     });
     host.reconnect();
     hosts.setState(setItem(hosts.getState(), host.id, host), true);
@@ -53,19 +53,17 @@ export async function loadHostRegistry(context: ClientContext): Promise<HostRegi
     async removeHost(hostId) {
       const entry = entries.get(hostId);
       if (!entry) return;
-      const { outbox, drafts, attachments, channel } = entry.host;
+      const { host, pairing } = entry;
       entries.delete(hostId);
       hosts.setState(removeItem(hosts.getState(), hostId), true);
-      outbox.entries.setState([], true);
-      drafts.texts.setState(new Map(), true);
-      attachments.lists.setState(new Map(), true);
+      host.eraseData('all');
       // The companion confirms by closing the socket, and the key is deleted in any case.
       await Promise.allSettled([
-        channel.request('device.unpair', {}, { timeoutMs: UNPAIR_TIMEOUT_MS }),
+        host.channel.request('device.unpair', {}, { timeoutMs: UNPAIR_TIMEOUT_MS }),
       ]);
-      entry.close();
-      repository.deletePairing(entry.pairing);
+      host.close();
+      repository.deletePairing(pairing);
     },
-    closeHosts: () => entries.forEach(({ close }) => close()),
+    closeHosts: () => entries.forEach(({ host }) => host.close()),
   };
 }

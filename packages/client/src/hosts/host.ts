@@ -1,4 +1,4 @@
-import type { HostAddress } from '@voice-coding/protocol';
+import type { Dispose, HostAddress } from '@voice-coding/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ConnectionState } from '../connection/connection-state.ts';
 import type { HostChannel } from '../connection/host-channel.ts';
@@ -22,4 +22,6 @@ export interface Host {
   setAddress: (address: HostAddress) => void;
   /** Replaces the socket at once, without a backoff delay. */
   reconnect: () => void;
+  /** `listener` runs at revocation and at Unpair. It must erase any other copy of the host's data. */
+  onErased: (listener: () => void) => Dispose;
 }

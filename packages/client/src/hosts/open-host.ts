@@ -1,3 +1,4 @@
+import { createEmitter } from '@voice-coding/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { ClientContext } from '../client-context.ts';
 import { createHelloSource } from '../connection/hello-source.ts';
@@ -9,12 +10,14 @@ import { createOutbox } from '../outbox/outbox.ts';
 import type { Pairing } from '../pairing/pairing-initiator.ts';
 import { createHostStores } from '../stores/host-stores.ts';
 import { persistMessageCache } from '../stores/messages/message-cache.ts';
+import { eraseHostData, type ErasureScope } from './erase-host-data.ts';
 import { listCandidateAddresses, mergeReportedAddresses } from './host-record.ts';
 import type { Host } from './host.ts';
 import { attachOfflineCache } from './offline-cache.ts';
 
 export interface OpenHost extends Host {
   close: () => void;
+  eraseData: (scope: ErasureScope) => void;
 }
 
 /** Restores what is stored for a host. It connects at the first call of `reconnect`. */
@@ -60,12 +63,11 @@ export async function openHost(
   }
 
   connection.state.subscribe(({ status }) => {
-    // A later write would restore the documents that revocation deletes.
-    if (status === 'revoked') closeCaches();
-    else if (status !== 'connected') offlineCache.writePendingChanges();
+    if (status !== 'connected') offlineCache.writePendingChanges();
   });
 
-  return {
+  const erased = createEmitter();
+  const host: OpenHost = {
     id,
     record,
     connection: connection.state,
@@ -79,9 +81,17 @@ export async function openHost(
       reconnect();
     },
     reconnect,
+    onErased: erased.subscribe,
+    eraseData(scope) {
+      // A later write would restore the documents.
+      closeCaches();
+      eraseHostData(documents, host, scope);
+      erased.emit();
+    },
     close() {
       connection.close();
       closeCaches();
     },
   };
+  return host;
 }

@@ -44,8 +44,6 @@ export function createPairingRepository(context: ClientContext): PairingReposito
       secrets.update<string>(getHostKey(record.id, 'secret-key'), (stored) =>
         stored === secretKey ? undefined : stored,
       );
-      documents.remove(getHostKey(record.id, 'cache'));
-      documents.remove(getHostKey(record.id, 'messages'));
       updateRecords((records) => records.filter(({ deviceId }) => deviceId !== record.deviceId));
     },
   };

@@ -87,7 +87,7 @@ test('C3: marks a message without an ack at 10 s, and Retry does not repeat it',
   await expect.poll(companion.agent.getPromptTexts).toEqual(['run the tests', 'next']);
 });
 
-test('reports a message for a deleted session, which blocks neither the next one nor a slot', async () => {
+test('keeps a message for a deleted session, which does not block the next one', async () => {
   const { companion, send, getEntries } = await setUpOutbox();
   send('refused', { sessionId: 'deleted' });
   send('next');
@@ -97,7 +97,7 @@ test('reports a message for a deleted session, which blocks neither the next one
     .toMatchObject([{ text: 'refused', failure: { code: 'not_found' } }]);
   await expect.poll(companion.agent.getPromptTexts).toEqual(['next']);
   send('last');
-  expect(getEntries()).toMatchObject([{ text: 'last' }]);
+  expect(getEntries()).toMatchObject([{ text: 'refused' }, { text: 'last' }]);
 });
 
 test('releases the draft and image of a session that was deleted while the app was closed', async () => {

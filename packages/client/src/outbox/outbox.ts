@@ -97,15 +97,15 @@ export function createOutbox(
   return {
     entries,
     send(message) {
-      // No screen can discard the entries of a deleted session, so they would fill the outbox.
-      const retainedEntries = entries
+      // An entry of a deleted session is never resent, so it takes no slot.
+      const waitingEntries = entries
         .getState()
         .filter(({ failure }) => failure?.code !== 'not_found');
-      const reason = findRefusal(message, retainedEntries.length);
+      const reason = findRefusal(message, waitingEntries.length);
       if (reason) return { ok: false, reason };
       const entry = { ...message, id: createUuid(random), createdAt: clock.now(), ...QUEUED };
       Object.assign(entry, transmitEntry(entry));
-      entries.setState([...retainedEntries, entry], true);
+      entries.setState([...entries.getState(), entry], true);
       return { ok: true, entry };
     },
     retry: (entryId) =>

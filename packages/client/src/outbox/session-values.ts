@@ -9,6 +9,9 @@ import {
 } from '../stores/collection-store.ts';
 import type { HostStores } from '../stores/host-stores.ts';
 
+/** Ends the `sessionId` at the start of a key. A key that starts with it belongs to no session. */
+export const KEY_SEPARATOR = '/';
+
 export interface SessionSource {
   channel: HostChannel;
   stores: Pick<HostStores, 'sessions'>;
@@ -16,49 +19,54 @@ export interface SessionSource {
 
 interface SessionValues<Value> {
   values: CollectionStore<Value>;
-  /** `null` removes the session's value. */
-  setValue: (sessionId: string, value: Value | null) => void;
+  /** `null` removes the value. */
+  setValue: (key: string, value: Value | null) => void;
 }
 
-/** One value per session, persisted in the document `key` and deleted with its session. */
+/** Values that are persisted in the document `documentKey`, and deleted with their session. */
 export async function loadSessionValues<Value extends Stored, Stored>(
   documents: DocumentStorage,
-  key: string,
+  documentKey: string,
   { channel, stores: { sessions } }: SessionSource,
   upgradeValue: (stored: Stored) => Value,
 ): Promise<SessionValues<Value>> {
-  const storedValues = await documents.read<[sessionId: string, value: Stored][]>(key);
+  const storedValues = await documents.read<[key: string, value: Stored][]>(documentKey);
   const values = createStore<Collection<Value>>(
-    () => new Map(storedValues?.map(([sessionId, value]) => [sessionId, upgradeValue(value)])),
+    () => new Map(storedValues?.map(([key, value]) => [key, upgradeValue(value)])),
   );
 
-  function setValue(sessionId: string, value: Value | null): void {
+  function setValue(key: string, value: Value | null): void {
     values.setState(
-      (items) => (value === null ? removeItem(items, sessionId) : setItem(items, sessionId, value)),
+      (items) => (value === null ? removeItem(items, key) : setItem(items, key, value)),
       true,
     );
   }
 
   values.subscribe((items, previousItems) =>
-    documents.update<typeof storedValues>(key, (stored) => {
+    documents.update<typeof storedValues>(documentKey, (stored) => {
       const mergedItems = new Map(stored);
-      for (const [sessionId, value] of items) {
-        if (value !== previousItems.get(sessionId)) mergedItems.set(sessionId, value);
+      for (const [key, value] of items) {
+        if (value !== previousItems.get(key)) mergedItems.set(key, value);
       }
-      for (const sessionId of previousItems.keys()) {
-        if (!items.has(sessionId)) mergedItems.delete(sessionId);
+      for (const key of previousItems.keys()) {
+        if (!items.has(key)) mergedItems.delete(key);
       }
       return mergedItems.size > 0 ? [...mergedItems] : undefined;
     }),
   );
+
+  function removeValues(isSessionDeleted: (sessionId: string) => boolean): void {
+    for (const key of values.getState().keys()) {
+      const [sessionId] = key.split(KEY_SEPARATOR, 1);
+      if (sessionId && isSessionDeleted(sessionId)) setValue(key, null);
+    }
+  }
+
   channel.onEvent((event) => {
-    if (event.type === 'session.removed') setValue(event.sessionId, null);
+    if (event.type === 'session.removed') removeValues((id) => id === event.sessionId);
   });
   sessions.unloadedProjectIds.subscribe((projectIds) => {
-    if (projectIds.size > 0) return;
-    for (const sessionId of values.getState().keys()) {
-      if (!sessions.getState().has(sessionId)) setValue(sessionId, null);
-    }
+    if (projectIds.size === 0) removeValues((id) => !sessions.getState().has(id));
   });
   return { values, setValue };
 }

@@ -23,7 +23,11 @@ export const commands = {
   /** Oldest first. */
   'task.list': defineCommand(pageRequest.shape, { tasks: z.array(task), nextCursor }),
   'task.create': defineCommand({ projectId: id, description }, { task }),
-  'task.edit': defineCommand({ id, ...editableFields.shape }, { task }),
+  /** `base` has the texts that the edit started from. If another change has replaced one, fails with `conflict`. */
+  'task.edit': defineCommand(
+    { id, ...editableFields.shape, base: editableFields.omit({ state: true }).optional() },
+    { task },
+  ),
   'task.delete': defineCommand({ id }, {}),
 };
 

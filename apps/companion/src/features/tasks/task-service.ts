@@ -34,12 +34,26 @@ export function createTaskService(
       }
       const { description = task.description, state = task.state } = input;
       const { resolution = task.resolution } = input;
-      return saveTask({
+      const editedTask = {
         ...task,
         description,
         state,
         resolution: resolution === '' ? null : resolution,
-      });
+      };
+      const conflictingField = (['description', 'resolution'] as const).find(
+        (name) =>
+          input.base?.[name] !== undefined &&
+          input.base[name] !== task[name] &&
+          editedTask[name] !== task[name],
+      );
+      if (conflictingField) {
+        throw new CommandError(
+          'conflict',
+          `task.edit rejected: base.${conflictingField} of task id ${task.id} is outdated`,
+          'This task changed while you edited it.',
+        );
+      }
+      return saveTask(editedTask);
     },
   };
 }

@@ -7,7 +7,6 @@ import {
   showErrorToast,
   useCommand,
   useIsConnected,
-  useIsRequestShown,
   useItems,
   useServices,
   useSessionScope,
@@ -16,6 +15,7 @@ import {
 import { GrantControl } from '../grants/grant-control.tsx';
 import { ApprovalDetails } from './approval-details.tsx';
 import { RequestStatus } from './request-status.tsx';
+import { useIsRequestShown } from './request-visibility.ts';
 import { useAcceptsInput } from './use-accepts-input.ts';
 import { useOutcomeToast } from './use-outcome-toast.ts';
 

@@ -20,7 +20,7 @@ import {
   useTheme,
 } from '../../design-system/index.ts';
 import { DeviceWebView } from '../../platform/web-view/device-web-view';
-import { showErrorToast, useCommand, useSessionScope } from '../../services/index.ts';
+import { showErrorToast, useCommand, useDraft, useSessionScope } from '../../services/index.ts';
 import type { PanelProps } from '../panels/panel-registry.ts';
 import { AddressBar } from './address-bar.tsx';
 import { DrawMode } from './draw-mode.tsx';
@@ -32,7 +32,10 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
   const { colors } = useTheme();
   const { host, sessionId } = useSessionScope();
   const view = useStore(host.stores.browserViews, (views) => views.get(sessionId));
-  const [snapshot, setSnapshot] = useState<{ image: PageImage; pageUrl: string } | null>(null);
+  const [snapshot, setSnapshot] = useDraft<{ image: PageImage; pageUrl: string }>(host, {
+    sessionId,
+    name: 'snapshot',
+  });
   const [showsKeyboard, setShowsKeyboard] = useState(false);
   const close = useCommand(host, 'browser.close');
   const run = useCommand(host, 'browser.run', {
@@ -55,19 +58,21 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
 
   return (
     <View style={styles.page}>
-      <Hideable isHidden={snapshot !== null} style={StyleSheet.absoluteFill}>
+      <Hideable isHidden={snapshot !== undefined} style={StyleSheet.absoluteFill}>
         <View style={styles.toolbar}>
           <AddressBar url={view?.page.url ?? ''} onOpen={navigateToUrl} />
           {view && (
             <View style={styles.actions}>
               <IconButton
                 label="Previous page"
+                isRepeatable
                 icon={ArrowLeft}
                 disabled={!view.page.canGoBack}
                 onPress={() => runAction('back')}
               />
               <IconButton
                 label="Next page"
+                isRepeatable
                 icon={ArrowRight}
                 disabled={!view.page.canGoForward}
                 onPress={() => runAction('forward')}
@@ -125,7 +130,7 @@ export function BrowserPanel({ isVisible }: PanelProps): ReactNode {
           ) : null}
         </View>
       </Hideable>
-      {snapshot && <DrawMode {...snapshot} onClose={() => setSnapshot(null)} />}
+      {snapshot && <DrawMode {...snapshot} onClose={() => setSnapshot(undefined)} />}
     </View>
   );
 }

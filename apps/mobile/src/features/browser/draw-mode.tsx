@@ -12,7 +12,7 @@ import {
   IconButton,
   spacing,
 } from '../../design-system/index.ts';
-import { useSessionScope } from '../../services/index.ts';
+import { useDraft, useSessionScope } from '../../services/index.ts';
 import { attachDrawing } from '../attachments/prepare-attachments.ts';
 import { selectTab } from '../panels/layout-store.ts';
 import { DrawingCanvas, exportDrawing, type Stroke } from './drawing-canvas.tsx';
@@ -28,21 +28,28 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
   const scope = useSessionScope();
   const svgRef = useRef<Svg>(null);
   const [color, setColor] = useState(PEN_COLORS.Red);
-  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const [strokes = [], setStrokes] = useDraft<Stroke[]>(scope.host, {
+    sessionId: scope.sessionId,
+    name: 'strokes',
+  });
+  // It joins the draft when it ends, so that a pointer move writes nothing to storage.
+  const [activeStroke, setActiveStroke] = useState<Stroke | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  function extendLastStroke(pathSegment: string): void {
-    setStrokes((drawn) =>
-      drawn.map((stroke) =>
-        stroke === drawn.at(-1) ? { ...stroke, path: stroke.path + pathSegment } : stroke,
-      ),
-    );
+  function endStroke(): void {
+    if (activeStroke) setStrokes([...strokes, activeStroke]);
+    setActiveStroke(null);
+  }
+
+  function closeDrawing(): void {
+    setStrokes(undefined);
+    onClose();
   }
 
   const attach = useMutation({
     async mutationFn(svg: Svg) {
       if (!(await attachDrawing(scope, await exportDrawing(svg, image), pageUrl))) return;
-      onClose();
+      closeDrawing();
       selectTab(scope.sessionId, 'chat');
     },
   });
@@ -53,6 +60,7 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
         <PenPicker value={color} onChange={setColor} />
         <IconButton
           label="Undo"
+          isRepeatable
           icon={Undo2}
           disabled={strokes.length === 0}
           onPress={() => setStrokes(strokes.slice(0, -1))}
@@ -62,9 +70,12 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
       <DrawingCanvas
         svgRef={svgRef}
         image={image}
-        strokes={strokes}
-        onStrokeStart={(path) => setStrokes((drawn) => [...drawn, { color, path }])}
-        onStrokeExtend={extendLastStroke}
+        strokes={activeStroke ? [...strokes, activeStroke] : strokes}
+        onStrokeStart={(path) => setActiveStroke({ color, path })}
+        onStrokeExtend={(segment) =>
+          setActiveStroke((stroke) => stroke && { ...stroke, path: stroke.path + segment })
+        }
+        onStrokeEnd={endStroke}
       />
       <Divider />
       <View style={styles.footer}>
@@ -72,7 +83,7 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
           <Button
             label="Cancel"
             variant="secondary"
-            onPress={strokes.length === 0 ? onClose : () => setIsConfirmingDiscard(true)}
+            onPress={strokes.length === 0 ? closeDrawing : () => setIsConfirmingDiscard(true)}
           />
           <Button
             label="Send"
@@ -89,7 +100,7 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
           message="It hasn’t been attached to a message."
           confirmLabel="Discard"
           isDestructive
-          onConfirm={onClose}
+          onConfirm={closeDrawing}
           onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}

@@ -31,6 +31,7 @@ interface DrawingCanvasProps {
   strokes: readonly Stroke[];
   onStrokeStart: (path: string) => void;
   onStrokeExtend: (pathSegment: string) => void;
+  onStrokeEnd: () => void;
 }
 
 export function DrawingCanvas({
@@ -39,6 +40,7 @@ export function DrawingCanvas({
   strokes,
   onStrokeStart,
   onStrokeExtend,
+  onStrokeEnd,
 }: DrawingCanvasProps): ReactNode {
   const { width, height } = image;
   const background = useMemo(
@@ -69,6 +71,8 @@ export function DrawingCanvas({
           // The empty segment makes a tap draw a dot.
           onResponderGrant={(event) => onStrokeStart(`M${formatPoint(event, pageScale)}l0 0`)}
           onResponderMove={(event) => onStrokeExtend(`L${formatPoint(event, pageScale)}`)}
+          onResponderRelease={onStrokeEnd}
+          onResponderTerminate={onStrokeEnd}
         >
           <Svg
             ref={svgRef}

@@ -35,10 +35,11 @@ export function PageKeyboard({ onInput }: { onInput: (input: PageInput) => void 
       <IconButton label="Insert text" icon={ArrowUp} disabled={!text} onPress={insertText} />
       <IconButton
         label="Backspace"
+        isRepeatable
         icon={Delete}
         onPress={() => onInput({ kind: 'key', key: 'Backspace' })}
       />
-      <IconButton label="Enter" icon={CornerDownLeft} onPress={pressEnter} />
+      <IconButton label="Enter" isRepeatable icon={CornerDownLeft} onPress={pressEnter} />
     </View>
   );
 }

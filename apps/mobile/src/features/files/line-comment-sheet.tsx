@@ -11,7 +11,7 @@ import {
   Text,
   TextField,
 } from '../../design-system/index.ts';
-import { useSessionScope } from '../../services/index.ts';
+import { useDraft, useSessionScope } from '../../services/index.ts';
 import { describeRefusal } from '../prompts/describe-refusal.ts';
 import { CodeLine, type SourceLine } from './code/code-line.tsx';
 import { formatLineComment, getLineQuote } from './format-line-comment.ts';
@@ -24,7 +24,10 @@ interface LineCommentSheetProps {
 export function LineCommentSheet({ line, onClose }: LineCommentSheetProps): ReactNode {
   const styles = useStyles();
   const { host, sessionId } = useSessionScope();
-  const [comment, setComment] = useState('');
+  const [comment = '', setComment] = useDraft<string>(host, {
+    sessionId,
+    name: `comment/${line.path}:${line.lineNumber}`,
+  });
   const [error, setError] = useState<string | null>(null);
   const hasComment = comment.trim() !== '';
 
@@ -32,6 +35,7 @@ export function LineCommentSheet({ line, onClose }: LineCommentSheetProps): Reac
     const result = sendMessage(host, { sessionId, text: formatLineComment(line, comment) });
     if (result.ok) {
       showToast('Comment added to the chat', 'success');
+      setComment(undefined);
       onClose();
     } else setError(describeRefusal(result.reason));
   }
@@ -48,6 +52,7 @@ export function LineCommentSheet({ line, onClose }: LineCommentSheetProps): Reac
           onPress={sendComment}
         />
       }
+      onDiscard={() => setComment(undefined)}
       onClose={onClose}
     >
       <View style={styles.quote}>

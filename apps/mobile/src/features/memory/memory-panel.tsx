@@ -1,8 +1,9 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Banner,
+  BaseTextInput,
   Button,
   ConfirmDialog,
   createStyles,
@@ -13,7 +14,6 @@ import {
   StatusIndicator,
   Text,
   typography,
-  useTheme,
 } from '../../design-system/index.ts';
 import { getErrorText } from '../../services/index.ts';
 import { useMemoryEditor, type MemoryEditor } from './use-memory-editor.ts';
@@ -57,7 +57,6 @@ function MemoryBanners({ editor }: { editor: MemoryEditor }): ReactNode {
 
 export function MemoryPanel(): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const editor = useMemoryEditor();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { file, error, hasUnsavedChanges } = editor;
@@ -91,15 +90,13 @@ export function MemoryPanel(): ReactNode {
         />
       </View>
       <MemoryBanners editor={editor} />
-      <TextInput
+      <BaseTextInput
         aria-label="Project memory"
         multiline
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
         placeholder="Write what the agent should know about this project: commands, conventions, things to avoid."
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.accent}
         value={editor.text}
         onChangeText={editor.setText}
         style={styles.input}

@@ -1,9 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { getFormDraft } from '@voice-coding/client';
 import { CommandError, type MemoryFile } from '@voice-coding/protocol';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import { useCommand, useCommandQuery, useSession, useSessionScope } from '../../services/index.ts';
-import { memoryDraftStore, setMemoryDraft, type MemoryDraft } from './memory-drafts.ts';
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  useCommand,
+  useCommandQuery,
+  useDraft,
+  useSession,
+  useSessionScope,
+} from '../../services/index.ts';
+import { getMemoryFormKey, type MemoryDraft } from './memory-drafts.ts';
 
 export interface MemoryEditor {
   /** The desktop's copy, once it has loaded. */
@@ -37,8 +43,8 @@ export function useMemoryEditor(): MemoryEditor {
     [host, projectId, refetch],
   );
 
-  const draftKey = `${host.id}:${agentId}:${workDir}`;
-  const draft = useStore(memoryDraftStore, (drafts) => drafts[draftKey]);
+  const formKey = getMemoryFormKey(`${agentId}:${workDir}`);
+  const [draft, setDraft] = useDraft<MemoryDraft>(host, formKey);
   const [discardedDraft, setDiscardedDraft] = useState<MemoryDraft>();
 
   const save = useCommand(host, 'memory.save', {
@@ -49,20 +55,22 @@ export function useMemoryEditor(): MemoryEditor {
         memoryVersion,
       });
       // What was typed during the save is still unsaved.
-      const latestText = memoryDraftStore.getState()[draftKey]?.text ?? text;
-      setMemoryDraft(draftKey, { text: latestText, baseVersion: memoryVersion });
+      const latestText =
+        (getFormDraft(host.drafts, formKey) as MemoryDraft | undefined)?.text ?? text;
+      setDraft({ text: latestText, baseVersion: memoryVersion });
     },
     onError: () => undefined,
   });
 
   const isDraftSaved = draft !== undefined && draft.text === file?.memoryText && !save.isPending;
+  const removeDraft = useEffectEvent(() => setDraft(undefined));
   useEffect(() => {
-    if (isDraftSaved) setMemoryDraft(draftKey, undefined);
-  }, [isDraftSaved, draftKey]);
+    if (isDraftSaved) removeDraft();
+  }, [isDraftSaved]);
 
   function replaceDraft(newDraft: MemoryDraft | undefined): void {
     setDiscardedDraft(newDraft ? undefined : draft);
-    setMemoryDraft(draftKey, newDraft);
+    setDraft(newDraft);
     if (save.isError) save.reset();
   }
 

@@ -8,6 +8,7 @@ import { EmptyState, LoadingState, Section, spacing } from '../../design-system/
 import { useIsConnected } from '../../services/index.ts';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { ConnectionIndicator } from '../connection/connection-indicator.tsx';
+import { OrphanedMessageBanner } from '../prompts/orphaned-message-banner.tsx';
 import { ProjectRow } from './project-row.tsx';
 import { useAllProjects } from './use-all-projects.ts';
 
@@ -41,6 +42,7 @@ export function HostProjects({ host }: { host: Host }): ReactNode {
   return (
     <View style={styles.host}>
       <ConnectionBanner host={host} />
+      <OrphanedMessageBanner host={host} />
       <Section title={name} accessory={<ConnectionIndicator host={host} />}>
         {activeProjects.length === 0 && emptyState}
         {activeProjects.map((entry) => (

@@ -1,21 +1,15 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
-import { createStyles, spacing, typography, useTheme } from '../../design-system/index.ts';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import {
+  BaseTextInput,
+  createStyles,
+  spacing,
+  typography,
+  type BaseTextInputProps,
+} from '../../design-system/index.ts';
 
-/** Safari ends a composition before its `keydown`, and marks that event with this code only. */
-const IME_KEY_CODE = 229;
-
-interface BrowserKeyEvent {
-  key: string;
-  shiftKey?: boolean;
-  isComposing?: boolean;
-  keyCode?: number;
-}
-
-interface ComposerInputProps extends ComponentProps<typeof TextInput> {
+interface ComposerInputProps extends BaseTextInputProps {
   onSend: () => void;
-  /** In a browser, receives each key first. It returns whether it has used the key. */
-  interceptKey: (key: string) => boolean;
 }
 
 /** Grows with its text. In a browser, Enter sends and Shift+Enter adds a line. */
@@ -25,27 +19,20 @@ export function ComposerInput({
   ...inputProps
 }: ComposerInputProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
 
-  function handleKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing, keyCode }: BrowserKeyEvent = event.nativeEvent;
-    if (shiftKey || isComposing || keyCode === IME_KEY_CODE) return;
-    if (interceptKey(key)) {
-      event.preventDefault();
-    } else if (key === 'Enter') {
-      event.preventDefault();
-      onSend();
-    }
+  function handleKey(key: string): boolean {
+    if (interceptKey?.(key)) return true;
+    if (key === 'Enter') onSend();
+    return key === 'Enter';
   }
 
   return (
-    <TextInput
+    <BaseTextInput
       {...inputProps}
-      {...(Platform.OS === 'web' && { onKeyPress: handleKeyPress, enterKeyHint: 'send' })}
+      {...(Platform.OS === 'web' && { enterKeyHint: 'send' })}
       multiline
       aria-label="Message"
-      placeholderTextColor={colors.textMuted}
-      cursorColor={colors.accent}
+      interceptKey={handleKey}
       style={styles.input}
     />
   );

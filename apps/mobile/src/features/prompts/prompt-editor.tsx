@@ -2,7 +2,7 @@ import { lockPrompt } from '@voice-coding/client';
 import type { QueuedPrompt } from '@voice-coding/protocol';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, ButtonRow, FormSheet, TextField } from '../../design-system/index.ts';
-import { getErrorText, useCommand, useSessionScope } from '../../services/index.ts';
+import { getErrorText, useCommand, useDraft, useSessionScope } from '../../services/index.ts';
 
 export const NOT_QUEUED_TEXT = 'This message was already sent or removed.';
 
@@ -15,21 +15,30 @@ interface PromptEditorProps {
 export function PromptEditor({ prompt, isQueued, onClose }: PromptEditorProps): ReactNode {
   const { host, sessionId } = useSessionScope();
   const messageId = prompt.id;
-  const [text, setText] = useState(prompt.text);
+  const [text = prompt.text, setText] = useDraft<string>(host, {
+    sessionId,
+    name: `prompt/${messageId}`,
+  });
   const [errorText, setErrorText] = useState<string | null>(null);
+
+  function closeEditor(): void {
+    setText(undefined);
+    onClose();
+  }
+
   const edit = useCommand(host, 'prompt.edit', {
-    onSuccess: onClose,
+    onSuccess: closeEditor,
     onError: (error) => setErrorText(getErrorText(error)),
   });
   useEffect(() => lockPrompt(host.channel, { sessionId, messageId }), [host, sessionId, messageId]);
   const footer = (
     <ButtonRow>
-      <Button label="Cancel" onPress={onClose} />
+      <Button label="Cancel" onPress={closeEditor} />
       <Button
         label="Save"
         variant="primary"
         isLoading={edit.isPending}
-        disabled={!isQueued || text.trim() === ''}
+        disabled={!isQueued || (text.trim() === '' && !prompt.attachments)}
         onPress={() => edit.mutate({ sessionId, messageId, text })}
       />
     </ButtonRow>
@@ -38,7 +47,7 @@ export function PromptEditor({ prompt, isQueued, onClose }: PromptEditorProps): 
     <FormSheet
       title="Edit queued message"
       hasUnsavedInput={text !== prompt.text}
-      onClose={onClose}
+      onClose={closeEditor}
       footer={footer}
     >
       <TextField

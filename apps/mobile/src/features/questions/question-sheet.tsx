@@ -1,15 +1,16 @@
 import type { Question } from '@voice-coding/protocol';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, ButtonRow, Sheet } from '../../design-system/index.ts';
 import {
   useCommand,
+  useDraft,
   useIsConnected,
-  useIsRequestShown,
   useItems,
   useServices,
   useSessionScope,
 } from '../../services/index.ts';
 import { RequestStatus } from '../approvals/request-status.tsx';
+import { useIsRequestShown } from '../approvals/request-visibility.ts';
 import { useAcceptsInput } from '../approvals/use-accepts-input.ts';
 import { QuestionFieldInput, type FieldAnswer } from './question-field-input.tsx';
 
@@ -37,10 +38,18 @@ export function QuestionSheet(): ReactNode {
   );
 }
 
-/** Keeps the answers while the sheet is dismissed or gives way to an approval. */
+/** The session has one draft of answers, which the next question replaces. */
 function OpenQuestion(props: QuestionProps): ReactNode {
-  const [answers, setAnswers] = useState<Answers>(new Map());
-  if (!useIsRequestShown(props.question.id)) return null;
+  const { host, sessionId } = useSessionScope();
+  const questionId = props.question.id;
+  const [draft, setDraft] = useDraft<{ questionId: string; entries: [string, FieldAnswer][] }>(
+    host,
+    { sessionId, name: 'answers' },
+  );
+  const answers = new Map(draft?.questionId === questionId ? draft.entries : []);
+  const setAnswers = (newAnswers: Answers): void =>
+    setDraft({ questionId, entries: [...newAnswers] });
+  if (!useIsRequestShown(questionId)) return null;
   return <AnswerSheet {...props} answers={answers} onChange={setAnswers} />;
 }
 

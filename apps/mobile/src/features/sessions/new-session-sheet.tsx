@@ -1,20 +1,8 @@
 import type { Host } from '@voice-coding/client';
-import {
-  CommandError,
-  createUuid,
-  MAX_LABEL_LENGTH,
-  type AgentConversation,
-  type Session,
-} from '@voice-coding/protocol';
+import { MAX_LABEL_LENGTH, type AgentConversation, type Session } from '@voice-coding/protocol';
 import { useState, type ReactNode } from 'react';
 import { Banner, Button, Card, Divider, FormSheet, Switch } from '../../design-system/index.ts';
-import {
-  getErrorText,
-  useCommand,
-  useCommandQuery,
-  useItems,
-  useServices,
-} from '../../services/index.ts';
+import { getErrorText, useCommandQuery, useFormCommand, useItems } from '../../services/index.ts';
 import { AgentPicker } from './agent-picker.tsx';
 import { ConversationPicker } from './conversation-picker.tsx';
 import { getLabelError, LabelField } from './label-field.tsx';
@@ -32,15 +20,12 @@ export function NewSessionSheet({
   onCreated,
   onClose,
 }: NewSessionSheetProps): ReactNode {
-  const { random } = useServices();
   const [typedLabel, setTypedLabel] = useState<string>();
   const [selectedAgentId, setSelectedAgentId] = useState<string>();
   // An agent's conversations belong to a directory, so a continued one cannot move to a worktree.
   const [origin, setOrigin] = useState<'project' | 'worktree' | 'conversation'>('project');
   const [selectedConversation, setSelectedConversation] = useState<AgentConversation>();
   const [isValidated, setIsValidated] = useState(false);
-  // One id for all submissions makes a double press or a retry create a single session.
-  const [commandId, setCommandId] = useState(() => createUuid(random));
 
   const agentList = useCommandQuery(host, 'agent.list', {});
   const latestSession = useItems(
@@ -54,14 +39,8 @@ export function NewSessionSheet({
   const label = typedLabel ?? conversation?.title.slice(0, MAX_LABEL_LENGTH) ?? '';
   const isConversationMissing = origin === 'conversation' && !conversation;
 
-  const creation = useCommand(host, 'session.create', {
-    commandId,
-    onError(error) {
-      const isOutcomeUnknown =
-        error instanceof CommandError && ['offline', 'timeout'].includes(error.code);
-      if (!isOutcomeUnknown) setCommandId(createUuid(random));
-    },
-  });
+  // The form shows the error.
+  const creation = useFormCommand(host, 'session.create', { onError: () => undefined });
 
   function submitForm(): void {
     setIsValidated(true);

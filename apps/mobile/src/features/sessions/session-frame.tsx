@@ -13,6 +13,7 @@ import { getColumnCount } from '../panels/panel-grid.ts';
 import { Panels } from '../panels/panels.tsx';
 import { getPanelCount } from '../panels/session-layout.ts';
 import { VoiceBar } from '../voice/voice-bar.tsx';
+import { OrphanedMessageBanner } from '../prompts/orphaned-message-banner.tsx';
 import { SessionHeader } from './session-header.tsx';
 import { SessionOverlays } from './session-overlays.tsx';
 import { SessionsSidebar, SIDEBAR_WIDTH } from './sessions-sidebar.tsx';
@@ -66,6 +67,7 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
             />
             <ConnectionBanner host={host} style={styles.banner} />
             <StorageBanner style={styles.banner} />
+            <OrphanedMessageBanner host={host} sessionId={sessionId} style={styles.banner} />
             <DismissedRequestBanner style={styles.banner} />
             <Panels
               key={sessionId}

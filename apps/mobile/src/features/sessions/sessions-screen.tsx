@@ -9,6 +9,7 @@ import { useHost } from '../../services/index.ts';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { UnavailableScreen } from '../connection/unavailable-screen.tsx';
 import { usePreloadConversation } from '../messages/use-preload-conversation.ts';
+import { OrphanedMessageBanner } from '../prompts/orphaned-message-banner.tsx';
 import { SessionsSidebar } from './sessions-sidebar.tsx';
 
 export function SessionsScreen(): ReactNode {
@@ -23,7 +24,12 @@ function ProjectSessions({ host, projectId }: { host: Host; projectId: string })
   const isWideWindow = useIsWideWindow();
   if (!project) return <UnavailableScreen host={host} subject="Project" />;
 
-  const banner = <ConnectionBanner host={host} style={styles.banner} />;
+  const banner = (
+    <>
+      <ConnectionBanner host={host} style={styles.banner} />
+      <OrphanedMessageBanner host={host} style={styles.banner} />
+    </>
+  );
   return (
     <Screen layout="full">
       <View style={styles.row}>

@@ -55,6 +55,7 @@ export function SpeechSettings(): ReactNode {
           <View style={styles.stepper}>
             <IconButton
               label="Slower"
+              isRepeatable
               icon={Minus}
               disabled={speechRate <= MIN_SPEECH_RATE}
               onPress={() => changeSpeechRate(-SPEECH_RATE_STEP)}
@@ -64,6 +65,7 @@ export function SpeechSettings(): ReactNode {
             </Text>
             <IconButton
               label="Faster"
+              isRepeatable
               icon={Plus}
               disabled={speechRate >= MAX_SPEECH_RATE}
               onPress={() => changeSpeechRate(SPEECH_RATE_STEP)}

@@ -1,7 +1,7 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { IconButton, spacing, TextField } from '../../design-system/index.ts';
+import { Platform, StyleSheet, View } from 'react-native';
+import { IconButton, MIN_TOUCH_SIZE, spacing, TextField } from '../../design-system/index.ts';
 import { useIsConnected, useSessionScope } from '../../services/index.ts';
 import { TerminalKeys, type TerminalKeysProps } from './terminal-keys.tsx';
 
@@ -28,8 +28,13 @@ export function TerminalInput(props: TerminalKeysProps): ReactNode {
   /** The field's text goes first, so that Tab completes it and Enter runs it. */
   function sendKey(data: string): void {
     if (!isConnected) return;
-    onInput(text + data);
+    onInput(text.replace(/\r?\n/g, '\r') + data);
     setText('');
+  }
+
+  function runOnEnter(key: string): boolean {
+    if (key === 'Enter') sendKey('\r');
+    return key === 'Enter';
   }
 
   return (
@@ -45,8 +50,11 @@ export function TerminalInput(props: TerminalKeysProps): ReactNode {
           onChangeText={changeText}
           onSubmitEditing={() => sendKey('\r')}
           submitBehavior="submit"
-          // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web ignores `submitBehavior`
-          blurOnSubmit={false}
+          // A single-line field would join pasted lines into one command.
+          multiline
+          interceptKey={runOnEnter}
+          {...(Platform.OS === 'web' && { rows: text.split('\n').length })}
+          style={styles.input}
           containerStyle={styles.field}
         />
         <IconButton
@@ -64,4 +72,9 @@ export function TerminalInput(props: TerminalKeysProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
   field: { flex: 1 },
+  input: {
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 120,
+  },
 });

@@ -47,7 +47,13 @@ export function TerminalKeys({
       contentContainerStyle={styles.row}
     >
       {CHARACTER_KEYS.map(({ label, data }) => (
-        <Touchable key={label} label={label} onPress={() => onInput(data)} style={styles.key}>
+        <Touchable
+          key={label}
+          label={label}
+          isRepeatable
+          onPress={() => onInput(data)}
+          style={styles.key}
+        >
           <Text variant="code">{label}</Text>
         </Touchable>
       ))}
@@ -66,6 +72,7 @@ export function TerminalKeys({
         <Touchable
           key={label}
           label={label}
+          isRepeatable
           onPress={() => onArrowPress(finalByte)}
           style={styles.key}
         >

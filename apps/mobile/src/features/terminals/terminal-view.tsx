@@ -6,6 +6,7 @@ import {
   Button,
   Divider,
   MONOSPACE_FONT_FAMILY,
+  setTyping,
   spacing,
   useTheme,
 } from '../../design-system/index.ts';
@@ -49,7 +50,10 @@ export function TerminalView({
           // Android's web view applies the system font scale by itself.
           fontSize={Platform.select({ ios: FONT_SIZE_PX * fontScale, android: FONT_SIZE_PX })}
           scrollback={MAX_SCROLLBACK_LINES}
-          onInput={sendInput}
+          onInput={(data) => {
+            setTyping(!data.endsWith('\r'));
+            sendInput(data);
+          }}
           onReady={connection.restartStream}
           onMeasure={connection.setFittingSize}
           onRender={connection.acknowledge}

@@ -11,6 +11,7 @@ export function useLaunchTerminal(): (agent?: Agent) => void {
   });
 
   return (agent) => {
+    if (launch.isPending) return;
     const name = agent?.name ?? 'Shell';
     let label = name;
     for (let ordinal = 2; usedLabels.has(label); ordinal++) label = `${name} ${ordinal}`;

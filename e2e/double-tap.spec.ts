@@ -1,0 +1,61 @@
+import { expect, test } from './fixtures/index.ts';
+import { openTasks } from './fixtures/navigation.ts';
+
+/** Sends a press as the browser reports it. `waitForEffect` lets the screen change before the second one. */
+const DOUBLE_PRESSES = {
+  async click(page, { x, y }, waitForEffect) {
+    await page.mouse.click(x, y);
+    await waitForEffect();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+  },
+  async tap(page, { x, y }, waitForEffect) {
+    const session = await page.context().newCDPSession(page);
+    const startSeconds = Date.now() / 1000;
+    async function sendTap(offsetSeconds) {
+      const timestamp = startSeconds + offsetSeconds;
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [{ x, y }],
+        timestamp,
+      });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp: timestamp + 0.02,
+      });
+    }
+    await sendTap(0);
+    await waitForEffect();
+    await sendTap(0.2);
+  },
+};
+
+async function getCenter(locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+for (const [name, pressTwice] of Object.entries(DOUBLE_PRESSES)) {
+  test(`a double ${name} resolves one task, and leaves a sheet open`, async ({
+    pairedPage: page,
+    companion,
+  }) => {
+    const projectId = companion.project.id;
+    for (const description of ['First', 'Second', 'Third'])
+      await companion.request('task.create', { projectId, description });
+    await openTasks(page, companion);
+
+    const checkbox = page.getByRole('group', { name: 'Third' }).getByRole('checkbox');
+    await pressTwice(page, await getCenter(checkbox), () => expect(checkbox).toBeChecked());
+    await pressTwice(page, await getCenter(page.getByRole('button', { name: 'New task' })), () =>
+      expect(page.getByRole('dialog')).toBeVisible(),
+    );
+
+    // The ack of this command follows that of any command from a second press.
+    await page.getByRole('textbox', { name: 'Description' }).fill('Fourth');
+    await page.getByRole('button', { name: 'Add task' }).press('Enter');
+    await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Open · 3', 'Resolved · 1']);
+  });
+}
