@@ -10,7 +10,8 @@ async function startFileTest() {
   return {
     repository,
     readFile: (path) => companion.request('file.read', { sessionId, path, pageIndex: 0 }),
-    findFiles: async (query) => (await companion.request('file.find', { sessionId, query })).paths,
+    findFiles: async (query, options) =>
+      (await companion.request('file.find', { sessionId, query, ...options })).paths,
   };
 }
 
@@ -79,4 +80,13 @@ test('finds files outside a repository', async () => {
   rmSync(repository.getPath('.git'), { recursive: true });
   repository.writeFiles({ 'node_modules/library/index.ts': '' });
   expect(await findFiles('index')).toEqual(['src/index.ts']);
+});
+
+test('finds directories only on request, and returns at most limit paths', async () => {
+  const { findFiles } = await startFileTest();
+  expect(await findFiles('src')).not.toContain('src/');
+  expect(await findFiles('src', { includesDirectories: true, limit: 2 })).toEqual([
+    'src/',
+    'src/index.ts',
+  ]);
 });

@@ -30,7 +30,25 @@ export function registerFiles(
   const { commands, clock, onShutdown } = context;
   const readTextPage = createTextPager(context);
   const fileLists = createExpiringCache<IndexedPath[]>(clock, FILE_LIST_LIFETIME_MS);
+  /** By directory. The keystrokes that arrive during a listing share it. */
+  const runningListings = new Map<string, Promise<IndexedPath[]>>();
   onShutdown(fileLists.clear);
+
+  async function listPaths(directory: string): Promise<IndexedPath[]> {
+    const environment = await processes.getEnvironment();
+    const tree = await readWorkingTree({ directory, environment });
+    const paths = indexPaths(await listProjectFiles(directory, tree));
+    fileLists.set(directory, paths);
+    return paths;
+  }
+
+  function getListing(directory: string): Promise<IndexedPath[]> {
+    const listing =
+      runningListings.get(directory) ??
+      listPaths(directory).finally(() => runningListings.delete(directory));
+    runningListings.set(directory, listing);
+    return listing;
+  }
 
   commands.registerRequest('file.read', async ({ sessionId, path, pageIndex }) => {
     const file = findProjectFile(sessions.getSession(sessionId).workDir, path);
@@ -59,13 +77,8 @@ export function registerFiles(
   commands.registerRequest('file.find', async ({ sessionId, query, ...options }) => {
     const { workDir } = sessions.getSession(sessionId);
     // The finder opens with an empty query, which therefore lists the files again.
-    let paths = query === '' ? undefined : fileLists.get(workDir);
-    if (!paths) {
-      const environment = await processes.getEnvironment();
-      const tree = await readWorkingTree({ directory: workDir, environment });
-      paths = indexPaths(await listProjectFiles(workDir, tree));
-      fileLists.set(workDir, paths);
-    }
+    const cachedPaths = query === '' ? undefined : fileLists.get(workDir);
+    const paths = cachedPaths ?? (await getListing(workDir));
     return { paths: rankPaths(paths, query, options) };
   });
 }
