@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { setTimeout } from 'node:timers';
+import { setTimeout } from 'node:timers/promises';
 import { createLinkShaper, type LinkShape } from './link-shaper.ts';
 import type { Direction } from './memory-link.ts';
 
@@ -42,7 +42,7 @@ function createPacketScheduler(shape: LinkShape): PacketScheduler {
   return (byteCount, deliver) => {
     deliveries.push(deliver);
     // Timers with different delays can fire out of order.
-    setTimeout(() => deliveries.shift()?.(), getDelayMs(byteCount)).unref();
+    void setTimeout(getDelayMs(byteCount), null, { ref: false }).then(() => deliveries.shift()?.());
   };
 }
 
