@@ -48,7 +48,7 @@ function OpenQuestion(props: QuestionProps): ReactNode {
   );
   const answers = new Map(draft?.questionId === questionId ? draft.entries : []);
   const setAnswers = (newAnswers: Answers): void =>
-    setDraft({ questionId, entries: [...newAnswers] });
+    setDraft(newAnswers.size > 0 ? { questionId, entries: [...newAnswers] } : undefined);
   if (!useIsRequestShown(questionId)) return null;
   return <AnswerSheet {...props} answers={answers} onChange={setAnswers} />;
 }
@@ -64,7 +64,7 @@ function AnswerSheet({ question, remainingCount, answers, onChange }: AnswerShee
   const { id, fields } = question;
   const acceptsInput = useAcceptsInput();
   const isConnected = useIsConnected(host);
-  const answer = useCommand(host, 'question.answer');
+  const answer = useCommand(host, 'question.answer', { onSuccess: () => onChange(new Map()) });
   const canAnswer = acceptsInput && isConnected && !answer.isPending;
 
   function getValues(fieldName: string): string[] {
