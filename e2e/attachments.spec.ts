@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '@voice-coding/protocol';
 import { PNG } from 'pngjs';
 import { expect, openSession, test } from './fixtures/index.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 
 function createPng(name, width, height, { isNoise = false } = {}) {
   const png = new PNG({ width, height });
@@ -67,6 +68,7 @@ test('scales photos down, and delivers them with a file after an offline reload'
   await chat.sendMessage('what broke?');
   await expect(chat.getBubbles('You')).toContainText('Waiting for connection');
   await expect(chat.getBubbles('You').locator('img')).toHaveCount(2);
+  await expect.poll(() => readStoredText(page)).toContain('.image.');
   await page.goto('about:blank');
   await companion.start();
   await page.goBack();

@@ -1,6 +1,7 @@
 import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
 import { createTestCompanion } from '../dev/test-companion/index.ts';
 import { expect, openSession, test as baseTest } from './fixtures/index.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 
 const test = baseTest.extend({
   async otherCompanion({ companionOptions }, use) {
@@ -155,6 +156,7 @@ test('voice settings survive a restart, and the speech rate stops at its limit',
   await page.getByRole('switch', { name: 'Spoken summaries' }).press('Enter');
   await getButton(page, 'Slower').click({ clickCount: 5 });
   await expect(getButton(page, 'Slower')).toBeDisabled();
+  await expect.poll(() => readStoredText(page)).toMatch(/speechRate\W+0\.5\b/);
 
   await page.reload();
 

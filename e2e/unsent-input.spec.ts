@@ -18,10 +18,11 @@ test('an approval takes no keystrokes, and opens when the message is sent', asyn
   companion,
 }) => {
   companion.agent.setScript('clean', [{ type: 'wait' }, { type: 'command', command: 'rm old.ts' }]);
-  await chat.sendMessage('clean up');
   // The typing timeout must not depend on the machine's load.
   await page.clock.install();
   await page.reload();
+  await chat.sendMessage('clean up');
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['clean up']);
   await chat.input.click();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.keyboard.type('do');

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, View } from 'react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { captureRef } from 'react-native-view-shot';
 import { createPlatformServices } from '../../apps/mobile/src/platform/platform-services.ts';
@@ -141,6 +141,7 @@ test("annotates the phone's own web view, whose media pauses during an approval"
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: 'file:///photo.heic', fileName: 'photo.heic', mimeType: 'image/heic' }],
   });
+  View.prototype.measureInWindow.mockImplementation((callback) => callback(0, 0, 44, 44));
   await pressControl('button', 'Attach');
   await pressControl('menuitem', 'Photos');
   await screen.findByLabelText('Remove photo.heic');
