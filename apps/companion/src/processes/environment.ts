@@ -3,23 +3,30 @@ import { delimiter } from 'node:path';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
 
-const LOGIN_SHELL_TIMEOUT_MS = 10_000;
+/** Start-up files that load a version manager can take this long while the computer starts. */
+const LOGIN_SHELL_TIMEOUT_MS = 20_000;
 /** Start-up files may print anything, so the variables are enclosed in this delimiter. */
 const OUTPUT_DELIMITER = '__LOGIN_ENVIRONMENT__';
 const PRINT_COMMAND = `printf ${OUTPUT_DELIMITER}; /usr/bin/env -0; printf ${OUTPUT_DELIMITER}`;
 const SHELL_STATE_VARIABLES = new Set(['_', 'OLDPWD', 'PWD', 'SHLVL']);
 
 /** Resolves to NUL-separated `NAME=value` entries, or to an empty string if the shell fails. */
-function readLoginVariables(shell: string, environment: Environment): Promise<string> {
+function readLoginVariables(
+  shell: string,
+  flags: string[],
+  environment: Environment,
+): Promise<string> {
   const { promise, resolve } = Promise.withResolvers<string>();
   // An interactive shell that is not detached takes over the companion's terminal.
-  const child = spawn(shell, ['-i', '-l', '-c', PRINT_COMMAND], {
+  const child = spawn(shell, [...flags, '-c', PRINT_COMMAND], {
     env: environment,
-    stdio: ['ignore', 'pipe', 'ignore'],
+    stdio: ['pipe', 'pipe', 'ignore'],
     detached: true,
     timeout: LOGIN_SHELL_TIMEOUT_MS,
     killSignal: 'SIGKILL',
   });
+  // A start-up file that ends in `exec` of another shell discards `-c`. That shell reads stdin.
+  child.stdin.on('error', () => undefined).end(`${PRINT_COMMAND}\n`);
   let output = '';
   child.stdout.setEncoding('utf8').on('data', (chunk: string) => {
     output += chunk;
@@ -56,7 +63,10 @@ function removeNpmAdditions(environment: Environment): Environment {
 export async function resolveLoginEnvironment(startEnvironment: Environment): Promise<Environment> {
   const environment = removeNpmAdditions(startEnvironment);
   if (process.platform === 'win32' || !environment.SHELL) return environment;
-  const output = await readLoginVariables(environment.SHELL, environment);
+  // Most start-up files skip what needs a terminal, such as `exec tmux`, in a non-interactive shell.
+  const output =
+    (await readLoginVariables(environment.SHELL, ['-i', '-l'], environment)) ||
+    (await readLoginVariables(environment.SHELL, ['-l'], environment));
   const loginVariables = Object.fromEntries(
     output
       .matchAll(/([^=\0]+)=([^\0]*)\0/g)
