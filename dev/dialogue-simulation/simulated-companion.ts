@@ -128,6 +128,7 @@ export function createSimulatedCompanion(
         questions: records.flatMap(({ questions }) => questions),
         promptQueues: records.map(({ session, prompts }) => ({ sessionId: session.id, prompts })),
         browserViews: [],
+        handoffs: [],
         controls: [],
         customAgents: [],
         devices: [],

@@ -59,6 +59,8 @@ export function createScriptedAgent(state: AgentState): acp.AgentApp {
     .onRequest('session/list', ({ params }) => ({ sessions: listConversations(state, params.cwd) }))
     .onRequest('session/load', async ({ params, client }) => {
       const { sessionId } = params;
+      const loadError = state.loadErrors.readAll().at(-1);
+      if (loadError) throw acp.RequestError.internalError(loadError.data, loadError.message);
       const transcript = readTranscript(state, sessionId);
       if (transcript.length === 0) throw acp.RequestError.sessionNotFound(sessionId);
       for (const { role, text } of transcript) {

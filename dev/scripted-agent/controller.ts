@@ -3,7 +3,12 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { appendTranscript } from './conversation.ts';
 import type { Step } from './script.ts';
-import { openAgentState, type ReceivedPrompt, type StepOutcome } from './state-directory.ts';
+import {
+  openAgentState,
+  type AgentState,
+  type ReceivedPrompt,
+  type StepOutcome,
+} from './state-directory.ts';
 import { DEFAULT_GATE } from './steps/wait.ts';
 
 /** Directs and observes every scripted agent process that shares one state directory. */
@@ -19,6 +24,9 @@ export interface AgentController {
   getProcessIds: (kind: 'agent' | 'child') => number[];
   /** Stores a conversation as if it had been started in the agent's own CLI. Returns its id. */
   addConversation: (workDir: string, promptText: string, replyText: string) => string;
+  /** Adds a turn from the agent's own CLI to the conversation of the latest prompt, dated a minute ahead. */
+  addDeskTurn: (promptText: string, replyText: string) => void;
+  setLoadError: AgentState['loadErrors']['append'];
 }
 
 export function getScriptedAgentCommand(stateDirectory: string): {
@@ -47,5 +55,12 @@ export function createAgentController(stateDirectory: string): AgentController {
       appendTranscript(state, conversation, 'agent', replyText);
       return conversation.id;
     },
+    addDeskTurn(promptText, replyText) {
+      const { conversationId = '', workDir = '' } = state.prompts.readAll().at(-1) ?? {};
+      const fields = { conversationId, workDir, createdAt: Date.now() + 60_000 };
+      state.transcripts.append({ ...fields, role: 'user', text: promptText });
+      state.transcripts.append({ ...fields, role: 'agent', text: replyText });
+    },
+    setLoadError: state.loadErrors.append,
   };
 }

@@ -3,6 +3,7 @@ import { runCommand, scheduleCommand } from './steps/command.ts';
 import { editFile } from './steps/edit.ts';
 import {
   blockProcess,
+  exceedQuota,
   exitProcess,
   failPrompt,
   requireSignIn,
@@ -42,6 +43,7 @@ const STEP_HANDLERS = {
   mcpTool: callMcpTool,
   wait: waitForRelease,
   fail: failPrompt,
+  usageLimit: exceedQuota,
   signedOut: requireSignIn,
   crash: exitProcess,
   hang: blockProcess,

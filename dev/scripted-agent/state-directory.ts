@@ -41,6 +41,8 @@ export interface AgentState {
   outcomes: RecordFile<StepOutcome>;
   processes: RecordFile<{ kind: 'agent' | 'child'; pid: number }>;
   transcripts: RecordFile<Transcript>;
+  /** The latest entry decides whether `session/load` fails. */
+  loadErrors: RecordFile<{ message: string; data?: object } | null>;
   getGatePath: (gate: string) => string;
 }
 
@@ -65,6 +67,7 @@ export function openAgentState(stateDirectory: string): AgentState {
     outcomes: openRecordFile(join(stateDirectory, 'outcomes.jsonl')),
     processes: openRecordFile(join(stateDirectory, 'processes.jsonl')),
     transcripts: openRecordFile(join(stateDirectory, 'transcripts.jsonl')),
+    loadErrors: openRecordFile(join(stateDirectory, 'load-errors.jsonl')),
     getGatePath: (gate) => join(stateDirectory, `${encodeURIComponent(gate)}.gate`),
   };
 }

@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, realpathSync, writeFileSync } from 'node:fs'
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Environment } from '@voice-coding/companion';
 import { onTestFinished } from 'vitest';
 import type { TestCompanion } from '../../dev/test-companion/index.ts';
 import { openSession, type SessionDriver } from '../../dev/test-companion/session-driver.ts';
@@ -17,6 +18,8 @@ export interface AgentSession {
   model: MockModel;
   companion: TestCompanion;
   session: SessionDriver;
+  /** All that the agent's CLI may inherit. */
+  environment: Environment;
 
   /** Sends a prompt that the model answers with an edit of line 20 of `notes.txt`. */
   requestEdit: () => Promise<unknown>;
@@ -39,6 +42,7 @@ export async function startAgentSession(setup: AgentSetup): Promise<AgentSession
     model,
     companion,
     session,
+    environment,
     requestEdit() {
       model.enqueueResponses(setup.editFile(notesPath, 'line 20;', 'edited;'));
       return session.sendMessage('edit the notes');

@@ -34,6 +34,7 @@ describe.each(AGENTS)('$agentId', (setup) => {
       'Wrap <Button> in <Suspense/>.',
     ]);
     expect(session.getSession()).toMatchObject({ tokensIn: 100, tokensOut: 20 });
+    expect(session.getSession().contextPercent).toBe(setup.agentId === 'opencode' ? null : 0);
     expect(model.requestBodies[0].includes('text-to-speech')).toBe(setup.hasSystemPrompt);
     const controls = session.getControls();
     expect(controls).toMatchObject({ asksBeforeActing: true, supportsSteering: setup.hasSteering });

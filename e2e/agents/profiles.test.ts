@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { chmodSync, existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { openSession } from '../../dev/test-companion/session-driver.ts';
@@ -164,7 +164,7 @@ test.each([
   expect(session.getControls()).toMatchObject({ modeId, asksBeforeActing: false });
 });
 
-test('gemini asks in a directory that the user has not trusted', async () => {
+test('gemini asks in a directory that the user has not trusted, and the chat says what it lacks', async () => {
   const { session, requestEdit } = await startAgentSession({
     ...geminiSetup,
     configureAgent: (...args) => ({
@@ -177,6 +177,36 @@ test('gemini asks in a directory that the user has not trusted', async () => {
 
   await session.waitForStatus('awaitingApproval');
   expect((await session.waitForApproval()).filePath).toBe('notes.txt');
+  expect(JSON.stringify(await session.listMessages())).toContain('does not trust this folder');
+});
+
+test.each([claudeSetup, codexSetup])(
+  '$agentId runs its built-in copy in place of an outdated CLI',
+  async (setup) => {
+    const { session } = await startAgentSession({
+      ...setup,
+      configureAgent(homeDirectory, modelUrl) {
+        const cliPath = join(homeDirectory, 'bin', setup.agentId);
+        writeSettings(cliPath, '#!/bin/sh\n[ "$1" = --version ] && echo 0.9.0');
+        chmodSync(cliPath, 0o755);
+        return setup.configureAgent(homeDirectory, modelUrl);
+      },
+    });
+
+    expect(await session.runTurn('hello')).toBe('Done.');
+    expect(JSON.stringify(await session.listMessages())).toContain('0.9.0 is older than');
+  },
+);
+
+test('claude does not bill a key that the user declined in its CLI', async () => {
+  const state = JSON.stringify({ customApiKeyResponses: { approved: [], rejected: ['dummy'] } });
+  const { model, session } = await startAgentSession(
+    addSettings(claudeSetup, '.claude.json', state),
+  );
+
+  await expect(session.runTurn('hello')).rejects.toThrow('signed out');
+
+  expect(model.requestBodies).toEqual([]);
 });
 
 test('claude asks the user, not its classifier, after it enters plan mode by itself', async () => {

@@ -14,6 +14,7 @@ import type { FeatureContext } from './features/feature-context.ts';
 import { registerFiles } from './features/files/index.ts';
 import { registerGit } from './features/git/index.ts';
 import { registerGrants } from './features/grants/index.ts';
+import { registerHandoff } from './features/handoff/index.ts';
 import { registerMcp } from './features/mcp/index.ts';
 import { registerMemory } from './features/memory/index.ts';
 import { registerMessages } from './features/messages/index.ts';
@@ -121,6 +122,7 @@ function registerFeatures(options: CompanionOptions, resources: AsyncDisposableS
     grants,
   });
   registerQuestions(context, { sessions, agentPool, messages });
+  registerHandoff(context, { agents, sessions, agentPool, messages, turns });
   const mcp = registerMcp(context, agentPool);
   registerTasks(context, { projects, sessions, mcp });
   registerMemory(context, { projects, sessions, agents });

@@ -5,6 +5,7 @@ import type { Turn } from '../turn.ts';
 
 /** Bounds the life of a process that a failing test leaves behind. */
 const MAX_FAULT_DURATION_MS = 600_000;
+const QUOTA_EXCEEDED_CODE = -32003;
 
 export function exitProcess(_turn: Turn, { exitCode = 1 }: { exitCode?: number }): never {
   process.exit(exitCode);
@@ -17,6 +18,11 @@ export function blockProcess(): void {
 
 export function failPrompt(_turn: Turn, { message }: { message: string }): never {
   throw RequestError.internalError(undefined, message);
+}
+
+/** `resetsAt` is in RFC 3339 format. */
+export function exceedQuota(_turn: Turn, data: { resetsAt?: string }): never {
+  throw new RequestError(QUOTA_EXCEEDED_CODE, 'Quota exceeded', data);
 }
 
 export function requireSignIn(): never {

@@ -22,6 +22,7 @@ export const SESSION_DIGEST_FIELDS = [
   'linesRemoved',
   'tokensIn',
   'tokensOut',
+  'contextPercent',
 ] as const satisfies (keyof Session)[];
 
 export const TASK_DIGEST_FIELDS = ['id', 'updatedAt', 'state'] as const satisfies (keyof Task)[];

@@ -55,6 +55,7 @@ export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
 export type { ContentKind, TextPage } from './schemas/files.ts';
 export { sortChangedFiles, type ChangedFile, type DiffScope } from './schemas/git.ts';
 export type { Grant, GrantOffer, GrantOffers, GrantScope } from './schemas/grants.ts';
+export type { Handoff } from './schemas/handoff.ts';
 export type { MemoryFile, MemoryTarget } from './schemas/memory.ts';
 export type { Message, MessageDetail, MessageSearchResult } from './schemas/messages.ts';
 export type { PageRequest, ProjectDigest } from './schemas/paging.ts';

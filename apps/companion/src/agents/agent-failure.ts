@@ -2,6 +2,7 @@ import { CommandError } from '@voice-coding/protocol';
 import type { AgentProfile } from './agent-profile.ts';
 
 const MAX_DETAIL_LENGTH = 300;
+const DAY_MS = 24 * 60 * 60_000;
 
 export interface AgentExit {
   exitCode: number | null;
@@ -18,7 +19,9 @@ type FailureCause =
   | { kind: 'unresponsive' }
   | { kind: 'signedOut' }
   | { kind: 'imageUnsupported' }
-  | { kind: 'requestFailed'; detail: string };
+  | { kind: 'conversationInUse' }
+  | { kind: 'usageLimit'; detail: string; resetsAt: number | undefined; now: number }
+  | { kind: 'requestFailed' | 'notFound' | 'resumeFailed'; detail: string };
 
 function formatDetail(detail: string): string {
   return detail.trim().slice(0, MAX_DETAIL_LENGTH).replace(/\.$/, '');
@@ -33,12 +36,23 @@ function describeExit({ exitCode, signal, errorOutput }: AgentExit): string {
   return detail ? `${status}: ${detail}` : status;
 }
 
+/** In the desktop's time zone. The text is stored, so it names the day and no duration. */
+function formatResetTime(resetsAt: number, now: number): string {
+  const date = new Date(resetsAt);
+  const time = date.toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit' });
+  const day = date.toLocaleDateString(
+    'en-US',
+    resetsAt - now < 6 * DAY_MS ? { weekday: 'long' } : { month: 'long', day: 'numeric' },
+  );
+  return `at ${time} on ${day}`;
+}
+
 function describeCause(profile: AgentProfile, cause: FailureCause): string {
   const { name, command, installCommand, signInCommand } = profile;
   const installHint = installCommand ? ` with "${installCommand}"` : '';
   switch (cause.kind) {
     case 'missingExecutable':
-      return `${name} could not start because "${command}" was not found on your desktop. Install it${installHint}, then retry.`;
+      return `${name} could not start because "${command}" was not found on your desktop. Install it${installHint} where your login shell finds it, then retry.`;
     case 'missingDirectory':
       return `${name} could not start because the folder ${cause.workDir} no longer exists. Restore it, then retry.`;
     case 'exited':
@@ -51,6 +65,15 @@ function describeCause(profile: AgentProfile, cause: FailureCause): string {
       return `${name} is signed out. Sign in on your desktop${signInCommand ? ` with "${signInCommand}"` : ''}, then retry.`;
     case 'imageUnsupported':
       return `${name} does not accept images. Send the message again without the image.`;
+    case 'conversationInUse':
+      return `This conversation is still open in ${name} on your desktop. Quit it there, then retry.`;
+    case 'resumeFailed':
+      return `${name} could not continue this conversation: ${formatDetail(cause.detail)}. Retry, or clear the session to start a new one.`;
+    case 'usageLimit':
+      return cause.resetsAt === undefined
+        ? `${name} has reached its usage limit: ${formatDetail(cause.detail)}.`
+        : `${name} has reached its usage limit. It resets ${formatResetTime(cause.resetsAt, cause.now)}.`;
+    case 'notFound':
     case 'requestFailed':
       return `${name} reported an error: ${formatDetail(cause.detail)}. Retry, or check the agent on your desktop.`;
   }
@@ -59,6 +82,8 @@ function describeCause(profile: AgentProfile, cause: FailureCause): string {
 /** A failure that affects only the session of one agent. `userMessage` gives cause and remedy. */
 export class AgentFailure extends CommandError {
   readonly kind: FailureCause['kind'];
+  /** The agent's own words, if it gave any. */
+  readonly detail: string;
 
   constructor(profile: AgentProfile, cause: FailureCause) {
     super(
@@ -67,5 +92,6 @@ export class AgentFailure extends CommandError {
       describeCause(profile, cause),
     );
     this.kind = cause.kind;
+    this.detail = 'detail' in cause ? cause.detail : '';
   }
 }

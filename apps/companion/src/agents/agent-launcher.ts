@@ -4,8 +4,10 @@ import type { Readable, Writable } from 'node:stream';
 import { stripVTControlCharacters } from 'node:util';
 import { findExecutable } from '../processes/environment.ts';
 import type { ProcessSupervisor } from '../processes/index.ts';
+import type { ProcessIdentity } from '../processes/process-table.ts';
 import { AgentFailure, type AgentExit } from './agent-failure.ts';
 import type { AgentProfile } from './agent-profile.ts';
+import { checkCliVersion } from './cli-version.ts';
 
 const MAX_ERROR_OUTPUT_LENGTH = 4096;
 /** The exit code by which shells report a command that could not be executed. */
@@ -15,15 +17,21 @@ export interface AgentProcess {
   stdin: Writable;
   stdout: Readable;
   exited: Promise<AgentExit>;
+  /** Texts for the user about how this process differs from the CLI at the desk. */
+  warnings?: string[];
+  /** The process and its descendants. */
+  listProcesses?: () => Promise<ProcessIdentity[]>;
   /** Ends the process and its descendants. Never rejects. */
   terminate: () => Promise<void>;
 }
 
 interface LaunchRequest {
   profile: AgentProfile;
-  /** `null` for a process that only lists conversations. */
+  /** `null` for a process that only reads conversations. */
   sessionId: string | null;
   workDir: string;
+  /** A variable of the login shell that the process must not inherit. */
+  omittedVariable?: string;
 }
 
 export type AgentLauncher = (request: LaunchRequest) => Promise<AgentProcess>;
@@ -44,7 +52,7 @@ function waitForExit(child: ChildProcessWithoutNullStreams): Promise<AgentExit> 
 }
 
 export function createProcessLauncher(processes: ProcessSupervisor): AgentLauncher {
-  return async ({ profile, sessionId, workDir }) => {
+  return async ({ profile, sessionId, workDir, omittedVariable }) => {
     const environment = await processes.getEnvironment();
     const executablePath = await findExecutable(profile.command, environment);
     if (!executablePath) throw new AgentFailure(profile, { kind: 'missingExecutable' });
@@ -55,7 +63,16 @@ export function createProcessLauncher(processes: ProcessSupervisor): AgentLaunch
     const cliPath = profile.cliCommand
       ? await findExecutable(profile.cliCommand, { ...environment, PATHEXT: '.EXE' })
       : null;
-    const variables = await profile.getVariables?.({ cliPath, workDir, environment });
+    const cliWarning = await checkCliVersion(profile, cliPath, environment);
+    const restriction = await profile.findRestriction?.(workDir, environment);
+    const variables = {
+      ...(await profile.getVariables?.({
+        cliPath: cliWarning ? null : cliPath,
+        workDir,
+        environment,
+      })),
+      ...(omittedVariable && { [omittedVariable]: undefined }),
+    };
 
     // Unlike `node:child_process`, it can run the `.cmd` files that npm installs on Windows.
     const { default: spawn } = await import('cross-spawn');
@@ -68,7 +85,13 @@ export function createProcessLauncher(processes: ProcessSupervisor): AgentLaunch
       windowsHide: true,
     }) as ChildProcessWithoutNullStreams;
     if (child.pid !== undefined) tree.attachRoot(child.pid);
-    const { stdin, stdout } = child;
-    return { stdin, stdout, exited: waitForExit(child), terminate: tree.terminate };
+    return {
+      stdin: child.stdin,
+      stdout: child.stdout,
+      exited: waitForExit(child),
+      warnings: [cliWarning, restriction].flatMap((text) => text ?? []),
+      listProcesses: tree.listMembers,
+      terminate: tree.terminate,
+    };
   };
 }

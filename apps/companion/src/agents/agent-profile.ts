@@ -5,7 +5,7 @@ import type { ToolCall } from './acp/tool-call.ts';
 export const PLANNING_MODE_ID = 'plan';
 
 interface LaunchContext {
-  /** The location of `cliCommand`. */
+  /** The location of `cliCommand`, unless that is missing or too old. */
   cliPath: string | null;
   workDir: string;
   environment: Environment;
@@ -20,6 +20,24 @@ export interface AgentProfile {
   args: string[];
   /** The executable of the agent's interactive CLI. */
   cliCommand?: string;
+  /** The oldest CLI that the bundled adapter can run. It runs its own copy in place of an older one. */
+  minimumCliVersion?: string;
+  /** The command line that continues a conversation in the CLI, up to that conversation's id. */
+  resumeCommand?: string[];
+  /** While one process has a conversation open, the agent refuses to open it in another. */
+  locksConversation?: boolean;
+  /** Matches the error for a conversation that does not exist, if that lacks ACP's error code. */
+  missingConversationPattern?: RegExp;
+  /** A key that the CLI uses only with the user's consent, and that `command` uses whenever it is set. */
+  optionalApiKey?: {
+    variable: string;
+    /** Whether the CLI would bill `apiKey`, or `undefined` if it would ask the user. */
+    readConsent: (apiKey: string, environment: Environment) => Promise<boolean | undefined>;
+  };
+  /** Resolves to text for the user if the agent runs with fewer abilities in `workDir`. */
+  findRestriction?: (workDir: string, environment: Environment) => Promise<string | undefined>;
+  /** The token counts of a turn cover only its last model call. */
+  hasPartialTokenCounts?: boolean;
   installCommand?: string;
   signInCommand?: string;
   /** The agent's usual instruction file in a project. Defaults to `AGENTS.md`. */

@@ -9,6 +9,14 @@ import { createCustomAgentRepository } from './custom-agent-repository.ts';
 import { DEFAULT_MEMORY_FILE_NAME, detectAgent } from './detect-agent.ts';
 import { BUILT_IN_PROFILES } from './profiles/index.ts';
 
+/** An exported key that the agent's CLI bills only with the user's consent. */
+export interface OptionalApiKey {
+  variable: string;
+  value: string;
+  /** `undefined` if the CLI would ask. */
+  hasConsent: boolean | undefined;
+}
+
 export interface AgentService {
   listProfiles: () => AgentProfile[];
   /** Throws `not_found`. */
@@ -19,6 +27,7 @@ export interface AgentService {
   getCliCommand: (agentId: string) => Promise<{ command: string; args: string[] }>;
   /** The agent's instruction files. The first is the one that it reads, or would read, in `workDir`. */
   listMemoryFileNames: (agentId: string, workDir: string) => Promise<string[]>;
+  findOptionalApiKey: (agentId: string) => Promise<OptionalApiKey | undefined>;
 }
 
 function toAgentId(name: string): string {
@@ -111,6 +120,16 @@ export function registerAgents(
       return names.includes(selectedName) ? [...new Set([selectedName, ...names])] : names;
     },
     selectDefaultAgentId,
+    async findOptionalApiKey(agentId) {
+      const { optionalApiKey } = getProfile(agentId);
+      if (!optionalApiKey) return undefined;
+      const { variable, readConsent } = optionalApiKey;
+      const environment = await processes.getEnvironment();
+      const value = environment[variable];
+      return value
+        ? { variable, value, hasConsent: await readConsent(value, environment) }
+        : undefined;
+    },
     async getCliCommand(agentId) {
       const { name, cliCommand } = getProfile(agentId);
       const command = await findCommand(cliCommand);

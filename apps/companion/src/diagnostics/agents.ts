@@ -5,9 +5,11 @@ export function checkAgent({
   name,
   isInstalled,
   hasCli,
+  cliWarning,
   installCommand,
   signInCommand,
 }: Omit<Agent, 'isCustom'>): Finding {
+  if (cliWarning) return { name, status: 'warning', detail: cliWarning, remedy: `Update ${name}.` };
   const signInStep = signInCommand && `sign in with "${signInCommand}"`;
   if (isInstalled && (hasCli || !installCommand)) {
     return {

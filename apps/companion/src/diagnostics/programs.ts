@@ -2,7 +2,7 @@ import { findChromium } from '../chromium/find-chromium.ts';
 import { getInhibitCommand } from '../power/inhibit-command.ts';
 import type { Environment } from '../processes/environment.ts';
 import type { Finding } from './finding.ts';
-import { readOutput } from './read-output.ts';
+import { readOutput } from '../processes/read-output.ts';
 
 const MIN_NODE_VERSION = 24;
 

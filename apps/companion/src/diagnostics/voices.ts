@@ -1,6 +1,6 @@
 import type { Environment } from '../processes/environment.ts';
 import type { Finding } from './finding.ts';
-import { readOutput } from './read-output.ts';
+import { readOutput } from '../processes/read-output.ts';
 
 interface VoiceListing {
   commandLine: [string, ...string[]];

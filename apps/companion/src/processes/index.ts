@@ -4,8 +4,14 @@ import { coalesceCalls } from '../coalesce-calls.ts';
 import type { FeatureContext } from '../features/feature-context.ts';
 import { describeError } from '../logging/logger.ts';
 import { resolveLoginEnvironment, type Environment } from './environment.ts';
-import { findProcess, readBootId, readProcessTable, TREE_TAG_VARIABLE } from './process-table.ts';
-import { terminateTrees, type TreeRecord } from './terminate-trees.ts';
+import {
+  findProcess,
+  readBootId,
+  readProcessTable,
+  TREE_TAG_VARIABLE,
+  type ProcessIdentity,
+} from './process-table.ts';
+import { selectTreeMembers, terminateTrees, type TreeRecord } from './terminate-trees.ts';
 import { createTreeRepository } from './tree-repository.ts';
 import { startWatchdog } from './watchdog.ts';
 
@@ -15,6 +21,7 @@ export interface ProcessTree {
   environment: Environment;
   /** `pid` is a child of the companion. */
   attachRoot: (pid: number) => void;
+  listMembers: () => Promise<ProcessIdentity[]>;
   /** Call it also after the root has exited, to end the remaining descendants. Never rejects. */
   terminate: () => Promise<void>;
 }
@@ -73,6 +80,10 @@ export function registerProcesses(context: FeatureContext): ProcessSupervisor {
       environment: { ...baseEnvironment, [TREE_TAG_VARIABLE]: record.tag },
       attachRoot(pid) {
         identification = identifyRoot(record, pid).catch(logFailure);
+      },
+      async listMembers() {
+        await identification;
+        return selectTreeMembers(await readTable(), [record.tag], record.root ? [record.root] : []);
       },
       terminate: () =>
         (termination ??= identification

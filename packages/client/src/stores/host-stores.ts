@@ -5,6 +5,7 @@ import {
   type Device,
   type Dispose,
   type Grant,
+  type Handoff,
   type Project,
   type PromptQueue,
   type Question,
@@ -23,6 +24,7 @@ import { customAgentCollection, type CustomAgent } from './custom-agents.ts';
 import { createMessageStore, type MessageStore } from './messages/message-store.ts';
 import { deviceCollection } from './devices.ts';
 import { grantCollection } from './grants.ts';
+import { handoffCollection } from './handoffs.ts';
 import { createPagedStore, type PagedStore } from './paged-store.ts';
 import { projectCollection } from './projects.ts';
 import { promptQueueCollection } from './prompts.ts';
@@ -49,6 +51,8 @@ export interface HostStores {
   promptQueues: CollectionStore<PromptQueue>;
   /** By `sessionId`. */
   controls: CollectionStore<SessionControls>;
+  /** By `sessionId`. */
+  handoffs: CollectionStore<Handoff>;
   tasks: PagedStore<Task>;
   devices: CollectionStore<Device>;
   customAgents: CollectionStore<CustomAgent>;
@@ -77,6 +81,7 @@ export function createHostStores(channel: HostChannel): HostStores {
     questions: createCollectionStore(channel, questionCollection),
     promptQueues: createCollectionStore(channel, promptQueueCollection),
     controls,
+    handoffs: createCollectionStore(channel, handoffCollection),
     tasks: createPagedStore(channel, taskCollection, loaded.emit),
     devices: createCollectionStore(channel, deviceCollection),
     customAgents: createCollectionStore(channel, customAgentCollection),

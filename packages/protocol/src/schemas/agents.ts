@@ -10,6 +10,8 @@ const agent = z.object({
   isInstalled: z.boolean(),
   /** Its interactive CLI can be launched in a terminal. */
   hasCli: z.boolean(),
+  /** Why sessions cannot use the installed CLI, as text for the user. */
+  cliWarning: z.string().nullable(),
   memoryFileName: z.string(),
   installCommand: z.string().nullable(),
   signInCommand: z.string().nullable(),

@@ -18,6 +18,8 @@ export const sessionControls = z.object({
     z.object({ text: z.string(), status: z.enum(['pending', 'in_progress', 'completed']) }),
   ),
   supportsSteering: z.boolean(),
+  /** The agent omits some model calls, so the session's token counts are lower bounds. */
+  hasPartialTokenCounts: z.boolean().optional(),
 });
 export type SessionControls = z.infer<typeof sessionControls>;
 

@@ -9,6 +9,7 @@ import * as desktop from './desktop.ts';
 import * as files from './files.ts';
 import * as git from './git.ts';
 import * as grants from './grants.ts';
+import * as handoff from './handoff.ts';
 import * as memory from './memory.ts';
 import * as messages from './messages.ts';
 import * as pairing from './pairing.ts';
@@ -32,6 +33,7 @@ const FEATURES = [
   files,
   git,
   grants,
+  handoff,
   memory,
   messages,
   pairing,

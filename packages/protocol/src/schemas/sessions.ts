@@ -21,6 +21,8 @@ const stats = z.object({
   linesRemoved: count,
   tokensIn: count,
   tokensOut: count,
+  /** How full the agent's context window is. Absent or `null` until the agent reports it. */
+  contextPercent: count.nullish(),
 });
 export type SessionStats = z.infer<typeof stats>;
 

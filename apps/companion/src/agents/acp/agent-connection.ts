@@ -17,11 +17,15 @@ const REQUEST_TIMEOUT_MS = 60_000;
 /** These requests last as long as the agent works. */
 const UNBOUNDED_METHODS = new Set(['session/prompt', '_session/steering']);
 const AUTHENTICATION_REQUIRED_CODE = -32000;
+const NOT_FOUND_CODE = -32002;
+const QUOTA_EXCEEDED_CODE = -32003;
 
-const steeringMetaSchema = z.object({ steering: z.object({ supported: z.literal(true) }) });
+const extensionSchema = z.object({ supported: z.literal(true) });
 const errorDataSchema = z.object({
   details: z.string().optional(),
   message: z.string().optional(),
+  reason: z.string().optional().catch(undefined),
+  resetsAt: z.string().optional().catch(undefined),
 });
 
 export interface ConnectionOptions {
@@ -42,6 +46,8 @@ export interface AcpClient {
 export interface AgentConnection {
   capabilities: AgentCapabilities;
   supportsSteering: boolean;
+  /** `_session/read` replays a conversation without opening it. */
+  supportsReading: boolean;
   /** Rejects with an `AgentFailure`, or with the reason that was passed to `close`. */
   request: ClientContext['request'];
   cancelPrompt: (conversationId: string) => void;
@@ -49,7 +55,7 @@ export interface AgentConnection {
   closeSignal: AbortSignal;
 }
 
-function toAgentFailure(profile: AgentProfile, error: RequestError): AgentFailure {
+function toAgentFailure(profile: AgentProfile, error: RequestError, now: number): AgentFailure {
   if (error.code === AUTHENTICATION_REQUIRED_CODE)
     return new AgentFailure(profile, { kind: 'signedOut' });
   const { data } = errorDataSchema.safeParse(error.data);
@@ -59,7 +65,14 @@ function toAgentFailure(profile: AgentProfile, error: RequestError): AgentFailur
   );
   // Some agents append the provider's JSON response, of which only the message can be read aloud.
   const detail = /"message": ?"([^"]+)"/.exec(message)?.[1] ?? message;
-  return new AgentFailure(profile, { kind: 'requestFailed', detail });
+  if (error.code === QUOTA_EXCEEDED_CODE) {
+    const resetsAt = Date.parse(data?.resetsAt ?? '') || undefined;
+    return new AgentFailure(profile, { kind: 'usageLimit', detail, resetsAt, now });
+  }
+  if (data?.reason === 'thread_active_writer')
+    return new AgentFailure(profile, { kind: 'conversationInUse' });
+  const kind = error.code === NOT_FOUND_CODE ? 'notFound' : 'requestFailed';
+  return new AgentFailure(profile, { kind, detail });
 }
 
 export async function connectAgent(
@@ -89,7 +102,7 @@ export async function connectAgent(
     try {
       return await connection.agent.request<Result>(method, params);
     } catch (error) {
-      if (error instanceof RequestError) throw toAgentFailure(profile, error);
+      if (error instanceof RequestError) throw toAgentFailure(profile, error, clock.now());
       throw connection.signal.aborted ? await closeReason.promise : error;
     } finally {
       cancelTimeout?.();
@@ -116,7 +129,8 @@ export async function connectAgent(
   }
   return {
     capabilities: agentCapabilities ?? {},
-    supportsSteering: steeringMetaSchema.safeParse(_meta).success,
+    supportsSteering: extensionSchema.safeParse(_meta?.steering).success,
+    supportsReading: extensionSchema.safeParse(_meta?.sessionRead).success,
     request,
     // If the notification cannot be sent, the prompt request reports why.
     cancelPrompt: (sessionId) =>

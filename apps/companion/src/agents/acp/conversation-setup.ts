@@ -14,16 +14,30 @@ const VOICE_SYSTEM_PROMPT = [
 export interface SetupOptions {
   profile: AgentProfile;
   workDir: string;
-  /** The ACP session to continue. With `replaysHistory`, the agent sends its messages again. */
-  previous: { conversationId: string; replaysHistory: boolean } | undefined;
+  /** The ACP session to continue. An agent that can load it replays its messages. */
+  previousId: string | undefined;
   getMcpServers: () => Promise<McpServer[]>;
 }
 
-/** Continues `previous` if the agent can, and otherwise starts a new ACP session. */
-export async function setUpConversation(
+/** Not every agent has an error code for a conversation that does not exist. */
+async function isConversationMissing(
   { capabilities, request }: AgentConnection,
-  { profile, workDir, previous, getMcpServers }: SetupOptions,
+  { profile, workDir, previousId }: SetupOptions,
+  { kind, detail }: AgentFailure,
+): Promise<boolean> {
+  if (kind === 'notFound' || profile.missingConversationPattern?.test(detail)) return true;
+  if (!capabilities.sessionCapabilities?.list) return false;
+  const { sessions, nextCursor } = await request('session/list', { cwd: workDir });
+  return !nextCursor && sessions.every(({ sessionId }) => sessionId !== previousId);
+}
+
+/** Continues `previousId`. It starts a new ACP session only if that one is gone for good. */
+export async function setUpConversation(
+  connection: AgentConnection,
+  options: SetupOptions,
 ): Promise<{ conversationId: string; settings: AgentSettings }> {
+  const { capabilities, request } = connection;
+  const { profile, workDir, previousId, getMcpServers } = options;
   const { loadSession, mcpCapabilities, sessionCapabilities } = capabilities;
   const params: NewSessionRequest = {
     _meta: profile.conversationMeta,
@@ -34,16 +48,16 @@ export async function setUpConversation(
     }),
   };
 
-  if (previous && (loadSession || sessionCapabilities?.resume)) {
-    const { conversationId, replaysHistory } = previous;
-    const usesLoad = loadSession && (replaysHistory || !sessionCapabilities?.resume);
+  if (previousId && (loadSession || sessionCapabilities?.resume)) {
     try {
-      const method: string = usesLoad ? 'session/load' : 'session/resume';
-      const response = await request(method, { ...params, sessionId: conversationId });
-      return { conversationId, settings: parseAgentSettings(profile, response ?? {}) };
+      const method: string = loadSession ? 'session/load' : 'session/resume';
+      const response = await request(method, { ...params, sessionId: previousId });
+      return { conversationId: previousId, settings: parseAgentSettings(profile, response ?? {}) };
     } catch (error) {
-      // Only a refusal means that the conversation is gone. After any other failure it is kept.
-      if (!(error instanceof AgentFailure && error.kind === 'requestFailed')) throw error;
+      if (!(error instanceof AgentFailure && ['requestFailed', 'notFound'].includes(error.kind)))
+        throw error;
+      if (!(await isConversationMissing(connection, options, error)))
+        throw new AgentFailure(profile, { kind: 'resumeFailed', detail: error.detail });
     }
   }
   const response = await request('session/new', params);

@@ -7,11 +7,14 @@ import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
 import type { ControlsPatch } from './agent-controls.ts';
 import { createAcpClient, type ClientHandlers } from './client-handlers.ts';
 import { setUpConversation, type SetupOptions } from './conversation-setup.ts';
+import { listConversations } from './list-conversations.ts';
 import { runPromptTurn, type PromptResult } from './prompt-turn.ts';
 import type { ToolCall } from './tool-call.ts';
-import { createUpdateDecoder, type AgentUpdate } from './update-decoder.ts';
+import { createUpdateDecoder, isMessageUpdate, type AgentUpdate } from './update-decoder.ts';
 
 const START_INPUT_TIMEOUT_MS = 5000;
+/** An agent stores its output up to this long after it has sent it. */
+const WRITE_DELAY_MS = 500;
 
 /** One ACP session in its own agent process. */
 export interface Conversation {
@@ -25,6 +28,11 @@ export interface Conversation {
   steerTurn: (prompt: ContentBlock[]) => Promise<boolean>;
   setMode: (modeId: string) => Promise<unknown>;
   setModel: (modelId: string) => Promise<unknown>;
+  /**
+   * Resolves to when the stored conversation last changed, if that was after this process's last
+   * output. The cause can be a turn in the user's CLI, or no more than a new title.
+   */
+  findForeignWriteTime: () => Promise<number | undefined>;
   /** Calls `listener` once, after `timeoutMs` without a turn or any output. */
   onIdle: (timeoutMs: number, listener: () => void) => Dispose;
 }
@@ -36,7 +44,7 @@ interface ConversationOptions extends ConnectionOptions, SetupOptions {
 
 /** Messages are history then, and no prompt runs in a mode that is reported before the setup ends. */
 const appliesWhileLoading = (update: AgentUpdate): boolean =>
-  update.type === 'controls' && !update.controls.modeId;
+  update.type === 'context' || (update.type === 'controls' && !update.controls.modeId);
 
 /** Resolves to the conversation and to the messages that the agent replayed while it was loading. */
 export async function openConversation(
@@ -47,10 +55,18 @@ export async function openConversation(
   const activity = createAgentActivity(clock);
   const history: AgentUpdate[] = [];
   let phase: 'loading' | 'idle' | 'prompting' = 'loading';
+  /** On the wall clock, as the times that the agent reports. */
+  let ownWriteTime = 0;
+
+  function enterIdlePhase(): void {
+    phase = 'idle';
+    ownWriteTime = clock.now();
+  }
 
   function applyUpdates(updates: AgentUpdate[]): void {
     activity.recordActivity();
     if (phase === 'loading') history.push(...updates);
+    if (phase === 'idle' && updates.some(isMessageUpdate)) ownWriteTime = clock.now();
     handlers.applyUpdates(phase === 'loading' ? updates.filter(appliesWhileLoading) : updates);
   }
 
@@ -75,7 +91,7 @@ export async function openConversation(
   );
   const { capabilities, supportsSteering, closeSignal, request } = connection;
   const { conversationId: sessionId, settings } = await setUpConversation(connection, options);
-  phase = 'idle';
+  enterIdlePhase();
   decoder.releaseToolCalls();
 
   const turnContext = { profile, clock, connection, conversationId: sessionId, activity, decoder };
@@ -96,6 +112,14 @@ export async function openConversation(
     return setOption(configId, isPlanning ? onValue : offValue);
   }
 
+  async function findForeignWriteTime(): Promise<number | undefined> {
+    if (profile.locksConversation) return undefined;
+    const conversations = await listConversations(connection, workDir);
+    const updatedAt = conversations?.find(({ id }) => id === sessionId)?.updatedAt;
+    const isForeign = updatedAt && phase === 'idle' && updatedAt > ownWriteTime + WRITE_DELAY_MS;
+    return isForeign ? updatedAt : undefined;
+  }
+
   const conversation: Conversation = {
     id: sessionId,
     initialControls: settings.controls,
@@ -104,7 +128,7 @@ export async function openConversation(
     closeSignal,
     sendPrompt(prompt, signal) {
       phase = 'prompting';
-      return runPromptTurn(turnContext, prompt, signal).finally(() => (phase = 'idle'));
+      return runPromptTurn(turnContext, prompt, signal).finally(enterIdlePhase);
     },
     async steerTurn(prompt) {
       // Without `idleBehavior`, an agent whose turn has just ended starts one that nobody awaits.
@@ -117,6 +141,7 @@ export async function openConversation(
       return outcome !== 'promptRequired' && outcome !== 'failed';
     },
     setMode,
+    findForeignWriteTime,
     setModel: (modelId) =>
       modelConfigId
         ? setOption(modelConfigId, modelId)

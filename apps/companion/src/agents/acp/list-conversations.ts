@@ -1,12 +1,11 @@
 import type { AgentConversation } from '@voice-coding/protocol';
-import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
+import type { AgentConnection } from './agent-connection.ts';
 
 /** Returns the first page of the agent's conversations in `workDir`, or `null` if it cannot list them. */
 export async function listConversations(
-  options: ConnectionOptions,
+  { capabilities, request }: AgentConnection,
   workDir: string,
 ): Promise<AgentConversation[] | null> {
-  const { capabilities, request } = await connectAgent(options);
   if (!capabilities.sessionCapabilities?.list) return null;
   const { sessions } = await request('session/list', { cwd: workDir });
   return sessions.map(({ sessionId, title, updatedAt }) => ({

@@ -17,10 +17,16 @@ interface ToolCallChange {
 }
 
 /** Without `startsMessage`, an update continues the preceding text or changes an earlier tool call. */
+type MessageUpdate =
+  { type: 'text'; role: 'user' | 'agent'; text: string; startsMessage: boolean } | ToolCallChange;
+
 export type AgentUpdate =
-  | { type: 'text'; role: 'user' | 'agent'; text: string; startsMessage: boolean }
-  | ToolCallChange
-  | { type: 'controls'; controls: ControlsPatch };
+  | MessageUpdate
+  | { type: 'controls'; controls: ControlsPatch }
+  | { type: 'context'; usedPercent: number };
+
+export const isMessageUpdate = (update: AgentUpdate): update is MessageUpdate =>
+  update.type === 'text' || update.type === 'toolCall';
 
 export interface UpdateDecoder {
   /** Validates `session/update` parameters, drops unused ones and coalesces adjacent ones. */
@@ -39,6 +45,14 @@ const chunkSchema = z.object({
   content: z.object({ text: z.string().optional() }),
   messageId: z.string().nullish(),
 });
+
+/** `used` and `size` are token counts of the model's context window. */
+const contextUpdateSchema = z
+  .object({ used: z.number().nonnegative(), size: z.number().positive() })
+  .transform(({ used, size }): AgentUpdate => ({
+    type: 'context',
+    usedPercent: Math.min(100, Math.round((100 * used) / size)),
+  }));
 
 function appendUpdate(updates: AgentUpdate[], update: AgentUpdate): void {
   const last = updates.at(-1);
@@ -120,6 +134,7 @@ export function createUpdateDecoder(
     if (kind === 'agent_message_chunk') return decodeChunk('agent', update);
     if (kind === 'user_message_chunk') return decodeChunk('user', update);
     if (kind === 'tool_call' || kind === 'tool_call_update') return decodeToolCall(update);
+    if (kind === 'usage_update') return contextUpdateSchema.safeParse(update).data;
     const controls = decodeControlsUpdate(profile, kind, update);
     return controls && { type: 'controls', controls };
   }

@@ -1,3 +1,4 @@
+import adapterPackage from '@agentclientprotocol/codex-acp/package.json' with { type: 'json' };
 import type { AgentProfile } from '../agent-profile.ts';
 import { resolveAdapterEntry } from './adapter-entry.ts';
 
@@ -7,6 +8,9 @@ export const codexProfile: AgentProfile = {
   command: process.execPath,
   args: [resolveAdapterEntry(import.meta.resolve('@agentclientprotocol/codex-acp/package.json'))],
   cliCommand: 'codex',
+  minimumCliVersion: adapterPackage.minimumCodexVersion,
+  resumeCommand: ['codex', 'resume'],
+  locksConversation: true,
   installCommand: 'npm install -g @openai/codex',
   signInCommand: 'codex login',
   listMemoryFileNames: () => ['AGENTS.override.md', 'AGENTS.md'],

@@ -16,6 +16,8 @@ export const opencodeProfile: AgentProfile = {
   command: 'opencode',
   args: ['acp'],
   cliCommand: 'opencode',
+  resumeCommand: ['opencode', '--session'],
+  hasPartialTokenCounts: true,
   installCommand: 'npm install -g opencode-ai',
   signInCommand: 'opencode auth login',
   listMemoryFileNames: () => ['AGENTS.md', 'CLAUDE.md'],

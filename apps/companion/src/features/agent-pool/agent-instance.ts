@@ -1,22 +1,33 @@
-import { CommandError, type Session } from '@voice-coding/protocol';
+import type { Session } from '@voice-coding/protocol';
 import type { Conversation } from '../../agents/acp/conversation.ts';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import type { AgentLauncher, AgentProcess } from '../../agents/agent-launcher.ts';
+import type { AgentProfile } from '../../agents/agent-profile.ts';
 import type { AgentService } from '../../agents/index.ts';
 import { describeError } from '../../logging/logger.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { AgentHooks } from './agent-hooks.ts';
+import type { ApiKeyConsent } from './api-key-consent.ts';
 import type { ConversationRepository } from './conversation-repository.ts';
+import { startIdleTimer, type IdleTimer } from './idle-timer.ts';
 
-const IDLE_TIMEOUT_MS = 30 * 60_000;
+const BACKGROUND_STOP_TEXT =
+  'The agent was shut down, and with it what it had left running in the background.';
 
 /** One agent process, from its launch to the end of its process tree. */
 export interface AgentInstance {
   conversation: Promise<Conversation>;
+  /** See `LaunchRequest`. Never rejects. */
+  omittedVariable: Promise<string | undefined>;
+  /** Empty until `conversation` has resolved. */
+  getWarnings: () => string[];
   /** Aborts when the instance stops for any reason. */
   stopSignal: AbortSignal;
   /** Requests in progress reject with `reason`. */
   stop: (reason?: unknown) => void;
+  /** Stops the instance and waits for its end. Resolves to whether that ended a background process. */
+  release: () => Promise<boolean>;
+  restartIdleTimer: () => void;
   terminated: Promise<void>;
 }
 
@@ -25,6 +36,7 @@ export interface InstanceDependencies {
   agents: AgentService;
   launchAgent: AgentLauncher;
   repository: ConversationRepository;
+  apiKeyConsent: ApiKeyConsent;
   hooks: AgentHooks;
   publishUpdates: (session: Session, updates: AgentUpdate[]) => void;
 }
@@ -33,22 +45,33 @@ interface StartOptions {
   session: Session;
   /** The session's previous instance, which must end first so that nothing runs twice. */
   predecessor: AgentInstance | undefined;
-  importsHistory: boolean;
 }
 
 export function startAgentInstance(
-  { context, agents, launchAgent, repository, hooks, publishUpdates }: InstanceDependencies,
-  { session, predecessor, importsHistory }: StartOptions,
+  {
+    context,
+    agents,
+    launchAgent,
+    repository,
+    apiKeyConsent,
+    hooks,
+    publishUpdates,
+  }: InstanceDependencies,
+  { session, predecessor }: StartOptions,
 ): AgentInstance {
   const { storage, clock, random, logger } = context;
   const { id: sessionId, workDir } = session;
   const controller = new AbortController();
   const { signal } = controller;
   const stopped = Promise.withResolvers<undefined>();
+  const omittedVariable = apiKeyConsent.findOmittedVariable(session);
   let launch: Promise<AgentProcess> | undefined;
+  let idleTimer: IdleTimer | undefined;
+  let warnings: string[] = [];
 
   function stop(reason?: unknown): void {
     controller.abort(reason);
+    idleTimer?.cancel();
     stopped.resolve(undefined);
   }
 
@@ -63,21 +86,38 @@ export function startAgentInstance(
     }
   }
 
-  function superviseConversation(conversation: Conversation): void {
-    const cancelIdleTimer = conversation.onIdle(IDLE_TIMEOUT_MS, () => {
-      if (conversation.isResumable || !repository.findConversationId(sessionId)) stop();
-    });
-    void stopped.promise.then(cancelIdleTimer);
+  function stopIdleAgent(hasBackgroundProcess: boolean): void {
+    if (hasBackgroundProcess && !signal.aborted) hooks.addNotice(session, BACKGROUND_STOP_TEXT);
+    stop();
+  }
+
+  function superviseConversation(
+    profile: AgentProfile,
+    agentProcess: AgentProcess,
+    conversation: Conversation,
+  ): void {
+    idleTimer = startIdleTimer(
+      clock,
+      profile,
+      agentProcess,
+      conversation,
+      (hasBackgroundProcess) => {
+        if (conversation.isResumable || !repository.findConversationId(sessionId))
+          stopIdleAgent(hasBackgroundProcess);
+      },
+    );
     if (conversation.closeSignal.aborted) stop();
     conversation.closeSignal.addEventListener('abort', () => stop());
   }
 
   async function startConversation(precondition: Promise<void> | undefined): Promise<Conversation> {
     await precondition;
-    signal.throwIfAborted();
     const profile = agents.getProfile(session.agentId);
+    const launchRequest = { profile, sessionId, workDir, omittedVariable: await omittedVariable };
+    signal.throwIfAborted();
     const conversationId = repository.findConversationId(sessionId);
-    const agentProcess = await (launch = launchAgent({ profile, sessionId, workDir }));
+    const agentProcess = await (launch = launchAgent(launchRequest));
+    warnings = agentProcess.warnings ?? [];
     const { openConversation } = await import('../../agents/acp/conversation.ts');
     const { conversation, history } = await openConversation({
       profile,
@@ -86,7 +126,7 @@ export function startAgentInstance(
       clock,
       random,
       signal,
-      previous: conversationId ? { conversationId, replaysHistory: importsHistory } : undefined,
+      previousId: conversationId,
       getMcpServers: () => hooks.getMcpServers(session),
       handlers: {
         applyUpdates,
@@ -94,18 +134,9 @@ export function startAgentInstance(
         askQuestion: (...args) => hooks.askQuestion(session, ...args),
       },
     });
-    superviseConversation(conversation);
-    if (importsHistory) {
-      if (conversation.id !== conversationId) {
-        const userMessage = `${profile.name} could not open that conversation.`;
-        throw new CommandError(
-          'not_found',
-          `agentId ${profile.id} refused the conversationId`,
-          userMessage,
-        );
-      }
-      storage.runTransaction(() => hooks.importHistory(session, history));
-    }
+    superviseConversation(profile, agentProcess, conversation);
+    if (conversation.id === conversationId)
+      storage.runTransaction(() => hooks.handleResume(session, history));
     await hooks.prepareConversation(session, conversation);
     return conversation;
   }
@@ -119,5 +150,19 @@ export function startAgentInstance(
     const agentProcess = await launch?.catch(() => undefined);
     await agentProcess?.terminate();
   });
-  return { conversation, stopSignal: signal, stop, terminated };
+  return {
+    conversation,
+    omittedVariable: omittedVariable.catch(() => undefined),
+    getWarnings: () => warnings,
+    stopSignal: signal,
+    stop,
+    async release() {
+      const hasBackgroundProcess = (await idleTimer?.hasBackgroundProcess()) ?? false;
+      stopIdleAgent(hasBackgroundProcess);
+      await terminated;
+      return hasBackgroundProcess;
+    },
+    restartIdleTimer: () => idleTimer?.restart(),
+    terminated,
+  };
 }

@@ -4,8 +4,10 @@ import SqliteDatabase from 'better-sqlite3';
 import { expect, test, vi } from 'vitest';
 import { openSession } from '../../../../../dev/test-companion/session-driver.ts';
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
+import { findProcess } from '../../processes/process-table.ts';
 
 const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 /** The companion's clock runs in real time, and `skipTime` runs the timers that fall due. */
 async function openSessionWithClock() {
@@ -33,6 +35,8 @@ async function openSessionWithClock() {
   const { readSnapshot } = companion.getCompanion().eventLog;
   return { agent: companion.agent, session, skipTime, readSnapshot };
 }
+
+const waitForExit = (pid) => expect.poll(() => findProcess(pid, process.env)).toBeUndefined();
 
 async function startHungTurn() {
   const fixture = await openSessionWithClock();
@@ -170,10 +174,58 @@ test('stops an idle agent and resumes its context with the next message', async 
   await session.runTurn('label 4821');
 
   await skipTime(31 * MINUTE_MS);
+  await waitForExit(agent.getProcessIds('agent')[0]);
 
   expect(await session.runTurn('recall')).toBe('I remember: label 4821');
   expect(agent.getProcessIds('agent')).toHaveLength(2);
   expect(await session.listMessages()).toHaveLength(4);
+});
+
+test('keeps an idle agent for its background process, and says when that is stopped', async () => {
+  const { agent, session, skipTime } = await openSessionWithClock();
+  agent.setScript('build', [{ type: 'spawnChild' }]);
+  await session.runTurn('build');
+  const { lastMessageAt } = session.getSession();
+  const readLastMessage = async () => (await session.listMessages()).at(-1);
+
+  await skipTime(35 * MINUTE_MS);
+  await expect
+    .poll(async () => {
+      await skipTime(4 * HOUR_MS);
+      return (await readLastMessage()).text;
+    })
+    .toContain('running in the background');
+
+  expect((await readLastMessage()).createdAt - lastMessageAt).toBeGreaterThan(12 * HOUR_MS);
+  await waitForExit(agent.getProcessIds('child')[0]);
+});
+
+test('reports the use of the context window until the session is cleared', async () => {
+  const companion = await startTestCompanion();
+  const updates = [{ sessionUpdate: 'usage_update', used: 84_100, size: 200_000 }];
+  companion.agent.setScript('work', [{ type: 'updates', updates }]);
+  const session = await openSession(companion);
+
+  await session.runTurn('work');
+  await companion.restart().then(session.reconnect);
+  expect(session.getSession().contextPercent).toBe(42);
+
+  await session.sendMessage('/clear');
+  expect(session.getSession().contextPercent).toBeNull();
+});
+
+test.each([
+  [new Date(2027, 0, 10, 15), /usage limit\. It resets at 3:00\sPM on Sunday\.$/],
+  [new Date(2027, 0, 17, 9, 30), /usage limit\. It resets at 9:30\sAM on January 17\.$/],
+  [undefined, /usage limit: Quota exceeded\.$/],
+])('gives the reset time %s of a usage limit', async (resetDate, expectedText) => {
+  const offsetMs = new Date(2027, 0, 10, 12).getTime() - Date.now();
+  const companion = await startTestCompanion({
+    clock: { ...systemClock, now: () => Date.now() + offsetMs },
+  });
+  companion.agent.setScript('work', [{ type: 'usageLimit', resetsAt: resetDate?.toISOString() }]);
+
+  await expect((await openSession(companion)).runTurn('work')).rejects.toThrow(expectedText);
 });
 
 test("continues a conversation from the agent's CLI, with its history", async () => {

@@ -104,6 +104,7 @@ export function registerControls(
       models,
       modelId: startModelId,
       supportsSteering,
+      ...(profile.hasPartialTokenCounts && { hasPartialTokenCounts: true }),
     });
   }
 

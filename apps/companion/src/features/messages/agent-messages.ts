@@ -1,7 +1,7 @@
 import { sep } from 'node:path';
 import { createUuid, type RandomSource, type Session } from '@voice-coding/protocol';
 import type { ToolCall } from '../../agents/acp/tool-call.ts';
-import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
+import { isMessageUpdate, type AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import { toSessionPath } from '../sessions/session-path.ts';
 import { limitReplyText } from './reply-limit.ts';
 import type { MessageDraft, Timeline } from './timeline.ts';
@@ -27,18 +27,18 @@ function toToolMessage({ id: sessionId, workDir }: Session, toolCall: ToolCall):
 
 /** Records live output. The agent's echo of a user message is ignored. */
 export function recordUpdates(timeline: Timeline, session: Session, updates: AgentUpdate[]): void {
-  for (const [index, update] of updates.entries()) {
+  const messageUpdates = updates.filter(isMessageUpdate);
+  for (const [index, update] of messageUpdates.entries()) {
     if (update.type === 'toolCall') {
       const storeMessage = update.startsMessage ? timeline.appendMessage : timeline.saveMessage;
       storeMessage(toToolMessage(session, update.toolCall));
     }
     if (update.type !== 'text' || update.role !== 'agent') continue;
     if (update.startsMessage) timeline.appendReplyText(session.id, '', true);
-    const next = updates[index + 1];
     timeline.appendReplyText(
       session.id,
       update.text,
-      next?.type !== 'controls' && next?.startsMessage === true,
+      messageUpdates[index + 1]?.startsMessage === true,
     );
   }
 }
@@ -50,8 +50,17 @@ export function toHistoryMessages(
   random: RandomSource,
 ): MessageDraft[] {
   const drafts: MessageDraft[] = [];
+  const toolCallIndexes = new Map<string, number>();
   for (const update of history) {
-    if (update.type === 'toolCall') drafts.push(toToolMessage(session, update.toolCall));
+    if (update.type === 'toolCall') {
+      const { id, status } = update.toolCall;
+      const index = toolCallIndexes.get(id) ?? drafts.length;
+      toolCallIndexes.set(id, index);
+      drafts[index] = toToolMessage(session, {
+        ...update.toolCall,
+        status: status === 'running' ? 'completed' : status,
+      });
+    }
     if (update.type !== 'text') continue;
     const { role, text, startsMessage } = update;
     const last = drafts.at(-1);

@@ -8,9 +8,10 @@ import {
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
+import { createRetryingWriter } from '../retrying-writer.ts';
 import type { SessionService } from '../sessions/index.ts';
-import { recordUpdates, toHistoryMessages } from './agent-messages.ts';
-import { createMessageRepository } from './message-repository.ts';
+import { recordUpdates } from './agent-messages.ts';
+import { createMessageRepository, type MessageRepository } from './message-repository.ts';
 import { registerMessageSearch } from './search/message-search.ts';
 import { createTimeline, getNextPosition, type Timeline } from './timeline.ts';
 import { registerToolOutput } from './tool-output.ts';
@@ -22,6 +23,8 @@ const MAX_PAGE_TEXT_LENGTH = 1024 * 1024;
 export interface MessageService {
   findMessage: (messageId: string) => Message | undefined;
   saveMessage: Timeline['saveMessage'];
+  insertMessages: Timeline['insertMessages'];
+  iterateMessages: MessageRepository['iterateMessages'];
   addNotice: (sessionId: string, level: 'info' | 'error', text: string) => void;
   /** Completes the streaming reply and gives running tool calls `toolStatus`. */
   closeOpenMessages: (sessionId: string, toolStatus: 'completed' | 'failed') => void;
@@ -43,6 +46,7 @@ export function registerMessages(
   const repository = createMessageRepository(storage);
   const timeline = createTimeline(context, repository, registerToolOutput(context, repository));
   const { saveMessage } = timeline;
+  const writeWithRetry = createRetryingWriter(context);
   const agentOutput = createEmitter<[string, AgentUpdate[]]>();
   const completeReply = (sessionId: string): void => timeline.appendReplyText(sessionId, '', true);
 
@@ -71,18 +75,8 @@ export function registerMessages(
     recordUpdates(timeline, session, updates);
   });
   agentPool.setHooks({
-    importHistory(session, history) {
-      for (const draft of toHistoryMessages(session, history, random)) saveMessage(draft);
-      closeOpenMessages(session.id, 'completed');
-    },
-    reportLostContext: (session) =>
-      storage.runTransaction(() =>
-        addNotice(
-          session.id,
-          'info',
-          'The agent could not restore the earlier conversation, so it starts without it.',
-        ),
-      ),
+    addNotice: ({ id }, text) =>
+      writeWithRetry(() => sessions.findSession(id) && addNotice(id, 'info', text)),
   });
 
   commands.registerRequest('message.list', ({ sessionId, beforePosition, limit, omit }) => {
@@ -103,6 +97,8 @@ export function registerMessages(
   return {
     findMessage: repository.findMessage,
     saveMessage,
+    insertMessages: timeline.insertMessages,
+    iterateMessages: repository.iterateMessages,
     addNotice,
     closeOpenMessages,
     completeReply,

@@ -9,6 +9,7 @@ export interface TimelineEnd extends Pick<Message, 'id' | 'position' | 'createdA
 }
 
 interface MessageFilter {
+  firstPosition?: number;
   beforePosition?: number;
   omitsToolCalls?: boolean;
 }
@@ -22,6 +23,8 @@ export interface MessageRepository {
   listOpenMessages: (sessionId: string | null) => Message[];
   insertMessage: (message: Message) => void;
   updateMessage: (message: Pick<Message, 'id' | 'text' | 'detail'>) => void;
+  /** Adds `offset` to the positions from `firstPosition` on. */
+  shiftPositions: (sessionId: string, firstPosition: number, offset: number) => void;
   insertChunk: (messageId: string, endOffset: number, text: string) => void;
   /** Moves the chunks of a streaming reply into its message. */
   completeReply: (messageId: string) => void;
@@ -51,9 +54,9 @@ export function createMessageRepository(storage: Storage): MessageRepository {
   const { database } = storage;
   const selectById = database.prepare<[string], MessageRow>(`${SELECT_MESSAGES} WHERE id = ?`);
   // A unary plus keeps SQLite from planning a query again for each bound value.
-  const selectBefore = database.prepare<[string, number, 'tool' | null], MessageRow>(
-    `${SELECT_MESSAGES} WHERE session_id = +? AND position < +? AND role IS NOT +?
-     ORDER BY position DESC`,
+  const selectBefore = database.prepare<[string, number, number, 'tool' | null], MessageRow>(
+    `${SELECT_MESSAGES} WHERE session_id = +? AND position >= +? AND position < +?
+       AND role IS NOT +? ORDER BY position DESC`,
   );
   const selectOpen = database.prepare<[string | null], MessageRow>(
     `${SELECT_MESSAGES} INDEXED BY unindexed_messages
@@ -71,6 +74,14 @@ export function createMessageRepository(storage: Storage): MessageRepository {
   );
   const update = database.prepare<[string, string, string, string]>(
     "UPDATE messages SET text = ?, detail = ?, stage = iif(stage = 'open', ?, stage) WHERE id = ?",
+  );
+  const selectIdsFrom = database
+    .prepare<[string, number], string>(
+      'SELECT id FROM messages WHERE session_id = ? AND position >= ? ORDER BY position DESC',
+    )
+    .pluck();
+  const addToPosition = database.prepare<[number, string]>(
+    'UPDATE messages SET position = position + ? WHERE id = ?',
   );
   const selectChunks = database
     .prepare<[string], Buffer>(
@@ -113,9 +124,17 @@ export function createMessageRepository(storage: Storage): MessageRepository {
       return row && toMessage(row);
     },
     findTimelineEnd: (sessionId) => selectEnd.get(sessionId),
-    iterateMessages: (sessionId, { beforePosition = Number.MAX_SAFE_INTEGER, omitsToolCalls }) =>
+    iterateMessages: (
+      sessionId,
+      { firstPosition = 0, beforePosition = Number.MAX_SAFE_INTEGER, omitsToolCalls },
+    ) =>
       Iterator.from(
-        selectBefore.iterate(sessionId, beforePosition, omitsToolCalls ? 'tool' : null),
+        selectBefore.iterate(
+          sessionId,
+          firstPosition,
+          beforePosition,
+          omitsToolCalls ? 'tool' : null,
+        ),
       ).map(toMessage),
     deleteOldestBatch: (sessionId) => deleteOldest.run({ sessionId }).changes > 0,
     listOpenMessages: (sessionId) => selectOpen.all(sessionId).map(toMessage),
@@ -126,6 +145,10 @@ export function createMessageRepository(storage: Storage): MessageRepository {
       );
     },
     updateMessage,
+    shiftPositions(sessionId, firstPosition, offset) {
+      // The last row moves first, because positions are unique after each change.
+      for (const id of selectIdsFrom.all(sessionId, firstPosition)) addToPosition.run(offset, id);
+    },
     insertChunk: (messageId, endOffset, text) =>
       void insertChunk.run(messageId, endOffset, Buffer.from(text, 'utf16le')),
     completeReply(id) {

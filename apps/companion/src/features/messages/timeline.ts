@@ -19,6 +19,8 @@ export interface Timeline {
   appendMessage: (draft: MessageDraft) => void;
   /** Appends `draft`, or replaces the text and detail of the message that has its id. */
   saveMessage: (draft: MessageDraft) => void;
+  /** Inserts `drafts` at `position`. The messages from there on move back, and are published again. */
+  insertMessages: (sessionId: string, position: number, drafts: MessageDraft[]) => void;
   /** Extends the streaming reply, or starts one. Empty `text` can only complete a reply. */
   appendReplyText: (sessionId: string, text: string, isComplete: boolean) => void;
 }
@@ -123,5 +125,16 @@ export function createTimeline(
     if (!hasSameContent(omitToolOutput(stored), omitToolOutput(message))) publishMessage(message);
   }
 
-  return { appendMessage, saveMessage, appendReplyText };
+  function insertMessages(sessionId: string, position: number, drafts: MessageDraft[]): void {
+    appendReplyText(sessionId, '', true);
+    repository.shiftPositions(sessionId, position, drafts.length);
+    const movedMessages = repository
+      .iterateMessages(sessionId, { firstPosition: position })
+      .toArray()
+      .reverse();
+    drafts.forEach((draft, index) => publishMessage(insertMessage(draft, position + index)));
+    movedMessages.forEach(publishMessage);
+  }
+
+  return { appendMessage, saveMessage, insertMessages, appendReplyText };
 }

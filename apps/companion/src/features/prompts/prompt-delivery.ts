@@ -51,9 +51,12 @@ export function createPromptDelivery(
   let hasReachedAgent = false;
   let acceptsSteering = true;
 
-  async function waitForConversation(prepared: Promise<void>): Promise<Conversation> {
+  async function waitForConversation(
+    signal: AbortSignal,
+    prepared: Promise<void>,
+  ): Promise<Conversation> {
     const [conversation] = await Promise.all([
-      agentPool.getConversation(sessionId),
+      agentPool.getPromptConversation(sessionId, signal),
       storage.syncToDisk(),
       prepared,
     ]);
@@ -62,7 +65,7 @@ export function createPromptDelivery(
 
   const runPrompts: TurnWork = async (signal, prepared) => {
     const cancellation = once(signal, 'abort').then(() => undefined);
-    const conversation = await Promise.race([waitForConversation(prepared), cancellation]);
+    const conversation = await Promise.race([waitForConversation(signal, prepared), cancellation]);
     if (!conversation) return { state: 'cancelled' };
     agentPool.retainConversation(sessionId, conversation);
 

@@ -27,10 +27,16 @@ export interface SessionService extends Pick<
   | 'recordActivity'
   | 'reportUnsavedFailure'
 > {
-  updateGitStats: (sessionId: string, stats: Omit<SessionStats, keyof TokenCounts>) => void;
+  updateGitStats: (
+    sessionId: string,
+    stats: Omit<SessionStats, keyof TokenCounts | 'contextPercent'>,
+  ) => void;
   addTokens: (sessionId: string, tokens: TokenCounts) => void;
+  setContextPercent: (sessionId: string, contextPercent: number) => void;
   /** Resets the status and the token counters, and publishes `session.cleared`. */
   clearSession: (sessionId: string) => void;
+  /** `listener` runs inside the transaction that clears a session. */
+  onClearing: (listener: (sessionId: string) => void) => Dispose;
   /** `listener` runs when a session is created and whenever a device opens it. */
   onOpened: (listener: (session: Session) => void) => Dispose;
   /** `importer` attaches a conversation from the agent's own CLI to a new session. */
@@ -53,6 +59,7 @@ export function registerSessions(
   const store = createSessionStore(context);
   const { getSession, findSession, listSessionIds, recordActivity, updateStats } = store;
   const opened = createEmitter<[Session]>();
+  const clearing = createEmitter<[string]>();
   let importConversation: ConversationImporter | undefined;
   const batchDeleters: BatchDeleter[] = [];
 
@@ -150,6 +157,7 @@ export function registerSessions(
     listWorkDirs: store.listWorkDirs,
     recordActivity,
     reportUnsavedFailure: store.reportUnsavedFailure,
+    onClearing: clearing.subscribe,
     onOpened: opened.subscribe,
     setConversationImporter: (importer) => void (importConversation = importer),
     addBatchDeleter: (deleteBatch) => void batchDeleters.push(deleteBatch),
@@ -159,9 +167,12 @@ export function registerSessions(
         tokensIn: tokensIn + tokens.tokensIn,
         tokensOut: tokensOut + tokens.tokensOut,
       })),
+    setContextPercent: (sessionId, contextPercent) =>
+      updateStats(sessionId, () => ({ contextPercent })),
     clearSession(sessionId) {
-      updateStats(sessionId, () => ({ tokensIn: 0, tokensOut: 0 }));
+      updateStats(sessionId, () => ({ tokensIn: 0, tokensOut: 0, contextPercent: null }));
       recordActivity(sessionId, { type: 'cleared' });
+      clearing.emit(sessionId);
       eventLog.publish({ type: 'session.cleared', sessionId });
     },
   };

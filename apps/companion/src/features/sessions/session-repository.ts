@@ -38,7 +38,7 @@ const IDENTITY_COLUMNS = `id, project_id AS projectId, agent_id AS agentId, labe
 const STATE_COLUMNS = `turn_status AS turnStatus, pending_approval_count AS pendingApprovalCount,
   unread, status_text AS statusText, last_message_at AS lastMessageAt, updated_at AS updatedAt`;
 const STATS_COLUMNS = `branch, lines_added AS linesAdded, lines_removed AS linesRemoved,
-  tokens_in AS tokensIn, tokens_out AS tokensOut`;
+  tokens_in AS tokensIn, tokens_out AS tokensOut, context_percent AS contextPercent`;
 const COLUMNS = `${IDENTITY_COLUMNS}, ${STATE_COLUMNS}, ${STATS_COLUMNS}`;
 const SELECT_SESSIONS = `SELECT ${COLUMNS} FROM sessions`;
 
@@ -89,7 +89,7 @@ export function createSessionRepository(storage: Storage): SessionRepository {
   );
   const updateStats = database.prepare<[SessionStats, string]>(
     `UPDATE sessions SET branch = :branch, lines_added = :linesAdded, lines_removed = :linesRemoved,
-       tokens_in = :tokensIn, tokens_out = :tokensOut
+       tokens_in = :tokensIn, tokens_out = :tokensOut, context_percent = :contextPercent
      WHERE id = ?`,
   );
   const deleteById = database.prepare<[string]>('DELETE FROM sessions WHERE id = ?');

@@ -26,7 +26,10 @@ export interface TurnHooks {
  */
 export type TurnWork = (signal: AbortSignal, prepared: Promise<void>) => Promise<TurnOutcome>;
 
-export interface TurnService extends Pick<TurnStore, 'findRunningTurn' | 'listTurns' | 'onEnded'> {
+export interface TurnService extends Pick<
+  TurnStore,
+  'findRunningTurn' | 'listTurns' | 'updateTurn' | 'onEnded'
+> {
   setHooks: (hooks: TurnHooks) => void;
   /** Call inside a transaction, for a session with no running turn. `work` starts after the commit. */
   startTurn: (sessionId: string, work: TurnWork, predecessor?: Turn) => void;
@@ -130,6 +133,7 @@ export function registerTurns(
   return {
     findRunningTurn: store.findRunningTurn,
     listTurns: store.listTurns,
+    updateTurn: store.updateTurn,
     onEnded: store.onEnded,
     setHooks: (newHooks) => void (hooks = newHooks),
     startTurn(sessionId, work, predecessor) {

@@ -20,6 +20,8 @@ export type TurnOutcome =
 
 export const NORMAL_OUTCOME: TurnOutcome = { state: 'finished', stopReason: 'end_turn' };
 
+export const toSummary = (text: string): string => text.slice(0, MAX_SUMMARY_LENGTH).toWellFormed();
+
 /** Writes the end of a turn to the history, and returns the texts for its record. */
 export function recordOutcome(
   messages: MessageService,
@@ -41,7 +43,7 @@ export function recordOutcome(
       const notice = STOP_NOTICES.get(outcome.stopReason) ?? null;
       if (notice) messages.addNotice(sessionId, 'info', notice);
       const text = notice ?? messages.findFinalReply(sessionId, firstPosition)?.text;
-      return { summary: text?.slice(0, MAX_SUMMARY_LENGTH).toWellFormed() ?? null, notice };
+      return { summary: text === undefined ? null : toSummary(text), notice };
     }
   }
 }

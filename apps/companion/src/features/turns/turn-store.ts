@@ -5,7 +5,12 @@ import type { SessionService } from '../sessions/index.ts';
 import { recordOutcome, type TurnOutcome } from './turn-outcome.ts';
 import { createTurnRepository, type TurnRepository } from './turn-repository.ts';
 
-type TurnFacts = Partial<Pick<Turn, 'failedCommands' | 'changes' | 'checkpointFailure'>>;
+type TurnFacts = Partial<
+  Pick<
+    Turn,
+    'failedCommands' | 'changes' | 'checkpointFailure' | 'firstPosition' | 'chainFirstPosition'
+  >
+>;
 
 /**
  * Stores and publishes each change of a turn, together with its messages and session status.

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import type { Environment } from '../processes/environment.ts';
+import type { Environment } from './environment.ts';
 
 const COMMAND_TIMEOUT_MS = 10_000;
 /** eSpeak NG lists more than 13,000 voices. */
