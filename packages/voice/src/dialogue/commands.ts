@@ -9,10 +9,12 @@ import { isDoubtful, type Speech } from './audio.ts';
 import type { DialogueEvent } from './events.ts';
 import { getFocusedSession } from './focus.ts';
 import { askConfirmation } from './follow-up.ts';
+import { HANDOFF_COMMANDS } from './handoff-commands.ts';
 import { findSession, type HostedSession } from './hosts.ts';
 import { interpretText } from './interpret-speech.ts';
 import { MESSAGE_COMMANDS } from './message-commands.ts';
 import { NAVIGATION_COMMANDS, switchSession } from './navigation-commands.ts';
+import { NEXT_SESSION_COMMANDS } from './next-session.ts';
 import { PERMISSION_COMMANDS } from './permission-commands.ts';
 import { sayError, sayFeedback } from './readout-actions.ts';
 import { READOUT_COMMANDS } from './readout-commands.ts';
@@ -34,8 +36,10 @@ export type CommandHandlers = Partial<Record<CommandId, CommandHandler>>;
 const HANDLERS: Record<CommandId, CommandHandler> = {
   ...AGENT_COMMANDS,
   ...APP_COMMANDS,
+  ...HANDOFF_COMMANDS,
   ...MESSAGE_COMMANDS,
   ...NAVIGATION_COMMANDS,
+  ...NEXT_SESSION_COMMANDS,
   ...PERMISSION_COMMANDS,
   ...READOUT_COMMANDS,
   ...REVIEW_COMMANDS,

@@ -12,7 +12,6 @@ import {
   createHostedSession,
   findSession,
   hasUnloadedSessions,
-  isConnected,
   listSessions,
   type HostedSession,
   type Hosts,
@@ -21,7 +20,7 @@ import {
 import { queueLiveReadout } from './live-readouts.ts';
 import { createAnswerRequest, queueReadout, sayError, sayFeedback } from './readout-actions.ts';
 import { resumeInterruptedReadouts } from './readouts.ts';
-import { describeAttention } from './session-summary.ts';
+import { describeAttention, describeUnknownSessions } from './session-summary.ts';
 import type { Action, DialogueState } from './state.ts';
 
 interface HostedProject {
@@ -128,13 +127,8 @@ export const NAVIGATION_COMMANDS = {
   listAttention: (target) => [
     queueLiveReadout(createAnswerRequest(target), (state) => {
       const { parts, namedSessionId } = describeAttention(listSessions(state.hosts), state);
-      const caveats = [...state.hosts.values()]
-        .filter((host) => !isConnected(host))
-        .map(({ name }) => SESSION_PHRASES.unreachableHost(name));
-      if ([...state.hosts.values()].filter(isConnected).some(hasUnloadedSessions))
-        caveats.push(SESSION_PHRASES.loadingSessions);
       const sentences = parts.length > 0 ? parts : [SESSION_PHRASES.noAttention];
-      return { parts: [...sentences, ...caveats], namedSessionId };
+      return { parts: [...sentences, ...describeUnknownSessions(state.hosts)], namedSessionId };
     }),
   ],
   switchSession(_target, state, { argument, speech, isCertain }) {

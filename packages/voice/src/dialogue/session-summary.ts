@@ -7,9 +7,11 @@ import {
   findOldestApproval,
   findOldestQuestion,
   hasRunningTurn,
+  hasUnloadedSessions,
   isConnected,
   listWaitingMessages,
   type HostedSession,
+  type Hosts,
 } from './hosts.ts';
 import type { DialogueState } from './state.ts';
 
@@ -47,6 +49,26 @@ function getAttentionReason(target: HostedSession): AttentionReason | null {
   return status === 'finished' && unread ? 'result' : null;
 }
 
+/** The sessions that need the user, the most urgent first. */
+export function listAttentionEntries(
+  sessions: readonly HostedSession[],
+): { target: HostedSession; reason: AttentionReason }[] {
+  const reasons = sessions.map(getAttentionReason);
+  return ATTENTION_REASONS.flatMap((reason) =>
+    sessions.filter((_, index) => reasons[index] === reason).map((target) => ({ target, reason })),
+  );
+}
+
+/** Says why more sessions may need the user than this device knows of. */
+export function describeUnknownSessions(hosts: Hosts): string[] {
+  const sentences = [...hosts.values()]
+    .filter((host) => !isConnected(host))
+    .map(({ name }) => SESSION_PHRASES.unreachableHost(name));
+  if ([...hosts.values()].filter(isConnected).some(hasUnloadedSessions))
+    sentences.push(SESSION_PHRASES.loadingSessions);
+  return sentences;
+}
+
 /**
  * One sentence for each session that needs the user, the most urgent first. `namedSessionId` is the
  * first of them without the focus.
@@ -55,15 +77,13 @@ export function describeAttention(
   sessions: readonly HostedSession[],
   state: DialogueState,
 ): { parts: string[]; namedSessionId: string | undefined } {
-  const reasons = sessions.map(getAttentionReason);
-  const entries = ATTENTION_REASONS.flatMap((reason) =>
-    sessions
-      .filter((_, index) => reasons[index] === reason)
-      .map(({ session }) => ({ session, reason })),
-  );
+  const entries = listAttentionEntries(sessions);
   return {
-    parts: entries.map(({ session, reason }) => SESSION_PHRASES.attention[reason](session.label)),
-    namedSessionId: entries.find(({ session }) => !isFocused(state, session.id))?.session.id,
+    parts: entries.map(({ target, reason }) =>
+      SESSION_PHRASES.attention[reason](target.session.label),
+    ),
+    namedSessionId: entries.find(({ target }) => !isFocused(state, target.sessionId))?.target
+      .sessionId,
   };
 }
 
@@ -81,10 +101,12 @@ function describeState(target: HostedSession, activity: string): string[] {
 export function describeStatus(target: HostedSession, activity: string): string[] {
   const waitingCount = listWaitingMessages(target).length;
   const heldCount = countHeldPrompts(target);
+  const { contextPercent } = target.session;
   return [
     !isConnected(target.host) && SESSION_PHRASES.outdated,
     ...describeState(target, activity),
     waitingCount > 0 && SESSION_PHRASES.waitingMessages(waitingCount),
     heldCount > 0 && SESSION_PHRASES.heldMessages(heldCount),
+    typeof contextPercent === 'number' && SESSION_PHRASES.contextUse(contextPercent),
   ].filter((sentence) => sentence !== false);
 }

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { advanceDialogue, createDialogueState, getNextDeadline } from '../dialogue/dialogue.ts';
 import type { ScreenEvent } from '../dialogue/events.ts';
 import type { SessionKey } from '../dialogue/hosts.ts';
+import { findNextSession } from '../dialogue/next-session.ts';
 import type { Action } from '../dialogue/state.ts';
 import { getStatus } from '../dialogue/status.ts';
 import { createPlayer } from '../output/player.ts';
@@ -17,6 +18,8 @@ import { createKeyedSubscription } from './subscription.ts';
 export interface Dialogue {
   status: StoreApi<VoiceStatus>;
   dispatch: (event: ScreenEvent) => void;
+  /** The session that "next session" would open. */
+  findNextSession: () => SessionKey | undefined;
   /** Opens the recognizer again, after a tap, a permission change or a download. */
   restartListening: () => void;
   dispose: Dispose;
@@ -110,6 +113,7 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
   return {
     status,
     dispatch,
+    findNextSession: () => findNextSession(state),
     restartListening: microphone.restart,
     dispose() {
       isDisposed = true;

@@ -4,6 +4,7 @@ import { getFontScale, MAX_COLUMN_WIDTH, spacing } from '../../design-system/ind
 import { AttachmentDropZone } from '../attachments/attachment-drop-zone.tsx';
 import { CheckpointFailure } from '../checkpoints/checkpoint-failure.tsx';
 import { PlanChecklist } from '../controls/plan-checklist.tsx';
+import { HandoffBanner } from '../handoff/handoff-banner.tsx';
 import { Composer } from '../prompts/composer.tsx';
 import { PromptQueue } from '../prompts/prompt-queue.tsx';
 import { TerminalDock } from '../terminals/terminal-dock.tsx';
@@ -31,6 +32,7 @@ export function ChatPanel(): ReactNode {
       <StatusBar />
       {!isCompact && <PlanChecklist />}
       {!isCompact && <CheckpointFailure />}
+      {!isCompact && <HandoffBanner />}
       <View style={styles.fill}>
         <Conversation />
       </View>

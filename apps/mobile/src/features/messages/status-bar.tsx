@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { createStyles, Icon, spacing, Text } from '../../design-system/index.ts';
 import { useSession } from '../../services/index.ts';
 import { formatCompactCount } from './format-compact-count.ts';
+import { UsageCounters } from './usage-counters.tsx';
 
 export function StatusBar(): ReactNode {
   const styles = useStyles();
-  const { branch, linesAdded, linesRemoved, tokensIn, tokensOut } = useSession();
+  const { branch, linesAdded, linesRemoved } = useSession();
   return (
     <View role="group" aria-label="Status bar" style={styles.bar}>
       <View style={styles.repository}>
@@ -31,11 +32,7 @@ export function StatusBar(): ReactNode {
           </View>
         )}
       </View>
-      <View accessible role="img" aria-label={`${tokensIn} tokens in, ${tokensOut} out`}>
-        <Text variant="code" color="textMuted">
-          ↑{formatCompactCount(tokensIn)} ↓{formatCompactCount(tokensOut)} tokens
-        </Text>
-      </View>
+      <UsageCounters />
     </View>
   );
 }

@@ -15,6 +15,7 @@ import {
 import { setVoiceViewOpen } from '../../navigation/navigation.ts';
 import { useItems, useSession, useSessionScope } from '../../services/index.ts';
 import { LayoutMenu } from '../panels/layout-menu.tsx';
+import { SessionMenu } from './session-menu.tsx';
 import { getSessionIndicator } from './session-status.ts';
 
 interface SessionHeaderProps {
@@ -43,6 +44,7 @@ export function SessionHeader({ projectName, onOpenDrawer }: SessionHeaderProps)
         <>
           <IconButton label="Voice view" icon={AudioLines} onPress={() => setVoiceViewOpen(true)} />
           <LayoutMenu />
+          <SessionMenu />
         </>
       }
     />

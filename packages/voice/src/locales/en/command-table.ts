@@ -147,6 +147,11 @@ export const COMMAND_GROUPS = [
         phrase: 'what needs me',
         description: 'Lists the approvals, questions, errors and unread results on all desktops.',
       },
+      {
+        id: 'nextSession',
+        phrase: 'next session',
+        description: 'Opens the next session that needs you.',
+      },
       { id: 'switchSession', phrase: 'switch to NAME', description: 'Opens that session.' },
       {
         id: 'createSession',
@@ -162,6 +167,22 @@ export const COMMAND_GROUPS = [
         id: 'clearSession',
         phrase: 'clear session',
         description: "Resets the agent's context, after you confirm.",
+      },
+    ],
+  },
+  {
+    title: 'Desk',
+    topic: null,
+    commands: [
+      {
+        id: 'startHandoff',
+        phrase: 'continue at the desk',
+        description: 'Releases the agent and shows the command that resumes it in its own CLI.',
+      },
+      {
+        id: 'endHandoff',
+        phrase: 'continue on the phone',
+        description: "Takes the conversation back, with the desk's turns.",
       },
     ],
   },

@@ -42,6 +42,7 @@ const MY_MESSAGE = `(((my|the|that) ${LAST}|${LAST}|my|that) (message|prompt|sen
 const TASK_LIST = '((task|tasks|todo|to do) list|tasks|todos|to dos)';
 const ADD_TO_TASK_LIST = `(add|put) [this|a task] (to|on) [the|my|our] ${TASK_LIST}`;
 const NEW_TASK = '((add|create|make) [a|another] [new] | new) task [for later]';
+const DESK = '(the|my) (desk|desktop|computer|laptop)';
 const MEMORY = '[the|your|my] [project|agents] memory [file]';
 const MICROPHONE = '[the|my] (mic|mike|microphone)';
 const NAVIGATE =
@@ -143,6 +144,7 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
     | (hows|how is) (it|that|the agent) (going|doing|coming [along]) | how are (things [going]|we doing)
     | ${IS_AGENT} ((done|finished) [yet]|still (working [on it]|running|going|busy|there))
     | where are we [at] | where are you at | how far along ${IS_AGENT} | any (progress|update|updates|news) [yet]
+    | how (full is|much is left (of|in)) (the|your) context [window] | how much context (is|do you have) (left|used)
     | give me an update | progress (update|report)`,
   listAttention: `(what|who|(what|which) (session|sessions)|[does|do|is there] (anything|anyone|anybody|any (session|sessions))) [else] [that]
       (need|needs|needing|requires) (me|[my] (attention|input|approval))
@@ -150,6 +152,11 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
       (waiting [(for|on) (me|my (input|approval|answer))]|pending|blocked on me)
     | [is there] anything (for me|i (need to|should) (look at|do|approve|deal with|handle|answer)) | [are there] any pending approvals
     | where am i needed | am i needed [anywhere] | what do i need to (look at|approve)`,
+  nextSession: `[${NAVIGATE}|open|(move|skip|jump) [on] to|on to|show [me]] [the] next session [that needs me]`,
+  startHandoff: `[i want to|ill|i will] (continue|carry on|resume|pick ${THAT} up) [${THAT}|[this|the] (session|conversation)] (at|on|from) ${DESK}
+    | hand [${THAT}|(this|the) (session|conversation)] (off|over) to ${DESK} | handoff to ${DESK}`,
+  endHandoff: `(continue|carry on|resume) [${THAT}|[this|the] (session|conversation)] (on|from) (the|my|this) phone
+    | take (${THAT}|(this|the) (session|conversation)) back from ${DESK}`,
   clearSession: `(clear [out]|reset|wipe) [the|this|my|your] [current|whole|agents] (session|conversation|context|chat) [history]`,
   readBack: `read [me] [${THAT}] back [to me] | read back ${THAT}
     | (${READ}|repeat) ([the|my] (draft|dictation)|my [last] message|what (i|ive|i have) [just] [said|dictated|got] [so far]) ${ALOUD}

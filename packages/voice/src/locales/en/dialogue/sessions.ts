@@ -13,6 +13,7 @@ export const SESSION_PHRASES = {
     result: (label: string): string => `${label} has an unread result.`,
   },
   noAttention: 'Nothing needs you.',
+  noOtherAttention: 'No other session needs you.',
   unreachableHost: (name: string): string => `${name} is unreachable, so there may be more.`,
   loadingSessions: 'Older sessions are still loading, so there may be more.',
   outdated: 'The desktop is unreachable, so this may be out of date.',
@@ -20,6 +21,7 @@ export const SESSION_PHRASES = {
   working: (label: string, activity: string): string => `${label} is working: ${activity}.`,
   waitingMessages: (count: number): string => `${formatCount(count, 'message')} waiting.`,
   heldMessages: (count: number): string => `${formatCount(count, 'message')} on hold.`,
+  contextUse: (percent: number): string => `The context is ${percent} percent full.`,
   branch: (session: { branch: string; linesAdded: number; linesRemoved: number }): string =>
     `On branch ${session.branch}: ${describeLineCounts(session)}.`,
 };

@@ -1,0 +1,79 @@
+import * as Clipboard from 'expo-clipboard';
+import Monitor from 'lucide-react-native/icons/monitor';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import {
+  Button,
+  createStyles,
+  Icon,
+  radius,
+  showToast,
+  spacing,
+  Text,
+} from '../../design-system/index.ts';
+import { useCommand, useSessionScope } from '../../services/index.ts';
+
+async function copyCommand(command: string): Promise<void> {
+  const isCopied = await Clipboard.setStringAsync(command).catch(() => false);
+  if (isCopied) showToast('Command copied');
+  else showToast('The command could not be copied. Select it instead.', 'danger');
+}
+
+/** Shows the resume command while the session's conversation is at the desk. */
+export function HandoffBanner(): ReactNode {
+  const styles = useStyles();
+  const { host, sessionId } = useSessionScope();
+  const handoff = useStore(host.stores.handoffs, (handoffs) => handoffs.get(sessionId));
+  const handoffEnd = useCommand(host, 'handoff.end');
+  if (!handoff) return null;
+  return (
+    <View role="status" aria-label="At the desk" style={styles.banner}>
+      <View style={styles.heading}>
+        <Icon icon={Monitor} color="accent" size={18} />
+        <Text variant="label" isBold>
+          At the desk
+        </Text>
+      </View>
+      <Text variant="label" color="textSecondary">
+        Run this in a terminal, and quit the agent there when you leave.
+      </Text>
+      <View style={styles.command}>
+        <Text selectable variant="code">
+          {handoff.resumeCommand}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label="Copy command"
+          variant="plain"
+          isCompact
+          onPress={() => void copyCommand(handoff.resumeCommand)}
+        />
+        <Button
+          label="Continue here"
+          variant="plain"
+          isCompact
+          isLoading={handoffEnd.isPending}
+          onPress={() => handoffEnd.mutate({ sessionId })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    gap: spacing.xs,
+    margin: spacing.sm,
+    padding: spacing.md,
+    paddingBottom: 0,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: radius.panel,
+    backgroundColor: colors.surface,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  command: { padding: spacing.sm, borderRadius: radius.inset, backgroundColor: colors.inset },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+}));
