@@ -24,14 +24,16 @@ export interface HistoryImporter {
   startConversation: (sessionId: string) => void;
 }
 
-function describeImport(lostPromptCount: number): string {
+function describeImport(lostPromptCount: number, followsRestore: boolean): string {
+  // The agent also has the turns that were made after the backup.
+  if (followsRestore) return "Recovered from the agent's own history.";
   if (lostPromptCount === 0) return 'Continued at the desk.';
   const messagesText = lostPromptCount === 1 ? 'message' : `${lostPromptCount} messages`;
   return `Continued at the desk from an earlier point, so the agent no longer knows your last ${messagesText} above.`;
 }
 
 export function createHistoryImporter(
-  { random }: FeatureContext,
+  { random, restoreState }: FeatureContext,
   repository: HandoffRepository,
   { sessions, messages, turns }: ImporterDependencies,
 ): HistoryImporter {
@@ -64,11 +66,12 @@ export function createHistoryImporter(
       const { newMessages, lostPromptCount } = compareHistories(chat, stored, importEndPosition);
       if (newMessages.length === 0) return false;
 
+      const followsRestore = (chat.at(-1)?.createdAt ?? 0) < (restoreState.restoredAt ?? 0);
       const notice: MessageDraft = {
         id: createUuid(random),
         sessionId,
         role: 'system',
-        text: describeImport(lostPromptCount),
+        text: describeImport(lostPromptCount, followsRestore),
         detail: { kind: 'notice', level: lostPromptCount === 0 ? 'info' : 'error' },
       };
       const continuesImport = endPosition === importEndPosition && lostPromptCount === 0;

@@ -152,5 +152,6 @@ test('an open history and its cache go back to the backup, and then follow new t
 
   await expect.poll(getTextLists).toEqual(['kept Done.', 'kept Done.']);
   await session.runTurn('new');
-  await expect.poll(getTextLists).toEqual(['kept Done. new Done.', 'kept Done. new Done.']);
+  const expectedText = "kept Done. Recovered from the agent's own history. lost Done. new Done.";
+  await expect.poll(getTextLists).toEqual([expectedText, expectedText]);
 });
