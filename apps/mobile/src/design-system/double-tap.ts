@@ -21,6 +21,8 @@ export function recordPointerType({ nativeEvent }: PointerEvent): void {
 
 /** Records the press `event`, and returns whether it continues a double tap or a double click. */
 export function registerTap(event: GestureResponderEvent | PointerEvent): { isRepeat: boolean } {
+  // react-native-web passes a key's DOM event, which has no `nativeEvent`.
+  if (event.type === 'keyup') return { isRepeat: false };
   const { pageX: x = 0, pageY: y = 0, detail = 0 } = event.nativeEvent as Tap;
   // A press by a keyboard or a screen reader has no position.
   if (x === 0 && y === 0) return { isRepeat: false };
