@@ -1,34 +1,60 @@
-import {
-  CHUNK_BYTES,
-  type CommandType,
-  type Priority,
-  type SerializedPayload,
-} from '@voice-coding/protocol';
+import { CHUNK_BYTES, type CommandType, type Priority } from '@voice-coding/protocol';
 
-const URGENT_COMMANDS: ReadonlySet<string> = new Set<CommandType>([
+const URGENT_COMMANDS: ReadonlySet<CommandType> = new Set<CommandType>([
   'approval.decide',
   'question.answer',
   'session.cancel',
 ]);
 
-export interface SentCommand {
+/** The fields of a command that decide its order. */
+export interface OrderedCommand {
   type: CommandType;
+  commandId: string;
   sessionId?: string;
+  messageId?: string;
+  turnId?: string;
+}
+
+export interface SentCommand extends OrderedCommand {
   priority: Priority;
+}
+
+/** Whether `command` has its intended effect only if `earlier`, of the same session, arrives first. */
+function dependsOn(command: OrderedCommand, earlier: OrderedCommand): boolean {
+  switch (command.type) {
+    case 'prompt.withdraw':
+      return earlier.commandId === command.messageId;
+    case 'session.cancel':
+      return earlier.type === 'user.message' && command.turnId === undefined;
+    case 'user.message':
+      return earlier.type === 'user.message' || earlier.type === 'session.cancel';
+    default:
+      return earlier.type === command.type;
+  }
+}
+
+export function dependsOnBulkCommand(
+  command: OrderedCommand,
+  pendingCommands: Iterable<SentCommand>,
+): boolean {
+  return [...pendingCommands].some(
+    (pending) =>
+      pending.priority === 'bulk' &&
+      pending.sessionId === command.sessionId &&
+      dependsOn(command, pending),
+  );
 }
 
 /**
  * A large command, such as a message with an image, is `bulk`. Until its ack, so is each command
- * of the same type and session, which keeps a session's messages and keystrokes in order.
+ * that depends on it, unless that one is urgent.
  */
 export function getCommandPriority(
-  { type, sessionId, json }: SerializedPayload,
+  command: OrderedCommand,
+  jsonLength: number,
   pendingCommands: Iterable<SentCommand>,
 ): Priority {
-  if (URGENT_COMMANDS.has(type)) return 'urgent';
-  const followsBulkCommand = [...pendingCommands].some(
-    (pending) =>
-      pending.priority === 'bulk' && pending.type === type && pending.sessionId === sessionId,
-  );
-  return followsBulkCommand || json.length > CHUNK_BYTES ? 'bulk' : 'normal';
+  if (URGENT_COMMANDS.has(command.type)) return 'urgent';
+  const isBulk = jsonLength > CHUNK_BYTES || dependsOnBulkCommand(command, pendingCommands);
+  return isBulk ? 'bulk' : 'normal';
 }

@@ -15,7 +15,12 @@ import {
   type SecureChannel,
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
-import { getCommandPriority, type SentCommand } from './command-priority.ts';
+import {
+  dependsOnBulkCommand,
+  getCommandPriority,
+  type OrderedCommand,
+  type SentCommand,
+} from './command-priority.ts';
 import type { HostChannel, RequestOptions } from './host-channel.ts';
 
 /** Covers the start of an agent process, and the checkout of a worktree. */
@@ -42,7 +47,6 @@ const TIMEOUT_MS_BY_COMMAND: Partial<Record<CommandType, number>> = {
 };
 
 interface PendingCommand extends SentCommand {
-  commandId: string;
   restartTimeout: () => void;
   settle: (outcome: CommandOutcome) => void;
 }
@@ -63,9 +67,8 @@ export function createCommandSender(
   const pendingCommands = new Set<PendingCommand>();
 
   function waitForOutcome(
-    { type, sessionId, priority }: SentCommand,
-    commandId: string,
-    { timeoutMs = TIMEOUT_MS_BY_COMMAND[type] ?? ACK_TIMEOUT_MS, onTimeout }: RequestOptions,
+    { type, commandId, sessionId, priority }: SentCommand,
+    { timeoutMs = TIMEOUT_MS_BY_COMMAND[type] ?? ACK_TIMEOUT_MS, onTimeout }: RequestOptions = {},
   ): Promise<CommandOutcome> {
     return new Promise((resolve) => {
       let cancelTimeout = clock.setTimeout(handleTimeout, timeoutMs);
@@ -94,22 +97,30 @@ export function createCommandSender(
     });
   }
 
+  /** Applies an urgent command also to the bulk commands that it has overtaken. */
+  function repeatInBulkLane(command: OrderedCommand): void {
+    const repeatedCommand = { ...command, commandId: createUuid(random) };
+    channel.send(serializePayload(repeatedCommand), 'bulk');
+    void waitForOutcome({ ...repeatedCommand, priority: 'bulk' });
+  }
+
   async function request<Type extends CommandType>(
     type: Type,
     input: CommandInput<Type>,
     options: RequestOptions = {},
   ): Promise<CommandResult<Type>> {
-    const commandId = options.commandId ?? createUuid(random);
-    const payload = serializePayload({ ...input, type, commandId });
+    const command = { ...input, type, commandId: options.commandId ?? createUuid(random) };
+    const payload = serializePayload(command);
     // The margin covers the frame's own fields.
     if (exceedsUtf8Bytes(payload.json, MAX_COMMAND_BYTES - CHUNK_BYTES)) {
       throw new CommandError('limit_exceeded', `${type} exceeds ${MAX_COMMAND_BYTES} bytes`);
     }
-    const priority = getCommandPriority(payload, pendingCommands);
+    const priority = getCommandPriority(command, payload.json.length, pendingCommands);
     channel.send(payload, priority);
+    if (priority === 'urgent' && dependsOnBulkCommand(command, pendingCommands))
+      repeatInBulkLane(command);
 
-    const { sessionId } = payload;
-    const outcome = await waitForOutcome({ type, sessionId, priority }, commandId, options);
+    const outcome = await waitForOutcome({ ...command, priority }, options);
     if (!outcome.ok) {
       const { code, message, userMessage } = outcome.error;
       throw new CommandError(code, message, userMessage);
