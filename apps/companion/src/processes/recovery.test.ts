@@ -147,6 +147,9 @@ test('after kill -9 the history is whole, the turn is interrupted and the contex
   await companion.kill();
   const restarted = await companion.restartAndOpen(streaming);
 
+  await restarted.waitForStatus('error');
+  await restarted.request('queue.resume', { sessionId: streaming.sessionId });
+  await expect.poll(async () => (await restarted.listMessages()).at(-1).text).toMatch(/explain$/);
   await restarted.waitForStatus('finished');
   expect(await restarted.listMessages()).toMatchObject([
     { text: 'explain', detail: { isInterrupted: true } },
