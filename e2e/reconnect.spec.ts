@@ -19,6 +19,9 @@ const test = baseTest.extend({
   banner: ({ page }, use) => use(page.getByRole('alert').getByText('Reconnecting…')),
 });
 
+const readDeviceStorage = async (page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
 test.beforeEach(async ({ page, session }) => {
   await expect(page.getByText('No messages yet'), `${session.label} is loaded`).toBeVisible();
 });
@@ -196,15 +199,17 @@ test('tasks open offline from the cache, and then synchronise', async ({
   const projectId = companion.project.id;
   const createTask = (description) => companion.request('task.create', { projectId, description });
   await createTask('Cached');
-  await page.goto(`/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`);
+  await page.goto(
+    `/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`,
+  );
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
+  await expect.poll(() => readDeviceStorage(page)).toContain('Cached');
 
   tcpProxy.cut();
   await createTask('Missed');
   await page.reload();
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
   await expect(page.getByText('Waiting for your desktop…')).toBeVisible();
-  await page.screenshot({ path: '/tmp/snapshots-x/tasks.png' });
 
   tcpProxy.restore();
   await expect(page.getByRole('group', { name: 'Missed' })).toBeVisible();
@@ -268,9 +273,7 @@ test('cached messages open offline, are not read aloud, and are replaced by the 
   companion.agent.setScript('recite', [{ type: 'history', messageCount: 200 }]);
   await chat.sendMessage('read');
   await expect(page.getByText('Finished', { exact: true })).toBeVisible();
-  await expect
-    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
-    .toContain('toolCall');
+  await expect.poll(() => readDeviceStorage(page)).toContain('toolCall');
 
   tcpProxy.cut();
   await page.reload();

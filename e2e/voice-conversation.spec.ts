@@ -147,7 +147,7 @@ test('a question is read aloud and answered by voice', async ({ companion, chat,
   await expect
     .poll(speech.getSpokenTexts)
     .toEqual(['Parser asks:', 'Which database?', 'Option 1: SQLite.', 'Option 2: PostgreSQL.']);
-  await speech.say('Sequel light.');
+  await speech.say('Squeal light.');
   await expect.poll(speech.getSpokenTexts).toContain('Did you mean SQLite?');
   await speech.say('Yes.');
   await expect.poll(companion.agent.getOutcomes).toMatchObject([{ answer: 'SQLite' }]);
