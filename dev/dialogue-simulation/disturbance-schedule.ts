@@ -8,6 +8,7 @@ import {
   enterBackground,
   failMicrophone,
   failSynthesizer,
+  pasteLog,
   removeSession,
   requestApproval,
   resolveElsewhere,
@@ -91,6 +92,7 @@ const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[
   [/says The \w+ is still waiting/, [resolveElsewhere]],
   [/says (Lost the|Connected to)/, [enterBackground]],
   [/says Still working/, [endTurn]],
+  [/socket closed/, [combineDisturbances(endTurn, pasteLog, asAgent(writeReply))]],
 ];
 
 /** Disturbs the conversation, at random times and in `RACES`, until disposed. */

@@ -1,3 +1,4 @@
+import { MAX_STREAM_REPLAY_LENGTH } from '@voice-coding/protocol';
 import type { RecognizerAvailability } from '@voice-coding/voice';
 import {
   createEditApproval,
@@ -34,6 +35,13 @@ function scheduleRecovery({ clock, random }: Scenario, recover: () => void): voi
 
 export const typePrompt: Disturbance = ({ companion }, session) =>
   session.submitPrompt(`typed${companion.createSerialNumber()}`, 'Continue.', false);
+
+/** A replay has a `message.gap` in place of the stream that contains this prompt. */
+export const pasteLog: Disturbance = ({ companion }, session) => {
+  if (session.isRunning()) return;
+  const text = '.'.repeat(MAX_STREAM_REPLAY_LENGTH);
+  session.submitPrompt(`typed${companion.createSerialNumber()}`, text, false);
+};
 
 /** An agent writes nothing while its question is open. It can during an approval, as subagents do. */
 export function asAgent(act: Disturbance): Disturbance {

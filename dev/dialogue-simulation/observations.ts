@@ -68,6 +68,8 @@ export interface World {
   /** The sentences of the reply that directly precedes each request, by request id. */
   explanations: ReadonlyMap<string, readonly string[]>;
   listReplySentences: (sessionId: string) => string[];
+  /** Empty while the latest turn runs, and if it was stopped. */
+  listFinalReplySentences: (sessionId: string) => string[];
   /** True if an agent has received the message, or it is still in a queue. */
   hasCompanionMessage: (messageId: string) => boolean;
 }

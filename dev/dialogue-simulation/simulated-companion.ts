@@ -1,29 +1,63 @@
 import {
   CommandError,
+  type Clock,
   type CommandInput,
   type ServerEvent,
-  type Snapshot,
 } from '@voice-coding/protocol';
+import { createEventFeed, type EventFeed } from '../../apps/companion/src/event-log/event-feed.ts';
+import { createEventLog, type EventLog } from '../../apps/companion/src/event-log/event-log.ts';
+import type { Storage } from '../../apps/companion/src/storage/storage.ts';
+import type { SeededRandom } from '../simulation/seeded-random.ts';
+import { createSession } from '../voice/records.ts';
 import { createGrantApproval, SESSION_IDS } from './content.ts';
 import type { Command } from './observations.ts';
-import { createSimulatedSession, type SimulatedSession } from './simulated-session.ts';
+import {
+  createSimulatedSession,
+  type SessionRecords,
+  type SimulatedSession,
+} from './simulated-session.ts';
 
 const RESTORE_RESULT = { restoredPaths: ['a.ts'], deletedPaths: ['b.ts'], keptFiles: [] };
+/** One session with this `workDir` fills a snapshot's share of recent sessions. */
+const LONG_WORK_DIR = '/project'.repeat(1024);
 
 /** An in-memory model of the commands that the dialogue sends. `dev/simulation` tests the real one. */
 export interface SimulatedCompanion {
   sessions: ReadonlyMap<string, SimulatedSession>;
+  feed: EventFeed;
   createSerialNumber: () => number;
   /** Throws a `CommandError`. */
   executeCommand: (command: Command, commandId: string) => unknown;
-  getSnapshot: () => Snapshot;
   removeSession: (sessionId: string) => void;
 }
 
-export function createSimulatedCompanion(
-  publish: (event: ServerEvent) => void,
-): SimulatedCompanion {
-  const sessions = new Map(SESSION_IDS.map((id) => [id, createSimulatedSession(id, publishEvent)]));
+function createInMemoryEventLog(listRecords: () => SessionRecords[]): EventLog {
+  const eventLog = createEventLog({ runAfterCommit: (callback) => callback() } as Storage);
+  const { registerSnapshot } = eventLog;
+  registerSnapshot('sessions', () => listRecords().map(({ session }) => session));
+  registerSnapshot('turns', (sessionIds) =>
+    listRecords().flatMap(({ turn }) => (turn && sessionIds?.includes(turn.sessionId) ? turn : [])),
+  );
+  registerSnapshot('approvals', () => listRecords().flatMap(({ approvals }) => approvals));
+  registerSnapshot('questions', () => listRecords().flatMap(({ questions }) => questions));
+  registerSnapshot('promptQueues', () =>
+    listRecords().flatMap(({ session, prompts }) =>
+      prompts.length > 0 ? { sessionId: session.id, prompts } : [],
+    ),
+  );
+  return eventLog;
+}
+
+export function createSimulatedCompanion(clock: Clock, random: SeededRandom): SimulatedCompanion {
+  const workDir = random.getBoolean(0.4) ? LONG_WORK_DIR : '/project';
+  const sessions = new Map(
+    SESSION_IDS.map((id) => [
+      id,
+      createSimulatedSession({ ...createSession(id), workDir }, clock, publishEvent),
+    ]),
+  );
+  const listRecords = (): SessionRecords[] => [...sessions.values()].map(({ records }) => records);
+  const eventLog = createInMemoryEventLog(listRecords);
   const approvalStates = new Map<string, string>();
   const messageResults = new Map<string, unknown>();
   let lastSerialNumber = 0;
@@ -31,7 +65,7 @@ export function createSimulatedCompanion(
 
   function publishEvent(event: ServerEvent): void {
     if (event.type === 'approval.resolved') approvalStates.set(event.id, event.state);
-    publish(event);
+    eventLog.publish(event);
   }
 
   function decideApproval({ id, approved }: CommandInput<'approval.decide'>): unknown {
@@ -71,6 +105,8 @@ export function createSimulatedCompanion(
         const page = olderMessages.slice(-input.limit);
         return { messages: page, hasOlder: page.length < olderMessages.length };
       }
+      case 'session.get':
+        return { session: session.records.session, turn: turn ?? undefined };
       case 'session.cancel':
         if (input.turnId !== undefined && input.turnId !== turn?.id) return { wasRunning: false };
         session.endTurn('cancelled');
@@ -107,41 +143,24 @@ export function createSimulatedCompanion(
 
   return {
     sessions,
+    feed: createEventFeed(eventLog, clock, random),
     createSerialNumber,
     executeCommand(command, commandId) {
       const { commandType, input } = command;
       if (commandType === 'approval.decide') return decideApproval(input);
       if (commandType === 'question.answer') return answerQuestion(input.id);
       if (commandType === 'task.create') return { task: { id: commandId } };
+      if (commandType === 'session.list')
+        return { sessions: listRecords().map(({ session }) => session) };
       if (!('sessionId' in input)) return {};
       const session = sessions.get(input.sessionId ?? '');
       if (!session) throw new CommandError('not_found', `sessionId ${input.sessionId} is unknown`);
       return executeSessionCommand(command, commandId, session);
     },
-    getSnapshot() {
-      const records = [...sessions.values()].map((session) => session.records);
-      return {
-        projects: [],
-        sessions: records.map(({ session }) => session),
-        turns: records.flatMap(({ turn }) => turn ?? []),
-        approvals: records.flatMap(({ approvals }) => approvals),
-        questions: records.flatMap(({ questions }) => questions),
-        promptQueues: records.map(({ session, prompts }) => ({ sessionId: session.id, prompts })),
-        browserViews: [],
-        controls: [],
-        customAgents: [],
-        devices: [],
-        grants: [],
-        tasks: [],
-        terminals: [],
-        sessionDigests: [],
-        taskDigests: [],
-      };
-    },
     removeSession(sessionId) {
       sessions.get(sessionId)?.endTurn('cancelled');
       sessions.delete(sessionId);
-      publish({ type: 'session.removed', sessionId });
+      eventLog.publish({ type: 'session.removed', sessionId });
     },
   };
 }

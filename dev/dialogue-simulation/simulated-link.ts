@@ -4,22 +4,31 @@ import {
   CommandError,
   createEmitter,
   type Clock,
+  type HostPayload,
+  type Resume,
+  type SerializedPayload,
   type ServerEvent,
   type Snapshot,
 } from '@voice-coding/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FeedSubscription } from '../../apps/companion/src/event-log/event-feed.ts';
+import { createSessionSubscriptions } from '../../packages/client/src/connection/session-subscriptions.ts';
 import { CONNECTED, RECONNECTING } from '../voice/records.ts';
 import type { Command, Observer } from './observations.ts';
 import type { SimulatedCompanion } from './simulated-companion.ts';
 
 const DEFAULT_LATENCY_MS = 20;
 
-/** A channel that, like a socket, keeps the order in each direction and loses what is in flight. */
+type FeedPayload = HostPayload<'snapshot'> | (ServerEvent & { eventSeq?: number });
+
+/**
+ * A channel that, like a socket, keeps the order in each direction and loses what is in flight.
+ * It carries the companion's real event feed, so only subscribed sessions have a message stream.
+ */
 export interface SimulatedLink {
   channel: HostChannel;
   connection: StoreApi<ConnectionState>;
   isConnected: () => boolean;
-  publish: (event: ServerEvent) => void;
   setLatency: (latencyMs?: number) => void;
   disconnect: () => void;
   connect: (method: 'replay' | 'snapshot') => void;
@@ -48,22 +57,37 @@ export function createSimulatedLink(
   const connections = createEmitter();
   const connection = createStore(() => RECONNECTING);
   const isConnected = (): boolean => connection.getState() === CONNECTED;
-  const undeliveredEvents: ServerEvent[] = [];
   /** Cancels the frames in flight and rejects the pending requests. */
   const closeHandlers: (() => void)[] = [];
   const lastArrivalTimes = { uplink: 0, downlink: 0 };
   let latencyMs = DEFAULT_LATENCY_MS;
+  let cursor: Pick<Resume, 'logEpoch' | 'afterSeq'> = { logEpoch: null, afterSeq: 0 };
+  /** Set from `resume` until the socket closes. */
+  let subscription: FeedSubscription | undefined;
+  const { getSessionIds, subscribeToSession } = createSessionSubscriptions((sessionIds) => {
+    if (subscription) sendFrame('uplink', () => subscription?.setSessionIds(sessionIds));
+  });
 
   function sendFrame(direction: 'uplink' | 'downlink', onArrival: () => void): void {
     lastArrivalTimes[direction] = Math.max(lastArrivalTimes[direction], clock.now() + latencyMs);
     closeHandlers.push(clock.setTimeout(onArrival, lastArrivalTimes[direction] - clock.now()));
   }
 
-  function deliverEvents(count: number, isReplay: boolean): void {
-    for (const event of undeliveredEvents.splice(0, count)) {
-      observe({ type: 'eventReceived', summary: summarizeEvent(event) });
-      events.emit(event, { isReplay });
+  function receivePayload({ json }: SerializedPayload, isReplay: boolean): void {
+    const payload = JSON.parse(json) as FeedPayload;
+    if (payload.type === 'snapshot') {
+      const { logEpoch, lastSeq, state } = payload;
+      const extent = state.sessionDigests.length > 0 ? 'partial' : 'whole';
+      cursor = { logEpoch, afterSeq: lastSeq };
+      observe({ type: 'eventReceived', summary: `${extent} snapshot` });
+      snapshots.emit(state);
+      return;
     }
+    const { eventSeq = cursor.afterSeq, ...event } = payload;
+    cursor.afterSeq = eventSeq;
+    const summary = summarizeEvent(event);
+    observe({ type: 'eventReceived', summary: isReplay ? `replayed ${summary}` : summary });
+    events.emit(event, { isReplay });
   }
 
   const request: HostChannel['request'] = (commandType, input, options = {}) =>
@@ -113,30 +137,35 @@ export function createSimulatedLink(
       onEvent: events.subscribe,
       onSnapshot: snapshots.subscribe,
       onConnected: connections.subscribe,
-      subscribeToSession: () => () => undefined,
+      subscribeToSession,
     },
     connection,
     isConnected,
-    publish(event) {
-      undeliveredEvents.push(event);
-      if (isConnected()) sendFrame('downlink', () => deliverEvents(1, false));
-    },
     setLatency(value = DEFAULT_LATENCY_MS) {
       latencyMs = value;
     },
     disconnect() {
       if (!isConnected()) return;
       observe({ type: 'eventReceived', summary: 'socket closed' });
+      subscription?.dispose();
+      subscription = undefined;
       connection.setState(RECONNECTING, true);
       Object.assign(lastArrivalTimes, { uplink: 0, downlink: 0 });
       for (const handleClose of closeHandlers.splice(0)) handleClose();
     },
     connect(method) {
       if (isConnected()) return;
-      observe({ type: 'eventReceived', summary: `socket opened, with a ${method}` });
-      if (method === 'replay') deliverEvents(Infinity, true);
-      else snapshots.emit(companion.getSnapshot());
-      undeliveredEvents.length = 0;
+      observe({ type: 'eventReceived', summary: 'socket opened' });
+      if (method === 'snapshot') cursor.logEpoch = null;
+      const missedPayloads: SerializedPayload[] = [];
+      subscription = companion.feed.subscribe(
+        { type: 'resume', instanceId: 'phone', sessionIds: getSessionIds(), ...cursor },
+        (payload) => {
+          if (isConnected()) sendFrame('downlink', () => receivePayload(payload, false));
+          else missedPayloads.push(payload);
+        },
+      );
+      for (const payload of missedPayloads) receivePayload(payload, true);
       connection.setState(CONNECTED, true);
       connections.emit();
     },

@@ -1,3 +1,4 @@
+import type { Dispose } from '@voice-coding/protocol';
 import {
   createPlayback,
   startDialogue,
@@ -57,6 +58,7 @@ export function startSimulatedPhone(
   const hasSpokenOutput = (): boolean => hasVoice && settings.getState().readouts;
   let synthesisFaults: SynthesisFault[] = [];
   let shownSessionId: string | null = null;
+  let closeSession: Dispose | undefined;
 
   function startPlayback(text: string, result: PlaybackResult, durationMs: number): Playback {
     observe({ type: 'playbackStarted', text });
@@ -88,6 +90,8 @@ export function startSimulatedPhone(
     if (sessionId === shownSessionId) return;
     shownSessionId = sessionId;
     observe({ type: 'sessionShown', sessionId, cause });
+    closeSession?.();
+    closeSession = sessionId === null ? undefined : host.stores.openSession(sessionId);
   }
 
   function discardMessage(messageId: string): void {

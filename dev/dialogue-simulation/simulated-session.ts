@@ -1,5 +1,6 @@
 import type {
   Approval,
+  Clock,
   Message,
   Question,
   QueuedPrompt,
@@ -7,7 +8,7 @@ import type {
   Session,
   Turn,
 } from '@voice-coding/protocol';
-import { createSession, createTurn, SESSION_STATUSES } from '../voice/records.ts';
+import { createTurn, SESSION_STATUSES } from '../voice/records.ts';
 
 export interface SessionRecords {
   session: Session;
@@ -38,11 +39,13 @@ export interface SimulatedSession {
 }
 
 export function createSimulatedSession(
-  sessionId: string,
+  session: Session,
+  clock: Clock,
   publish: (event: ServerEvent) => void,
 ): SimulatedSession {
+  const sessionId = session.id;
   const records: SessionRecords = {
-    session: createSession(sessionId),
+    session,
     turn: null,
     messages: [],
     prompts: [],
@@ -103,10 +106,13 @@ export function createSimulatedSession(
 
   function publishTurn(type: 'turn.start' | 'turn.end', turn: Turn): void {
     const status = SESSION_STATUSES[turn.state];
+    const unread = status === 'finished' || status === 'error';
+    const now = clock.now();
+    const fields = { status, statusText: null, unread, lastMessageAt: now, updatedAt: now };
     records.turn = turn;
-    records.session = { ...records.session, status, unread: status === 'finished' };
+    records.session = { ...records.session, ...fields };
     publish({ type, sessionId, turn });
-    publish({ type: 'session.update', sessionId, session: records.session });
+    publish({ type: 'session.status', sessionId, ...fields });
   }
 
   function startTurn(id: string, text: string): void {

@@ -15,6 +15,8 @@ import type { TraceEntry } from './trace.ts';
 
 /** Far above any run, so that a timer loop fails instead of hanging. */
 const MAX_STEP_COUNT = 30_000;
+/** The sessions that a partial snapshot omits take one round trip. */
+const SESSION_LOAD_DURATION_MS = 100;
 
 interface RunResult {
   /** Ends at the failure, if there is one. */
@@ -44,6 +46,12 @@ function createWorld({ clock, companion, link, phone, explanations }: Scenario):
       companion.sessions
         .get(sessionId)
         ?.records.messages.flatMap(({ text }) => listReplySentenceIds(text)) ?? [],
+    listFinalReplySentences(sessionId) {
+      const { turn, messages = [] } = companion.sessions.get(sessionId)?.records ?? {};
+      if (!turn || turn.state === 'running' || turn.state === 'cancelled') return [];
+      const reply = messages.slice(turn.firstPosition).findLast(({ role }) => role === 'agent');
+      return listReplySentenceIds(reply?.text ?? '');
+    },
     hasCompanionMessage: (messageId) =>
       [...companion.sessions.values()].some(({ records }) =>
         [...records.messages, ...records.prompts].some(({ id }) => id === messageId),
@@ -81,7 +89,7 @@ export async function runDialogueSimulation(seed: number): Promise<RunResult> {
       result.failure = error as Error;
     }
   };
-  const companion = createSimulatedCompanion((event) => link.publish(event));
+  const companion = createSimulatedCompanion(clock, random);
   const link = createSimulatedLink(companion, clock, observe);
   const phone = startSimulatedPhone(link, clock, random, observe);
   const scenario: Scenario = {
@@ -101,6 +109,7 @@ export async function runDialogueSimulation(seed: number): Promise<RunResult> {
   try {
     await flushMicrotasks();
     link.connect('snapshot');
+    await clock.advance(SESSION_LOAD_DURATION_MS);
     showAnySession(scenario);
     const stopDisturbances = startDisturbances(scenario);
     await holdConversation(scenario);

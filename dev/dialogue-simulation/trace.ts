@@ -24,8 +24,10 @@ const COUNTED_OUTCOMES = {
   dictations: /^app +says Dictating/,
   'cut-off utterances': /^user +is cut off/,
   'failed sentences': /^app +\(failed/,
-  replays: /^host +socket opened, with a replay/,
-  snapshots: /^host +socket opened, with a snapshot/,
+  'replayed events': /^host +replayed/,
+  'replays with a gap': /^host +replayed message.gap/,
+  'whole snapshots': /^host +whole snapshot/,
+  'partial snapshots': /^host +partial snapshot/,
 };
 
 /** Returns null for an observation that adds nothing for a reader. */

@@ -5,7 +5,13 @@ import type { Observer, World } from '../observations.ts';
 const MAX_EARCON_DELAY_MS = 25_000;
 
 /** The client sends or repeats these by itself. */
-const AUTOMATIC_COMMANDS = ['git.vocabulary', 'message.list', 'user.message'];
+const AUTOMATIC_COMMANDS = [
+  'git.vocabulary',
+  'message.list',
+  'session.get',
+  'session.list',
+  'user.message',
+];
 
 /** Invariant 5: each utterance and each end of listening is followed by a sound. */
 export function monitorAudibility(world: World): Observer {

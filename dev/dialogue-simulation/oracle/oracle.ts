@@ -4,7 +4,7 @@ import { monitorDecisions } from './decisions.ts';
 import { monitorIntent } from './intent.ts';
 import { createListener } from './listener.ts';
 import { monitorOrder } from './order.ts';
-import { monitorReplyRetention, monitorSpeechRetention } from './retention.ts';
+import { monitorFinalReply, monitorReplyRetention, monitorSpeechRetention } from './retention.ts';
 import { monitorStops } from './stops.ts';
 import { monitorTruth } from './truth.ts';
 
@@ -12,6 +12,7 @@ const MONITORS = [
   monitorDecisions,
   monitorOrder,
   monitorReplyRetention,
+  monitorFinalReply,
   monitorSpeechRetention,
   monitorTruth,
   monitorAudibility,

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { listItemNames, listReplySentenceIds } from '../content.ts';
+import { listItemNames, listReplySentenceIds, SESSION_IDS } from '../content.ts';
 import type { Observer, World } from '../observations.ts';
 import type { Listener } from './listener.ts';
 
@@ -14,6 +14,27 @@ export function monitorReplyRetention(world: World): Observer {
         .listReplySentences(observation.sessionId)
         .find((id) => !heardIds.has(id));
       assert(unreadId === undefined, `"read everything" does not reach "${unreadId}"`);
+    }
+  };
+}
+
+/** Invariant 3: the shown session's final reply is read, unless the user's input has skipped it. */
+export function monitorFinalReply(world: World): Observer {
+  const playedOrSkippedIds = new Set<string>();
+  return (observation) => {
+    const { type } = observation;
+    const isSilent = type === 'deviceChanged' && !world.hasSpokenOutput();
+    const sessionId = world.getShownSessionId() ?? '';
+    if (type === 'playbackStarted') {
+      for (const id of listReplySentenceIds(observation.text)) playedOrSkippedIds.add(id);
+    } else if (type === 'speechRecognized' || type === 'tapped' || isSilent) {
+      for (const id of SESSION_IDS.flatMap(world.listReplySentences)) playedOrSkippedIds.add(id);
+    } else if (type === 'runEnded' && world.hasSpokenOutput()) {
+      const [firstId] = world.listFinalReplySentences(sessionId);
+      assert(
+        firstId === undefined || playedOrSkippedIds.has(firstId),
+        `"${firstId}", the final reply of ${sessionId}, was not read`,
+      );
     }
   };
 }

@@ -47,6 +47,10 @@ const CLAIMS: readonly Claim[] = [
     /^\d+ messages? on hold/,
     (world, id, sentence) => countHeldMessages(world, id) === parseInt(sentence),
   ],
+  [
+    /^I could not load/,
+    ({ stores }, id) => !stores.messages.getHistory(id).store.getState().isSynchronized,
+  ],
   [/^Lost the connection/, (world) => !world.isConnected()],
   [/^Connected to/, (world) => world.isConnected()],
   [/was not delivered/, (world) => world.countUndeliveredMessages() > 0],

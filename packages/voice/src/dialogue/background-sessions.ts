@@ -62,7 +62,7 @@ function announceSession(
   ];
 }
 
-function describeRequest(target: HostedSession): string[] {
+function describeWaitingRequest(target: HostedSession): string[] {
   const requestKind = getRequestKind(target);
   return requestKind ? [SESSION_PHRASES.attention[requestKind](target.session.label)] : [];
 }
@@ -100,7 +100,7 @@ export function announceBackgroundSessions(event: DialogueEvent, state: Dialogue
       return announceSession(target, 'outcome', () => sentences, state);
     }
     case 'requestOpened':
-      return announceSession(event.target, 'request', describeRequest, state);
+      return announceSession(event.target, 'request', describeWaitingRequest, state);
     case 'promptsHeld':
       return announceSession(event.target, 'queue', describeHeldQueue, state);
     case 'focusChanged':

@@ -97,16 +97,14 @@ describe('"undo that"', () => {
   });
 });
 
-test('says once why turns have no checkpoint', async () => {
+test('says once why consecutive turns have no checkpoint, and again after one that had', async () => {
   const { host, waitForSpokenSentences } = await startTestDialogue();
-  for (let index = 0; index < 2; index++) {
+  const cause = 'The disk is full.';
+  for (const checkpointFailure of [cause, cause, null, cause]) {
     host.startTurn('backend');
-    const turn = {
-      ...host.stores.turns.getState().get('backend'),
-      checkpointFailure: 'The disk is full.',
-    };
+    const turn = { ...host.stores.turns.getState().get('backend'), checkpointFailure };
     host.emit({ type: 'turn.update', sessionId: 'backend', turn });
     host.endTurn('backend');
   }
-  expect(await waitForSpokenSentences()).toEqual([expect.stringContaining('The disk is full.')]);
+  expect(await waitForSpokenSentences()).toEqual([cause, cause]);
 });

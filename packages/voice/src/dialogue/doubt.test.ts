@@ -82,3 +82,10 @@ test('sends no confirmed answer once the sheet has been closed', async () => {
   dialogue.dispatch({ type: 'requestDismissed' });
   expect(await sayAndWait('Yes.')).toContain('Nothing was answered.');
 });
+
+test('says that its question has timed out, so that a late "yes" is not taken for the answer', async () => {
+  const { sayAndWait, waitForSpokenSentences } = await startTestDialogue();
+  await sayAndWait('Clear session.');
+  await vi.advanceTimersByTimeAsync(15_000);
+  expect(await waitForSpokenSentences()).toEqual(['I heard no answer, so I did nothing.']);
+});

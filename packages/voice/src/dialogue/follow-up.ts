@@ -140,7 +140,9 @@ export const reduceFollowUp: Reducer<FollowUpState> = (current, event, state) =>
     case 'followUpAnswered':
       return [current, ...event.actions];
     case 'deadlineReached':
-      return state.now < getFollowUpDeadline(state) ? [current] : closeFollowUp(current, state);
+      if (state.now < getFollowUpDeadline(state)) return [current];
+      // After a silent timeout, a late "yes" would reach the agent as a message.
+      return [...closeFollowUp(current, state), sayFeedback(FOLLOW_UP_PHRASES.timedOut)];
     case 'speechRecognized':
     case 'focusChanged':
       return closeFollowUp(current, state);

@@ -22,10 +22,7 @@ function hasLoadedOldTurn(target: HostedSession, previous: HostedSession): boole
   );
 }
 
-/**
- * Compares two states instead of reading server events, so that a change behind a snapshot counts.
- * A session that appears for the first time reports nothing.
- */
+/** Compares two states instead of reading server events, so that a change behind a snapshot counts. */
 function listSessionChanges(target: HostedSession, previous: HostedSession): DialogueEvent[] {
   const events: DialogueEvent[] = [];
   const [turn, previousTurn] = [target, previous].map(findLatestTurn);
@@ -55,16 +52,16 @@ function listSessionChanges(target: HostedSession, previous: HostedSession): Dia
   return events;
 }
 
+/** A session that appears for the first time reports only its request: its turn may be old. */
 function listHostChanges(host: HostState, previousHost: HostState): DialogueEvent[] {
   const names = ['turns', 'approvals', 'questions', 'promptQueues'] as const;
-  if (names.every((name) => host[name] === previousHost[name])) return [];
-  return [...host.sessions.values()].flatMap((session) => {
+  const hasNewSessions = host.sessions.size > previousHost.sessions.size;
+  if (!hasNewSessions && names.every((name) => host[name] === previousHost[name])) return [];
+  return [...host.sessions.values()].flatMap((session): DialogueEvent[] => {
+    const target = createHostedSession(host, session);
     const previousSession = previousHost.sessions.get(session.id);
-    if (!previousSession) return [];
-    return listSessionChanges(
-      createHostedSession(host, session),
-      createHostedSession(previousHost, previousSession),
-    );
+    if (!previousSession) return getRequestKind(target) ? [{ type: 'requestOpened', target }] : [];
+    return listSessionChanges(target, createHostedSession(previousHost, previousSession));
   });
 }
 

@@ -6,6 +6,7 @@ import {
   extendStreamingReplies,
   readReplies,
   readTurnEnd,
+  readTurnSummary,
   resumeReplies,
   type LoadedFeed,
 } from './reply-readouts.ts';
@@ -22,7 +23,9 @@ interface ReadingCursor {
   /** Where the turns begin that started while another session had the focus. */
   backlogPosition: number | null;
   /** A cause that persists over several turns is spoken once. */
-  checkpointFailure?: string;
+  checkpointFailure?: string | null;
+  /** The turn whose summary stood in for its messages, which could not be loaded. */
+  summarizedTurnId?: string;
 }
 
 export interface RepliesState {
@@ -131,20 +134,20 @@ function readEndedTurn(
   state: DialogueState,
 ): Transition<RepliesState> {
   const { feed, cursors } = replies;
-  const turn = cursors.get(target.sessionId)?.unreadTurn;
+  const { unreadTurn: turn, summarizedTurnId } = cursors.get(target.sessionId) ?? {};
   if (!turn || feed.name === 'loading') return [replies];
+  if (feed.name === 'unavailable') {
+    if (summarizedTurnId === turn.id) return [replies];
+    const next = updateCursor(replies, target.sessionId, { summarizedTurnId: turn.id });
+    return [next, readTurnSummary(target, turn)];
+  }
   const unreadReplies = listUnreadReplies(replies, turn, target);
   const readsAll = !state.environment.settings.briefReadouts && !replies.isCatchingUp;
   const finalReplies = readsAll ? unreadReplies : getLastRun(unreadReplies);
   return advanceCursor(
     updateCursor(replies, target.sessionId, { unreadTurn: null }),
     finalReplies,
-    readTurnEnd(
-      target,
-      turn,
-      feed.name === 'loaded' ? finalReplies.flatMap(feed.getSentences) : null,
-      state,
-    ),
+    readTurnEnd(target, turn, finalReplies.flatMap(feed.getSentences), state),
   );
 }
 
@@ -196,7 +199,8 @@ export const reduceReplies: Reducer<RepliesState> = (replies, event, state) => {
     case 'turnEnded': {
       const { turn } = event;
       if (turn.state === 'cancelled') return [replies];
-      return readNewMessages(updateCursor(replies, turn.sessionId, { unreadTurn: turn }), state);
+      const changes = { unreadTurn: turn, checkpointFailure: turn.checkpointFailure };
+      return readNewMessages(updateCursor(replies, turn.sessionId, changes), state);
     }
     case 'checkpointFailed': {
       const { sessionId, cause } = event;

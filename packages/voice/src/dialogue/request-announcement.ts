@@ -1,16 +1,18 @@
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
+import { hasKey } from '../output/readout-queue.ts';
 import {
   describeApproval,
   describeGrantOffer,
 } from '../readout/approvals/approval-announcement.ts';
 import { describeField } from '../readout/question-field.ts';
 import { findSession } from './hosts.ts';
-import { queueReadout, removeReadouts, sayFeedback } from './readout-actions.ts';
+import { queueReadout, removeReadouts } from './readout-actions.ts';
 import type { PresentedApproval, PresentedQuestion, PresentedRequest } from './request.ts';
 import type { Action, DialogueState, Transition } from './state.ts';
 
 export const ANNOUNCEMENT_KEY = 'request';
 const REMINDER_KEY = 'reminder';
+const LOAD_FAILURE_KEY = 'loadFailure';
 
 /** The scope of the selected grant, if there is one, and the question that ends an announcement. */
 export function describeDecision({ approval, grantKind }: PresentedApproval): string[] {
@@ -42,6 +44,16 @@ export function describeRequest(
     : describeQuestion(request, label);
 }
 
+/** Reads what the agent wrote before `request`, or says once that it could not be loaded. */
+function readNarration(request: PresentedRequest, isUnavailable: boolean): Action[] {
+  if (!isUnavailable)
+    return [removeReadouts(hasKey(LOAD_FAILURE_KEY)), { type: 'narrationRequested' }];
+  const parts = [REQUEST_PHRASES.narrationUnavailable];
+  return request.lacksNarration
+    ? []
+    : [queueReadout({ kind: 'feedback', key: LOAD_FAILURE_KEY, parts })];
+}
+
 /** Opens the sheet and reads the request, after what the agent wrote just before it. */
 export function announceRequest<Request extends PresentedRequest>(
   request: Request,
@@ -50,14 +62,15 @@ export function announceRequest<Request extends PresentedRequest>(
 ): Transition<Request> {
   const { sessionId } = request;
   if (state.replies.feed.name === 'loading') {
-    return [{ ...request, isDismissed: false, phase: { name: 'loading' } }, cancelAnnouncement()];
+    return [
+      { ...request, isDismissed: false, lacksNarration: false, phase: { name: 'loading' } },
+      cancelAnnouncement(),
+    ];
   }
   const lacksNarration = state.replies.feed.name === 'unavailable';
   return [
     { ...request, isDismissed: false, lacksNarration, phase: { name: 'announcing' } },
-    lacksNarration && !request.lacksNarration
-      ? sayFeedback(REQUEST_PHRASES.narrationUnavailable)
-      : { type: 'narrationRequested' },
+    ...readNarration(request, lacksNarration),
     queueReadout({
       kind: 'request',
       key: ANNOUNCEMENT_KEY,
@@ -79,5 +92,6 @@ export function sayReminder({ kind }: PresentedRequest): Action {
 
 /** Withdraws what is still to be said about the presented request. */
 export function cancelAnnouncement(): Action {
-  return removeReadouts(({ key }) => key === ANNOUNCEMENT_KEY || key === REMINDER_KEY);
+  const keys = [ANNOUNCEMENT_KEY, REMINDER_KEY, LOAD_FAILURE_KEY];
+  return removeReadouts(({ key = '' }) => keys.includes(key));
 }

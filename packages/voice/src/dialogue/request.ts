@@ -131,7 +131,10 @@ const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state
     case 'requestReopened':
       return request.isDismissed ? announceRequest(request, state) : [request];
     case 'requestDismissed':
-      return [{ ...request, isDismissed: true, phase: { name: 'unheard' } }, cancelAnnouncement()];
+      return [
+        { ...request, isDismissed: true, lacksNarration: false, phase: { name: 'unheard' } },
+        cancelAnnouncement(),
+      ];
     case 'decisionDenied':
     case 'messageAccepted':
       if (phase.name === 'heard' || request.isDismissed) {

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { createTurn } from '../../../../dev/voice/records.ts';
+import { createApproval, createTurn } from '../../../../dev/voice/records.ts';
 import { startTestDialogue } from '../../../../dev/voice/test-dialogue.ts';
 
 const markUnloaded = (store, projectId = 'project') =>
@@ -53,4 +53,37 @@ test('does not announce an old turn that loads late, but announces the next one'
 
   host.finishTurn('docs', 'New result.');
   expect((await waitForSpokenSentences()).join()).toContain('New result.');
+});
+
+test('announces the request of a session that loads after it', async () => {
+  const { host, waitForSpokenSentences } = await startTestDialogue();
+  const approval = createApproval({ sessionId: 'billing' });
+  host.emit({ type: 'approval.request', sessionId: 'billing', approval });
+  host.updateSession('billing');
+  expect(await waitForSpokenSentences()).toEqual(['billing is waiting for an approval.']);
+});
+
+test('gives the summary of a result that cannot be loaded, and reads the reply once it can', async () => {
+  const { host, showSession, waitForSpokenSentences } = await startTestDialogue();
+  host.finishTurn('docs', 'It builds. Should I push it?', { summary: 'It builds.' });
+  host.setConnected(false);
+  await waitForSpokenSentences();
+  showSession('docs');
+  expect(await waitForSpokenSentences()).toEqual(['docs finished: It builds.']);
+  host.setConnected(true);
+  expect((await waitForSpokenSentences()).slice(1)).toEqual(['It builds.', 'Should I push it?']);
+});
+
+test('does not report a failed load once the explanation has loaded', async () => {
+  const { host, showSession, waitForSpokenSentences } = await startTestDialogue();
+  host.streamReply('docs', 'This drops the table.');
+  host.setConnected(false);
+  showSession('docs');
+  await waitForSpokenSentences();
+  host.requestApproval('docs');
+  host.setConnected(true);
+  await vi.advanceTimersByTimeAsync(0);
+  const [, ...sentences] = await waitForSpokenSentences();
+  expect(sentences).toContain('This drops the table.');
+  expect(sentences.join()).not.toContain('could not load');
 });

@@ -35,7 +35,8 @@ export const COMMAND_GROUPS = [
       {
         id: 'readEverything',
         phrase: 'read everything',
-        description: 'Reads all that the agent wrote in its last turn.',
+        description:
+          'Reads all that the agent wrote in its last turn. Say it again for the turn before.',
       },
       { id: 'speakFaster', phrase: 'speak faster', description: 'Raises the speech rate.' },
       { id: 'speakSlower', phrase: 'speak slower', description: 'Lowers the speech rate.' },
@@ -60,14 +61,18 @@ export const COMMAND_GROUPS = [
         id: 'scratch',
         phrase: 'scratch that',
         description:
-          'Takes back your last message, or stops its turn. At the end of a sentence, discards the sentence.',
+          'Takes back your last message, task or memory line. At the end of a sentence, discards that.',
       },
       {
         id: 'resumeQueue',
         phrase: 'resume the queue',
         description: 'Runs the messages that are held after a stop or a failure.',
       },
-      { id: 'clearQueue', phrase: 'clear the queue', description: 'Removes the waiting messages.' },
+      {
+        id: 'clearQueue',
+        phrase: 'clear the queue',
+        description: 'Removes the waiting and held messages.',
+      },
     ],
   },
   {
@@ -79,7 +84,11 @@ export const COMMAND_GROUPS = [
         phrase: 'what changed',
         description: "Lists the files of the pending edit, or else the session's changed files.",
       },
-      { id: 'readDiff', phrase: 'read the diff', description: 'Reads the first change.' },
+      {
+        id: 'readDiff',
+        phrase: 'read the diff',
+        description: 'Reads the first change, or else a pending command or plan.',
+      },
       { id: 'nextChange', phrase: 'next change', description: 'Reads the next change.' },
       {
         id: 'nextFile',
@@ -145,7 +154,8 @@ export const COMMAND_GROUPS = [
       {
         id: 'listAttention',
         phrase: 'what needs me',
-        description: 'Lists the approvals, questions, errors and unread results on all desktops.',
+        description:
+          'Lists the requests, errors, held messages and unread results on all desktops.',
       },
       { id: 'switchSession', phrase: 'switch to NAME', description: 'Opens that session.' },
       {
@@ -169,7 +179,11 @@ export const COMMAND_GROUPS = [
     title: 'Messages',
     topic: 'always',
     commands: [
-      { id: 'readBack', phrase: 'read that back', description: 'Says what was recognized last.' },
+      {
+        id: 'readBack',
+        phrase: 'read that back',
+        description: 'Says what was recognized last, or during dictation the draft.',
+      },
       {
         id: 'send',
         phrase: 'send that',

@@ -52,6 +52,7 @@ export const FOLLOW_UP_PHRASES = {
   yesOrNo: 'Yes or no?',
   whichOne: 'Which one?',
   cancelled: 'Cancelled.',
+  timedOut: 'I heard no answer, so I did nothing.',
   confirmCommand: (id: CommandId, argument: string): string =>
     `Did you mean ${quoteCommand(id, argument)}?`,
 };
