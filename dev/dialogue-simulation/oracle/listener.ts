@@ -142,6 +142,10 @@ export function createListener(world: World): Listener {
         displayed = observation;
         readScreen();
         break;
+      case 'deviceChanged':
+        // It precedes the change, so this is the last screen before the audio returns.
+        if (!world.hasSpokenOutput()) readScreen();
+        break;
       case 'sessionShown':
         namedSessionId = observation.sessionId;
         request = null;

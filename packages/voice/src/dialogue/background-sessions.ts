@@ -1,6 +1,7 @@
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
 import { SESSION_PHRASES } from '../locales/en/dialogue/sessions.ts';
 import type { ReadoutPart } from '../output/readout-queue.ts';
+import { describeTurnWarnings } from '../readout/turn-facts.ts';
 import type { DialogueEvent } from './events.ts';
 import { isFocused } from './focus.ts';
 import { askConfirmation } from './follow-up.ts';
@@ -29,9 +30,19 @@ export function findNamedApprovalSession(state: DialogueState): HostedSession | 
   return target && findOldestApproval(target) ? target : null;
 }
 
+/** An unfocused session with a pending approval, preferably the one that the app named last. */
+export function findOtherApprovalSession(state: DialogueState): HostedSession | undefined {
+  return (
+    findNamedApprovalSession(state) ??
+    listSessions(state.hosts).find(
+      (target) => !isFocused(state, target.sessionId) && findOldestApproval(target),
+    )
+  );
+}
+
 /** Answers a decision word that has no sheet to apply to. */
-export function offerNamedSession(state: DialogueState): Action {
-  const target = findNamedApprovalSession(state);
+export function offerOtherSession(state: DialogueState): Action {
+  const target = findOtherApprovalSession(state);
   if (!target) return sayError(REQUEST_PHRASES.noLongerWaiting);
   return askConfirmation(
     [REQUEST_PHRASES.notDecided, REQUEST_PHRASES.switchOffer(target.session.label)],
@@ -92,11 +103,10 @@ export function announceBackgroundSessions(event: DialogueEvent, state: Dialogue
     case 'turnEnded': {
       const { target, turn } = event;
       if (turn.state === 'cancelled') return [];
-      const sentences = summarizeOutcome(
-        target.session.label,
-        hasFailed(turn),
-        turn.notice ?? turn.summary,
-      );
+      const sentences = [
+        ...summarizeOutcome(target.session.label, hasFailed(turn), turn.notice ?? turn.summary),
+        ...describeTurnWarnings(turn),
+      ];
       return announceSession(target, 'outcome', () => sentences, state);
     }
     case 'requestOpened':

@@ -99,3 +99,14 @@ test('"read everything" reads the same turn again if it was not heard to its end
   await waitForSpokenSentences();
   expect(await sayAndWait('Read everything.')).toEqual(['One.', 'Two.']);
 });
+
+test("adds a background turn's deletions and failed commands to its summary", async () => {
+  const { host, waitForSpokenSentences } = await startTestDialogue();
+  const changes = { fileCount: 2, deletedPaths: ['old.ts'], deletedFileCount: 1 };
+  host.finishTurn('docs', 'All done.', { changes, failedCommands: ['npm test'] });
+  expect(await waitForSpokenSentences()).toEqual([
+    'docs finished: All done.',
+    expect.stringContaining('old.ts'),
+    'npm test failed.',
+  ]);
+});

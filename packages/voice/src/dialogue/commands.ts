@@ -63,7 +63,7 @@ export function runCommands(event: DialogueEvent, state: DialogueState): Action[
       };
       if (isCertain || SELF_CONFIRMING_COMMAND_IDS.includes(command.id)) return [acceptance];
       return [
-        askConfirmation([FOLLOW_UP_PHRASES.confirmCommand(command.id, command.argument)], {
+        askConfirmation(FOLLOW_UP_PHRASES.confirmCommand(command.id, command.argument), {
           onYes: [acceptance],
           onNo: [{ type: 'commandDeclined', speech }],
           isOwnRequest: (transcript) => matchCommand(transcript)?.isCertain ?? false,

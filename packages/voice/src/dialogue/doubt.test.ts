@@ -89,3 +89,18 @@ test('says that its question has timed out, so that a late "yes" is not taken fo
   await vi.advanceTimersByTimeAsync(15_000);
   expect(await waitForSpokenSentences()).toEqual(['I heard no answer, so I did nothing.']);
 });
+
+test('says what "stop dictation" would discard', async () => {
+  const { sayAndWait } = await startTestDialogue();
+  await sayAndWait('Start dictation.');
+  expect(await sayAndWait('Stop dictation.')).toContain('That discards what you dictated.');
+});
+
+test('offers a session with a pending approval for a decision word, also if it was not named last', async () => {
+  const { host, sayAndWait, waitForSpokenSentences, getSentTexts } = await startTestDialogue();
+  host.requestApproval('docs');
+  await waitForSpokenSentences();
+  await sayAndWait('Status.');
+  expect(await sayAndWait('Reject.')).toContain('Switch to docs to hear its request?');
+  expect(getSentTexts()).toEqual([]);
+});

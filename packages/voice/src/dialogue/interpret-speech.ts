@@ -3,7 +3,7 @@ import { matchApprovalDecision } from '../intents/approval-decision.ts';
 import { endsWithRetraction, matchCommand, type CommandMatch } from '../intents/match-command.ts';
 import type { CommandId } from '../locales/en/command-table.ts';
 import type { Speech } from './audio.ts';
-import { findNamedApprovalSession } from './background-sessions.ts';
+import { findOtherApprovalSession } from './background-sessions.ts';
 import type { IntentEvent } from './events.ts';
 import { matchFollowUpAnswer } from './follow-up.ts';
 import type { HostedSession } from './hosts.ts';
@@ -75,6 +75,7 @@ export function interpretSpeech(
 
   const decision = matchApprovalDecision(transcript);
   if (!decision || dictation.name === 'dictating') return textIntent;
-  const refersToApproval = origin.approvalId !== null || findNamedApprovalSession(state) !== null;
+  const refersToApproval =
+    origin.approvalId !== null || findOtherApprovalSession(state) !== undefined;
   return refersToApproval ? { ...intent, type: 'decisionSpoken', decision } : textIntent;
 }

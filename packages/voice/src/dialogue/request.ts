@@ -1,6 +1,6 @@
 import type { Approval, GrantScope, Question } from '@voice-coding/protocol';
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
-import { offerNamedSession } from './background-sessions.ts';
+import { offerOtherSession } from './background-sessions.ts';
 import { getFocusedSession, isFocused } from './focus.ts';
 import { findOldestApproval, findOldestQuestion, type SessionKey } from './hosts.ts';
 import { queueReadout, sayError } from './readout-actions.ts';
@@ -163,7 +163,7 @@ export const reduceRequest: Reducer<RequestState> = (request, event, state) => {
     return [request, sayError(REQUEST_PHRASES.noLongerWaiting)];
   }
   if (event.type === 'decisionSpoken' && request?.kind !== 'approval') {
-    return [request, offerNamedSession(state)];
+    return [request, offerOtherSession(state)];
   }
   return request ? reducePresentedRequest(request, event, state) : [request];
 };

@@ -6,20 +6,26 @@ import { createPathVerbalizer } from './file-names.ts';
 
 const MAX_NAMED_FILE_COUNT = 8;
 
-function describeChanges(changes: Turn['changes']): string[] {
-  if (changes === null || changes.fileCount === 0) return [];
-  const { fileCount, deletedPaths, deletedFileCount } = changes;
+type TurnFacts = Pick<Turn, 'changes' | 'failedCommands'>;
+
+function describeDeletions(changes: Turn['changes']): string[] {
+  if (changes === null || changes.deletedFileCount === 0) return [];
+  const { deletedPaths, deletedFileCount } = changes;
   const names = deletedPaths.slice(0, MAX_NAMED_FILE_COUNT).map(createPathVerbalizer(deletedPaths));
-  return [
-    DIFF_PHRASES.changedFiles(fileCount),
-    ...(deletedFileCount > 0
-      ? [TURN_PHRASES.deletedFiles(names, deletedFileCount - names.length)]
-      : []),
-  ];
+  return [TURN_PHRASES.deletedFiles(names, deletedFileCount - names.length)];
+}
+
+/** The facts that even a summary must include: deleted files and failed commands. */
+export function describeTurnWarnings(turn: TurnFacts): string[] {
+  const failures = turn.failedCommands.map(listCommandNames).map(TURN_PHRASES.failedCommand);
+  return [...describeDeletions(turn.changes), ...new Set(failures)];
 }
 
 /** Says what the checkpoints and exit codes show. Empty if nothing changed and nothing failed. */
-export function describeTurnFacts(turn: Pick<Turn, 'changes' | 'failedCommands'>): string[] {
-  const failures = turn.failedCommands.map(listCommandNames).map(TURN_PHRASES.failedCommand);
-  return [...describeChanges(turn.changes), ...new Set(failures)];
+export function describeTurnFacts(turn: TurnFacts): string[] {
+  const fileCount = turn.changes?.fileCount ?? 0;
+  return [
+    ...(fileCount > 0 ? [DIFF_PHRASES.changedFiles(fileCount)] : []),
+    ...describeTurnWarnings(turn),
+  ];
 }

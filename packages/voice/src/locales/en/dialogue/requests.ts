@@ -53,8 +53,11 @@ export const FOLLOW_UP_PHRASES = {
   whichOne: 'Which one?',
   cancelled: 'Cancelled.',
   timedOut: 'I heard no answer, so I did nothing.',
-  confirmCommand: (id: CommandId, argument: string): string =>
+  confirmCommand: (id: CommandId, argument: string): string[] => [
     `Did you mean ${quoteCommand(id, argument)}?`,
+    // "Stop dictation" can also mean that the text is complete.
+    ...(id === 'cancelDictation' ? ['That discards what you dictated.'] : []),
+  ],
 };
 
 export const PERMISSION_PHRASES = {
