@@ -82,6 +82,8 @@ const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[
   ],
   [/says Yes or no/, [dismissRequest, showAnySession, inOtherSession(removeSession)]],
   [/Did you (say|mean)/, [replaceRequest]],
+  [/Did you say/, [dismissRequest, widenGrantOffers]],
+  [/says Allow project edits/, [widenGrantOffers]],
   [/begins "(Approve|Option)/i, [replaceRequest, asAgent(askQuestion), showAnySession]],
   [/begins "(Approve|undo|Fix)/i, [slowLink]],
   [
@@ -115,7 +117,7 @@ export function startDisturbances(scenario: Scenario): Dispose {
     (disturbsPhone ? pickPhoneDisturbance() : pickHostDisturbance())(scenario, session);
   }
 
-  const raceProbability = pickOne(random, [0, 0.15, 0.4]);
+  const raceProbability = pickOne(random, [0, 0.15, 0.4, 0.7]);
   const races = RACES.filter(() => random.getBoolean(0.5));
   const disposers = [() => cancelTimer(), scenario.onObservation(scheduleRace)];
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { asAgent, askQuestion, requestApproval, type Disturbance } from './disturbances.ts';
 import type { UserSpeech } from './observations.ts';
 import { createPicker, pickOne, type Scenario } from './scenario.ts';
 import {
@@ -10,7 +11,8 @@ import {
   type SpeechFactory,
 } from './utterances.ts';
 
-const MAX_ACTION_COUNT = 24;
+const MAX_ACTION_COUNT = 20;
+const RESPONSE_COUNT = 3;
 const POLL_INTERVAL_MS = 500;
 const MAX_WAIT_MS = 60_000;
 /** Exceeds two ack timeouts, and an unanswered question's timeout. */
@@ -119,17 +121,33 @@ export async function holdConversation(scenario: Scenario): Promise<void> {
     const responses = RESPONSES.find(([pattern]) => pattern.test(lastText ?? ''))?.[1];
     const createSpeech =
       responses && random.getBoolean(0.7) ? pickOne(random, responses) : pickUtterance();
+    const intendedSpeech = createSpeech(scenario);
+    const doubtFactor = intendedSpeech.meaning === 'approve' ? 2 : 1;
     const speech = {
-      ...createSpeech(scenario),
-      isUncertain: random.getBoolean(doubtProbability),
+      ...intendedSpeech,
+      isUncertain: random.getBoolean(doubtProbability * doubtFactor),
       isStartClipped: random.getBoolean(doubtProbability / 2),
     };
     lastSpeech = { text: speech.text, presentedCount: presentedTexts.length };
     await say(scenario, speech, true);
   }
 
+  /** Most guards apply only to a request that was heard to its end, which chance rarely allows. */
+  async function respondToRequest(openRequest: Disturbance): Promise<void> {
+    const session = scenario.companion.sessions.get(phone.getShownSessionId() ?? '');
+    if (!session) return;
+    const { approvals, questions } = session.records;
+    if (approvals.length + questions.length === 0) asAgent(openRequest)(scenario, session);
+    for (let count = 0; count < RESPONSE_COUNT; count++) {
+      await waitForSilence(scenario, 2000, 10);
+      await speak();
+    }
+  }
+
   const pickAction = createPicker<() => Promise<void>>(random, [
     [60, speak],
+    [6, () => respondToRequest(requestApproval)],
+    [2, () => respondToRequest(askQuestion)],
     [2, () => say(scenario, null)],
     [2, () => clock.advance(SILENCE_DURATION_MS)],
     [1, () => useMode(scenario, 'dictating', pickUtterance)],

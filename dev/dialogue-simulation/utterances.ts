@@ -101,7 +101,17 @@ export const UTTERANCES: WeightedItems<SpeechFactory> = [
 export const RESPONSES: readonly (readonly [pattern: RegExp, responses: SpeechFactory[]])[] = [
   [
     /approve or reject/i,
-    [APPROVE, APPROVE, APPROVE, APPROVE, REJECT, NEAR_MISS, ALLOW_EDITS, UNFINISHED_REQUEST],
+    [
+      APPROVE,
+      APPROVE,
+      APPROVE,
+      APPROVE,
+      REJECT,
+      NEAR_MISS,
+      ALLOW_EDITS,
+      ALLOW_EDITS,
+      UNFINISHED_REQUEST,
+    ],
   ],
   [/Yes or no/, [YES, YES, YES, YES, NO, APPROVE]],
   [/^Option|^Which store|^This is request/, [...ANSWERS, REQUEST]],
