@@ -24,6 +24,9 @@ import { createPicker, pickOne, type Scenario, type WeightedItems } from './scen
 import { showAnySession } from './simulated-user.ts';
 import { describeObservation } from './trace.ts';
 
+/** A race can cause the trace line that schedules it again. */
+const MAX_RACE_COUNT = 60;
+
 const HOST_DISTURBANCES: WeightedItems<Disturbance> = [
   [3, asAgent(writeReply)],
   [6, asAgent(requestApproval)],
@@ -120,6 +123,7 @@ export function startDisturbances(scenario: Scenario): Dispose {
   const raceProbability = pickOne(random, [0, 0.15, 0.4, 0.7]);
   const races = RACES.filter(() => random.getBoolean(0.5));
   const disposers = [() => cancelTimer(), scenario.onObservation(scheduleRace)];
+  let raceCount = 0;
 
   function applyRace(disturbances: Disturbance[]): void {
     const session = companion.sessions.get(phone.getShownSessionId() ?? '');
@@ -127,9 +131,11 @@ export function startDisturbances(scenario: Scenario): Dispose {
   }
 
   function scheduleRace(observation: Observation): void {
+    if (raceCount >= MAX_RACE_COUNT) return;
     const line = describeObservation(observation) ?? '';
     for (const [pattern, disturbances] of races) {
       if (!pattern.test(line) || !random.getBoolean(raceProbability)) continue;
+      raceCount++;
       disposers.push(
         clock.setTimeout(() => applyRace(disturbances), pickOne(random, [10, 30, 1300])),
       );
