@@ -1,15 +1,19 @@
 import type { ApprovalDecision, RecognitionResult } from '@voice-coding/voice';
 import { searchHypotheses, type SearchResult } from './beam-search.ts';
 import type { CarrierPhrase } from './carrier-phrases.ts';
-import { endsInVoicelessFricative } from './final-voicing.ts';
 import { canReplaceTranscript, getMargin } from './hypothesis-comparison.ts';
 import type { StartDecoding } from './moonshine.ts';
 import { encodeText, normalizeText } from './tokenizer.ts';
+import { classifyWordEnding } from './word-ending.ts';
 
 const DECISION_WORDS: ApprovalDecision[] = ['approve', 'reject'];
 
 // Margins are those of `getMargin`.
 const MIN_CERTAIN_MEAN_MARGIN = 0.6;
+/** A mean margin this high after two carrier phrases saves the time of the third. */
+const MIN_CONCLUSIVE_MEAN_MARGIN = 1.5;
+/** Below this mean margin, "approve" is certain only if its "v" is audible. */
+const MIN_MEAN_MARGIN_WITHOUT_FRICATIVE = 2.5;
 /** In any one carrier phrase, since the model may ignore a voice that differs from the carrier's. */
 const MIN_UNCERTAIN_MARGIN = -1;
 /** Limits the effect of a carrier phrase in which the model has not heard the utterance at all. */
@@ -18,6 +22,11 @@ const MARGIN_FLOOR = -2;
 const MIN_FIRST_MARGIN = -4;
 /** A word that is this clear on its own needs no carrier phrase. "Reject" usually is. */
 const MIN_CERTAIN_ISOLATED_MARGIN = 4;
+/**
+ * In any one carrier phrase. For a rare word such as "prune", the model spreads its probability over
+ * many spellings, so an unlikely "approve" can lead each of them.
+ */
+const MIN_CERTAIN_LOG_PROBABILITY = -1;
 /** The model hears "approve" as up to this many words: "I pray with". */
 const MAX_MISHEARD_WORD_COUNT = 3;
 const MAX_SLOT_TOKEN_COUNT = 8;
@@ -27,6 +36,7 @@ interface Candidate {
   word: ApprovalDecision;
   /** One for each carrier phrase so far. */
   margins: number[];
+  maxLogProbability: number;
 }
 
 interface DecisionSpotterOptions {
@@ -50,22 +60,39 @@ export async function spotDecision(
   const clearWord = words.find(
     (word) => getPhraseMargin(isolated, word) >= MIN_CERTAIN_ISOLATED_MARGIN,
   );
-  const result = clearWord
-    ? { transcript: clearWord, isUncertain: false }
-    : await compareInCarrierPhrases(samples, words, options);
-  const isHomophone = result?.transcript === 'approve' && endsInVoicelessFricative(samples);
-  return isHomophone ? { ...result, isUncertain: true } : result;
+  if (clearWord) {
+    return { transcript: clearWord, isUncertain: hasWrongEnding(clearWord, samples, Infinity) };
+  }
+  const best = await compareInCarrierPhrases(samples, words, options);
+  if (!best || Math.max(...best.margins) < MIN_UNCERTAIN_MARGIN) return null;
+  const isUncertain =
+    !isCertain(best, MIN_CERTAIN_MEAN_MARGIN) ||
+    hasWrongEnding(best.word, samples, getMeanMargin(best));
+  return { transcript: best.word, isUncertain };
 }
 
+function hasWrongEnding(word: ApprovalDecision, samples: Float32Array, margin: number): boolean {
+  if (word !== 'approve') return false;
+  const ending = classifyWordEnding(samples);
+  return ending === 'other'
+    ? margin < MIN_MEAN_MARGIN_WITHOUT_FRICATIVE
+    : ending === 'voicelessFricative';
+}
+
+/** Resolves with the one of `words` that has the highest mean margin. */
 async function compareInCarrierPhrases(
   samples: Float32Array,
   words: ApprovalDecision[],
   { startDecoding, carrierPhrases, shouldContinue }: DecisionSpotterOptions,
-): Promise<RecognitionResult | null> {
-  let candidates = words.map((word): Candidate => ({ word, margins: [] }));
+): Promise<Candidate | undefined> {
+  let candidates = words.map((word): Candidate => ({
+    word,
+    margins: [],
+    maxLogProbability: -Infinity,
+  }));
   for (const { prefix, suffix, insertUtterance } of carrierPhrases) {
     if (!candidates.some(needsMoreEvidence)) break;
-    if (!(await shouldContinue())) return null;
+    if (!(await shouldContinue())) return undefined;
     const getSentence = (word: string): string => normalizeText(`${prefix} ${word} ${suffix}`);
     const prefixTokens = encodeText(prefix);
     const decoder = await startDecoding(insertUtterance(samples), prefixTokens);
@@ -78,23 +105,33 @@ async function compareInCarrierPhrases(
       getBonus: () => 0,
       shouldContinue,
     });
-    candidates = candidates.flatMap(({ word, margins }) => {
-      const margin = getPhraseMargin(search, getSentence(word));
+    candidates = candidates.flatMap(({ word, margins, maxLogProbability }) => {
+      const sentence = getSentence(word);
+      const margin = getPhraseMargin(search, sentence);
       if (margins.length === 0 && margin < MIN_FIRST_MARGIN) return [];
-      return { word, margins: [...margins, Math.max(MARGIN_FLOOR, margin)] };
+      const match = search.alternatives.find(({ normalizedText }) => normalizedText === sentence);
+      return {
+        word,
+        margins: [...margins, Math.max(MARGIN_FLOOR, margin)],
+        maxLogProbability: Math.max(maxLogProbability, match?.logProbability ?? -Infinity),
+      };
     });
   }
-  const [best] = candidates.sort((first, second) => getMeanMargin(second) - getMeanMargin(first));
-  if (!best || Math.max(...best.margins) < MIN_UNCERTAIN_MARGIN) return null;
-  const isCertain =
-    best.margins[0] !== MARGIN_FLOOR && getMeanMargin(best) >= MIN_CERTAIN_MEAN_MARGIN;
-  return { transcript: best.word, isUncertain: !isCertain };
+  return candidates.sort((first, second) => getMeanMargin(second) - getMeanMargin(first))[0];
+}
+
+function isCertain(candidate: Candidate, minMeanMargin: number): boolean {
+  return (
+    candidate.margins[0] !== MARGIN_FLOOR &&
+    getMeanMargin(candidate) >= minMeanMargin &&
+    candidate.maxLogProbability >= MIN_CERTAIN_LOG_PROBABILITY
+  );
 }
 
 /** Two carrier phrases decide, unless the word leads in them only narrowly. */
 function needsMoreEvidence(candidate: Candidate): boolean {
-  const margin = getMeanMargin(candidate);
-  return candidate.margins.length < 2 || (margin >= 0 && margin < MIN_CERTAIN_MEAN_MARGIN);
+  if (candidate.margins.length < 2) return true;
+  return getMeanMargin(candidate) >= 0 && !isCertain(candidate, MIN_CONCLUSIVE_MEAN_MARGIN);
 }
 
 function getMeanMargin({ margins }: Candidate): number {

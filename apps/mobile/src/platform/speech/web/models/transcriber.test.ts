@@ -29,7 +29,7 @@ test.each(['approve', 'reject'])('is certain of a clear "%s"', async (word) => {
   expect(result).toEqual({ transcript: word, isUncertain: false });
 });
 
-test.each(['a-probe', 'a-proof', 'approved'])(
+test.each(['a-probe', 'a-proof', 'a-prune', 'approved'])(
   'gives no certain decision for %s',
   async (clipName) => {
     const result = await transcribeClip(clipName, { expectsDecision: true });

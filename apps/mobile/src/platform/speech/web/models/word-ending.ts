@@ -7,13 +7,16 @@ const LOW_PASS_SAMPLE_COUNT = 16;
 const VOWEL_RANGE_DB = 22;
 const FRICATIVE_RANGE_DB = 45;
 const NOISE_MARGIN_DB = 6;
-const MIN_FRICATIVE_TO_VOWEL_RATIO = 0.32;
+const MIN_VOICELESS_TO_VOWEL_RATIO = 0.32;
+
+/** As in "approve", "a proof" and "a prune". Noise that masks a fricative gives `other` too. */
+type WordEnding = 'voicedFricative' | 'voicelessFricative' | 'other';
 
 /**
- * Tells "a proof" from "approve", which the model cannot. In English, a final voiceless fricative
- * lasts longer than a voiced one, and shortens the vowel before it. Noise can mask the fricative.
+ * Measures the last consonant, which the model often guesses. In English, a final voiceless fricative
+ * lasts longer than a voiced one, and shortens the vowel before it.
  */
-export function endsInVoicelessFricative(samples: Float32Array): boolean {
+export function classifyWordEnding(samples: Float32Array): WordEnding {
   let sum = 0;
   const lowLevels = measureWindows(
     samples.map((sample, index) => {
@@ -30,7 +33,10 @@ export function endsInVoicelessFricative(samples: Float32Array): boolean {
   const fricativeLevels = highLevels.filter(
     (level, index) => index > vowel.lastIndex && level > Math.max(minLevel, lowLevels[index] ?? 0),
   );
-  return fricativeLevels.length >= MIN_FRICATIVE_TO_VOWEL_RATIO * vowel.length;
+  if (fricativeLevels.length === 0) return 'other';
+  return fricativeLevels.length >= MIN_VOICELESS_TO_VOWEL_RATIO * vowel.length
+    ? 'voicelessFricative'
+    : 'voicedFricative';
 }
 
 function measureWindows(samples: Float32Array): number[] {
