@@ -28,6 +28,12 @@ describe('spoken messages', () => {
     expect(speech.speaker.sounds).toEqual(['sent', 'queued']);
   });
 
+  test('sends "get status" to the agent as a git command', async () => {
+    const { host, say } = await startTestDialogue();
+    await say('Get status');
+    expect(host.getRequests('user.message')).toMatchObject([{ text: 'git status' }]);
+  });
+
   test('sends 40 s with 800 ms pauses as one message, and speech 500 ms later as a continuation', async () => {
     const { host, speech, say } = await startWithTransformedEvents((event, elapsedMs) => {
       const isPause = [5000, 20_000, 35_000].some(

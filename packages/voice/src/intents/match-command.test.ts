@@ -47,6 +47,7 @@ test.each([
   'Switch to.',
   'Add to tasks ...',
   'git status',
+  'Get status.',
   'Stopping',
   'Stopped.',
   'Step.',

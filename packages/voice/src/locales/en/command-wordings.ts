@@ -198,9 +198,9 @@ export const AMBIGUOUS_WORDINGS: Partial<typeof COMMAND_WORDINGS> = {
 /** These mean `repeat` only with a question mark. */
 export const REPEAT_QUESTIONS = '[im] sorry';
 
-/** Idioms that would otherwise read as a lead-in and a wording. */
+/** Idioms that would otherwise read as a lead-in and a wording, and a misheard "git status". */
 export const NON_COMMANDS = `(now|so|like|and) what | (good|fine) enough | (can|could|would|will) you help
-  | (much|way|a lot) (faster|quicker|slower) | (and|now) again`;
+  | (much|way|a lot) (faster|quicker|slower) | (and|now) again | get status`;
 
 /** These discard or start work, so a homophone of their phrase is confirmed. */
 export const CONSEQUENTIAL_COMMAND_IDS: readonly CommandId[] = [
