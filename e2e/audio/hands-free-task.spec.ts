@@ -63,7 +63,10 @@ test('a whole task is finished by voice, with no pointer or key event', async ({
     /^Backend finished: The parser is fixed\. All tests pass\.$/,
   );
   await sayAndExpect('what-needs-me', /^Backend has an unread result\.$/);
-  await sayAndExpect('switch-to-backend', /^Switched to Backend\..*Nothing else changed\.$/);
+  await sayAndExpect(
+    'switch-to-backend',
+    /^Switched to Backend\..*Nothing else changed\. 1 file changed\.$/,
+  );
   await sayAndExpect('add-to-tasks-update-the-documentation', /^Added the task/);
 
   const { host } = await companion.pairClient();
