@@ -70,7 +70,7 @@ test('recognises during the final silence, so that finishing needs no inference'
 
 test('leaves only the last 3 s of a long segment to decode in the final silence', async () => {
   const { requests, words, speak } = createSpeaker();
-  await speak(230, 28);
+  await speak(210, 28);
   const confirmedWordCount = requests.at(-1).confirmedText.split(' ').length;
   expect((words.length - confirmedWordCount) * FRAME_DURATION_MS).toBeLessThan(3000);
 });
