@@ -15,6 +15,12 @@ test.each([
   ['Convert the web hook to type script', 'Convert the webhook to TypeScript'],
   ['Log the Jason response', 'Log the JSON response'],
   ['Update the read me.', 'Update the README.'],
+  ['Add the dot env file to dot get ignore.', 'Add the .env file to .gitignore.'],
+  ['Return it as Jason', 'Return it as JSON'],
+  ['Clear the cash and use a sink a weight', 'Clear the cache and use async await'],
+  ['Use my sequel on local host', 'Use MySQL on localhost'],
+  ['Use red is for the next J S app', 'Use Redis for the Next.js app'],
+  ['Deploy the doctor file with cube control', 'Deploy the Dockerfile with kubectl'],
 ])('corrects the terms in %j', (transcript, expected) => {
   expect(correctTranscript(transcript, [])).toBe(expected);
   expect(correctTranscript(expected, [])).toBe(expected);
@@ -30,6 +36,10 @@ test.each([
   'Of course errors cost cash.',
   'Turn off middleware and check out the sequel.',
   'Add a sync button.',
+  'Type script name in the box.',
+  'The local host of the event.',
+  'Log in as Jason and clear the cash balance.',
+  'The red is too dark.',
   'Open src/web-socket.ts and web-hook.md',
   'Spell it r a p i d',
   'The happie tester',

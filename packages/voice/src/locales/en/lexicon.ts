@@ -18,7 +18,7 @@ const PRODUCT_NAMES = `Android Angular Ansible Apache Astro Axios Babel Bash Baz
   Makefile Markdown Maven Mocha Mongo-DB MySQL Netlify Nginx Node Num-Py Nuxt OAuth OpenAPI pandas
   Playwright Postgres Postgre-SQL Prettier Prisma Prometheus Puppeteer Pydantic py-test Python
   Py-Torch Rails React README Redis Redux Rollup Ruby Ruff Rust Selenium Sentry SQLite Storybook
-  Stripe Supabase Svelte Swift Tailwind Terraform Type-Script Ubuntu Vercel Vite Vitest Vue
+  Stripe Supabase Svelte Swift Tailwind Terraform TypeScript Ubuntu Vercel Vite Vitest Vue
   Web-Assembly Web-pack Web-Socket Xcode Yarn Zod Zustand my-py`;
 
 /** Recognizers also write these letter by letter. */
@@ -32,7 +32,7 @@ const JARGON = `args array async auth await backend backoff benchmark boolean br
   deprecated deserialize dev diff directory docs doc-string endpoint endpoints enum env exports fixture
   fixtures flaky formatter frontend function getter git git-ignore glob grep handler hash hook hotfix
   idempotent import imports indentation init inline integer iterator JSON kubectl lambda latency lint
-  linter local-host lockfile logger login logs lookup memoize merge metadata middle-ware migration
+  linter localhost lockfile logger login logs lookup memoize merge metadata middle-ware migration
   mock mocks module mono-repo mutex namespace null nullable pagination param params parse parser
   payload pip plugin polling polyfill props proxy query queue rebase recursion reducer refactor regex
   repo repository resolver revert rollback router runtime schema script serialize setter snapshot
@@ -49,6 +49,7 @@ const GIT_SUBCOMMANDS = `add blame branch checkout clone commit diff fetch log m
   restore revert show stash status switch tag`.split(/\s+/);
 const GIT_SUBCOMMAND = `(?:${GIT_SUBCOMMANDS.join('|')}|check out)\\b`;
 const DETERMINER = '\\b(?:a|an|the|this|valid|invalid|raw|parse) ';
+const TOOL_POSITION = '\\b(?:use|using|install|with|(?:switch|migrate) to) ';
 
 export const MISHEARD_TERMS: readonly MisheardTerm[] = [
   {
@@ -66,13 +67,16 @@ export const MISHEARD_TERMS: readonly MisheardTerm[] = [
     ],
   },
   { term: 'GitHub', forms: ['get hub'] },
+  { term: '.gitignore', forms: ['dot get ignore', 'dot git ignore', 'dot gitignore'] },
+  { term: '.env', forms: ['dot env'], contexts: [{ before: '\\b(?:a|the|my|our|in|to|from) ' }] },
   { term: 'gitignore', forms: ['get ignore'] },
   {
     term: 'JSON',
     forms: ['jason'],
     contexts: [
       { before: DETERMINER, after: '(?:$|[.,!?]| (?:file|data|object|output|format|string)s?\\b)' },
-      { after: ' (?:response|payload|schema|body|parser|array)s?\\b' },
+      { after: ' (?:response|payload|schema|body|parser|array|web token)s?\\b' },
+      { before: '\\b(?:return|print|output|save|store|export|serialize) (?:\\w+ ){1,3}as ' },
     ],
   },
   {
@@ -88,7 +92,13 @@ export const MISHEARD_TERMS: readonly MisheardTerm[] = [
   {
     term: 'cache',
     forms: ['cash'],
-    contexts: [{ after: ' (?:invalidation|misses|the results?|the responses?)\\b' }],
+    contexts: [
+      { after: ' (?:invalidation|misses|the results?|the responses?)\\b' },
+      {
+        before: '\\b(?:clear|invalidate|flush|purge) the ',
+        after: '(?:$|[.,!?]| (?:and|after|before|when)\\b)',
+      },
+    ],
   },
   { term: 'sudo', forms: ['pseudo'], contexts: [{ after: ' (?:apt|npm|rm|systemctl)\\b' }] },
   {
@@ -97,11 +107,23 @@ export const MISHEARD_TERMS: readonly MisheardTerm[] = [
     contexts: [{ after: ' (?:query|queries|injection|database)\\b' }],
   },
   { term: 'async', forms: ['a sink', 'a sync'], contexts: [{ after: ',? (?:and )?await\\b' }] },
+  { term: 'async await', forms: ['a sink a weight', 'a sink a wait', 'async a weight'] },
+  { term: 'Dockerfile', forms: ['doctor file'], contexts: [{ before: DETERMINER }] },
+  { term: 'localhost', forms: ['local host'], contexts: [{ after: '(?! of\\b)' }] },
+  { term: 'MySQL', forms: ['my sequel'], contexts: [{ before: TOOL_POSITION }] },
+  { term: 'Next.js', forms: ['next j s', 'next js'] },
+  {
+    term: 'Redis',
+    forms: ['red is'],
+    contexts: [{ before: '\\b(?:use|using|install) ', after: ' (?:for|as|to|instead)\\b' }],
+  },
+  { term: 'Tailwind', forms: ['tail wind'], contexts: [{ before: TOOL_POSITION }] },
+  { term: 'TypeScript', forms: ['type script'], contexts: [{ after: '(?! (?:name|path)s?\\b)' }] },
   { term: 'ESLint', forms: ['e s lint'] },
   {
     term: 'kubectl',
     forms: ['cube control', 'cube cuddle', 'cube ctl'],
-    contexts: [{ after: ' (?:apply|get|logs|describe|delete)\\b' }, { before: '\\brun ' }],
+    contexts: [{ after: ' (?:apply|get|logs|describe|delete)\\b' }, { before: '\\b(?:run|with) ' }],
   },
   { term: 'mypy', forms: ['my pie', 'my pi'], contexts: [{ before: '\\b(?:run|ran|running) ' }] },
   { term: 'Nginx', forms: ['engine x'] },
@@ -130,7 +152,7 @@ export const MISHEARD_TERMS: readonly MisheardTerm[] = [
     contexts: [{ before: '\\b(?:a|the) ' }, { after: ' hook\\b' }],
   },
   { term: 'Vitest', forms: ['v test', 'v-test', 'vi test', 'vee test'] },
-  { term: 'YAML', forms: ['yamel', 'yammel', 'yammal'] },
+  { term: 'YAML', forms: ['yamel', 'yammel', 'yammal', 'yam all'] },
 ];
 
 const MARKED_TERMS = `${PRODUCT_NAMES} ${JARGON}`.split(/\s+/);
