@@ -1,21 +1,34 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { readClip } from '../../dev/speech/clips.ts';
 import { expect, test as baseTest } from '../fixtures/index.ts';
 import { recordSpeakCalls } from './readout-log.ts';
 import { startVirtualAudio, type VirtualAudio } from './virtual-audio.ts';
 
-/** Speech that begins as the microphone opens decides no approval. */
-const LEADING_SILENCE_MS = 200;
+/** The app listens for 1.5 s between two readouts, so only a longer period shows that none follows. */
+const MIN_LISTENING_DURATION_MS = 1600;
+const LISTENING_TIMEOUT_MS = 90_000;
 
 interface AudioFixtures {
-  /** Plays a clip of `dev/speech/clips` into the microphone, once the app listens. */
+  /** Plays a clip of `dev/speech/clips` into the microphone, once the app has nothing to say. */
   sayClip: (clipName: string) => Promise<void>;
   getSpokenTexts: () => string[];
 }
 
-export async function waitUntilListening(page: Page): Promise<void> {
+function getListeningLabel(page: Page): Locator {
   const indicator = page.getByRole('group', { name: 'Voice', exact: true }).last();
-  await expect(indicator.getByText('Listening', { exact: true })).toBeVisible({ timeout: 90_000 });
+  return indicator.getByText('Listening', { exact: true });
+}
+
+export async function waitUntilListening(page: Page): Promise<void> {
+  await expect(getListeningLabel(page)).toBeVisible({ timeout: LISTENING_TIMEOUT_MS });
+}
+
+/** A readout mutes the microphone, so it would cut off the start of a clip. */
+async function waitUntilReadoutsEnd(page: Page): Promise<void> {
+  do {
+    await waitUntilListening(page);
+    await page.waitForTimeout(MIN_LISTENING_DURATION_MS);
+  } while (!(await getListeningLabel(page).isVisible()));
 }
 
 /** The production web build on a virtual microphone and speaker. */
@@ -32,8 +45,7 @@ export const test = baseTest.extend<AudioFixtures, { audio: VirtualAudio }>({
   launchOptions: [({ audio }, use) => use(audio.launchOptions), { scope: 'worker' }],
   sayClip: ({ page, audio }, use) =>
     use(async (clipName) => {
-      await waitUntilListening(page);
-      await page.waitForTimeout(LEADING_SILENCE_MS);
+      await waitUntilReadoutsEnd(page);
       await audio.microphone.playSamples(readClip(clipName));
     }),
   getSpokenTexts: [
