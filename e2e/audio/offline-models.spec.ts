@@ -1,14 +1,16 @@
-import { FAKE_MICROPHONE_ARGS } from '../fixtures/chromium.ts';
+import { FAKE_MICROPHONE_ARGS, getChromiumLaunchOptions } from '../fixtures/chromium.ts';
 import { expect, openSession, pairPage } from '../fixtures/index.ts';
 import { test } from '../fixtures/public-origin.ts';
 import { waitUntilListening } from './fixtures.ts';
 
-const BROWSER_ARGS = [...FAKE_MICROPHONE_ARGS, '--ignore-certificate-errors'];
+const { executablePath, args } = await getChromiumLaunchOptions();
 
 test.use({
   appVariant: 'production',
-  launchOptions: ({ launchOptions }, use) =>
-    use({ ...launchOptions, args: [...launchOptions.args, ...BROWSER_ARGS] }),
+  launchOptions: {
+    executablePath,
+    args: [...args, ...FAKE_MICROPHONE_ARGS, '--ignore-certificate-errors'],
+  },
 });
 
 test('loads the cached speech models while the companion is unreachable', async ({
