@@ -30,6 +30,7 @@ test('Claude Code edits a file after a spoken "approve", and not after a spoken 
   model,
   audio,
   sayClip,
+  sayDecision,
   waitForSentence,
   getSpokenTexts,
 }) => {
@@ -58,7 +59,7 @@ test('Claude Code edits a file after a spoken "approve", and not after a spoken 
   expect(getSpokenTexts()).toContain('I found the cause.');
   expect(readSource()).toBe(originalSource);
 
-  await sayClip('approve');
+  await sayDecision('approve');
   await waitForSentence(/^The parser now adds/);
   using replyMonitor = audio.speaker.startMonitor();
   await expect.poll(() => replyMonitor.audibleDurationMs).toBeGreaterThan(500);
@@ -69,7 +70,7 @@ test('Claude Code edits a file after a spoken "approve", and not after a spoken 
   });
   await sayClip('undo-the-last-change-and-try-again');
   await waitForSentence(/^Approve or reject/);
-  await sayClip('reject');
+  await sayDecision('reject');
   await waitForSentence(/^I left the file alone/);
   expect(getSpokenTexts()).toContain('Rejected.');
   expect(readSource()).toBe(expectedSource);
@@ -81,6 +82,7 @@ test('Claude Code makes ten edits and three test runs with two decisions, and "u
   companion,
   model,
   sayClip,
+  sayDecision,
   waitForSentence,
   getSpokenTexts,
 }) => {
@@ -124,7 +126,7 @@ test('Claude Code makes ten edits and three test runs with two decisions, and "u
     await expect
       .poll(() => getSpokenTexts().slice(-3).join(' '))
       .toMatch(/in this session.*Approve or reject/);
-    await sayClip('approve');
+    await sayDecision('approve');
   }
   await waitForSentence(/^5 files changed\.$/);
   expect(getSpokenTexts().filter((text) => text === 'Approved.')).toHaveLength(2);

@@ -11,6 +11,8 @@ const LISTENING_TIMEOUT_MS = 90_000;
 interface AudioFixtures {
   /** Plays a clip of `dev/speech/clips` into the microphone, once the app has nothing to say. */
   sayClip: (clipName: string) => Promise<void>;
+  /** Says the word, and "yes" if the app asks: its certainty varies with the microphone's gain. */
+  sayDecision: (word: 'approve' | 'reject') => Promise<void>;
   getSpokenTexts: () => string[];
 }
 
@@ -47,6 +49,14 @@ export const test = baseTest.extend<AudioFixtures, { audio: VirtualAudio }>({
     use(async (clipName) => {
       await waitUntilReadoutsEnd(page);
       await audio.microphone.playSamples(readClip(clipName));
+    }),
+  sayDecision: ({ sayClip, getSpokenTexts }, use) =>
+    use(async (word) => {
+      const previousCount = getSpokenTexts().length;
+      const getResponse = (): string => getSpokenTexts().slice(previousCount).join(' ');
+      await sayClip(word);
+      await expect.poll(getResponse).toMatch(/Approved\.|Rejected\.|Did you say/);
+      if (getResponse().includes(`Did you say ${word}?`)) await sayClip('yes');
     }),
   getSpokenTexts: [
     async ({ page }, use) => {

@@ -11,6 +11,7 @@ test('a whole task is finished by voice, with no pointer or key event', async ({
   session,
   audio,
   sayClip,
+  sayDecision,
   getSpokenTexts,
 }) => {
   const readSource = () => readFileSync(join(companion.projectDirectory, EDIT.path), 'utf8');
@@ -51,9 +52,9 @@ test('a whole task is finished by voice, with no pointer or key event', async ({
     'read-the-diff',
     /In parseDuration, seconds equals becomes minus equals.*last change\.$/,
   );
-  await sayAndExpect('reject', /^Rejected\. Edit parser.*request\?$/);
+  await expectResponse(() => sayDecision('reject'), /Rejected\. Edit parser.*request\?$/);
   expect(readSource()).toBe(originalSource);
-  await sayAndExpect('approve', /^Approved\.$/);
+  await expectResponse(() => sayDecision('approve'), /Approved\.$/);
   await expect.poll(readSource).toContain('seconds += Number');
 
   await sayAndExpect('new-session-called-search', /^Started the session search\.$/i);

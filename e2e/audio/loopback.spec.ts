@@ -45,9 +45,9 @@ test(`the app never answers itself in ${TURN_COUNT} turns with the speaker loope
     if (hasApproval && turn < TURN_COUNT) agent.releaseGate(prompts.at(-1));
   }
   expect(microphoneMonitor.audibleDurationMs).toBeGreaterThan(TURN_COUNT * 300);
-  expect(getSpokenTexts().join(' ')).not.toMatch(/Approved|Rejected|still waiting/);
+  expect(getSpokenTexts().join(' ')).not.toMatch(/Approved|Rejected|Did you|still waiting/);
 
-  // The same word from the speaker does decide when it is not the app's own readout.
+  // The same word from the speaker is heard when it is not the app's own readout.
   await audio.speaker.playSamples(readClip('approve'));
-  await expect.poll(getSpokenTexts).toContain('Approved.');
+  await expect.poll(() => getSpokenTexts().join(' ')).toMatch(/Approved\.|Did you say approve\?/);
 });
