@@ -65,3 +65,14 @@ test.each([
 ])('sets isExact for %j and %j', (transcript, field, expected) => {
   expect(answerField(transcript, field)).toMatchObject(expected);
 });
+
+test.each([
+  ['Keep the database.', { labels: ['Drop it', 'Keep it'] }, ['Keep it'], true],
+  ["Don't drop it, keep it.", { labels: ['Drop it', 'Keep it'] }, ['Keep it'], false],
+  ['npm, no wait, yarn.', { labels: ['npm', 'Yarn'] }, ['Yarn'], false],
+  ['Five, no, three.', { labels: [], valueType: 'integer' }, ['3'], false],
+  ["Don't keep the database.", { labels: ['Drop it', 'Keep it'] }, undefined, undefined],
+])('reads %j for %j as %j with isCertain %j', (transcript, field, values, isCertain) => {
+  const answer = matchAnswer(createQuestionField(field), transcript);
+  expect([answer?.values, answer?.isCertain]).toEqual([values, isCertain]);
+});

@@ -1,7 +1,9 @@
 import type { QuestionField } from '@voice-coding/protocol';
 import {
   APPROXIMATIONS,
+  CORRECTIONS,
   DEFERRALS,
+  EXCLUSIONS,
   GENERIC_UNITS,
   SKIP_ANSWERS,
 } from '../locales/en/answer-phrases.ts';
@@ -13,7 +15,13 @@ import { parseName } from './name-comparison.ts';
 import { parseOptionPosition } from './option-position.ts';
 import { parseNumber } from './parse-number.ts';
 import { createPhraseSet } from './phrase-set.ts';
-import { endsWithQuestionMark, getTexts, splitWords, type Word } from './transcript-words.ts';
+import {
+  endsWithQuestionMark,
+  getTexts,
+  splitClauses,
+  splitWords,
+  type Word,
+} from './transcript-words.ts';
 
 export interface AnswerMatch {
   kind: 'options' | 'number' | 'skip' | 'freeText';
@@ -29,6 +37,8 @@ const skipAnswers = createPhraseSet(SKIP_ANSWERS);
 const deferrals = createPhraseSet(DEFERRALS);
 const genericUnits = createPhraseSet(GENERIC_UNITS);
 const approximations = createPhraseSet(APPROXIMATIONS);
+const corrections = createPhraseSet(CORRECTIONS);
+const exclusions = createPhraseSet(EXCLUSIONS);
 
 function matchOptionAnswer(field: QuestionField, transcript: string): AnswerMatch | null {
   const labels = field.options.map(({ label }) => label);
@@ -66,8 +76,7 @@ function matchNumberAnswer(field: QuestionField, words: readonly Word[]): Answer
   };
 }
 
-/** Returns null if `transcript` does not answer `field`. */
-export function matchAnswer(field: QuestionField, transcript: string): AnswerMatch | null {
+function matchWholeAnswer(field: QuestionField, transcript: string): AnswerMatch | null {
   const readings = listAnswerReadings(splitWords(transcript));
   const optionAnswer = matchOptionAnswer(field, transcript);
   const isSkip = readings.some(skipAnswers.has);
@@ -92,4 +101,20 @@ export function matchAnswer(field: QuestionField, transcript: string): AnswerMat
     isCertain: !endsWithQuestionMark(transcript),
     isExact: false,
   };
+}
+
+/** The last clause of "five, no, three" or "not npm, pnpm". It must be confirmed. */
+function matchCorrectedAnswer(field: QuestionField, transcript: string): AnswerMatch | null {
+  const [previousClause, lastClause] = splitClauses(splitWords(transcript)).slice(-2);
+  if (!lastClause?.[0] || !previousClause) return null;
+  if (!corrections.has(previousClause) && !exclusions.removePrefix(previousClause)) return null;
+  const answer = matchWholeAnswer(field, transcript.slice(lastClause[0].start));
+  return answer?.kind === 'options' || answer?.kind === 'number'
+    ? { ...answer, isCertain: false, isExact: false }
+    : null;
+}
+
+/** Returns null if `transcript` does not answer `field`. */
+export function matchAnswer(field: QuestionField, transcript: string): AnswerMatch | null {
+  return matchWholeAnswer(field, transcript) ?? matchCorrectedAnswer(field, transcript);
 }

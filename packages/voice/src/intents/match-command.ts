@@ -10,6 +10,7 @@ import {
   CONTINUATION_WORDS,
   LIST_ITEM_WORDS,
   NON_COMMANDS,
+  QUOTATION_MARKERS,
   REPEAT_QUESTIONS,
   RETRACTIONS,
   type ArgumentWording,
@@ -205,11 +206,10 @@ export function endsWithRetraction(transcript: string): boolean {
   const request = retractions.removeSuffix(words) ?? removeClauseRetraction(words);
   const lastWord = request?.at(-1);
   if (!request || !lastWord) return false;
-  const isNegated =
-    NEGATIONS.has(lastWord.text) &&
-    !leadIns.has([lastWord]) &&
-    !words[request.length]?.followsPause;
-  return !isNegated && matchCommand(transcript)?.id !== 'scratch';
+  const isNegated = NEGATIONS.has(lastWord.text) && !leadIns.has([lastWord]);
+  const isPartOfRequest =
+    (isNegated || QUOTATION_MARKERS.has(lastWord.text)) && !words[request.length]?.followsPause;
+  return !isPartOfRequest && matchCommand(transcript)?.id !== 'scratch';
 }
 
 function removeClauseRetraction(words: readonly Word[]): readonly Word[] | null {

@@ -99,16 +99,23 @@ function matchRange(words: readonly Word[], labels: readonly Name[]): OptionMatc
   };
 }
 
-/** "the Postgres database" after "Which database?". */
+/** "the Postgres database" after "Which database?", and "keep the database" for "Keep it". */
 function matchQualifiedLabel(
   words: readonly Word[],
   labels: readonly Name[],
   question: string,
 ): OptionMatch | null {
   const [noun = ''] = parseReading(words.slice(-1)).contentWords;
-  return parseName(question).contentWords.includes(noun)
-    ? matchWholeLabel([getQualifier(words.slice(0, -1))], labels)
-    : null;
+  if (!parseName(question).contentWords.includes(noun)) return null;
+  const qualifier = words.slice(0, -1);
+  const { contentWords } = parseReading(qualifier);
+  const indexes = labels.flatMap((label, index) =>
+    contentWords.length > 0 && label.contentWords.join() === contentWords.join() ? [index] : [],
+  );
+  return (
+    matchWholeLabel([getQualifier(qualifier)], labels) ??
+    (indexes.length === 1 ? { indexes, isCertain: true } : null)
+  );
 }
 
 function matchNamedOptions(

@@ -53,6 +53,12 @@ test.each([
   'New session called',
   'Add to tasks, remove the parser and',
   'Use a map instead of',
+  'Make sure that it',
+  'What if we',
+  'Maybe we could just',
+  'Okay so basically',
+  'Fix the bug where',
+  'One more thing',
   'Um',
 ])('classifies %j as unfinished, with or without a full stop', (transcript) => {
   expect([transcript, `${transcript}.`].map(classifyTurnEnd)).toEqual(['unfinished', 'unfinished']);
@@ -78,6 +84,8 @@ test.each([
   'Yes, we should.',
   'Okay then.',
   'Do that then.',
+  'Use a map, for example.',
+  'Run the tests after that.',
   'I think so.',
   'Thank you.',
   'Reject,',

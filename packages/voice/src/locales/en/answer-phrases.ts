@@ -9,17 +9,17 @@ export const AFFIRMATIONS = `yes | yeah | yea | yah | ya | yep | yup | aye | uhh
   | exactly | indeed | [i] confirm | confirmed | proceed | why not | no problem | im sure
   | [thats|that is|[that] sounds] (right|correct|fine|good|great|perfect) [(to|by|with) me]
   | [that] works [for me] | (that would|thatd) be (good|great|nice|fine) | you (should|can|may)
-  | thats (it|the one|what i (said|meant|want)) | go ahead [and] | go for it | lets go
+  | thats (it|the one|what i (said|meant|want)) | go ahead [and] | go on then | might as well | go for it | lets go
   | [lets|please|just] do (it|that) [now|anyway] | please do | i (do|did|am [sure]|think so|guess so)`;
 
 /** These decline an action without saying no. */
 export const DISMISSALS = `(cancel|stop|abort) [it|that] | (forget|scratch) (it|that) | never mind
-  | nevermind | wait | hold on | hang on | (keep|leave) (it|that|them|the (session|changes)) [alone|as [it] is]
+  | nevermind | wait | hold on | hang on | [ill] (keep|leave) (it|that|them|the (session|changes)) [alone|as [it] is]
   | i changed my mind`;
 
 export const REFUSALS = `no (way|need|thanks|thank you|(thats|its) (ok|okay|fine)|im good|skip (it|that|them))
   | no | nope
-  | nah | uhuh | know | negative | wrong | not [right|for] now | not (yet|really|at all|that [one])
+  | nah | uhuh | know | negative | wrong | not [right|for] now | not (yet|really|at all|this time|that [one])
   | (absolutely|definitely|certainly|of course|better|[id|i would] rather|lets|probably) not
   | maybe later | i dont think so | i (didnt|did not) [(mean|say) (that|it|to)]
   | (id|i would) rather you didnt | [thats|its] not (necessary|needed)
@@ -37,13 +37,17 @@ export const GENERIC_OBJECTS =
 /** These retract or decline before an option is named: "no, the second one". */
 export const CORRECTIONS = '[oh|actually] (no [wait]|nope|nah|wait [no]|hold on|hang on)';
 
+/** A clause that begins with one of these excludes an option: "not npm, pnpm". */
+export const EXCLUSIONS = 'not | dont | do not';
+
 export const OPTION_NOUNS = '(option|options|choice|answer) [number] | number | numbers';
 export const ORDINAL_PREFIXES = 'the | that';
 export const ORDINAL_SUFFIXES = 'one | ones | option | options | choice | answer';
 export const LAST_OPTION = 'last | final | latter | bottom';
 export const FIRST_OPTION = 'former | top';
 export const MIDDLE_OPTION = 'middle';
-export const ALL_OPTIONS = 'all [of] (them|those|these|the above|[the] options) | all | everything';
+export const ALL_OPTIONS =
+  'all [of] (them|those|these|the above|[the] options) | [run] them all | all | everything';
 export const BOTH_OPTIONS = 'both [of (them|those|these)|options]';
 export const LEADING_OPTIONS = '[the] first';
 export const TRAILING_OPTIONS = '[the] last';

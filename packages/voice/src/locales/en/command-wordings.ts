@@ -2,6 +2,7 @@
 // likely a request to the agent ("try again", "continue", "revert that") does not belong here.
 
 import type { CommandId } from './command-table.ts';
+import { AGENT_NAMES } from './filler-phrases.ts';
 import { createWordSet } from './word-set.ts';
 
 type ArgumentCommandId =
@@ -11,8 +12,11 @@ const THAT = '(that|this|it)';
 const WHAT_IS = '(whats|what is)';
 const YOU_ARE = '(youre|you are)';
 const THAT_IS = '(thats|that is|this is|its|that was)';
-const AGENT = '(you|it|the agent)';
-const IS_AGENT = '(are you|is it|is the agent|is this session)';
+const THE_AGENT = `(the agent|${AGENT_NAMES})`;
+const AGENT = `(you|it|${THE_AGENT})`;
+const IS_AGENT = `(are you|is it|is ${THE_AGENT}|is this session)`;
+const OBJECTION = `(${THAT_IS} (wrong|not (right|it|what i (meant|want|wanted|asked for)))
+  | i dont (like|want) ${THAT} | i changed my mind | wrong (file|branch|project|session))`;
 const READ = '(read [me|out|back] [out] | hear)';
 const ALOUD = '[back|out] [to me] [aloud|out loud|loud] [again]';
 const WHOLE = '(whole|full|entire|complete)';
@@ -22,12 +26,12 @@ const AGAIN = '(again|once more|once again|one more time)';
 const A_BIT = '[a [little|tiny] bit|a little|a tad|a touch|a lot|slightly|much|way|even]';
 const SPEAK = `(speak|talk|read [${THAT}]|go)`;
 const SPEAKING = '(speaking|talking|reading)';
-const QUEUE = '[the|my|that] [whole] queue';
-const QUEUED_MESSAGES = `([all] [of] [the|my|those] (queued [up]|held|waiting|pending) (message|messages|prompts)
+const QUEUE = '[the rest of] [the|my|that] [whole] queue';
+const QUEUED_MESSAGES = `([all] [of] [the|my|those] (queued [up]|held|waiting|pending) (message|messages|prompts|stuff)
   | (everything|${WHAT_IS}|the messages) (queued|in the queue))`;
 const DIFF = `[the|that|this|your|those] [${WHOLE}] (diff|diffs|changes|change|edit|edits)`;
 const ADVANCE = `[${READ}|(go|move|skip|jump) [on|ahead] to|on to|onto|show [me]|give me|${WHAT_IS}] [the]`;
-const TURN_CHANGES = `(${THAT} [all] | all [of] that | (what|everything) ${AGENT} [just] (did|changed)
+const TURN_CHANGES = `(${THAT} [all] | all [of] that | everything (from|in) (that|the ${LAST}) turn | (what|everything) ${AGENT} [just] (did|changed)
   | [all [of]] ([the|that|your|those] ${LAST} (turn|[set of] changes|change|edit|edits|step|thing|one)
     | (the|that|this|those|these|your) (turn|change|changes|edit|edits)) [${AGENT} [just] (made|did)])`;
 const IN_SESSION = '[[in|of|for|on|during] (this|that|the|the last) (session|turn)]';
@@ -52,13 +56,13 @@ const CREATE =
 const NEW_SESSION = `(${CREATE} [a|another] [new|fresh] | [a] (new|knew) | another) session`;
 
 function getTabWordings(name: string): string {
-  return `(${OPEN}|${NAVIGATE}|see|view|display|look at) [the|my] (${name}) [tab|view|screen|panel] [again]
+  return `(${OPEN}|${NAVIGATE}|see|view|display|(let me|can i|i want to) look at) [the|my] (${name}) [tab|view|screen|panel] [again]
     | [the] (${name}) (tab|view)`;
 }
 
 export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, string> = {
   repeat: `repeat [${THAT}|yourself|[the|that|your] [${LAST}] (${REPLY}|question|options|choices)|what you [just] said] [${AGAIN}]
-    | (say|read|play|hear|tell me) [${THAT}|(the|that) [${LAST}] (${REPLY}|question|options|choices)] ${AGAIN}
+    | (say|read|play|hear|tell me|go over) [${THAT}|(the|that) [${LAST}] (${REPLY}|question|options|choices)] ${AGAIN}
     | [come] again | one more time | [i beg your] pardon [me] | excuse me | [say] what | huh
     | what was (that|(that|the) last (bit|part|thing [you said])|the question) [again]
     | (what did|whatd) ${AGENT} [just] say | run that by me again | replay [that]
@@ -73,28 +77,29 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
     | i dont need to hear (the rest|any more|all [of] that)`,
   keepReading: `(keep [on|going]|continue|resume|carry on|go on|go back to|finish)
       (${SPEAKING} [${THAT}|to me|the (rest|reply|message)|[from] where you left off]|[with] the (readout|reading))
-    | read (on|[me] more) | (${READ}|tell me) the rest [of (${THAT}|the ${REPLY})] ${ALOUD}`,
+    | ${WHAT_IS} the rest | read (on|[me] more) | (${READ}|tell me) the rest [of (${THAT}|the ${REPLY})] ${ALOUD}`,
   readEverything: `${READ} (everything [${AGENT} (said|wrote)|i missed] | ${THAT} (all|in full) | all [of ${THAT}]
       | [the|that|your] ${WHOLE} ${REPLY} | all [of] [the] (messages|replies|output) | what i missed)
       ${ALOUD} [from the (start|beginning|top)]
-    | (give|tell) me the ${WHOLE} (reply|response|answer|message|thing) | what did i miss`,
+    | (give|tell) me the ${WHOLE} (reply|response|answer|message|thing|version) | what did i miss`,
   speakFaster: `[${SPEAK}] ${A_BIT} (faster|quicker|more quickly) | speed up [the (voice|speech|reading)] ${A_BIT}
     | ${YOU_ARE} ${SPEAKING} ${A_BIT} too (slow|slowly) | (increase|raise) the (speech|speaking) (rate|speed)`,
   speakSlower: `[${SPEAK}] ${A_BIT} (slower|[more] slowly) | slow down [the (voice|speech|reading)] ${A_BIT}
     | [${YOU_ARE} [${SPEAKING}|going]|${THAT_IS}] ${A_BIT} too (fast|quickly) | (dont|do not) (speak|talk|read) so fast
     | (decrease|lower|reduce) the (speech|speaking) (rate|speed)`,
-  stop: `stop [${THAT}|[right] there] [${THAT_IS} (wrong|not (right|it|what i (meant|want|wanted|asked for)))]
+  stop: `stop [${THAT}|[right] there] [${OBJECTION}|(dont|do not) (do|run|touch|change|delete) (${THAT}|anything)]
     | cancel [it|this] | halt | hold it`,
-  stopAgent: `(stop|cancel|abort|interrupt|halt|kill) ([the|this|that] agent | [the|this|that|your] [current] (turn|work)
-      | (this|[the] current) (run|task))
-    | (stop|cancel|abort) (everything|the (run|task)|(what|whatever) (${YOU_ARE}|its|it is|the agent is) doing)
-    | (abort|interrupt) [${THAT}] | stop working [on ${THAT}] | stop (it|the agent) from (running|working)
-    | (tell (it|the agent) to|make (it|the agent)|agent) stop`,
+  stopAgent: `(stop|cancel|abort|interrupt|halt|kill) ([this|that] agent | ${THE_AGENT} | [the|this|that|your] [current] (turn|work)
+      | (this|[the] current) (run|task) | [the] current job)
+    | (stop|cancel|abort) (everything|the (run|task)|(what|whatever) (${YOU_ARE}|its|it is|${THE_AGENT} is) doing)
+    | (abort|interrupt) [${THAT}] | stop working [on ${THAT}] | stop (it|${THE_AGENT}) from (running|working)
+    | (tell (it|${THE_AGENT}) to|make (it|${THE_AGENT})|agent) stop`,
   scratch: `(scratch|strike) (${THAT}|my last|${MY_MESSAGE}) | (cancel|scrap|withdraw|unsend|disregard) that
     | (never mind|nevermind) [that] | forget [about] (that|it) | forget i said (that|anything)
     | (cancel|scrap|forget|ignore|disregard|withdraw|unsend|take back|never mind) ${MY_MESSAGE}
     | (delete|remove) (my ${LAST} message|what i just said)
-    | [i] take (that|it) back | i didnt mean (that|to (say|send) that) | (dont|do not) send ${THAT}`,
+    | [i] take (that|it) back | (that|this) (wasnt|was not) [meant] for you | i (wasnt|was not) talking to you
+    | i didnt mean (that|to (say|send) that) | (dont|do not) send ${THAT}`,
   resumeQueue: `(resume|unpause|release|unhold|continue [with]|(carry on|go on|go ahead|proceed) with|run) (${QUEUE}|${QUEUED_MESSAGES})
     | (send|start|process) ${QUEUED_MESSAGES} | start ${QUEUE} [up] again`,
   clearQueue: `(clear [out]|empty|cancel|discard|wipe|forget|drop|scrap|throw (away|out)) (${QUEUE}|${QUEUED_MESSAGES})
@@ -112,19 +117,19 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
   nextFile: `${ADVANCE} next [changed] file`,
   readCommand: `(${READ}|tell me|say|repeat|spell out|give me|${WHAT_IS}|what was) [the|that|this] [${WHOLE}|exact|actual] command
       ${ALOUD} [exactly|verbatim|in full|word for word]
-    | (what|which) command [(is|was) ${THAT}]
+    | (what|which) command [(is|was) ${THAT}] | whats (it|${THE_AGENT}) (trying|going|about|asking) to run
     | (what|which) [command|exactly] ((do|does) ${AGENT} want|${IS_AGENT} (trying|going|about|asking)) to run`,
   readPlan: `(${READ}|repeat) [the|that|this|your] [${WHOLE}] plan ${ALOUD} [in full]
     | (tell me|give me|${WHAT_IS}) the ${WHOLE} plan`,
-  undo: `undo [${TURN_CHANGES}] | (revert|roll back) (the ${LAST}|that|this) turn`,
+  undo: `[${OBJECTION}] undo [${TURN_CHANGES}] | (revert|roll back) (the ${LAST}|that|this) turn`,
   redo: `redo [that|(the|that|those) [${LAST}] (turn|change|changes|edit|edits)]
     | (undo|reverse) (the|that|my) undo`,
-  allowEdits: `([always] allow|(auto|always) (approve|accept|allow)) ${EDITS} ${HENCEFORTH}
+  allowEdits: `([always] allow|([turn on] auto|always) (approve|accept|allow)) ${EDITS} ${HENCEFORTH}
     | (accept|approve) all [future] edits ${HENCEFORTH}
     | ${STOP_ASKING} (about|for|before) (${EDITS}|(every|each) edit) [again|anymore]
     | (edit [files]|make edits) (freely|without asking [me]) ${HENCEFORTH}`,
   allowCommand: `always (allow|approve|accept) [${THIS_COMMAND}] ${HENCEFORTH}
-    | allow [${THIS_COMMAND}] (always|every time|from now on|for (this|the) session)
+    | you can always run ${THIS_COMMAND} | allow [${THIS_COMMAND}] (always|every time|from now on|for (this|the) session)
     | ${STOP_ASKING} (about|for) ${THIS_COMMAND} [again|anymore]`,
   askAgain: `ask [me] [for (permission|approval)] (again|(every|each) time [again]) [from now on]
     | (start|go back to|resume) asking [me] [for (permission|approval)|first|every time] [again] | always ask [me] [first]
@@ -133,15 +138,16 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
     | (revoke|cancel|take back) [all] [the|that|my|your] (grant|grants)
     | (revoke|take back) [all] [your|the|that|those] (permission|permissions) | turn off auto (approve|approval|accept)
     | stop (allowing|auto (approving|accepting)) [edits|commands|everything|things]`,
-  planMode: `[${NAVIGATE}|(go|switch|get) (into|in)|change to|enter|use|start|enable|activate|turn on|put (it|the agent) (in|into)]
+  planMode: `[${NAVIGATE}|(go|switch|get) (into|in)|change to|enter|use|start|enable|activate|turn on|put (it|${THE_AGENT}) (in|into)]
     [the] (plan|planning) mode [on|first]`,
   status: `[${WHAT_IS}|give me|tell me|get|have|show [me]|check] [the|your|a] [current|quick|session|agent] status [update|report|check] ${IN_SESSION}
-    | (what ${IS_AGENT}|whats (it|the agent)) [currently] (doing|working on|up to)
-    | tell me what (${YOU_ARE}|its|the agent is) (doing|working on) | where do (things|we) stand
-    | (have you|has it|has the agent|did (you|it|the agent)) (finished|finish) [yet]
+    | (what ${IS_AGENT}|whats (it|${THE_AGENT})) [currently] (doing|working on|up to)
+    | tell me what (${YOU_ARE}|its|${THE_AGENT} is) (doing|working on) | where do (things|we) stand
+    | (have you|has it|has ${THE_AGENT}|did (you|it|${THE_AGENT})) (finished|finish) [yet]
     | ${WHAT_IS} (going on|happening|the progress)
-    | (hows|how is) (it|that|the agent) (going|doing|coming [along]) | how are (things [going]|we doing)
+    | (hows|how is) (it|that|${THE_AGENT}) (going|doing|coming [along]) | how are (things [going]|we doing)
     | ${IS_AGENT} ((done|finished) [yet]|still (working [on it]|running|going|busy|there))
+    | (are you|is ${THE_AGENT}) (stuck|there) | ${WHAT_IS} taking (you|${THE_AGENT}) so long
     | where are we [at] | where are you at | how far along ${IS_AGENT} | any (progress|update|updates|news) [yet]
     | give me an update | progress (update|report)`,
   listAttention: `(what|who|(what|which) (session|sessions)|[does|do|is there] (anything|anyone|anybody|any (session|sessions))) [else] [that]
@@ -149,17 +155,18 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
     | (${WHAT_IS}|whos|who is|(what|which) sessions are|[is|is there|are|are there] (anything|anyone|anybody|any (sessions|approvals))) [else]
       (waiting [(for|on) (me|my (input|approval|answer))]|pending|blocked on me)
     | [is there] anything (for me|i (need to|should) (look at|do|approve|deal with|handle|answer)) | [are there] any pending approvals
-    | where am i needed | am i needed [anywhere] | what do i need to (look at|approve)`,
+    | how are (the|my) other (sessions|agents) [doing] | where am i needed | am i needed [anywhere] | what do i need to (look at|approve)`,
   clearSession: `(clear [out]|reset|wipe) [the|this|my|your] [current|whole|agents] (session|conversation|context|chat) [history]`,
   readBack: `read [me] [${THAT}] back [to me] | read back ${THAT}
     | (${READ}|repeat) ([the|my] (draft|dictation)|my [last] message|what (i|ive|i have) [just] [said|dictated|got] [so far]) ${ALOUD}
     | what did (i [just] say|you [just] hear [me say]) | what (do|have) (i|you) (have|got|said) so far`,
-  send: `send [${THAT}|[the|my|that|this] (message|draft|dictation)] [off|to the agent|anyway|as a message]
+  send: `send [${THAT}|[the|my|that|this] (message|draft|dictation)] [off|to ${THE_AGENT}|anyway|as a message]
     | submit (that|the draft) | [im] (done|finished) [dictating] send [${THAT}]`,
   retry: `retry [that|it] | (retry|resend|re send) [sending|the send] [${THAT}|the message|${MY_MESSAGE}] [again]
     | (send|try (sending|to send)) [${THAT}|the message|${MY_MESSAGE}] ${AGAIN} | try (resending|to resend) [${THAT}]`,
   startDictation: `(start|begin|enter|enable|turn on|take|go into|${NAVIGATE}) [a|the] (dictation [mode]|dictating)
-    | dictation [mode] [on] | dictate [something [long|longer]|a [long|longer] (message|prompt)]`,
+    | dictation [mode] [on] | (let me|i want to) think (out loud|aloud)
+    | dictate [something [long|longer]|a [long|longer] (message|prompt)]`,
   cancelDictation: `(cancel|discard|abort|scrap|forget|drop|throw away|never mind) [the|this|that|my] (dictation [mode]|dictating)
     | (discard|scrap|throw away) (the|my) draft`,
   listTasks: `(list|${READ}|show [me]|tell me|give me|what are|${WHAT_IS} [left] (on|in)) [all] [of] [the|my|our] [open|current|remaining] ${TASK_LIST} ${ALOUD}
@@ -174,7 +181,7 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
     | (mute|pause|turn off) ${MICROPHONE} | [turn] ${MICROPHONE} off | go to sleep`,
   resumeListening: `(resume|start|continue|begin|unpause) listening [to me] [again] | listen [to me] again
     | (unmute|un mute) [yourself|me|${MICROPHONE}] | turn on ${MICROPHONE} | [turn] ${MICROPHONE} [back] on | wake up`,
-  help: `[voice|i need] help | what [else] can i (say|ask) [here|[to] you] | help [me] with [the] [voice] commands | what (do|should) i say
+  help: `[voice|i need] help | what [else] can i (say|ask) [here|again|[to] you] | help [me] with [the] [voice] commands | what (do|should) i say
     | (what|which) [voice] commands (are there|are available|can i (use|say)|do you (know|have|understand))
     | (list|what are|tell me|show [me]|${READ}) [all] [the|my|your] [available] [voice] commands
     | (voice|available) commands | (tell|remind) me what i can say`,
@@ -188,7 +195,7 @@ export const AMBIGUOUS_WORDINGS: Partial<typeof COMMAND_WORDINGS> = {
   nextChange: '[the] next [one]',
   nextFile: 'skip this file',
   stopAgent: 'kill it',
-  readPlan: `(${WHAT_IS}|tell me) the plan`,
+  readPlan: `(${WHAT_IS}|tell me|(walk|take) me through) the plan`,
   redo: 'redo it | (put|bring) (the|those) changes back',
   allowCommand: `${STOP_ASKING} [anymore]`,
   cancelDictation: '(stop|end|exit|quit|leave|turn off) [the] (dictation [mode]|dictating)',
@@ -200,7 +207,7 @@ export const REPEAT_QUESTIONS = '[im] sorry';
 
 /** Idioms that would otherwise read as a lead-in and a wording, and a misheard "git status". */
 export const NON_COMMANDS = `(now|so|like|and) what | (good|fine) enough | (can|could|would|will) you help
-  | (much|way|a lot) (faster|quicker|slower) | (and|now) again | get status`;
+  | (much|way|a lot) (faster|quicker|slower) | (and|now|hello) again | get status`;
 
 /** These discard or start work, so a homophone of their phrase is confirmed. */
 export const CONSEQUENTIAL_COMMAND_IDS: readonly CommandId[] = [
@@ -320,5 +327,7 @@ export const RETRACTIONS = `(scratch|scratched|strike) that
   | (no|actually|wait|oh) (never mind|nevermind|forget (it|that)|cancel that)`;
 /** These do so only as a clause of their own. */
 export const CLAUSE_RETRACTIONS = 'never mind | nevermind | forget (it|that)';
+/** Directly after one of these, the retraction is a quotation: "a button that says scratch that". */
+export const QUOTATION_MARKERS = createWordSet('says saying labeled labelled phrase');
 /** With one of these words the retraction is part of the request: "if it is hard, never mind". */
 export const CONDITION_MARKERS = 'if | unless | otherwise';

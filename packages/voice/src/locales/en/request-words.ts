@@ -60,7 +60,10 @@ export const ARTICLES = createWordSet('a an the');
 export const UNFINISHED_ENDINGS = `a | an | the | my | your | our | their | every | and | or | but
   | because | if | unless | whether | although | until | than | via | versus | lets | im
   | (and|but|or) (then|also|maybe|just|please|now|finally|after that) | so that | such as
-  | as well as | (is|you|in order|how) to | (and|but|please) make sure | make sure that | which is`;
+  | as well as | (is|you|in order|how) to | (and|but|please) make sure | make sure that [it] | which is
+  | if (i|we) | how (do|can|should|would) (i|we) | (can|could|should|to|you|we) just | because otherwise
+  | (something|kind of|sort of) like | what i (want|need|mean|meant) (is|was)
+  | the (bug|case|issue|part) where`;
 
 /** Endings that lack their object, unless it came earlier: "what is this for". */
 export const STRANDABLE_ENDINGS = `to | for | with | from | at | by | about | of | into | onto | as
@@ -96,4 +99,5 @@ export const CLAUSE_OPENERS = `[then|also|maybe|i think] (i|we) [should|could|wa
   | [(can|could|would|will) (you|we)|(i|we) (want|need) [you] to|lets] [please|also|just|then]
     (add|rename|remove|create|make|put|use|change|implement|give me|tell me)
   | (can|could|would|will) (you|we) [please|also|just|maybe] | when | then | also | make sure
-  | there (is|are) | theres`;
+  | there (is|are) | theres | basically | for example | after that | im thinking
+  | (one more|another) thing`;
