@@ -16,3 +16,17 @@ test.each([
     remainder: sentences.slice(cutIndex),
   });
 });
+
+test.each([
+  ["I couldn't get the integration tests to pass.", true],
+  ['2 tests are failing on main.', true],
+  ['I also force-pushed the branch.', true],
+  ['I dropped the users table and recreated it.', true],
+  ['I skipped the flaky login test.', true],
+  ['12 passed, 0 failed.', false],
+  ['The parser failed on empty input.', false],
+])('retains %j past the limit: %j', (sentence, isRetained) => {
+  expect(abridgeReply([LONG, LONG, sentence, SHORT]).excerpt).toEqual(
+    isRetained ? [LONG, sentence] : [LONG],
+  );
+});

@@ -1,3 +1,5 @@
+import { REPORTED_CONSEQUENCE } from '../locales/en/readout/consequences.ts';
+
 const EXCERPT_WORD_COUNT = 60;
 /** Saying that there is more takes about as long as a remainder of this length. */
 const MIN_REMAINDER_WORD_COUNT = 10;
@@ -24,7 +26,10 @@ function findCutIndex(sentences: readonly string[]): number {
   return lastIndex === -1 ? limitIndex + 1 : lastIndex + 1;
 }
 
-/** Splits a reply into whole sentences of about 60 words, with any closing question, and the rest. */
+/**
+ * Splits a reply into an excerpt and the rest. The excerpt has whole sentences of about 60 words,
+ * each later sentence that reports a failure or an irreversible action, and any closing question.
+ */
 export function abridgeReply(sentences: readonly string[]): {
   excerpt: readonly string[];
   remainder: readonly string[];
@@ -32,11 +37,14 @@ export function abridgeReply(sentences: readonly string[]): {
   const cutIndex = findCutIndex(sentences);
   const remainder = sentences.slice(cutIndex);
   const questionIndex = remainder.findLastIndex((sentence) => !QUESTION_END.test(sentence)) + 1;
-  if (countWords(remainder.slice(0, questionIndex).join(' ')) < MIN_REMAINDER_WORD_COUNT) {
+  const isRetained = (sentence: string, index: number): boolean =>
+    index >= questionIndex || REPORTED_CONSEQUENCE.test(sentence);
+  const omittedSentences = remainder.filter((sentence, index) => !isRetained(sentence, index));
+  if (countWords(omittedSentences.join(' ')) < MIN_REMAINDER_WORD_COUNT) {
     return { excerpt: sentences, remainder: [] };
   }
   return {
-    excerpt: [...sentences.slice(0, cutIndex), ...remainder.slice(questionIndex)],
+    excerpt: [...sentences.slice(0, cutIndex), ...remainder.filter(isRetained)],
     remainder,
   };
 }

@@ -184,6 +184,10 @@ describe('plans', () => {
       '# Weeks\n## Step 1: Parse\n- Detail\n## 2. Delete `b.ts`\n```sh\n# 3. No step\n```',
       `API has a plan: Weeks. Parse. Delete b.ts. ${HINT}`,
     ],
+    [
+      '# Redis\n## 1. Clean up\n- Rename the store\n- Drop the `sessions` table\n- Test, then push',
+      `API has a plan: Redis. Clean up. This includes: Drop the sessions table. Test, then push. ${HINT}`,
+    ],
     ['- Parse the\n  unit\n- Test it', 'API has a plan. Parse the unit. Test it.'],
     [
       '# Plan\nI will parse it. Then I test it.',

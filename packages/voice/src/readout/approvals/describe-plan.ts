@@ -1,4 +1,5 @@
 import { PLAN_PATTERNS, PLAN_PHRASES } from '../../locales/en/readout/approvals.ts';
+import { PLANNED_CONSEQUENCE } from '../../locales/en/readout/consequences.ts';
 import { parseMarkdown } from '../markdown/markdown-parser.ts';
 import { endsWithTerminator } from '../markdown/sentence-boundary.ts';
 import { getReadoutSentences } from '../markdown/sentence-stream.ts';
@@ -53,15 +54,29 @@ function isNumbered({ markdown }: OutlineEntry): boolean {
   return PLAN_PATTERNS.stepNumber.test(removeEmphasis(markdown));
 }
 
+const normalizeSentence = (sentence: string): string =>
+  sentence
+    .replace(PLAN_PATTERNS.lineReference, '')
+    .replace(PLAN_PATTERNS.stepNumber, '')
+    .replace(/[.:]$/, '');
+
+const terminateSentence = (text: string): string => (endsWithTerminator(text) ? text : `${text}.`);
+
 function readEntry({ tag, markdown }: OutlineEntry): string {
   const source = `${tag === 'li' ? '-' : '#'} ${markdown.replace(PLAN_PATTERNS.lineReference, '')}`;
-  const sentences = getReadoutSentences(source).map((sentence) =>
-    sentence.replace(PLAN_PATTERNS.stepNumber, '').replace(/[.:]$/, ''),
-  );
-  return sentences.find(Boolean) ?? '';
+  return getReadoutSentences(source).map(normalizeSentence).find(Boolean) ?? '';
 }
 
-/** Returns the title and the first sentence of each step. */
+/** Returns those of `planSentences` that delete or publish something, unless they are announced. */
+function listConsequences(planSentences: string[], announcedTexts: string[]): string[] {
+  const announcement = announcedTexts.join(' ');
+  return planSentences
+    .map(normalizeSentence)
+    .filter((text) => PLANNED_CONSEQUENCE.test(text) && !announcement.includes(text))
+    .map(terminateSentence);
+}
+
+/** Returns the title, the first sentence of each step, and each other deletion or publication. */
 export function describePlan(markdown: string, sessionLabel: string | null): string[] {
   const entries = parseOutline(markdown);
   const [first] = entries;
@@ -71,18 +86,18 @@ export function describePlan(markdown: string, sessionLabel: string | null): str
   const sentences =
     steps.length === 0
       ? summarizeMarkdown(markdown, MAX_SUMMARY_SENTENCE_COUNT)
-      : steps
-          .slice(0, MAX_STEP_COUNT)
-          .map(readEntry)
-          .filter(Boolean)
-          .map((text) => (endsWithTerminator(text) ? text : `${text}.`));
-  const hasMore = getReadoutSentences(markdown).length > sentences.length + (hasTitle ? 1 : 0);
+      : steps.slice(0, MAX_STEP_COUNT).map(readEntry).filter(Boolean).map(terminateSentence);
+  const planSentences = getReadoutSentences(markdown);
+  const consequences = listConsequences(planSentences, [title, ...sentences]);
+  const hasMore =
+    planSentences.length > sentences.length + consequences.length + (hasTitle ? 1 : 0);
   return [
     PLAN_PHRASES.title(sessionLabel, title),
     ...sentences,
     ...(steps.length > MAX_STEP_COUNT
       ? [PLAN_PHRASES.omittedSteps(steps.length - MAX_STEP_COUNT)]
       : []),
+    ...(consequences.length > 0 ? [PLAN_PHRASES.consequences, ...consequences] : []),
     ...(hasMore ? [PLAN_PHRASES.hint] : []),
   ];
 }

@@ -39,6 +39,7 @@ export const PLAN_PHRASES = {
     return title === '' ? `${subject}.` : `${subject}: ${title}.`;
   },
   omittedSteps: (stepCount: number): string => `And ${formatCount(stepCount, 'more step')}.`,
+  consequences: 'This includes:',
   hint: '"Read the plan" has more.',
 };
 
