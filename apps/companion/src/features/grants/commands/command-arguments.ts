@@ -15,6 +15,7 @@ import {
 const PLAIN_WORD = /^(?:[\p{L}\p{M}\p{N}_@+=:,./-]|(?<=\w)~(?=\d))+$/u;
 /** Their value is a message or a test name, and so may contain spaces. */
 const TEXT_OPTION = /^(?:-(?:a?m|[gkt])|--(?:message|grep|testNamePattern|test-name-pattern))$/;
+const COMMIT_MESSAGE_OPTION = /^(?:-[aqs]*m|--message)$/;
 const ASSIGNMENT = /^(?:--?[\w-]+=)?[^-=][^=]*=/;
 const URL_SCHEME = /:\/\/|(?:^|=)(?:data|npm|jsr|github):/i;
 /** A path can start after each letter of a cluster, and each such path has to be resolved. */
@@ -37,6 +38,17 @@ function namesRefusedProgram(word: string): boolean {
   if (/^(?:\.|source)$|\//.test(value)) return false;
   const name = getProgramName(value);
   return INTERPRETERS.test(name) || findRefusal(PROGRAM_REFUSALS, name) !== undefined;
+}
+
+/**
+ * Git stores a commit message as it is, so the message needs none of the checks for a word that a
+ * program may pass to a shell or open as a path.
+ */
+export function removeCommitMessages(words: string[]): string[] {
+  if (words[0] !== 'git' || words[1] !== 'commit') return words;
+  return words.filter(
+    (word, index) => word.startsWith('-') || !COMMIT_MESSAGE_OPTION.test(words[index - 1] ?? ''),
+  );
 }
 
 /** Checks the form of the `words` of a command whose first `prefixLength` words a grant names. */

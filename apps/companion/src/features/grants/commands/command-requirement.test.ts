@@ -56,6 +56,11 @@ const COMMANDS_BY_PREFIXES = {
   'tool --profile dev list': ['tool --profile dev list all'],
   'source .venv/bin/activate, ruff check': ['(source .venv/bin/activate && ruff check .)'],
   'git add, git commit': ['git add -A && git commit -m "Add the week unit"'],
+  'git commit': [
+    'git commit -m "fix(parser): handle empty input"',
+    `git commit -qam "Don't crash on /api" -m 'See https://example.com; limit=5'`,
+    'git commit -m "Kill the worker in .claude"',
+  ],
   'git diff': ['git diff HEAD~2 main..topic'],
   'npm test, grep': [
     'npm test | grep a src/a.ts',
@@ -82,6 +87,7 @@ const COMMANDS_BY_REASON = {
     'docker compose down',
     'docker builder prune',
     'rake db:drop',
+    'php artisan migrate:fresh',
     'gzip a',
   ],
   privilege: ['sudo npm test', 'chmod +x a', 'kill 1'],
@@ -93,6 +99,7 @@ const COMMANDS_BY_REASON = {
     'npm unpublish a',
     'npm run deploy:staging',
     'terraform apply',
+    'docker build --push -t app .',
     'npm --prefix src ci',
     'npm exec vitest --package=a',
     'yarn',
@@ -107,6 +114,7 @@ const COMMANDS_BY_REASON = {
     'git rebase main',
     'git checkout .',
     'git commit --amen',
+    'git commit --author -m --amend',
     'git my-alias',
     'git-reset --hard',
     'jj abandon',
@@ -134,6 +142,7 @@ const COMMANDS_BY_REASON = {
   expansion: [
     'npm test $(ls)',
     'npm test "$HOME"',
+    'git commit -m "Add $(ls)"',
     'npm test ~/a',
     'npm test .*/a',
     'npm test {..,a}/b',

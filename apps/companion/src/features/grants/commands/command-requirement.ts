@@ -14,6 +14,7 @@ import {
   findWordRefusal,
   isDirectory,
   MAX_DIRECTORY_COUNT,
+  removeCommitMessages,
 } from './command-arguments.ts';
 import { getCommandPrefix } from './command-prefix.ts';
 import { isInputFilter } from './input-filters.ts';
@@ -94,7 +95,7 @@ export function getCommandRequirement(
 ): GrantRequirement {
   const prefixes = new Map<string, string[]>();
   const steps = commands.filter(hasEffect).map((command) => {
-    const words = getWords(command);
+    const words = removeCommitMessages(getWords(command));
     return {
       words,
       prefix: words[0] === 'cd' ? [] : getCommandPrefix(words, command.wrappedProgramIndexes),

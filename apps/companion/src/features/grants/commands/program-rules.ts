@@ -57,7 +57,8 @@ export const LEADING_PROGRAM_REFUSALS: RefusalRules = {
 
 export const SUBCOMMAND_REFUSALS: RefusalRules = {
   deletion: compileWords(`
-    rmi? remove delete destroy drop clean clear prune purge wipe uninstall down flush`),
+    rmi? remove delete destroy drop clean clear prune purge wipe uninstall down flush
+    fresh rollback downgrade`),
   network: compileWords(`
     install add update upgrade sync get dlx create fetch pull push clone download upload
     (?:un)?publish deploy apply login`),
@@ -68,6 +69,7 @@ export const SUBCOMMAND_REFUSALS: RefusalRules = {
 /** Matches option names, without their value. */
 export const OPTION_REFUSALS: RefusalRules = {
   deletion: compileWords('--?(?:delete|remove|purge|prune)(?:-.+)? --basetemp'),
+  network: compileWords('--(?:push|publish|deploy|upload)'),
   outsideProject: compileWords('--(?:global|system|location)'),
   argument: compileWords(`
     --?(?:.+-|tool|vet)?(?:exec|execute|execdir|eval|cmd|command|shell|program|editor|pager) -vettool
