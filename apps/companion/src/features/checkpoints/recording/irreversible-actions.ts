@@ -1,10 +1,13 @@
 import { posix } from 'node:path';
 import { parseCommand } from '../../../shell/parse-command.ts';
 
+export const STAGING_ACTION = 'what was staged in git';
+
 /** Matched against a program's name and arguments, joined by spaces. The texts are for the user. */
 const ACTIONS: [pattern: RegExp, text: string][] = [
   [/^git( -[cC] \S+| --\S+)* push( |$)/, 'a push'],
   [/^git( -[cC] \S+| --\S+)* stash(?! list| show)( |$)/, 'a change to the git stash'],
+  [/^git( -[cC] \S+| --\S+)* (add|mv|rm)( |$)/, STAGING_ACTION],
   [/^gh \S+ (create|merge|close|comment|delete|edit)( |$)/, 'a change on GitHub'],
   [/^(npm|pnpm|yarn|bun|cargo|uv|poetry) publish( |$)/, 'a published package'],
   [

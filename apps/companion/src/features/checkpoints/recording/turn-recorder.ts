@@ -120,7 +120,10 @@ export function recordTurns(
     const lastPosition = Math.max(0, messages.getNextPosition(sessionId) - 1);
     return directory.enqueueTask(async () => {
       try {
-        checkpoint.branches.push((await directory.scan()).branch);
+        const { branch, commitId } = await directory.scan();
+        // A switch between branches of the same commit, as by `git switch -c`, changes no file.
+        checkpoint.branches =
+          commitId === checkpoint.commitId ? [branch] : [...checkpoint.branches, branch];
         recordExcludedEdits(recording);
       } catch (error) {
         // The next start finishes the checkpoint.

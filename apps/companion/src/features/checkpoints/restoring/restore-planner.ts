@@ -4,6 +4,7 @@ import { CommandError, type RestoreTarget } from '@voice-coding/protocol';
 import { getWorkingTree } from '../../git/git-dependencies.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
 import { changesFile, joinPath, readProjectFile, type FileState } from '../file-version.ts';
+import { STAGING_ACTION } from '../recording/irreversible-actions.ts';
 import type { Head } from '../scanning/git-state.ts';
 import type { Checkpoint, RecordedChange } from '../store/checkpoint-repository.ts';
 import { isTemporaryName } from './apply-steps.ts';
@@ -90,7 +91,9 @@ export async function planRestore(
       failure === null ? irreversibleActions : 'a turn that has no checkpoint',
     );
     const commits = firstTurn ? await describeCommits(firstTurn.commitId) : [];
-    return { ...plan, irreversibleActions: [...commits, ...new Set(actions)] };
+    // A commit implies its staging.
+    const otherActions = actions.filter((text) => text !== STAGING_ACTION || commits.length === 0);
+    return { ...plan, irreversibleActions: [...commits, ...new Set(otherActions)] };
   }
 
   function planRedo({ restoreId }: Target<'redo'>): PlannedRestore {

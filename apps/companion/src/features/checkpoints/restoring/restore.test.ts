@@ -213,13 +213,36 @@ describe('undo', () => {
     await session.runTurn(createEditStep('README.md', 'changed\n'));
     await session.runTurn(
       createCommandStep(
-        `git -c user.name=T -c user.email=t@example.com commit -am 'git stash' && git push ${remoteDirectory} HEAD`,
+        `git add -A && git -c user.name=T -c user.email=t@example.com commit -m 'git stash' && git push ${remoteDirectory} HEAD`,
       ),
     );
     const plan = await session.planRestore();
     expect(plan.irreversibleActions).toEqual(['a commit', 'a push']);
     await session.executePlan(plan);
     expect(repository.runGit('status', '--short')).toBe('M README.md');
+  });
+
+  test('names the staged changes, which it leaves', async () => {
+    const { repository, openSession } = await startCheckpointTest();
+    const session = await openSession();
+    await session.runTurn(createCommandStep('git rm --quiet README.md'));
+    const plan = await session.planRestore();
+    expect(plan.irreversibleActions).toEqual(['what was staged in git']);
+    await session.executePlan(plan);
+    expect(repository.runGit('status', '--short')).toBe('D  README.md\n?? README.md');
+  });
+
+  test('reverts a turn that created a branch, but not one that switched to another commit', async () => {
+    const { repository, openSession } = await startCheckpointTest();
+    repository.runGit('branch', 'older');
+    repository.commitFiles({ 'b.txt': 'committed' });
+    const session = await openSession();
+    await session.runTurn(createCommandStep('git switch -c fix'), createEditStep('a.txt', 'agent'));
+    expect((await session.restoreFiles()).deletedPaths).toEqual(['a.txt']);
+    expect(repository.runGit('branch', '--show-current')).toBe('fix');
+
+    await session.runTurn(createCommandStep('git switch older'));
+    await expectRefusal(session.planRestore(), 'branch has changed');
   });
 
   test('is refused during a turn and after a branch switch', async () => {

@@ -5,7 +5,7 @@ interface CheckpointDetails {
   kind: 'turn' | 'undo' | 'discard';
   /** The position of the last message that it covers; `null` while its turn is being recorded. */
   lastPosition: number | null;
-  /** `Head.branch` at its start and at its end. */
+  /** `Head.branch` at its end, and at its start if HEAD was then at another commit. */
   branches: string[];
   /** `Head.commitId` at its start. */
   commitId: string;

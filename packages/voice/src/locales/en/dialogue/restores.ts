@@ -9,7 +9,7 @@ export const RESTORE_PHRASES = {
   keptFiles: {
     changedSince: (names: string): string => `Kept, because of later changes: ${names}.`,
     otherSession: (names: string): string => `Kept, because of another session's edits: ${names}.`,
-    notCovered: (names: string): string => `Kept, for lack of a saved copy: ${names}.`,
+    notCovered: (names: string): string => `Not restored, for lack of a saved copy: ${names}.`,
     writeFailed: (names: string): string => `Could not write ${names}.`,
   },
   irreversible: (actions: readonly string[]): string =>
