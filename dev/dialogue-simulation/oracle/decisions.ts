@@ -38,7 +38,7 @@ export function monitorDecisions(
     const createsGrant = approved && (grantKind !== undefined || approval?.action.type === 'grant');
     const offer = createsGrant ? approval?.grantOffers?.edits : undefined;
     const expectedTexts = [
-      'Approve or reject this request?',
+      'Approve or reject this?',
       ...(offer ? ['Allow project edits'] : []),
       ...(offer && 'scope' in offer && offer.letsAgentRunOwnCode ? ['run code it wrote'] : []),
     ];

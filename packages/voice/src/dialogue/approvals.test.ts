@@ -5,7 +5,7 @@ import { startTestDialogue } from '../../../../dev/voice/test-dialogue.ts';
 
 const ANNOUNCEMENT = [
   'backend wants to edit parser.ts: 1 line added, 1 removed.',
-  'Approve or reject this request?',
+  'Approve or reject this?',
 ];
 
 const REPEATED_ANNOUNCEMENT = ['Edit parser.ts: 1 line added, 1 removed.', ANNOUNCEMENT[1]];

@@ -207,7 +207,7 @@ describe('microphone', () => {
     await vi.advanceTimersByTimeAsync(60_000);
     expect(await waitForSpokenSentences()).toEqual([]);
     speech.configure({ availability: 'ready' });
-    expect(await waitForSpokenSentences()).toContain('Approve or reject this request?');
+    expect(await waitForSpokenSentences()).toContain('Approve or reject this?');
   });
 
   test('listens only while a session is visible and the setting is on', async () => {

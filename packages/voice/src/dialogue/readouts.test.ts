@@ -34,7 +34,7 @@ test('applies the priorities at sentence boundaries', async () => {
     'Lost the connection to the desktop.',
     'Two.',
     'backend wants to edit parser.ts: 1 line added, 1 removed.',
-    'Approve or reject this request?',
+    'Approve or reject this?',
   ]);
   await vi.advanceTimersByTimeAsync(1500);
   expect(await waitForSpokenSentences()).toEqual(['docs finished: Docs are done.']);

@@ -7,6 +7,10 @@ export function getFileName(path: string): string {
   return path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
 }
 
+export function verbalizeWithParent(path: string): string {
+  return verbalizeNames(path.split(/[/\\]/).slice(-2).join('/'));
+}
+
 function listSuffixes(path: string): string[] {
   const components = path.split(/[/\\]/).slice(-MAX_SUFFIX_COMPONENT_COUNT);
   return components.map((_, index) => components.slice(-1 - index).join('/'));

@@ -62,9 +62,9 @@ export function registerGrants(
       return { edits: offer, command: offer };
     }
     const scope = omitGrantedPrefixes(sessionId, requirement.scope);
-    const letsAgentRunOwnCode = repository
-      .listGrants(sessionId)
-      .some((grant) => grant.scope.kind !== scope.kind);
+    const grantedKinds = new Set(repository.listGrants(sessionId).map((grant) => grant.scope.kind));
+    // Only the grant that adds the second kind changes what the agent can do with the first.
+    const letsAgentRunOwnCode = grantedKinds.size > 0 && !grantedKinds.has(scope.kind);
     const offer = { scope, letsAgentRunOwnCode };
     // "Always allow this" fits an edit too, but a request for edits must never approve a command.
     return {

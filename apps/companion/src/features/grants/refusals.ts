@@ -4,7 +4,7 @@ import type { GrantScope } from '@voice-coding/protocol';
 export const REFUSAL_TEXTS = {
   deletion: 'Deleting or overwriting always asks.',
   privilege: 'Commands that change permissions or control the system always ask.',
-  network: 'Downloads and uploads always ask.',
+  network: 'Network access always asks.',
   history: 'Commands that can discard work or rewrite history always ask.',
   inlineCode: 'Inline code always asks.',
   environment: 'A command that changes its environment always asks.',
@@ -12,7 +12,7 @@ export const REFUSAL_TEXTS = {
   expansion: 'A command with a substitution, variable or wildcard always asks.',
   argument: 'One of its arguments could change what runs, so this command always asks.',
   syntax: 'This command is too complex to check, so it always asks.',
-  outsideProject: 'Anything that can reach outside the project always asks.',
+  outsideProject: 'Paths outside the project always ask.',
   protectedPath: 'Git’s own files, its hooks and agent settings always ask.',
   unrestorable: 'Undo could not restore this change, so it always asks.',
   noCheckpoint: 'This turn cannot be undone, so each edit asks.',

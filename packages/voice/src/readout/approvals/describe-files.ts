@@ -1,8 +1,7 @@
 import type { ApprovalFile } from '@voice-coding/protocol';
 import { describeLineCounts, formatShortList } from '../../locales/en/format.ts';
 import { APPROVAL_PHRASES } from '../../locales/en/readout/approvals.ts';
-import { createPathVerbalizer } from '../file-names.ts';
-import { verbalizeNames } from '../spoken-code.ts';
+import { createPathVerbalizer, verbalizeWithParent } from '../file-names.ts';
 
 /** Applies to created and edited files. Deleted and renamed ones are all named. */
 const MAX_NAMED_FILE_COUNT = 4;
@@ -65,7 +64,7 @@ export function describeFileRequest(files: Files, sessionLabel: string | null): 
     ...(unknownNames ? [APPROVAL_PHRASES.unknownChangeCaution(unknownNames)] : []),
     ...files.flatMap(({ path, oldPath, warning }) => {
       // The warning of a rename applies to either path.
-      const paths = (oldPath === null ? [path] : [oldPath, path]).map(verbalizeNames);
+      const paths = (oldPath === null ? [path] : [oldPath, path]).map(verbalizeWithParent);
       return warning ? APPROVAL_PHRASES.pathCaution(paths, warning) : [];
     }),
   ];

@@ -6,7 +6,7 @@ import { quoteCommand } from './quote-command.ts';
 const DECISION_HINT = 'Say approve or reject to decide.';
 
 export const REQUEST_PHRASES = {
-  decisionPrompt: 'Approve or reject this request?',
+  decisionPrompt: 'Approve or reject this?',
   approved: 'Approved.',
   rejected: 'Rejected.',
   notDecided: 'Nothing was decided.',
