@@ -3,6 +3,8 @@ import type { Observer, World } from '../observations.ts';
 
 /** The longest sentence or hang, which the earcon does not interrupt. */
 const MAX_EARCON_DELAY_MS = 25_000;
+/** In the background, only the recognition of the last utterance can delay the earcon. */
+const MAX_BACKGROUND_EARCON_DELAY_MS = 5000;
 
 /** The client sends or repeats these by itself. */
 const AUTOMATIC_COMMANDS = [
@@ -19,6 +21,7 @@ export function monitorAudibility(world: World): Observer {
   let unansweredText: string | null = null;
   let isSuperseded = false;
   let listeningEndedAt = Infinity;
+  let backgroundedAt = 0;
 
   return (observation) => {
     if (!world.getSettings().readouts) listeningEndedAt = Infinity;
@@ -39,6 +42,14 @@ export function monitorAudibility(world: World): Observer {
       case 'tapped':
       case 'sessionShown':
         isSuperseded ||= observation.type === 'tapped' || observation.cause === 'touch';
+        break;
+      case 'deviceChanged':
+        if (observation.change === 'background') backgroundedAt = world.now();
+        if (observation.change !== 'foreground') break;
+        assert(
+          world.now() - Math.max(listeningEndedAt, backgroundedAt) < MAX_BACKGROUND_EARCON_DELAY_MS,
+          'listening ended without an earcon in the background',
+        );
         break;
       case 'listeningEnded':
         if (world.getSettings().readouts)
