@@ -103,7 +103,7 @@ export function hasRunningTurn(target: HostedSession): boolean {
   return findLatestTurn(target)?.state === 'running';
 }
 
-export function listQueuedPrompts({ host, sessionId }: HostedSession): readonly QueuedPrompt[] {
+function listQueuedPrompts({ host, sessionId }: HostedSession): readonly QueuedPrompt[] {
   return host.promptQueues.get(sessionId)?.prompts ?? [];
 }
 

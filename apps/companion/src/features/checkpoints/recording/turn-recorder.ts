@@ -1,5 +1,5 @@
 import { isAbsolute } from 'node:path';
-import { CommandError, type Clock, type Turn } from '@voice-coding/protocol';
+import { CommandError, type Turn } from '@voice-coding/protocol';
 import { getCommandLine, type ToolCall } from '../../../agents/acp/tool-call.ts';
 import { describeError } from '../../../logging/logger.ts';
 import { waitWithTimeout } from '../../../wait-with-timeout.ts';

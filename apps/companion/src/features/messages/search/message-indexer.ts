@@ -75,7 +75,8 @@ export function startMessageIndexer(context: FeatureContext): () => void {
   }
 
   const unsubscribe = eventLog.subscribe((event) => {
-    if (event.type === 'turn.end' || event.type === 'session.removed') scheduleBatch(START_DELAY_MS);
+    if (event.type === 'turn.end' || event.type === 'session.removed')
+      scheduleBatch(START_DELAY_MS);
   });
   context.onShutdown(() => {
     unsubscribe();
