@@ -26,7 +26,7 @@ const MIN_CERTAIN_ISOLATED_MARGIN = 4;
  * In any one carrier phrase. For a rare word such as "prune", the model spreads its probability over
  * many spellings, so an unlikely "approve" can lead each of them.
  */
-const MIN_CERTAIN_LOG_PROBABILITY = -1;
+const MIN_CERTAIN_LOG_PROBABILITY = -1.2;
 /** The model hears "approve" as up to this many words: "I pray with". */
 const MAX_MISHEARD_WORD_COUNT = 3;
 const MAX_SLOT_TOKEN_COUNT = 8;
