@@ -12,7 +12,7 @@ export interface CheckpointDependencies {
   processes: Pick<ProcessSupervisor, 'getEnvironment'>;
   agentPool: Pick<AgentPool, 'onUpdates'>;
   messages: Pick<MessageService, 'addNotice' | 'getNextPosition'>;
-  turns: Pick<TurnService, 'setHooks' | 'findRunningTurn' | 'listTurns'>;
+  turns: Pick<TurnService, 'setHooks' | 'wasRefused' | 'findRunningTurn' | 'listTurns'>;
   prompts: Pick<PromptService, 'addNote'>;
 }
 

@@ -34,6 +34,8 @@ export interface TurnService extends Pick<TurnStore, 'findRunningTurn' | 'listTu
   cancelTurn: (sessionId: string) => void;
   /** Records that the tool call did not run, because its permission request was not approved. */
   recordRefusal: (sessionId: string, toolCallId: string) => void;
+  /** Whether `recordRefusal` was called for `toolCallId` during the running turn. */
+  wasRefused: (sessionId: string, toolCallId: string) => boolean;
 }
 
 interface TurnDependencies {
@@ -139,5 +141,7 @@ export function registerTurns(
     cancelTurn: (sessionId) => progressBySession.get(sessionId)?.controller.abort(),
     recordRefusal: (sessionId, toolCallId) =>
       void progressBySession.get(sessionId)?.refusedToolCallIds.add(toolCallId),
+    wasRefused: (sessionId, toolCallId) =>
+      progressBySession.get(sessionId)?.refusedToolCallIds.has(toolCallId) ?? false,
   };
 }

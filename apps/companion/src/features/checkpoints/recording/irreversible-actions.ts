@@ -16,13 +16,20 @@ const ACTIONS: [pattern: RegExp, text: string][] = [
   ],
 ];
 
-/** The well-known effects of `commandLine` that are outside the files of a checkpoint. */
-export function listIrreversibleActions(commandLine: string): string[] {
-  return parseCommand(commandLine).commands.flatMap(({ words, wrappedProgramIndexes }) => {
-    const [program = '', ...args] = words
-      .slice(wrappedProgramIndexes.at(-1))
-      .map(({ text }) => text);
-    const command = [posix.basename(program), ...args].join(' ');
-    return ACTIONS.flatMap(([pattern, text]) => (pattern.test(command) ? text : []));
-  });
+/**
+ * The well-known effects of `commandLine` that are outside the files of a checkpoint. If `hasFailed`,
+ * its last command failed or never ran, and each earlier one may have succeeded.
+ */
+export function listIrreversibleActions(commandLine: string, hasFailed: boolean): string[] {
+  const { commands } = parseCommand(commandLine);
+  const actions = (hasFailed ? commands.slice(0, -1) : commands).flatMap(
+    ({ words, wrappedProgramIndexes }) => {
+      const [program = '', ...args] = words
+        .slice(wrappedProgramIndexes.at(-1))
+        .map(({ text }) => text);
+      const command = [posix.basename(program), ...args].join(' ');
+      return ACTIONS.flatMap(([pattern, text]) => (pattern.test(command) ? text : []));
+    },
+  );
+  return hasFailed ? actions.map((text) => text.replace(/^a /, 'a possible ')) : actions;
 }

@@ -155,8 +155,9 @@ export function recordTurns(
     const { sessionId, irreversibleActions } = checkpoint;
     if (!activity.recordToolCall(call)) return;
     const commandLine = getCommandLine(call);
-    if (commandLine !== undefined && call.status === 'completed') {
-      const actions = listIrreversibleActions(commandLine);
+    const hasRun = call.status !== 'running' && !turns.wasRefused(sessionId, call.id);
+    if (commandLine !== undefined && hasRun) {
+      const actions = listIrreversibleActions(commandLine, call.status === 'failed');
       checkpoint.irreversibleActions = [...new Set([...irreversibleActions, ...actions])];
     }
     // The shorter the interval between scans, the fewer sessions can have made a change in it.

@@ -222,6 +222,19 @@ describe('undo', () => {
     expect(repository.runGit('status', '--short')).toBe('M README.md');
   });
 
+  test('names a push that precedes a failed command, but not a push that failed', async () => {
+    const { companion, repository, openSession } = await startCheckpointTest();
+    const remoteDirectory = join(companion.rootDirectory, 'remote.git');
+    repository.runGit('init', '--bare', remoteDirectory);
+    const session = await openSession();
+    await session.runTurn(createCommandStep('touch a.txt && git push missing HEAD'));
+    expect((await session.planRestore()).irreversibleActions).toEqual([]);
+    await session.runTurn(
+      createCommandStep(`touch b.txt && git push ${remoteDirectory} HEAD && false`),
+    );
+    expect((await session.planRestore()).irreversibleActions).toEqual(['a possible push']);
+  });
+
   test('names the staged changes, which it leaves', async () => {
     const { repository, openSession } = await startCheckpointTest();
     const session = await openSession();
