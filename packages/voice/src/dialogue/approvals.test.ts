@@ -119,6 +119,21 @@ test('decides nothing while the sheet is closed, and opens it again', async () =
   expect(await sayAndWait('approve')).toEqual(['Approved.']);
 });
 
+test('completes each sentence once when two sessions request an approval at once', async () => {
+  const { host, speech, waitForSpokenSentences, sayAndWait } = await startTestDialogue();
+  host.requestApproval('backend');
+  host.requestApproval('docs');
+  await vi.advanceTimersByTimeAsync(0);
+  // The chime has replaced the first sentence before that was audible.
+  expect(speech.speaker.sounds).toEqual(['chime']);
+  speech.speaker.sentences.length = 0;
+  expect(await waitForSpokenSentences()).toEqual([
+    'docs is waiting for an approval.',
+    ...ANNOUNCEMENT,
+  ]);
+  expect(await sayAndWait('approve')).toEqual(['Approved.']);
+});
+
 test("offers another session's approval instead of deciding it", async () => {
   const { host, waitForSpokenSentences, sayAndWait, getSentTexts } = await startTestDialogue();
   host.requestApproval('docs');

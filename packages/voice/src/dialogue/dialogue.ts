@@ -9,6 +9,7 @@ import type { DialogueEvent } from './events.ts';
 import { reduceFocus } from './focus.ts';
 import { getFollowUpDeadline, reduceFollowUp } from './follow-up.ts';
 import { reduceHosts } from './host-changes.ts';
+import { handleInterruptions } from './interruptions.ts';
 import { INITIAL_LAST_UTTERANCE, reduceLastUtterance } from './last-utterance.ts';
 import { reduceLiveReadouts } from './live-readouts.ts';
 import { reduceMicrophone } from './microphone.ts';
@@ -55,7 +56,12 @@ const REDUCERS: { [Name in keyof Concerns]: Reducer<Concerns[Name]> } = {
 const CONCERN_NAMES = Object.keys(REDUCERS) as (keyof Concerns)[];
 
 /** The behaviour that needs no state of its own. */
-const STATELESS_HANDLERS = [runCommands, announceStoppedWork, announceBackgroundSessions];
+const STATELESS_HANDLERS = [
+  runCommands,
+  handleInterruptions,
+  announceStoppedWork,
+  announceBackgroundSessions,
+];
 
 export function createDialogueState(environment: Environment, now: number): DialogueState {
   return {

@@ -48,6 +48,18 @@ describe('dictation', () => {
     expect(getSentTexts()).toEqual(['Add a retry option. Stop. Approve.']);
   });
 
+  test.each([
+    ['And add a test. Send that.', ['Add a retry option. And add a test.']],
+    ['Build the email. Send it.', []],
+    ['If it is empty, send that.', []],
+  ])('after %j sends %j', async (text, expectedTexts) => {
+    const { sayAndWait, getSentTexts, getStatus } = await startTestDialogue();
+    for (const utterance of ['Start dictation.', 'Add a retry option.', text])
+      await sayAndWait(utterance);
+    expect(getSentTexts()).toEqual(expectedTexts);
+    expect(getStatus().isDictating).toBe(expectedTexts.length === 0);
+  });
+
   test('takes back one utterance for each "scratch that", and reads the rest back', async () => {
     const { sayAndWait } = await startTestDialogue();
     for (const text of [

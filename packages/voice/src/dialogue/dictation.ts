@@ -67,6 +67,7 @@ function handleSpeech(speech: Speech, state: DialogueState): Transition<Dictatio
   const intent = findIntent(speech, state);
   const hasFreeText =
     intent?.type === 'messageSpoken' ||
+    (intent?.type === 'objectionSpoken' && intent.hasRequest) ||
     (intent?.type === 'answerSpoken' && intent.answer.kind === 'freeText') ||
     (intent?.type === 'commandSpoken' && intent.command.argument !== '');
   const isSentenceOpen =

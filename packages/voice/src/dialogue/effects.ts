@@ -73,3 +73,10 @@ export function appendToDraft(session: SessionKey, text: string): Effect {
 export function replaceDraft(session: SessionKey, text: string): Effect {
   return { effect: 'updateDraft', session, getText: () => text };
 }
+
+/** Leaves a draft that no longer ends with `text`. */
+export function removeFromDraft(session: SessionKey, text: string): Effect {
+  const getText = (draft: string): string =>
+    draft.endsWith(text) ? draft.slice(0, -text.length).trimEnd() : draft;
+  return { effect: 'updateDraft', session, getText };
+}

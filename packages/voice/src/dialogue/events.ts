@@ -51,6 +51,9 @@ export type IntentEvent = { speech: Speech; target: HostedSession } & (
   | { type: 'decisionSpoken'; decision: ApprovalDecision }
   | { type: 'answerSpoken'; answer: AnswerMatch }
   | { type: 'retractionSpoken' }
+  | { type: 'deferralSpoken' }
+  /** `hasRequest`: `text` also says what to do instead. */
+  | { type: 'objectionSpoken'; text: string; hasRequest: boolean }
   | { type: 'messageSpoken'; text: string }
 );
 

@@ -1,12 +1,18 @@
 import { correctTranscript } from '../input/vocabulary/correct-transcript.ts';
 import { matchApprovalDecision } from '../intents/approval-decision.ts';
-import { endsWithRetraction, matchCommand, type CommandMatch } from '../intents/match-command.ts';
+import {
+  endsWithRetraction,
+  findTextBeforeSend,
+  matchCommand,
+  type CommandMatch,
+} from '../intents/match-command.ts';
 import type { CommandId } from '../locales/en/command-table.ts';
 import type { Speech } from './audio.ts';
 import { findOtherApprovalSession } from './background-sessions.ts';
 import type { IntentEvent } from './events.ts';
 import { matchFollowUpAnswer } from './follow-up.ts';
 import type { HostedSession } from './hosts.ts';
+import { interpretInterruption } from './interruptions.ts';
 import { hasUnknownName } from './navigation-commands.ts';
 import { matchPresentedAnswer } from './spoken-question.ts';
 import type { DialogueState } from './state.ts';
@@ -43,6 +49,24 @@ export function interpretText(
     : { type: 'messageSpoken', speech, target, text };
 }
 
+/** Dictated words are text, apart from a last sentence that is clearly "send that". */
+function interpretDictation(
+  speech: Speech,
+  target: HostedSession,
+  state: DialogueState,
+): IntentEvent {
+  const text = speech.isUncertain ? null : findTextBeforeSend(speech.transcript);
+  if (text === null) return interpretText(speech, target, state);
+  const argument = correctTranscript(text, state.vocabulary);
+  return {
+    type: 'commandSpoken',
+    // A clipped start does not affect the last sentence.
+    speech: { ...speech, isStartClipped: false },
+    target,
+    command: { id: 'send', argument, isCertain: true },
+  };
+}
+
 /** Decides what `speech`, which began while `target` had the focus, means in `state`. */
 export function interpretSpeech(
   speech: Speech,
@@ -73,8 +97,12 @@ export function interpretSpeech(
     return { ...intent, type: 'retractionSpoken' };
   if (command) return { ...intent, type: 'commandSpoken', command };
 
+  if (dictation.name === 'dictating') return interpretDictation(speech, target, state);
   const decision = matchApprovalDecision(transcript);
-  if (!decision || dictation.name === 'dictating') return textIntent;
+  if (!decision) {
+    const mayInterrupt = voiceCommands && textIntent.type === 'messageSpoken';
+    return mayInterrupt ? interpretInterruption(textIntent) : textIntent;
+  }
   const refersToApproval =
     origin.approvalId !== null || findOtherApprovalSession(state) !== undefined;
   return refersToApproval ? { ...intent, type: 'decisionSpoken', decision } : textIntent;

@@ -61,6 +61,7 @@ export const reduceLastUtterance: Reducer<LastUtteranceState> = (last, event, st
           : recordUtterance(event, true, state),
       ];
     case 'retractionSpoken':
+    case 'objectionSpoken':
     case 'decisionSpoken':
     case 'answerSpoken':
       return [recordUtterance(event, true, state)];

@@ -52,8 +52,8 @@ export const MESSAGE_COMMANDS = {
     if (!text) return [sayFeedback(MESSAGE_PHRASES.nothingHeard)];
     return [sayAnswer(target, getReadoutSentences(MESSAGE_PHRASES.heard(text)))];
   },
-  send(target, { hosts, dictation, lastUtterance: { text, session, isUnsent } }) {
-    const draft = getDraft(target).trim();
+  send(target, { hosts, dictation, lastUtterance: { text, session, isUnsent } }, { argument }) {
+    const draft = `${getDraft(target).trim()} ${argument}`.trim();
     if (draft !== '') {
       return [{ type: 'dictationEnded' }, replaceDraft(target, ''), sendText(target, draft)];
     }

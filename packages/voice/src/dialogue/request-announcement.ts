@@ -1,5 +1,5 @@
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
-import { hasKey } from '../output/readout-queue.ts';
+import { hasKey, type ReadoutRequest } from '../output/readout-queue.ts';
 import {
   describeApproval,
   describeGrantOffer,
@@ -80,6 +80,23 @@ export function announceRequest<Request extends PresentedRequest>(
       expectsAnswer: true,
     }),
   ];
+}
+
+/**
+ * True if `request` names another session's request during the announcement's first sentence.
+ * The announcement restarts after it, so completing that sentence would say it twice.
+ */
+export function preemptsAnnouncement(
+  { kind, namedSessionId, parts }: ReadoutRequest,
+  { audio: { owner }, readouts }: DialogueState,
+): boolean {
+  if (kind !== 'attention' || namedSessionId === undefined || owner.name !== 'app') return false;
+  const announcement = readouts.queue.find(hasKey(ANNOUNCEMENT_KEY));
+  return (
+    announcement?.id === owner.readout.id &&
+    announcement.nextIndex === 0 &&
+    parts.some((part) => typeof part === 'string')
+  );
 }
 
 export function sayReminder({ kind }: PresentedRequest): Action {

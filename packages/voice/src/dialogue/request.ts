@@ -9,6 +9,7 @@ import {
   ANNOUNCEMENT_KEY,
   cancelAnnouncement,
   describeRequest,
+  preemptsAnnouncement,
   sayReminder,
 } from './request-announcement.ts';
 import { reduceSpokenApproval } from './spoken-approval.ts';
@@ -117,6 +118,10 @@ const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state
       return [
         event.readout.key === ANNOUNCEMENT_KEY ? setHeard(request, event.wasHeard, state) : request,
       ];
+    case 'readoutQueued':
+      return preemptsAnnouncement(event.request, state)
+        ? announceRequest(request, state)
+        : [request];
     case 'sessionNamed':
       if (event.sessionId === request.sessionId || !state.readouts.hasOfflineVoice)
         return [request];

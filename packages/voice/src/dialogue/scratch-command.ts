@@ -1,7 +1,7 @@
 import { RETRACTION_PHRASES } from '../locales/en/dialogue/messages.ts';
 import { stopAgent } from './agent-commands.ts';
 import type { CommandHandler } from './commands.ts';
-import { replaceDraft, sendCommand } from './effects.ts';
+import { removeFromDraft, sendCommand } from './effects.ts';
 import { findSession, getDraft, listUnsentMessages, type HostedSession } from './hosts.ts';
 import type { RetractableInput } from './last-utterance.ts';
 import { sayError, sayFeedback } from './readout-actions.ts';
@@ -38,7 +38,7 @@ function retractDraftText(session: HostedSession, texts: readonly string[]): Act
   const text = texts.at(-1);
   if (text === undefined || !draft.endsWith(text)) return [sayFeedback(RETRACTION_PHRASES.nothing)];
   return [
-    replaceDraft(session, draft.slice(0, -text.length).trimEnd()),
+    removeFromDraft(session, text),
     { type: 'inputRecorded', input: { kind: 'draft', session, texts: texts.slice(0, -1) } },
     sayFeedback(RETRACTION_PHRASES.removedFromDraft),
   ];

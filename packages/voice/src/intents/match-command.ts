@@ -8,6 +8,7 @@ import {
   CONDITION_MARKERS,
   CONSEQUENTIAL_COMMAND_IDS,
   CONTINUATION_WORDS,
+  FINAL_SEND_WORDINGS,
   LIST_ITEM_WORDS,
   NON_COMMANDS,
   QUOTATION_MARKERS,
@@ -54,6 +55,7 @@ const endings = createPhraseSet(COMMAND_ENDINGS);
 const politeEndings = createPhraseSet(POLITE_ENDINGS);
 const nonCommands = createPhraseSet(NON_COMMANDS);
 const repeatQuestions = createPhraseSet(REPEAT_QUESTIONS);
+const finalSendWordings = createPhraseSet(FINAL_SEND_WORDINGS);
 const retractions = createPhraseSet(RETRACTIONS);
 const clauseRetractions = createPhraseSet(CLAUSE_RETRACTIONS);
 const conditionMarkers = createPhraseSet(CONDITION_MARKERS);
@@ -190,6 +192,13 @@ export function matchCommand(transcript: string): CommandMatch | null {
       findMatch(ARGUMENT_MATCHERS, (match) => match(remainder, transcript)),
     )
   );
+}
+
+/** Returns "Add a test." for "Add a test. Send that.", and null for any other last sentence. */
+export function findTextBeforeSend(transcript: string): string | null {
+  const sentences = transcript.trim().split(/(?<=[.?!])\s+/);
+  const readings = listReadings(splitWords(sentences.pop() ?? ''), leadIns, politeEndings);
+  return sentences.length > 0 && readings.some(finalSendWordings.has) ? sentences.join(' ') : null;
 }
 
 /** Whether `words` are a command up to its argument: "add to tasks". */

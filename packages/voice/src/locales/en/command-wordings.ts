@@ -202,6 +202,13 @@ export const AMBIGUOUS_WORDINGS: Partial<typeof COMMAND_WORDINGS> = {
   pauseListening: 'pause',
 };
 
+/** During a running turn, these may mean `stopAgent`. */
+export const OBJECTIONS = `(wait|hold on|hang on|hold up) [a (second|sec|minute|moment)]
+  | (dont|do not) do ${THAT} | not like that`;
+
+/** These mean `send` after a dictated sentence. "Send it" can be a request: "Build the email. Send it." */
+export const FINAL_SEND_WORDINGS = 'send that';
+
 /** These mean `repeat` only with a question mark. */
 export const REPEAT_QUESTIONS = '[im] sorry';
 

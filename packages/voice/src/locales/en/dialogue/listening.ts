@@ -4,6 +4,7 @@ import { quoteCommand } from './quote-command.ts';
 export const LISTENING_PHRASES = {
   paused: `Paused. Say ${quoteCommand('resumeListening')} to continue.`,
   resumed: 'Listening.',
+  deferred: 'Okay.',
   /** By the status of the recognizer. */
   lossCauses: new Map([
     ['noMicrophone', 'The microphone is gone, so I cannot listen.'],

@@ -27,6 +27,8 @@ export const SESSION_PHRASES = {
 export const AGENT_PHRASES = {
   progress: (activity: string): string => `Still working: ${activity}.`,
   stopped: 'The agent has stopped.',
+  confirmStop: 'Stop the agent?',
+  confirmStopAndSend: 'Stop the agent and send that?',
   notRunning: 'The agent is not running.',
   mayBeRunning: 'The agent may still be running.',
   stillRunning: `Say ${quoteCommand('stopAgent')} to cancel its work too.`,
