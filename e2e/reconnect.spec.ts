@@ -292,3 +292,18 @@ test('cached messages open offline, are not read aloud, and are replaced by the 
   tcpProxy.restore();
   await expect(chat.getBubbles('Agent').getByText('part 200')).toBeInViewport();
 });
+
+test('a start whose connection attempt has no answer shows a banner until it connects', async ({
+  page,
+  tcpProxy,
+}) => {
+  const connectingBanner = page.getByRole('status').getByText('Connecting…', { exact: true });
+  tcpProxy.blackhole();
+  await page.reload();
+  await expect(connectingBanner).toBeVisible();
+
+  tcpProxy.cut();
+  tcpProxy.restore();
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await expect(connectingBanner).toBeHidden();
+});

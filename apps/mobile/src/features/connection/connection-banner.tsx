@@ -1,16 +1,28 @@
 import type { Host } from '@voice-coding/client';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../design-system/index.ts';
 import { openPairing } from '../../navigation/navigation.ts';
 import { useIsFocused } from 'expo-router';
+import { useServices } from '../../services/index.ts';
 import { getRefusalText, UPDATE_TEXTS } from './connection-text.ts';
+
+/** A quicker attempt shows no banner, which would only shift the layout. */
+const CONNECTING_BANNER_DELAY_MS = 1000;
 
 interface ConnectionBannerProps {
   host: Host;
   style?: StyleProp<ViewStyle>;
+}
+
+/** Marks the screen's content as cached while an attempt, which can take 10 s, has no result. */
+function ConnectingBanner({ style }: Pick<ConnectionBannerProps, 'style'>): ReactNode {
+  const { clock } = useServices();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => clock.setTimeout(() => setIsVisible(true), CONNECTING_BANNER_DELAY_MS), [clock]);
+  return isVisible && <Banner icon={WifiOff} message="Connecting…" style={style} />;
 }
 
 export function ConnectionBanner({ host, style }: ConnectionBannerProps): ReactNode {
@@ -22,6 +34,7 @@ export function ConnectionBanner({ host, style }: ConnectionBannerProps): ReactN
   const retryActions = [{ label: 'Try now', onPress: host.reconnect }];
   switch (connection.status) {
     case 'connecting':
+      return <ConnectingBanner style={style} />;
     case 'connected':
       return null;
     case 'reconnecting':
