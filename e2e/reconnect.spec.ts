@@ -7,6 +7,9 @@ const test = proxiedTest.extend({
   banner: ({ page }, use) => use(page.getByRole('alert').getByText('Reconnecting…')),
 });
 
+const readDeviceStorage = async (page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
 test.beforeEach(async ({ page, session }) => {
   await expect(page.getByText('No messages yet'), `${session.label} is loaded`).toBeVisible();
 });
@@ -188,13 +191,13 @@ test('tasks open offline from the cache, and then synchronise', async ({
     `/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`,
   );
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
+  await expect.poll(() => readDeviceStorage(page)).toContain('Cached');
 
   tcpProxy.cut();
   await createTask('Missed');
   await page.reload();
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
   await expect(page.getByText('Waiting for your desktop…')).toBeVisible();
-  await page.screenshot({ path: '/tmp/snapshots-x/tasks.png' });
 
   tcpProxy.restore();
   await expect(page.getByRole('group', { name: 'Missed' })).toBeVisible();
@@ -258,9 +261,7 @@ test('cached messages open offline, are not read aloud, and are replaced by the 
   companion.agent.setScript('recite', [{ type: 'history', messageCount: 200 }]);
   await chat.sendMessage('read');
   await expect(page.getByText('Finished', { exact: true })).toBeVisible();
-  await expect
-    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
-    .toContain('toolCall');
+  await expect.poll(() => readDeviceStorage(page)).toContain('toolCall');
 
   tcpProxy.cut();
   await page.reload();
@@ -278,4 +279,19 @@ test('cached messages open offline, are not read aloud, and are replaced by the 
   await createSessionDriver((await companion.pairClient()).host, session.id).runTurn('recite');
   tcpProxy.restore();
   await expect(chat.getBubbles('Agent').getByText('part 200')).toBeInViewport();
+});
+
+test('a start whose connection attempt has no answer shows a banner until it connects', async ({
+  page,
+  tcpProxy,
+}) => {
+  const connectingBanner = page.getByRole('status').getByText('Connecting…', { exact: true });
+  tcpProxy.blackhole();
+  await page.reload();
+  await expect(connectingBanner).toBeVisible();
+
+  tcpProxy.cut();
+  tcpProxy.restore();
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await expect(connectingBanner).toBeHidden();
 });

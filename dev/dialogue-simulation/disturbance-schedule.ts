@@ -8,6 +8,7 @@ import {
   enterBackground,
   failMicrophone,
   failSynthesizer,
+  pasteLog,
   removeSession,
   requestApproval,
   resolveElsewhere,
@@ -22,6 +23,9 @@ import type { Observation } from './observations.ts';
 import { createPicker, pickOne, type Scenario, type WeightedItems } from './scenario.ts';
 import { showAnySession } from './simulated-user.ts';
 import { describeObservation } from './trace.ts';
+
+/** A race can cause the trace line that schedules it again. */
+const MAX_RACE_COUNT = 60;
 
 const HOST_DISTURBANCES: WeightedItems<Disturbance> = [
   [3, asAgent(writeReply)],
@@ -81,6 +85,8 @@ const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[
   ],
   [/says Yes or no/, [dismissRequest, showAnySession, inOtherSession(removeSession)]],
   [/Did you (say|mean)/, [replaceRequest]],
+  [/Did you say/, [dismissRequest, widenGrantOffers]],
+  [/says Allow project edits/, [widenGrantOffers]],
   [/begins "(Approve|Option)/i, [replaceRequest, asAgent(askQuestion), showAnySession]],
   [/begins "(Approve|undo|Fix)/i, [slowLink]],
   [
@@ -91,6 +97,7 @@ const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[
   [/says The \w+ is still waiting/, [resolveElsewhere]],
   [/says (Lost the|Connected to)/, [enterBackground]],
   [/says Still working/, [endTurn]],
+  [/socket closed/, [combineDisturbances(endTurn, pasteLog, asAgent(writeReply))]],
 ];
 
 /** Disturbs the conversation, at random times and in `RACES`, until disposed. */
@@ -113,9 +120,10 @@ export function startDisturbances(scenario: Scenario): Dispose {
     (disturbsPhone ? pickPhoneDisturbance() : pickHostDisturbance())(scenario, session);
   }
 
-  const raceProbability = pickOne(random, [0, 0.15, 0.4]);
+  const raceProbability = pickOne(random, [0, 0.15, 0.4, 0.7]);
   const races = RACES.filter(() => random.getBoolean(0.5));
   const disposers = [() => cancelTimer(), scenario.onObservation(scheduleRace)];
+  let raceCount = 0;
 
   function applyRace(disturbances: Disturbance[]): void {
     const session = companion.sessions.get(phone.getShownSessionId() ?? '');
@@ -123,9 +131,11 @@ export function startDisturbances(scenario: Scenario): Dispose {
   }
 
   function scheduleRace(observation: Observation): void {
+    if (raceCount >= MAX_RACE_COUNT) return;
     const line = describeObservation(observation) ?? '';
     for (const [pattern, disturbances] of races) {
       if (!pattern.test(line) || !random.getBoolean(raceProbability)) continue;
+      raceCount++;
       disposers.push(
         clock.setTimeout(() => applyRace(disturbances), pickOne(random, [10, 30, 1300])),
       );

@@ -5,7 +5,7 @@ import { startTestDialogue } from '../../../../dev/voice/test-dialogue.ts';
 
 const ANNOUNCEMENT = [
   'backend wants to edit parser.ts: 1 line added, 1 removed.',
-  'Approve or reject this request?',
+  'Approve or reject this?',
 ];
 
 const REPEATED_ANNOUNCEMENT = ['Edit parser.ts: 1 line added, 1 removed.', ANNOUNCEMENT[1]];
@@ -116,6 +116,21 @@ test('decides nothing while the sheet is closed, and opens it again', async () =
   dialogue.dispatch({ type: 'requestDismissed' });
   expect(await sayAndWait('approve')).toEqual(['Nothing was decided.', ...REPEATED_ANNOUNCEMENT]);
   expect(host.getRequests('approval.decide')).toEqual([]);
+  expect(await sayAndWait('approve')).toEqual(['Approved.']);
+});
+
+test('completes each sentence once when two sessions request an approval at once', async () => {
+  const { host, speech, waitForSpokenSentences, sayAndWait } = await startTestDialogue();
+  host.requestApproval('backend');
+  host.requestApproval('docs');
+  await vi.advanceTimersByTimeAsync(0);
+  // The chime has replaced the first sentence before that was audible.
+  expect(speech.speaker.sounds).toEqual(['chime']);
+  speech.speaker.sentences.length = 0;
+  expect(await waitForSpokenSentences()).toEqual([
+    'docs is waiting for an approval.',
+    ...ANNOUNCEMENT,
+  ]);
   expect(await sayAndWait('approve')).toEqual(['Approved.']);
 });
 

@@ -82,3 +82,25 @@ test('sends no confirmed answer once the sheet has been closed', async () => {
   dialogue.dispatch({ type: 'requestDismissed' });
   expect(await sayAndWait('Yes.')).toContain('Nothing was answered.');
 });
+
+test('says that its question has timed out, so that a late "yes" is not taken for the answer', async () => {
+  const { sayAndWait, waitForSpokenSentences } = await startTestDialogue();
+  await sayAndWait('Clear session.');
+  await vi.advanceTimersByTimeAsync(15_000);
+  expect(await waitForSpokenSentences()).toEqual(['I heard no answer, so I did nothing.']);
+});
+
+test('says what "stop dictation" would discard', async () => {
+  const { sayAndWait } = await startTestDialogue();
+  await sayAndWait('Start dictation.');
+  expect(await sayAndWait('Stop dictation.')).toContain('That discards what you dictated.');
+});
+
+test('offers a session with a pending approval for a decision word, also if it was not named last', async () => {
+  const { host, sayAndWait, waitForSpokenSentences, getSentTexts } = await startTestDialogue();
+  host.requestApproval('docs');
+  await waitForSpokenSentences();
+  await sayAndWait('Status.');
+  expect(await sayAndWait('Reject.')).toContain('Switch to docs to hear its request?');
+  expect(getSentTexts()).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import type { Approval, GrantScope, Question } from '@voice-coding/protocol';
 import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
-import { offerNamedSession } from './background-sessions.ts';
+import { offerOtherSession } from './background-sessions.ts';
 import { getFocusedSession, isFocused } from './focus.ts';
 import { findOldestApproval, findOldestQuestion, type SessionKey } from './hosts.ts';
 import { queueReadout, sayError } from './readout-actions.ts';
@@ -9,6 +9,7 @@ import {
   ANNOUNCEMENT_KEY,
   cancelAnnouncement,
   describeRequest,
+  preemptsAnnouncement,
   sayReminder,
 } from './request-announcement.ts';
 import { reduceSpokenApproval } from './spoken-approval.ts';
@@ -117,6 +118,10 @@ const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state
       return [
         event.readout.key === ANNOUNCEMENT_KEY ? setHeard(request, event.wasHeard, state) : request,
       ];
+    case 'readoutQueued':
+      return preemptsAnnouncement(event.request, state)
+        ? announceRequest(request, state)
+        : [request];
     case 'sessionNamed':
       if (event.sessionId === request.sessionId || !state.readouts.hasOfflineVoice)
         return [request];
@@ -131,7 +136,10 @@ const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state
     case 'requestReopened':
       return request.isDismissed ? announceRequest(request, state) : [request];
     case 'requestDismissed':
-      return [{ ...request, isDismissed: true, phase: { name: 'unheard' } }, cancelAnnouncement()];
+      return [
+        { ...request, isDismissed: true, lacksNarration: false, phase: { name: 'unheard' } },
+        cancelAnnouncement(),
+      ];
     case 'decisionDenied':
     case 'messageAccepted':
       if (phase.name === 'heard' || request.isDismissed) {
@@ -160,7 +168,7 @@ export const reduceRequest: Reducer<RequestState> = (request, event, state) => {
     return [request, sayError(REQUEST_PHRASES.noLongerWaiting)];
   }
   if (event.type === 'decisionSpoken' && request?.kind !== 'approval') {
-    return [request, offerNamedSession(state)];
+    return [request, offerOtherSession(state)];
   }
   return request ? reducePresentedRequest(request, event, state) : [request];
 };

@@ -8,8 +8,10 @@ import {
   CONDITION_MARKERS,
   CONSEQUENTIAL_COMMAND_IDS,
   CONTINUATION_WORDS,
+  FINAL_SEND_WORDINGS,
   LIST_ITEM_WORDS,
   NON_COMMANDS,
+  QUOTATION_MARKERS,
   REPEAT_QUESTIONS,
   RETRACTIONS,
   type ArgumentWording,
@@ -53,6 +55,7 @@ const endings = createPhraseSet(COMMAND_ENDINGS);
 const politeEndings = createPhraseSet(POLITE_ENDINGS);
 const nonCommands = createPhraseSet(NON_COMMANDS);
 const repeatQuestions = createPhraseSet(REPEAT_QUESTIONS);
+const finalSendWordings = createPhraseSet(FINAL_SEND_WORDINGS);
 const retractions = createPhraseSet(RETRACTIONS);
 const clauseRetractions = createPhraseSet(CLAUSE_RETRACTIONS);
 const conditionMarkers = createPhraseSet(CONDITION_MARKERS);
@@ -191,6 +194,13 @@ export function matchCommand(transcript: string): CommandMatch | null {
   );
 }
 
+/** Returns "Add a test." for "Add a test. Send that.", and null for any other last sentence. */
+export function findTextBeforeSend(transcript: string): string | null {
+  const sentences = transcript.trim().split(/(?<=[.?!])\s+/);
+  const readings = listReadings(splitWords(sentences.pop() ?? ''), leadIns, politeEndings);
+  return sentences.length > 0 && readings.some(finalSendWordings.has) ? sentences.join(' ') : null;
+}
+
 /** Whether `words` are a command up to its argument: "add to tasks". */
 export function lacksArgument(words: readonly Word[]): boolean {
   return argumentPrefixes.has(removeAffixes(words, leadIns.removePrefix));
@@ -205,11 +215,10 @@ export function endsWithRetraction(transcript: string): boolean {
   const request = retractions.removeSuffix(words) ?? removeClauseRetraction(words);
   const lastWord = request?.at(-1);
   if (!request || !lastWord) return false;
-  const isNegated =
-    NEGATIONS.has(lastWord.text) &&
-    !leadIns.has([lastWord]) &&
-    !words[request.length]?.followsPause;
-  return !isNegated && matchCommand(transcript)?.id !== 'scratch';
+  const isNegated = NEGATIONS.has(lastWord.text) && !leadIns.has([lastWord]);
+  const isPartOfRequest =
+    (isNegated || QUOTATION_MARKERS.has(lastWord.text)) && !words[request.length]?.followsPause;
+  return !isPartOfRequest && matchCommand(transcript)?.id !== 'scratch';
 }
 
 function removeClauseRetraction(words: readonly Word[]): readonly Word[] | null {

@@ -1,5 +1,5 @@
 import { isAbsolute } from 'node:path';
-import { CommandError, type Clock, type Turn } from '@voice-coding/protocol';
+import { CommandError, type Turn } from '@voice-coding/protocol';
 import { getCommandLine, type ToolCall } from '../../../agents/acp/tool-call.ts';
 import { describeError } from '../../../logging/logger.ts';
 import { waitWithTimeout } from '../../../wait-with-timeout.ts';
@@ -120,7 +120,10 @@ export function recordTurns(
     const lastPosition = Math.max(0, messages.getNextPosition(sessionId) - 1);
     return directory.enqueueTask(async () => {
       try {
-        checkpoint.branches.push((await directory.scan()).branch);
+        const { branch, commitId } = await directory.scan();
+        // A switch between branches of the same commit, as by `git switch -c`, changes no file.
+        checkpoint.branches =
+          commitId === checkpoint.commitId ? [branch] : [...checkpoint.branches, branch];
         recordExcludedEdits(recording);
       } catch (error) {
         // The next start finishes the checkpoint.
@@ -152,8 +155,9 @@ export function recordTurns(
     const { sessionId, irreversibleActions } = checkpoint;
     if (!activity.recordToolCall(call)) return;
     const commandLine = getCommandLine(call);
-    if (commandLine !== undefined && call.status === 'completed') {
-      const actions = listIrreversibleActions(commandLine);
+    const hasRun = call.status !== 'running' && !turns.wasRefused(sessionId, call.id);
+    if (commandLine !== undefined && hasRun) {
+      const actions = listIrreversibleActions(commandLine, call.status === 'failed');
       checkpoint.irreversibleActions = [...new Set([...irreversibleActions, ...actions])];
     }
     // The shorter the interval between scans, the fewer sessions can have made a change in it.

@@ -6,7 +6,7 @@ import { quoteCommand } from './quote-command.ts';
 const DECISION_HINT = 'Say approve or reject to decide.';
 
 export const REQUEST_PHRASES = {
-  decisionPrompt: 'Approve or reject this request?',
+  decisionPrompt: 'Approve or reject this?',
   approved: 'Approved.',
   rejected: 'Rejected.',
   notDecided: 'Nothing was decided.',
@@ -52,8 +52,12 @@ export const FOLLOW_UP_PHRASES = {
   yesOrNo: 'Yes or no?',
   whichOne: 'Which one?',
   cancelled: 'Cancelled.',
-  confirmCommand: (id: CommandId, argument: string): string =>
+  timedOut: 'I heard no answer, so I did nothing.',
+  confirmCommand: (id: CommandId, argument: string): string[] => [
     `Did you mean ${quoteCommand(id, argument)}?`,
+    // "Stop dictation" can also mean that the text is complete.
+    ...(id === 'cancelDictation' ? ['That discards what you dictated.'] : []),
+  ],
 };
 
 export const PERMISSION_PHRASES = {
