@@ -8,7 +8,7 @@ export interface IndexedPath {
   nameOffset: number;
 }
 
-interface RankingOptions {
+export interface RankingOptions {
   includesDirectories?: boolean;
   limit?: number;
 }
