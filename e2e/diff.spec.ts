@@ -105,7 +105,7 @@ test('commits the session’s edits and a selected file, and leaves the rest', a
   await page.getByRole('textbox', { name: 'Commit message' }).fill('Sum the units');
   await page.getByRole('button', { name: 'Commit 2 files' }).click();
 
-  await expect(page.getByText(/^Committed [\da-f]{7}/)).toBeVisible();
+  await expect(page.getByRole('status').getByText(/^Committed [\da-f]{7}/)).toBeVisible();
   expect(repository.runGit('show', '--format=%s', '--name-only')).toBe(
     'Sum the units\n\nnotes.md\nsrc/parser.ts',
   );

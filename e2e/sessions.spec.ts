@@ -85,7 +85,7 @@ test('deleting the open worktree session keeps its uncommitted work', async ({
   await selectRowAction(page, 'Experiment', 'Delete');
   await page.getByRole('button', { name: 'Delete' }).click();
 
-  await expect(page.getByText(`Your uncommitted work is kept in ${workDir}`)).toBeVisible();
+  await expect(page.getByText(`so it is kept in ${workDir}`)).toBeVisible();
   await expect(page.getByText('No sessions yet')).toBeVisible();
   expect(existsSync(join(workDir, 'notes.txt'))).toBe(true);
 });

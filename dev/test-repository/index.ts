@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { chmodSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { devNull } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -11,6 +11,8 @@ export interface RepositoryDriver {
   /** Returns the trimmed standard output. */
   runGit: (...args: string[]) => string;
   commitFiles: RepositoryDriver['writeFiles'];
+  /** Installs a POSIX shell script in `.git/hooks`. */
+  writeHook: (name: string, script: string) => void;
 }
 
 export function createRepositoryDriver(directory: string): RepositoryDriver {
@@ -32,6 +34,11 @@ export function createRepositoryDriver(directory: string): RepositoryDriver {
         encoding: 'utf8',
         stdio: 'pipe',
       }).trim(),
+    writeHook(name, script) {
+      const path = `.git/hooks/${name}`;
+      driver.writeFiles({ [path]: `#!/bin/sh\n${script}\n` });
+      chmodSync(driver.getPath(path), 0o755);
+    },
     commitFiles(contentByPath) {
       driver.writeFiles(contentByPath);
       driver.runGit('add', '--all');
@@ -47,4 +54,16 @@ export function createSourceText(lineCount: number, label = 'value'): string {
     { length: lineCount },
     (_, index) => `export const item${index + 1} = createItem('${label}', ${index + 1});\n`,
   ).join('');
+}
+
+/** Gives `repository` a bare `origin` that has its `main`. */
+export function addBareRemote(
+  { rootDirectory }: { rootDirectory: string },
+  repository: RepositoryDriver,
+): RepositoryDriver {
+  const directory = join(rootDirectory, 'remote.git');
+  repository.runGit('init', '--bare', '--initial-branch=main', directory);
+  repository.runGit('remote', 'add', 'origin', directory);
+  repository.runGit('push', '--set-upstream', 'origin', 'main');
+  return createRepositoryDriver(directory);
 }

@@ -31,6 +31,7 @@ export {
   type Drafts,
   type FormKey,
 } from './outbox/drafts.ts';
+export { getCommitDraftKey, type CommitDraft } from './outbox/commit-drafts.ts';
 export { lockPrompt } from './outbox/lock-prompt.ts';
 export type * from './outbox/outbox-entry.ts';
 export type { Outbox } from './outbox/outbox.ts';

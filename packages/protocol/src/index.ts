@@ -24,6 +24,7 @@ export * from './pairing/pin-attempts.ts';
 export type * from './runtime.ts';
 export type { Agent } from './schemas/agents.ts';
 export type { Approval, ApprovalAction, ApprovalFile, ApprovalState } from './schemas/approvals.ts';
+export type { BranchAction, BranchPlan } from './schemas/branches.ts';
 export {
   findAttachmentRefusal,
   summarizeAttachment,
@@ -52,7 +53,8 @@ export type {
 } from './schemas/checkpoints.ts';
 export type { ModePurpose, SessionControls } from './schemas/controls.ts';
 export { CALLER_ROLES, type CallerRole } from './schemas/define-command.ts';
-export type { ContentKind, TextPage } from './schemas/files.ts';
+export type { ContentKind, TextEncoding, TextPage } from './schemas/files.ts';
+export type { GitOperation } from './schemas/git-operations.ts';
 export { sortChangedFiles, type ChangedFile, type DiffScope } from './schemas/git.ts';
 export type { Grant, GrantOffer, GrantOffers, GrantScope } from './schemas/grants.ts';
 export type { Handoff } from './schemas/handoff.ts';

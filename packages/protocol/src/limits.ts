@@ -16,8 +16,7 @@ export const MAX_UNTRACKED_FILES = 10_000;
 export const MAX_FOUND_PATH_COUNT = 50;
 export const MAX_TASK_TEXT_LENGTH = 10_000;
 export const MAX_COMMIT_MESSAGE_LENGTH = 10_000;
-/** Includes the repository's commit hooks. */
-export const COMMIT_TIMEOUT_MS = 300_000;
+export const MAX_SETUP_COMMAND_LENGTH = 2000;
 export const MAX_TERMINALS_PER_SESSION = 16;
 export const MAX_SCROLLBACK_LINES = 10_000;
 export const MAX_OUTBOX_LENGTH = 20;

@@ -1,11 +1,14 @@
+import { createReadStream } from 'node:fs';
 import { lstat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { MAX_FILE_CONTENT_BYTES, type ChangedFile } from '@voice-coding/protocol';
+import { findUtf16Encoding } from '../file-system/text-encoding.ts';
 
 /** The changes of one `DiffScope`. */
 export interface DiffSource {
   listChanges: () => Promise<{ files: ChangedFile[]; omittedFileCount: number }>;
-  readPatch: () => Promise<string>;
+  readPatch: () => Promise<Buffer>;
 }
 
 export const DIFF_CONFIG_ARGS = [
@@ -38,22 +41,38 @@ export function parseNumstat(output: string): NumstatEntry[] {
   }));
 }
 
+/** Git records only the owner's execute bit. */
+export function describeModeChange(oldMode: number, newMode: number): ChangedFile['note'] {
+  if (((oldMode ^ newMode) & 0o100) === 0) return undefined;
+  return newMode & 0o100 ? 'executable' : 'notExecutable';
+}
+
+async function isUtf16File(path: string): Promise<boolean> {
+  const prefix = await buffer(createReadStream(path, { end: 3 })).catch(() => Buffer.alloc(0));
+  return findUtf16Encoding(prefix) !== undefined;
+}
+
 export async function describeChangedFile(
   directory: string,
   baseRevision: string,
   { oldPath, newPath, isBinary, linesAdded, linesRemoved }: NumstatEntry,
-  status: ChangedFile['status'] = oldPath === newPath ? 'modified' : 'renamed',
+  {
+    status = oldPath === newPath ? 'modified' : 'renamed',
+    note,
+  }: Partial<Pick<ChangedFile, 'status' | 'note'>>,
 ): Promise<ChangedFile> {
   // The file can disappear after git has listed it.
-  const stats =
-    status === 'deleted' ? null : await lstat(join(directory, newPath)).catch(() => null);
+  const path = join(directory, newPath);
+  const stats = status === 'deleted' ? null : await lstat(path).catch(() => null);
   const byteCount = stats?.size ?? 0;
+  const isUtf16 = isBinary && stats?.isFile() && (await isUtf16File(path));
   const isOversized = byteCount > MAX_FILE_CONTENT_BYTES;
   return {
     path: newPath,
     oldPath: status === 'renamed' ? oldPath : null,
     status,
     contentKind: isOversized ? 'oversized' : isBinary ? 'binary' : 'text',
+    note: isUtf16 ? 'utf16' : note,
     linesAdded,
     linesRemoved,
     byteCount,

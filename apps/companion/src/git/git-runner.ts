@@ -70,7 +70,9 @@ export function runGit(
   return promise;
 }
 
-type BackgroundOptions = Pick<GitOptions, 'input' | 'successExitCodes'> & { indexPath?: string };
+type BackgroundOptions = Pick<GitOptions, 'input' | 'encoding' | 'successExitCodes'> & {
+  indexPath?: string;
+};
 
 export interface BackgroundGit {
   (args: string[], options?: BackgroundOptions): Promise<string>;

@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 import { createBackgroundGit, GitError, splitRecords, type BackgroundGit } from './git-runner.ts';
 
 const SHORT_HASH_LENGTH = 7;
 /** An ordinary or an unmerged entry of `status --porcelain=v2`. The path is the last field. */
 const MODIFIED_ENTRY = /^(?:1(?: \S+){7}|u(?: \S+){9}) (.+)/s;
+const DELETED_ENTRY = /^1 (?:D.|.D)/;
 
 /** Entries of the git directory that mark an unfinished operation. */
 const OPERATION_MARKERS = {
@@ -27,6 +28,9 @@ export interface WorkingTree extends GitLocation {
   pathspecs: string[];
   git: BackgroundGit;
   gitDirectory: string;
+  /** The git directory that all worktrees share, with the refs. */
+  commonDirectory: string;
+  rootDirectory: string;
   /** The path from the repository's root to `directory`: empty, or with a final `/`. */
   prefix: string;
   objectFormat: string;
@@ -34,10 +38,15 @@ export interface WorkingTree extends GitLocation {
   baseObjectId: string;
   /** The abbreviated commit hash while HEAD is detached. */
   branch: string;
+  headKind: 'branch' | 'detached' | 'unborn';
   operation: (typeof OPERATION_MARKERS)[keyof typeof OPERATION_MARKERS] | undefined;
   /** Tracked files that differ from HEAD in the index or on disk. */
   modifiedPaths: string[];
+  /** The part of `modifiedPaths` that is deleted on disk or, by `git rm --cached`, in the index. */
+  deletedPaths: Set<string>;
   untrackedPaths: string[];
+  /** Untracked directories with a repository of their own. */
+  nestedRepositoryPaths: string[];
   /** An ignored directory is listed without its content. */
   ignoredPaths: Set<string>;
 }
@@ -46,7 +55,10 @@ export function getEmptyObjectId(objectFormat: string, type: 'blob' | 'tree'): s
   return createHash(objectFormat).update(`${type} 0\0`).digest('hex');
 }
 
-type Repository = Pick<WorkingTree, 'git' | 'gitDirectory' | 'prefix' | 'objectFormat'>;
+type Repository = Pick<
+  WorkingTree,
+  'git' | 'gitDirectory' | 'commonDirectory' | 'rootDirectory' | 'prefix' | 'objectFormat'
+>;
 
 export function hasGitEntry(directory: string): boolean {
   if (existsSync(join(directory, '.git'))) return true;
@@ -62,10 +74,28 @@ async function findRepository({ directory, environment }: GitLocation): Promise<
       '--is-inside-work-tree',
       '--show-object-format',
       '--absolute-git-dir',
+      '--git-common-dir',
+      '--show-toplevel',
       '--show-prefix',
     ]);
-    const [isInside, objectFormat = '', gitDirectory = '', prefix = ''] = output.split('\n');
-    return isInside === 'true' ? { git, gitDirectory, prefix, objectFormat } : null;
+    const [
+      isInside,
+      objectFormat = '',
+      gitDirectory = '',
+      commonPath = '',
+      rootPath = '',
+      prefix = '',
+    ] = output.split('\n');
+    if (isInside !== 'true') return null;
+    const commonDirectory = resolve(directory, commonPath);
+    return {
+      git,
+      gitDirectory,
+      commonDirectory,
+      rootDirectory: resolve(rootPath),
+      prefix,
+      objectFormat,
+    };
   } catch (error) {
     if (error instanceof GitError) return null;
     throw error;
@@ -97,18 +127,36 @@ export async function readWorkingTree(
   const [commitId = ''] = getValues('# branch.oid ');
   const [head = ''] = getValues('# branch.head ');
   const entryNames = await readdir(gitDirectory);
+  const modifiedRecords = ['1', 'u'].flatMap((type) => recordsByType.get(type) ?? []);
+  const getPath = (record: string): string | [] =>
+    MODIFIED_ENTRY.exec(record)?.[1]?.slice(prefix.length) ?? [];
+  // With `--untracked-files=all`, only a nested repository is listed as a directory.
+  const { files = [], repositories = [] } = Object.groupBy(getValues(`? ${prefix}`), (path) =>
+    path.endsWith('/') ? 'repositories' : 'files',
+  );
   return {
     ...location,
     ...repository,
     pathspecs,
     baseObjectId: commitId === '(initial)' ? getEmptyObjectId(objectFormat, 'tree') : commitId,
     branch: head === '(detached)' ? commitId.slice(0, SHORT_HASH_LENGTH) : head,
+    headKind: commitId === '(initial)' ? 'unborn' : head === '(detached)' ? 'detached' : 'branch',
     operation: Object.entries(OPERATION_MARKERS).find(([name]) => entryNames.includes(name))?.[1],
-    modifiedPaths: ['1', 'u']
-      .flatMap((type) => recordsByType.get(type) ?? [])
-      .flatMap((record) => MODIFIED_ENTRY.exec(record)?.[1]?.slice(prefix.length) ?? []),
-    // With `--untracked-files=all`, only a nested repository is listed as a directory.
-    untrackedPaths: getValues(`? ${prefix}`).filter((path) => !path.endsWith('/')),
+    modifiedPaths: modifiedRecords.flatMap(getPath),
+    deletedPaths: new Set(
+      modifiedRecords.filter((record) => DELETED_ENTRY.test(record)).flatMap(getPath),
+    ),
+    untrackedPaths: files,
+    nestedRepositoryPaths: repositories.map((path) => path.slice(0, -1)),
     ignoredPaths: new Set(getValues(`! ${prefix}`).map((path) => path.replace(/\/$/, ''))),
   };
+}
+
+/** In the whole repository, and relative to its root. */
+export async function listStagedPaths(
+  tree: WorkingTree,
+  revision = tree.baseObjectId,
+): Promise<string[]> {
+  const args = ['diff-index', '--cached', '--name-only', '--ignore-submodules=dirty', '-z'];
+  return splitRecords(await tree.git([...args, revision, '--']));
 }

@@ -3,7 +3,6 @@ import {
   CHUNK_BYTES,
   commandDefinitions,
   CommandError,
-  COMMIT_TIMEOUT_MS,
   createUuid,
   exceedsUtf8Bytes,
   MAX_COMMAND_BYTES,
@@ -23,24 +22,30 @@ import {
 } from './command-priority.ts';
 import type { HostChannel, RequestOptions } from './host-channel.ts';
 
-/** Covers the start of an agent process, and the checkout of a worktree. */
+/** Covers the start of an agent process. */
 const AGENT_START_TIMEOUT_MS = 90_000;
 /** Longer than the companion's own timeout for an action, so that its error arrives first. */
 const BROWSER_TIMEOUT_MS = 50_000;
 /** A restore can involve thousands of files. */
 const RESTORE_TIMEOUT_MS = 120_000;
+/** A plan lists the changes of a whole repository. */
+const PLAN_TIMEOUT_MS = 60_000;
 
 /** For the commands that can outlast `ACK_TIMEOUT_MS`. */
 const TIMEOUT_MS_BY_COMMAND: Partial<Record<CommandType, number>> = {
+  'branch.plan': PLAN_TIMEOUT_MS,
+  'branch.start': PLAN_TIMEOUT_MS,
   'browser.open': BROWSER_TIMEOUT_MS,
   'browser.run': BROWSER_TIMEOUT_MS,
   'checkpoint.plan': RESTORE_TIMEOUT_MS,
   'checkpoint.restore': RESTORE_TIMEOUT_MS,
   'controls.selectMode': AGENT_START_TIMEOUT_MS,
-  'git.commit': COMMIT_TIMEOUT_MS,
+  // It includes the hooks. The commit's operation reports an outcome that comes later.
+  'git.commit': 300_000,
   // It deletes the history of every session in batches.
   'project.remove': 300_000,
-  'session.create': AGENT_START_TIMEOUT_MS,
+  // It checks out a worktree, which can download Git LFS files.
+  'session.create': 660_000,
   // It ends process trees and removes a worktree.
   'session.delete': 60_000,
   'session.listConversations': AGENT_START_TIMEOUT_MS,

@@ -4,6 +4,7 @@ import type { ClientContext } from '../client-context.ts';
 import { createHelloSource } from '../connection/hello-source.ts';
 import { createHostConnection } from '../connection/host-connection.ts';
 import { loadAttachments } from '../outbox/attachments.ts';
+import { expireCommitDrafts } from '../outbox/commit-drafts.ts';
 import { loadDrafts } from '../outbox/drafts.ts';
 import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
 import { createOutbox } from '../outbox/outbox.ts';
@@ -56,6 +57,7 @@ export async function openHost(
     loadAttachments(documents, id, { channel, stores }),
     persistMessageCache(context, id, { cache: stores.messages.cache, sessions: stores.sessions }),
   ]);
+  expireCommitDrafts(drafts, stores);
 
   function closeCaches(): void {
     offlineCache.close();

@@ -4,6 +4,7 @@ import {
   type BrowserView,
   type Device,
   type Dispose,
+  type GitOperation,
   type Grant,
   type Handoff,
   type Project,
@@ -23,6 +24,7 @@ import { controlsCollection } from './controls.ts';
 import { customAgentCollection, type CustomAgent } from './custom-agents.ts';
 import { createMessageStore, type MessageStore } from './messages/message-store.ts';
 import { deviceCollection } from './devices.ts';
+import { gitOperationCollection } from './git-operations.ts';
 import { grantCollection } from './grants.ts';
 import { handoffCollection } from './handoffs.ts';
 import { createPagedStore, type PagedStore } from './paged-store.ts';
@@ -45,6 +47,8 @@ export interface HostStores {
   /** Pending approvals, oldest first. */
   approvals: CollectionStore<Approval>;
   grants: CollectionStore<Grant>;
+  /** The latest one, by `sessionId`. */
+  gitOperations: CollectionStore<GitOperation>;
   /** Open questions, oldest first. */
   questions: CollectionStore<Question>;
   /** By `sessionId`. */
@@ -78,6 +82,7 @@ export function createHostStores(channel: HostChannel): HostStores {
     turns,
     approvals: createCollectionStore(channel, approvalCollection),
     grants: createCollectionStore(channel, grantCollection),
+    gitOperations: createCollectionStore(channel, gitOperationCollection),
     questions: createCollectionStore(channel, questionCollection),
     promptQueues: createCollectionStore(channel, promptQueueCollection),
     controls,

@@ -11,7 +11,7 @@ const restoreTarget = z.discriminatedUnion('type', [
   /** Gives one file of `git.changes` the content that `scope` compares it with. */
   z.object({
     type: z.literal('discard'),
-    scope: diffScope,
+    scope: diffScope.exclude(['branch']),
     path: relativePath,
     oldPath: relativePath.nullable(),
   }),

@@ -14,6 +14,10 @@ export const filePath = z
 export const contentKind = z.enum(['text', 'binary', 'oversized']);
 export type ContentKind = z.infer<typeof contentKind>;
 
+/** `windows-1252` stands for any text that is neither UTF-8 nor has a byte order mark. */
+const textEncoding = z.enum(['utf-8', 'utf-16le', 'utf-16be', 'windows-1252']);
+export type TextEncoding = z.infer<typeof textEncoding>;
+
 export const textPage = z.object({
   /** Without line endings. A line whose text exceeds `MAX_DISPLAYED_LINE_LENGTH` may be truncated. */
   lines: z.array(z.string()),
@@ -22,10 +26,10 @@ export const textPage = z.object({
 export type TextPage = z.infer<typeof textPage>;
 
 export const commands = {
-  /** `path` is absolute or relative to the session's directory. Outside it, fails with `forbidden`. */
+  /** `path` is absolute or relative to the session's directory. Outside it, fails with `forbidden`. The first page has `encoding`. */
   'file.read': defineCommand(
     { sessionId: id, path: filePath, pageIndex: count },
-    { contentKind, byteCount: count, ...textPage.shape },
+    { contentKind, byteCount: count, encoding: textEncoding.optional(), ...textPage.shape },
   ),
   /** Returns the best matches first. */
   'file.find': defineCommand(

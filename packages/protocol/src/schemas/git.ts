@@ -5,10 +5,11 @@ import { count, id } from './fields.ts';
 import { contentKind, filePath, textPage } from './files.ts';
 
 /**
- * `workingTree` compares with HEAD. `session` and `turn` compare each file with its content before
- * the session, or its latest turn, first changed it.
+ * `workingTree` compares with HEAD, and `branch` with the last commit that the base branch also
+ * has. `session` and `turn` compare each file with its content before the session, or its latest
+ * turn, first changed it.
  */
-export const diffScope = z.enum(['workingTree', 'session', 'turn']);
+export const diffScope = z.enum(['workingTree', 'branch', 'session', 'turn']);
 export type DiffScope = z.infer<typeof diffScope>;
 
 /** Relative to the session's directory and inside it, with `/` as the separator. */
@@ -23,6 +24,10 @@ const changedFile = z.object({
   oldPath: z.string().nullable(),
   status: z.enum(['added', 'modified', 'deleted', 'renamed']),
   contentKind,
+  /** What the lines cannot show. An `untracked` file was removed from the index only. */
+  note: z
+    .enum(['executable', 'notExecutable', 'submodule', 'nestedRepository', 'untracked', 'utf16'])
+    .optional(),
   linesAdded: count,
   linesRemoved: count,
   /** 0 for a deleted file. */
@@ -64,7 +69,10 @@ export const commands = {
     },
     textPage.shape,
   ),
-  /** Commits the current content of `paths` and nothing else. A rename needs both of its paths. */
+  /**
+   * Commits the current content of `paths` and nothing else. A rename needs both of its paths. It
+   * runs as a git operation, and is acknowledged when that has ended.
+   */
   'git.commit': defineCommand(
     {
       sessionId: id,

@@ -2,11 +2,13 @@ import * as z from 'zod';
 import * as agents from './agents.ts';
 import * as approvals from './approvals.ts';
 import * as attachments from './attachments.ts';
+import * as branches from './branches.ts';
 import * as browser from './browser.ts';
 import * as checkpoints from './checkpoints.ts';
 import * as controls from './controls.ts';
 import * as desktop from './desktop.ts';
 import * as files from './files.ts';
+import * as gitOperations from './git-operations.ts';
 import * as git from './git.ts';
 import * as grants from './grants.ts';
 import * as handoff from './handoff.ts';
@@ -26,12 +28,14 @@ const FEATURES = [
   agents,
   approvals,
   attachments,
+  branches,
   browser,
   checkpoints,
   controls,
   desktop,
   files,
   git,
+  gitOperations,
   grants,
   handoff,
   memory,

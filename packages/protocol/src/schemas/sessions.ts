@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { setupCommand } from './branches.ts';
 import { sessionControls } from './controls.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id, label, timestamp } from './fields.ts';
@@ -17,6 +18,10 @@ const statusFields = {
 const stats = z.object({
   /** Empty outside a git repository. */
   branch: z.string(),
+  /** Empty if `branch` has none. A session that a device has cached can lack these three. */
+  baseBranch: z.string().optional(),
+  unmergedCommitCount: count.optional(),
+  unpushedCommitCount: count.optional(),
   linesAdded: count,
   linesRemoved: count,
   tokensIn: count,
@@ -62,6 +67,8 @@ export const commands = {
       /** Defaults to the agent of the project's latest session, else the first installed one. */
       agentId: id.optional(),
       useWorktree: z.boolean().optional(),
+      /** With `useWorktree`: confirms the command that this and the project's later worktrees run. */
+      setupCommand: setupCommand.optional(),
       conversationId: z.string().optional(),
     },
     { session },

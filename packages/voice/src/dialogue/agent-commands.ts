@@ -2,6 +2,7 @@ import { AGENT_PHRASES, SESSION_PHRASES } from '../locales/en/dialogue/sessions.
 import type { CommandHandlers } from './commands.ts';
 import { sendCommand } from './effects.ts';
 import { askConfirmation } from './follow-up.ts';
+import { describeBranchStatus } from './git-operations.ts';
 import { hasRunningTurn, type SessionKey } from './hosts.ts';
 import { queueSessionReadout } from './live-readouts.ts';
 import { getActivity } from './progress.ts';
@@ -55,6 +56,7 @@ export const AGENT_COMMANDS = {
       queueSessionReadout(target, request, (currentTarget) => [
         ...describeStatus(currentTarget, activity),
         ...branch,
+        ...describeBranchStatus(currentTarget),
       ]),
     ];
   },

@@ -6,6 +6,7 @@ import { NAVIGATION_PHRASES } from '../locales/en/dialogue/sessions.ts';
 import { AGENT_COMMANDS, stopAgent } from './agent-commands.ts';
 import { APP_COMMANDS } from './app-commands.ts';
 import { isDoubtful, type Speech } from './audio.ts';
+import { BRANCH_COMMANDS } from './branch-commands.ts';
 import type { DialogueEvent } from './events.ts';
 import { getFocusedSession } from './focus.ts';
 import { askConfirmation } from './follow-up.ts';
@@ -36,6 +37,7 @@ export type CommandHandlers = Partial<Record<CommandId, CommandHandler>>;
 const HANDLERS: Record<CommandId, CommandHandler> = {
   ...AGENT_COMMANDS,
   ...APP_COMMANDS,
+  ...BRANCH_COMMANDS,
   ...HANDOFF_COMMANDS,
   ...MESSAGE_COMMANDS,
   ...NAVIGATION_COMMANDS,

@@ -8,6 +8,7 @@ import type { Effect } from './effects.ts';
 import type { DialogueEvent } from './events.ts';
 import { reduceFocus } from './focus.ts';
 import { getFollowUpDeadline, reduceFollowUp } from './follow-up.ts';
+import { announceGitOperations } from './git-operations.ts';
 import { reduceHosts } from './host-changes.ts';
 import { handleInterruptions } from './interruptions.ts';
 import { INITIAL_LAST_UTTERANCE, reduceLastUtterance } from './last-utterance.ts';
@@ -61,6 +62,7 @@ const STATELESS_HANDLERS = [
   handleInterruptions,
   announceStoppedWork,
   announceBackgroundSessions,
+  announceGitOperations,
 ];
 
 export function createDialogueState(environment: Environment, now: number): DialogueState {

@@ -1,4 +1,4 @@
-import type { Approval, Turn } from '@voice-coding/protocol';
+import type { Approval, GitOperation, Turn } from '@voice-coding/protocol';
 import type { ListenerEvent } from '../input/listener-types.ts';
 import type { ApprovalDecision } from '../intents/approval-decision.ts';
 import type { AnswerMatch } from '../intents/match-answer.ts';
@@ -67,6 +67,7 @@ type InternalEvent =
   | { type: 'turnStarted' | 'turnEnded'; target: HostedSession; turn: Turn }
   | { type: 'checkpointFailed'; sessionId: string; cause: string }
   | { type: 'requestOpened' | 'promptsHeld'; target: HostedSession }
+  | { type: 'gitOperationEnded'; target: HostedSession; operation: GitOperation }
   | { type: 'connectionRestored'; hostId: string }
   | { type: 'listeningStarted' }
   | { type: 'vocabularyLoaded'; sessionId: string; terms: readonly string[] }

@@ -49,12 +49,20 @@ function listSessionChanges(target: HostedSession, previous: HostedSession): Dia
   if (countHeldPrompts(target) > countHeldPrompts(previous)) {
     events.push({ type: 'promptsHeld', target });
   }
+  const [operation, previousOperation] = [target, previous].map(({ host, sessionId }) =>
+    host.gitOperations.get(sessionId),
+  );
+  const isNewOutcome =
+    operation?.id !== previousOperation?.id || previousOperation?.state === 'running';
+  if (operation && operation.state !== 'running' && isNewOutcome) {
+    events.push({ type: 'gitOperationEnded', target, operation });
+  }
   return events;
 }
 
 /** A session that appears for the first time reports only its request: its turn may be old. */
 function listHostChanges(host: HostState, previousHost: HostState): DialogueEvent[] {
-  const names = ['turns', 'approvals', 'questions', 'promptQueues'] as const;
+  const names = ['turns', 'approvals', 'questions', 'promptQueues', 'gitOperations'] as const;
   const hasNewSessions = host.sessions.size > previousHost.sessions.size;
   if (!hasNewSessions && names.every((name) => host[name] === previousHost[name])) return [];
   return [...host.sessions.values()].flatMap((session): DialogueEvent[] => {

@@ -1,5 +1,6 @@
 import type {
   Approval,
+  GitOperation,
   Project,
   PromptQueue,
   Question,
@@ -20,7 +21,7 @@ export interface UnsentMessage {
 export type ConnectionStatus =
   'connecting' | 'connected' | 'reconnecting' | 'refused' | 'revoked' | 'incompatible';
 
-/** The collections that the dialogue reads. `turns` and `promptQueues` are keyed by `sessionId`. */
+/** The collections that the dialogue reads. `turns`, `promptQueues` and `gitOperations` are keyed by `sessionId`. */
 export interface HostCollections {
   projects: ReadonlyMap<string, Project>;
   sessions: ReadonlyMap<string, Session>;
@@ -28,6 +29,7 @@ export interface HostCollections {
   approvals: ReadonlyMap<string, Approval>;
   questions: ReadonlyMap<string, Question>;
   promptQueues: ReadonlyMap<string, PromptQueue>;
+  gitOperations: ReadonlyMap<string, GitOperation>;
   tasks: ReadonlyMap<string, Task>;
 }
 

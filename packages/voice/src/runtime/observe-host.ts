@@ -21,6 +21,7 @@ function readHostState({
     approvals: stores.approvals.getState(),
     questions: stores.questions.getState(),
     promptQueues: stores.promptQueues.getState(),
+    gitOperations: stores.gitOperations.getState(),
     tasks: stores.tasks.getState(),
     projectIdsWithUnloadedSessions: stores.sessions.unloadedProjectIds.getState(),
     projectIdsWithUnloadedTasks: stores.tasks.unloadedProjectIds.getState(),

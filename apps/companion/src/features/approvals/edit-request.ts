@@ -80,7 +80,8 @@ export function describeEdit(
     });
     diff += fileDiff;
   }
-  const title = formatTitle(files);
+  const isEncodingUnknown = snapshots.some(({ encoding }) => encoding === 'windows-1252');
+  const title = formatTitle(files) + (isEncodingUnknown ? ' (not UTF-8)' : '');
   const preview =
     diff.length > MAX_DIFF_LENGTH ? { title: `${title} (too large to show)` } : { title, diff };
   return {

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { readFileSync, readlinkSync, realpathSync, statSync } from 'node:fs';
 import { basename, dirname, join, resolve } from 'node:path';
-import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
+import { MAX_FILE_CONTENT_BYTES, type TextEncoding } from '@voice-coding/protocol';
+import { decodeText } from '../../file-system/text-encoding.ts';
 
 export interface FileSnapshot {
   path: string;
@@ -12,6 +13,7 @@ export interface FileSnapshot {
   exists: boolean;
   /** Null unless the path is a readable file within the size limit. */
   text: string | null;
+  encoding?: TextEncoding;
   /** Changes whenever the content does. */
   fingerprint: string;
 }
@@ -57,7 +59,7 @@ export function readFileSnapshot(path: string): FileSnapshot {
     return {
       ...location,
       exists: true,
-      text: content.toString(),
+      ...decodeText(content),
       fingerprint: hash('sha256', content),
     };
   } catch (error) {

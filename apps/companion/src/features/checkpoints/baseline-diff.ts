@@ -4,6 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { MAX_UNTRACKED_FILES, type ChangedFile } from '@voice-coding/protocol';
 import {
   describeChangedFile,
+  describeModeChange,
   DIFF_ARGS,
   DIFF_CONFIG_ARGS,
   NO_LINE_CHANGES,
@@ -17,7 +18,9 @@ import { runInTemporaryDirectory } from '../../file-system/temporary-directory.t
 import type { GitLocation } from '../../git/working-tree.ts';
 import {
   changesFile,
+  getPermissions,
   isDirectory,
+  isRegularFile,
   readProjectFile,
   type FileChange,
   type FileVersion,
@@ -62,7 +65,10 @@ export function createBaselineDiff(
       if (changes.length === 0) return { changes, output: '' };
       const git = await createBackgroundGit(directory, environment);
       const args = [...DIFF_CONFIG_ARGS, 'diff', '--no-index', ...DIFF_ARGS, ...formatArgs];
-      return { changes, output: await git([...args, 'a', 'b'], { successExitCodes: [0, 1] }) };
+      return {
+        changes,
+        output: await git([...args, 'a', 'b'], { successExitCodes: [0, 1], encoding: 'latin1' }),
+      };
     });
 
   return {
@@ -84,11 +90,15 @@ export function createBaselineDiff(
         const { path: oldPath, oldVersion } = entry?.renameSource ?? change;
         const counts = { ...(entry ?? NO_LINE_CHANGES), oldPath, newPath: change.path };
         const status = entry?.renameSource ? 'renamed' : getStatus(change);
-        return describeChangedFile(workDir, oldVersion.slice(-12), counts, status);
+        const note =
+          isRegularFile(oldVersion) && isRegularFile(change.newVersion)
+            ? describeModeChange(getPermissions(oldVersion), getPermissions(change.newVersion))
+            : undefined;
+        return describeChangedFile(workDir, oldVersion.slice(-12), counts, { status, note });
       });
       const omittedFileCount = Math.max(0, baselines.length - MAX_UNTRACKED_FILES);
       return { files, omittedFileCount };
     },
-    readPatch: async () => (await runDiff(['--patch'])).output,
+    readPatch: async () => Buffer.from((await runDiff(['--patch'])).output, 'latin1'),
   };
 }

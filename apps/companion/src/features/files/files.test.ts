@@ -90,3 +90,14 @@ test('finds directories only on request, and returns at most limit paths', async
     'src/index.ts',
   ]);
 });
+
+test.each([
+  ['utf-8', Buffer.from('José €\rMüller\r')],
+  ['utf-16le', Buffer.from('\uFEFFJosé €\r\nMüller', 'utf16le')],
+  ['utf-16be', Buffer.from('\uFEFFJosé €\nMüller\n', 'utf16le').swap16()],
+  ['windows-1252', Buffer.from('José \x80\nMüller\n', 'latin1')],
+])('reads text in %s, and names the encoding', async (encoding, bytes) => {
+  const { repository, readFile } = await startFileTest();
+  repository.writeFiles({ 'a.txt': bytes });
+  expect(await readFile('a.txt')).toMatchObject({ encoding, lines: ['José €', 'Müller'] });
+});

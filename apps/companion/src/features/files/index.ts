@@ -1,7 +1,14 @@
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import { CommandError, MAX_FILE_CONTENT_BYTES, type ContentKind } from '@voice-coding/protocol';
+import {
+  CommandError,
+  MAX_FILE_CONTENT_BYTES,
+  type ContentKind,
+  type TextEncoding,
+} from '@voice-coding/protocol';
+import { assertDirectoryExists } from '../../file-system/assert-directory.ts';
+import { decodeText, findUtf16Encoding } from '../../file-system/text-encoding.ts';
 import type { ProcessSupervisor } from '../../processes/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { SessionService } from '../sessions/index.ts';
@@ -9,13 +16,13 @@ import { findProjectFile } from '../../file-system/project-path.ts';
 import { createPathFinder } from './path-finder.ts';
 import { createTextPager } from '../text-pager.ts';
 
-/** As in git, a file is binary if it has a NUL byte within this prefix. */
+/** As in git, a file is binary if it has a NUL byte within this prefix, unless it is UTF-16. */
 const BINARY_PROBE_BYTES = 8000;
 
 async function getContentKind(realPath: string, byteCount: number): Promise<ContentKind> {
   if (byteCount > MAX_FILE_CONTENT_BYTES) return 'oversized';
   const prefix = await buffer(createReadStream(realPath, { end: BINARY_PROBE_BYTES - 1 }));
-  return prefix.includes(0) ? 'binary' : 'text';
+  return prefix.includes(0) && !findUtf16Encoding(prefix) ? 'binary' : 'text';
 }
 
 export function registerFiles(
@@ -27,7 +34,9 @@ export function registerFiles(
   const findPaths = createPathFinder(context, processes);
 
   commands.registerRequest('file.read', async ({ sessionId, path, pageIndex }) => {
-    const file = findProjectFile(sessions.getSession(sessionId).workDir, path);
+    const { workDir } = sessions.getSession(sessionId);
+    assertDirectoryExists(workDir);
+    const file = findProjectFile(workDir, path);
     if (!file) {
       throw new CommandError(
         'forbidden',
@@ -44,14 +53,20 @@ export function registerFiles(
       );
     }
     const contentKind = await getContentKind(realPath, stats.size);
-    const page = await readTextPage(realPath, pageIndex, async () =>
-      contentKind === 'text' ? new TextDecoder().decode(await readFile(realPath)) : '',
-    );
-    return { contentKind, byteCount: stats.size, ...page };
+    let encoding: TextEncoding | undefined;
+    const page = await readTextPage(realPath, pageIndex, async () => {
+      if (contentKind !== 'text') return '';
+      const { text, encoding: fileEncoding } = decodeText(await readFile(realPath));
+      encoding = fileEncoding;
+      // Classic Mac OS, and some spreadsheet exports, end lines with CR alone.
+      return text.includes('\n') ? text : text.replaceAll('\r', '\n');
+    });
+    return { contentKind, byteCount: stats.size, encoding, ...page };
   });
 
   commands.registerRequest('file.find', async ({ sessionId, query, ...options }) => {
     const { workDir } = sessions.getSession(sessionId);
+    assertDirectoryExists(workDir);
     return { paths: await findPaths(workDir, query, options) };
   });
 }

@@ -1,4 +1,4 @@
-import { renameSync, rmSync, symlinkSync, truncateSync } from 'node:fs';
+import { chmodSync, renameSync, rmSync, symlinkSync, truncateSync } from 'node:fs';
 import { MAX_DISPLAYED_LINE_LENGTH, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
 import { createSourceText } from '../../../../../dev/test-repository/index.ts';
@@ -145,3 +145,63 @@ test('pages a large diff without losing a line, and truncates a long line', asyn
   ).toBe(text);
   expect((await readDiff('bundle.json')).lines[1]).toHaveLength(MAX_DISPLAYED_LINE_LENGTH + 2);
 });
+
+test('explains a mode change, an index-only deletion, a nested repository and UTF-16', async () => {
+  const { repository, listChanges } = await startDiffTest();
+  repository.commitFiles({ 'run.sh': 'echo\n', 'local.json': '{}\n' });
+  chmodSync(repository.getPath('run.sh'), 0o755);
+  repository.runGit('rm', '--cached', 'local.json');
+  repository.runGit('init', 'nested');
+  repository.writeFiles({ 'windows.txt': Buffer.from('\uFEFFtext\n', 'utf16le') });
+
+  expect(await listChanges()).toMatchObject([
+    { path: 'local.json', status: 'deleted', note: 'untracked' },
+    { path: 'nested', status: 'added', note: 'nestedRepository' },
+    { path: 'run.sh', status: 'modified', note: 'executable' },
+    { path: 'windows.txt', note: 'utf16' },
+  ]);
+});
+
+test('names a change of line endings and an unknown encoding in the hunk heading', async () => {
+  const { repository, readDiff } = await startDiffTest();
+  repository.commitFiles({ 'a.txt': 'one\n', 'b.txt': 'one\r\n', 'c.txt': 'José\n' });
+  repository.writeFiles({
+    'a.txt': 'one\r\n',
+    'b.txt': 'two\r\n',
+    'c.txt': Buffer.from('Müller\n', 'latin1'),
+  });
+
+  expect((await readDiff('a.txt')).lines).toEqual([
+    '@@ -1 +1 @@ Line endings changed from LF to CRLF',
+    '-one',
+    '+one',
+  ]);
+  expect((await readDiff('b.txt')).lines).toEqual(['@@ -1 +1 @@', '-one', '+two']);
+  expect((await readDiff('c.txt')).lines).toEqual([
+    '@@ -1 +1 @@ Not UTF-8, shown as Windows-1252',
+    '-José',
+    '+Müller',
+  ]);
+});
+
+test.each([false, true])(
+  'separates a file from the directory that replaced it (staged: %s)',
+  async (isStaged) => {
+    const { repository, listChanges, readDiff } = await startDiffTest();
+    repository.commitFiles({ '[a]': 'old file\n', 'z/y': 'old child\n' });
+    for (const path of ['[a]', 'z']) rmSync(repository.getPath(path), { recursive: true });
+    repository.writeFiles({ '[a]/b': '1\n', '[a]/c/d': '2\n', z: '3\n' });
+    if (isStaged) repository.runGit('add', '--all');
+
+    const changes = [];
+    for (const { path } of await listChanges())
+      changes.push([path, ...(await readDiff(path)).lines.slice(1)]);
+    expect(changes).toEqual([
+      ['[a]', '-old file'],
+      ['[a]/b', '+1'],
+      ['[a]/c/d', '+2'],
+      ['z', '+3'],
+      ['z/y', '-old child'],
+    ]);
+  },
+);

@@ -1,9 +1,12 @@
 import { hash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ChangedFile, Dispose, SessionStats } from '@voice-coding/protocol';
+import type { BranchStatus } from '../../git/branch-status.ts';
 import { describeError } from '../../logging/logger.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import { watchDirectory } from '../../file-system/watch-directory.ts';
+import { createBranchMonitor } from './branch-monitor.ts';
 import { createDirectoryTreeWatcher, type DirectoryTreeWatcher } from './directory-tree-watcher.ts';
 import { createThrottledTask } from './throttled-task.ts';
 import { createWorkingTreeDiff } from './working-tree-diff.ts';
@@ -12,7 +15,13 @@ import { readWorkingTree, type WorkingTree } from '../../git/working-tree.ts';
 /** Entries of a git directory, or their lock files, that change with HEAD, the index or an operation. */
 const GIT_STATE_ENTRY = /HEAD|^index|^rebase-|^tables\.list/;
 
-export type GitStats = Pick<SessionStats, 'branch' | 'linesAdded' | 'linesRemoved'>;
+const NO_BRANCH_STATUS: BranchStatus = {
+  baseBranch: '',
+  unmergedCommitCount: 0,
+  unpushedCommitCount: 0,
+};
+
+export type GitStats = Pick<SessionStats, 'branch' | 'linesAdded' | 'linesRemoved'> & BranchStatus;
 
 export interface WorkingTreeMonitor {
   /** `undefined` until the first refresh has finished. */
@@ -22,8 +31,13 @@ export interface WorkingTreeMonitor {
   close: () => Promise<void>;
 }
 
-function getGitStats(tree: WorkingTree | null, files: ChangedFile[]): GitStats {
+function getGitStats(
+  tree: WorkingTree | null,
+  files: ChangedFile[],
+  branchStatus: BranchStatus,
+): GitStats {
   return {
+    ...branchStatus,
     branch: tree?.operation ? `${tree.branch} (${tree.operation})` : (tree?.branch ?? ''),
     linesAdded: files.reduce((sum, file) => sum + file.linesAdded, 0),
     linesRemoved: files.reduce((sum, file) => sum + file.linesRemoved, 0),
@@ -42,6 +56,7 @@ export function monitorWorkingTree(
       logger.warn('git refresh failed', describeError(error)),
     ),
   );
+  const branchMonitor = createBranchMonitor(refreshTask.schedule);
   let treeWatcher: DirectoryTreeWatcher | undefined;
   let gitWatchers: (Dispose | null)[] = [];
   let latest: { stats: GitStats; fingerprint: string } | undefined;
@@ -77,9 +92,18 @@ export function monitorWorkingTree(
   async function refreshWorkingTree(): Promise<void> {
     const tree = await readWorkingTree({ directory, environment: await getEnvironment() });
     const files = tree ? (await createWorkingTreeDiff(tree).listChanges()).files : [];
-    const stats = getGitStats(tree, files);
-    const fingerprint = hash('sha1', JSON.stringify([stats, files]));
-    if (fingerprint !== latest?.fingerprint) {
+    if (!tree) branchMonitor.reset();
+    // A directory that was moved has not stopped being a repository, so its stats stay.
+    const isMissing = !existsSync(directory);
+    const stats = isMissing
+      ? latest?.stats
+      : getGitStats(
+          tree,
+          files,
+          tree ? await branchMonitor.getBranchStatus(tree) : NO_BRANCH_STATUS,
+        );
+    const fingerprint = hash('sha1', JSON.stringify([stats, files, tree?.baseObjectId, isMissing]));
+    if (stats && fingerprint !== latest?.fingerprint) {
       onChange(stats);
       latest = { stats, fingerprint };
     }
@@ -95,6 +119,7 @@ export function monitorWorkingTree(
     async close() {
       await refreshTask.close();
       replaceGitWatchers([]);
+      branchMonitor.reset();
       treeWatcher?.close();
     },
   };

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { CommandError, createTaskQueue, type MemoryTarget } from '@voice-coding/protocol';
 import type { AgentService } from '../../agents/index.ts';
+import { assertDirectoryExists } from '../../file-system/assert-directory.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { ProjectService } from '../projects/index.ts';
 import type { SessionService } from '../sessions/index.ts';
@@ -34,6 +35,7 @@ async function locateMemoryFile(
     );
   }
   const directory = session?.workDir ?? project.path;
+  assertDirectoryExists(directory);
   const nameLists = await Promise.all(
     agents.listProfiles().map(({ id }) => agents.listMemoryFileNames(id, directory)),
   );

@@ -1,22 +1,28 @@
 import { setImmediate } from 'node:timers/promises';
 import {
   createEmitter,
+  createTaskQueue,
   createUuid,
   type Dispose,
   type Session,
   type SessionStats,
 } from '@voice-coding/protocol';
 import type { AgentService } from '../../agents/index.ts';
+import { assertDirectoryExists } from '../../file-system/assert-directory.ts';
 import type { ProcessSupervisor } from '../../processes/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { ProjectService } from '../projects/index.ts';
 import { createSessionStore, type SessionStore } from './session-store.ts';
-import { createWorktree, removeWorktree } from './worktrees.ts';
+import { createWorktree } from './worktrees/create-worktree.ts';
+import { removeWorktree } from './worktrees/remove-worktree.ts';
 
 type TokenCounts = Pick<SessionStats, 'tokensIn' | 'tokensOut'>;
 type ConversationImporter = (sessionId: string, conversationId: string) => Promise<unknown>;
 /** Deletes a batch of the session's rows, and returns whether more may remain. */
 type BatchDeleter = (sessionId: string) => boolean;
+
+/** `setupCommand` is that of `session.create`. `warnings` are for the user. */
+type WorktreeCreation = [session: Session, details: { setupCommand?: string; warnings: string[] }];
 
 export interface SessionService extends Pick<
   SessionStore,
@@ -39,6 +45,7 @@ export interface SessionService extends Pick<
   onClearing: (listener: (sessionId: string) => void) => Dispose;
   /** `listener` runs when a session is created and whenever a device opens it. */
   onOpened: (listener: (session: Session) => void) => Dispose;
+  onWorktreeCreated: (listener: (...creation: WorktreeCreation) => void) => Dispose;
   /** `importer` attaches a conversation from the agent's own CLI to a new session. */
   setConversationImporter: (importer: ConversationImporter) => void;
   /** For a table whose rows are too many for the cascade of one session's deletion. */
@@ -60,6 +67,9 @@ export function registerSessions(
   const { getSession, findSession, listSessionIds, recordActivity, updateStats } = store;
   const opened = createEmitter<[Session]>();
   const clearing = createEmitter<[string]>();
+  const worktreeCreated = createEmitter<WorktreeCreation>();
+  /** Concurrent creations would compete for the lock of the repository's configuration. */
+  const worktreeQueue = createTaskQueue();
   let importConversation: ConversationImporter | undefined;
   const batchDeleters: BatchDeleter[] = [];
 
@@ -95,20 +105,23 @@ export function registerSessions(
   }));
 
   commands.registerEffect('session.create', async (input) => {
-    const { projectId, label, conversationId } = input;
+    const { projectId, label, conversationId, setupCommand } = input;
     const projectPath = projects.getProject(projectId).path;
+    assertDirectoryExists(projectPath);
     const agentId = input.agentId
       ? agents.getProfile(input.agentId).id
       : await agents.selectDefaultAgentId(findLatestSession(projectId)?.agentId);
     const sessionId = createUuid(random);
     // An agent finds a conversation only in the directory where it was started.
-    const location =
+    const { warnings, ...location } =
       input.useWorktree && !conversationId
-        ? await createWorktree(
-            { projectPath, dataDirectory, sessionId, label },
-            await processes.getEnvironment(),
+        ? await worktreeQueue.enqueueTask(async () =>
+            createWorktree(
+              { projectPath, dataDirectory, sessionId, label },
+              await processes.getEnvironment(),
+            ),
           )
-        : { workDir: projectPath, worktreePath: null };
+        : { workDir: projectPath, worktreePath: null, warnings: [] };
     const session = store.saveSession({ id: sessionId, projectId, agentId, label, ...location });
     try {
       if (conversationId) await importConversation?.(sessionId, conversationId);
@@ -116,6 +129,7 @@ export function registerSessions(
       store.removeSession(sessionId);
       throw error;
     }
+    if (session.hasWorktree) worktreeCreated.emit(session, { setupCommand, warnings });
     opened.emit(session);
     return { session };
   });
@@ -159,6 +173,7 @@ export function registerSessions(
     reportUnsavedFailure: store.reportUnsavedFailure,
     onClearing: clearing.subscribe,
     onOpened: opened.subscribe,
+    onWorktreeCreated: worktreeCreated.subscribe,
     setConversationImporter: (importer) => void (importConversation = importer),
     addBatchDeleter: (deleteBatch) => void batchDeleters.push(deleteBatch),
     updateGitStats: (sessionId, stats) => updateStats(sessionId, () => stats),

@@ -37,7 +37,9 @@ const IDENTITY_COLUMNS = `id, project_id AS projectId, agent_id AS agentId, labe
   work_dir AS workDir, worktree_path AS worktreePath`;
 const STATE_COLUMNS = `turn_status AS turnStatus, pending_approval_count AS pendingApprovalCount,
   unread, status_text AS statusText, last_message_at AS lastMessageAt, updated_at AS updatedAt`;
-const STATS_COLUMNS = `branch, lines_added AS linesAdded, lines_removed AS linesRemoved,
+const STATS_COLUMNS = `branch, base_branch AS baseBranch,
+  unmerged_commit_count AS unmergedCommitCount, unpushed_commit_count AS unpushedCommitCount,
+  lines_added AS linesAdded, lines_removed AS linesRemoved,
   tokens_in AS tokensIn, tokens_out AS tokensOut, context_percent AS contextPercent`;
 const COLUMNS = `${IDENTITY_COLUMNS}, ${STATE_COLUMNS}, ${STATS_COLUMNS}`;
 const SELECT_SESSIONS = `SELECT ${COLUMNS} FROM sessions`;
@@ -89,6 +91,8 @@ export function createSessionRepository(storage: Storage): SessionRepository {
   );
   const updateStats = database.prepare<[SessionStats, string]>(
     `UPDATE sessions SET branch = :branch, lines_added = :linesAdded, lines_removed = :linesRemoved,
+       base_branch = :baseBranch, unmerged_commit_count = :unmergedCommitCount,
+       unpushed_commit_count = :unpushedCommitCount,
        tokens_in = :tokensIn, tokens_out = :tokensOut, context_percent = :contextPercent
      WHERE id = ?`,
   );

@@ -1,4 +1,5 @@
 import { CommandError } from '@voice-coding/protocol';
+import { assertDirectoryExists } from '../../file-system/assert-directory.ts';
 import type { ProcessSupervisor } from '../../processes/index.ts';
 import type { SessionService } from './index.ts';
 import { readWorkingTree, type GitLocation, type WorkingTree } from '../../git/working-tree.ts';
@@ -14,6 +15,7 @@ export async function locateSession(
   sessionId: string,
 ): Promise<GitLocation> {
   const { workDir } = sessions.getSession(sessionId);
+  assertDirectoryExists(workDir);
   return { directory: workDir, environment: await processes.getEnvironment() };
 }
 
@@ -27,6 +29,8 @@ export async function getWorkingTree(
   throw new CommandError(
     'not_found',
     `the directory of sessionId ${sessionId} is not in a git repository`,
-    'This project isn’t a git repository.',
+    dependencies.sessions.getSession(sessionId).hasWorktree
+      ? 'The repository of this worktree was moved or deleted. Put it back, or run “git worktree repair” in its new location.'
+      : 'This project isn’t a git repository.',
   );
 }

@@ -24,11 +24,26 @@ interface OpenTerminal extends TerminalStreams {
   tree: ProcessTree;
 }
 
+export interface TerminalService {
+  /** Runs `commandLine` in a new terminal, which keeps the output after `exited` has its exit code. */
+  runCommand: (
+    sessionId: string,
+    label: string,
+    commandLine: string,
+  ) => Promise<{ id: string; exited: Promise<number>; terminate: () => void }>;
+}
+
+/** Without either, the user's interactive shell. */
+interface TerminalProgram {
+  agentId?: string;
+  commandLine?: string;
+}
+
 /** Terminals are held in memory, because a PTY does not outlive the companion. */
 export function registerTerminals(
   context: FeatureContext,
   { sessions, agents, processes }: TerminalDependencies,
-): void {
+): TerminalService {
   const { eventLog, commands, clock, random, logger, onShutdown } = context;
   const openTerminals = new Map<string, OpenTerminal>();
 
@@ -62,10 +77,12 @@ export function registerTerminals(
   async function startTerminal(
     terminal: Terminal,
     tree: ProcessTree,
-    agentId?: string,
-  ): Promise<void> {
+    { agentId, commandLine }: TerminalProgram,
+  ): Promise<OpenTerminal> {
     const { environment } = tree;
-    const command = agentId ? await agents.getCliCommand(agentId) : getShellCommand(environment);
+    const command = agentId
+      ? await agents.getCliCommand(agentId)
+      : getShellCommand(environment, commandLine);
     const { spawnTerminalProcess } = await import('./terminal-process.ts');
 
     // No `await` follows, so a concurrent launch or deletion cannot invalidate these checks.
@@ -89,6 +106,28 @@ export function registerTerminals(
         updateTerminal(openTerminal, { state: 'exited', exitCode });
       return tree.terminate();
     });
+    return openTerminal;
+  }
+
+  async function launchTerminal(
+    sessionId: string,
+    label: string,
+    program: TerminalProgram,
+  ): Promise<OpenTerminal> {
+    const terminal: Terminal = {
+      id: createUuid(random),
+      sessionId,
+      label,
+      state: 'running',
+      exitCode: null,
+    };
+    const tree = await processes.createProcessTree(sessionId);
+    try {
+      return await startTerminal(terminal, tree, program);
+    } catch (error) {
+      void tree.terminate();
+      throw error;
+    }
   }
 
   eventLog.registerSnapshot('terminals', () =>
@@ -104,23 +143,9 @@ export function registerTerminals(
 
   onShutdown(() => openTerminals.forEach(closeTerminal));
 
-  commands.registerEffect('terminal.launch', async ({ sessionId, label, agentId }) => {
-    const terminal: Terminal = {
-      id: createUuid(random),
-      sessionId,
-      label,
-      state: 'running',
-      exitCode: null,
-    };
-    const tree = await processes.createProcessTree(sessionId);
-    try {
-      await startTerminal(terminal, tree, agentId);
-    } catch (error) {
-      void tree.terminate();
-      throw error;
-    }
-    return { terminal };
-  });
+  commands.registerEffect('terminal.launch', async ({ sessionId, label, agentId }) => ({
+    terminal: (await launchTerminal(sessionId, label, { agentId })).terminal,
+  }));
 
   commands.registerRequest('terminal.rename', ({ label, ...key }) => {
     updateTerminal(getTerminal(key), { label });
@@ -133,4 +158,17 @@ export function registerTerminals(
   });
 
   registerTerminalStreams(context, getTerminal);
+
+  return {
+    async runCommand(sessionId, label, commandLine) {
+      const { terminal, terminalProcess, tree } = await launchTerminal(sessionId, label, {
+        commandLine,
+      });
+      return {
+        id: terminal.id,
+        exited: terminalProcess.exited,
+        terminate: () => void tree.terminate(),
+      };
+    },
+  };
 }

@@ -1,10 +1,18 @@
 import type { Environment } from '../../processes/environment.ts';
 
-/** Matches what the platform's own terminal starts: on macOS, that is a login shell. */
-export function getShellCommand(environment: Environment): { command: string; args: string[] } {
-  if (process.platform === 'win32') return { command: 'powershell.exe', args: ['-NoLogo'] };
+/**
+ * Matches what the platform's own terminal starts: on macOS, that is a login shell. With
+ * `commandLine`, the shell runs that and exits.
+ */
+export function getShellCommand(
+  environment: Environment,
+  commandLine?: string,
+): { command: string; args: string[] } {
+  const commandArgs = commandLine === undefined ? [] : ['-c', commandLine];
+  if (process.platform === 'win32')
+    return { command: 'powershell.exe', args: ['-NoLogo', ...commandArgs] };
   return {
     command: environment.SHELL ?? '/bin/sh',
-    args: process.platform === 'darwin' ? ['-l'] : [],
+    args: [...(process.platform === 'darwin' ? ['-l'] : []), ...commandArgs],
   };
 }

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { Turn } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
@@ -26,11 +27,15 @@ export interface TurnHooks {
  */
 export type TurnWork = (signal: AbortSignal, prepared: Promise<void>) => Promise<TurnOutcome>;
 
+type FindPrerequisite = (sessionId: string) => Promise<unknown> | undefined;
+
 export interface TurnService extends Pick<
   TurnStore,
   'findRunningTurn' | 'listTurns' | 'updateTurn' | 'onEnded'
 > {
   setHooks: (hooks: TurnHooks) => void;
+  /** A turn is prepared only after the promise that `find` returns for its session, or a stop. */
+  setPrerequisite: (find: FindPrerequisite) => void;
   /** Call inside a transaction, for a session with no running turn. `work` starts after the commit. */
   startTurn: (sessionId: string, work: TurnWork, predecessor?: Turn) => void;
   /** It writes nothing, so that an agent can be stopped even when the disk is full. */
@@ -73,6 +78,7 @@ export function registerTurns(
   const writeWithRetry = createRetryingWriter(context);
   const progressBySession = new Map<string, TurnProgress>();
   let hooks: TurnHooks | undefined;
+  let findPrerequisite: FindPrerequisite | undefined;
 
   function logHookFailure(error: unknown): undefined {
     logger.error('turn hook failed', describeError(error));
@@ -82,7 +88,9 @@ export function registerTurns(
     writeWithRetry(operation, () => sessions.reportUnsavedFailure(sessionId, UNSAVED_OUTCOME_TEXT));
   }
 
-  async function prepareTurn(turn: Turn): Promise<void> {
+  async function prepareTurn(turn: Turn, signal: AbortSignal): Promise<void> {
+    const prerequisite = findPrerequisite?.(turn.sessionId);
+    if (prerequisite) await Promise.race([prerequisite, once(signal, 'abort')]);
     const facts = await hooks?.prepareTurn(turn).catch(logHookFailure);
     if (facts?.checkpointFailure) writeWithRetry(() => store.updateTurn(turn.sessionId, facts));
   }
@@ -101,7 +109,7 @@ export function registerTurns(
       failedCommands: [],
     };
     progressBySession.set(sessionId, progress);
-    const prepared = prepareTurn(turn);
+    const prepared = prepareTurn(turn, progress.controller.signal);
     const [outcome] = await Promise.all([work(progress.controller.signal, prepared), prepared]);
     const facts = await completeTurn(sessionId).catch(logHookFailure);
     saveTurnEnd(sessionId, () => {
@@ -138,6 +146,7 @@ export function registerTurns(
     updateTurn: store.updateTurn,
     onEnded: store.onEnded,
     setHooks: (newHooks) => void (hooks = newHooks),
+    setPrerequisite: (find) => void (findPrerequisite = find),
     startTurn(sessionId, work, predecessor) {
       const turn = store.addTurn(sessionId, predecessor);
       storage.runAfterCommit(() => void runTurn(turn, work));

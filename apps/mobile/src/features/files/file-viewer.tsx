@@ -61,6 +61,13 @@ export function FileViewer({ sessionId, path, lineNumber = 0 }: FileLocation): R
       <Text variant="caption" color="textMuted" style={styles.caption}>
         {path} · Tap a line to comment on it
       </Text>
+      {file.encoding === 'windows-1252' && (
+        <Banner
+          tone="warning"
+          message="This file isn’t UTF-8. It is shown as Windows-1252 (Latin-1), so other scripts look wrong."
+          style={styles.banner}
+        />
+      )}
       <FlashList
         data={lines}
         initialScrollIndex={Math.max(

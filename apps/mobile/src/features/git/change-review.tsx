@@ -20,9 +20,9 @@ interface ChangeReviewProps {
   /** There is room for two columns of code. */
   isWide: boolean;
   onPressLine: (line: SourceLine) => void;
-  onDiscard: (file: ChangedFile) => void;
-  /** Absent outside a repository. */
-  onCommit: (() => void) | undefined;
+  onDiscard: ((file: ChangedFile) => void) | undefined;
+  /** The next step for these changes. Absent outside a repository. */
+  action: { label: string; onPress: () => void } | undefined;
 }
 
 export function ChangeReview({
@@ -32,7 +32,7 @@ export function ChangeReview({
   isWide,
   onPressLine,
   onDiscard,
-  onCommit,
+  action,
 }: ChangeReviewProps): ReactNode {
   const styles = useStyles();
   const expansion = useFileExpansion(files, focus?.path);
@@ -71,7 +71,7 @@ export function ChangeReview({
           icon={hasExpandedFile ? ChevronsDownUp : ChevronsUpDown}
           onPress={() => expansion.setAllExpanded(!hasExpandedFile)}
         />
-        {onCommit && <Button label="Commit…" isCompact onPress={onCommit} />}
+        {action && <Button {...action} isCompact />}
       </View>
     </>
   );

@@ -17,7 +17,7 @@ interface ChangedFileListProps {
   expansion: FileExpansion;
   focus: HunkPosition | null;
   onPressLine: (line: SourceLine) => void;
-  onDiscard: (file: ChangedFile) => void;
+  onDiscard: ((file: ChangedFile) => void) | undefined;
 }
 
 export function ChangedFileList({
@@ -74,7 +74,7 @@ export function ChangedFileList({
           file={file}
           isExpanded={isExpanded(path)}
           onToggle={() => setExpanded(path, !isExpanded(path))}
-          onDiscard={() => onDiscard(file)}
+          onDiscard={onDiscard && (() => onDiscard(file))}
         />
       )}
       renderFooter={({ file, diff }) => <FileFooter file={file} diff={diff} loadDiff={loadDiff} />}

@@ -1,23 +1,26 @@
 import { MAX_COMMIT_MESSAGE_LENGTH, type ChangedFile } from '@voice-coding/protocol';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
+  Banner,
   Button,
   Divider,
-  FormSheet,
   Icon,
-  showToast,
+  Sheet,
   spacing,
   Text,
   TextField,
   Touchable,
 } from '../../design-system/index.ts';
-import { getErrorText, useCommand, useSessionScope } from '../../services/index.ts';
+import { getErrorText, useSessionScope } from '../../services/index.ts';
 import { formatFileCount } from '../files/file-names.ts';
 import { describeFileChange, FileSummary } from './diff/file-summary.tsx';
+import { OperationBanner } from './operation-banner.tsx';
 import { useChangedFiles } from './use-changed-files.ts';
+import { useCommitDraft } from './use-commit-draft.ts';
+import { useOperationCommand } from './use-operation-command.ts';
 
 interface CommitSheetProps {
   /** Selected at first. A file that changes later is listed, but not selected. */
@@ -30,24 +33,21 @@ function getPaths(files: ChangedFile[]): ReadonlySet<string> {
 }
 
 export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): ReactNode {
-  const { host, sessionId } = useSessionScope();
+  const { sessionId } = useSessionScope();
   const changes = useChangedFiles('workingTree');
-  const [message, setMessage] = useState('');
+  const { message, setMessage, markSubmitted } = useCommitDraft();
   const [selectedPaths, setSelectedPaths] = useState(() => getPaths(suggestedFiles));
-  const commit = useCommand(host, 'git.commit', {
-    onSuccess({ shortHash }) {
-      showToast(`Committed ${shortHash}`, 'success');
-      onClose();
-    },
-    // The form shows the error, since a hook's output is too long for a toast.
-    onError: () => undefined,
-  });
+  const commit = useOperationCommand('git.commit');
+  const hasSucceeded = commit.operation?.state === 'succeeded';
+  useEffect(() => {
+    if (hasSucceeded) onClose();
+  }, [hasSucceeded, onClose]);
 
-  const files = changes.data?.files ?? [];
+  const files = changes.data?.files.filter(({ note }) => note !== 'nestedRepository') ?? [];
   const selectedFiles = files.filter((file) => selectedPaths.has(file.path));
   const isAllSelected = selectedFiles.length === files.length;
-  const hasMessage = message.trim() !== '';
-  const error = commit.error ?? changes.error;
+  const isMessageValid = message.trim() !== '' && message.length <= MAX_COMMIT_MESSAGE_LENGTH;
+  const errorText = commit.errorText ?? (changes.error && getErrorText(changes.error));
 
   function togglePath(path: string): void {
     const paths = new Set(selectedPaths);
@@ -57,7 +57,7 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
 
   function submitCommit(): void {
     const paths = selectedFiles.flatMap(({ path, oldPath }) => (oldPath ? [oldPath, path] : path));
-    commit.mutate({ sessionId, paths, message });
+    markSubmitted(commit.submit({ sessionId, paths, message }));
   }
 
   function renderFile({ item: file }: { item: ChangedFile }): ReactElement {
@@ -87,7 +87,6 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
         maxLength={MAX_COMMIT_MESSAGE_LENGTH}
         value={message}
         onChangeText={setMessage}
-        error={error && getErrorText(error)}
         containerStyle={styles.message}
       />
       <View style={styles.selection}>
@@ -105,22 +104,20 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
     </>
   );
   const footer = (
-    <Button
-      label={`Commit ${formatFileCount(selectedFiles.length)}`}
-      variant="primary"
-      disabled={!hasMessage || selectedFiles.length === 0}
-      isLoading={commit.isPending}
-      onPress={submitCommit}
-    />
+    <>
+      {commit.operation && <OperationBanner operation={commit.operation} />}
+      {errorText && <Banner tone="danger" message={errorText} />}
+      <Button
+        label={`Commit ${formatFileCount(selectedFiles.length)}`}
+        variant="primary"
+        disabled={!isMessageValid || selectedFiles.length === 0}
+        isLoading={commit.isPending}
+        onPress={submitCommit}
+      />
+    </>
   );
   return (
-    <FormSheet
-      title="Commit"
-      hasUnsavedInput={hasMessage}
-      isScrollable={false}
-      footer={footer}
-      onClose={onClose}
-    >
+    <Sheet title="Commit" isScrollable={false} footer={footer} onClose={onClose}>
       {/* Unlike FlashList, FlatList sizes the sheet to its content. */}
       <FlatList
         data={files}
@@ -131,7 +128,7 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
         keyboardShouldPersistTaps="handled"
         windowSize={3}
       />
-    </FormSheet>
+    </Sheet>
   );
 }
 

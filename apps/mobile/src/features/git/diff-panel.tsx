@@ -22,6 +22,7 @@ import { FileFinderSheet } from '../files/file-finder-sheet.tsx';
 import { formatFileCount } from '../files/file-names.ts';
 import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
 import type { PanelProps } from '../panels/panel-registry.ts';
+import { BranchSheet } from './branch-sheet.tsx';
 import { ChangeReview } from './change-review.tsx';
 import { CommitSheet } from './commit-sheet.tsx';
 import { diffFocusStore, diffScopeStore, selectDiffScope } from './diff-navigation.ts';
@@ -35,10 +36,22 @@ const SCOPE_OPTIONS = [
   { value: 'turn', label: 'This turn' },
 ] as const;
 
+/** Four full labels do not fit on a phone. */
+const SCOPE_OPTIONS_WITH_BRANCH = [
+  { value: 'workingTree', label: 'Working' },
+  { value: 'branch', label: 'Branch' },
+  { value: 'session', label: 'Session' },
+  { value: 'turn', label: 'Turn' },
+] as const;
+
 const EMPTY_STATE_TEXTS = {
   workingTree: {
     title: 'No uncommitted changes',
     message: 'Ask the agent for a change, then review it here.',
+  },
+  branch: {
+    title: 'Nothing to merge',
+    message: 'The base branch has everything that this branch has.',
   },
   session: {
     title: 'No edits in this session',
@@ -56,18 +69,24 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   const isRepository = useStore(host.stores.sessions, (sessions) =>
     Boolean(sessions.get(sessionId)?.branch),
   );
+  const hasBase = useStore(host.stores.sessions, (sessions) =>
+    Boolean(sessions.get(sessionId)?.baseBranch),
+  );
   const selectedScope = useStore(diffScopeStore, (scopes) => scopes[sessionId] ?? 'workingTree');
   const [restoreTarget, setRestoreTarget] = useState<RestoreTarget | null>(null);
   const [restoreId, setRestoreId] = useState<string | null>(null);
-  const [openSheet, setOpenSheet] = useState<'finder' | 'commit' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'finder' | 'commit' | 'branch' | null>(null);
   const [commentedLine, setCommentedLine] = useState<SourceLine | null>(null);
   const [isWide, setIsWide] = useState(false);
 
   const focus = useStore(diffFocusStore, (value) =>
     value?.sessionId === sessionId ? value : null,
   );
-  const scope = selectedScope === 'workingTree' && !isRepository ? 'session' : selectedScope;
+  const isAvailable = { workingTree: isRepository, branch: hasBase, session: true, turn: true };
+  const defaultScope = isRepository ? 'workingTree' : 'session';
+  const scope = isAvailable[selectedScope] ? selectedScope : defaultScope;
   const { data: changes, error, refetch } = useChangedFiles(scope, isVisible);
+  const openBranchSheet = (): void => setOpenSheet('branch');
   const closeSheet = (): void => setOpenSheet(null);
 
   function renderChanges(): ReactNode {
@@ -76,7 +95,19 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
       return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
     }
     if (changes.files.length === 0)
-      return <EmptyState icon={FileCheck} {...EMPTY_STATE_TEXTS[scope]} />;
+      return (
+        <EmptyState
+          icon={FileCheck}
+          {...EMPTY_STATE_TEXTS[scope]}
+          action={
+            scope === 'branch' ? { label: 'Update or push…', onPress: openBranchSheet } : undefined
+          }
+        />
+      );
+    const action =
+      scope === 'branch'
+        ? { label: 'Merge or push…', onPress: openBranchSheet }
+        : { label: 'Commit…', onPress: () => setOpenSheet('commit') };
     return (
       <ChangeReview
         key={scope}
@@ -85,10 +116,12 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
         focus={focus?.scope === scope ? focus : null}
         isWide={isWide}
         onPressLine={setCommentedLine}
-        onDiscard={({ path, oldPath }) =>
-          setRestoreTarget({ type: 'discard', scope, path, oldPath })
+        onDiscard={
+          scope === 'branch'
+            ? undefined
+            : ({ path, oldPath }) => setRestoreTarget({ type: 'discard', scope, path, oldPath })
         }
-        onCommit={isRepository ? () => setOpenSheet('commit') : undefined}
+        action={isRepository ? action : undefined}
       />
     );
   }
@@ -101,7 +134,11 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
       <View style={styles.toolbar}>
         <SegmentedControl
           label="Changes to show"
-          options={isRepository ? SCOPE_OPTIONS : SCOPE_OPTIONS.slice(1)}
+          options={
+            hasBase
+              ? SCOPE_OPTIONS_WITH_BRANCH
+              : SCOPE_OPTIONS.filter(({ value }) => isAvailable[value])
+          }
           value={scope}
           onChange={(value) => selectDiffScope(sessionId, value)}
           style={styles.scopes}
@@ -135,6 +172,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
         <LineCommentSheet line={commentedLine} onClose={() => setCommentedLine(null)} />
       )}
       {openSheet === 'finder' && <FileFinderSheet onClose={closeSheet} />}
+      {openSheet === 'branch' && <BranchSheet onClose={closeSheet} />}
       {openSheet === 'commit' && (
         <CommitSheet suggestedFiles={changes?.files ?? []} onClose={closeSheet} />
       )}

@@ -21,13 +21,16 @@ interface FileHeaderProps {
   file: ChangedFile;
   isExpanded: boolean;
   onToggle: () => void;
-  onDiscard: () => void;
+  /** Absent in a scope whose changes cannot be discarded. */
+  onDiscard: (() => void) | undefined;
 }
 
 export function FileHeader({ file, isExpanded, onToggle, onDiscard }: FileHeaderProps): ReactNode {
   const styles = useFileHeaderStyles();
   const { sessionId } = useSessionScope();
   const summaryStyle = [styles.summary, { paddingRight: 0 }];
+  const isRepository = file.note === 'submodule' || file.note === 'nestedRepository';
+  const isText = !isRepository && (file.contentKind === 'text' || file.note === 'utf16');
   return (
     <View style={styles.header}>
       {hasChangedLines(file) ? (
@@ -50,11 +53,18 @@ export function FileHeader({ file, isExpanded, onToggle, onDiscard }: FileHeader
           <FileSummary file={file} />
         </View>
       )}
-      <IconButton label={`Discard ${file.path}`} icon={Undo2} onPress={onDiscard} />
+      {onDiscard && (
+        <IconButton
+          label={`Discard ${file.path}`}
+          icon={Undo2}
+          disabled={isRepository}
+          onPress={onDiscard}
+        />
+      )}
       <IconButton
         label={`Open ${file.path}`}
         icon={FileText}
-        disabled={file.status === 'deleted' || file.contentKind !== 'text'}
+        disabled={file.status === 'deleted' || !isText}
         onPress={() => openFile({ sessionId, path: file.path })}
       />
     </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, Icon, spacing, Text } from '../../design-system/index.ts';
 import { useSession } from '../../services/index.ts';
+import { PendingCommits } from '../git/pending-commits.tsx';
 import { formatCompactCount } from './format-compact-count.ts';
 import { UsageCounters } from './usage-counters.tsx';
 
@@ -32,6 +33,7 @@ export function StatusBar(): ReactNode {
           </View>
         )}
       </View>
+      <PendingCommits />
       <UsageCounters />
     </View>
   );

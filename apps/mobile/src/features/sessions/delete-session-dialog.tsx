@@ -8,7 +8,9 @@ export function DeleteSessionDialog({ host, session, onClose }: SessionDialogPro
     onSuccess({ retainedWorktreePath }) {
       onClose();
       if (retainedWorktreePath)
-        showToast(`Your uncommitted work is kept in ${retainedWorktreePath}`);
+        showToast(
+          `The worktree may hold uncommitted work, so it is kept in ${retainedWorktreePath}`,
+        );
     },
   });
   const filesText = session.hasWorktree

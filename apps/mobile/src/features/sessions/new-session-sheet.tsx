@@ -1,7 +1,20 @@
 import type { Host } from '@voice-coding/client';
-import { MAX_LABEL_LENGTH, type AgentConversation, type Session } from '@voice-coding/protocol';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_SETUP_COMMAND_LENGTH,
+  type AgentConversation,
+  type Session,
+} from '@voice-coding/protocol';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, Card, Divider, FormSheet, Switch } from '../../design-system/index.ts';
+import {
+  Banner,
+  Button,
+  Card,
+  Divider,
+  FormSheet,
+  Switch,
+  TextField,
+} from '../../design-system/index.ts';
 import { getErrorText, useCommandQuery, useFormCommand, useItems } from '../../services/index.ts';
 import { AgentPicker } from './agent-picker.tsx';
 import { ConversationPicker } from './conversation-picker.tsx';
@@ -25,9 +38,13 @@ export function NewSessionSheet({
   // An agent's conversations belong to a directory, so a continued one cannot move to a worktree.
   const [origin, setOrigin] = useState<'project' | 'worktree' | 'conversation'>('project');
   const [selectedConversation, setSelectedConversation] = useState<AgentConversation>();
+  const [typedSetupCommand, setTypedSetupCommand] = useState<string>();
   const [isValidated, setIsValidated] = useState(false);
 
   const agentList = useCommandQuery(host, 'agent.list', {});
+  const useWorktree = origin === 'worktree';
+  const setup = useCommandQuery(host, 'worktree.getSetup', { projectId }, { gcTime: 0 });
+  const setupCommand = typedSetupCommand ?? setup.data?.command ?? '';
   const latestSession = useItems(
     host.stores.sessions,
     (session) => session.projectId === projectId,
@@ -45,9 +62,18 @@ export function NewSessionSheet({
   function submitForm(): void {
     setIsValidated(true);
     if (getLabelError(label) !== null || isConversationMissing) return;
-    const useWorktree = origin === 'worktree';
+    if (useWorktree && setupCommand.length > MAX_SETUP_COMMAND_LENGTH) return;
+    // An empty field that only shows the lack of a suggestion confirms nothing.
+    const isSetupChosen = useWorktree && (typedSetupCommand !== undefined || setupCommand !== '');
     creation.mutate(
-      { projectId, label, agentId, useWorktree, conversationId: conversation?.id },
+      {
+        projectId,
+        label,
+        agentId,
+        useWorktree,
+        setupCommand: isSetupChosen ? setupCommand : undefined,
+        conversationId: conversation?.id,
+      },
       { onSuccess: ({ session }) => onCreated(session) },
     );
   }
@@ -64,7 +90,7 @@ export function NewSessionSheet({
         <Banner tone="danger" message="Choose the conversation to continue." />
       )}
       <Button
-        label="Create"
+        label={useWorktree && setupCommand.trim() !== '' ? 'Create and run set-up' : 'Create'}
         variant="primary"
         isLoading={creation.isPending}
         onPress={submitForm}
@@ -75,7 +101,7 @@ export function NewSessionSheet({
     <FormSheet
       title="New session"
       onClose={onClose}
-      hasUnsavedInput={Boolean(typedLabel)}
+      hasUnsavedInput={Boolean(typedLabel) && !creation.isPending}
       footer={footer}
     >
       <LabelField
@@ -100,6 +126,16 @@ export function NewSessionSheet({
           onChange={(isOn) => setOrigin(isOn ? 'conversation' : 'project')}
         />
       </Card>
+      {useWorktree && (
+        <TextField
+          label="Set-up command"
+          hint="Runs in each new worktree of this project, in a terminal. Leave it empty to run nothing."
+          isCode
+          maxLength={MAX_SETUP_COMMAND_LENGTH}
+          value={setupCommand}
+          onChangeText={setTypedSetupCommand}
+        />
+      )}
       {origin === 'conversation' && agentId !== undefined && (
         <ConversationPicker
           host={host}

@@ -8,6 +8,7 @@ import { useSession, useSessionScope } from '../../services/index.ts';
 import { DismissedRequestBanner } from '../approvals/dismissed-request-banner.tsx';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { StorageBanner } from '../connection/storage-banner.tsx';
+import { SessionOperationBanner } from '../git/operation-banner.tsx';
 import { useSessionLayout } from '../panels/layout-store.ts';
 import { getColumnCount } from '../panels/panel-grid.ts';
 import { Panels } from '../panels/panels.tsx';
@@ -69,6 +70,7 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
             <StorageBanner style={styles.banner} />
             <OrphanedMessageBanner host={host} sessionId={sessionId} style={styles.banner} />
             <DismissedRequestBanner style={styles.banner} />
+            <SessionOperationBanner style={styles.banner} />
             <Panels
               key={sessionId}
               availableWidth={isDocked ? width - SIDEBAR_WIDTH : width}

@@ -197,6 +197,38 @@ export const COMMAND_GROUPS = [
     ],
   },
   {
+    title: 'Branches',
+    topic: null,
+    commands: [
+      {
+        id: 'createWorktree',
+        phrase: 'new worktree called NAME',
+        description: 'Starts a session on a branch and in a folder of its own.',
+      },
+      {
+        id: 'mergeSession',
+        phrase: 'merge this session',
+        description:
+          "Commits the session's changes and merges them into its base, after you confirm.",
+      },
+      {
+        id: 'updateFromBase',
+        phrase: 'update from base',
+        description: "Merges the base into the session's branch, after you confirm.",
+      },
+      {
+        id: 'pushBranch',
+        phrase: 'push this branch',
+        description: 'Pushes the branch, or its base once it is merged, after you confirm.',
+      },
+      {
+        id: 'openPullRequest',
+        phrase: 'pull request for this session',
+        description: 'Pushes the branch and opens a pull request, after you confirm.',
+      },
+    ],
+  },
+  {
     title: 'Messages',
     topic: 'always',
     commands: [

@@ -6,7 +6,7 @@ import { AGENT_NAMES } from './filler-phrases.ts';
 import { createWordSet } from './word-set.ts';
 
 type ArgumentCommandId =
-  'switchSession' | 'createSession' | 'openProject' | 'addTask' | 'addMemory';
+  'switchSession' | 'createSession' | 'createWorktree' | 'openProject' | 'addTask' | 'addMemory';
 
 const THAT = '(that|this|it)';
 const WHAT_IS = '(whats|what is)';
@@ -55,6 +55,10 @@ const OPEN = '(open [up]|show [me]|(bring|pull) up)';
 const CREATE =
   '(start [up]|create|make|open [up]|begin|launch|spin up|set up|give me|i (want|need))';
 const NEW_SESSION = `(${CREATE} [a|another] [new|fresh] | [a] (new|knew) | another) session`;
+const WORKTREE = '(worktree|work tree)';
+const NEW_WORKTREE = `(${CREATE} [a|another] [new|fresh] | [a] (new|knew) | another) ${WORKTREE} [session]`;
+const THIS_BRANCH = `(this|the|my|the current) (session|branch|${WORKTREE})`;
+const BASE = '[the|its] (base|bass) [branch]';
 
 function getTabWordings(name: string): string {
   return `(${OPEN}|${NAVIGATE}|see|view|display|(let me|can i|i want to) look at) [the|my] (${name}) [tab|view|screen|panel] [again]
@@ -164,6 +168,10 @@ export const COMMAND_WORDINGS: Record<Exclude<CommandId, ArgumentCommandId>, str
   endHandoff: `(continue|carry on|resume) [${THAT}|[this|the] (session|conversation)] (on|from) (the|my|this) phone
     | take (${THAT}|(this|the) (session|conversation)) back from ${DESK}`,
   clearSession: `(clear [out]|reset|wipe) [the|this|my|your] [current|whole|agents] (session|conversation|context|chat) [history]`,
+  mergeSession: `merge ${THIS_BRANCH} [back|in|[back] (into|to) ${BASE}]`,
+  updateFromBase: `update [${THIS_BRANCH}] from ${BASE} | (merge|pull|bring) in ${BASE}`,
+  pushBranch: `push (${THIS_BRANCH}|(the|my|these) commits) [to the remote]`,
+  openPullRequest: `[(open|create|make) a] (pull request|pr) (for|from) ${THIS_BRANCH}`,
   readBack: `read [me] [${THAT}] back [to me] | read back ${THAT}
     | (${READ}|repeat) ([the|my] (draft|dictation)|my [last] message|what (i|ive|i have) [just] [said|dictated|got] [so far]) ${ALOUD}
     | what did (i [just] say|you [just] hear [me say]) | what (do|have) (i|you) (have|got|said) so far`,
@@ -308,6 +316,14 @@ export const ARGUMENT_WORDINGS: readonly ArgumentWording[] = [
   },
   { id: 'addMemory', prefix: '(and|save [this]) to memory', isAmbiguous: true },
   { id: 'addMemory', prefix: 'add (two|2) memory', requiresPause: true, isAmbiguous: true },
+
+  { id: 'createWorktree', prefix: `${NEW_WORKTREE} (called|named|titled|[and] (call|name) it)` },
+  { id: 'createWorktree', prefix: `[start a] new ${WORKTREE}`, requiresPause: true },
+  {
+    id: 'createWorktree',
+    prefix: `[(start|open) a] new ${WORKTREE} (for|call|cold)`,
+    isAmbiguous: true,
+  },
 
   { id: 'createSession', prefix: `${NEW_SESSION} (called|named|titled|[and] (call|name) it)` },
   { id: 'createSession', prefix: '[start a] new session', requiresPause: true },

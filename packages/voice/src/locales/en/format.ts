@@ -8,10 +8,14 @@ export function formatList(items: readonly string[], conjunction: 'and' | 'or'):
 }
 
 /** Names at most `maxCount` items and counts the others: "a, b and 3 more". */
-export function formatShortList(items: readonly string[], maxCount: number): string {
+export function formatShortList(
+  items: readonly string[],
+  maxCount: number,
+  totalCount = items.length,
+): string {
   // "1 more" takes as long to say as the item.
-  if (items.length <= maxCount + 1) return formatList(items, 'and');
-  return formatList([...items.slice(0, maxCount), `${items.length - maxCount} more`], 'and');
+  if (totalCount <= maxCount + 1) return formatList(items, 'and');
+  return formatList([...items.slice(0, maxCount), `${totalCount - maxCount} more`], 'and');
 }
 
 export function describeLineCounts(counts: { linesAdded: number; linesRemoved: number }): string {

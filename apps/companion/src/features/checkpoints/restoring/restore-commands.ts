@@ -6,6 +6,7 @@ import {
 } from '@voice-coding/protocol';
 import type { FeatureContext } from '../../feature-context.ts';
 import { createExpiringCache } from '../../../expiring-cache.ts';
+import { assertDirectoryExists } from '../../../file-system/assert-directory.ts';
 import type { CheckpointServices } from '../checkpoint-services.ts';
 import { changesFile, hasContent } from '../file-version.ts';
 import type { Head } from '../scanning/git-state.ts';
@@ -116,6 +117,7 @@ export function registerRestoreCommands(
 
   commands.registerRequest('checkpoint.plan', ({ sessionId, target }) => {
     const directory = getDirectory(sessionId);
+    assertDirectoryExists(directory.workDir);
     checkIdle(sessionId);
     const nextPosition = messages.getNextPosition(sessionId);
     return directory.enqueueTask(async () => {

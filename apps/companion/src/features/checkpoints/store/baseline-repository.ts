@@ -2,7 +2,7 @@ import type { DiffScope } from '@voice-coding/protocol';
 import type { Database } from 'better-sqlite3';
 import type { FileVersion } from '../file-version.ts';
 
-export type BaselineScope = Exclude<DiffScope, 'workingTree'>;
+export type BaselineScope = Exclude<DiffScope, 'workingTree' | 'branch'>;
 
 /** The version that a diff scope compares a file with. */
 export interface Baseline {

@@ -8,6 +8,15 @@ import type { FileDiff } from './parse-unified-diff.ts';
 
 type FileChange = ChangedFile | FileDiff;
 
+const NOTE_TEXTS: Record<NonNullable<ChangedFile['note']>, string> = {
+  executable: 'Now executable',
+  notExecutable: 'No longer executable',
+  submodule: 'Submodule',
+  nestedRepository: 'A separate repository, whose files aren’t shown',
+  untracked: 'Only from git; still on disk',
+  utf16: 'UTF-16 text, which git can’t compare',
+};
+
 function describeStatus({ status, path, oldPath }: FileChange): string {
   if (oldPath === null) return status === 'added' ? 'New' : status === 'deleted' ? 'Deleted' : '';
   const { directory, fileName } = splitPath(oldPath);
@@ -15,8 +24,10 @@ function describeStatus({ status, path, oldPath }: FileChange): string {
 }
 
 function getNote(file: FileChange): string {
-  const content = 'contentKind' in file && file.contentKind !== 'text' && describeContent(file);
-  return [describeStatus(file), content].filter(Boolean).join(' · ');
+  if (!('contentKind' in file)) return describeStatus(file);
+  const { contentKind, note } = file;
+  const content = contentKind !== 'text' && note !== 'utf16' && describeContent(file);
+  return [describeStatus(file), note && NOTE_TEXTS[note], content].filter(Boolean).join(' · ');
 }
 
 /** The accessible name of a control that shows a `FileSummary`. */

@@ -1,0 +1,109 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { readStats } from '../../file-system/project-path.ts';
+import { countCommits, getBranchRef, resolveRef } from '../../git/branch-status.ts';
+import { runGit, splitRecords } from '../../git/git-runner.ts';
+import { listStagedPaths, readWorkingTree, type WorkingTree } from '../../git/working-tree.ts';
+import type { OperationControl } from '../git-operations/index.ts';
+import { OperationError, type Step } from '../git-operations/run-step.ts';
+
+const MAX_NAMED_PATH_COUNT = 3;
+/** These override configuration that would stash the user's work or stop before the commit. */
+const MERGE_ARGS = ['merge', '--no-edit', '--no-stat', '--no-autostash', '--no-squash', '--commit'];
+
+export function formatPaths(paths: string[]): string {
+  const names = paths.slice(0, MAX_NAMED_PATH_COUNT).join(', ');
+  const otherCount = paths.length - MAX_NAMED_PATH_COUNT;
+  return otherCount > 0 ? `${names} and ${otherCount} more` : names;
+}
+
+/** The whole working tree in which `branch` is checked out, if there is one. */
+export async function findCheckout(tree: WorkingTree, branch: string): Promise<WorkingTree | null> {
+  const format = '--format=%(worktreepath)';
+  const directory = (await tree.git(['for-each-ref', format, getBranchRef(branch)])).trim();
+  return existsSync(directory)
+    ? readWorkingTree({ directory, environment: tree.environment })
+    : null;
+}
+
+async function listChangedPaths(
+  checkout: WorkingTree,
+  treeId: string,
+  ...options: string[]
+): Promise<Set<string>> {
+  const args = ['diff-tree', '-r', '--name-only', '-z', ...options, checkout.baseObjectId, treeId];
+  return new Set(splitRecords(await checkout.git(args)));
+}
+
+/** Refuses a merge with the result `treeId` that involves work which no commit has. */
+export async function assertNoWorkAtRisk(
+  checkout: WorkingTree,
+  treeId: string,
+  isFastForward: boolean,
+): Promise<void> {
+  const { directory, branch } = checkout;
+  // `checkout.modifiedPaths` was read without filters, so it can have a file that was only touched.
+  const diffArgs = [
+    'diff',
+    '--name-only',
+    '--no-renames',
+    '--ignore-submodules',
+    '-z',
+    'HEAD',
+    '--',
+  ];
+  const modifiedPaths = splitRecords(await runGit(directory, diffArgs, checkout));
+  const changedPaths = await listChangedPaths(checkout, treeId);
+  const addedPaths = await listChangedPaths(checkout, treeId, '--diff-filter=A');
+  // git would overwrite an ignored file without asking.
+  const occupiedPaths = [...addedPaths].filter(
+    (path) => readStats(join(directory, path))?.isDirectory() === false,
+  );
+  const paths = [
+    ...new Set([...modifiedPaths.filter((path) => changedPaths.has(path)), ...occupiedPaths]),
+  ];
+  if (paths.length > 0) {
+    throw new OperationError(
+      `Nothing was merged, because it would overwrite uncommitted work on ${branch}: ${formatPaths(paths)}. Commit or move that first.`,
+    );
+  }
+  const stagedPaths = isFastForward ? [] : await listStagedPaths(checkout);
+  if (stagedPaths.length > 0) {
+    throw new OperationError(
+      `Nothing was merged, because ${branch} has staged changes: ${formatPaths(stagedPaths)}. Commit or unstage them first.`,
+    );
+  }
+}
+
+/** Runs `git merge` with hooks and signing. If it stops halfway, the checkout is restored. */
+export async function mergeInCheckout(
+  checkout: WorkingTree,
+  { source, treeId, texts }: { source: string; treeId: string; texts: Omit<Step, 'args'> },
+  { runStep }: OperationControl,
+): Promise<void> {
+  const sourceRef = getBranchRef(source);
+  const hadStagedPaths = (await listStagedPaths(checkout)).length > 0;
+  try {
+    const args = [
+      ...MERGE_ARGS,
+      `--message=Merge branch '${source}' into ${checkout.branch}`,
+      sourceRef,
+    ];
+    await runStep(checkout, { ...texts, args });
+  } catch (error) {
+    // A cancellation during the `post-merge` hook comes after the merge.
+    if ((await countCommits(checkout, sourceRef, 'HEAD')) === 0) return;
+    const stagedPaths = new Set(await listStagedPaths(checkout, 'HEAD'));
+    if (hadStagedPaths || (stagedPaths.size === 0 && !(await resolveRef(checkout, 'MERGE_HEAD'))))
+      throw error;
+    // The reset would discard a file that the user has staged meanwhile.
+    if (!stagedPaths.isSubsetOf(await listChangedPaths(checkout, treeId))) {
+      throw new OperationError(
+        `The merge stopped halfway while other files were being staged on ${checkout.branch}. Finish or abort it in a terminal.`,
+      );
+    }
+    // Unlike `merge --abort`, this also works if git was terminated before it wrote `MERGE_HEAD`.
+    await runGit(checkout.directory, ['reset', '--quiet', '--merge'], checkout);
+    throw error;
+  }
+}

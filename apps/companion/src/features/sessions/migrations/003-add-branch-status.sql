@@ -1,0 +1,3 @@
+ALTER TABLE sessions ADD COLUMN base_branch TEXT NOT NULL DEFAULT '';
+ALTER TABLE sessions ADD COLUMN unmerged_commit_count INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE sessions ADD COLUMN unpushed_commit_count INTEGER NOT NULL DEFAULT 0;

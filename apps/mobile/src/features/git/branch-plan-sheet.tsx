@@ -1,0 +1,118 @@
+import {
+  MAX_COMMIT_MESSAGE_LENGTH,
+  type BranchAction,
+  type BranchPlan,
+} from '@voice-coding/protocol';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  LoadingState,
+  Sheet,
+  Text,
+  TextField,
+} from '../../design-system/index.ts';
+import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { formatFileCount } from '../files/file-names.ts';
+import { ACTION_LABELS, describePlan } from './branch-text.ts';
+import { useCommitDraft } from './use-commit-draft.ts';
+import { useOperationCommand } from './use-operation-command.ts';
+
+interface BranchPlanSheetProps {
+  action: BranchAction;
+  onClose: () => void;
+}
+
+/** Closes once the operation has started. The session's banner then follows it. */
+export function BranchPlanSheet({ action, onClose }: BranchPlanSheetProps): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const { data, error, refetch } = useCommandQuery(
+    host,
+    'branch.plan',
+    { sessionId, action },
+    { gcTime: 0 },
+  );
+  const draft = useCommitDraft();
+  const start = useOperationCommand('branch.start', () => void refetch());
+  const plan = error ? undefined : data?.plan;
+  const hasStarted = start.operation !== undefined;
+  useEffect(() => {
+    if (hasStarted) onClose();
+  }, [hasStarted, onClose]);
+
+  function confirmPlan({ revision, uncommittedFileCount }: BranchPlan): void {
+    const hasCommit = action !== 'push' && uncommittedFileCount > 0;
+    const commitMessage = (hasCommit && draft.message.trim()) || undefined;
+    const operationId = start.submit({ sessionId, action, revision, commitMessage });
+    if (commitMessage) draft.markSubmitted(operationId);
+  }
+
+  function renderUncommittedFiles({
+    uncommittedFileCount: fileCount,
+    uncommittedPaths,
+    commitMessage,
+  }: BranchPlan): ReactNode {
+    if (fileCount === 0) return null;
+    if (action === 'push')
+      return (
+        <Banner
+          tone="warning"
+          message={`This leaves out the uncommitted changes to ${formatFileCount(fileCount)}.`}
+        />
+      );
+    return (
+      <>
+        <View>
+          <Text variant="section" color="textMuted">
+            Commits {formatFileCount(fileCount)} first
+          </Text>
+          <Text variant="code" color="textSecondary">
+            {[...uncommittedPaths, ...(fileCount > uncommittedPaths.length ? ['…'] : [])].join(
+              '\n',
+            )}
+          </Text>
+        </View>
+        <TextField
+          label="Commit message"
+          multiline
+          maxLength={MAX_COMMIT_MESSAGE_LENGTH}
+          placeholder={commitMessage}
+          hint={`If you leave it empty, it is “${commitMessage}”.`}
+          value={draft.message}
+          onChangeText={draft.setMessage}
+        />
+      </>
+    );
+  }
+
+  const footer = plan && (
+    <>
+      {start.errorText !== undefined && <Banner tone="danger" message={start.errorText} />}
+      <ButtonRow>
+        <Button label="Cancel" onPress={onClose} />
+        <Button
+          label={ACTION_LABELS[action]}
+          variant="primary"
+          disabled={draft.message.length > MAX_COMMIT_MESSAGE_LENGTH}
+          isLoading={start.isPending}
+          onPress={() => confirmPlan(plan)}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Sheet title={ACTION_LABELS[action]} footer={footer} onClose={onClose}>
+      {error && (
+        <Banner
+          message={getErrorText(error)}
+          actions={[{ label: 'Check again', onPress: () => void refetch() }]}
+        />
+      )}
+      {!plan && !error && <LoadingState label="Reading the branch…" />}
+      {plan && <Text>{describePlan(plan)}</Text>}
+      {plan && renderUncommittedFiles(plan)}
+    </Sheet>
+  );
+}
