@@ -134,6 +134,17 @@ test('completes each sentence once when two sessions request an approval at once
   expect(await sayAndWait('approve')).toEqual(['Approved.']);
 });
 
+test('names the focused session if the confirmation of a switch to it was stopped', async () => {
+  const { dialogue, host, say, waitForSpokenSentences } = await startTestDialogue();
+  host.requestApproval('docs');
+  await waitForSpokenSentences();
+  await say('Switch to backend.');
+  dialogue.dispatch({ type: 'stopSpeakingPressed' });
+  await waitForSpokenSentences();
+  host.requestApproval('backend');
+  expect(await waitForSpokenSentences()).toEqual(ANNOUNCEMENT);
+});
+
 test("offers another session's approval instead of deciding it", async () => {
   const { host, waitForSpokenSentences, sayAndWait, getSentTexts } = await startTestDialogue();
   host.requestApproval('docs');

@@ -62,7 +62,7 @@ type InternalEvent =
   | { type: 'foregroundChanged'; isForeground: boolean }
   | { type: 'focusChanged' }
   | { type: 'switchRequested'; session: SessionKey; confirmation: string }
-  | { type: 'sessionSwitched'; target: HostedSession }
+  | { type: 'sessionSwitched'; target: HostedSession; wasFocused: boolean }
   | { type: 'sessionRemoved'; sessionId: string }
   | { type: 'turnStarted' | 'turnEnded'; target: HostedSession; turn: Turn }
   | { type: 'checkpointFailed'; sessionId: string; cause: string }

@@ -78,7 +78,7 @@ export function switchSession(
   return [
     queueReadout({ kind: 'feedback', namedSessionId: target.sessionId, parts: [confirmation] }),
     resumeInterruptedReadouts(state),
-    { type: 'sessionSwitched', target },
+    { type: 'sessionSwitched', target, wasFocused: isFocused(state, target.sessionId) },
   ];
 }
 

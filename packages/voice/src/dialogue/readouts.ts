@@ -184,7 +184,10 @@ export const reduceReadouts: Reducer<ReadoutsState> = (readouts, event, state) =
         ? [readouts]
         : [{ ...readouts, namedSessionId: event.sessionId }];
     case 'sessionSwitched':
-      return [{ ...readouts, namedSessionId: event.target.sessionId }];
+      // Without a change of focus, only the completed confirmation names the session.
+      return [
+        event.wasFocused ? readouts : { ...readouts, namedSessionId: event.target.sessionId },
+      ];
     case 'focusChanged':
       return [readouts, removeReadouts(({ kind }) => kind === 'answer')];
     case 'sessionRemoved':
