@@ -2,6 +2,7 @@ import type { Dispose } from '@voice-coding/protocol';
 import {
   asAgent,
   askQuestion,
+  combineDisturbances,
   createTap,
   dropConnection,
   endTurn,
@@ -62,10 +63,6 @@ function inOtherSession(disturb: Disturbance): Disturbance {
     );
     disturb(scenario, pickOne(scenario.random, otherSessions));
   };
-}
-
-function combineDisturbances(...disturbances: Disturbance[]): Disturbance {
-  return (scenario, session) => disturbances.forEach((disturb) => disturb(scenario, session));
 }
 
 const dismissRequest = createTap('requestDismissed');

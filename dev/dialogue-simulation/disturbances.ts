@@ -33,6 +33,10 @@ function scheduleRecovery({ clock, random }: Scenario, recover: () => void): voi
   clock.setTimeout(recover, pickOne(random, OUTAGE_DURATIONS_MS));
 }
 
+export function combineDisturbances(...disturbances: Disturbance[]): Disturbance {
+  return (scenario, session) => disturbances.forEach((disturb) => disturb(scenario, session));
+}
+
 export const typePrompt: Disturbance = ({ companion }, session) =>
   session.submitPrompt(`typed${companion.createSerialNumber()}`, 'Continue.', false);
 

@@ -48,6 +48,8 @@ export type Observation =
   | { type: 'eventReceived'; summary: string }
   /** Neither side has made a sound for longer than any timeout of the dialogue. */
   | { type: 'silenceElapsed' }
+  /** Nothing has delayed the outcome of the last utterance, and its time has elapsed. */
+  | { type: 'outcomeDue' }
   | { type: 'everythingRead'; sessionId: string }
   | { type: 'runEnded' };
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { asAgent, askQuestion, requestApproval, type Disturbance } from './disturbances.ts';
 import type { UserSpeech } from './observations.ts';
 import { createPicker, pickOne, type Scenario } from './scenario.ts';
+import { say, waitForMicrophone, waitForSilence } from './user-actions.ts';
 import {
   ANSWERS,
   definePhrase,
@@ -13,8 +14,6 @@ import {
 
 const MAX_ACTION_COUNT = 20;
 const RESPONSE_COUNT = 3;
-const POLL_INTERVAL_MS = 500;
-const MAX_WAIT_MS = 60_000;
 /** Exceeds two ack timeouts, and an unanswered question's timeout. */
 const SILENCE_DURATION_MS = 25_000;
 const MAX_READ_EVERYTHING_COUNT = 200;
@@ -29,46 +28,6 @@ const MODES = {
   },
   paused: { phrase: 'pause listening', confirmation: 'Paused.', exitPhrases: ['resume listening'] },
 };
-
-async function waitForMicrophone({ clock, phone }: Scenario): Promise<void> {
-  const endTime = clock.now() + MAX_WAIT_MS;
-  await clock.advance(0);
-  while (!phone.microphone.isListening() && clock.now() < endTime)
-    await clock.advance(POLL_INTERVAL_MS);
-}
-
-/** Returns false if something was played in each of `maxAttemptCount` periods of `durationMs`. */
-async function waitForSilence(
-  scenario: Scenario,
-  durationMs: number,
-  maxAttemptCount: number,
-): Promise<boolean> {
-  const { clock, presentedTexts, phone } = scenario;
-  for (let attempt = 0; attempt < maxAttemptCount; attempt++) {
-    const presentedCount = presentedTexts.length;
-    const wasListening = phone.microphone.isListening();
-    await clock.advance(durationMs);
-    if (presentedTexts.length === presentedCount && wasListening && phone.microphone.isListening())
-      return true;
-  }
-  return false;
-}
-
-async function say(
-  scenario: Scenario,
-  speech: UserSpeech | null,
-  hasEngineFaults = false,
-): Promise<void> {
-  const { random, clock, phone } = scenario;
-  await waitForMicrophone(scenario);
-  const recognitionMs = hasEngineFaults ? pickOne(random, [0, 0, 100, 1000]) : 0;
-  await phone.microphone.say(speech, {
-    durationMs: pickOne(random, [400, 400, 2400]),
-    recognitionMs,
-    failsRecognition: hasEngineFaults && random.getBoolean(0.03),
-  });
-  await clock.advance(recognitionMs);
-}
 
 /** Speaks in a mode that the app has confirmed, and ends the mode by voice or by touch. */
 async function useMode(

@@ -4,6 +4,7 @@ import { createSeededRandom } from '../simulation/seeded-random.ts';
 import { createVirtualClock } from '../simulation/virtual-clock.ts';
 import { listReplySentenceIds } from './content.ts';
 import { startDisturbances } from './disturbance-schedule.ts';
+import { runClosingEpisode, runOpeningEpisode } from './episodes.ts';
 import type { Observation, Observer, World } from './observations.ts';
 import { createOracle } from './oracle/oracle.ts';
 import type { Scenario } from './scenario.ts';
@@ -17,6 +18,7 @@ import type { TraceEntry } from './trace.ts';
 const MAX_STEP_COUNT = 30_000;
 /** The sessions that a partial snapshot omits take one round trip. */
 const SESSION_LOAD_DURATION_MS = 100;
+const CLOSING_EPISODE_PROBABILITY = 0.15;
 
 interface RunResult {
   /** Ends at the failure, if there is one. */
@@ -111,9 +113,11 @@ export async function runDialogueSimulation(seed: number): Promise<RunResult> {
     link.connect('snapshot');
     await clock.advance(SESSION_LOAD_DURATION_MS);
     showAnySession(scenario);
+    await runOpeningEpisode(scenario, seed);
     const stopDisturbances = startDisturbances(scenario);
     await holdConversation(scenario);
     stopDisturbances();
+    if (random.getBoolean(CLOSING_EPISODE_PROBABILITY)) await runClosingEpisode(scenario, seed);
     await endConversation(scenario);
   } catch (error) {
     result.failure ??= error as Error;

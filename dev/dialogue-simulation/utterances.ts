@@ -55,9 +55,13 @@ export const REQUEST = definePhrase(null, [
   'Fix the test for ITEM | stop the agent.',
   'Fix the test for ITEM | approve.',
 ]);
-const UNFINISHED_REQUEST = definePhrase(null, ['Rename ITEM and', 'For ITEM it is too early to'], {
-  isUnfinished: true,
-});
+export const UNFINISHED_REQUEST = definePhrase(
+  null,
+  ['Rename ITEM and', 'For ITEM it is too early to'],
+  {
+    isUnfinished: true,
+  },
+);
 const STOP_AGENT = definePhrase('stop the agent');
 
 export const UTTERANCES: WeightedItems<SpeechFactory> = [
@@ -76,6 +80,7 @@ export const UTTERANCES: WeightedItems<SpeechFactory> = [
   [2, ALLOW_EDITS],
   [3, SCRATCH],
   [2, STOP_AGENT],
+  [1, definePhrase(null, ['Wait!', 'Let me think.'])],
   [2, definePhrase('undo that')],
   [2, definePhrase('what needs me')],
   ...[

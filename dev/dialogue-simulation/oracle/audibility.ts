@@ -59,6 +59,7 @@ export function monitorAudibility(world: World): Observer {
         if (observation.text === '<paused>') listeningEndedAt = Infinity;
         isSuperseded ||= !observation.text.startsWith('Still working');
         break;
+      case 'outcomeDue':
       case 'silenceElapsed':
         assert(
           isSuperseded || unansweredText === null,

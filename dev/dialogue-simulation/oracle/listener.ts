@@ -1,4 +1,9 @@
-import { findRequestId, findSessionId, GRANT_SHEET_PREFIX } from '../content.ts';
+import {
+  findRequestId,
+  findSessionId,
+  GRANT_SHEET_PREFIX,
+  listReplySentenceIds,
+} from '../content.ts';
 import type { Observer, UserSpeech, World } from '../observations.ts';
 
 const UNFINISHED_SENTENCE_TIMEOUT_MS = 3000;
@@ -8,7 +13,8 @@ const QUESTION_TIMEOUT_MS = 15_000;
 const CONFIRMATIONS: readonly (readonly [pattern: RegExp, meaning: string])[] = [
   [/^.*Did you (?:say|mean) "?(add to tasks|[^"?]+).*$/, '$1'],
   [/^.*Switch to (\w+).*\?.*$/, 'switch to $1'],
-  [/^Undo the last changes\? That restores.*That deletes.*$/, 'restore SESSION'],
+  [/^Undo the last changes\?.*That restores.*That deletes.*$/, 'restore SESSION'],
+  [/^Stop the agent\?.*$/, 'stop the agent'],
   [/^Clear (\w+)\?.*$/, 'clear $1'],
 ];
 
@@ -54,6 +60,8 @@ export function createListener(world: World): Listener {
   /** The completed sentences since the user last spoke. */
   let recentSentences: string[] = [];
   let questionEndsAt = 0;
+  /** Unlike `questionEndsAt`, a later sentence does not reset it. */
+  let confirmationEndsAt = Infinity;
   let openSentence: { sessionId: string | null; endsAt: number } | null = null;
   let context: SpeechContext | null = null;
 
@@ -85,13 +93,17 @@ export function createListener(world: World): Listener {
     if (request?.sentences) {
       request = { ...request, sessionId: namedSessionId, sentences: [...request.sentences, text] };
     }
-    const startsQuestion = /^(Did you|Switch to|Undo the|Clear )/.test(text);
-    recentSentences = startsQuestion ? [text] : [...recentSentences, text];
+    const startsQuestion = /^(Did you|Switch to|Undo the|Clear |Stop the agent)/.test(text);
+    // After the agent's words, a "yes" may refer to them.
+    const isReply = listReplySentenceIds(text).length > 0;
+    recentSentences = startsQuestion || isReply ? [text] : [...recentSentences, text];
     const endsQuestion = text === 'Yes or no?' && !recentSentences.includes('<failed>');
     questionEndsAt = endsQuestion ? world.now() + QUESTION_TIMEOUT_MS : 0;
+    if (text === 'Yes or no?') confirmationEndsAt = world.now() + QUESTION_TIMEOUT_MS;
   }
 
   function findConfirmedMeaning(): string | null {
+    if (world.now() > confirmationEndsAt) return null;
     const question = recentSentences.join(' ');
     if (!recentSentences.some((sentence) => sentence.endsWith('Yes or no?'))) return null;
     const confirmation = CONFIRMATIONS.find(([pattern]) => pattern.test(question));
@@ -128,6 +140,7 @@ export function createListener(world: World): Listener {
         ? null
         : { id: id.replace(/^(grant)\d+/, '$1'), sessionId: namedSessionId, sentences: null };
     recentSentences = [question];
+    confirmationEndsAt = Infinity;
   }
 
   const observe: Observer = (observation) => {

@@ -45,6 +45,8 @@ export function monitorSpeechRetention(world: World, listener: Listener): Observ
   const sessionIds = new Map<string, string>();
   const submittedNames = new Set<string>();
   const unaccountedNames = new Set<string>();
+  /** Since these began, the app has neither mentioned the draft nor played the failure's earcon. */
+  const unreportedNames = new Set<string>();
 
   function recordSpeech(): void {
     const context = listener.getContext();
@@ -63,16 +65,20 @@ export function monitorSpeechRetention(world: World, listener: Listener): Observ
   }
 
   return (observation) => {
+    if (!world.hasSpokenOutput()) unreportedNames.clear();
     switch (observation.type) {
       case 'speechStarted':
-        for (const name of listItemNames(observation.speech.text))
+        for (const name of listItemNames(observation.speech.text)) {
           sessionIds.set(name, world.getShownSessionId() ?? '');
+          if (!observation.speech.mode) unreportedNames.add(name);
+        }
         break;
       case 'speechRecognized':
       case 'speechCutOff':
         recordSpeech();
         break;
       case 'playbackStarted':
+        if (/draft|<failed>/.test(observation.text)) unreportedNames.clear();
         // Words that the app has asked about are not dropped silently.
         for (const name of listItemNames(observation.text)) unaccountedNames.delete(name);
         break;
@@ -103,6 +109,7 @@ export function monitorSpeechRetention(world: World, listener: Listener): Observ
             isDeleted || listItemNames(world.getDraft(sessionId)).includes(name),
             `${name} was neither sent nor saved in the draft of ${sessionId}`,
           );
+          assert(!unreportedNames.has(name), `${name} was not sent, and the user was not told`);
         }
         break;
       default:
