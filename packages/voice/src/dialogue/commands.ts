@@ -64,6 +64,8 @@ export function runCommands(event: DialogueEvent, state: DialogueState): Action[
       if (isCertain || SELF_CONFIRMING_COMMAND_IDS.includes(command.id)) return [acceptance];
       return [
         askConfirmation(FOLLOW_UP_PHRASES.confirmCommand(command.id, command.argument), {
+          // An answer plays only while its session has the focus. Dictated words must not be lost.
+          sessionId: command.argument === '' ? event.target.sessionId : undefined,
           onYes: [acceptance],
           onNo: [{ type: 'commandDeclined', speech }],
           isOwnRequest: (transcript) => matchCommand(transcript)?.isCertain ?? false,

@@ -119,6 +119,12 @@ describe('a touch during speech', () => {
     expect(getStatus().isDictating).toBe(false);
   });
 
+  test('on another session cancels a doubtful command audibly', async () => {
+    const { sayAndWait, showSession } = await startTestDialogue();
+    setTimeout(() => showSession('docs'), 500);
+    expect(await sayAndWait('Next one.')).toEqual(['Cancelled.']);
+  });
+
   test('that ends a pause sends none of the speech', async () => {
     const { dialogue, say, sayAndWait, getSentTexts } = await startTestDialogue();
     await sayAndWait('Pause listening.');
