@@ -115,7 +115,8 @@ export function createSimulatedLink(
         settleRequest(new CommandError('offline', `${commandType} has no socket`));
       }
 
-      if (!isConnected()) {
+      // As on a real socket, a request is accepted during the replay.
+      if (!subscription) {
         rejectAsOffline();
         return;
       }
