@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { toAttachmentBlocks } from '../prompts/attachment-content.ts';
 import { compareHistories } from './compare-histories.ts';
 
 const ROLES = { '>': 'user', '<': 'agent', $: 'tool' };
@@ -32,9 +33,22 @@ test.each([
   ['two utterances in one prompt', '>a <1 >b >c <2', '>a <1 >b,c <2 >d <3', 'd 3'],
   ['output that the chat missed at a crash', '>a <1', '>a <1 $t <2', ''],
   ['an unanswered marker', '>a <1', '>a <1 >marker', ''],
+  ['an image without text', '>a <1 > <2', '>a <1 <2 >b <3', 'b 3'],
+  ['an image whose reply joins the previous one', '>a <1 > <2', '>a <12 >b <3', 'b 3'],
+  ['an image that is replayed as a link', '>a <1 > <2', '>a <1 >[image] <2 >b <3', 'b 3'],
+  ['an image as the first prompt', '> <1', '<1 >b <2', 'b 2'],
+  ['an image before a later prompt', '>a <1 > <2 >b <3', '>a <1 <2 >b <3 >c <4', 'c 4'],
   ['a store that lacks the start', '>a <1 >b <2', '>summary >b <2 >c <3', 'c 3'],
 ])('finds the new messages with %s', (_name, chat, stored, expectedText) => {
   expect(compareTexts(chat, stored)).toEqual([expectedText, 0]);
+});
+
+test('matches a prompt without text to the description of its attachment', () => {
+  const [{ text }] = toAttachmentBlocks({ type: 'file', name: 'a.bin', path: '/missing/a.bin' });
+  const deskMessages = parseMessages('>b <2');
+  const stored = [{ role: 'user', text }, ...parseMessages('$t'), ...deskMessages];
+
+  expect(compareHistories(parseMessages('>'), stored, 0).newMessages).toEqual(deskMessages);
 });
 
 test('completes a turn that was imported while it ran', () => {

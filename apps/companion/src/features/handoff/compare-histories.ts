@@ -1,4 +1,5 @@
 import type { Message } from '@voice-coding/protocol';
+import { hasAttachmentDescription } from '../prompts/attachment-content.ts';
 import { isSlashCommand } from '../prompts/prompt-content.ts';
 
 type Entry = Pick<Message, 'role' | 'text'>;
@@ -35,14 +36,20 @@ function splitExchanges<Item extends Entry>(messages: Item[]): Exchange<Item>[] 
   return exchanges;
 }
 
+/** `storedPrompt` also has what accompanied the user's text. `chatPrompt` is empty if it has only attachments. */
+function isSamePrompt(chatPrompt: string, storedPrompt: string): boolean {
+  if (chatPrompt !== '') return storedPrompt.includes(chatPrompt);
+  return storedPrompt === '' || hasAttachmentDescription(storedPrompt);
+}
+
 /**
  * Returns the indexes of the last pair in a longest common subsequence of the prompts, or -1 twice.
- * Of equally long ones it takes the earliest, so that a repeated prompt counts as new. A stored
- * prompt also has what accompanied the user's text.
+ * Of equally long ones it takes the earliest, so that a repeated prompt counts as new.
  */
 function findLastMatch(chatPrompts: string[], storedPrompts: string[]): [number, number] {
   const isMatch = (chatIndex: number, storedIndex: number): boolean =>
-    storedPrompts[storedIndex]?.includes(chatPrompts[chatIndex] ?? '') ?? false;
+    storedIndex < storedPrompts.length &&
+    isSamePrompt(chatPrompts[chatIndex] ?? '', storedPrompts[storedIndex] ?? '');
   // The common prefix is nearly everything, and leaves little for the quadratic part.
   let start = 0;
   while (start < chatPrompts.length && isMatch(start, start)) start++;
@@ -131,6 +138,8 @@ export function compareHistories<Item extends Entry>(
   const lostExchanges = laterChatExchanges.filter(
     ({ prompt, replies }) =>
       replies.length > 0 &&
+      // The replay of an image has no text, so its absence proves nothing.
+      prompt !== '' &&
       !isSlashCommand(prompt) &&
       !storedMatch?.replies.includes(replies.at(-1) ?? ''),
   );

@@ -13,6 +13,13 @@ import type { StoredAttachment } from './attachment-store.ts';
 
 /** About 8,000 tokens. The agent reads a larger file selectively, with its tools. */
 const MAX_INLINE_TEXT_BYTES = 32 * 1024;
+const FILE_PREFIX = '(The user attached the file';
+const DRAWING_PREFIX = '(The next image is a snapshot of';
+
+/** Whether `text` contains a text block of `toAttachmentBlocks`. */
+export function hasAttachmentDescription(text: string): boolean {
+  return text.includes(FILE_PREFIX) || text.includes(DRAWING_PREFIX);
+}
 
 export function validateAttachments(attachments: Attachment[]): void {
   const refusal = findAttachmentRefusal(attachments);
@@ -48,17 +55,17 @@ function readInlineText(path: string): string | null {
 }
 
 function toFileBlocks(name: string, path: string): ContentBlock[] {
-  const description = `The user attached the file ${JSON.stringify(name)}, saved as ${path}`;
+  const description = `${FILE_PREFIX} ${JSON.stringify(name)}, saved as ${path})`;
   const text = readInlineText(path);
   if (text === null) {
     return [
-      { type: 'text', text: `(${description})` },
+      { type: 'text', text: description },
       { type: 'resource_link', name, uri: pathToFileURL(path).href },
     ];
   }
   const backtickRuns = Array.from(text.matchAll(/`+/g), ([run]) => run.length);
   const fence = '`'.repeat(Math.max(2, ...backtickRuns) + 1);
-  return [{ type: 'text', text: `(${description})\n${fence}\n${text}\n${fence}` }];
+  return [{ type: 'text', text: `${description}\n${fence}\n${text}\n${fence}` }];
 }
 
 /** For a file, uses only the block types that ACP requires of every agent. */
@@ -67,6 +74,6 @@ export function toAttachmentBlocks(attachment: StoredAttachment): ContentBlock[]
   const { mimeType, data, pageUrl } = attachment;
   const image: ContentBlock = { type: 'image', mimeType, data };
   if (pageUrl === '') return [image];
-  const text = `(The next image is a snapshot of ${pageUrl} with the user's annotations.)`;
+  const text = `${DRAWING_PREFIX} ${pageUrl} with the user's annotations.)`;
   return [{ type: 'text', text }, image];
 }
