@@ -10,10 +10,12 @@ export function formatResumeCommand(
   const quoteWord = (word: string): string => {
     if (PLAIN_WORD.test(word)) return word;
     // PowerShell also ends a string at a typographic quote.
-    return `'${isWindows ? word.replaceAll(/['‘’‚‛]/g, '$&$&') : word.replaceAll("'", `'\\''`)}'`;
+    if (isWindows) return `'${word.replaceAll(/['‘’‚‛]/g, '$&$&')}'`;
+    // In fish, a backslash is an escape character also inside single quotes.
+    return `'${word.replaceAll(/['\\]/g, "'\\$&'")}'`;
   };
   const command = words.map(quoteWord).join(' ');
   return isWindows
-    ? `cd -LiteralPath ${quoteWord(workDir)}; ${command}`
+    ? `cd -LiteralPath ${quoteWord(workDir)} -ErrorAction Stop; ${command}`
     : `cd ${quoteWord(workDir)} && ${command}`;
 }
