@@ -28,6 +28,7 @@ async function startSession(cliState) {
   const session = await openSession(companion, { agentId: 'billed' });
   return {
     companion,
+    profile,
     session,
     async answerQuestion(value) {
       const { id } = await session.waitForQuestion();
@@ -78,4 +79,23 @@ test('sends no prompt when the question is declined', async () => {
 
   expect((await session.waitForStatus('error')).statusText).toContain('was not sent');
   expect(companion.agent.getPrompts()).toEqual([]);
+});
+
+test('omits a declined key from a process that only reads conversations', async () => {
+  const { companion, profile, session } = await startSession({
+    customApiKeyResponses: { rejected: [KEY_SUFFIX] },
+  });
+  profile.args = [
+    '-c',
+    'printf %s "$ANTHROPIC_API_KEY" >> key.txt; exec "$@"',
+    'sh',
+    profile.command,
+    ...profile.args,
+  ];
+  profile.command = '/bin/sh';
+
+  const { projectId } = session.getSession();
+  await session.request('session.listConversations', { projectId, agentId: 'billed' });
+
+  expect(readFileSync(join(companion.projectDirectory, 'key.txt'), 'utf8')).toBe('');
 });

@@ -11,7 +11,7 @@ const responseSchema = z.object({ content: z.object({ billing: z.enum(['account'
 /** Bills an agent as its CLI would. The CLI's record of the user's answer overrides the companion's. */
 export interface ApiKeyConsent {
   /** The variable of an exported key that the user has not agreed to bill. */
-  findOmittedVariable: (session: Session) => Promise<string | undefined>;
+  findOmittedVariable: (session: Pick<Session, 'agentId'>) => Promise<string | undefined>;
   /** As `findOmittedVariable`, but asks the user where no answer is recorded. Rejects if they give none. */
   requestOmittedVariable: (session: Session, signal: AbortSignal) => Promise<string | undefined>;
 }

@@ -7,12 +7,13 @@ import type { InstanceDependencies } from './agent-instance.ts';
 
 /** Runs `readFromAgent` on a short-lived process, which gets no prompt. */
 async function runReader<Result>(
-  { context, agents, launchAgent }: InstanceDependencies,
+  { context, agents, launchAgent, apiKeyConsent }: InstanceDependencies,
   { agentId, workDir }: Pick<Session, 'agentId' | 'workDir'>,
   readFromAgent: (options: ConnectionOptions) => Promise<Result>,
 ): Promise<Result> {
   const profile = agents.getProfile(agentId);
-  const agentProcess = await launchAgent({ profile, sessionId: null, workDir });
+  const omittedVariable = await apiKeyConsent.findOmittedVariable({ agentId });
+  const agentProcess = await launchAgent({ profile, sessionId: null, workDir, omittedVariable });
   return readFromAgent({ profile, agentProcess, clock: context.clock }).finally(
     () => void agentProcess.terminate(),
   );
