@@ -27,6 +27,7 @@ test.each([
   ['a note beside the prompt', '>a <1', '>a(note) <1 >b <2', 'b 2'],
   ['a prompt that never reached the agent', '>a <1 >x >b <2', '>a <1 >b <2 >c <3 >x <4', 'c 3 x 4'],
   ['a final prompt that never reached the agent', '>a <1 >x', '>a <1 >b <2', 'b 2'],
+  ['an undelivered prompt within a later one', '>a <1 >ok', '>a <1 >look <2', 'look 2'],
   ['a local command', '>a <1 >/context <2', '>a <1 >b <3', 'b 3'],
   ["the companion's own prompt", '>a <1 <2', '>a <1 >note <2 >b <3', 'b 3'],
   ['a prompt that was retried twice', '>a <error <error <1', '>a >a <marker >a <1 >b <2', 'b 2'],

@@ -36,29 +36,32 @@ function splitExchanges<Item extends Entry>(messages: Item[]): Exchange<Item>[] 
   return exchanges;
 }
 
-/** `storedPrompt` also has what accompanied the user's text. `chatPrompt` is empty if it has only attachments. */
-function isSamePrompt(chatPrompt: string, storedPrompt: string): boolean {
-  if (chatPrompt !== '') return storedPrompt.includes(chatPrompt);
-  return storedPrompt === '' || hasAttachmentDescription(storedPrompt);
+/** `stored.prompt` also has what accompanied the user's text. `chat.prompt` is empty if it has only attachments. */
+function isSamePrompt(chat: Exchange<Entry>, stored: Exchange<Entry>): boolean {
+  if (chat.prompt === '') return stored.prompt === '' || hasAttachmentDescription(stored.prompt);
+  // An unanswered "ok" may never have reached the agent, and is no match for an answered "look".
+  const mayBeUndelivered = chat.replies.length === 0 && stored.replies.length > 0;
+  return mayBeUndelivered ? stored.prompt === chat.prompt : stored.prompt.includes(chat.prompt);
 }
 
 /**
  * Returns the indexes of the last pair in a longest common subsequence of the prompts, or -1 twice.
  * Of equally long ones it takes the earliest, so that a repeated prompt counts as new.
  */
-function findLastMatch(chatPrompts: string[], storedPrompts: string[]): [number, number] {
-  const isMatch = (chatIndex: number, storedIndex: number): boolean =>
-    storedIndex < storedPrompts.length &&
-    isSamePrompt(chatPrompts[chatIndex] ?? '', storedPrompts[storedIndex] ?? '');
+function findLastMatch(chat: Exchange<Entry>[], stored: Exchange<Entry>[]): [number, number] {
+  function isMatch(chatIndex: number, storedIndex: number): boolean {
+    const [chatExchange, storedExchange] = [chat[chatIndex], stored[storedIndex]];
+    return Boolean(chatExchange && storedExchange && isSamePrompt(chatExchange, storedExchange));
+  }
   // The common prefix is nearly everything, and leaves little for the quadratic part.
   let start = 0;
-  while (start < chatPrompts.length && isMatch(start, start)) start++;
+  while (start < chat.length && isMatch(start, start)) start++;
 
   let best = { length: 0, pair: [start - 1, start - 1] as [number, number] };
-  const lengths = new Uint32Array(storedPrompts.length + 1);
-  for (let chatIndex = start; chatIndex < chatPrompts.length; chatIndex++) {
+  const lengths = new Uint32Array(stored.length + 1);
+  for (let chatIndex = start; chatIndex < chat.length; chatIndex++) {
     let diagonal = 0;
-    for (let storedIndex = start; storedIndex < storedPrompts.length; storedIndex++) {
+    for (let storedIndex = start; storedIndex < stored.length; storedIndex++) {
       const above = lengths[storedIndex + 1] ?? 0;
       const length = isMatch(chatIndex, storedIndex) ? diagonal + 1 : 0;
       if (
@@ -110,10 +113,7 @@ export function compareHistories<Item extends Entry>(
   if (chat.length === 0) return { newMessages: stored, lostPromptCount: 0 };
   const chatExchanges = splitExchanges(chat).filter(({ messages }) => messages[0].role === 'user');
   const storedExchanges = splitExchanges(stored);
-  const [chatIndex, storedIndex] = findLastMatch(
-    chatExchanges.map(({ prompt }) => prompt),
-    storedExchanges.map(({ prompt }) => prompt),
-  );
+  const [chatIndex, storedIndex] = findLastMatch(chatExchanges, storedExchanges);
   const [chatMatch, storedMatch] = [chatExchanges[chatIndex], storedExchanges[storedIndex]];
   const laterChatExchanges = chatExchanges.slice(chatIndex + 1);
 
