@@ -26,8 +26,13 @@ beforeAll(async () => {
 
 /** Gradle merges these into the app's manifest. */
 function listLibraryPermissions() {
-  return globSync('{*,@*/*}/android/src/main/AndroidManifest.xml', { cwd: NODE_MODULES_DIRECTORY })
-    .map((path) => readFileSync(join(NODE_MODULES_DIRECTORY, path), 'utf8'))
+  return [NODE_MODULES_DIRECTORY, join(import.meta.dirname, 'modules')]
+    .flatMap((cwd) =>
+      globSync('{*,@*/*}/android/src/main/AndroidManifest.xml', { cwd }).map((path) =>
+        join(cwd, path),
+      ),
+    )
+    .map((path) => readFileSync(path, 'utf8'))
     .flatMap((xml) => [...xml.matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)])
     .map(([, name]) => name);
 }
@@ -47,7 +52,10 @@ describe('Info.plist', () => {
     ]);
     expect(infoPlist.NSMicrophoneUsageDescription).toContain('Audio never leaves this device');
     expect(infoPlist.NSLocalNetworkUsageDescription).toContain('your desktop');
-    expect(infoPlist).not.toHaveProperty('UIBackgroundModes');
+  });
+
+  test('runs in the background for audio only, and has no push entitlement', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
     expect(entitlements).toEqual({});
   });
 
@@ -63,7 +71,7 @@ describe('Info.plist', () => {
 });
 
 describe('AndroidManifest.xml', () => {
-  test('asks for audio, camera and network permissions only, libraries included', () => {
+  test('asks for audio, camera, network, background playback and notification permissions only, libraries included', () => {
     const entries = manifest['uses-permission'].map((element) => element.$);
     const permissions = new Set([
       ...listLibraryPermissions(),
@@ -76,10 +84,29 @@ describe('AndroidManifest.xml', () => {
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.CAMERA',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECORD_AUDIO',
+      'android.permission.WAKE_LOCK',
     ]);
+  });
+
+  test('declares a foreground service for playback, and none for the microphone', () => {
+    const services = manifest.application[0].service.map((element) => element.$);
+    expect(services.map((service) => service['android:foregroundServiceType'])).toEqual([
+      'mediaPlayback',
+    ]);
+  });
+
+  test('can receive no push message', () => {
+    expect(manifest['uses-permission'].map((element) => element.$)).toContainEqual({
+      'android:name': 'com.google.android.c2dm.permission.RECEIVE',
+      'tools:node': 'remove',
+    });
+    expect(globSync('google-services.json', { cwd: import.meta.dirname })).toEqual([]);
   });
 
   test('P2: permits ws:// to LAN and private network addresses', () => {

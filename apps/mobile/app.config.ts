@@ -30,12 +30,14 @@ const config: ExpoConfig = {
     },
     // A backup would upload drafts and unsent messages, and cannot restore the pairing keys.
     allowBackup: false,
-    // Expo's project template, expo-file-system and expo-image-picker declare these.
+    // Expo's template, expo-file-system, expo-image-picker and expo-notifications declare these.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: { name: 'Voice Coding Assistant', output: 'single' },
@@ -74,8 +76,16 @@ const config: ExpoConfig = {
       'expo-audio',
       {
         microphonePermission: MICROPHONE_PERMISSION,
-        enableBackgroundPlayback: false,
+        enableBackgroundPlayback: true,
         enableBackgroundRecording: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        enableRemoteNotifications: false,
+        icon: './assets/mark-dark.png',
+        color: palettes.light.accent,
       },
     ],
   ],

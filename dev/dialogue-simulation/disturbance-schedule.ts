@@ -1,5 +1,12 @@
 import type { Dispose } from '@voice-coding/protocol';
 import {
+  disconnectHeadset,
+  interruptMediaSession,
+  lockPhone,
+  openNotification,
+  pressMediaButton,
+} from './background-disturbances.ts';
+import {
   asAgent,
   askQuestion,
   combineDisturbances,
@@ -51,6 +58,11 @@ const PHONE_DISTURBANCES: WeightedItems<Disturbance> = [
   [2, createTap('requestDismissed')],
   [1, createTap('requestReopened')],
   [2, enterBackground],
+  [3, lockPhone],
+  [3, pressMediaButton],
+  [1, disconnectHeadset],
+  [1, interruptMediaSession],
+  [1, openNotification],
   [2, toggleSetting],
   [2, failMicrophone],
   [3, failSynthesizer],
@@ -75,7 +87,7 @@ const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[
     /says (<chime>|Remark|\w+ is waiting)|begins "(undo|clear)/,
     [failSynthesizer, asAgent(requestApproval)],
   ],
-  [/says .*request\d|says (Question|\w+ asks):/, [stopSpeaking, failSynthesizer]],
+  [/says .*request\d|says (Question|\w+ asks):/, [stopSpeaking, failSynthesizer, pressMediaButton]],
   [
     /says (Approve or|Option 3)/,
     [dismissRequest, widenGrantOffers, inOtherSession(asAgent(requestApproval))],
@@ -93,6 +105,12 @@ const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[
   [/sends checkpoint.plan|ends ".* (and|to)"/, [showAnySession, createTap('stopAgentPressed')]],
   [/says The \w+ is still waiting/, [resolveElsewhere]],
   [/says (Lost the|Connected to)/, [enterBackground]],
+  [/phone +background/, [asAgent(requestApproval), inOtherSession(asAgent(askQuestion)), endTurn]],
+  [
+    /phone +notification/,
+    [openNotification, resolveElsewhere, disconnectHeadset, pressMediaButton],
+  ],
+  [/over a readout/, [asAgent(requestApproval), enterBackground, pressMediaButton]],
   [/says Still working/, [endTurn]],
   [/socket closed/, [combineDisturbances(endTurn, pasteLog, asAgent(writeReply))]],
 ];

@@ -27,9 +27,11 @@ const SETTING_NAMES = [
   'voiceCommands',
   'summaries',
   'chime',
+  'voiceInterruption',
+  'backgroundRunning',
 ] as const;
 
-function scheduleRecovery({ clock, random }: Scenario, recover: () => void): void {
+export function scheduleRecovery({ clock, random }: Scenario, recover: () => void): void {
   clock.setTimeout(recover, pickOne(random, OUTAGE_DURATIONS_MS));
 }
 

@@ -1,6 +1,12 @@
 import type { HostStores } from '@voice-coding/client';
 import type { CommandInput, CommandType } from '@voice-coding/protocol';
-import type { DialogueSettings, PlaybackResult } from '@voice-coding/voice';
+import type {
+  AudioRoute,
+  DialogueSettings,
+  MediaButton,
+  PlaybackResult,
+  SessionNotification,
+} from '@voice-coding/voice';
 
 export type Command = {
   [Type in CommandType]: { commandType: Type; input: CommandInput<Type> };
@@ -18,6 +24,8 @@ export interface UserSpeech {
   textBeforePause?: string;
   isUncertain?: boolean;
   isStartClipped?: boolean;
+  /** The speech has paused a readout. A `short` one ends within 1 s of that. */
+  overlap?: 'short' | 'long' | 'longWithEcho';
   /** What the app had told the user when the speech began. */
   mode?: 'dictating' | 'paused';
 }
@@ -36,7 +44,8 @@ export type Observation =
   | { type: 'playbackStarted'; text: string }
   | { type: 'playbackEnded'; text: string; result: PlaybackResult }
   | { type: 'listeningEnded' }
-  | { type: 'tapped'; tap: Tap }
+  | { type: 'tapped'; tap: Tap | 'notificationOpened' }
+  | { type: 'buttonPressed'; button: MediaButton }
   | { type: 'sessionShown'; sessionId: string | null; cause: 'touch' | 'voice' | 'deletion' }
   /** Reported only while the device has no spoken output. */
   | { type: 'screenRead'; requestId: string | null; question: string }
@@ -64,6 +73,12 @@ export interface World {
   getSettings: () => DialogueSettings;
   /** False if readouts are off or no voice is installed. */
   hasSpokenOutput: () => boolean;
+  getDeviceState: () => {
+    isForeground: boolean;
+    isCapturing: boolean;
+    audioRoute: AudioRoute;
+    notifications: SessionNotification[];
+  };
   getShownSessionId: () => string | null;
   getDraft: (sessionId: string) => string;
   countUndeliveredMessages: () => number;

@@ -4,6 +4,12 @@ import type { Observer, UserSpeech } from './observations.ts';
 
 /** Just often enough for the recognizer's watchdog. */
 const IDLE_FRAME_INTERVAL_MS = 4900;
+/** While the app is playing, so that the echo gate warms up. */
+const ECHO_FRAME_INTERVAL_MS = 400;
+const ECHO_VOLUME_DB = -40;
+const OVERLAP_DURATION_MS = 100;
+/** Longer speech ends more than 1 s after it has paused a readout. */
+const MAX_SHORT_DURATION_MS = 1000;
 const LEADING_SILENCE_MS = 150;
 const PAUSE_DURATION_MS = 450;
 /** Shorter than the silence that ends an utterance. */
@@ -18,8 +24,11 @@ interface SpeechTiming {
 
 export interface SimulatedMicrophone {
   recognizer: SpeechRecognizer;
+  isCapturing: () => boolean;
+  /** It captures, and nothing is playing. */
   isListening: () => boolean;
-  /** Resolves once the closing silence is over. `speech` is null for noise. */
+  /** Resolves once the closing silence is over. `speech` is null for noise. A speaker who cannot
+   * pause a readout gives up. */
   say: (speech: UserSpeech | null, timing: SpeechTiming) => Promise<void>;
   setAvailability: (availability: RecognizerAvailability) => void;
 }
@@ -34,6 +43,7 @@ interface ActiveCapture {
 export function createSimulatedMicrophone(
   clock: VirtualClock,
   observe: Observer,
+  speaker: { isPlaying: () => boolean; hasEcho: boolean },
 ): SimulatedMicrophone {
   let availability: RecognizerAvailability = { status: 'ready' };
   let reportAvailability: (() => void) | null = null;
@@ -55,6 +65,7 @@ export function createSimulatedMicrophone(
   const startCapture: SpeechRecognizer['startCapture'] = (hints, emit) => {
     const capture: ActiveCapture = { emit, hasFrames: false };
     let cancelIdleFrame = clock.setTimeout(emitIdleFrame, IDLE_FRAME_INTERVAL_MS);
+    let cancelEchoFrame = clock.setTimeout(emitEchoFrame, ECHO_FRAME_INTERVAL_MS);
     // The capture that probes a suspended engine has no such hint, and hears nothing.
     if (hints.expectsConfirmation !== undefined) {
       activeCapture = capture;
@@ -66,7 +77,16 @@ export function createSimulatedMicrophone(
       if (!capture.utterance) emitFrame(capture, LEADING_SILENCE_MS, false);
     }
 
+    function emitEchoFrame(): void {
+      if (!speaker.isPlaying()) return;
+      cancelEchoFrame = clock.setTimeout(emitEchoFrame, ECHO_FRAME_INTERVAL_MS);
+      const range = { startedAt: clock.now() - ECHO_FRAME_INTERVAL_MS, endedAt: clock.now() };
+      const signal = { volumeDb: ECHO_VOLUME_DB, speechProbability: Number(speaker.hasEcho) };
+      emit({ type: 'frame', frame: { ...range, ...signal } });
+    }
+
     function endCapture(): void {
+      cancelEchoFrame();
       cancelIdleFrame();
       activeCapture = null;
     }
@@ -88,13 +108,25 @@ export function createSimulatedMicrophone(
     };
   };
 
+  function getOverlap(
+    speech: UserSpeech | null,
+    { durationMs }: SpeechTiming,
+  ): UserSpeech['overlap'] {
+    const hasPause = speech?.textBeforePause !== undefined;
+    if (!hasPause && durationMs <= MAX_SHORT_DURATION_MS) return 'short';
+    return speaker.hasEcho ? 'longWithEcho' : 'long';
+  }
+
   async function say(intendedSpeech: UserSpeech | null, timing: SpeechTiming): Promise<void> {
     const capture = activeCapture;
     if (!capture) return;
+    const overlap = speaker.isPlaying() ? getOverlap(intendedSpeech, timing) : undefined;
+    if (overlap) emitFrame(capture, OVERLAP_DURATION_MS, true);
+    if (speaker.isPlaying()) return;
     const isStartClipped = Boolean(intendedSpeech?.isStartClipped) && !capture.hasFrames;
-    const speech = intendedSpeech && { ...intendedSpeech, isStartClipped };
+    const speech = intendedSpeech && { ...intendedSpeech, isStartClipped, overlap };
     if (speech) observe({ type: 'speechStarted', speech });
-    if (!isStartClipped) emitFrame(capture, LEADING_SILENCE_MS, false);
+    if (!isStartClipped && !overlap) emitFrame(capture, LEADING_SILENCE_MS, false);
     for (const transcript of [speech?.textBeforePause, speech?.text ?? '']) {
       if (transcript === undefined) continue;
       emitFrame(capture, 0, true);
@@ -129,7 +161,8 @@ export function createSimulatedMicrophone(
       startCapture,
       listLanguages: () => Promise.resolve([]),
     },
-    isListening: () => activeCapture !== null,
+    isCapturing: () => activeCapture !== null,
+    isListening: () => activeCapture !== null && !speaker.isPlaying(),
     say,
     setAvailability(value) {
       if (value.status === 'ready' && availability.status === 'ready') return;

@@ -3,10 +3,16 @@ import {
   createPlayback,
   startDialogue,
   type DialogueSettings,
+  type MediaButton,
   type Playback,
   type PlaybackResult,
+  type SessionNotification,
 } from '@voice-coding/voice';
 import { createStore } from 'zustand/vanilla';
+import {
+  createScriptedMedia,
+  type ScriptedMedia,
+} from '../mobile/scripted-speech/scripted-media.ts';
 import type { SeededRandom } from '../simulation/seeded-random.ts';
 import type { VirtualClock } from '../simulation/virtual-clock.ts';
 import { createHostClient, type HostClient } from '../voice/host-client.ts';
@@ -26,10 +32,13 @@ export type SynthesisFault = 'failed' | 'stopped' | 'hang';
 /** The real dialogue, stores and outbox, with a speaker, a microphone and a screen. */
 export interface SimulatedPhone extends Pick<
   World,
-  'getSettings' | 'hasSpokenOutput' | 'getShownSessionId'
+  'getSettings' | 'hasSpokenOutput' | 'getDeviceState' | 'getShownSessionId'
 > {
   host: HostClient;
   microphone: SimulatedMicrophone;
+  media: ScriptedMedia;
+  pressButton: (button: MediaButton) => void;
+  openNotification: (notification: SessionNotification) => void;
   showSession: (sessionId: string | null) => void;
   tap: (tap: Tap) => void;
   setForeground: (isForeground: boolean) => void;
@@ -45,30 +54,43 @@ export function startSimulatedPhone(
   observe: Observer,
 ): SimulatedPhone {
   const host = createHostClient({ id: HOST_ID, channel, connection }, clock, random);
-  const microphone = createSimulatedMicrophone(clock, observe);
+  const microphone = createSimulatedMicrophone(clock, observe, {
+    isPlaying: () => isPlaying,
+    hasEcho: random.getBoolean(0.5),
+  });
+  const media = createScriptedMedia('phone');
+  const notifications = new Set<SessionNotification>();
   const isForeground = createStore(() => true);
   const settings = createStore<DialogueSettings>(() => ({
     ...DEFAULT_SETTINGS,
     readouts: random.getBoolean(0.88),
     briefReadouts: random.getBoolean(0.6),
     quickReplies: random.getBoolean(0.3),
+    voiceInterruption: random.getBoolean(0.5),
+    backgroundRunning: random.getBoolean(0.6),
+    speaksOnLoudspeaker: random.getBoolean(0.2),
   }));
   const hasVoice = random.getBoolean(0.96);
   const sentenceDurationMs = random.pickItem([500, 1200, 1200, 5000, 9000]) ?? 0;
   const hasSpokenOutput = (): boolean => hasVoice && settings.getState().readouts;
+  let isPlaying = false;
+  let isOpeningNotification = false;
   let synthesisFaults: SynthesisFault[] = [];
   let shownSessionId: string | null = null;
   let closeSession: Dispose | undefined;
 
   function startPlayback(text: string, result: PlaybackResult, durationMs: number): Playback {
+    isPlaying = true;
     observe({ type: 'playbackStarted', text });
     return createPlayback((settle) => {
       const cancelTimer = clock.setTimeout(() => {
+        isPlaying = false;
         observe({ type: 'playbackEnded', text, result });
         settle(result);
       }, durationMs);
       return () => {
         cancelTimer();
+        isPlaying = false;
         observe({ type: 'playbackEnded', text, result: 'stopped' });
       };
     });
@@ -112,6 +134,7 @@ export function startSimulatedPhone(
           Promise.resolve(hasVoice ? [{ id: 'voice', name: 'Voice', language }] : []),
       },
       soundPlayer: { play: (name) => startPlayback(`<${name}>`, 'completed', SOUND_DURATION_MS) },
+      media,
       outputLatencyMs: OUTPUT_LATENCY_MS,
       keepScreenAwake: () => () => undefined,
     },
@@ -121,7 +144,8 @@ export function startSimulatedPhone(
     hosts: createStore(() => new Map([[HOST_ID, observedHost]])),
     attachToHosts: (attach) => attach(observedHost),
     screen: {
-      showSession: ({ sessionId }) => setShownSession(sessionId, 'voice'),
+      showSession: ({ sessionId }) =>
+        setShownSession(sessionId, isOpeningNotification ? 'touch' : 'voice'),
       selectTab: () => undefined,
       setReviewFocus: () => undefined,
     },
@@ -137,6 +161,14 @@ export function startSimulatedPhone(
         messageId,
       });
       return { messageId };
+    },
+    postNotification(notification) {
+      notifications.add(notification);
+      observe({
+        type: 'deviceChanged',
+        change: `notification ${notification.title}: ${notification.body}`,
+      });
+      return () => void notifications.delete(notification);
     },
     setSpeechRate: (speechRate) => settings.setState({ speechRate }),
     getErrorText: () => 'That failed.',
@@ -157,7 +189,24 @@ export function startSimulatedPhone(
   return {
     host,
     microphone,
+    media,
     hasSpokenOutput,
+    getDeviceState: () => ({
+      isForeground: isForeground.getState(),
+      isCapturing: microphone.isCapturing(),
+      audioRoute: media.getAudioRoute(),
+      notifications: [...notifications],
+    }),
+    pressButton(button) {
+      if (media.hasSession()) observe({ type: 'buttonPressed', button });
+      media.pressButton(button);
+    },
+    openNotification({ session }) {
+      observe({ type: 'tapped', tap: 'notificationOpened' });
+      isOpeningNotification = true;
+      dialogue.dispatch({ type: 'notificationOpened', session });
+      isOpeningNotification = false;
+    },
     getSettings: settings.getState,
     getShownSessionId: () => shownSessionId,
     showSession(sessionId) {

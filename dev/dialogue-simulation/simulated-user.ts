@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { asAgent, askQuestion, requestApproval, type Disturbance } from './disturbances.ts';
 import type { UserSpeech } from './observations.ts';
+import { finishWithLongReply } from './background-disturbances.ts';
 import { createPicker, pickOne, type Scenario } from './scenario.ts';
-import { say, waitForMicrophone, waitForSilence } from './user-actions.ts';
+import { say, sayAtOnce, waitForMicrophone, waitForSilence } from './user-actions.ts';
 import {
   ANSWERS,
   definePhrase,
@@ -14,6 +15,8 @@ import {
 
 const MAX_ACTION_COUNT = 20;
 const RESPONSE_COUNT = 3;
+const INTERRUPTION_INTERVAL_MS = 500;
+const MAX_INTERRUPTION_WAIT_MS = 15_000;
 /** Exceeds two ack timeouts, and an unanswered question's timeout. */
 const SILENCE_DURATION_MS = 25_000;
 const MAX_READ_EVERYTHING_COUNT = 200;
@@ -73,6 +76,22 @@ export async function holdConversation(scenario: Scenario): Promise<void> {
   const doubtProbability = pickOne(random, [0.03, 0.1, 0.25]);
   let lastSpeech = { text: '', presentedCount: 0 };
 
+  /** Speaks into a readout, if the microphone is open during one before the wait is over. */
+  async function interruptReadout(): Promise<void> {
+    const { microphone } = phone;
+    const session = scenario.companion.sessions.get(phone.getShownSessionId() ?? '');
+    if (!session || !phone.getSettings().voiceInterruption) return;
+    finishWithLongReply(scenario, session);
+    // Speech during the gate's warm-up would count as echo.
+    await clock.advance(pickOne(random, [0, 4000, 4000, 4000]));
+    for (let waitMs = 0; waitMs < MAX_INTERRUPTION_WAIT_MS; waitMs += INTERRUPTION_INTERVAL_MS) {
+      await clock.advance(INTERRUPTION_INTERVAL_MS);
+      if (!microphone.isCapturing() || microphone.isListening() || random.getBoolean(0.4)) continue;
+      const createSpeech = pickOne(random, [pickUtterance(), REQUEST, definePhrase('stop'), null]);
+      await sayAtOnce(scenario, createSpeech?.(scenario) ?? null, true);
+    }
+  }
+
   async function speak(): Promise<void> {
     await waitForMicrophone(scenario);
     const lastText =
@@ -108,6 +127,7 @@ export async function holdConversation(scenario: Scenario): Promise<void> {
     [6, () => respondToRequest(requestApproval)],
     [2, () => respondToRequest(askQuestion)],
     [2, () => say(scenario, null)],
+    [10, interruptReadout],
     [2, () => clock.advance(SILENCE_DURATION_MS)],
     [1, () => useMode(scenario, 'dictating', pickUtterance)],
     [1, () => useMode(scenario, 'paused', pickUtterance)],

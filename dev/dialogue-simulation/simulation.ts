@@ -32,13 +32,14 @@ function flushMicrotasks(): Promise<void> {
 }
 
 function createWorld({ clock, companion, link, phone, explanations }: Scenario): World {
-  const { host, getSettings, hasSpokenOutput, getShownSessionId } = phone;
+  const { host, getSettings, hasSpokenOutput, getDeviceState, getShownSessionId } = phone;
   return {
     now: clock.now,
     stores: host.stores,
     isConnected: link.isConnected,
     getSettings,
     hasSpokenOutput,
+    getDeviceState,
     getShownSessionId,
     explanations,
     getDraft: (sessionId) => host.drafts.texts.getState().get(sessionId) ?? '',

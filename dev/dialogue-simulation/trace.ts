@@ -22,6 +22,10 @@ const COUNTED_OUTCOMES = {
   confirmations: /^app +says Yes or no/,
   'held queues': /^app +says \d+ messages? on hold/,
   dictations: /^app +says Dictating/,
+  interruptions: /^user +begins.* over a readout/,
+  'media buttons': /^user +presses/,
+  'requests in the background': /^app +says Open the app/,
+  'opened notifications': /^user +taps: notificationOpened/,
   'cut-off utterances': /^user +is cut off/,
   'failed sentences': /^app +\(failed/,
   'replayed events': /^host +replayed/,
@@ -34,8 +38,13 @@ const COUNTED_OUTCOMES = {
 export function describeObservation(observation: Observation): string | null {
   switch (observation.type) {
     case 'speechStarted': {
-      const { text, mode, isUncertain, isStartClipped } = observation.speech;
-      const notes = [mode, isUncertain && 'uncertain', isStartClipped && 'clipped'].filter(Boolean);
+      const { text, mode, isUncertain, isStartClipped, overlap } = observation.speech;
+      const notes = [
+        mode,
+        isUncertain && 'uncertain',
+        isStartClipped && 'clipped',
+        overlap && `${overlap} over a readout`,
+      ].filter(Boolean);
       return `user   begins "${text}" ${notes.join(', ')}`;
     }
     case 'speechRecognized':
@@ -44,6 +53,8 @@ export function describeObservation(observation: Observation): string | null {
       return 'user   is cut off';
     case 'tapped':
       return `user   taps: ${observation.tap}`;
+    case 'buttonPressed':
+      return `user   presses ${observation.button}`;
     case 'playbackStarted':
       return `app    says ${observation.text}`;
     case 'playbackEnded':

@@ -33,8 +33,15 @@ export async function say(
   speech: UserSpeech | null,
   hasEngineFaults = false,
 ): Promise<void> {
-  const { random, clock, phone } = scenario;
   await waitForMicrophone(scenario);
+  await sayAtOnce(scenario, speech, hasEngineFaults);
+}
+
+export async function sayAtOnce(
+  { random, clock, phone }: Scenario,
+  speech: UserSpeech | null,
+  hasEngineFaults: boolean,
+): Promise<void> {
   const recognitionMs = hasEngineFaults ? pickOne(random, [0, 0, 100, 1000]) : 0;
   await phone.microphone.say(speech, {
     durationMs: pickOne(random, [400, 400, 2400]),

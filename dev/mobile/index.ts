@@ -8,7 +8,8 @@ import { registerRootComponent } from 'expo';
 import { createScriptedSpeech } from './scripted-speech/scripted-speech.ts';
 
 const platform = createPlatformServices();
-globalThis.scriptedSpeech = createScriptedSpeech(platform.clock);
-scriptedSpeech.configure(globalThis.initialScriptedSpeechSettings ?? {});
+const settings = globalThis.initialScriptedSpeechSettings ?? {};
+globalThis.scriptedSpeech = createScriptedSpeech(platform.clock, settings.backgroundSupport);
+scriptedSpeech.configure(settings);
 
 registerRootComponent(createRootComponent({ ...platform, speech: scriptedSpeech.engines }));

@@ -1,9 +1,11 @@
 import { systemClock } from '@voice-coding/protocol';
 import {
   startDialogue,
+  type BackgroundSupport,
   type Dialogue,
   type DialoguePorts,
   type DialogueSettings,
+  type SessionNotification,
   type VoiceStatus,
 } from '@voice-coding/voice';
 import { onTestFinished, vi } from 'vitest';
@@ -26,6 +28,8 @@ interface TestDialogue {
   host: FakeHost;
   speech: ScriptedSpeech;
   settings: StoreApi<DialogueSettings>;
+  /** Those that are posted and not withdrawn. */
+  notifications: Set<SessionNotification>;
   getStatus: () => VoiceStatus;
   addHost: (id: string) => FakeHost;
   showSession: (sessionId: string | null) => void;
@@ -42,9 +46,11 @@ interface TestDialogue {
 /** Runs the dialogue on the scripted engines, the real endpointer and Vitest's virtual clock. */
 export async function startTestDialogue(
   initialSettings?: Partial<DialogueSettings>,
+  backgroundSupport: BackgroundSupport = 'phone',
 ): Promise<TestDialogue> {
   vi.useFakeTimers();
-  const speech = createScriptedSpeech(systemClock);
+  const speech = createScriptedSpeech(systemClock, backgroundSupport);
+  const notifications = new Set<SessionNotification>();
   speech.configure({ sentenceDurationMs: SENTENCE_DURATION_MS });
   const hosts = createStore<ReadonlyMap<string, FakeHost>>(() => new Map());
   const isForeground = createStore(() => true);
@@ -102,6 +108,10 @@ export async function startTestDialogue(
       const result = host.outbox.send(message);
       return result.ok ? { messageId: result.entry.id } : { refusal: result.reason };
     },
+    postNotification(notification) {
+      notifications.add(notification);
+      return () => void notifications.delete(notification);
+    },
     setSpeechRate: (speechRate) => settings.setState({ speechRate }),
     getErrorText: String,
   };
@@ -119,6 +129,7 @@ export async function startTestDialogue(
     host,
     speech,
     settings,
+    notifications,
     addHost,
     showSession,
     say,

@@ -15,6 +15,9 @@ export interface SoundMonitor extends Disposable {
   firstSoundAt: number | null;
   lastSoundAt: number | null;
   audibleDurationMs: number;
+  /** The recording so far, and `Date.now()` at its first sample. */
+  chunks: Float32Array[];
+  startedAt: number;
 }
 
 interface VirtualDevice {
@@ -29,7 +32,7 @@ export interface VirtualAudio extends AsyncDisposable {
   microphone: VirtualDevice;
   speaker: VirtualDevice;
   /** Feeds the speaker's output into the microphone. */
-  startLoopback: () => Promise<AsyncDisposable>;
+  startLoopback: (gainDb?: number) => Promise<AsyncDisposable>;
 }
 
 export async function startVirtualAudio(): Promise<VirtualAudio> {
@@ -56,7 +59,7 @@ export async function startVirtualAudio(): Promise<VirtualAudio> {
     },
     microphone: createDevice(MICROPHONE_SINK),
     speaker: createDevice(SPEAKER_SINK),
-    async startLoopback() {
+    async startLoopback(gainDb = 0) {
       const moduleArgs = [
         `source=${SPEAKER_SINK}.monitor`,
         `sink=${MICROPHONE_SINK}`,
@@ -68,6 +71,12 @@ export async function startVirtualAudio(): Promise<VirtualAudio> {
         ['load-module', 'module-loopback', ...moduleArgs],
         { env },
       );
+      const { stdout: streams } = await runProgram('pactl', ['list', 'short', 'sink-inputs'], {
+        env,
+      });
+      const streamIndex = /^(\d+)\t.*module-loopback/m.exec(streams)?.[1] ?? '';
+      const volume = (10 ** (gainDb / 20)).toFixed(4);
+      await runProgram('pactl', ['set-sink-input-volume', streamIndex, volume], { env });
       return {
         async [Symbol.asyncDispose]() {
           await runProgram('pactl', ['unload-module', stdout.trim()], { env });
@@ -75,6 +84,10 @@ export async function startVirtualAudio(): Promise<VirtualAudio> {
       };
     },
   };
+}
+
+export function isAudible(sample: number): boolean {
+  return Math.abs(sample) > AUDIBLE_AMPLITUDE;
 }
 
 function startSoundMonitor(sourceName: string, env: Record<string, string>): SoundMonitor {
@@ -85,13 +98,19 @@ function startSoundMonitor(sourceName: string, env: Record<string, string>): Sou
     firstSoundAt: null,
     lastSoundAt: null,
     audibleDurationMs: 0,
+    chunks: [],
+    startedAt: Infinity,
     [Symbol.dispose]: () => void recorder.kill(),
   };
+  let sampleCount = 0;
   recorder.stdout.on('data', (chunk: Buffer) => {
     const samples = new Float32Array(new Uint8Array(chunk).buffer);
-    const isAudible = (sample: number): boolean => Math.abs(sample) > AUDIBLE_AMPLITUDE;
     const getSampleTime = (index: number): number =>
       Date.now() - (1000 * (samples.length - index)) / SAMPLE_RATE;
+    monitor.chunks.push(samples);
+    // The chunk that was delayed least dates the start best.
+    monitor.startedAt = Math.min(monitor.startedAt, getSampleTime(-sampleCount));
+    sampleCount += samples.length;
     if (!samples.some(isAudible)) return;
     monitor.firstSoundAt ??= getSampleTime(samples.findIndex(isAudible));
     monitor.lastSoundAt = getSampleTime(samples.findLastIndex(isAudible));

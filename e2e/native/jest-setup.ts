@@ -24,3 +24,25 @@ jest.mock('@expo/dom-webview', () => jest.requireActual('./fake-native-web-view.
 jest.mock('expo-image-manipulator', () => mockImageModules.imageManipulator);
 jest.mock('expo-file-system', () => mockImageModules.fileSystem);
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+
+// A library and a test share one fake of each native module. jest-expo's own emit no events.
+jest.mock('expo', () => {
+  const expo = jest.requireActual<{
+    NativeModule: new () => object;
+    requireNativeModule: (name: string) => object;
+  }>('expo');
+  const modules: Record<string, object> = {
+    AudioRoute: Object.assign(new expo.NativeModule(), { hasHeadset: jest.fn(() => true) }),
+    BackgroundTask: { start: jest.fn() },
+    ExpoNotificationChannelGroupManager: {},
+    ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+    ExpoNotificationsEmitter: Object.assign(new expo.NativeModule(), {
+      clearLastNotificationResponse: jest.fn(),
+      getLastNotificationResponse: () => null,
+    }),
+  };
+  return {
+    ...expo,
+    requireNativeModule: (name: string) => (modules[name] ??= expo.requireNativeModule(name)),
+  };
+});

@@ -1,62 +1,34 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { systemClock } from '@voice-coding/protocol';
 import { NativeModules, View } from 'react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { captureRef } from 'react-native-view-shot';
-import { createPlatformServices } from '../../apps/mobile/src/platform/platform-services.ts';
-import { createRootComponent } from '../../apps/mobile/src/root-component.tsx';
 import { createScriptedSpeech } from '../../dev/mobile/scripted-speech/scripted-speech.ts';
-import { createMemoryStorage } from '../../dev/network/test-client.ts';
+import {
+  createSession,
+  enterText,
+  launchAndPair,
+  pressControl,
+  startCompanionProcess,
+} from './app-driver.js';
 
-let companionProcess, companion;
+let companion;
 
 beforeEach(async () => {
-  companionProcess = fork(join(__dirname, 'companion-process.ts'), { execArgv: [] });
-  [companion] = await once(companionProcess, 'message');
+  companion = await startCompanionProcess();
 });
 
-afterEach(async () => {
-  companionProcess.disconnect();
-  await once(companionProcess, 'exit');
-});
+afterEach(() => companion.stop());
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
-async function enterText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
-async function launchAndPair() {
-  const platform = createPlatformServices();
-  const RootComponent = createRootComponent({
-    ...platform,
-    storage: createMemoryStorage(),
-    secretStorage: createMemoryStorage(),
-    speech: createScriptedSpeech(platform.clock).engines,
-  });
-  await render(<RootComponent />);
-  // Socket events update the stores at any time, so they cannot be wrapped in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-
-  await enterText('Desktop address', `127.0.0.1:${companion.port}`);
-  await enterText('PIN', companion.pin);
-  await pressControl('button', 'Pair');
-}
-
-async function createSession() {
-  await pressControl('button', 'New session');
-  await enterText('Label', 'Parser');
-  await pressControl('button', 'Create');
+function launchApp() {
+  return launchAndPair(companion, createScriptedSpeech(systemClock).engines);
 }
 
 async function openTab(name) {
-  await launchAndPair();
+  await launchApp();
   await pressControl('button', /^duration-parser/);
   await createSession();
   await pressControl('tab', name);
@@ -67,7 +39,7 @@ function reportLayout(element, width, height) {
 }
 
 test('pairs, approves an edit and opens every screen against the real companion', async () => {
-  await launchAndPair();
+  await launchApp();
   await pressControl('button', 'Settings');
   expect(await screen.findByRole('switch', { name: 'Chime' })).toBeChecked();
   await pressControl('button', 'Back');
@@ -153,9 +125,7 @@ test("annotates the phone's own web view, whose media pauses during an approval"
   await waitFor(() => expect(isPageAudible()).toBe(false));
   await pressControl('button', 'Approve');
   await waitFor(() => expect(isPageAudible()).toBe(true));
-  companionProcess.send('getPrompts');
-  const [prompts] = await once(companionProcess, 'message');
-  expect(prompts).toMatchObject([
+  expect(await companion.sendMessage('getPrompts')).toMatchObject([
     {
       text: expect.stringContaining('https://shop.example'),
       images: [

@@ -39,6 +39,9 @@ export function monitorAudibility(world: World): Observer {
       case 'speechCutOff':
         if (!observation.speech.mode) unansweredText = observation.speech.text;
         break;
+      case 'buttonPressed':
+        isSuperseded = true;
+        break;
       case 'tapped':
       case 'sessionShown':
         isSuperseded ||= observation.type === 'tapped' || observation.cause === 'touch';

@@ -114,6 +114,8 @@ export function createListener(world: World): Listener {
 
   function findIntent(speech: UserSpeech): string | null {
     const { meaning, mode } = speech;
+    // Over a readout, only what controls the readout acts unconfirmed, and that sends no command.
+    if (speech.overlap) return null;
     // A bare "stop" interrupts a readout, so it is expected to overlap one.
     const isClipped = speech.isStartClipped && meaning !== 'stop';
     if (speech.isUncertain || speech.isAmbiguous || isClipped || mode === 'paused') return null;

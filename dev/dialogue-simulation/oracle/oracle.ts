@@ -1,5 +1,6 @@
 import type { Observer, World } from '../observations.ts';
 import { monitorAudibility, monitorFailures } from './audibility.ts';
+import { monitorAudioUse, monitorInterruptions, monitorNotifications } from './background.ts';
 import { monitorDecisions } from './decisions.ts';
 import { monitorIntent } from './intent.ts';
 import { createListener } from './listener.ts';
@@ -19,6 +20,9 @@ const MONITORS = [
   monitorFailures,
   monitorIntent,
   monitorStops,
+  monitorAudioUse,
+  monitorInterruptions,
+  monitorNotifications,
 ];
 
 /** Throws at the first observation that violates an invariant. It shares no code with the dialogue. */

@@ -12,6 +12,7 @@ export function monitorOrder(world: World, listener: Listener): Observer {
   let wasLoadFailureSpoken = false;
 
   function skipsReplies(observation: Observation): boolean {
+    if (observation.type === 'buttonPressed') return observation.button !== 'play';
     if (observation.type === 'tapped') return observation.tap.startsWith('stop');
     if (observation.type !== 'speechRecognized') return false;
     return [observation.speech.meaning, listener.getIntent()].some((meaning) =>

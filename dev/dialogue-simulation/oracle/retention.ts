@@ -27,7 +27,7 @@ export function monitorFinalReply(world: World): Observer {
     const sessionId = world.getShownSessionId() ?? '';
     if (type === 'playbackStarted') {
       for (const id of listReplySentenceIds(observation.text)) playedOrSkippedIds.add(id);
-    } else if (type === 'speechRecognized' || type === 'tapped' || isSilent) {
+    } else if (['speechRecognized', 'tapped', 'buttonPressed'].includes(type) || isSilent) {
       for (const id of SESSION_IDS.flatMap(world.listReplySentences)) playedOrSkippedIds.add(id);
     } else if (type === 'runEnded' && world.hasSpokenOutput()) {
       const [firstId] = world.listFinalReplySentences(sessionId);
@@ -52,6 +52,8 @@ export function monitorSpeechRetention(world: World, listener: Listener): Observ
     const context = listener.getContext();
     if (!context?.sessionId || context.speech.mode === 'paused') return;
     const { speech, sessionId } = context;
+    // It could be an echo, so the app only says that the readout is paused.
+    if (speech.overlap === 'short') return;
     if (speech.meaning === 'scratch that' || speech.meaning === 'cancel dictation')
       unaccountedNames.clear();
     for (const name of listItemNames(speech.text)) {

@@ -39,6 +39,12 @@ const CLAIMS: readonly Claim[] = [
   ],
   [/has a question|question is still waiting/, (world, id) => hasRequest(world, id, 'questions')],
   [/^Approve or reject/, (world, id) => hasRequest(world, id, 'approvals')],
+  [
+    /^Open the app to answer/,
+    (world, id) =>
+      !world.getDeviceState().isForeground &&
+      (hasRequest(world, id, 'approvals') || hasRequest(world, id, 'questions')),
+  ],
   [/^The agent has stopped/, (world, id) => getTurnState(world, id) === 'cancelled'],
   [/^Still working|is working:/, (world, id) => getTurnState(world, id) === 'running'],
   [/ is idle/, (world, id) => getTurnState(world, id) !== 'running'],

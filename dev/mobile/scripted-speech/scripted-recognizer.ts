@@ -34,6 +34,8 @@ export interface ScriptedMicrophone {
   /** Fails the running capture, as an engine error does. */
   failCapture: () => void;
   setAvailability: (availability: RecognizerAvailability) => void;
+  /** Mixes in speech at the returned level, in dBFS, unless that is null. A phrase has -20 dBFS. */
+  setEcho: (getVolumeDb: () => number | null) => void;
   /** Null while the microphone is muted or closed. */
   getCaptureHints: () => RecognitionHints | null;
 }
@@ -47,6 +49,7 @@ export function createScriptedRecognizer(clock: Clock): {
   let availability: RecognizerAvailability = { status: 'ready' };
   let reportAvailability: (() => void) | null = null;
   let activeCapture: { hints: RecognitionHints; emit: (event: CaptureEvent) => void } | null = null;
+  let getEchoDb = (): number | null => null;
   let emitToEndedCapture: ((event: CaptureEvent) => void) | null = null;
 
   const startCapture: SpeechRecognizer['startCapture'] = (hints, emit) => {
@@ -73,7 +76,8 @@ export function createScriptedRecognizer(clock: Clock): {
       const { durationMs = 0, minOffsetMs = 0 } = phrases[0] ?? {};
       isAudible = spokenMs < durationMs && range.endedAt - captureStartedAt >= minOffsetMs;
 
-      const signal = { volumeDb: phrase ? -20 : -60, speechProbability: phrase ? 1 : 0 };
+      const speechDb = phrase ? -20 : getEchoDb();
+      const signal = { volumeDb: speechDb ?? -60, speechProbability: speechDb === null ? 0 : 1 };
       emit({ type: 'frame', frame: { ...range, ...signal } });
       // Earlier words would count as quiet speech from before the microphone opened.
       if (phrase && hasSpeechStarted)
@@ -126,6 +130,7 @@ export function createScriptedRecognizer(clock: Clock): {
         availability = newAvailability;
         reportAvailability?.();
       },
+      setEcho: (getVolumeDb) => void (getEchoDb = getVolumeDb),
       getCaptureHints: () => activeCapture?.hints ?? null,
     },
   };

@@ -1,5 +1,11 @@
 import type { Clock } from '@voice-coding/protocol';
-import type { RecognizerAvailability, SpeechEngines, SuspensionCause } from '@voice-coding/voice';
+import type {
+  BackgroundSupport,
+  RecognizerAvailability,
+  SpeechEngines,
+  SuspensionCause,
+} from '@voice-coding/voice';
+import { createScriptedMedia, type ScriptedMedia } from './scripted-media.ts';
 import { createScriptedRecognizer, type ScriptedMicrophone } from './scripted-recognizer.ts';
 import {
   createScriptedSpeaker,
@@ -8,6 +14,8 @@ import {
 } from './scripted-speaker.ts';
 
 export interface ScriptedSpeechSettings extends Partial<SpeakerSettings> {
+  /** Applies only when the page loads. */
+  backgroundSupport?: BackgroundSupport;
   availability?: RecognizerAvailability['status'];
   /** For the availability `suspended`. The default is `interruption`. */
   suspensionCause?: SuspensionCause;
@@ -17,6 +25,7 @@ export interface ScriptedSpeech {
   engines: SpeechEngines;
   microphone: ScriptedMicrophone;
   speaker: ScriptedSpeaker;
+  media: ScriptedMedia;
   configure: (settings: ScriptedSpeechSettings) => void;
   isScreenKeptAwake: () => boolean;
 }
@@ -29,7 +38,11 @@ declare global {
 }
 
 /** Speech engines that need no audio device, with the controls that a test drives them by. */
-export function createScriptedSpeech(clock: Clock): ScriptedSpeech {
+export function createScriptedSpeech(
+  clock: Clock,
+  backgroundSupport: BackgroundSupport = 'desktop',
+): ScriptedSpeech {
+  const media = createScriptedMedia(backgroundSupport);
   const { recognizer, microphone } = createScriptedRecognizer(clock);
   const { synthesizer, soundPlayer, speaker } = createScriptedSpeaker(clock);
   const wakeLocks = new Set<symbol>();
@@ -39,6 +52,7 @@ export function createScriptedSpeech(clock: Clock): ScriptedSpeech {
       recognizer,
       synthesizer,
       soundPlayer,
+      media,
       outputLatencyMs: 20,
       keepScreenAwake() {
         const wakeLock = Symbol();
@@ -48,6 +62,7 @@ export function createScriptedSpeech(clock: Clock): ScriptedSpeech {
     },
     microphone,
     speaker,
+    media,
     configure({
       availability: status,
       suspensionCause: cause = 'interruption',

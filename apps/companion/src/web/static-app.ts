@@ -10,6 +10,8 @@ const CONTENT_SECURITY_POLICY = [
   // A page can also pair with another companion on this machine, or one behind an SSH tunnel.
   "connect-src 'self' ws://127.0.0.1:* ws://localhost:*",
   "img-src 'self' data: blob:",
+  // The app generates the inaudible track of its media session.
+  'media-src data:',
   "object-src 'none'",
   "frame-src 'none'",
   "frame-ancestors 'none'",

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ToastViewport, useIsWideWindow, useTheme } from '../design-system/index.ts';
+import { useOpenedNotifications } from '../features/background/use-opened-notifications.ts';
 import { usePairingRedirect } from '../features/connection/use-pairing-redirect.ts';
 import { useDesktopShortcuts } from '../features/desktop/use-desktop-shortcuts.ts';
 import { TouchLock } from '../features/voice/touch-lock.tsx';
@@ -12,6 +13,7 @@ export default function RootLayout(): ReactNode {
   const animation = useIsWideWindow() ? 'none' : 'default';
   usePairingRedirect();
   useDesktopShortcuts();
+  useOpenedNotifications();
   return (
     <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
       <StatusBar style="auto" />

@@ -3,6 +3,7 @@ import { systemClock, systemRandomSource } from '@voice-coding/protocol';
 import type { PlatformServices } from '../services/services.ts';
 import { getDeviceName } from './device-name';
 import { createLifecycle } from './lifecycle.ts';
+import { createNotifier } from './notifications/notifier';
 import { secretStorage, storage } from './storage';
 
 /** The entry adds `speech`, so that an entry with other engines does not bundle the real ones. */
@@ -16,5 +17,6 @@ export function createPlatformServices(): Omit<PlatformServices, 'speech'> {
     openSocket: openSocketIoSocket,
     logWarning: (message) => console.warn(message),
     lifecycle: createLifecycle(),
+    notifier: createNotifier(),
   };
 }

@@ -4,11 +4,13 @@ import type { SpeechEngines } from '@voice-coding/voice';
 import { createContext, use } from 'react';
 import type { VoiceService } from '../features/voice/voice-service.ts';
 import type { Lifecycle } from '../platform/lifecycle.ts';
+import type { Notifier } from '../platform/notifications/notifier-types.ts';
 import type { RetryingStorage } from './retrying-storage.ts';
 
 /** What an entry passes to `createRootComponent`. */
 export interface PlatformServices extends ClientOptions {
   lifecycle: Lifecycle;
+  notifier: Notifier;
   speech: SpeechEngines;
 }
 

@@ -13,6 +13,12 @@ const LISTENING_INTERVAL_MS = 1500;
 /** Why no readout may start: the app has asked something, or has interrupted a readout to listen. */
 type ListeningInterval = 'answer' | 'break';
 
+/** The user has spoken over a readout, which paused it. */
+export interface Overlap {
+  pausedAt: number;
+  hasEcho: boolean;
+}
+
 /** The state of the dialogue when the user began to speak. */
 interface SpeechOrigin {
   session: SessionKey | null;
@@ -48,7 +54,7 @@ type AudioOwner =
   | { name: 'app'; mutedSince: number; readout: Readout }
   | Gap
   /** `gap` continues if the sound turns out to be noise. */
-  | { name: 'user'; origin: SpeechOrigin; gap: Gap | null };
+  | { name: 'user'; origin: SpeechOrigin; gap: Gap | null; overlap?: Overlap };
 
 export interface AudioState {
   owner: AudioOwner;
@@ -58,7 +64,7 @@ export interface AudioState {
 
 export const INITIAL_AUDIO: AudioState = { owner: { name: 'nobody' }, drainedAt: -Infinity };
 
-/** While true, the microphone is muted. */
+/** While true, the microphone is muted or gated. */
 export function isAudible({ owner }: AudioState): boolean {
   return owner.name === 'app' || owner.name === 'draining';
 }
@@ -157,6 +163,20 @@ const reduceOwner: Reducer<AudioOwner> = (owner, event, state) => {
       return owner.name === 'draining'
         ? [{ ...owner, name: 'listening', endsAt: state.now + LISTENING_INTERVAL_MS }]
         : [{ name: 'nobody' }];
+    case 'foregroundChanged': {
+      // The earcon for the end of listening precedes a sentence that continues in the background.
+      const endsListening = !event.isForeground && state.microphone.name === 'listening';
+      return endsListening && owner.name === 'app' && owner.readout.kind !== 'alert'
+        ? [startDraining(state, owner.mutedSince), { effect: 'stopPlayback' }]
+        : [owner];
+    }
+    case 'speechOverlapped': {
+      if (owner.name !== 'app') return [owner];
+      const origin = { ...getOrigin(state), interval: 'break' } as const;
+      const gap = startDraining(state, owner.mutedSince);
+      const overlap = { pausedAt: state.now, hasEcho: event.hasEcho };
+      return [{ name: 'user', origin, gap, overlap }, { effect: 'stopPlayback' }];
+    }
     case 'onset':
     case 'speechStart':
       if (event.type === 'onset' && !event.isActive) return [releaseAudio(owner, true)];
@@ -164,7 +184,13 @@ const reduceOwner: Reducer<AudioOwner> = (owner, event, state) => {
       return [{ name: 'user', origin: getOrigin(state), gap: 'endsAt' in owner ? owner : null }];
     case 'utterance': {
       const speech = { ...event.utterance, origin: getOrigin(state) };
-      return [releaseAudio(owner, false), { type: 'speechRecognized', speech }];
+      const overlap = owner.name === 'user' && owner.overlap;
+      return [
+        releaseAudio(owner, false),
+        overlap
+          ? { type: 'overlappingSpeechRecognized', speech, overlap }
+          : { type: 'speechRecognized', speech },
+      ];
     }
     case 'discarded': {
       const { reason, transcript } = event;
@@ -181,6 +207,6 @@ const reduceOwner: Reducer<AudioOwner> = (owner, event, state) => {
 export const reduceAudio: Reducer<AudioState> = (audio, event, state) => {
   const [owner, ...actions] = reduceOwner(audio.owner, event, state);
   if (owner === audio.owner) return [audio, ...actions];
-  const hasDrained = audio.owner.name === 'draining' && owner.name === 'listening';
+  const hasDrained = isAudible(audio) && (owner.name === 'listening' || owner.name === 'user');
   return [{ owner, drainedAt: hasDrained ? state.now : audio.drainedAt }, ...actions];
 };

@@ -3,6 +3,7 @@ import { SESSION_PHRASES } from '../locales/en/dialogue/sessions.ts';
 import type { ReadoutPart } from '../output/readout-queue.ts';
 import { describeTurnWarnings } from '../readout/turn-facts.ts';
 import type { DialogueEvent } from './events.ts';
+import { canSpeak } from './background-speech.ts';
 import { isFocused } from './focus.ts';
 import { askConfirmation } from './follow-up.ts';
 import { countHeldPrompts, findOldestApproval, listSessions, type HostedSession } from './hosts.ts';
@@ -60,8 +61,8 @@ function announceSession(
   state: DialogueState,
 ): Action[] {
   const { sessionId } = target;
-  const { settings, isForeground } = state.environment;
-  if (isFocused(state, sessionId) || !isForeground) return [];
+  const { settings } = state.environment;
+  if (isFocused(state, sessionId) || !canSpeak(state)) return [];
   const kind = topic === 'request' ? 'attention' : 'background';
   const key = `${KEY_PREFIX}${sessionId}:${topic}`;
   return [
@@ -116,7 +117,9 @@ export function announceBackgroundSessions(event: DialogueEvent, state: Dialogue
     case 'focusChanged':
       return state.focus.session ? [cancelAnnouncements(`${state.focus.session.sessionId}:`)] : [];
     case 'foregroundChanged':
-      return [cancelAnnouncements(''), ...(event.isForeground ? [announceReturn()] : [])];
+      return event.isForeground ? [cancelAnnouncements(''), announceReturn()] : [];
+    case 'backgroundSpeechChanged':
+      return [cancelAnnouncements(''), ...(event.isPossible ? [announceReturn()] : [])];
     default:
       return [];
   }

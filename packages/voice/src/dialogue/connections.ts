@@ -1,5 +1,6 @@
 import { CONNECTION_PHRASES, MESSAGE_PHRASES } from '../locales/en/dialogue/messages.ts';
 import type { ReadoutPart } from '../output/readout-queue.ts';
+import { canSpeak } from './background-speech.ts';
 import { isConnected, type HostState } from './hosts.ts';
 import { queueLiveReadout } from './live-readouts.ts';
 import { sayError } from './readout-actions.ts';
@@ -91,7 +92,7 @@ function updateReports(
   connections: ConnectionsState,
   state: DialogueState,
 ): Transition<ConnectionsState> {
-  const canAnnounce = state.environment.isForeground && connections.gracePeriodEndsAt === null;
+  const canAnnounce = canSpeak(state) && connections.gracePeriodEndsAt === null;
   const reports = new Map<string, HostReport>();
   const actions = [...state.hosts.values()].flatMap((host) => {
     const previous = connections.reports.get(host.id) ?? INITIAL_REPORT;

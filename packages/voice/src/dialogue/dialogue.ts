@@ -1,5 +1,6 @@
 import { getAudioDeadline, INITIAL_AUDIO, reduceAudio } from './audio.ts';
 import { announceBackgroundSessions } from './background-sessions.ts';
+import { reduceCanSpeak } from './background-speech.ts';
 import { runCommands } from './commands.ts';
 import { INITIAL_CONNECTIONS, reduceConnections } from './connections.ts';
 import { getDeliveryDeadline, INITIAL_DELIVERY, reduceDelivery } from './delivery.ts';
@@ -13,7 +14,10 @@ import { reduceHosts } from './host-changes.ts';
 import { handleInterruptions } from './interruptions.ts';
 import { INITIAL_LAST_UTTERANCE, reduceLastUtterance } from './last-utterance.ts';
 import { reduceLiveReadouts } from './live-readouts.ts';
+import { handleMediaButtons } from './media-buttons.ts';
+import { getMediaSessionDeadline, reduceMediaSession } from './media-session.ts';
 import { reduceMicrophone } from './microphone.ts';
+import { reduceNotifications } from './notifications.ts';
 import { getProgressDeadline, reduceProgress } from './progress.ts';
 import { reduceReadEverything } from './read-everything.ts';
 import { INITIAL_READOUTS, reduceReadouts } from './readouts.ts';
@@ -23,6 +27,7 @@ import { reduceReview } from './review.ts';
 import type { Action, Concerns, DialogueState, Environment, Reducer, Transition } from './state.ts';
 import { announceStoppedWork } from './stopped-work.ts';
 import { reduceVocabulary } from './vocabulary.ts';
+import { reduceInterruption } from './voice-interruption.ts';
 
 const reduceEnvironment: Reducer<Environment> = (environment, event) => {
   if (event.type !== 'environmentChanged') return [environment];
@@ -42,17 +47,21 @@ const REDUCERS: { [Name in keyof Concerns]: Reducer<Concerns[Name]> } = {
   vocabulary: reduceVocabulary,
   readouts: reduceReadouts,
   liveReadouts: reduceLiveReadouts,
+  interruption: reduceInterruption,
   audio: reduceAudio,
   replies: reduceReplies,
   readEverything: reduceReadEverything,
   progress: reduceProgress,
   connections: reduceConnections,
+  notifications: reduceNotifications,
   request: reduceRequest,
   dictation: reduceDictation,
   followUp: reduceFollowUp,
   delivery: reduceDelivery,
   lastUtterance: reduceLastUtterance,
   review: reduceReview,
+  canSpeak: reduceCanSpeak,
+  mediaSession: reduceMediaSession,
 };
 const CONCERN_NAMES = Object.keys(REDUCERS) as (keyof Concerns)[];
 
@@ -63,6 +72,7 @@ const STATELESS_HANDLERS = [
   announceStoppedWork,
   announceBackgroundSessions,
   announceGitOperations,
+  handleMediaButtons,
 ];
 
 export function createDialogueState(environment: Environment, now: number): DialogueState {
@@ -86,6 +96,10 @@ export function createDialogueState(environment: Environment, now: number): Dial
     delivery: INITIAL_DELIVERY,
     lastUtterance: INITIAL_LAST_UTTERANCE,
     review: null,
+    interruption: null,
+    canSpeak: environment.isForeground,
+    mediaSession: { name: 'off' },
+    notifications: new Map(),
   };
 }
 
@@ -147,6 +161,7 @@ export function getNextDeadline(state: DialogueState): number {
     getDeliveryDeadline(state),
     getDictationDeadline(state),
     getFollowUpDeadline(state),
+    getMediaSessionDeadline(state),
     getProgressDeadline(state),
     state.connections.gracePeriodEndsAt ?? Infinity,
   );

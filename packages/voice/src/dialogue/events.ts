@@ -3,9 +3,10 @@ import type { ListenerEvent } from '../input/listener-types.ts';
 import type { ApprovalDecision } from '../intents/approval-decision.ts';
 import type { AnswerMatch } from '../intents/match-answer.ts';
 import type { CommandMatch } from '../intents/match-command.ts';
+import type { MediaButton } from '../output/media-platform.ts';
 import type { Readout, ReadoutFilter, ReadoutRequest } from '../output/readout-queue.ts';
 import type { PlaybackResult } from '../output/speech-synthesizer.ts';
-import type { Speech } from './audio.ts';
+import type { Overlap, Speech } from './audio.ts';
 import type { FollowUp } from './follow-up.ts';
 import type { HostedSession, HostState, SessionKey } from './hosts.ts';
 import type { RetractableInput } from './last-utterance.ts';
@@ -26,6 +27,7 @@ export type ScreenEvent =
   | { type: 'stopAgentPressed' }
   | { type: 'keepReadingPressed' }
   | { type: 'voiceSelected' }
+  | { type: 'notificationOpened'; session: SessionKey }
   | { type: 'listeningResumed' };
 
 /** What the runtime observes. */
@@ -40,6 +42,10 @@ type RuntimeEvent =
   | { type: 'sessionRead'; sessionId: string }
   | { type: 'spokenMessageDelivered'; isQueued: boolean }
   | { type: 'playbackEnded'; result: PlaybackResult }
+  /** The user has begun to speak over a readout. */
+  | { type: 'speechOverlapped'; hasEcho: boolean }
+  | { type: 'mediaButtonPressed'; button: MediaButton }
+  | { type: 'mediaSessionInterrupted'; isInterrupted: boolean }
   | { type: 'voicesChecked'; hasOfflineVoice: boolean }
   /** The time has reached the result of `getNextDeadline`. */
   | { type: 'deadlineReached' };
@@ -60,6 +66,7 @@ export type IntentEvent = { speech: Speech; target: HostedSession } & (
 /** What one concern tells another. */
 type InternalEvent =
   | { type: 'foregroundChanged'; isForeground: boolean }
+  | { type: 'backgroundSpeechChanged'; isPossible: boolean }
   | { type: 'focusChanged' }
   | { type: 'switchRequested'; session: SessionKey; confirmation: string }
   | { type: 'sessionSwitched'; target: HostedSession; wasFocused: boolean }
@@ -73,6 +80,7 @@ type InternalEvent =
   | { type: 'vocabularyLoaded'; sessionId: string; terms: readonly string[] }
   // Speech
   | { type: 'speechRecognized'; speech: Speech }
+  | { type: 'overlappingSpeechRecognized'; speech: Speech; overlap: Overlap }
   | { type: 'speechInterrupted'; transcript: string; origin: Speech['origin'] }
   | { type: 'listeningPaused' }
   | { type: 'dictationStarted'; target: HostedSession }

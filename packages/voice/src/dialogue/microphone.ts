@@ -1,5 +1,6 @@
 import type { RecognizerAvailability } from '../input/speech-recognizer.ts';
 import { LISTENING_PHRASES } from '../locales/en/dialogue/listening.ts';
+import { canSpeak } from './background-speech.ts';
 import { queueLiveReadout } from './live-readouts.ts';
 import { queueReadout } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
@@ -16,10 +17,11 @@ function shouldListen({ environment, focus }: DialogueState): boolean {
 }
 
 /** The background, a call, an alarm or a browser's demand for a gesture prevents readouts too. */
-export function isAudioSuspended({ environment, microphone }: DialogueState): boolean {
+export function isAudioSuspended(state: DialogueState): boolean {
+  const { microphone } = state;
   const availability = microphone.name === 'closed' ? null : microphone.availability;
   return (
-    !environment.isForeground ||
+    !canSpeak(state) ||
     availability?.status === 'needsGesture' ||
     (availability?.status === 'suspended' && availability.cause === 'interruption')
   );

@@ -36,7 +36,7 @@ function findWorkingSession(state: DialogueState): HostedSession | null {
   const target = getFocusedSession(state);
   const isWorking =
     target && hasRunningTurn(target) && isConnected(target.host) && !getRequestKind(target);
-  return isWorking && !isAudioSuspended(state) ? target : null;
+  return isWorking && state.environment.isForeground && !isAudioSuspended(state) ? target : null;
 }
 
 /** The agent's own words say more than its latest tool call. */

@@ -197,6 +197,10 @@ export const reduceReadouts: Reducer<ReadoutsState> = (readouts, event, state) =
     case 'stopSpeakingPressed':
     case 'stopAgentPressed':
       return stopSpeaking(readouts, state);
+    case 'speechOverlapped': {
+      const { owner } = state.audio;
+      return [owner.name === 'app' ? recordPart(readouts, owner.readout, state.now) : readouts];
+    }
     case 'keepReadingPressed':
       return [readouts, setReadoutsPaused(isControllable(state), false)];
     case 'voiceSelected':

@@ -131,6 +131,10 @@ const reducePresentedRequest: Reducer<PresentedRequest> = (request, event, state
       return event.isForeground && !request.isDismissed
         ? announceRequest(request, state)
         : [request];
+    case 'backgroundSpeechChanged':
+      return event.isPossible && phase.name === 'announcing'
+        ? announceRequest(request, state)
+        : [request];
     case 'announcementRequested':
       return announceRequest(request, state);
     case 'requestReopened':

@@ -1,4 +1,5 @@
 import type { Sensitivity } from '../input/listener-types.ts';
+import type { AudioRoute, BackgroundSupport } from '../output/media-platform.ts';
 import type { ReviewFile, ReviewHunk } from '../readout/diffs/review-types.ts';
 import type { AudioState } from './audio.ts';
 import type { ConnectionsState } from './connections.ts';
@@ -11,13 +12,16 @@ import type { FollowUpState } from './follow-up.ts';
 import type { Hosts } from './hosts.ts';
 import type { LastUtteranceState } from './last-utterance.ts';
 import type { LiveReadoutsState } from './live-readouts.ts';
+import type { MediaSessionState } from './media-session.ts';
 import type { MicrophoneState } from './microphone.ts';
+import type { NotificationsState } from './notifications.ts';
 import type { ProgressState } from './progress.ts';
 import type { ReadEverythingState } from './read-everything.ts';
 import type { ReadoutsState } from './readouts.ts';
 import type { RepliesState } from './replies.ts';
 import type { RequestState } from './request.ts';
 import type { ReviewState } from './review.ts';
+import type { InterruptionState } from './voice-interruption.ts';
 
 export interface DialogueSettings {
   microphone: boolean;
@@ -27,6 +31,12 @@ export interface DialogueSettings {
   quickReplies: boolean;
   summaries: boolean;
   chime: boolean;
+  voiceInterruption: boolean;
+  mediaButtons: boolean;
+  notifications: boolean;
+  backgroundRunning: boolean;
+  /** Applies to a phone in the background. */
+  speaksOnLoudspeaker: boolean;
   vadSensitivity: Sensitivity;
   speechRate: number;
   /** BCP 47 tag. */
@@ -38,6 +48,8 @@ export interface DialogueSettings {
 export interface Environment {
   settings: DialogueSettings;
   isForeground: boolean;
+  backgroundSupport: BackgroundSupport;
+  audioRoute: AudioRoute;
   /** How long the speaker can still be audible after a playback has reported its end. */
   outputLatencyMs: number;
   parseDiff: (diff: string) => (ReviewFile & { hunks: ReviewHunk[] })[];
@@ -63,6 +75,10 @@ export interface Concerns {
   delivery: DeliveryState;
   lastUtterance: LastUtteranceState;
   review: ReviewState;
+  interruption: InterruptionState;
+  canSpeak: boolean;
+  mediaSession: MediaSessionState;
+  notifications: NotificationsState;
 }
 
 export interface DialogueState extends Concerns {

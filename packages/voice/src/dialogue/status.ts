@@ -17,7 +17,7 @@ export interface DialogueStatus {
   request: RequestState;
   /** Null while the microphone is released. */
   availability: RecognizerAvailability | null;
-  /** Audio is playing or still audible, so the microphone is muted. */
+  /** Audio is playing or still audible, so the microphone is muted or gated. */
   isSpeaking: boolean;
   /** The sentence being read. */
   sentence: string;

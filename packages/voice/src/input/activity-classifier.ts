@@ -95,7 +95,7 @@ function isSteadyNoise(volumesDb: readonly number[]): boolean {
   return Math.max(...latestDb) - Math.min(...latestDb) < STEADY_NOISE_RANGE_DB;
 }
 
-function getQuantile(values: readonly number[], fraction: number): number {
+export function getQuantile(values: readonly number[], fraction: number): number {
   const sortedValues = [...values].sort((first, second) => first - second);
   return sortedValues[Math.floor(values.length * fraction)] ?? NaN;
 }

@@ -78,12 +78,18 @@ export interface Capture {
   abort: () => void;
 }
 
+export interface MicrophoneOptions {
+  /** Turns automatic gain control off. It would raise a readout's echo to the level of the user. */
+  needsFixedGain: boolean;
+}
+
 /** An on-device speech-to-text engine. The app listens through `createUtteranceListener`. */
 export interface SpeechRecognizer {
   /** Acquires permission, models and microphone; reports changes asynchronously until disposed. */
   open: (
     language: string,
     onAvailability: (availability: RecognizerAvailability) => void,
+    options?: MicrophoneOptions,
   ) => Dispose;
   /** Valid while `ready`, for one capture at a time. Events are asynchronous. */
   startCapture: (hints: RecognitionHints, onEvent: (event: CaptureEvent) => void) => Capture;

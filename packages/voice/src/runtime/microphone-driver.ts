@@ -1,7 +1,8 @@
-import { isAudible } from '../dialogue/audio.ts';
 import type { DialogueEvent } from '../dialogue/events.ts';
+import { getInputMode } from '../dialogue/voice-interruption.ts';
 import type { DialogueState } from '../dialogue/state.ts';
 import { canEndEarly, getListenerSettings } from '../dialogue/status.ts';
+import { createEchoGate } from '../input/echo-gate.ts';
 import { createUtteranceListener } from '../input/utterance-listener.ts';
 import { getNameIndex } from '../input/vocabulary/name-index.ts';
 import type { DialoguePorts, Dispatch, VoiceStatus } from './ports.ts';
@@ -26,14 +27,21 @@ export function createMicrophoneDriver(
   { getState, dispatch, onSignal }: MicrophoneCallbacks,
 ): MicrophoneDriver {
   const batch: DialogueEvent[] = [];
+  const gate = createEchoGate(
+    engines.recognizer,
+    () => getState().environment.settings.voiceInterruption,
+  );
   const listener = createUtteranceListener({
-    recognizer: engines.recognizer,
+    recognizer: gate.recognizer,
     clock,
     settings: {
       ...getListenerSettings(getState()),
       canEndEarly: (transcript) => canEndEarly(transcript, getState()),
     },
     onEvent(event, { hasNext }) {
+      const isOnset = event.type === 'speechStart' || (event.type === 'onset' && event.isActive);
+      if (isOnset && getInputMode(getState()) === 'armed')
+        batch.push({ type: 'speechOverlapped', hasEcho: gate.hasEcho() });
       if (event.type === 'level') onSignal({ level: event.level });
       else if (event.type === 'partial') onSignal({ partialTranscript: event.transcript });
       else batch.push(event);
@@ -52,13 +60,17 @@ export function createMicrophoneDriver(
   return {
     applyState(state) {
       const { name } = state.microphone;
+      const inputMode = getInputMode(state);
       // Indexed now, so that the cost is outside a voice turn.
       getNameIndex(state.vocabulary);
+      // A capture that an early delivery has left running must not record the readout.
+      const isGateClosing = inputMode !== 'bypassed' && gate.getMode() === 'bypassed';
       // Changed hints restart a running capture, so they are applied while it is muted.
-      if (isAudible(state.audio) || name === 'closed') listener.setMuted(true);
+      if (inputMode === 'muted' || isGateClosing || name === 'closed') listener.setMuted(true);
+      if (inputMode !== 'muted') gate.setMode(inputMode);
       listener.updateSettings(getListenerSettings(state));
       setOpen(name !== 'closed' || null);
-      listener.setMuted(isAudible(state.audio));
+      listener.setMuted(inputMode === 'muted');
       setScreenAwake(name === 'listening' || null);
     },
     restart() {

@@ -16,6 +16,7 @@ import type {
   SessionKey,
   UnsentMessage,
 } from '../dialogue/hosts.ts';
+import type { SessionNotification } from '../dialogue/notifications.ts';
 import type { Action, DialogueSettings, Environment } from '../dialogue/state.ts';
 import type { DialogueStatus } from '../dialogue/status.ts';
 import type { ReviewHunk } from '../readout/diffs/review-types.ts';
@@ -100,6 +101,8 @@ export interface DialoguePorts {
     hostId: string,
     message: CommandInput<'user.message'>,
   ) => { messageId: string } | { refusal: string };
+  /** The result withdraws `notification`. */
+  postNotification: (notification: SessionNotification) => Dispose;
   setSpeechRate: (rate: number) => void;
   getErrorText: (error: unknown) => string;
 }

@@ -8,6 +8,7 @@ import { findNextSession } from '../dialogue/next-session.ts';
 import type { Action } from '../dialogue/state.ts';
 import { getStatus } from '../dialogue/status.ts';
 import { createPlayer } from '../output/player.ts';
+import { createMediaDriver } from './media-driver.ts';
 import { followMessages } from './message-feed.ts';
 import { createMicrophoneDriver } from './microphone-driver.ts';
 import { observeHost } from './observe-host.ts';
@@ -32,6 +33,8 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
     {
       settings: settings.getState(),
       isForeground: isForeground.getState(),
+      backgroundSupport: engines.media.backgroundSupport,
+      audioRoute: engines.media.getAudioRoute(),
       outputLatencyMs: engines.outputLatencyMs,
       parseDiff: ports.diffs.parseDiff,
     },
@@ -55,6 +58,7 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
     dispatch,
     onSignal: status.setState,
   });
+  const media = createMediaDriver(ports, dispatch);
   const setDeadline = createKeyedSubscription((deadline: number) =>
     clock.setTimeout(() => {
       // A timer can fire a moment early. The same deadline then needs a new one.
@@ -80,6 +84,7 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
     // The microphone is muted before a playback starts.
     microphone.applyState(state);
     result.effects.forEach(runEffect);
+    media.applyState(state);
 
     const { environment, focus } = state;
     const deadline = getNextDeadline(state);
@@ -122,6 +127,7 @@ export function startDialogue(ports: DialoguePorts): Dialogue {
       setFollowedSession(null);
       player.stop();
       microphone.dispose();
+      media.dispose();
     },
   };
 }

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { Header, ListRow, Screen, Section, Text } from '../../design-system/index.ts';
 import { goBack, openPairing } from '../../navigation/navigation.ts';
 import { useHosts } from '../../services/index.ts';
+import { BackgroundSettings } from '../background/background-settings.tsx';
+import { InterruptionSettings } from '../background/interruption-settings.tsx';
 import { VoiceSettings } from '../voice/voice-settings.tsx';
 import { HostRow } from './host-row.tsx';
 import { SpeechSettings } from './speech-settings.tsx';
@@ -19,6 +21,8 @@ export function SettingsScreen(): ReactNode {
         <ListRow title="Pair a desktop" icon={Plus} onPress={() => openPairing()} />
       </Section>
       <VoiceSettings />
+      <InterruptionSettings />
+      <BackgroundSettings />
       <SpeechSettings />
       <Text variant="caption" color="textMuted" isCentered>
         Voice Coding Assistant {Constants.expoConfig?.version}

@@ -14,6 +14,13 @@ const settingsSchema = z.object({
   voiceCommands: z.boolean().default(true),
   quickReplies: z.boolean().default(false),
   briefReadouts: z.boolean().default(true),
+  voiceInterruption: z.boolean().default(false),
+  mediaButtons: z.boolean().default(true),
+  /** Takes effect once the system has granted the permission. */
+  notifications: z.boolean().default(true),
+  backgroundRunning: z.boolean().default(false),
+  wasBackgroundRunningOffered: z.boolean().default(false),
+  speaksOnLoudspeaker: z.boolean().default(false),
   /** Null means on, except in the desktop window. */
   microphone: z.boolean().nullable().default(null),
   readouts: z.boolean().nullable().default(null),

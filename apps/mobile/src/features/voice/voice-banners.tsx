@@ -5,6 +5,7 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-nat
 import { create, useStore } from 'zustand';
 import { Banner, spacing } from '../../design-system/index.ts';
 import { showErrorToast, useServices, useVoiceStatus } from '../../services/index.ts';
+import { BackgroundOffer, useIsBackgroundOfferDue } from '../background/background-offer.tsx';
 import { updateSettings } from '../settings/settings-store.ts';
 
 /** Of the window. The rest stays free for the text input, which is the fallback. */
@@ -68,14 +69,15 @@ function useRecognizerProblem(): ComponentProps<typeof Banner> | null {
   }
 }
 
-/** Says why the app cannot listen or speak. */
+/** Says why the app cannot listen or speak, and offers to run in the background. */
 export function VoiceBanners(): ReactNode {
   const { height } = useWindowDimensions();
   const problem = useRecognizerProblem();
   const readouts = useStore(useServices().voice.settings, (settings) => settings.readouts);
   const hasOfflineVoice = useVoiceStatus((status) => status.hasOfflineVoice);
   const isVoiceMissing = !useIsVoiceBannerDismissed() && readouts && !hasOfflineVoice;
-  if (!problem && !isVoiceMissing) return null;
+  const isOfferDue = useIsBackgroundOfferDue();
+  if (!problem && !isVoiceMissing && !isOfferDue) return null;
   return (
     <ScrollView
       style={[styles.scroller, { maxHeight: height * MAX_HEIGHT_RATIO }]}
@@ -97,6 +99,7 @@ export function VoiceBanners(): ReactNode {
           onDismiss={() => useIsVoiceBannerDismissed.setState(true)}
         />
       )}
+      {isOfferDue && <BackgroundOffer />}
     </ScrollView>
   );
 }

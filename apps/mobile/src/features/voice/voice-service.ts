@@ -24,7 +24,10 @@ export interface VoiceService extends Dialogue {
   settings: StoreApi<DialogueSettings>;
 }
 
-interface VoiceServiceOptions extends Pick<PlatformServices, 'clock' | 'lifecycle' | 'speech'> {
+interface VoiceServiceOptions extends Pick<
+  PlatformServices,
+  'clock' | 'lifecycle' | 'notifier' | 'speech'
+> {
   client: Client;
   openSession: (session: SessionKey) => void;
 }
@@ -73,6 +76,7 @@ export function startVoiceService(options: VoiceServiceOptions): VoiceService {
         ? { messageId: result.entry.id }
         : { refusal: describeRefusal(result.reason) };
     },
+    postNotification: options.notifier.post,
     setSpeechRate: (speechRate) => updateSettings({ speechRate }),
     getErrorText,
   });

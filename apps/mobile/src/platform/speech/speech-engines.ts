@@ -15,6 +15,7 @@ import {
   type AudioSession,
 } from './native/audio-session.ts';
 import { keepScreenAwake } from './native/keep-screen-awake.ts';
+import { createNativeMedia } from './native/native-media.ts';
 import { createNativeRecognizer } from './native/native-recognizer.ts';
 import { createNativeSoundPlayer } from './native/native-sound-player.ts';
 import { createNativeSynthesizer } from './native/native-synthesizer.ts';
@@ -38,6 +39,7 @@ export function createSpeechEngines(): SpeechEngines {
     },
     synthesizer: createNativeSynthesizer(Speech, platform),
     soundPlayer: createNativeSoundPlayer(createAudioPlayer, platform),
+    media: createNativeMedia(platform, systemClock),
     // Covers the delay of Bluetooth speakers.
     outputLatencyMs: 400,
     keepScreenAwake,

@@ -3,6 +3,7 @@ import type { SpeechEngines } from '@voice-coding/voice';
 import { createMicrophone } from './web/microphone.ts';
 import { startModelWorkers } from './web/model-workers.ts';
 import { createWakeLock } from './web/wake-lock.ts';
+import { createWebMedia } from './web/web-media.ts';
 import { createWebRecognizer } from './web/web-recognizer.ts';
 import { createWebSoundPlayer } from './web/web-sound-player.ts';
 import { createWebSynthesizer } from './web/web-synthesizer.ts';
@@ -16,6 +17,7 @@ export function createSpeechEngines(): SpeechEngines {
     }),
     synthesizer: createWebSynthesizer(window),
     soundPlayer: createWebSoundPlayer(),
+    media: createWebMedia(),
     outputLatencyMs: 400,
     keepScreenAwake: createWakeLock(),
   };

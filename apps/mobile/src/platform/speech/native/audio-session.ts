@@ -26,13 +26,13 @@ export function createIosAudioSession(recognitionModule: RecognitionModule): Aud
   };
 }
 
-/** Keeps `session` active while `engines` capture or play, and no longer. */
+/** Keeps `session` active while `engines` capture, play or run a media session, and no longer. */
 export function manageAudioSession(
   engines: SpeechEngines,
   session: AudioSession,
   clock: Clock,
 ): SpeechEngines {
-  const { recognizer, synthesizer, soundPlayer } = engines;
+  const { recognizer, synthesizer, soundPlayer, media } = engines;
   const leases = new Set<symbol>();
   let isActive = false;
   let cancelDeactivation: Dispose | undefined;
@@ -89,5 +89,17 @@ export function manageAudioSession(
       speak: (text, options) => runPlayback(() => synthesizer.speak(text, options)),
     },
     soundPlayer: { play: (soundName) => runPlayback(() => soundPlayer.play(soundName)) },
+    media: {
+      ...media,
+      startSession(listener) {
+        // A later activation on Android, or a deactivation on iOS, would pause the session's players.
+        const releaseSession = acquireSession();
+        const stopMediaSession = media.startSession(listener);
+        return () => {
+          stopMediaSession();
+          releaseSession();
+        };
+      },
+    },
   };
 }

@@ -1,6 +1,7 @@
 import { createPlayback, type SoundName, type SoundPlayer } from '@voice-coding/voice';
 import type { AudioPlayer, AudioPlayerOptions } from 'expo-audio';
 import { renderSound, SOUND_SAMPLE_RATE } from '../sounds.ts';
+import { encodeWavDataUri } from '../wav.ts';
 import type { PhonePlatform } from './session-runner.ts';
 
 export function createNativeSoundPlayer(
@@ -15,7 +16,7 @@ export function createNativeSoundPlayer(
         // Deactivating the iOS audio session after the sound would cut off the next readout.
         // On Android, the option would keep the audio focus for as long as the player exists.
         const player = (players[soundName] ??= createAudioPlayer(
-          encodeWavDataUri(renderSound(soundName)),
+          encodeWavDataUri(renderSound(soundName), SOUND_SAMPLE_RATE),
           { keepAudioSessionActive: platform === 'ios' },
         ));
         const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
@@ -34,23 +35,4 @@ export function createNativeSoundPlayer(
         return resetPlayer;
       }),
   };
-}
-
-/** Encodes `samples` as 16-bit mono PCM. */
-function encodeWavDataUri(samples: Float32Array): string {
-  const encodeUint16 = (value: number): string =>
-    String.fromCharCode(value & 0xff, (value >> 8) & 0xff);
-  const encodeUint32 = (value: number): string => encodeUint16(value) + encodeUint16(value >> 16);
-  const encodeChunk = (id: string, body: string): string => id + encodeUint32(body.length) + body;
-  const format = [
-    encodeUint16(1), // PCM
-    encodeUint16(1), // channels
-    encodeUint32(SOUND_SAMPLE_RATE),
-    encodeUint32(SOUND_SAMPLE_RATE * 2), // bytes per second
-    encodeUint16(2), // bytes per sample
-    encodeUint16(16), // bits per sample
-  ].join('');
-  const data = Array.from(samples, (sample) => encodeUint16(sample * 0x7fff)).join('');
-  const wav = encodeChunk('RIFF', `WAVE${encodeChunk('fmt ', format)}${encodeChunk('data', data)}`);
-  return `data:audio/wav;base64,${btoa(wav)}`;
 }

@@ -1,5 +1,5 @@
 import type { Dispose } from '@voice-coding/protocol';
-import type { SuspensionCause } from '@voice-coding/voice';
+import type { MicrophoneOptions, SuspensionCause } from '@voice-coding/voice';
 import type { AudioFrame } from './audio-format.ts';
 import { isIosSafari } from './ios-safari.ts';
 import { readWithTrackProcessor, supportsTrackProcessor } from './track-reader.ts';
@@ -9,7 +9,7 @@ import { readWithWorklet } from './worklet-reader.ts';
 export type MicrophoneStatus =
   'ready' | 'needsGesture' | 'permissionDenied' | 'noMicrophone' | 'unsupported' | SuspensionCause;
 
-export interface MicrophoneListener {
+export interface MicrophoneListener extends Partial<MicrophoneOptions> {
   /** After a `SuspensionCause`, the caller closes the microphone and opens it again. */
   onStatus: (status: MicrophoneStatus) => void;
   onFrame: (frame: AudioFrame) => void;
@@ -36,7 +36,7 @@ export function createMicrophone(): Microphone {
   let retainedTrack: MediaStreamTrack | null = null;
 
   async function captureAudio(listener: MicrophoneListener, signal: AbortSignal): Promise<void> {
-    const track = await acquireTrack();
+    const track = await acquireTrack(!listener.needsFixedGain);
     if (signal.aborted) track.stop();
     signal.throwIfAborted();
 
@@ -64,10 +64,10 @@ export function createMicrophone(): Microphone {
     await readTrack(track, listener, signal);
   }
 
-  function acquireTrack(): Promise<MediaStreamTrack> {
+  function acquireTrack(autoGainControl: boolean): Promise<MediaStreamTrack> {
     const track = retainedTrack;
     retainedTrack = null;
-    return track?.readyState === 'live' ? Promise.resolve(track) : requestTrack();
+    return track?.readyState === 'live' ? Promise.resolve(track) : requestTrack(autoGainControl);
   }
 
   /** Stops `track` unless the microphone is opened again synchronously. */
@@ -94,13 +94,13 @@ export function createMicrophone(): Microphone {
   };
 }
 
-async function requestTrack(): Promise<MediaStreamTrack> {
+async function requestTrack(autoGainControl: boolean): Promise<MediaStreamTrack> {
   if (!('mediaDevices' in navigator && 'WebAssembly' in globalThis)) {
     throw new DOMException('Speech needs a secure context and WebAssembly', 'NotSupportedError');
   }
   // The app mutes itself during playback, and both filters distort the onset of words.
   const stream = await navigator.mediaDevices.getUserMedia({
-    audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: true },
+    audio: { echoCancellation: false, noiseSuppression: false, autoGainControl },
   });
   const [track] = stream.getAudioTracks();
   if (!track) throw new DOMException('getUserMedia returned no audio track', 'NotFoundError');

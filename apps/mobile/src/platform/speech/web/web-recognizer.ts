@@ -74,9 +74,10 @@ export function createWebRecognizer(options: WebRecognizerOptions): SpeechRecogn
   }
 
   return {
-    open(_language, onAvailability) {
+    open(_language, onAvailability, microphoneOptions) {
       cancelRelease?.();
       const closeMicrophone = openMicrophone({
+        ...microphoneOptions,
         onStatus(status) {
           const isPermitted = status === 'ready' || status === 'needsGesture';
           if (isPermitted && modelState.status === 'unloaded') startLoading();
