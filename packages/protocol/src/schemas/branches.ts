@@ -11,7 +11,7 @@ const branchPlan = z.object({
   action: branchAction,
   /** The branch whose commits are pushed, merged or proposed. */
   source: z.string(),
-  /** The branch that receives them or, for `push`, the remote. */
+  /** The branch that receives them or, for `push`, the remote, as `remote/branch` if the names differ. */
   target: z.string(),
   commitCount: count,
   /** Changed files. `push` leaves them out; the other actions commit them first. */

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, posix } from 'node:path';
 import { readStats } from '../../file-system/project-path.ts';
 import { countCommits, getBranchRef, resolveRef } from '../../git/branch-status.ts';
 import { runGit, splitRecords } from '../../git/git-runner.ts';
@@ -35,6 +35,27 @@ async function listChangedPaths(
   return new Set(splitRecords(await checkout.git(args)));
 }
 
+function listAncestorPaths(path: string): string[] {
+  const parentPath = posix.dirname(path);
+  return parentPath === '.' ? [] : [parentPath, ...listAncestorPaths(parentPath)];
+}
+
+/** The untracked files that `addedPaths` would replace. Git deletes ignored ones without asking. */
+async function listOccupiedPaths(checkout: WorkingTree, addedPaths: string[]): Promise<string[]> {
+  const isDirectory = (path: string): boolean | undefined =>
+    readStats(join(checkout.directory, path))?.isDirectory();
+  const filePaths = addedPaths.filter((path) => isDirectory(path) === false);
+  const typeChangePaths = [
+    ...addedPaths.filter(isDirectory),
+    ...[...new Set(addedPaths.flatMap(listAncestorPaths))].filter(
+      (path) => isDirectory(path) === false,
+    ),
+  ];
+  if (typeChangePaths.length === 0) return filePaths;
+  const output = await checkout.git(['ls-files', '--others', '-z', '--', ...typeChangePaths]);
+  return [...filePaths, ...splitRecords(output)];
+}
+
 /** Refuses a merge with the result `treeId` that involves work which no commit has. */
 export async function assertNoWorkAtRisk(
   checkout: WorkingTree,
@@ -55,10 +76,7 @@ export async function assertNoWorkAtRisk(
   const modifiedPaths = splitRecords(await runGit(directory, diffArgs, checkout));
   const changedPaths = await listChangedPaths(checkout, treeId);
   const addedPaths = await listChangedPaths(checkout, treeId, '--diff-filter=A');
-  // git would overwrite an ignored file without asking.
-  const occupiedPaths = [...addedPaths].filter(
-    (path) => readStats(join(directory, path))?.isDirectory() === false,
-  );
+  const occupiedPaths = await listOccupiedPaths(checkout, [...addedPaths]);
   const paths = [
     ...new Set([...modifiedPaths.filter((path) => changedPaths.has(path)), ...occupiedPaths]),
   ];

@@ -69,9 +69,11 @@ export function registerBranches(
         ? await readWorkingTree({ directory: tree.rootDirectory, environment: tree.environment })
         : null;
     // The agent is checked last, since its turn can start meanwhile, and it explains any other refusal.
-    return planAction(rootTree ?? tree, action, session).finally(() => {
+    const plan = await planAction(rootTree ?? tree, action, session).finally(() => {
       if (action !== 'push') assertAgentIdle(session);
     });
+    if (plan.commitPaths.length > 0) assertNoAgentIn(plan.tree.directory, sessionId);
+    return plan;
   }
 
   async function runAction(

@@ -12,11 +12,13 @@ import {
   listRemotes,
   resolveRef,
 } from '../../git/branch-status.ts';
+import { isEnvironmentFile } from '../../git/path-selection.ts';
 import type { WorkingTree } from '../../git/working-tree.ts';
 import { findExecutable } from '../../processes/environment.ts';
 import { assertNoUnfinishedOperation } from '../git/commit-files.ts';
 import { createWorkingTreeDiff } from '../git/working-tree-diff.ts';
-import { findPushTarget, type PushTarget } from './push-branch.ts';
+import { formatPaths } from './checkout-merge.ts';
+import { findPushTarget, formatDestination, type PushTarget } from './push-branch.ts';
 
 const MAX_LISTED_PATH_COUNT = 20;
 
@@ -53,14 +55,15 @@ async function planPush(tree: WorkingTree, baseBranch: string): Promise<Transfer
     baseBranch !== '' && (await countCommits(tree, 'HEAD', getBranchRef(baseBranch))) === 0;
   const source = isMerged ? baseBranch : tree.branch;
   const pushTarget = await findPushTarget(tree, source);
-  const { remote, commitCount, isNewBranch } = pushTarget;
+  const { commitCount, isNewBranch } = pushTarget;
+  const target = formatDestination(pushTarget);
   if (commitCount === 0 && !isNewBranch)
     refuseAction(
       tree,
       'has no unpushed commit',
-      `There is nothing to push: ${remote} has every commit of ${source}.`,
+      `There is nothing to push: ${target} has every commit of ${source}.`,
     );
-  return { source, target: remote, commitCount, pushTarget };
+  return { source, target, commitCount, pushTarget };
 }
 
 async function planTransfer(
@@ -100,7 +103,21 @@ async function planTransfer(
       'needs gh, which is not on PATH',
       'A pull request needs the GitHub CLI, gh. Install it on your desktop.',
     );
-  return { source, target, commitCount, pushTarget: await findPushTarget(tree, source) };
+  return { source, target, commitCount, pushTarget: await findPushTarget(tree, source, target) };
+}
+
+/** The user has not selected `commitPaths`, and a spoken plan names only the first few. */
+function assertNoNewEnvironmentFile(tree: WorkingTree, commitPaths: string[]): void {
+  const paths = commitPaths.filter(
+    (path) =>
+      isEnvironmentFile(path) && !tree.deletedPaths.has(path) && tree.untrackedPaths.includes(path),
+  );
+  if (paths.length === 0) return;
+  refuseAction(
+    tree,
+    `has ${paths.length} untracked environment files`,
+    `${formatPaths(paths)} may hold secrets and would be committed. Ask the agent to add that to .gitignore, or commit it yourself in Diff.`,
+  );
 }
 
 /** Throws a `CommandError` that tells the user why there is nothing to confirm. */
@@ -123,12 +140,16 @@ export async function planAction(
   const files = changes.files.filter(({ note }) => note !== 'nestedRepository');
   const transfer = await planTransfer(tree, action, files.length > 0);
   const committedFiles = action === 'push' ? [] : files;
+  const commitPaths = committedFiles.flatMap(({ path, oldPath }) =>
+    oldPath ? [oldPath, path] : path,
+  );
+  assertNoNewEnvironmentFile(tree, commitPaths);
   const sourceCommitId = await resolveRef(tree, getBranchRef(transfer.source));
   return {
     ...transfer,
     action,
     tree,
-    commitPaths: committedFiles.flatMap(({ path, oldPath }) => (oldPath ? [oldPath, path] : path)),
+    commitPaths,
     commitMessage: label,
     uncommittedFileCount: files.length,
     uncommittedPaths: files.slice(0, MAX_LISTED_PATH_COUNT).map(({ path }) => path),

@@ -23,8 +23,20 @@ export interface PushTarget {
   commitCount: number;
 }
 
-/** Selects the remote as `git push` does, with `origin` or the only remote as the default. */
-export async function findPushTarget(tree: WorkingTree, branch: string): Promise<PushTarget> {
+/** The remote, with its branch if that has another name than the local one. */
+export function formatDestination({ branch, remote, remoteBranch }: PushTarget): string {
+  return remoteBranch === branch ? remote : `${remote}/${remoteBranch}`;
+}
+
+/**
+ * Selects the remote as `git push` does, with `origin` or the only remote as the default. An
+ * upstream named `excludedBranch` is not followed.
+ */
+export async function findPushTarget(
+  tree: WorkingTree,
+  branch: string,
+  excludedBranch?: string,
+): Promise<PushTarget> {
   const keys = [`branch.${branch}.pushRemote`, 'remote.pushDefault', `branch.${branch}.remote`];
   const [remotes, upstreamRef, pushMode, ...configuredRemotes] = await Promise.all([
     listRemotes(tree),
@@ -44,9 +56,13 @@ export async function findPushTarget(tree: WorkingTree, branch: string): Promise
     );
   }
   const hasUpstream = upstreamRef !== '';
+  const upstreamBranch = upstreamRef.replace(getBranchRef(''), '');
   const followsUpstream =
-    hasUpstream && pushMode === 'upstream' && remote === configuredRemotes.at(-1);
-  const remoteBranch = followsUpstream ? upstreamRef.replace(getBranchRef(''), '') : branch;
+    hasUpstream &&
+    pushMode === 'upstream' &&
+    remote === configuredRemotes.at(-1) &&
+    upstreamBranch !== excludedBranch;
+  const remoteBranch = followsUpstream ? upstreamBranch : branch;
   const remoteCommitId = await resolveRef(tree, `refs/remotes/${remote}/${remoteBranch}`);
   const commitCount = await countCommits(
     tree,
@@ -66,24 +82,26 @@ export async function findPushTarget(tree: WorkingTree, branch: string): Promise
 /** The explicit refspec has no `+`, so no configuration can force the push or add branches to it. */
 export async function pushBranch(
   tree: WorkingTree,
-  { branch, remote, remoteBranch, hasUpstream }: PushTarget,
+  pushTarget: PushTarget,
   { runStep }: OperationControl,
 ): Promise<OperationOutcome> {
+  const { branch, remote, remoteBranch, hasUpstream } = pushTarget;
+  const destination = formatDestination(pushTarget);
   const refspec = `${getBranchRef(branch)}:${getBranchRef(remoteBranch)}`;
   const options = ['--porcelain', '--progress', ...(hasUpstream ? [] : ['--set-upstream'])];
   try {
     await runStep(tree, {
       args: ['push', ...options, '--', remote, refspec],
-      progressText: `Pushing to ${remote}…`,
-      failureText: `The push to ${remote} failed.`,
+      progressText: `Pushing to ${destination}…`,
+      failureText: `The push to ${destination} failed.`,
     });
   } catch (error) {
     if (!(error instanceof OperationError && REJECTED_REF.test(error.output))) throw error;
     throw new OperationError(
-      `Nothing was pushed, because ${remote} has commits that ${branch} lacks. Pull them first, or ask the agent to.`,
+      `Nothing was pushed, because ${destination} has commits that ${branch} lacks. Pull them first, or ask the agent to.`,
     );
   }
-  return { text: `Pushed ${branch} to ${remote}.` };
+  return { text: `Pushed ${branch} to ${destination}.` };
 }
 
 export async function createPullRequest(

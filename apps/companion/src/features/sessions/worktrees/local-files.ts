@@ -1,14 +1,14 @@
 import { constants, existsSync } from 'node:fs';
 import { cp, lstat, readdir, readFile, rm } from 'node:fs/promises';
-import { basename, isAbsolute, join, relative, resolve } from 'node:path';
+import { isAbsolute, join, relative, resolve } from 'node:path';
 import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import { mapInBatches } from '../../../file-system/map-in-batches.ts';
 import { findProjectFile } from '../../../file-system/project-path.ts';
 import { runGit, splitRecords } from '../../../git/git-runner.ts';
+import { isEnvironmentFile } from '../../../git/path-selection.ts';
 import type { WorkingTree } from '../../../git/working-tree.ts';
 
 const INCLUDE_FILE_NAME = '.worktreeinclude';
-const ENVIRONMENT_FILE_NAME = /^\.env($|\.)/;
 const MAX_NAMED_PATH_COUNT = 5;
 
 /** The untracked files of the checkout at `root`. */
@@ -79,9 +79,7 @@ export async function copyLocalFiles(
   }
   const unlistedPaths = project.ignoredPaths
     .values()
-    .filter(
-      (path) => ENVIRONMENT_FILE_NAME.test(basename(path)) && !listedPaths.has(prefix + path),
-    );
+    .filter((path) => isEnvironmentFile(path) && !listedPaths.has(prefix + path));
   return [
     ...describePaths(
       skippedPaths,

@@ -1,0 +1,69 @@
+import { expect, test } from 'vitest';
+import { addBareRemote } from '../../../../../dev/test-repository/index.ts';
+import { startRepositoryTest } from '../../../../../dev/test-repository/vitest.ts';
+import { openWorktreeSession } from '../../../../../dev/test-repository/worktree-session.ts';
+
+test.each([
+  ['an ignored directory with a file', 'data/orders.db', 'data'],
+  ['an ignored file with a directory', 'data', 'data/orders.db'],
+])('refuses a merge that replaces %s', async (_title, ignoredPath, addedPath) => {
+  const { companion, repository } = await startRepositoryTest();
+  const session = await openWorktreeSession(companion);
+  repository.writeFiles({ '.gitignore': 'data\n', [ignoredPath]: 'only copy\n' });
+  session.writeFiles({ [addedPath]: 'new\n' });
+
+  expect((await session.runAction('merge')).text).toContain(`on main: ${ignoredPath}.`);
+  expect(repository.readFile(ignoredPath)).toBe('only copy\n');
+});
+
+test('merges a tracked file that became a directory, and the reverse', async () => {
+  const { companion, repository } = await startRepositoryTest();
+  repository.commitFiles({ first: '1\n', 'second/a.txt': '1\n' });
+  const session = await openWorktreeSession(companion);
+  session.runGit('rm', '-r', 'first', 'second');
+  session.commitFiles({ 'first/a.txt': '2\n', second: '2\n' });
+
+  expect(await session.runAction('merge')).toMatchObject({ state: 'succeeded' });
+  expect(repository.readFile('second')).toBe('2\n');
+});
+
+test('names an upstream of another name, and pushes no pull request to its base', async () => {
+  const { companion, repository } = await startRepositoryTest();
+  const remote = addBareRemote(companion, repository);
+  const remoteHead = remote.runGit('rev-parse', 'main');
+  repository.runGit('config', 'push.default', 'upstream');
+  repository.runGit('switch', '--create', 'feature', '--track', 'origin/main');
+  repository.commitFiles({ 'a.txt': '1\n' });
+  companion.installProgram('gh', 'echo https://example.com/shop/pull/7');
+  const session = await openWorktreeSession(companion, { useWorktree: false });
+
+  await session.runAction('pullRequest');
+  expect(remote.runGit('rev-parse', 'main')).toBe(remoteHead);
+  expect(remote.runGit('show', 'feature:a.txt')).toBe('1');
+  expect(await session.planAction('push')).toMatchObject({ target: 'origin/main' });
+  expect(await session.runAction('push')).toMatchObject({ text: 'Pushed feature to origin/main.' });
+});
+
+test('refuses to commit an untracked environment file, but not its template', async () => {
+  const { companion } = await startRepositoryTest();
+  const session = await openWorktreeSession(companion);
+  session.writeFiles({ '.env.example': 'KEY=\n', 'src/.env': 'KEY=secret\n' });
+  await expect(session.planAction('merge')).rejects.toThrow('src/.env may hold secrets');
+
+  session.writeFiles({ 'src/.gitignore': '.env\n' });
+  expect((await session.planAction('merge')).uncommittedPaths.toSorted()).toEqual([
+    '.env.example',
+    'src/.gitignore',
+  ]);
+});
+
+test('refuses to commit while another agent works in the same directory', async () => {
+  const { companion, repository } = await startRepositoryTest();
+  repository.runGit('switch', '--create', 'feature');
+  const session = await openWorktreeSession(companion, { useWorktree: false });
+  const other = await openWorktreeSession(companion, { label: 'Other', useWorktree: false });
+  await other.startTurn();
+  other.writeFiles({ 'unfinished.txt': '1\n' });
+
+  await expect(session.planAction('merge')).rejects.toThrow('The agent of Other is still working');
+});
