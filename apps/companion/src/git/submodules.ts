@@ -4,6 +4,8 @@ import { GitError, runGit, splitRecords } from './git-runner.ts';
 import type { GitLocation } from './working-tree.ts';
 
 const SUBMODULE_ENTRY = /^160000 commit (\w+)\t(.+)/s;
+/** An entry of `status --porcelain=v2` for a submodule in which a tracked file is modified. */
+const MODIFIED_SUBMODULE_ENTRY = /^1 \S+ S.M.(?: \S+){5} (.+)/s;
 
 export const isCheckedOut = (directory: string): boolean => existsSync(join(directory, '.git'));
 
@@ -19,6 +21,18 @@ async function listSubmodules(
       const [, commitId, path] = SUBMODULE_ENTRY.exec(record) ?? [];
       return commitId && path ? [[path, commitId] as const] : [];
     }),
+  );
+}
+
+/** The submodules with uncommitted changes to tracked files. `directory` is the root of a checkout. */
+export async function listModifiedSubmodules({
+  directory,
+  environment,
+}: GitLocation): Promise<string[]> {
+  if (!existsSync(join(directory, '.gitmodules'))) return [];
+  const args = ['--no-optional-locks', 'status', '--porcelain=v2', '-z', '--no-renames', '-uno'];
+  return splitRecords(await runGit(directory, args, { environment })).flatMap(
+    (record) => MODIFIED_SUBMODULE_ENTRY.exec(record)?.[1] ?? [],
   );
 }
 

@@ -13,6 +13,7 @@ import {
   resolveRef,
 } from '../../git/branch-status.ts';
 import { isEnvironmentFile } from '../../git/path-selection.ts';
+import { listModifiedSubmodules } from '../../git/submodules.ts';
 import type { WorkingTree } from '../../git/working-tree.ts';
 import { findExecutable } from '../../processes/environment.ts';
 import { assertNoUnfinishedOperation } from '../git/commit-files.ts';
@@ -120,11 +121,22 @@ function assertNoNewEnvironmentFile(tree: WorkingTree, commitPaths: string[]): v
   );
 }
 
+/** A commit in `tree` cannot include these changes, so the base would lack them. */
+async function assertNoModifiedSubmodule(tree: WorkingTree): Promise<void> {
+  const paths = await listModifiedSubmodules(tree);
+  if (paths.length === 0) return;
+  refuseAction(
+    tree,
+    `has ${paths.length} modified submodules`,
+    `These submodules have uncommitted changes, which would be left out: ${formatPaths(paths)}. Ask the agent to commit or discard them.`,
+  );
+}
+
 /** Throws a `CommandError` that tells the user why there is nothing to confirm. */
 export async function planAction(
   tree: WorkingTree,
   action: BranchAction,
-  { label }: Session,
+  { label, hasWorktree }: Session,
 ): Promise<PlannedAction> {
   assertNoUnfinishedOperation(tree);
   if (tree.headKind === 'unborn')
@@ -135,6 +147,8 @@ export async function planAction(
       'is a detached HEAD',
       'This session isn’t on a branch. Ask the agent to create one.',
     );
+  if (hasWorktree && (action === 'merge' || action === 'pullRequest'))
+    await assertNoModifiedSubmodule(tree);
 
   const changes = await createWorkingTreeDiff(tree).listChanges();
   const files = changes.files.filter(({ note }) => note !== 'nestedRepository');

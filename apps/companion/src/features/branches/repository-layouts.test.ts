@@ -124,6 +124,14 @@ test('brings a submodule commit that only the worktree has into the project', as
   expect(repository.runGit('status', '--short')).toBe('');
 });
 
+test('refuses a merge that would leave out uncommitted changes in a submodule', async () => {
+  const { companion, repository } = await startRepositoryTest();
+  addSubmodule({ companion, repository });
+  const session = await openWorktreeSession(companion);
+  session.writeFiles({ 'a.txt': '1\n', 'vendor/library/index.js': '2\n' });
+  await expect(session.planAction('merge')).rejects.toThrow('left out: vendor/library.');
+});
+
 test('merges a Git LFS file whose copy in the project was only touched', async () => {
   const { companion, repository } = await startRepositoryTest();
   LAYOUTS['Git LFS'].prepare({ repository });
