@@ -1,5 +1,6 @@
 import type { BranchAction, BranchPlan, Session } from '@voice-coding/protocol';
 import { BRANCH_PHRASES, WORKTREE_PHRASES } from '../locales/en/dialogue/branches.ts';
+import { FOLLOW_UP_PHRASES } from '../locales/en/dialogue/requests.ts';
 import { formatShortList } from '../locales/en/format.ts';
 import { createPathVerbalizer } from '../readout/file-names.ts';
 import { verbalizeCommand } from '../readout/spoken-code.ts';
@@ -90,6 +91,7 @@ const createWorktree: CommandHandler = (target, _state, { argument: label }) => 
               sessionId,
               onYes: createSession(command),
               onNo: createSession(''),
+              onDismiss: [sayFeedback(FOLLOW_UP_PHRASES.cancelled)],
             }),
           ],
     ),

@@ -146,3 +146,14 @@ test.each([
     ]);
   },
 );
+
+test.each(['Cancel.', 'Never mind.'])(
+  'creates no worktree when %j dismisses the set-up question',
+  async (answer) => {
+    const { host, sayAndWait } = await startBranchTest();
+    host.setResponder('worktree.getSetup', () => ({ command: 'npm ci', isConfirmed: false }));
+    await sayAndWait('New worktree called search.');
+    expect(await sayAndWait(answer)).toEqual(['Cancelled.']);
+    expect(host.getRequests('session.create')).toEqual([]);
+  },
+);

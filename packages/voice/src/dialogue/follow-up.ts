@@ -1,5 +1,5 @@
 import { matchApprovalDecision } from '../intents/approval-decision.ts';
-import { matchConfirmation } from '../intents/match-confirmation.ts';
+import { isDismissal, matchConfirmation } from '../intents/match-confirmation.ts';
 import { matchOptions } from '../intents/match-options.ts';
 import { FOLLOW_UP_PHRASES, REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
 import { describeOptions } from '../readout/question-field.ts';
@@ -31,6 +31,8 @@ export type FollowUpState =
 interface ConfirmationOptions extends Omit<FollowUp, 'sentences' | 'matchAnswer'> {
   onYes: readonly Action[];
   onNo?: readonly Action[];
+  /** For "cancel" or "never mind". Defaults to `onNo`. */
+  onDismiss?: readonly Action[];
   /** True for words that resemble a "yes" but are interpreted by themselves. */
   isOwnRequest?: (transcript: string) => boolean;
 }
@@ -42,6 +44,7 @@ export function askConfirmation(
   const {
     onYes,
     onNo = [sayFeedback(FOLLOW_UP_PHRASES.cancelled)],
+    onDismiss = onNo,
     isOwnRequest,
     ...fields
   } = options;
@@ -51,7 +54,8 @@ export function askConfirmation(
     matchAnswer(transcript) {
       const answer = matchConfirmation(transcript, sentences.join(' '));
       if (answer === 'yes' && isOwnRequest?.(transcript)) return null;
-      return answer && { actions: answer === 'yes' ? onYes : onNo, isCertain: true };
+      const onRefusal = isDismissal(transcript) ? onDismiss : onNo;
+      return answer && { actions: answer === 'yes' ? onYes : onRefusal, isCertain: true };
     },
   };
   return { type: 'followUpAsked', followUp };

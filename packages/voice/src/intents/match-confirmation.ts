@@ -1,5 +1,6 @@
 import {
   AFFIRMATIONS,
+  DISMISSALS,
   GENERIC_OBJECTS,
   NEGATED_VERB_PREFIXES,
   NO_WORD,
@@ -24,6 +25,7 @@ const requestForms = createPhraseSet(REQUEST_FORMS);
 const politeEndings = createPhraseSet(POLITE_ENDINGS);
 const affirmations = createPhraseSet(AFFIRMATIONS);
 const refusals = createPhraseSet(REFUSALS);
+const dismissals = createPhraseSet(DISMISSALS);
 const negatedVerbPrefixes = createPhraseSet(NEGATED_VERB_PREFIXES);
 const questionFrames = createPhraseSet(QUESTION_FRAMES);
 const genericObjects = createPhraseSet(GENERIC_OBJECTS);
@@ -74,6 +76,11 @@ function isRefusal(words: readonly Word[], actionWords: readonly string[]): bool
   return (
     negatedAction !== null && (negatedAction.length === 0 || isEcho(negatedAction, actionWords))
   );
+}
+
+/** Whether `transcript` withdraws from a question instead of answering it: "never mind". */
+export function isDismissal(transcript: string): boolean {
+  return listReadings(splitWords(transcript), fillers, politeEndings).some(dismissals.has);
 }
 
 /**
