@@ -126,8 +126,12 @@ export function createListener(world: World): Listener {
     const isOtherQuestionOpen =
       world.now() < questionEndsAt && !isDecision(confirmedMeaning ?? meaning);
     if (isDecision(meaning) && isOtherQuestionOpen) return null;
+    // "Approve it" is no decision, but it is a "yes" to "Did you say approve?".
+    const echoesQuestion = speech.text.toLowerCase() === `${confirmedMeaning} it.`;
     const isConfirmation =
-      meaning === 'yes' || REPEATED_COMMAND.test(`${meaning}, ${confirmedMeaning}`);
+      meaning === 'yes' ||
+      echoesQuestion ||
+      REPEATED_COMMAND.test(`${meaning}, ${confirmedMeaning}`);
     return isConfirmation ? confirmedMeaning : meaning;
   }
 
