@@ -138,6 +138,7 @@ export function startAgentInstance(
     if (conversation.id === conversationId)
       storage.runTransaction(() => hooks.handleResume(session, history));
     await hooks.prepareConversation(session, conversation);
+    await idleTimer?.initialScan;
     return conversation;
   }
 

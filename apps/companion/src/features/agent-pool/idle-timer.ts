@@ -9,6 +9,8 @@ const LOCKING_IDLE_TIMEOUT_MS = 2 * 60_000;
 const MAX_BACKGROUND_DURATION_MS = 12 * 60 * 60_000;
 
 export interface IdleTimer {
+  /** A process that starts before this resolves can count as part of the agent. */
+  initialScan: Promise<unknown>;
   /** Whether the agent has a descendant that it did not have when its conversation was opened. */
   hasBackgroundProcess: () => Promise<boolean>;
   restart: () => void;
@@ -56,5 +58,5 @@ export function startIdleTimer(
   const restart = (): void =>
     scheduleTimeout(clock.getMonotonicTime() + MAX_BACKGROUND_DURATION_MS);
   restart();
-  return { hasBackgroundProcess, restart, cancel };
+  return { initialScan: initialIds, hasBackgroundProcess, restart, cancel };
 }
