@@ -26,5 +26,7 @@ test('loads the cached speech models while the companion is unreachable', async 
   await companion.stop();
   await page.reload();
   await waitUntilListening(page);
-  expect(page.workers()).toHaveLength(2);
+  // Each thread of the recognizer is a worker with the same URL.
+  expect(new Set(page.workers().map((worker) => worker.url())).size).toBe(2);
+  expect(await page.evaluate(() => crossOriginIsolated)).toBe(true);
 });

@@ -19,6 +19,8 @@ const CONTENT_SECURITY_POLICY = [
 
 const SECURITY_HEADERS = new Map([
   ['Content-Security-Policy', CONTENT_SECURITY_POLICY],
+  // With the opener policy, this isolates the page, which the speech recognizer's threads require.
+  ['Cross-Origin-Embedder-Policy', 'require-corp'],
   ['Cross-Origin-Opener-Policy', 'same-origin'],
   ['Cross-Origin-Resource-Policy', 'same-origin'],
   ['Permissions-Policy', 'microphone=(self), camera=(), geolocation=()'],

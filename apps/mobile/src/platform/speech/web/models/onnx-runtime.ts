@@ -1,9 +1,9 @@
 import { env, type InferenceSession, type Tensor } from 'onnxruntime-web/wasm';
 
-export function configureRuntime(wasmBinary: Uint8Array): void {
+/** A `threadCount` above 1 requires cross-origin isolation; the caller's bundle runs in each thread. */
+export function configureRuntime(wasmBinary: Uint8Array, threadCount = 1): void {
   env.wasm.wasmBinary = wasmBinary;
-  // More threads need cross-origin isolation.
-  env.wasm.numThreads = 1;
+  env.wasm.numThreads = threadCount;
   env.logLevel = 'error';
 }
 
