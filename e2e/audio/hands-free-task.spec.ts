@@ -47,12 +47,12 @@ test('a whole task is finished by voice, with no pointer or key event', async ({
   const sayAndExpect = (clipName, pattern) => expectResponse(() => sayClip(clipName), pattern);
 
   await sayAndExpect('fix-the-type-error-in-the-user-service', /Which fix\?.*Change one line\.$/);
-  await sayAndExpect('option-two', /^You chose Change one line\. Edit parser.*request\?$/);
+  await sayAndExpect('option-two', /^You chose Change one line\. Edit parser.*reject this\?$/);
   await sayAndExpect(
     'read-the-diff',
     /In parseDuration, seconds equals becomes minus equals.*last change\.$/,
   );
-  await expectResponse(() => sayDecision('reject'), /Rejected\. Edit parser.*request\?$/);
+  await expectResponse(() => sayDecision('reject'), /Rejected\. Edit parser.*reject this\?$/);
   expect(readSource()).toBe(originalSource);
   await expectResponse(() => sayDecision('approve'), /Approved\.$/);
   await expect.poll(readSource).toContain('seconds += Number');
