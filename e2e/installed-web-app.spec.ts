@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { createChatDriver } from './fixtures/chat-driver.ts';
 import { expect, openSession, pairPage } from './fixtures/index.ts';
 import { test } from './fixtures/public-origin.ts';
@@ -28,6 +29,24 @@ test('the web app has a valid manifest whose icons load at their declared sizes'
     }, src);
     expect(actualSizes).toBe(sizes);
   }
+});
+
+test('the service worker installs when the scripts load slower than its page timeout', async ({
+  page,
+  publicOrigin,
+}) => {
+  let delayedRequestCount = 0;
+  await page.context().route('**/_expo/static/js/**', async (route) => {
+    if (route.request().serviceWorker()) {
+      delayedRequestCount++;
+      await setTimeout(3500);
+    }
+    await route.continue();
+  });
+  await page.goto(publicOrigin);
+
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  expect(delayedRequestCount).toBeGreaterThan(0);
 });
 
 test('C2: the web app starts without its companion and delivers the queued message later', async ({

@@ -16,7 +16,8 @@ async function cacheEntry(response) {
 
   const scriptPaths = [...html.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
   await cache.addAll(scriptPaths);
-  await cache.put(PAGE_PATH, response);
+  // The request's timeout may have aborted the body of `response` while the scripts loaded.
+  await cache.put(PAGE_PATH, new Response(html, response));
   for (const request of await cache.keys()) {
     const isCurrent = [PAGE_PATH, ...scriptPaths].some((path) => request.url.endsWith(path));
     if (!isCurrent) await cache.delete(request);
