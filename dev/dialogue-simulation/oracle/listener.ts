@@ -77,7 +77,8 @@ export function createListener(world: World): Listener {
   /** Even a part of a sentence can draw the user's attention to something else. */
   function startSentence(text: string): void {
     questionEndsAt = 0;
-    const sessionId = findSessionId(text);
+    // A task quotes the user, whose words can contain the label of a deleted session.
+    const sessionId = text.startsWith('Added the task') ? undefined : findSessionId(text);
     if (sessionId !== undefined && sessionId !== world.getShownSessionId()) {
       namedSessionId = sessionId;
       request = null;
