@@ -19,7 +19,7 @@ test('hands the session to the desk and takes it back', async () => {
 test('speaks the refusal of a handoff', async () => {
   const { host, sayAndWait } = await startTestDialogue();
   host.setResponder('handoff.start', () => {
-    throw new CommandError('conflict', 'running turn', 'The agent is still working.');
+    throw new CommandError('conflict', 'The agent is still working.');
   });
 
   expect(await sayAndWait('Continue at the desk.')).toEqual([

@@ -26,7 +26,7 @@ test('"next session" reads the request of the session before a word can decide i
   await waitForSpokenSentences();
 
   expect((await sayAndWait('Go to the next session.')).join(' ')).toMatch(
-    /^Switched to docs\..*Approve or reject\?$/,
+    /^Switched to docs\..*Approve or reject this\?$/,
   );
 });
 
