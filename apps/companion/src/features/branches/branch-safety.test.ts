@@ -1,3 +1,4 @@
+import { MAX_UNTRACKED_FILES } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
 import { addBareRemote } from '../../../../../dev/test-repository/index.ts';
 import { startRepositoryTest } from '../../../../../dev/test-repository/vitest.ts';
@@ -66,4 +67,27 @@ test('refuses to commit while another agent works in the same directory', async 
   other.writeFiles({ 'unfinished.txt': '1\n' });
 
   await expect(session.planAction('merge')).rejects.toThrow('The agent of Other is still working');
+});
+
+test('pushes no tag, also with push.followTags', async () => {
+  const { companion, repository } = await startRepositoryTest();
+  const remote = addBareRemote(companion, repository);
+  repository.runGit('config', 'push.followTags', 'true');
+  repository.commitFiles({ 'a.txt': 'a\n' });
+  repository.runGit('tag', '--annotate', '--message=Release', 'v1');
+  const session = await openWorktreeSession(companion, { useWorktree: false });
+
+  await session.runAction('push');
+
+  expect(remote.runGit('rev-parse', 'main')).toBe(repository.runGit('rev-parse', 'main'));
+  expect(remote.runGit('tag')).toBe('');
+});
+
+test('refuses to commit more untracked files than Diff lists', async () => {
+  const { companion } = await startRepositoryTest();
+  const session = await openWorktreeSession(companion);
+  const paths = Array.from({ length: MAX_UNTRACKED_FILES + 1 }, (_, index) => `out/${index}`);
+  session.writeFiles(Object.fromEntries(paths.map((path) => [path, ''])));
+
+  await expect(session.planAction('merge')).rejects.toThrow('too many new files');
 });

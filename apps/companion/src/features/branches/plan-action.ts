@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import {
   CommandError,
+  MAX_UNTRACKED_FILES,
   type BranchAction,
   type BranchPlan,
   type Session,
@@ -12,7 +13,7 @@ import {
   listRemotes,
   resolveRef,
 } from '../../git/branch-status.ts';
-import { isEnvironmentFile } from '../../git/path-selection.ts';
+import { isEnvironmentFile, omitGeneratedPaths } from '../../git/path-selection.ts';
 import { listModifiedSubmodules } from '../../git/submodules.ts';
 import type { WorkingTree } from '../../git/working-tree.ts';
 import { findExecutable } from '../../processes/environment.ts';
@@ -132,6 +133,16 @@ async function assertNoModifiedSubmodule(tree: WorkingTree): Promise<void> {
   );
 }
 
+function assertAllFilesListed(tree: WorkingTree): void {
+  const { length } = omitGeneratedPaths(tree.untrackedPaths);
+  if (length <= MAX_UNTRACKED_FILES) return;
+  refuseAction(
+    tree,
+    `has ${length} untracked files, over MAX_UNTRACKED_FILES ${MAX_UNTRACKED_FILES}`,
+    'There are too many new files to commit. List generated files in .gitignore.',
+  );
+}
+
 /** Throws a `CommandError` that tells the user why there is nothing to confirm. */
 export async function planAction(
   tree: WorkingTree,
@@ -158,6 +169,7 @@ export async function planAction(
     oldPath ? [oldPath, path] : path,
   );
   assertNoNewEnvironmentFile(tree, commitPaths);
+  if (action !== 'push') assertAllFilesListed(tree);
   const sourceCommitId = await resolveRef(tree, getBranchRef(transfer.source));
   return {
     ...transfer,

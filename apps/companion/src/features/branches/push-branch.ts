@@ -91,7 +91,7 @@ export async function pushBranch(
   const options = ['--porcelain', '--progress', ...(hasUpstream ? [] : ['--set-upstream'])];
   try {
     await runStep(tree, {
-      args: ['push', ...options, '--', remote, refspec],
+      args: ['push', '--no-follow-tags', ...options, '--', remote, refspec],
       progressText: `Pushing to ${destination}…`,
       failureText: `The push to ${destination} failed.`,
     });
