@@ -169,6 +169,21 @@ describe('notifications', () => {
     expect([...notifications]).toMatchObject([{ isSilent: false }]);
   });
 
+  test('have a sound of their own with the chime and summaries turned off', async () => {
+    const { host, notifications } = await startLockedPhone({ chime: false, summaries: false });
+    host.requestApproval('docs');
+    expect([...notifications]).toMatchObject([{ isSilent: false }]);
+  });
+
+  test('have a sound of their own while dictation defers the readouts', async () => {
+    const context = await startTestDialogue({ backgroundRunning: true });
+    context.host.startTurn('backend');
+    await context.sayAndWait('start dictation');
+    context.setForeground(false);
+    context.host.requestApproval('backend');
+    expect([...context.notifications]).toMatchObject([{ isSilent: false }]);
+  });
+
   test('are not posted in the foreground, for a stopped turn or when turned off', async () => {
     const { host, notifications, settings, setForeground } = await startTestDialogue();
     host.finishTurn('docs', 'Done.');

@@ -68,6 +68,15 @@ function removeEntry(entries: NotificationsState, sessionId: string): Notificati
   return new Map([...entries].filter(([key]) => key !== sessionId));
 }
 
+/** Whether an event of `target` is spoken or chimed, provided that `canSpeak` is true. */
+function hasAudibleReadout(target: HostedSession, state: DialogueState): boolean {
+  const { dictation, environment, readouts } = state;
+  const { chime, summaries } = environment.settings;
+  if (dictation.name === 'dictating') return false;
+  if (isFocused(state, target.sessionId)) return readouts.hasOfflineVoice;
+  return chime || (summaries && readouts.hasOfflineVoice);
+}
+
 function recordEvent(
   entries: NotificationsState,
   target: HostedSession,
@@ -76,9 +85,11 @@ function recordEvent(
 ): Transition<NotificationsState> {
   const { isForeground, settings } = state.environment;
   if (isForeground || kind === null) return [removeEntry(entries, target.sessionId)];
-  const hasSound = settings.readouts && canSoundInBackground(state);
-  const next = new Map([...entries, createEntry(target, kind, hasSound)]);
-  return hasSound && !canSpeak(state)
+  const canSound = settings.readouts && canSoundInBackground(state);
+  const needsChime = canSound && !canSpeak(state);
+  const isSilent = needsChime || (canSound && hasAudibleReadout(target, state));
+  const next = new Map([...entries, createEntry(target, kind, isSilent)]);
+  return needsChime
     ? [next, queueReadout({ kind: 'alert', key: 'chime', parts: [{ soundName: 'chime' }] })]
     : [next];
 }
