@@ -123,6 +123,17 @@ describe('the media session', () => {
     expect(speech.media.hasSession()).toBe(false);
   });
 
+  test('ends with the turn if the phone was locked during dictation', async () => {
+    const context = await startTestDialogue({ backgroundRunning: true });
+    context.host.startTurn('backend');
+    await context.sayAndWait('start dictation');
+    context.setForeground(false);
+    context.host.finishTurn('backend', 'Done.');
+    expect(context.speech.media.hasSession()).toBe(true);
+    await vi.advanceTimersByTimeAsync(5000);
+    expect(context.speech.media.hasSession()).toBe(false);
+  });
+
   test('does not start on a phone that is already locked', async () => {
     const { host, speech, setForeground } = await startTestDialogue({ backgroundRunning: true });
     setForeground(false);

@@ -46,7 +46,10 @@ function isAllowed(state: DialogueState): boolean {
 function isReading(state: DialogueState): boolean {
   const isLong = (readout: Readout): boolean =>
     isSkippable(readout) || readout.kind === 'request' || readout.kind === 'attention';
+  // Dictation defers the readouts, and cannot end while the microphone is closed.
+  const isDeferred = state.dictation.name === 'dictating' && !state.environment.isForeground;
   return (
+    !isDeferred &&
     !isAudioSuspended(state) &&
     state.readouts.queue.some((readout) => isLong(readout) && isPlayable(readout, state))
   );
