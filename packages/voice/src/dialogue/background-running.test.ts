@@ -232,6 +232,19 @@ describe('notifications', () => {
     expect(listTexts(notifications)).toEqual(['backend: Waiting for your approval']);
   });
 
+  test('cover the next approval when another device decides the one that was heard', async () => {
+    const context = await startTestDialogue();
+    const { host, notifications } = context;
+    host.requestApproval('backend');
+    await context.waitForSpokenSentences();
+    context.setForeground(false);
+    host.requestApproval('backend');
+    host.resolveApproval('approval-1', { state: 'approved' });
+    expect(listTexts(notifications)).toEqual(['backend: Waiting for your approval']);
+    host.resolveApproval('approval-2', { state: 'approved' });
+    expect(notifications.size).toBe(0);
+  });
+
   test('open their session, announce its request and end a pause, but decide nothing', async () => {
     const context = await startTestDialogue();
     const { host, notifications, dialogue, ports, getStatus, sayAndWait } = context;

@@ -3,6 +3,8 @@ import { canSoundInBackground, canSpeak } from './background-speech.ts';
 import { isFocused } from './focus.ts';
 import {
   findLatestTurn,
+  findOldestApproval,
+  findOldestQuestion,
   findSession,
   listSessions,
   type HostedSession,
@@ -109,6 +111,20 @@ function recordWaitingRequests(
   return new Map([...entries, ...newEntries]);
 }
 
+/** A request that directly follows one of the same kind raises no `requestOpened`. */
+function recordNextRequest(
+  entries: NotificationsState,
+  state: DialogueState,
+): Transition<NotificationsState> {
+  const { environment, hosts, request } = state;
+  const target = environment.isForeground ? null : findSession(hosts, request);
+  if (!request || !target || entries.get(target.sessionId)?.kind === request.kind) return [entries];
+  const pendingRequest = findOldestApproval(target) ?? findOldestQuestion(target);
+  return getRequestKind(target) === request.kind && pendingRequest?.id !== request.id
+    ? recordEvent(entries, target, request.kind, state)
+    : [entries];
+}
+
 function openSession(session: SessionKey, state: DialogueState): Action[] {
   const target = findSession(state.hosts, session);
   // The cache of an app that the notification has launched may lack the session.
@@ -125,6 +141,8 @@ export const reduceNotifications: Reducer<NotificationsState> = (entries, event,
   switch (event.type) {
     case 'requestOpened':
       return recordEvent(entries, event.target, getRequestKind(event.target), state);
+    case 'stateSettled':
+      return recordNextRequest(entries, state);
     case 'turnEnded': {
       const { target, turn } = event;
       const kind = hasFailed(turn) ? 'failure' : 'result';
