@@ -206,6 +206,13 @@ describe('notifications', () => {
     expect(notifications.size).toBe(0);
   });
 
+  test('are not posted in a phone’s browser', async () => {
+    const { host, notifications, setForeground } = await startTestDialogue({}, 'none');
+    setForeground(false);
+    host.requestApproval('docs');
+    expect(notifications.size).toBe(0);
+  });
+
   test('are withdrawn when another device decides, reads or starts the next turn', async () => {
     const { host, notifications } = await startLockedPhone();
     host.requestApproval('backend');

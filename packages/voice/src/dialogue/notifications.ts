@@ -49,7 +49,9 @@ function isCurrent(
 
 /** What the system shows now. An item keeps its identity for as long as it is to be shown. */
 export function listNotifications(state: DialogueState): SessionNotification[] {
-  if (!state.environment.settings.notifications) return [];
+  const { backgroundSupport, settings } = state.environment;
+  // The `Notification` constructor throws in a phone's browser, even with permission.
+  if (!settings.notifications || backgroundSupport === 'none') return [];
   return [...state.notifications.values()]
     .filter((entry) => isCurrent(entry, state))
     .map(({ notification }) => notification);
