@@ -290,6 +290,15 @@ describe('media buttons', () => {
     expect(await waitForSpokenSentences()).toEqual(['Second.', 'docs finished: Done.']);
   });
 
+  test('do not skip a result that waits for a headset', async () => {
+    const { host, speech, waitForSpokenSentences } = await startLockedPhone({}, 'loudspeaker');
+    host.finishTurn('backend', 'All tests pass.');
+    await waitForSpokenSentences();
+    speech.media.pressButton('skip');
+    speech.media.setAudioRoute('headset');
+    expect(await waitForSpokenSentences()).toEqual(['All tests pass.']);
+  });
+
   test('neither decide nor skip an approval, and a paused one must be heard again', async () => {
     const { host, speech, waitForSpokenSentences, sayAndWait } = await startTestDialogue();
     host.requestApproval('backend');

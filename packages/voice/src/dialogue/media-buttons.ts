@@ -1,5 +1,6 @@
 import { findFirstReadout, isSkippable } from '../output/readout-queue.ts';
 import type { DialogueEvent } from './events.ts';
+import { isAudioSuspended } from './microphone.ts';
 import { removeReadouts } from './readout-actions.ts';
 import { findNextReadout, isControllable, resumeInterruptedReadouts } from './readouts.ts';
 import type { Action, DialogueState } from './state.ts';
@@ -15,7 +16,7 @@ function continueReading({ request }: DialogueState): Action[] {
 
 function skipReadout(state: DialogueState): Action[] {
   const { owner } = state.audio;
-  if (owner.name === 'app' && !isSkippable(owner.readout)) return [];
+  if (isAudioSuspended(state) || (owner.name === 'app' && !isSkippable(owner.readout))) return [];
   const currentId = findFirstReadout(state.readouts.queue, isControllable(state))?.id;
   return [removeReadouts(({ id }) => id === currentId), resumeInterruptedReadouts(state)];
 }
