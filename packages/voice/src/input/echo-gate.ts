@@ -1,4 +1,4 @@
-import type { ActivityFrame, CaptureEvent, SpeechRecognizer } from './speech-recognizer.ts';
+import type { ActivityFrame, SpeechRecognizer } from './speech-recognizer.ts';
 import { getQuantile, MIN_VOLUME_DB } from './activity-classifier.ts';
 
 const HISTORY_DURATION_MS = 10_000;
@@ -101,7 +101,7 @@ export function createEchoGate(recognizer: SpeechRecognizer, isEnabled: () => bo
       }
     }
 
-    return recognizer.startCapture(hints, (event: CaptureEvent) => {
+    return recognizer.startCapture(hints, (event) => {
       if (mode === 'bypassed') candidateFrames = [];
       if (mode !== 'bypassed' && event.type === 'frame') filterFrame(event.frame);
       else if (mode !== 'bypassed' && event.type === 'transcript')

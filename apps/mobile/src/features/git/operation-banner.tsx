@@ -1,9 +1,10 @@
 import type { GitOperation } from '@voice-coding/protocol';
 import Loader from 'lucide-react-native/icons/loader';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
-import { Linking, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner, Sheet, showToast, Text } from '../../design-system/index.ts';
+import { openSystemBrowser } from '../../platform/system-browser.ts';
 import { showErrorToast, useCommand, useItems, useSessionScope } from '../../services/index.ts';
 import { describeRefusal } from '../prompts/describe-refusal.ts';
 import { showTerminal } from '../terminals/terminal-selection.ts';
@@ -72,7 +73,10 @@ export function OperationBanner({ operation, style }: OperationBannerProps): Rea
   if (agentPrompt !== undefined && delegatedId !== operationId)
     actions.push({ label: 'Ask the agent to resolve it', onPress: () => sendToAgent(agentPrompt) });
   if (url !== undefined)
-    actions.push({ label: 'Open', onPress: () => void Linking.openURL(url).catch(showErrorToast) });
+    actions.push({
+      label: 'Open',
+      onPress: () => void openSystemBrowser(url).catch(showErrorToast),
+    });
 
   const lastLine = output.slice(output.lastIndexOf('\n') + 1).slice(0, MAX_DETAIL_LENGTH);
   return (

@@ -1,4 +1,3 @@
-import * as Clipboard from 'expo-clipboard';
 import Monitor from 'lucide-react-native/icons/monitor';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,10 +11,11 @@ import {
   spacing,
   Text,
 } from '../../design-system/index.ts';
+import { copyText } from '../../platform/clipboard.ts';
 import { useCommand, useSessionScope } from '../../services/index.ts';
 
 async function copyCommand(command: string): Promise<void> {
-  const isCopied = await Clipboard.setStringAsync(command).catch(() => false);
+  const isCopied = await copyText(command);
   if (isCopied) showToast('Command copied');
   else showToast('The command could not be copied. Select it instead.', 'danger');
 }
