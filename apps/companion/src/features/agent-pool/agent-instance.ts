@@ -27,6 +27,7 @@ export interface AgentInstance {
   stop: (reason?: unknown) => void;
   /** Stops the instance and waits for its end. Resolves to whether that ended a background process. */
   release: () => Promise<boolean>;
+  getPendingRelease: () => Promise<boolean> | undefined;
   restartIdleTimer: () => void;
   terminated: Promise<void>;
 }
@@ -66,6 +67,7 @@ export function startAgentInstance(
   const stopped = Promise.withResolvers<undefined>();
   const omittedVariable = apiKeyConsent.findOmittedVariable(session);
   let launch: Promise<AgentProcess> | undefined;
+  let pendingRelease: Promise<boolean> | undefined;
   let idleTimer: IdleTimer | undefined;
   let warnings: string[] = [];
 
@@ -151,18 +153,22 @@ export function startAgentInstance(
     const agentProcess = await launch?.catch(() => undefined);
     await agentProcess?.terminate();
   });
+
+  async function releaseAgent(): Promise<boolean> {
+    const hasBackgroundProcess = (await idleTimer?.hasBackgroundProcess()) ?? false;
+    stopIdleAgent(hasBackgroundProcess);
+    await terminated;
+    return hasBackgroundProcess;
+  }
+
   return {
     conversation,
     omittedVariable: omittedVariable.catch(() => undefined),
     getWarnings: () => warnings,
     stopSignal: signal,
     stop,
-    async release() {
-      const hasBackgroundProcess = (await idleTimer?.hasBackgroundProcess()) ?? false;
-      stopIdleAgent(hasBackgroundProcess);
-      await terminated;
-      return hasBackgroundProcess;
-    },
+    release: () => (pendingRelease ??= releaseAgent()),
+    getPendingRelease: () => pendingRelease,
     restartIdleTimer: () => idleTimer?.restart(),
     terminated,
   };

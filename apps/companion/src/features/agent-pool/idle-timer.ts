@@ -7,11 +7,13 @@ const IDLE_TIMEOUT_MS = 30 * 60_000;
 /** The user's CLI cannot resume a locked conversation until the agent has stopped. */
 const LOCKING_IDLE_TIMEOUT_MS = 2 * 60_000;
 const MAX_BACKGROUND_DURATION_MS = 12 * 60 * 60_000;
+/** An agent also runs short programs of its own after a turn, such as git. */
+const MIN_BACKGROUND_DURATION_MS = 3000;
 
 export interface IdleTimer {
   /** A process that starts before this resolves can count as part of the agent. */
   initialScan: Promise<unknown>;
-  /** Whether the agent has a descendant that it did not have when its conversation was opened. */
+  /** Whether the agent has a lasting descendant that it did not have when its conversation was opened. */
   hasBackgroundProcess: () => Promise<boolean>;
   restart: () => void;
   cancel: Dispose;
@@ -33,7 +35,10 @@ export function startIdleTimer(
 
   async function hasBackgroundProcess(): Promise<boolean> {
     const [knownIds, currentIds] = await Promise.all([initialIds, listProcessIds()]);
-    return currentIds.some((pid) => !knownIds.includes(pid));
+    const newIds = currentIds.filter((pid) => !knownIds.includes(pid));
+    if (newIds.length === 0) return false;
+    await new Promise<void>((resolve) => clock.setTimeout(resolve, MIN_BACKGROUND_DURATION_MS));
+    return (await listProcessIds()).some((pid) => newIds.includes(pid));
   }
 
   function cancel(): void {

@@ -110,6 +110,7 @@ export function registerAgentPool(
     async getPromptConversation(sessionId, signal) {
       const session = sessions.getSession(sessionId);
       const omittedVariable = await apiKeyConsent.requestOmittedVariable(session, signal);
+      await instances.get(sessionId)?.getPendingRelease();
       const instance = instances.get(sessionId);
       if (instance && (await instance.omittedVariable) !== omittedVariable)
         await instance.release();

@@ -125,6 +125,18 @@ test('says that the handoff has ended a background process', async () => {
   expect((await listTexts()).at(-1)).toContain('running in the background');
 });
 
+test('runs a message that arrives while the handoff releases the agent', async () => {
+  const { agent, session, sendCommand, getHandoff, listTexts } = await startSession();
+  agent.setScript('serve', [{ type: 'spawnChild' }]);
+  await session.runTurn('serve');
+  const ack = sendCommand('handoff.start');
+  await expect.poll(getHandoff).toBeDefined();
+
+  await Promise.all([session.runTurn('recall'), ack]);
+
+  expect((await listTexts()).at(-1)).toBe('I remember: phone; serve');
+});
+
 test.each([
   [{ message: 'Locked', data: { reason: 'thread_active_writer' } }, 'still open in Demo agent'],
   [{ message: 'Database is busy' }, 'could not continue this conversation: Database is busy'],
