@@ -6,9 +6,9 @@ import {
   migrateMemoryDrafts,
   version1MemoryDrafts,
 } from '../../apps/mobile/src/features/memory/memory-drafts.ts';
-import { persistedLayouts } from '../../apps/mobile/src/features/panels/layout-store.ts';
-import { persistedSettings } from '../../apps/mobile/src/features/settings/settings-store.ts';
+import { persistedLayouts } from '../../apps/mobile/src/navigation/layout-store.ts';
 import { persistStore } from '../../apps/mobile/src/services/persist-store.ts';
+import { persistedSettings } from '../../apps/mobile/src/services/settings-store.ts';
 import { createTestClient, waitForStatus, waitUntilConnected } from '../network/test-client.ts';
 import { getScriptedAgentCommand } from '../scripted-agent/controller.ts';
 import { LOOPBACK_HOST } from '../test-companion/driver.ts';

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import type { PlatformServices } from './services/services.ts';
+import type { PlatformServices } from './platform/platform-services.ts';
 import { startApp } from './start-app.tsx';
 
 export function createRootComponent(platform: PlatformServices): ComponentType {

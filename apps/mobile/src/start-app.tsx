@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary, ErrorState, ThemeContext, useSystemTheme } from './design-system/index.ts';
 import { KeyboardProvider } from './platform/keyboard';
 import { getPageUrl } from './platform/page-location';
+import type { PlatformServices } from './platform/platform-services.ts';
 import { routeContext } from './route-context.ts';
-import { ServicesContext, type PlatformServices } from './services/services.ts';
+import { ServicesContext } from './services/services.ts';
 import { startServices } from './start-services.ts';
 
 /** `children` keep their identity when the scheme changes: rendering `ExpoRoot` again would remount every screen. */

@@ -2,15 +2,16 @@ import { createClient } from '@voice-coding/client';
 import { showHostNotices } from './features/connection/host-notices.ts';
 import { migrateMemoryDrafts, version1MemoryDrafts } from './features/memory/memory-drafts.ts';
 import { pairDesktopWindow } from './features/pairing/desktop-window-pairing.ts';
-import { persistedLayouts, pruneLayoutsOnRemoval } from './features/panels/layout-store.ts';
-import { persistedSettings } from './features/settings/settings-store.ts';
-import { startVoiceService } from './features/voice/voice-service.ts';
+import { persistedLayouts, pruneLayoutsOnRemoval } from './navigation/layout-store.ts';
 import { openSession } from './navigation/navigation.ts';
+import type { PlatformServices } from './platform/platform-services.ts';
 import { createQueryClient } from './services/commands.ts';
 import { observeHosts } from './services/observe-hosts.ts';
 import { persistStore } from './services/persist-store.ts';
 import { createRetryingStorage } from './services/retrying-storage.ts';
-import type { PlatformServices, Services } from './services/services.ts';
+import type { Services } from './services/services.ts';
+import { persistedSettings } from './services/settings-store.ts';
+import { startVoiceService } from './start-voice-service.ts';
 
 /** Reads the stored state and starts what runs for the lifetime of the app. */
 export async function startServices(entryServices: PlatformServices): Promise<Services> {

@@ -1,1 +1,1 @@
-export { DesktopScreen as default } from '../features/desktop/desktop-screen.tsx';
+export { DesktopScreen as default } from '../screens/desktop-screen.tsx';

@@ -1,1 +1,1 @@
-export { ProjectsScreen as default } from '../features/projects/projects-screen.tsx';
+export { ProjectsScreen as default } from '../screens/projects/projects-screen.tsx';

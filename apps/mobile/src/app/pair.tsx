@@ -1,1 +1,1 @@
-export { PairingScreen as default } from '../features/pairing/pairing-screen.tsx';
+export { PairingScreen as default } from '../screens/pairing-screen.tsx';

@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '../features/search/search-screen.tsx';
+export { SearchScreen as default } from '../screens/search-screen.tsx';

@@ -1,1 +1,1 @@
-export { VoiceHelpScreen as default } from '../features/voice/voice-help-screen.tsx';
+export { VoiceHelpScreen as default } from '../screens/voice-help-screen.tsx';

@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { createMemoryStorage } from '../../../../dev/network/test-client.ts';
-import { persistedSettings, settingsStore } from '../features/settings/settings-store.ts';
 import { persistStore } from './persist-store.ts';
+import { persistedSettings, settingsStore } from './settings-store.ts';
 
 async function loadSettings(storage) {
   const store = createStore(settingsStore.getInitialState);

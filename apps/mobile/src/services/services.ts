@@ -1,17 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Client, ClientOptions } from '@voice-coding/client';
-import type { SpeechEngines } from '@voice-coding/voice';
+import type { Client } from '@voice-coding/client';
+import type { Dialogue, DialogueSettings } from '@voice-coding/voice';
 import { createContext, use } from 'react';
-import type { VoiceService } from '../features/voice/voice-service.ts';
-import type { Lifecycle } from '../platform/lifecycle.ts';
-import type { Notifier } from '../platform/notifications/notifier-types.ts';
+import type { StoreApi } from 'zustand/vanilla';
+import type { PlatformServices } from '../platform/platform-services.ts';
 import type { RetryingStorage } from './retrying-storage.ts';
 
-/** What an entry passes to `createRootComponent`. */
-export interface PlatformServices extends ClientOptions {
-  lifecycle: Lifecycle;
-  notifier: Notifier;
-  speech: SpeechEngines;
+export interface VoiceService extends Dialogue {
+  /** The stored settings, with the defaults that depend on the device's role. */
+  settings: StoreApi<DialogueSettings>;
 }
 
 export interface Services extends PlatformServices {

@@ -1,6 +1,6 @@
 import { CommandError } from '@voice-coding/protocol';
 import { describe, expect, test, vi } from 'vitest';
-import { parseUnifiedDiff } from '../../../../apps/mobile/src/features/git/diff/parse-unified-diff.ts';
+import { parseUnifiedDiff } from '../../../../apps/mobile/src/views/diff/parse-unified-diff.ts';
 import { createCommandFields, createTurn } from '../../../../dev/voice/records.ts';
 import { startTestDialogue } from '../../../../dev/voice/test-dialogue.ts';
 

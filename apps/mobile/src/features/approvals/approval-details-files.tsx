@@ -3,7 +3,7 @@ import { hasLineCounts, isUnknownChange, overwritesFile } from '@voice-coding/vo
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, spacing, Text } from '../../design-system/index.ts';
-import { FileSummary } from '../git/diff/file-summary.tsx';
+import { FileSummary } from '../../views/diff/file-summary.tsx';
 import { WARNING_TEXTS } from './approval-text.ts';
 
 const STATUSES = {

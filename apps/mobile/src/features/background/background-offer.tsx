@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../design-system/index.ts';
 import { showErrorToast, useServices } from '../../services/index.ts';
-import { settingsStore, updateSettings } from '../settings/settings-store.ts';
+import { settingsStore, updateSettings } from '../../services/settings-store.ts';
 import { BACKGROUND_RUNNING_LABEL, BACKGROUND_RUNNING_TEXTS } from './background-text.ts';
 
 /** The phone app shows the offer until the user accepts or dismisses it. */

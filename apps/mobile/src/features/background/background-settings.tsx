@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ListRow, Section, Switch } from '../../design-system/index.ts';
 import { useServices } from '../../services/index.ts';
-import { settingsStore, updateSettings } from '../settings/settings-store.ts';
+import { settingsStore, updateSettings } from '../../services/settings-store.ts';
 import { BACKGROUND_RUNNING_LABEL, BACKGROUND_RUNNING_TEXTS } from './background-text.ts';
 import { useNotificationPermission } from './use-notification-permission.ts';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Section, Switch } from '../../design-system/index.ts';
 import { useServices } from '../../services/index.ts';
-import { settingsStore, updateSettings } from '../settings/settings-store.ts';
+import { settingsStore, updateSettings } from '../../services/settings-store.ts';
 
 export function InterruptionSettings(): ReactNode {
   const { voiceInterruption, mediaButtons } = useStore(settingsStore);

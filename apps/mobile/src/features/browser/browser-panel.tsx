@@ -19,9 +19,9 @@ import {
   Touchable,
   useTheme,
 } from '../../design-system/index.ts';
+import type { PanelProps } from '../../navigation/session-layout.ts';
 import { DeviceWebView } from '../../platform/web-view/device-web-view';
 import { showErrorToast, useCommand, useDraft, useSessionScope } from '../../services/index.ts';
-import type { PanelProps } from '../panels/panel-registry.ts';
 import { AddressBar } from './address-bar.tsx';
 import { DrawMode } from './draw-mode.tsx';
 import { PageContent } from './page-content.tsx';

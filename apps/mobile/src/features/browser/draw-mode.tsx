@@ -12,9 +12,9 @@ import {
   IconButton,
   spacing,
 } from '../../design-system/index.ts';
+import { selectTab } from '../../navigation/layout-store.ts';
 import { useDraft, useSessionScope } from '../../services/index.ts';
 import { attachDrawing } from '../attachments/prepare-attachments.ts';
-import { selectTab } from '../panels/layout-store.ts';
 import { DrawingCanvas, exportDrawing, type Stroke } from './drawing-canvas.tsx';
 import { PEN_COLORS, PenPicker } from './pen-picker.tsx';
 

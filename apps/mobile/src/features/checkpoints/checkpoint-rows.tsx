@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Icon, spacing, Text } from '../../design-system/index.ts';
+import { selectDiffScope } from '../../navigation/diff-navigation.ts';
+import { selectTab } from '../../navigation/layout-store.ts';
 import { useSessionScope } from '../../services/index.ts';
-import { formatFileCount, splitPath } from '../files/file-names.ts';
-import { selectDiffScope } from '../git/diff-navigation.ts';
-import { selectTab } from '../panels/layout-store.ts';
+import { formatFileCount, splitPath } from '../../views/files/file-names.ts';
 import type { SessionCheckpoints } from './use-checkpoints.ts';
 
 type RequestRestore = (target: RestoreTarget) => void;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, spacing } from '../../design-system/index.ts';
-import { splitPath } from '../files/file-names.ts';
+import { splitPath } from '../../views/files/file-names.ts';
 import { useCheckpoints } from './use-checkpoints.ts';
 
 interface DiscardBannerProps {

@@ -2,8 +2,8 @@ import type { RestorePlan } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, spacing, Text } from '../../design-system/index.ts';
-import { formatFileCount } from '../files/file-names.ts';
-import { PathLabel } from '../files/path-label.tsx';
+import { formatFileCount } from '../../views/files/file-names.ts';
+import { PathLabel } from '../../views/files/path-label.tsx';
 import { KEPT_REASON_TEXTS } from './restore-text.ts';
 
 const MAX_GROUP_LENGTH = 50;

@@ -1,5 +1,5 @@
 import type { KeptFile, RestorePlan, RestoreResult, RestoreTarget } from '@voice-coding/protocol';
-import { formatFileCount } from '../files/file-names.ts';
+import { formatFileCount } from '../../views/files/file-names.ts';
 
 export const KEPT_REASON_TEXTS: Record<KeptFile['reason'], string> = {
   changedSince: 'Has newer changes',

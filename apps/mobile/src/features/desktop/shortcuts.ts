@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
+import { selectTab } from '../../navigation/layout-store.ts';
 import { openProjects } from '../../navigation/navigation.ts';
+import { TAB_LABELS, TABS, type Tab } from '../../navigation/session-layout.ts';
 import { visibleSessionStore } from '../../navigation/visible-session.ts';
 import type { Shortcut } from '../../platform/keyboard-shortcuts.ts';
-import { selectTab } from '../panels/layout-store.ts';
-import { TAB_LABELS } from '../panels/panel-registry.ts';
-import { TABS, type Tab } from '../panels/session-layout.ts';
 import { openDesktop } from './desktop-navigation.ts';
 
 function showTab(tab: Tab): void {

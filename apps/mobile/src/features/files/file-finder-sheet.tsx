@@ -15,8 +15,8 @@ import {
   Touchable,
 } from '../../design-system/index.ts';
 import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { describePath, PathLabel } from '../../views/files/path-label.tsx';
 import { openFile } from './file-viewer-store.ts';
-import { describePath, PathLabel } from './path-label.tsx';
 
 export function FileFinderSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { host, sessionId } = useSessionScope();

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { createLazyComponent, Sheet } from '../../design-system/index.ts';
 import { useSessionScope } from '../../services/index.ts';
-import { splitPath } from './file-names.ts';
+import { splitPath } from '../../views/files/file-names.ts';
 import { closeFile, fileViewerStore } from './file-viewer-store.ts';
 
 const FileViewer = createLazyComponent(() =>

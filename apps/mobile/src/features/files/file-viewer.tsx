@@ -14,8 +14,8 @@ import {
   Text,
 } from '../../design-system/index.ts';
 import { getErrorText, useSessionScope } from '../../services/index.ts';
-import { CodeLine, type SourceLine } from './code/code-line.tsx';
-import { describeContent } from './describe-content.ts';
+import { CodeLine, type SourceLine } from '../../views/code/code-line.tsx';
+import { describeContent } from '../../views/files/describe-content.ts';
 import type { FileLocation } from './file-viewer-store.ts';
 import { LineCommentSheet } from './line-comment-sheet.tsx';
 

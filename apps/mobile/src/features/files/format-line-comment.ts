@@ -1,4 +1,4 @@
-import type { SourceLine } from './code/code-line.tsx';
+import type { SourceLine } from '../../views/code/code-line.tsx';
 
 const MAX_QUOTE_LENGTH = 200;
 

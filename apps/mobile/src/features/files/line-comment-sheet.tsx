@@ -12,8 +12,8 @@ import {
   TextField,
 } from '../../design-system/index.ts';
 import { useDraft, useSessionScope } from '../../services/index.ts';
+import { CodeLine, type SourceLine } from '../../views/code/code-line.tsx';
 import { describeRefusal } from '../prompts/describe-refusal.ts';
-import { CodeLine, type SourceLine } from './code/code-line.tsx';
 import { formatLineComment, getLineQuote } from './format-line-comment.ts';
 
 interface LineCommentSheetProps {

@@ -15,7 +15,7 @@ import {
   TextField,
 } from '../../design-system/index.ts';
 import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
-import { formatFileCount } from '../files/file-names.ts';
+import { formatFileCount } from '../../views/files/file-names.ts';
 import { ACTION_LABELS, describePlan } from './branch-text.ts';
 import { useCommitDraft } from './use-commit-draft.ts';
 import { useOperationCommand } from './use-operation-command.ts';

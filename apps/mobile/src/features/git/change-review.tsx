@@ -6,11 +6,11 @@ import Rows2 from 'lucide-react-native/icons/rows-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, createStyles, IconButton, spacing, Text } from '../../design-system/index.ts';
-import type { SourceLine } from '../files/code/code-line.tsx';
-import { formatFileCount } from '../files/file-names.ts';
+import type { SourceLine } from '../../views/code/code-line.tsx';
+import type { HunkPosition } from '../../views/diff/diff-rows.ts';
+import { LineCounts } from '../../views/diff/file-summary.tsx';
+import { formatFileCount } from '../../views/files/file-names.ts';
 import { ChangedFileList } from './changed-file-list.tsx';
-import type { HunkPosition } from './diff/diff-rows.ts';
-import { LineCounts } from './diff/file-summary.tsx';
 import { useFileExpansion } from './use-file-expansion.ts';
 
 interface ChangeReviewProps {

@@ -15,8 +15,8 @@ import {
   Touchable,
 } from '../../design-system/index.ts';
 import { getErrorText, useSessionScope } from '../../services/index.ts';
-import { formatFileCount } from '../files/file-names.ts';
-import { describeFileChange, FileSummary } from './diff/file-summary.tsx';
+import { describeFileChange, FileSummary } from '../../views/diff/file-summary.tsx';
+import { formatFileCount } from '../../views/files/file-names.ts';
 import { OperationBanner } from './operation-banner.tsx';
 import { useChangedFiles } from './use-changed-files.ts';
 import { useCommitDraft } from './use-commit-draft.ts';

@@ -14,18 +14,22 @@ import {
   SegmentedControl,
   spacing,
 } from '../../design-system/index.ts';
+import {
+  diffFocusStore,
+  diffScopeStore,
+  selectDiffScope,
+} from '../../navigation/diff-navigation.ts';
+import type { PanelProps } from '../../navigation/session-layout.ts';
 import { getErrorText, useSessionScope } from '../../services/index.ts';
+import type { SourceLine } from '../../views/code/code-line.tsx';
+import { formatFileCount } from '../../views/files/file-names.ts';
 import { DiscardBanner } from '../checkpoints/discard-banner.tsx';
 import { RestoreSheet } from '../checkpoints/restore-sheet.tsx';
-import type { SourceLine } from '../files/code/code-line.tsx';
 import { FileFinderSheet } from '../files/file-finder-sheet.tsx';
-import { formatFileCount } from '../files/file-names.ts';
 import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
-import type { PanelProps } from '../panels/panel-registry.ts';
 import { BranchSheet } from './branch-sheet.tsx';
 import { ChangeReview } from './change-review.tsx';
 import { CommitSheet } from './commit-sheet.tsx';
-import { diffFocusStore, diffScopeStore, selectDiffScope } from './diff-navigation.ts';
 import { useChangedFiles } from './use-changed-files.ts';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 800;

@@ -1,6 +1,6 @@
 import { createTaskQueue, type ChangedFile, type TextPage } from '@voice-coding/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { parseHunks, type DiffHunk } from './diff/parse-unified-diff.ts';
+import { parseHunks, type DiffHunk } from '../../views/diff/parse-unified-diff.ts';
 
 export interface LoadedDiff {
   /** The `ChangedFile.revision` that `hunks` belongs to. */

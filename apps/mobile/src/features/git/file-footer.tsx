@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, createStyles, spacing, Text, useTheme } from '../../design-system/index.ts';
 import { getErrorText } from '../../services/index.ts';
-import { ESTIMATED_LINE_HEIGHT_PX } from './diff/diff-list.tsx';
+import { ESTIMATED_LINE_HEIGHT_PX } from '../../views/diff/diff-list.tsx';
 import type { FileDiffLoader, LoadedDiff } from './file-diff-loader.ts';
 
 const MAX_PLACEHOLDER_LINE_COUNT = 20;

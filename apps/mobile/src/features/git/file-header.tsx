@@ -7,8 +7,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, IconButton, Touchable } from '../../design-system/index.ts';
 import { useSessionScope } from '../../services/index.ts';
+import {
+  describeFileChange,
+  FileSummary,
+  useFileHeaderStyles,
+} from '../../views/diff/file-summary.tsx';
 import { openFile } from '../files/file-viewer-store.ts';
-import { describeFileChange, FileSummary, useFileHeaderStyles } from './diff/file-summary.tsx';
 
 const CHEVRON_SIZE = 16;
 

@@ -1,6 +1,6 @@
 import type { HostChannel } from '@voice-coding/client';
 import type { ChangedFile, DiffScope } from '@voice-coding/protocol';
-import { parseHunks, type DiffHunk } from './diff/parse-unified-diff.ts';
+import { parseHunks, type DiffHunk } from '../../views/diff/parse-unified-diff.ts';
 
 /** Resolves with the hunks of the first page of a file's diff. */
 export async function readFileHunks(

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../../design-system/index.ts';
-import { Markdown, type MarkdownProps } from '../markdown/markdown.tsx';
+import { Markdown, type MarkdownProps } from '../../views/markdown/markdown.tsx';
 
 export function AgentBubble(props: MarkdownProps): ReactNode {
   const styles = useStyles();

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 import { Banner, EmptyState, LoadingState, spacing } from '../../design-system/index.ts';
 import { openSystemBrowser } from '../../platform/system-browser.ts';
 import { getErrorText, showErrorToast, useSessionScope } from '../../services/index.ts';
+import { OpenLinkContext } from '../../views/markdown/inline-text.tsx';
+import type { LinkTarget } from '../../views/markdown/link-target.ts';
 import { openFile } from '../files/file-viewer-store.ts';
-import { OpenLinkContext } from '../markdown/inline-text.tsx';
-import type { LinkTarget } from '../markdown/link-target.ts';
 import { MessageList } from './message-list.tsx';
 
 /** The session's messages, or the reason that there are none. */

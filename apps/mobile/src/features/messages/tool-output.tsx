@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, Text } from '../../design-system/index.ts';
 import { getErrorText, useSessionScope } from '../../services/index.ts';
-import { CodeBlock } from '../markdown/code-block.tsx';
+import { CodeBlock } from '../../views/markdown/code-block.tsx';
 
 interface ToolOutputProps {
   messageId: string;

@@ -1,7 +1,7 @@
 import { parseHostAddress, type Client } from '@voice-coding/client';
 import { showToast } from '../../design-system/index.ts';
 import { takeUrlFragment } from '../../platform/page-location';
-import { updateSettings } from '../settings/settings-store.ts';
+import { updateSettings } from '../../services/settings-store.ts';
 import { getPageAddress } from './desktop-address.ts';
 
 export const REOPEN_WINDOW_TEXT =

@@ -14,7 +14,7 @@ import {
   Switch,
   Text,
 } from '../../design-system/index.ts';
-import { settingsStore, updateSettings } from './settings-store.ts';
+import { settingsStore, updateSettings } from '../../services/settings-store.ts';
 
 const SPEECH_RATE_STEP = 0.1;
 

@@ -2,7 +2,7 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, EmptyState, Hideable, spacing } from '../../design-system/index.ts';
-import type { PanelProps } from '../panels/panel-registry.ts';
+import type { PanelProps } from '../../navigation/session-layout.ts';
 import { TerminalActions } from './terminal-actions.tsx';
 import { TerminalDock } from './terminal-dock.tsx';
 import { useSessionTerminals } from './terminal-selection.ts';

@@ -1,7 +1,7 @@
 import type { Terminal } from '@voice-coding/protocol';
 import { create } from 'zustand';
+import { selectTab } from '../../navigation/layout-store.ts';
 import { useItems, useSessionScope } from '../../services/index.ts';
-import { selectTab } from '../panels/layout-store.ts';
 
 const useSelectedIdBySessionId = create<Record<string, string>>(() => ({}));
 

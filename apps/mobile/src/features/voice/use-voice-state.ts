@@ -8,8 +8,8 @@ import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ColorName } from '../../design-system/index.ts';
 import { useVoiceStatus } from '../../services/index.ts';
-import { updateSettings } from '../settings/settings-store.ts';
-import type { VoiceService } from './voice-service.ts';
+import type { VoiceService } from '../../services/services.ts';
+import { updateSettings } from '../../services/settings-store.ts';
 
 interface VoiceState {
   label: string;

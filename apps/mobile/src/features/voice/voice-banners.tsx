@@ -5,8 +5,8 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-nat
 import { create, useStore } from 'zustand';
 import { Banner, spacing } from '../../design-system/index.ts';
 import { showErrorToast, useServices, useVoiceStatus } from '../../services/index.ts';
+import { updateSettings } from '../../services/settings-store.ts';
 import { BackgroundOffer, useIsBackgroundOfferDue } from '../background/background-offer.tsx';
-import { updateSettings } from '../settings/settings-store.ts';
 
 /** Of the window. The rest stays free for the text input, which is the fallback. */
 const MAX_HEIGHT_RATIO = 0.35;

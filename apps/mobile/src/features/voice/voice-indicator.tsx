@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../design-system/index.ts';
 import { useServices } from '../../services/index.ts';
-import { updateSettings } from '../settings/settings-store.ts';
+import { updateSettings } from '../../services/settings-store.ts';
 import { LevelMeter } from './level-meter.tsx';
 import { useCaption, useVoiceState } from './use-voice-state.ts';
 import { VoiceStateControl, VoiceStateIcon } from './voice-state-control.tsx';

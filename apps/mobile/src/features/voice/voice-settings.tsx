@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Icon, ListRow, Section, Switch } from '../../design-system/index.ts';
 import { openVoiceHelp } from '../../navigation/navigation.ts';
 import { useServices } from '../../services/index.ts';
-import { updateSettings } from '../settings/settings-store.ts';
+import { updateSettings } from '../../services/settings-store.ts';
 import { ChoiceSetting } from './choice-setting.tsx';
 
 /** Hermes has no `Intl.DisplayNames`, so phones show the tag. */

@@ -1,1 +1,1 @@
-export { SessionScreen as default } from '../../../../features/sessions/session-screen.tsx';
+export { SessionScreen as default } from '../../../../screens/session/session-screen.tsx';

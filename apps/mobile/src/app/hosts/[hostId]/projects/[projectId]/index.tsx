@@ -1,1 +1,1 @@
-export { SessionsScreen as default } from '../../../../../features/sessions/sessions-screen.tsx';
+export { SessionsScreen as default } from '../../../../../screens/sessions/sessions-screen.tsx';

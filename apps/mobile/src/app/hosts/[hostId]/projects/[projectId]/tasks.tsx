@@ -1,1 +1,1 @@
-export { TasksScreen as default } from '../../../../../features/tasks/tasks-screen.tsx';
+export { TasksScreen as default } from '../../../../../screens/tasks-screen.tsx';
