@@ -1,4 +1,4 @@
-import { seedYearOfUse } from '../benchmarks/link/year-of-use.ts';
+import { seedYearOfUse } from '../dev/test-companion/year-of-use.ts';
 import { expect, test } from './fixtures/index.ts';
 import { openSession } from './fixtures/navigation.ts';
 

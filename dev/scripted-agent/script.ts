@@ -77,6 +77,8 @@ export async function runSteps(turn: Turn, steps: Step[]): Promise<void> {
 /** Returns the steps of the latest script whose trigger occurs in the prompt, ignoring case. */
 export function findScript({ state, promptText }: Turn): Step[] | undefined {
   const text = promptText.toLowerCase();
-  return state.scripts.readAll().findLast(({ trigger }) => text.includes(trigger.toLowerCase()))
-    ?.steps;
+  const script = state.scripts
+    .readAll()
+    .findLast(({ trigger }) => text.includes(trigger.toLowerCase()));
+  return script?.steps as Step[] | undefined;
 }

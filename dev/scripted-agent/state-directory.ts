@@ -1,6 +1,5 @@
 import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Step } from './script.ts';
 
 export interface ReceivedPrompt {
   receivedAt: number;
@@ -36,7 +35,7 @@ export interface RecordFile<Entry> {
 
 /** What the agent's processes share with each other and with the test that controls them. */
 export interface AgentState {
-  scripts: RecordFile<{ trigger: string; steps: Step[] }>;
+  scripts: RecordFile<{ trigger: string; steps: object[] }>;
   prompts: RecordFile<ReceivedPrompt>;
   outcomes: RecordFile<StepOutcome>;
   processes: RecordFile<{ kind: 'agent' | 'child'; pid: number }>;

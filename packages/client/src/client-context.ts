@@ -1,7 +1,15 @@
-import type { Clock, Primitives, RandomSource } from '@voice-coding/protocol';
-import type { SocketFactory } from './connection/socket-io-socket.ts';
+import type {
+  Clock,
+  HostAddress,
+  MessageSocket,
+  Primitives,
+  RandomSource,
+} from '@voice-coding/protocol';
 import type { DocumentStorage } from './storage/document-storage.ts';
 import type { KeyValueStorage } from './storage/key-value-storage.ts';
+
+/** Returns at once. Messages that are sent before the socket has connected are buffered. */
+export type SocketFactory = (address: HostAddress) => MessageSocket;
 
 export interface ClientOptions {
   /** Must accept values of 12 MiB: the attachments of a message, in Base64. */

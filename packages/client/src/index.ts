@@ -17,11 +17,11 @@ export {
   subscribeToToolOutput,
   type ToolOutputState,
 } from './stores/messages/tool-output-subscription.ts';
-export type { ClientOptions } from './client-context.ts';
+export type { ClientOptions, SocketFactory } from './client-context.ts';
 export { createClient, type Client, type PairingResult } from './client.ts';
 export type { ConnectionState, OutdatedSide } from './connection/connection-state.ts';
-export { openSocketIoSocket, type SocketFactory } from './connection/socket-io-socket.ts';
-export type { HostRecord } from './hosts/host-record.ts';
+export { openSocketIoSocket } from './connection/socket-io-socket.ts';
+export type { HostRecord } from './pairing/host-record.ts';
 export type { Host } from './hosts/host.ts';
 export { HostAddressError, parseHostAddress } from './hosts/parse-host-address.ts';
 export {
@@ -38,7 +38,7 @@ export type { Outbox } from './outbox/outbox.ts';
 export type { PairingFailure } from './pairing/pairing-failure.ts';
 export type { PairingCredential } from './pairing/pairing-initiator.ts';
 export type { KeyValueStorage } from './storage/key-value-storage.ts';
-export { sendMessage } from './outbox/send-message.ts';
+export { sendMessage } from './hosts/send-message.ts';
 export {
   subscribeToTerminal,
   type TerminalSubscription,

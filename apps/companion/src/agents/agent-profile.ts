@@ -1,5 +1,5 @@
 import type { Environment } from '../processes/environment.ts';
-import type { ToolCall } from './acp/tool-call.ts';
+import type { ToolCall } from './tool-call.ts';
 
 /** The id of every agent's planning mode, which asks before it acts. */
 export const PLANNING_MODE_ID = 'plan';

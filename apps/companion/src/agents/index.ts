@@ -1,9 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { CommandError, type Agent } from '@voice-coding/protocol';
-import type { FeatureContext } from '../features/feature-context.ts';
+import type { EventLog } from '../event-log/event-log.ts';
 import { findExecutable } from '../processes/environment.ts';
 import type { ProcessSupervisor } from '../processes/index.ts';
+import type { Storage } from '../storage/storage.ts';
+import type { CommandRegistry } from '../transport/command-registry.ts';
 import type { AgentProfile } from './agent-profile.ts';
 import { createCustomAgentRepository } from './custom-agent-repository.ts';
 import { DEFAULT_MEMORY_FILE_NAME, detectAgent } from './detect-agent.ts';
@@ -30,12 +32,18 @@ export interface AgentService {
   findOptionalApiKey: (agentId: string) => Promise<OptionalApiKey | undefined>;
 }
 
+interface AgentDependencies {
+  storage: Storage;
+  eventLog: EventLog;
+  commands: CommandRegistry;
+}
+
 function toAgentId(name: string): string {
   return name.toLowerCase().replaceAll(/\s+/g, '-');
 }
 
 export function registerAgents(
-  { storage, eventLog, commands }: FeatureContext,
+  { storage, eventLog, commands }: AgentDependencies,
   processes: ProcessSupervisor,
   extraProfiles: AgentProfile[] = [],
 ): AgentService {

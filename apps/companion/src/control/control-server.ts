@@ -5,8 +5,7 @@ import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { ReportedAddress } from '@voice-coding/protocol';
 import type { Companion } from '../companion.ts';
-import { createServer } from '../node-http.ts';
-import { closeHttpServer } from '../server/close-http-server.ts';
+import { closeHttpServer, createServer } from '../node-http.ts';
 import { prepareControlSocketPath } from './socket-path.ts';
 
 export interface ServerStatus {

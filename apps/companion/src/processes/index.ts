@@ -1,8 +1,9 @@
 import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { coalesceCalls } from '../coalesce-calls.ts';
-import type { FeatureContext } from '../features/feature-context.ts';
-import { describeError } from '../logging/logger.ts';
+import type { EventLog } from '../event-log/event-log.ts';
+import { describeError, type Logger } from '../logging/logger.ts';
+import type { Storage } from '../storage/storage.ts';
 import { resolveLoginEnvironment, type Environment } from './environment.ts';
 import {
   findProcess,
@@ -34,8 +35,16 @@ export interface ProcessSupervisor {
   terminateSessionTrees: (sessionId: string) => Promise<void>;
 }
 
-export function registerProcesses(context: FeatureContext): ProcessSupervisor {
-  const { storage, eventLog, logger, environment } = context;
+interface SupervisorDependencies {
+  storage: Storage;
+  eventLog: EventLog;
+  logger: Logger;
+  environment: Environment;
+  onShutdown: (callback: () => Promise<void>) => void;
+}
+
+export function registerProcesses(dependencies: SupervisorDependencies): ProcessSupervisor {
+  const { storage, eventLog, logger, environment, onShutdown } = dependencies;
   storage.applyMigrations('processes', import.meta.dirname);
   const repository = createTreeRepository(storage.database);
   const sessionIdsByTree = new Map<ProcessTree, string | null>();
@@ -107,7 +116,7 @@ export function registerProcesses(context: FeatureContext): ProcessSupervisor {
   eventLog.subscribe((event) => {
     if (event.type === 'session.removed') void terminateSessionTrees(event.sessionId);
   });
-  context.onShutdown(async () => {
+  onShutdown(async () => {
     await supervision;
     await Promise.all(sessionIdsByTree.keys().map((tree) => tree.terminate()));
     watchdog?.kill();

@@ -1,5 +1,5 @@
 import type { EventLog } from '../event-log/event-log.ts';
-import type { DeviceRegistry } from '../features/pairing/device-registry.ts';
+import type { PairedDevices } from './device-authority.ts';
 import type { ServedConnection } from './device-connection.ts';
 
 interface ConnectionOwner {
@@ -16,7 +16,7 @@ export interface ConnectionRegistry {
 
 export function createConnectionRegistry(
   eventLog: EventLog,
-  devices: DeviceRegistry,
+  devices: PairedDevices,
 ): ConnectionRegistry {
   const owners = new Map<ServedConnection, ConnectionOwner>();
 

@@ -9,7 +9,7 @@ import {
 } from '@voice-coding/protocol';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
+import { pairProxiedDevice } from '../../../../dev/test-companion/proxied-device.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { nodePrimitives as primitives } from './node-primitives.ts';
 

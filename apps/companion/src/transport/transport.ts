@@ -1,15 +1,18 @@
 import {
   answerHello,
   KEY_BYTES,
+  type Clock,
   type HostPayload,
   type MessageSocket,
+  type RandomSource,
   type Respond,
 } from '@voice-coding/protocol';
 import { createEventFeed } from '../event-log/event-feed.ts';
-import type { FeatureContext } from '../features/feature-context.ts';
-import type { PairingService } from '../features/pairing/index.ts';
+import type { EventLog } from '../event-log/event-log.ts';
+import type { Logger } from '../logging/logger.ts';
 import type { CommandDispatcher } from './command-dispatcher.ts';
 import { createConnectionRegistry } from './connection-registry.ts';
+import type { DeviceAuthority } from './device-authority.ts';
 import { serveConnection } from './device-connection.ts';
 import { nodePrimitives } from './node-primitives.ts';
 
@@ -20,16 +23,23 @@ export interface SocketOptions {
 }
 
 /** Everything between a socket of any listener and the command dispatcher. */
-export interface Transport extends Pick<PairingService, 'setAddressSource'> {
+export interface Transport extends Pick<DeviceAuthority, 'setAddressSource'> {
   hostId: string;
   /** The listener bounds the size, lifetime and number of unauthenticated sockets. */
   acceptSocket: (socket: MessageSocket, options: SocketOptions) => void;
   close: () => void;
 }
 
+interface TransportDependencies {
+  eventLog: EventLog;
+  clock: Clock;
+  random: RandomSource;
+  logger: Logger;
+}
+
 export function createTransport(
-  { eventLog, clock, random, logger }: FeatureContext,
-  pairing: PairingService,
+  { eventLog, clock, random, logger }: TransportDependencies,
+  pairing: DeviceAuthority,
   dispatchCommand: CommandDispatcher['dispatchCommand'],
 ): Transport {
   const { identity, devices } = pairing;

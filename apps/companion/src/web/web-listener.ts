@@ -2,8 +2,7 @@ import { once } from 'node:events';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
-import { createServer } from '../node-http.ts';
-import { closeHttpServer } from '../server/close-http-server.ts';
+import { closeHttpServer, createServer } from '../node-http.ts';
 import { attachSocketServer, type ListenerTarget } from '../transport/socket-server.ts';
 import { classifyRequest } from './request-policy.ts';
 

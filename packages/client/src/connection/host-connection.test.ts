@@ -5,8 +5,8 @@ import {
 } from '@voice-coding/protocol';
 import { expect, test, vi } from 'vitest';
 import { createMemoryLink } from '../../../../dev/network/memory-link.ts';
-import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
 import { waitForStatus } from '../../../../dev/network/test-client.ts';
+import { pairProxiedDevice } from '../../../../dev/test-companion/proxied-device.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { openSocketIoSocket } from './socket-io-socket.ts';
 

@@ -7,9 +7,6 @@ import {
 } from '@voice-coding/protocol';
 import { io } from 'socket.io-client';
 
-/** Returns at once. Messages that are sent before the socket has connected are buffered. */
-export type SocketFactory = (address: HostAddress) => MessageSocket;
-
 export function openSocketIoSocket({ host, port, isSecure }: HostAddress): MessageSocket {
   const socket = io(`${isSecure ? 'wss' : 'ws'}://${formatHostAddress({ host, port })}`, {
     transports: ['websocket'],

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
 import { startTcpProxy } from '../../../../dev/network/tcp-proxy.ts';
 import { createMemoryStorage, waitForStatus } from '../../../../dev/network/test-client.ts';
+import { pairProxiedDevice } from '../../../../dev/test-companion/proxied-device.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { openSocketIoSocket } from '../connection/socket-io-socket.ts';
 import { setFormDraft } from '../outbox/drafts.ts';

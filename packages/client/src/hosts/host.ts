@@ -5,8 +5,8 @@ import type { HostChannel } from '../connection/host-channel.ts';
 import type { Attachments } from '../outbox/attachments.ts';
 import type { Drafts } from '../outbox/drafts.ts';
 import type { Outbox } from '../outbox/outbox.ts';
+import type { HostRecord } from '../pairing/host-record.ts';
 import type { HostStores } from '../stores/host-stores.ts';
-import type { HostRecord } from './host-record.ts';
 
 /** One paired companion. */
 export interface Host {

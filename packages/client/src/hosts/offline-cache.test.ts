@@ -1,8 +1,8 @@
 import { MAX_TASK_TEXT_LENGTH } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
-import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
 import { waitForStatus } from '../../../../dev/network/test-client.ts';
 import { createVirtualClock } from '../../../../dev/simulation/virtual-clock.ts';
+import { pairProxiedDevice } from '../../../../dev/test-companion/proxied-device.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { createFakeHost } from '../../../../dev/voice/fake-host.ts';
 import {

@@ -8,11 +8,11 @@ import { expireCommitDrafts } from '../outbox/commit-drafts.ts';
 import { loadDrafts } from '../outbox/drafts.ts';
 import { loadOutboxEntries } from '../outbox/outbox-storage.ts';
 import { createOutbox } from '../outbox/outbox.ts';
+import { listCandidateAddresses, mergeReportedAddresses } from '../pairing/host-record.ts';
 import type { Pairing } from '../pairing/pairing-initiator.ts';
 import { createHostStores } from '../stores/host-stores.ts';
 import { persistMessageCache } from '../stores/messages/message-cache.ts';
 import { eraseHostData, type ErasureScope } from './erase-host-data.ts';
-import { listCandidateAddresses, mergeReportedAddresses } from './host-record.ts';
 import type { Host } from './host.ts';
 import { attachOfflineCache } from './offline-cache.ts';
 

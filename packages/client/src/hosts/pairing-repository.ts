@@ -1,7 +1,7 @@
 import type { ClientContext } from '../client-context.ts';
+import type { HostRecord } from '../pairing/host-record.ts';
 import type { Pairing } from '../pairing/pairing-initiator.ts';
 import { getHostKey, HOSTS_KEY } from '../storage/document-keys.ts';
-import type { HostRecord } from './host-record.ts';
 
 /** Updating or deleting a pairing leaves alone a newer one that another window has stored. */
 export interface PairingRepository {

@@ -1,6 +1,6 @@
 import type { CommandFailure } from '@voice-coding/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { HostRecord } from '../hosts/host-record.ts';
+import type { HostRecord } from '../pairing/host-record.ts';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
 import { upgradeAttachments, type StoredAttachments } from './attachments.ts';

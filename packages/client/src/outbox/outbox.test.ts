@@ -6,8 +6,8 @@ import {
 } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
 import { createMemoryLink } from '../../../../dev/network/memory-link.ts';
-import { pairProxiedDevice } from '../../../../dev/network/proxied-device.ts';
 import { waitForStatus } from '../../../../dev/network/test-client.ts';
+import { pairProxiedDevice } from '../../../../dev/test-companion/proxied-device.ts';
 import { startTestCompanion } from '../../../../dev/test-companion/vitest.ts';
 import { openSocketIoSocket } from '../connection/socket-io-socket.ts';
 

@@ -9,7 +9,7 @@ import {
   type HostAddress,
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
-import type { HostRecord } from '../hosts/host-record.ts';
+import type { HostRecord } from './host-record.ts';
 import { openPairingSocket } from './pairing-socket.ts';
 
 export type PairingCredential = { pin: string } | { token: string };

@@ -6,8 +6,8 @@ import {
 } from '@agentclientprotocol/sdk';
 import type { ApprovalState } from '@voice-coding/protocol';
 import * as z from 'zod';
+import { toolCallUpdateSchema, type ToolCall } from '../tool-call.ts';
 import type { AcpClient } from './agent-connection.ts';
-import { toolCallUpdateSchema, type ToolCall } from './tool-call.ts';
 import type { AgentUpdate, UpdateDecoder } from './update-decoder.ts';
 
 /** Each `signal` aborts when the agent no longer waits for the answer. */

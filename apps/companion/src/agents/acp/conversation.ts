@@ -2,6 +2,7 @@ import type { ContentBlock } from '@agentclientprotocol/sdk';
 import type { Dispose, RandomSource } from '@voice-coding/protocol';
 import { waitWithTimeout } from '../../wait-with-timeout.ts';
 import { PLANNING_MODE_ID } from '../agent-profile.ts';
+import type { ToolCall } from '../tool-call.ts';
 import { createAgentActivity } from './agent-activity.ts';
 import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
 import type { ControlsPatch } from './agent-controls.ts';
@@ -9,7 +10,6 @@ import { createAcpClient, type ClientHandlers } from './client-handlers.ts';
 import { setUpConversation, type SetupOptions } from './conversation-setup.ts';
 import { listConversations } from './list-conversations.ts';
 import { runPromptTurn, type PromptResult } from './prompt-turn.ts';
-import type { ToolCall } from './tool-call.ts';
 import { createUpdateDecoder, isMessageUpdate, type AgentUpdate } from './update-decoder.ts';
 
 const START_INPUT_TIMEOUT_MS = 5000;

@@ -1,8 +1,8 @@
 import { systemRandomSource } from '@voice-coding/protocol';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { toolCallUpdateSchema } from '../tool-call.ts';
 import { CONTROLS_UPDATE_SCHEMAS } from './agent-controls.ts';
-import { toolCallUpdateSchema } from './tool-call.ts';
 import { createUpdateDecoder } from './update-decoder.ts';
 
 test('decodes a valid chunk after arbitrary notifications', () => {

@@ -1,14 +1,14 @@
 import { createUuid, type RandomSource } from '@voice-coding/protocol';
 import * as z from 'zod';
 import type { AgentProfile } from '../agent-profile.ts';
-import { decodeControlsUpdate, type ControlsPatch } from './agent-controls.ts';
 import {
   createToolCall,
   mergeToolCall,
   toolCallUpdateSchema,
   type ToolCall,
   type ToolCallUpdate,
-} from './tool-call.ts';
+} from '../tool-call.ts';
+import { decodeControlsUpdate, type ControlsPatch } from './agent-controls.ts';
 
 interface ToolCallChange {
   type: 'toolCall';

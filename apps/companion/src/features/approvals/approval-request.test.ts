@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createToolCall, mergeToolCall, toolCallUpdateSchema } from '../../agents/acp/tool-call.ts';
 import { geminiProfile } from '../../agents/profiles/gemini.ts';
+import { createToolCall, mergeToolCall, toolCallUpdateSchema } from '../../agents/tool-call.ts';
 import { describeToolCall } from './approval-request.ts';
 import { describeEdit } from './edit-request.ts';
 

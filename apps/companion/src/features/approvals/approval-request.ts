@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import type { Approval, ApprovalAction, Session } from '@voice-coding/protocol';
-import { getCommandLine, type ToolCall } from '../../agents/acp/tool-call.ts';
+import { getCommandLine, type ToolCall } from '../../agents/tool-call.ts';
 import { parseCommand } from '../../shell/parse-command.ts';
 import { readFileSnapshot, type FileSnapshot } from './file-snapshot.ts';
 

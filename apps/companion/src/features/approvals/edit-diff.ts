@@ -1,5 +1,5 @@
 import { FILE_HEADERS_ONLY, formatPatch, structuredPatch, type StructuredPatchHunk } from 'diff';
-import type { FileChange } from '../../agents/acp/tool-call.ts';
+import type { FileChange } from '../../agents/tool-call.ts';
 
 const CONTEXT_LINE_COUNT = 3;
 /** The diff algorithm is quadratic in this count. A larger change is shown as one replacement. */

@@ -1,7 +1,7 @@
 import { isAbsolute } from 'node:path';
 import type { ApprovalFile, Session } from '@voice-coding/protocol';
-import type { ToolCall } from '../../agents/acp/tool-call.ts';
 import type { AgentProfile } from '../../agents/agent-profile.ts';
+import type { ToolCall } from '../../agents/tool-call.ts';
 import { toSessionPath } from '../sessions/session-path.ts';
 import type { ApprovalRequest } from './approval-request.ts';
 import { createEditDiff, type FileEdit } from './edit-diff.ts';

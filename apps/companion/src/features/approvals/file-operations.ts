@@ -1,7 +1,7 @@
 import type { ApprovalFile } from '@voice-coding/protocol';
 import * as z from 'zod';
-import type { FileChange, ToolCall } from '../../agents/acp/tool-call.ts';
 import type { AgentProfile } from '../../agents/agent-profile.ts';
+import type { FileChange, ToolCall } from '../../agents/tool-call.ts';
 import { normalizeText } from './edit-diff.ts';
 import type { FileSnapshot } from './file-snapshot.ts';
 

@@ -1,6 +1,6 @@
 import { createTaskQueue, type Session, type TaskQueue } from '@voice-coding/protocol';
-import { isFileEdit, type ToolCall } from '../../agents/acp/tool-call.ts';
 import type { AgentService } from '../../agents/index.ts';
+import { isFileEdit, type ToolCall } from '../../agents/tool-call.ts';
 import type { AgentPool } from '../agent-pool/index.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { GrantService } from '../grants/index.ts';

@@ -19,7 +19,7 @@ import {
 import { createRepositoryDriver } from '../../../../../dev/test-repository/index.ts';
 import { readTree } from '../../../../../dev/test-repository/read-tree.ts';
 import { startCheckpointTest } from '../../../../../dev/test-repository/vitest.ts';
-import { CHECKPOINT_TIMEOUT_MS } from './recording/turn-recorder.ts';
+import { CHECKPOINT_TIMEOUT_MS } from './turn-recorder.ts';
 
 test.each(['plain directory', 'worktree', 'subdirectory', 'ignored subdirectory'])(
   'records and restores the layout: %s',

@@ -1,17 +1,17 @@
 import { CommandError, MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
-import type { FeatureContext } from '../feature-context.ts';
 import { findProjectFile } from '../../file-system/project-path.ts';
 import type { DiffSource } from '../../git/diff-source.ts';
+import type { FeatureContext } from '../feature-context.ts';
 import { locateSession } from '../sessions/session-working-tree.ts';
 import { createBaselineDiff } from './baseline-diff.ts';
 import { migrateBaselines } from './baseline-migration/index.ts';
 import type { CheckpointDependencies } from './checkpoint-services.ts';
 import { isCovered } from './file-version.ts';
 import { createDirectoryRegistry } from './recording/directory-registry.ts';
-import { recordTurns } from './recording/turn-recorder.ts';
 import { registerRestoreCommands } from './restoring/restore-commands.ts';
 import type { BaselineScope } from './store/baseline-repository.ts';
 import { openCheckpointStore } from './store/checkpoint-store.ts';
+import { recordTurns } from './turn-recorder.ts';
 
 export interface CheckpointService {
   /** Whether the checkpoint of the session's running turn can restore all of `absolutePaths`. */

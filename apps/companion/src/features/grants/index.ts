@@ -8,16 +8,15 @@ import {
   type GrantScope,
 } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
-import type { ApprovalRequest } from '../approvals/approval-request.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import { createRetryingWriter } from '../retrying-writer.ts';
 import { createGrantRepository } from './grant-repository.ts';
 import { REFUSAL_TEXTS, type GrantRequirement } from './refusals.ts';
-import type { RequirementDependencies } from './request-requirement.ts';
+import type { RequestedAction, RequirementDependencies } from './request-requirement.ts';
 
 export interface GrantService {
   /** Never rejects: a request that cannot be checked gets a refusal. */
-  getRequirement: (request: ApprovalRequest) => Promise<GrantRequirement>;
+  getRequirement: (request: RequestedAction) => Promise<GrantRequirement>;
   isGranted: (sessionId: string, scope: GrantScope) => boolean;
   /** What the user can grant, in addition to the session's grants, to meet `requirement`. */
   getOffers: (sessionId: string, requirement: GrantRequirement) => GrantOffers;

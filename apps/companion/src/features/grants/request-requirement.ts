@@ -1,7 +1,7 @@
+import type { Approval } from '@voice-coding/protocol';
 import { PLANNING_MODE_ID } from '../../agents/agent-profile.ts';
 import type { AgentService } from '../../agents/index.ts';
 import type { ProcessSupervisor } from '../../processes/index.ts';
-import type { ApprovalRequest } from '../approvals/approval-request.ts';
 import type { CheckpointService } from '../checkpoints/index.ts';
 import type { ControlsService } from '../controls/index.ts';
 import type { SessionService } from '../sessions/index.ts';
@@ -9,6 +9,14 @@ import type { TurnService } from '../turns/index.ts';
 import { getCommandRequirement } from './commands/command-requirement.ts';
 import { findPathRefusal, listGitControlPaths, type GrantBoundary } from './protected-paths.ts';
 import type { GrantRequirement } from './refusals.ts';
+
+/** The fields of an approval request that decide whether a grant can cover it. */
+export interface RequestedAction
+  extends
+    Pick<Approval, 'sessionId' | 'action'>,
+    Partial<Pick<Approval, 'command' | 'workDir' | 'files'>> {
+  snapshots?: { path: string }[];
+}
 
 export interface RequirementDependencies {
   agents: AgentService;
@@ -33,7 +41,7 @@ async function readBoundary(
 
 async function getEditRequirement(
   dependencies: RequirementDependencies,
-  { sessionId, files = [], snapshots = [] }: ApprovalRequest,
+  { sessionId, files = [], snapshots = [] }: RequestedAction,
 ): Promise<GrantRequirement> {
   const { controls, turns, checkpoints } = dependencies;
   // Unlike `files`, the snapshots have the paths as the agent wrote them, and both paths of a rename.
@@ -54,7 +62,7 @@ async function getEditRequirement(
 
 export async function getRequestRequirement(
   dependencies: RequirementDependencies,
-  request: ApprovalRequest,
+  request: RequestedAction,
 ): Promise<GrantRequirement> {
   const { sessionId, action, command: commandLine, workDir } = request;
   // An agent can continue by itself after a stop, as when its background command ends.

@@ -1,7 +1,7 @@
 import { sep } from 'node:path';
 import { createUuid, type RandomSource, type Session } from '@voice-coding/protocol';
-import type { ToolCall } from '../../agents/acp/tool-call.ts';
 import { isMessageUpdate, type AgentUpdate } from '../../agents/acp/update-decoder.ts';
+import type { ToolCall } from '../../agents/tool-call.ts';
 import { toSessionPath } from '../sessions/session-path.ts';
 import { limitReplyText } from './reply-limit.ts';
 import type { MessageDraft, Timeline } from './timeline.ts';

@@ -1,20 +1,19 @@
 import { CommandError, deriveId, type Device } from '@voice-coding/protocol';
 import { describeError } from '../../logging/logger.ts';
 import { getDataPaths } from '../../storage/data-paths.ts';
+import type { PairedDevices } from '../../transport/device-authority.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import { readDeviceList, writeDeviceList } from './device-list-file.ts';
 
 type DeviceRecord = Device & { publicKey: Uint8Array };
 type DeviceRow = Omit<DeviceRecord, 'role' | 'isConnected'>;
 
-export interface DeviceRegistry {
+export interface DeviceRegistry extends PairedDevices {
   listDevices: () => Device[];
-  findDevice: (publicKey: Uint8Array) => Device | undefined;
   /** Resolves once the pairing is on disk. */
   addDevice: (fields: Pick<DeviceRecord, 'name' | 'role' | 'publicKey'>) => Promise<void>;
   /** Throws `not_found`. */
   removeDevice: (deviceId: string) => void;
-  setConnected: (deviceId: string, isConnected: boolean) => void;
 }
 
 function toDevice({ publicKey, ...device }: DeviceRecord): Device {

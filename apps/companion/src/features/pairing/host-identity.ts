@@ -1,16 +1,11 @@
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { hostname } from 'node:os';
-import { deriveId, KEY_BYTES, type KeyPair, type RandomSource } from '@voice-coding/protocol';
+import { deriveId, KEY_BYTES, type RandomSource } from '@voice-coding/protocol';
 import { getDataPaths } from '../../storage/data-paths.ts';
+import type { HostIdentity } from '../../transport/device-authority.ts';
 import { nodePrimitives } from '../../transport/node-primitives.ts';
 
 const KEY_FILE_PATTERN = /^v1 ([\da-f]{64})\s*$/;
-
-export interface HostIdentity {
-  id: string;
-  name: string;
-  keyPair: KeyPair;
-}
 
 function createKeyFile(keyPath: string, random: RandomSource): void {
   const content = `v1 ${Buffer.from(random.getBytes(KEY_BYTES)).toString('hex')}\n`;

@@ -1,20 +1,12 @@
 import { CommandError, type ReportedAddress } from '@voice-coding/protocol';
+import type { DeviceAuthority } from '../../transport/device-authority.ts';
 import type { FeatureContext } from '../feature-context.ts';
-import { createDeviceRegistry, type DeviceRegistry } from './device-registry.ts';
-import { loadHostIdentity, type HostIdentity } from './host-identity.ts';
-import { createPairingResponder, type PairingResponder } from './pairing-responder.ts';
+import { createDeviceRegistry } from './device-registry.ts';
+import { loadHostIdentity } from './host-identity.ts';
+import { createPairingResponder } from './pairing-responder.ts';
 import { createPairingSecrets } from './pairing-secrets.ts';
 
-export interface PairingService {
-  identity: HostIdentity;
-  devices: DeviceRegistry;
-  createResponder: (allowsToken: boolean) => PairingResponder;
-  /** Empty until the device listener has set a source. */
-  listAddresses: () => ReportedAddress[];
-  setAddressSource: (source: () => ReportedAddress[]) => void;
-}
-
-export function registerPairing(context: FeatureContext): PairingService {
+export function registerPairing(context: FeatureContext): DeviceAuthority {
   const { storage, eventLog, commands, clock, random, logger, dataDirectory } = context;
   storage.applyMigrations('pairing', import.meta.dirname);
   const identity = loadHostIdentity(dataDirectory, random);
@@ -43,7 +35,8 @@ export function registerPairing(context: FeatureContext): PairingService {
     return {};
   });
   commands.registerTransaction('device.unpair', (_input, { device }) => {
-    if (!device) throw new CommandError('forbidden', 'device.unpair rejected: caller is no device');
+    if (!device)
+      throw new CommandError('forbidden', 'device.unpair requires caller.device, which is undefined');
     devices.removeDevice(device.id);
     return {};
   });

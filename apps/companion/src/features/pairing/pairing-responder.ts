@@ -10,8 +10,8 @@ import {
   type RandomSource,
 } from '@voice-coding/protocol';
 import { describeError, type Logger } from '../../logging/logger.ts';
+import type { HostIdentity, PairingResponder } from '../../transport/device-authority.ts';
 import type { DeviceRegistry } from './device-registry.ts';
-import type { HostIdentity } from './host-identity.ts';
 import type { PairingSecret, PairingSecrets } from './pairing-secrets.ts';
 
 type PairingState =
@@ -26,9 +26,6 @@ interface PairingDependencies {
   random: RandomSource;
   logger: Logger;
 }
-
-/** The companion's side of one pairing attempt. Returns null if `eventName` is not the next step. */
-export type PairingResponder = (eventName: unknown, message: unknown) => Promise<unknown> | null;
 
 export function createPairingResponder(
   { identity, secrets, devices, random, logger }: PairingDependencies,

@@ -1,4 +1,4 @@
-import { getCommandLine, type ToolCall } from '../../agents/acp/tool-call.ts';
+import { getCommandLine, type ToolCall } from '../../agents/tool-call.ts';
 
 const MAX_FAILED_COMMAND_COUNT = 10;
 const MAX_COMMAND_LENGTH = 2000;

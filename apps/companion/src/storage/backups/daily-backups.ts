@@ -2,13 +2,20 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import type { FeatureContext } from '../../features/feature-context.ts';
-import { describeError } from '../../logging/logger.ts';
+import type { Clock } from '@voice-coding/protocol';
+import { describeError, type Logger } from '../../logging/logger.ts';
 import { getBackupName, getBackupPath } from './backup-files.ts';
 
 export const FIRST_CHECK_DELAY_MS = 2 * 60_000;
 /** Shorter than a day, because timers stand still while the computer sleeps. */
 const CHECK_INTERVAL_MS = 60 * 60_000;
+
+interface BackupDependencies {
+  dataDirectory: string;
+  clock: Clock;
+  logger: Logger;
+  environment: NodeJS.ProcessEnv;
+}
 
 /**
  * Makes one backup on each day on which the companion runs. Returns a function that stops it.
@@ -19,10 +26,7 @@ export function startDailyBackups({
   clock,
   logger,
   environment,
-}: Pick<
-  FeatureContext,
-  'dataDirectory' | 'clock' | 'logger' | 'environment'
->): () => Promise<void> {
+}: BackupDependencies): () => Promise<void> {
   let cancelTimer = clock.setTimeout(checkSchedule, FIRST_CHECK_DELAY_MS);
   let child: ChildProcess | undefined;
   let runningBackup: Promise<void> | undefined;

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
-import { pairProxiedDevice } from '../../../../../dev/network/proxied-device.ts';
 import { waitForStatus } from '../../../../../dev/network/test-client.ts';
+import { pairProxiedDevice } from '../../../../../dev/test-companion/proxied-device.ts';
 import { createSessionDriver } from '../../../../../dev/test-companion/session-driver.ts';
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
 import {

@@ -1,5 +1,5 @@
 import { isAbsolute } from 'node:path';
-import { isFileEdit, type ToolCall } from '../../../agents/acp/tool-call.ts';
+import { isFileEdit, type ToolCall } from '../../../agents/tool-call.ts';
 import { findProjectFile } from '../../../file-system/project-path.ts';
 import { toSessionPath } from '../../sessions/session-path.ts';
 import type { ObservedChange } from '../scanning/directory-index.ts';

@@ -1,17 +1,17 @@
 import { isAbsolute } from 'node:path';
 import { CommandError, type Turn } from '@voice-coding/protocol';
-import { getCommandLine, type ToolCall } from '../../../agents/acp/tool-call.ts';
-import { describeError } from '../../../logging/logger.ts';
-import { waitWithTimeout } from '../../../wait-with-timeout.ts';
-import type { FeatureContext } from '../../feature-context.ts';
-import { toSessionPath } from '../../sessions/session-path.ts';
-import type { CheckpointServices } from '../checkpoint-services.ts';
-import { createCheckpoint, type Checkpoint } from '../store/checkpoint-repository.ts';
-import { summarizeChanges } from '../summarize-changes.ts';
-import type { RunningTurn } from './change-recorder.ts';
-import { listIrreversibleActions } from './irreversible-actions.ts';
-import type { TrackedDirectory } from './tracked-directory.ts';
-import { createTurnActivity } from './turn-activity.ts';
+import { getCommandLine, type ToolCall } from '../../agents/tool-call.ts';
+import { describeError } from '../../logging/logger.ts';
+import { waitWithTimeout } from '../../wait-with-timeout.ts';
+import type { FeatureContext } from '../feature-context.ts';
+import { toSessionPath } from '../sessions/session-path.ts';
+import type { CheckpointServices } from './checkpoint-services.ts';
+import type { RunningTurn } from './recording/change-recorder.ts';
+import { listIrreversibleActions } from './recording/irreversible-actions.ts';
+import type { TrackedDirectory } from './recording/tracked-directory.ts';
+import { createTurnActivity } from './recording/turn-activity.ts';
+import { createCheckpoint, type Checkpoint } from './store/checkpoint-repository.ts';
+import { summarizeChanges } from './summarize-changes.ts';
 
 /** How long a prompt, or the end of a turn, waits for its checkpoint. */
 export const CHECKPOINT_TIMEOUT_MS = 10_000;

@@ -1,9 +1,9 @@
 import type { Client, ClientOptions, Host } from '@voice-coding/client';
 import { onTestFinished } from 'vitest';
+import { startTcpProxy, type TcpProxy } from '../network/tcp-proxy.ts';
+import { createMemoryStorage, createTestClient, waitForStatus } from '../network/test-client.ts';
 import { createVirtualClock, type VirtualClock } from '../simulation/virtual-clock.ts';
-import type { TestCompanion } from '../test-companion/index.ts';
-import { startTcpProxy, type TcpProxy } from './tcp-proxy.ts';
-import { createMemoryStorage, createTestClient, waitForStatus } from './test-client.ts';
+import type { TestCompanion } from './index.ts';
 
 /** A real client on a virtual clock, paired through a TCP proxy. It closes when the test ends. */
 export interface ProxiedDevice {

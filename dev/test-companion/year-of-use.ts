@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import type { TestWorkspace } from '../../dev/test-companion/workspace.ts';
+import type { TestWorkspace } from './workspace.ts';
 
 const PROJECT_COUNT = 200;
 const SESSIONS_PER_PROJECT = 10;

@@ -1,6 +1,6 @@
 import { isClearCommand } from '@voice-coding/protocol';
-import type { Host } from '../hosts/host.ts';
-import type { OutgoingMessage, SendResult } from './outbox-entry.ts';
+import type { OutgoingMessage, SendResult } from '../outbox/outbox-entry.ts';
+import type { Host } from './host.ts';
 
 /** Sends `message` with the session's pending attachments. A refused message leaves them pending. */
 export function sendMessage(host: Host, message: Omit<OutgoingMessage, 'attachments'>): SendResult {

@@ -1,15 +1,15 @@
 // Captures the README's screenshots during a spoken conversation with the demo agent.
 import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
-import { getChromiumLaunchOptions } from '../../e2e/fixtures/chromium.ts';
-import { openSession, pairPage } from '../../e2e/fixtures/navigation.ts';
-import { createSpeechDriver } from '../../e2e/fixtures/speech-driver.ts';
-import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../../e2e/fixtures/viewports.ts';
-import { getVoiceIndicator } from '../../e2e/fixtures/voice-indicator.ts';
-import { getWebBuild } from '../../e2e/fixtures/web-builds.ts';
-import { createTestCompanion, type TestCompanion } from '../test-companion/index.ts';
+import { createTestCompanion, type TestCompanion } from '../dev/test-companion/index.ts';
+import { getChromiumLaunchOptions } from '../e2e/fixtures/chromium.ts';
+import { openSession, pairPage } from '../e2e/fixtures/navigation.ts';
+import { createSpeechDriver } from '../e2e/fixtures/speech-driver.ts';
+import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../e2e/fixtures/viewports.ts';
+import { getVoiceIndicator } from '../e2e/fixtures/voice-indicator.ts';
+import { getWebBuild } from '../e2e/fixtures/web-builds.ts';
 
-const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../docs/screenshots');
+const OUTPUT_DIRECTORY = join(import.meta.dirname, '../docs/screenshots');
 
 async function saveScreenshot(page: Page, name: string): Promise<void> {
   const path = join(OUTPUT_DIRECTORY, `${name}.png`);

@@ -1,13 +1,13 @@
 // Renders the app icons and splash images from the logo's shape and the palettes.
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { palettes } from '../../apps/mobile/src/design-system/colors.ts';
+import { palettes } from '../apps/mobile/src/design-system/colors.ts';
 import {
   LOGO_CORNER_RADIUS,
   LOGO_SEGMENTS,
   LOGO_VIEW_BOX_SIZE,
-} from '../../apps/mobile/src/design-system/logo-shape.ts';
-import { getChromiumLaunchOptions } from '../../e2e/fixtures/chromium.ts';
+} from '../apps/mobile/src/design-system/logo-shape.ts';
+import { getChromiumLaunchOptions } from '../e2e/fixtures/chromium.ts';
 
 interface IconOptions {
   sizePx: number;
@@ -51,7 +51,7 @@ for (const [fileName, options] of Object.entries(ICONS)) {
     viewport: { width: options.sizePx, height: options.sizePx },
   });
   await page.setContent(createSvg(options));
-  const path = join(import.meta.dirname, '../../apps/mobile', fileName);
+  const path = join(import.meta.dirname, '../apps/mobile', fileName);
   await page.screenshot({ path, omitBackground: true });
 }
 await browser.close();

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { truncateToolOutput } from '@voice-coding/protocol';
 import * as z from 'zod';
-import { unwrapShell } from '../../shell/unwrap-shell.ts';
+import { unwrapShell } from '../shell/unwrap-shell.ts';
 
 /** `oldText` is the whole file, a fragment of it, or empty when `newText` is the whole file. */
 export interface FileChange {
