@@ -34,7 +34,11 @@ async function addSampleProject(): Promise<void> {
   const path = join(context.dataDirectory, 'duration-parser');
   if (!existsSync(path)) createSampleRepository(path);
   const { project } = await context.control.request('project.add', { path });
-  await context.control.request('session.create', { projectId: project.id, label: 'Demo' });
+  const { session } = await context.control.request('session.create', {
+    projectId: project.id,
+    label: 'Demo',
+  });
+  await context.control.request('user.message', { sessionId: session.id, text: 'Who are you?' });
 }
 
 async function showBuildProgress(build: Promise<void>): Promise<void> {
@@ -58,7 +62,7 @@ ${await formatPairing(pairing)}
 Web app      ${webUrl}
 Paired link  ${url}
 
-Open the Demo session and say "run the tests". Press Enter for a new PIN and link.`,
+Open the Demo session and say "add a formatter". Press Enter for a new PIN and link.`,
   );
 }
 

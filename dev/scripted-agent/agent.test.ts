@@ -56,6 +56,13 @@ test('the demo finds the failing test, fixes it and sees it pass', async () => {
   expect((await sendPrompt('ran the test again')).replyText).toBe('All 3 tests pass.');
 });
 
+test('the demo adds a working formatter after its other jobs, once', async () => {
+  const { sendPrompt } = await startAgent();
+  for (const text of ['Fix the bug', 'Support days', 'Update the docs']) await sendPrompt(text);
+  expect((await sendPrompt('Add a formatter.')).replyText).toContain('All 5 tests pass.');
+  expect((await sendPrompt('Add a formatter.')).replyText).toContain('already has');
+});
+
 test('the demo applies the answer to its question', async () => {
   const { sendPrompt, readFile } = await startAgent();
   await sendPrompt('Add a new unit.');

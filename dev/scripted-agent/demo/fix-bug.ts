@@ -4,11 +4,15 @@ import type { Turn } from '../turn.ts';
 import { PARSER_PATH, proposeEdit, streamReply } from './dialogue.ts';
 
 const PLAN_ENTRIES = ['Read the parser', 'Find the cause', 'Fix it'];
-const FIX = { path: PARSER_PATH, oldText: 'seconds = Number', newText: 'seconds += Number' };
+export const PARSER_FIX = {
+  path: PARSER_PATH,
+  oldText: 'seconds = Number',
+  newText: 'seconds += Number',
+};
 
 export async function fixBug(turn: Turn): Promise<void> {
   const source = await readProjectFile(turn, { path: PARSER_PATH });
-  if (!source.includes(FIX.oldText)) {
+  if (!source.includes(PARSER_FIX.oldText)) {
     return streamReply(
       turn,
       'The parser already adds up every unit. Ask me to run the tests to confirm it.',
@@ -22,7 +26,7 @@ export async function fixBug(turn: Turn): Promise<void> {
   await sendPlan(turn, { entries: PLAN_ENTRIES, completedCount: 2 });
   const isApplied = await proposeEdit(
     turn,
-    FIX,
+    PARSER_FIX,
     'Fixed. The parser now adds up every unit. Ask me to run the tests to confirm it.',
   );
   await sendPlan(turn, { entries: isApplied ? PLAN_ENTRIES : [], completedCount: 3 });

@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Turn } from '../turn.ts';
+import { addFormatter } from './add-formatter.ts';
 import { addTest } from './add-test.ts';
 import { addUnit } from './add-unit.ts';
 import { PARSER_PATH, streamReply } from './dialogue.ts';
@@ -11,6 +12,7 @@ import { runTests } from './run-tests.ts';
 
 /** The first match wins. The patterns include common recognition errors, such as "at a test". */
 const INTENTS: [RegExp, (turn: Turn) => Promise<void>][] = [
+  [/\b(format\w*|for matter)\b/i, addFormatter],
   [/\b(fix\w*|repair|solve|debug)\b/i, fixBug],
   [/\b(add?|at|write|right|create|more|another|new)\b(\s+\w+){0,3}\s+(tests?|texts?)\b/i, addTest],
   [/\b(re-?run|run|ran|tests?|testing)\b/i, runTests],
@@ -20,6 +22,14 @@ const INTENTS: [RegExp, (turn: Turn) => Promise<void>][] = [
   [/\b(edit|change|improve|refactor|update)\b/i, fixBug],
   [/\b(explain|describe|summar\w+|overview|project|code|parser)\b/i, explainProject],
 ];
+
+const INTRODUCTION = `I’m the demo agent. Say **“add a formatter”** to try a task of ten edits.
+
+1. When I ask to edit, say **“allow edits”**, then **“approve”**.
+2. Say **“approve”** when I want to run the tests.
+3. You hear a short result. **“Undo that”** takes everything back.
+
+I can also explain the project, run the tests, fix the bug, add a test or add a unit.`;
 
 function isSampleRepository(workDir: string): boolean {
   const path = join(workDir, PARSER_PATH);
@@ -36,8 +46,5 @@ export function runDemo(turn: Turn): Promise<void> {
   }
   const runIntent = INTENTS.find(([pattern]) => pattern.test(turn.promptText))?.[1];
   if (runIntent) return runIntent(turn);
-  return streamReply(
-    turn,
-    'I’m the demo agent, so I know only a few jobs. Ask me to explain the project, run the tests, fix the bug, add a test or add a unit.',
-  );
+  return streamReply(turn, INTRODUCTION);
 }

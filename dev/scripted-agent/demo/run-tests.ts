@@ -2,12 +2,17 @@ import { runCommand } from '../steps/command.ts';
 import type { Turn } from '../turn.ts';
 import { streamReply } from './dialogue.ts';
 
+export const TEST_COMMAND = { command: 'npm test' };
+
 export async function runTests(turn: Turn): Promise<void> {
-  const result = await runCommand(turn, { command: 'npm test' });
-  await streamReply(turn, result ? summarizeRun(result.output) : 'Understood. I did not run them.');
+  const result = await runCommand(turn, TEST_COMMAND);
+  await streamReply(
+    turn,
+    result ? summarizeTestRun(result.output) : 'Understood. I did not run them.',
+  );
 }
 
-function summarizeRun(output: string): string {
+export function summarizeTestRun(output: string): string {
   const [, passCount, failCount] = /pass (\d+)\s+\S+ fail (\d+)/.exec(output) ?? [];
   if (!passCount || !failCount) return 'The tests did not start. The command’s output shows why.';
   if (failCount === '0') return `All ${passCount} tests pass.`;
