@@ -1,5 +1,6 @@
 import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
 import { createTestCompanion } from '../dev/test-companion/index.ts';
+import { PROTOCOL_VERSION } from '@voice-coding/protocol';
 import { expect, openSession, test as baseTest } from './fixtures/index.ts';
 import { readStoredText } from './fixtures/stored-text.ts';
 
@@ -85,7 +86,7 @@ test('C5: a newer companion asks for an app update, keeps the pairing and is not
     socketCount += 1;
     const server = socket.connectToServer();
     server.onMessage((message) => {
-      const mismatch = JSON.stringify({ error: 'version_mismatch', v: 2 });
+      const mismatch = JSON.stringify({ error: 'version_mismatch', v: PROTOCOL_VERSION + 1 });
       socket.send(
         isCompanionNewer ? String(message).replace(/\{"proof":"[^"]*"\}/, mismatch) : message,
       );

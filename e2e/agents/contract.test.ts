@@ -179,7 +179,9 @@ describe.each(AGENTS)('$agentId', (setup) => {
     const data = PNG.sync.write(new PNG({ width: 32, height: 32 })).toString('base64');
 
     await session.runTurn('fix this', {
-      image: { mimeType: 'image/png', data, pageUrl: 'http://localhost/cart' },
+      attachments: [
+        { kind: 'drawing', mimeType: 'image/png', data, pageUrl: 'http://localhost/cart' },
+      ],
     });
 
     expect(model.requestBodies[0]).toContain(data);

@@ -2,8 +2,8 @@ import { omitToolOutput, type QueuedPrompt, type ServerEvent } from '@voice-codi
 import { computeQueueSplice } from './queue-splice.ts';
 
 /**
- * Returns a function that gives each published event the form that a connection with `sessionIds`
- * receives. For most events that is the event itself.
+ * Returns a function that gives each published event the form that devices receive. For most
+ * events that is the event itself.
  */
 export function createEventCompactor(): (event: ServerEvent) => ServerEvent {
   /** The last published queue of each session, unless it was empty. */
@@ -11,10 +11,8 @@ export function createEventCompactor(): (event: ServerEvent) => ServerEvent {
 
   return (event) => {
     switch (event.type) {
-      case 'message.update': {
-        const message = omitToolOutput(event.message);
-        return message === event.message ? event : { ...event, message };
-      }
+      case 'message.update':
+        return { ...event, message: omitToolOutput(event.message) };
       case 'prompt.queue': {
         const previousPrompts = queues.get(event.sessionId);
         if (event.prompts.length > 0) queues.set(event.sessionId, event.prompts);

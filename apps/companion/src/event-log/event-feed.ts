@@ -11,13 +11,7 @@ import {
   type SerializedPayload,
 } from '@voice-coding/protocol';
 import { createEventCompactor } from './event-compactor.ts';
-import {
-  createEventFilter,
-  serializeEvent,
-  sumJsonLengths,
-  type EventFilter,
-  type SerializedEvent,
-} from './event-filter.ts';
+import { createEventFilter, sumJsonLengths, type EventFilter } from './event-filter.ts';
 import type { EventLog } from './event-log.ts';
 import { readPartialSnapshot } from './partial-snapshot.ts';
 import { createReplayBuffer } from './replay-buffer.ts';
@@ -33,18 +27,18 @@ export interface EventFeed {
 export function createEventFeed(eventLog: EventLog, clock: Clock, random: RandomSource): EventFeed {
   const logEpoch = createUuid(random);
   const buffer = createReplayBuffer(MAX_REPLAY_BUFFER_LENGTH);
-  const appended = createEmitter<[SerializedEvent]>();
+  const appended = createEmitter<[SerializedPayload]>();
   const compactEvent = createEventCompactor();
 
   eventLog.subscribe((event) => {
-    const payload = serializeEvent(event, compactEvent(event), buffer.getLastSeq() + 1);
+    const payload = serializePayload({ eventSeq: buffer.getLastSeq() + 1, ...compactEvent(event) });
     buffer.append(payload);
     appended.emit(payload);
   });
 
   function serializeSnapshot({ sessionIds }: Resume): SerializedPayload {
     const lastSeq = buffer.getLastSeq();
-    const state = sessionIds ? readPartialSnapshot(eventLog, sessionIds) : eventLog.readSnapshot();
+    const state = readPartialSnapshot(eventLog, sessionIds);
     return serializePayload({ type: 'snapshot', logEpoch, lastSeq, state } satisfies HostPayload);
   }
 

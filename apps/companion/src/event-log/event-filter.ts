@@ -17,29 +17,13 @@ const STREAM_EVENT_TYPES = new Set<string>([
 /** One saved file changes the stats of every session in its directory. */
 export const STATS_DELAY_MS = 30_000;
 
-export interface SerializedEvent extends SerializedPayload {
-  /** Replaces the event on a connection with `sessionIds`. */
-  compactPayload?: SerializedPayload;
-}
-
-/** Selects the events of one connection. Without `sessionIds`, every event passes unchanged. */
+/** Selects the events of one connection. */
 export interface EventFilter {
   /** Replaces a stream that exceeds `MAX_STREAM_REPLAY_LENGTH` with a leading `message.gap`. */
-  selectReplay: (missedEvents: SerializedEvent[]) => SerializedPayload[];
-  forwardEvent: (event: SerializedEvent) => void;
+  selectReplay: (missedEvents: SerializedPayload[]) => SerializedPayload[];
+  forwardEvent: (event: SerializedPayload) => void;
   setSessionIds: (sessionIds: string[]) => void;
   dispose: Dispose;
-}
-
-export function serializeEvent(
-  event: ServerEvent,
-  compactEvent: ServerEvent,
-  eventSeq: number,
-): SerializedEvent {
-  const payload: SerializedEvent = serializePayload({ eventSeq, ...event });
-  if (compactEvent !== event)
-    payload.compactPayload = serializePayload({ eventSeq, ...compactEvent });
-  return payload;
 }
 
 export function sumJsonLengths(payloads: SerializedPayload[]): number {
@@ -56,22 +40,20 @@ function isStreamOf(sessionId: string, event: SerializedPayload): boolean {
 
 export function createEventFilter(
   clock: Clock,
-  initialSessionIds: string[] | undefined,
+  initialSessionIds: string[],
   send: (payload: SerializedPayload) => void,
 ): EventFilter {
-  let sessionIds = initialSessionIds && new Set(initialSessionIds);
+  let sessionIds = new Set(initialSessionIds);
   /** The latest `stats` of each unsubscribed session, in the order of their `eventSeq`. */
   const delayedStats = new Map<string | undefined, SerializedPayload>();
   let cancelTimer: Dispose | undefined;
 
   function isSubscribed({ sessionId = '' }: SerializedPayload): boolean {
-    return sessionIds?.has(sessionId) ?? true;
+    return sessionIds.has(sessionId);
   }
 
-  function selectPayload(event: SerializedEvent): SerializedPayload | undefined {
-    if (!sessionIds) return event;
-    if (STREAM_EVENT_TYPES.has(event.type) && !isSubscribed(event)) return undefined;
-    return event.compactPayload ?? event;
+  function isSelected(event: SerializedPayload): boolean {
+    return !STREAM_EVENT_TYPES.has(event.type) || isSubscribed(event);
   }
 
   function flushStats(): void {
@@ -84,8 +66,8 @@ export function createEventFilter(
 
   return {
     selectReplay(missedEvents) {
-      const events = missedEvents.flatMap((event) => selectPayload(event) ?? []);
-      const skippedIds = [...(sessionIds ?? [])].filter(
+      const events = missedEvents.filter(isSelected);
+      const skippedIds = [...sessionIds].filter(
         (sessionId) =>
           sumJsonLengths(events.filter((event) => isStreamOf(sessionId, event))) >
           MAX_STREAM_REPLAY_LENGTH,
@@ -95,9 +77,8 @@ export function createEventFilter(
         ...events.filter((event) => !skippedIds.some((sessionId) => isStreamOf(sessionId, event))),
       ];
     },
-    forwardEvent(event) {
-      const payload = selectPayload(event);
-      if (!payload) return;
+    forwardEvent(payload) {
+      if (!isSelected(payload)) return;
       if (payload.type === 'stats' && !isSubscribed(payload)) {
         delayedStats.delete(payload.sessionId);
         delayedStats.set(payload.sessionId, payload);
@@ -111,7 +92,7 @@ export function createEventFilter(
     setSessionIds(nextIds) {
       flushStats();
       for (const sessionId of nextIds)
-        if (!sessionIds?.has(sessionId)) send(serializeGap(sessionId));
+        if (!sessionIds.has(sessionId)) send(serializeGap(sessionId));
       sessionIds = new Set(nextIds);
     },
     dispose: () => cancelTimer?.(),

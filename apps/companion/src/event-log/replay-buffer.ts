@@ -1,16 +1,16 @@
-import type { SerializedEvent } from './event-filter.ts';
+import type { SerializedPayload } from '@voice-coding/protocol';
 
 export interface ReplayBuffer {
   /** Stores the event whose `eventSeq` is `getLastSeq() + 1`. */
-  append: (event: SerializedEvent) => void;
+  append: (event: SerializedPayload) => void;
   getLastSeq: () => number;
   /** Returns null if an event after `afterSeq` has been evicted, or `afterSeq` was never assigned. */
-  readAfter: (afterSeq: number) => SerializedEvent[] | null;
+  readAfter: (afterSeq: number) => SerializedPayload[] | null;
 }
 
 /** Keeps the newest events whose JSON has at most `maxLength` UTF-16 code units in total. */
 export function createReplayBuffer(maxLength: number): ReplayBuffer {
-  const eventsBySeq = new Map<number, SerializedEvent>();
+  const eventsBySeq = new Map<number, SerializedPayload>();
   let lastSeq = 0;
   let lastEvictedSeq = 0;
   let totalLength = 0;

@@ -3,6 +3,7 @@ import {
   commandDefinitions,
   createHello,
   createSecureChannel,
+  PROTOCOL_VERSION,
   serializePayload,
   systemClock,
   systemRandomSource as random,
@@ -70,7 +71,7 @@ async function openRawChannel(companion, { host, storedItems }, onPayload) {
     onClose: () => undefined,
   });
   const send = (payload) => channel.send(serializePayload(payload));
-  send({ type: 'resume', afterSeq: 0, logEpoch: null, instanceId: 'raw' });
+  send({ type: 'resume', afterSeq: 0, logEpoch: null, instanceId: 'raw', sessionIds: [] });
   return { socket, send };
 }
 
@@ -124,7 +125,7 @@ test('counts a pairing attempt that is never confirmed, also one that started be
 
   async function startAttempt() {
     const socket = openRawSocket(companion);
-    await socket.request('pair.start', { v: 1, deviceNonce: encodeRandomBytes(16) });
+    await socket.request('pair.start', { v: PROTOCOL_VERSION, deviceNonce: encodeRandomBytes(16) });
     const keyShare = { share: identityPoint, publicKey: encodeRandomBytes(32) };
     return () => socket.request('pair.exchange', keyShare).finally(socket.close);
   }
@@ -137,10 +138,16 @@ test('counts a pairing attempt that is never confirmed, also one that started be
   expect(await finishEarlyAttempt()).toMatchObject({ error: 'pairing_locked' });
 });
 
-test('names its version to a pairing app of another version', async () => {
-  const socket = openRawSocket(await startTestCompanion());
-  expect(await socket.request('pair.start', { v: 2 })).toEqual({ error: 'version_mismatch', v: 1 });
-});
+test.each([1, PROTOCOL_VERSION + 1])(
+  'names its version to a pairing app of version %i',
+  async (v) => {
+    const socket = openRawSocket(await startTestCompanion());
+    expect(await socket.request('pair.start', { v })).toEqual({
+      error: 'version_mismatch',
+      v: PROTOCOL_VERSION,
+    });
+  },
+);
 
 test('keeps serving after arbitrary messages before authentication', async () => {
   const companion = await startTestCompanion();

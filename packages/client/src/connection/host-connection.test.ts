@@ -145,10 +145,10 @@ test('C5: drops an unknown and a malformed event, and keeps the connection', asy
 });
 
 test.each([
-  [2, 'app'],
-  [0, 'companion'],
+  [3, 'app'],
+  [1, 'companion'],
 ])(
-  'C5: pauses for 5 minutes at a companion with envelope v:%i, and names the %s as outdated',
+  'C5: pauses for 5 minutes at a companion with protocol version %i, and names the %s as outdated',
   async (v, outdatedSide) => {
     const { host, clock, openSocket, mockHost, getState } = await setUpConnection();
     const handleHello = vi.fn(({ respond }) => respond({ error: 'version_mismatch', v }));

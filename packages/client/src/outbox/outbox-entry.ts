@@ -1,6 +1,6 @@
 import type { AttachmentRefusal, CommandFailure, CommandInput } from '@voice-coding/protocol';
 
-export type OutgoingMessage = Omit<CommandInput<'user.message'>, 'image'>;
+export type OutgoingMessage = CommandInput<'user.message'>;
 
 export interface OutboxEntry extends OutgoingMessage {
   /** Also the `commandId`, and the id of the message in the history. */

@@ -180,7 +180,7 @@ test("a message overtakes another session's image, but not that of its own sessi
 test('a withdrawal finds a message that waits behind an image', async () => {
   const { companion, session, device, send } = await setUpOutbox();
   companion.agent.setScript('look', [{ type: 'wait' }]);
-  send('look', { image: createImage(2_000_000) });
+  send('look', { attachments: [createImage(2_000_000)] });
   const key = { sessionId: session.id, messageId: send('misheard').entry.id };
   expect(await device.host.channel.request('prompt.withdraw', key)).toMatchObject({
     wasQueued: true,
@@ -193,7 +193,7 @@ test('a stop overtakes an image, and applies to its message but not to a later o
   const turnStates = [];
   channel.onEvent(({ type, turn }) => type === 'turn.end' && turnStates.push(turn.state));
   companion.agent.setScript('look', [{ type: 'wait' }]);
-  send('look', { image: createImage(2_000_000) });
+  send('look', { attachments: [createImage(2_000_000)] });
   const stopResult = channel.request('session.cancel', { sessionId: session.id });
   send('later');
   expect(await stopResult).toEqual({ wasRunning: false });

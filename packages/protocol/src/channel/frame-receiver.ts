@@ -24,7 +24,6 @@ export type Reception =
       isChunk: boolean;
       /** Set when a `receipt` is due: the plaintext bytes received on this connection. */
       receiptByteCount: number | null;
-      announcesExtendedFraming: boolean;
     }
   /** The frame is not authentic, or repeats a `seq`. */
   | { status: 'dropped' }
@@ -90,7 +89,6 @@ export function createFrameReceiver(
         payloads: extractPayloads(frame),
         isChunk,
         receiptByteCount: isReceiptDue ? receivedByteCount : null,
-        announcesExtendedFraming: frame.payload.extendedFraming === true,
       };
     } catch {
       return { status: 'failed', reason: 'invalid payload' };

@@ -1,4 +1,4 @@
-import { CHUNK_BYTES, MAX_SEND_WINDOW_BYTES, MAX_UNCHUNKED_LENGTH } from '../limits.ts';
+import { CHUNK_BYTES, MAX_UNCHUNKED_LENGTH } from '../limits.ts';
 import type { Clock } from '../runtime.ts';
 import {
   encodeChunkPlaintext,
@@ -29,8 +29,6 @@ export interface FrameSender {
   flush: () => void;
   /** Opens the send window. Returns whether the peer was still receiving chunks. */
   acknowledge: (receivedByteCount: number) => boolean;
-  /** Enables the bulk lane, compression and the adaptive window. */
-  enableExtendedFraming: () => void;
   /** The JSON length of the payloads that are waiting for the send window. */
   getBacklogLength: () => number;
 }
@@ -54,7 +52,6 @@ export function createFrameSender(
   const urgentPayloads: SerializedPayload[] = [];
   let receiptByteCount: number | null = null;
   let nextSeq = 1;
-  let hasExtendedFraming = false;
   let isFlushScheduled = false;
 
   function sendFrame(plaintext: Uint8Array, type: string, sessionId?: string): void {
@@ -80,12 +77,6 @@ export function createFrameSender(
     );
   }
 
-  function encodeBody({ json }: SerializedPayload): PayloadBody {
-    return hasExtendedFraming
-      ? compressBody(primitives, json)
-      : { bytes: primitives.encodeUtf8(json) };
-  }
-
   function fillWindow(lane: Lane, windowBytes: number): void {
     const chunkBytes = Math.min(Math.floor(windowBytes / CHUNKS_PER_WINDOW), CHUNK_BYTES);
     while (sendWindow.getInFlightByteCount() < windowBytes) {
@@ -95,7 +86,8 @@ export function createFrameSender(
       }
       const payload = lane.queue.takeBatch();
       if (!payload) return;
-      if (payload.json.length > MAX_UNCHUNKED_LENGTH) lane.unsentBody = encodeBody(payload);
+      if (payload.json.length > MAX_UNCHUNKED_LENGTH)
+        lane.unsentBody = compressBody(primitives, payload.json);
       else sendUnchunked(payload);
     }
   }
@@ -107,10 +99,7 @@ export function createFrameSender(
       receiptByteCount = null;
     }
     const windowBytes = sendWindow.getWindowBytes();
-    fillWindow(
-      normalLane,
-      hasExtendedFraming ? NORMAL_WINDOW_RATIO * windowBytes : MAX_SEND_WINDOW_BYTES,
-    );
+    fillWindow(normalLane, NORMAL_WINDOW_RATIO * windowBytes);
     urgentPayloads.splice(0).forEach(sendUnchunked);
     fillWindow(bulkLane, windowBytes);
   }
@@ -126,7 +115,7 @@ export function createFrameSender(
       if (priority === 'urgent' && payload.json.length <= MAX_UNCHUNKED_LENGTH) {
         urgentPayloads.push(payload);
       } else {
-        (priority === 'bulk' && hasExtendedFraming ? bulkLane : normalLane).queue.push(payload);
+        (priority === 'bulk' ? bulkLane : normalLane).queue.push(payload);
       }
       requestFlush();
     },
@@ -139,9 +128,6 @@ export function createFrameSender(
       const hadChunksInFlight = sendWindow.recordReceipt(receivedByteCount);
       requestFlush();
       return hadChunksInFlight;
-    },
-    enableExtendedFraming() {
-      hasExtendedFraming = true;
     },
     getBacklogLength: () => normalLane.queue.getLength() + bulkLane.queue.getLength(),
   };

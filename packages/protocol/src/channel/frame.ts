@@ -2,16 +2,17 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 import * as z from 'zod';
 import type { RandomSource } from '../runtime.ts';
 import { count, id } from '../schemas/fields.ts';
-import { PROTOCOL_VERSION } from './handshake-fields.ts';
 import { bodyEncodingSchema } from './payload-body.ts';
 import { getSessionId, payloadSchema, type Payload, type SerializedPayload } from './payloads.ts';
 import type { Primitives } from './primitives.ts';
 
+/** The version of the envelope's fields. That of the payloads is `PROTOCOL_VERSION`. */
+const ENVELOPE_VERSION = 1;
 const NONCE_BYTES = 24;
 const LINE_FEED = 0x0a;
 
 const frameSchema = z.object({
-  v: z.literal(PROTOCOL_VERSION),
+  v: z.literal(ENVELOPE_VERSION),
   type: id,
   sessionId: id.optional(),
   seq: count,
@@ -49,9 +50,7 @@ export function encodePlaintext(
   seq: number,
   { json }: Pick<SerializedPayload, 'json'>,
 ): Uint8Array {
-  // Promises to read `isBulk` and `encoding`, and to send a receipt per `RECEIPT_INTERVAL_BYTES`.
-  const announcement = seq === 1 ? '"extendedFraming":true,' : '';
-  return encodeUtf8(`{"seq":${seq},${announcement}${json.slice(1)}`);
+  return encodeUtf8(`{"seq":${seq},${json.slice(1)}`);
 }
 
 /** `data` follows a line feed, which `JSON.stringify` never writes, so it needs no escaping. */
@@ -77,7 +76,7 @@ export function sealFrame(
 ): Frame {
   const nonce = random.getBytes(NONCE_BYTES);
   return {
-    v: PROTOCOL_VERSION,
+    v: ENVELOPE_VERSION,
     ...header,
     nonce: primitives.encodeBase64(nonce),
     box: primitives.encodeBase64(primitives.sealBox(plaintext, nonce, key)),

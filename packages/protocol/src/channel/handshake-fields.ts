@@ -3,7 +3,8 @@ import { base64 } from '@scure/base';
 import * as z from 'zod';
 import { createUuid } from '../uuid.ts';
 
-export const PROTOCOL_VERSION = 1;
+/** Checked at `hello` and `pair.start`. Stored keys and ids do not depend on it. */
+export const PROTOCOL_VERSION = 2;
 
 /** Every protocol version keeps this refusal, so that any two releases can name the outdated one. */
 export const versionMismatchSchema = z.object({

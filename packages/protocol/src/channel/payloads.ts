@@ -43,11 +43,8 @@ export const resumeSchema = z.object({
   logEpoch: id.nullable(),
   /** Random per app process or browser tab, whose previous socket this one replaces. */
   instanceId: id,
-  /**
-   * The sessions whose streams to send, without tool output. By default no event is filtered and a
-   * snapshot is complete.
-   */
-  sessionIds: z.array(id).optional(),
+  /** The sessions whose streams to send. */
+  sessionIds: z.array(id),
 });
 export type Resume = z.infer<typeof resumeSchema>;
 

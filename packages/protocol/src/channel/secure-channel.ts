@@ -29,10 +29,7 @@ export interface SecureChannelOptions {
 }
 
 /** Prioritised, sealed and flow-controlled payloads over one socket. The same on both sides. */
-export interface SecureChannel extends Omit<
-  FrameSender,
-  'acknowledge' | 'sendReceipt' | 'enableExtendedFraming'
-> {
+export interface SecureChannel extends Omit<FrameSender, 'acknowledge' | 'sendReceipt'> {
   /** Discards unsent payloads and calls `onClose` synchronously. */
   close: () => void;
 }
@@ -40,7 +37,7 @@ export interface SecureChannel extends Omit<
 export function createSecureChannel(options: SecureChannelOptions): SecureChannel {
   const { socket, keys, primitives, random } = options;
   let isClosed = false;
-  const { acknowledge, sendReceipt, enableExtendedFraming, ...sender } = createFrameSender(
+  const { acknowledge, sendReceipt, ...sender } = createFrameSender(
     { key: keys.sendKey, primitives, random },
     options.clock,
     (frame) => socket.send(frame.type, frame),
@@ -102,7 +99,6 @@ export function createSecureChannel(options: SecureChannelOptions): SecureChanne
     } else {
       const { payloads, isChunk, receiptByteCount } = reception;
       heartbeat.recordActivity();
-      if (reception.announcesExtendedFraming) enableExtendedFraming();
       if (isChunk) options.onProgress?.();
       payloads.forEach(handlePayload);
       if (receiptByteCount !== null) sendReceipt(receiptByteCount);

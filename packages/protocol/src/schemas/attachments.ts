@@ -16,7 +16,7 @@ const imageFields = { mimeType: z.enum(['image/png', 'image/jpeg']), data };
 /** A JPEG in Base64. It remains when the image has been released. */
 const thumbnail = z.string().max(MAX_THUMBNAIL_LENGTH).optional();
 
-export const annotatedSnapshot = z.object({ ...imageFields, pageUrl: z.string() });
+const annotatedSnapshot = z.object({ ...imageFields, pageUrl: z.string() });
 export type AnnotatedSnapshot = z.infer<typeof annotatedSnapshot>;
 
 export const attachment = z.discriminatedUnion('kind', [

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { annotatedSnapshot, attachment, attachmentSummary } from './attachments.ts';
+import { attachment, attachmentSummary } from './attachments.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id } from './fields.ts';
 
@@ -28,8 +28,6 @@ export const commands = {
       text: z.string(),
       /** They travel in the same command, so that they commit together with the text. */
       attachments: z.array(attachment).optional(),
-      /** Equivalent to a first attachment of kind `drawing`. */
-      image: annotatedSnapshot.optional(),
       /** The `imageRef` of the message if it has an image or a drawing. Defaults to the `commandId`. */
       imageRef: id.optional(),
       spoken: z.boolean().optional(),

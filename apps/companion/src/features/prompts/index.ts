@@ -1,9 +1,4 @@
-import {
-  CommandError,
-  createUuid,
-  summarizeAttachment,
-  type Attachment,
-} from '@voice-coding/protocol';
+import { CommandError, createUuid, summarizeAttachment } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import { validateAttachments } from './attachment-content.ts';
 import { createAttachmentStore } from './attachment-store.ts';
@@ -89,12 +84,8 @@ export function registerPrompts(
   );
 
   commands.registerTransaction('user.message', (input, { commandId }) => {
-    const { text, image } = input;
+    const { text, attachments = [] } = input;
     const sessionId = sessions.getSession(input.sessionId).id;
-    const attachments: Attachment[] = [
-      ...(image ? [{ kind: 'drawing', ...image } as const] : []),
-      ...(input.attachments ?? []),
-    ];
     validateText(text, attachments.length > 0);
     validateAttachments(attachments);
     const hasImage = attachments.some(({ kind }) => kind !== 'file');

@@ -4,6 +4,7 @@ import { openSession } from '../../../../../dev/test-companion/session-driver.ts
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
 
 const createImage = (byteCount) => ({
+  kind: 'drawing',
   mimeType: 'image/png',
   data: Buffer.alloc(byteCount, 7).toString('base64'),
   pageUrl: 'http://localhost:3000/cart',
@@ -113,7 +114,7 @@ test('a queued image reaches the agent once, with its page URL and only with its
   const { agent, session } = await startRunningTurn();
   const image = createImage(3_000_000);
 
-  await session.sendMessage('look', { image, imageRef: 'snapshot-1' });
+  await session.sendMessage('look', { attachments: [image], imageRef: 'snapshot-1' });
   await session.sendMessage('next');
   agent.releaseGate();
 
@@ -134,8 +135,11 @@ test('refuses input past a limit and accepts input at the limit', async () => {
 
   for (const [input, code] of [
     [{ text: `${'é'.repeat(MAX_MESSAGE_TEXT_BYTES / 2)}a` }, 'limit_exceeded'],
-    [{ text: 'look', image: createImage(MAX_ATTACHMENT_BYTES + 1) }, 'limit_exceeded'],
-    [{ text: 'look', image: { ...createImage(1), data: 'data:image/png' } }, 'invalid_input'],
+    [{ text: 'look', attachments: [createImage(MAX_ATTACHMENT_BYTES + 1)] }, 'limit_exceeded'],
+    [
+      { text: 'look', attachments: [{ ...createImage(1), data: 'data:image/png' }] },
+      'invalid_input',
+    ],
     [{ text: ' \n' }, 'invalid_input'],
   ]) {
     const outcome = await dispatchCommand(
@@ -145,7 +149,9 @@ test('refuses input past a limit and accepts input at the limit', async () => {
     );
     expect(outcome.error.code).toBe(code);
   }
-  await runTurn('a'.repeat(MAX_MESSAGE_TEXT_BYTES), { image: createImage(MAX_ATTACHMENT_BYTES) });
+  await runTurn('a'.repeat(MAX_MESSAGE_TEXT_BYTES), {
+    attachments: [createImage(MAX_ATTACHMENT_BYTES)],
+  });
 
   expect(companion.agent.getPrompts()).toHaveLength(1);
 });
