@@ -6,7 +6,7 @@ export {
 } from './browser/screencast-subscription.ts';
 export { serveWebView } from './browser/serve-web-view.ts';
 export type { EventOrigin, HostChannel, RequestOptions } from './connection/host-channel.ts';
-export { createFormSender } from './connection/form-sender.ts';
+export { createFormSender, isOutcomeUnknown } from './connection/form-sender.ts';
 export { sendNotification } from './connection/send-notification.ts';
 export type { Collection, CollectionStore } from './stores/collection-store.ts';
 export { groupByProject } from './stores/group-by-project.ts';

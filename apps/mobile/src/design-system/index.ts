@@ -26,7 +26,13 @@ export { RadioList } from './radio-list.tsx';
 export { Screen } from './screen.tsx';
 export { SegmentedControl } from './segmented-control.tsx';
 export { Sheet } from './sheet.tsx';
-export { EmptyState, ErrorState, LoadingState } from './states.tsx';
+export {
+  EmptyState,
+  ErrorState,
+  InlineState,
+  LoadingState,
+  type EmptyStateProps,
+} from './states.tsx';
 export { StatusIndicator } from './status-indicator.tsx';
 export { SwipeToDelete } from './swipe-to-delete.tsx';
 export { Switch } from './switch.tsx';

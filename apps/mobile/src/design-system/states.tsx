@@ -9,7 +9,7 @@ import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { createStyles, radius, spacing, useTheme } from './theme.ts';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   iconColor?: ColorName;
   title: string;
@@ -59,6 +59,30 @@ export function LoadingState({ label }: { label: string }): ReactNode {
   );
 }
 
+/** An `EmptyState` in one row, for the end of a list. Without `icon` it shows a spinner. */
+export function InlineState({
+  icon,
+  iconColor = 'textMuted',
+  title,
+  action,
+}: Partial<EmptyStateProps> & { title: string }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.inline}>
+      {icon ? (
+        <Icon icon={icon} color={iconColor} size={16} />
+      ) : (
+        <ActivityIndicator aria-label={title} color={colors.accent} />
+      )}
+      <Text aria-hidden={!icon} variant="label" color="textMuted" style={styles.inlineText}>
+        {title}
+      </Text>
+      {action && <Button {...action} variant="plain" isCompact />}
+    </View>
+  );
+}
+
 interface ErrorStateProps {
   title?: string;
   message: string;
@@ -89,6 +113,15 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    padding: spacing.md,
+  },
+  inlineText: { flexShrink: 1 },
   iconContainer: { padding: spacing.lg, borderRadius: radius.full, backgroundColor: colors.inset },
   text: { gap: spacing.xs, width: '100%', maxWidth: 360 },
 }));

@@ -3,17 +3,27 @@ import type { Host } from '@voice-coding/client';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, EmptyState, Header, Screen, spacing } from '../design-system/index.ts';
+import { Button, Header, Screen, spacing } from '../design-system/index.ts';
+import { ConnectionBanner } from '../features/connection/connection-banner.tsx';
+import { ScreenState } from '../features/connection/screen-state.tsx';
 import { UnavailableScreen } from '../features/connection/unavailable-screen.tsx';
 import { TaskList } from '../features/tasks/task-list.tsx';
 import { NewTaskSheet } from '../features/tasks/task-sheet.tsx';
 import { goBack } from '../navigation/navigation.ts';
 import { useHost, useProjectItems } from '../services/index.ts';
 
+const NO_TASKS = {
+  icon: ListChecks,
+  title: 'No tasks yet',
+  message:
+    'Add one here, or say “add to tasks” in a session. Agents can add and resolve tasks too.',
+};
+
 function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): ReactNode {
   const projectName = useStore(host.stores.projects, (projects) => projects.get(projectId)?.name);
-  const { items: tasks, isLoaded } = useProjectItems(host.stores.tasks, projectId);
+  const { items: tasks, query } = useProjectItems(host.stores.tasks, projectId);
   const [isCreating, setIsCreating] = useState(false);
   if (projectName === undefined) return <UnavailableScreen host={host} subject="Project" />;
 
@@ -24,7 +34,7 @@ function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): R
       variant="primary"
       isCompact
       onPress={() => setIsCreating(true)}
-      style={{ marginRight: spacing.md }}
+      style={styles.newTaskButton}
     />
   );
   return (
@@ -34,14 +44,11 @@ function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): R
         <Header title="Tasks" subtitle={projectName} onBack={goBack} actions={newTaskButton} />
       }
     >
-      {tasks.length > 0 || !isLoaded ? (
-        <TaskList host={host} tasks={tasks} isLoaded={isLoaded} />
+      <ConnectionBanner host={host} style={styles.banner} />
+      {tasks.length > 0 ? (
+        <TaskList host={host} tasks={tasks} query={query} />
       ) : (
-        <EmptyState
-          icon={ListChecks}
-          title="No tasks yet"
-          message="Add one here, or say “add to tasks” in a session. Agents can add and resolve tasks too."
-        />
+        <ScreenState host={host} query={query} empty={NO_TASKS} />
       )}
       {isCreating && (
         <NewTaskSheet host={host} projectId={projectId} onClose={() => setIsCreating(false)} />
@@ -55,3 +62,8 @@ export function TasksScreen(): ReactNode {
   const host = useHost(hostId);
   return host ? <ProjectTasks host={host} projectId={projectId} /> : <Redirect href="/" />;
 }
+
+const styles = StyleSheet.create({
+  newTaskButton: { marginRight: spacing.md },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

@@ -7,11 +7,19 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Client, Host } from '@voice-coding/client';
+import { isOutcomeUnknown, type Client, type Host } from '@voice-coding/client';
 import type { CommandInput, CommandResult, CommandType } from '@voice-coding/protocol';
+import { useEffect } from 'react';
 import { showToast } from '../design-system/index.ts';
 import { getErrorText } from './error-text.ts';
 import { observeHosts } from './observe-hosts.ts';
+
+/** The part of a query's result that `ScreenState` shows. */
+export interface LoadStatus {
+  isSuccess: boolean;
+  error: unknown;
+  refetch: () => unknown;
+}
 
 /**
  * Queries whose key starts with a host's id are fetched again whenever that host connects, and are
@@ -51,11 +59,28 @@ export function useCommandQuery<Type extends CommandType>(
   });
 }
 
+/** `useMutation` whose `offline` or `timeout` error is reset when `host` connects again. */
+export function useHostMutation<Result, Input>(
+  host: Host,
+  options: UseMutationOptions<Result, Error, Input>,
+): UseMutationResult<Result, Error, Input> {
+  const mutation = useMutation(options);
+  const { error, reset } = mutation;
+  useEffect(
+    () => (isOutcomeUnknown(error) ? host.channel.onConnected(reset) : undefined),
+    [host, error, reset],
+  );
+  return mutation;
+}
+
 /** A failure is shown as a toast unless `options.onError` is given. */
 export function useCommand<Type extends CommandType>(
   host: Host,
   type: Type,
   options: UseMutationOptions<CommandResult<Type>, Error, CommandInput<Type>> = {},
 ): UseMutationResult<CommandResult<Type>, Error, CommandInput<Type>> {
-  return useMutation({ ...options, mutationFn: (input) => host.channel.request(type, input) });
+  return useHostMutation(host, {
+    ...options,
+    mutationFn: (input) => host.channel.request(type, input),
+  });
 }

@@ -20,3 +20,7 @@ export function getErrorText(error: unknown): string {
   if (!(error instanceof CommandError)) return ERROR_TEXTS.internal;
   return error.userMessage ?? ERROR_TEXTS[error.code];
 }
+
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof CommandError && error.code === 'offline';
+}

@@ -1,5 +1,5 @@
-export { showErrorToast, useCommand, useCommandQuery } from './commands.ts';
-export { getErrorText } from './error-text.ts';
+export { showErrorToast, useCommand, useCommandQuery, type LoadStatus } from './commands.ts';
+export { getErrorText, isOfflineError } from './error-text.ts';
 export { useDesktopHost, useHost, useHosts, useIsConnected, useItems } from './hosts.ts';
 export { useKnownProjectItems, useProjectItems } from './project-items.ts';
 export { useServices } from './services.ts';

@@ -3,6 +3,7 @@ import type { ProjectItem } from '@voice-coding/protocol';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { LoadStatus } from './commands.ts';
 
 interface ProjectItems<Item> {
   items: Item[];
@@ -28,7 +29,10 @@ export function useKnownProjectItems<Item extends ProjectItem>(
 export function useProjectItems<Item extends ProjectItem>(
   store: PagedStore<Item>,
   projectId: string,
-): ProjectItems<Item> {
+): { items: Item[]; query: LoadStatus } {
   useEffect(() => store.openProject(projectId), [store, projectId]);
-  return useKnownProjectItems(store, projectId);
+  const { items, isLoaded } = useKnownProjectItems(store, projectId);
+  const error = useStore(store.loadError);
+  const refetch = (): void => store.openProject(projectId)();
+  return { items, query: { isSuccess: isLoaded, error, refetch } };
 }

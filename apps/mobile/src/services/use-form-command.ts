@@ -1,11 +1,8 @@
-import {
-  useMutation,
-  type UseMutationOptions,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
 import { createFormSender, type Host } from '@voice-coding/client';
 import type { CommandInput, CommandResult, CommandType } from '@voice-coding/protocol';
 import { useState } from 'react';
+import { useHostMutation } from './commands.ts';
 import { useServices } from './services.ts';
 
 /** `useCommand` for a form whose command must not run twice. See `createFormSender`. */
@@ -16,5 +13,8 @@ export function useFormCommand<Type extends CommandType>(
 ): UseMutationResult<CommandResult<Type>, Error, CommandInput<Type>> {
   const { random } = useServices();
   const [sendForm] = useState(() => createFormSender(type, random));
-  return useMutation({ ...options, mutationFn: (input) => sendForm(host.channel, input) });
+  return useHostMutation(host, {
+    ...options,
+    mutationFn: (input) => sendForm(host.channel, input),
+  });
 }

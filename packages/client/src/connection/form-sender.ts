@@ -8,7 +8,7 @@ import {
 } from '@voice-coding/protocol';
 import type { HostChannel } from './host-channel.ts';
 
-function isOutcomeUnknown(error: unknown): boolean {
+export function isOutcomeUnknown(error: unknown): boolean {
   return error instanceof CommandError && (error.code === 'offline' || error.code === 'timeout');
 }
 

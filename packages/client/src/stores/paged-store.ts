@@ -38,6 +38,8 @@ export interface PagedDefinition<Item> extends Pick<CollectionDefinition<Item>, 
 export interface PagedStore<Item> extends CollectionStore<Item> {
   /** The projects whose items may be missing or outdated. Each snapshot replaces the set. */
   unloadedProjectIds: StoreApi<ReadonlySet<string>>;
+  /** Why the latest load has failed. The next one resets it. */
+  loadError: StoreApi<unknown>;
   /** Loads the project's items ahead of others, also after reconnects. */
   openProject: (projectId: string) => Dispose;
 }
@@ -66,6 +68,7 @@ export function createPagedStore<Item extends ProjectItem>(
 ): PagedStore<Item> {
   const store = createStore<Collection<Item>>(() => new Map());
   const unloadedProjectIds = createStore<ReadonlySet<string>>(() => new Set());
+  const loadError = createStore<unknown>(() => null);
   const openHandles = new Set<{ projectId: string }>();
   let preloadedIds: string[] = [];
   /** Set during a load. Events can overtake a page, so they are applied to it again. */
@@ -109,11 +112,15 @@ export function createPagedStore<Item extends ProjectItem>(
     const projectIds = selectNextProjectIds();
     if (concurrentEvents || projectIds.length === 0) return;
     concurrentEvents = [];
+    loadError.setState(null, true);
     try {
       await loadProjects(projectIds, concurrentEvents);
     } catch (error) {
       // Any other failure would repeat at once, so it waits for a reconnect or `openProject`.
-      if (!(error instanceof CommandError && error.code === 'timeout')) return;
+      if (!(error instanceof CommandError && error.code === 'timeout')) {
+        loadError.setState(error, true);
+        return;
+      }
     } finally {
       concurrentEvents = undefined;
     }
@@ -137,6 +144,7 @@ export function createPagedStore<Item extends ProjectItem>(
   return {
     ...store,
     unloadedProjectIds,
+    loadError,
     openProject(projectId) {
       const handle = { projectId };
       openHandles.add(handle);

@@ -38,7 +38,14 @@ export const commands = {
     },
     'desktop',
   ),
-  'pairing.close': defineCommand({}, {}, 'desktop'),
+  /** `isCurrent` is false once `pin` was used, replaced or closed. */
+  'pairing.checkPin': defineCommand(
+    { pin: z.string() },
+    { isCurrent: z.boolean(), lockedUntil: timestamp.nullable() },
+    'desktop',
+  ),
+  /** With `pin`, it has no effect on a PIN that has replaced that one. */
+  'pairing.close': defineCommand({ pin: z.string().optional() }, {}, 'desktop'),
   /** The token pairs one desktop window. */
   'pairing.createToken': defineCommand({}, { token: z.string(), expiresAt: timestamp }, 'control'),
   'device.list': defineCommand({}, { devices: z.array(device) }),

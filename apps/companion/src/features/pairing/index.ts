@@ -23,8 +23,12 @@ export function registerPairing(context: FeatureContext): DeviceAuthority {
     const { value: token, expiresAt } = secrets.createToken();
     return { token, expiresAt };
   });
-  commands.registerRequest('pairing.close', () => {
-    secrets.removePin();
+  commands.registerRequest('pairing.checkPin', ({ pin }) => ({
+    isCurrent: secrets.isCurrentPin(pin),
+    lockedUntil: secrets.getLockDeadline(),
+  }));
+  commands.registerRequest('pairing.close', ({ pin }) => {
+    if (pin === undefined || secrets.isCurrentPin(pin)) secrets.removePin();
     return {};
   });
 
@@ -36,7 +40,10 @@ export function registerPairing(context: FeatureContext): DeviceAuthority {
   });
   commands.registerTransaction('device.unpair', (_input, { device }) => {
     if (!device)
-      throw new CommandError('forbidden', 'device.unpair requires caller.device, which is undefined');
+      throw new CommandError(
+        'forbidden',
+        'device.unpair requires caller.device, which is undefined',
+      );
     devices.removeDevice(device.id);
     return {};
   });

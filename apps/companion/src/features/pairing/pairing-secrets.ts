@@ -26,6 +26,7 @@ export interface PairingSecret {
 /** A function that cannot proceed throws a `PairingRefusedError`. */
 export interface PairingSecrets {
   createPin: () => PairingSecret;
+  isCurrentPin: (pin: string) => boolean;
   removePin: () => void;
   createToken: () => PairingSecret;
   getLockDeadline: () => number | null;
@@ -66,6 +67,7 @@ export function createPairingSecrets({ database }: Storage, clock: Clock): Pairi
 
   return {
     createPin: () => addSecret(String(randomInt(10 ** PIN_LENGTH)).padStart(PIN_LENGTH, '0')),
+    isCurrentPin: (pin) => secretsByTokenId.get(undefined)?.value === pin,
     removePin: () => void secretsByTokenId.delete(undefined),
     createToken() {
       const token = randomBytes(TOKEN_BYTES).toString('base64url');

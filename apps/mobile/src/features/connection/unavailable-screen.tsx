@@ -2,11 +2,10 @@ import type { Host } from '@voice-coding/client';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { EmptyState, Header, Screen } from '../../design-system/index.ts';
+import { Header, Screen } from '../../design-system/index.ts';
 import { goBack, openProjects } from '../../navigation/navigation.ts';
-import { useIsConnected } from '../../services/index.ts';
 import { ConnectionBanner } from './connection-banner.tsx';
-import { UnloadedState } from './unloaded-state.tsx';
+import { ScreenState } from './screen-state.tsx';
 
 interface UnavailableScreenProps {
   host: Host;
@@ -15,23 +14,24 @@ interface UnavailableScreenProps {
 
 /** Replaces the screen of a project or session that is not in the host's stores. */
 export function UnavailableScreen({ host, subject }: UnavailableScreenProps): ReactNode {
-  const isConnected = useIsConnected(host);
+  const { sessions } = host.stores;
+  const error = useStore(sessions.loadError);
   const isLoaded = useStore(
-    host.stores.sessions.unloadedProjectIds,
+    sessions.unloadedProjectIds,
     (ids) => subject === 'Project' || ids.size === 0,
   );
   return (
     <Screen header={<Header title={subject} onBack={goBack} />}>
       <ConnectionBanner host={host} />
-      {isConnected && isLoaded ? (
-        <EmptyState
-          icon={SearchX}
-          title={`This ${subject.toLowerCase()} no longer exists`}
-          action={{ label: 'Go to projects', onPress: openProjects }}
-        />
-      ) : (
-        <UnloadedState host={host} />
-      )}
+      <ScreenState
+        host={host}
+        query={{ isSuccess: isLoaded, error, refetch: host.reconnect }}
+        empty={{
+          icon: SearchX,
+          title: `This ${subject.toLowerCase()} no longer exists`,
+          action: { label: 'Go to projects', onPress: openProjects },
+        }}
+      />
     </Screen>
   );
 }

@@ -3,35 +3,28 @@ import type { Agent } from '@voice-coding/protocol';
 import Bot from 'lucide-react-native/icons/bot';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import {
-  Button,
-  ErrorState,
-  ListRow,
-  LoadingState,
-  Section,
-  StatusIndicator,
-  Text,
-} from '../../design-system/index.ts';
-import { getErrorText, useCommandQuery } from '../../services/index.ts';
+import { Button, ListRow, Section, StatusIndicator, Text } from '../../design-system/index.ts';
+import { useCommandQuery } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 
 export function AgentsSection({ host }: { host: Host }): ReactNode {
-  const { data, error, isPending, isRefetching, refetch } = useCommandQuery(host, 'agent.list', {});
+  const query = useCommandQuery(host, 'agent.list', {});
   const refreshButton = (
     <Button
       label="Check again"
       icon={RefreshCw}
       isCompact
-      isLoading={isRefetching}
-      onPress={() => void refetch()}
+      isLoading={query.isRefetching}
+      onPress={() => void query.refetch()}
     />
   );
   return (
     <Section title="Agents" accessory={refreshButton}>
-      {isPending && <LoadingState label="Looking for agents" />}
-      {error && <ErrorState message={getErrorText(error)} />}
-      {data?.agents.map((agent) => (
-        <AgentRow key={agent.id} agent={agent} />
-      ))}
+      {query.isSuccess ? (
+        query.data.agents.map((agent) => <AgentRow key={agent.id} agent={agent} />)
+      ) : (
+        <ScreenState host={host} query={query} loadingLabel="Looking for agents…" />
+      )}
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import type { Host } from '@voice-coding/client';
 import type { ReactNode } from 'react';
+import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { AgentsSection } from './agents-section.tsx';
 import { DevicesSection } from './devices-section.tsx';
 import { PowerSection } from './power-section.tsx';
@@ -9,6 +10,7 @@ import { ShortcutsSection } from './shortcuts-section.tsx';
 export function DesktopSections({ host }: { host: Host }): ReactNode {
   return (
     <>
+      <ConnectionBanner host={host} />
       <DevicesSection host={host} />
       <ProjectsSection host={host} />
       <AgentsSection host={host} />

@@ -6,14 +6,21 @@ import { useState, type ReactNode } from 'react';
 import {
   Button,
   ConfirmDialog,
-  EmptyState,
   ListRow,
   Section,
   StatusIndicator,
+  Text,
 } from '../../design-system/index.ts';
-import { useCommand, useItems } from '../../services/index.ts';
+import { useCommand, useIsConnected, useItems } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { useDesktopSheet } from './desktop-navigation.ts';
 import { PairDeviceSheet } from './pair-device-sheet.tsx';
+
+const NO_DEVICES = {
+  icon: Smartphone,
+  title: 'No paired devices',
+  message: 'Pair your phone to keep working away from this desk.',
+};
 
 export function DevicesSection({ host }: { host: Host }): ReactNode {
   const devices = useItems(host.stores.devices, ({ role }) => role === 'device');
@@ -24,13 +31,7 @@ export function DevicesSection({ host }: { host: Host }): ReactNode {
   return (
     <>
       <Section title="Paired devices" accessory={pairButton}>
-        {devices.length === 0 && (
-          <EmptyState
-            icon={Smartphone}
-            title="No paired devices"
-            message="Pair your phone to keep working away from this desk."
-          />
-        )}
+        {devices.length === 0 && <ScreenState host={host} empty={NO_DEVICES} />}
         {devices.map((device) => (
           <DeviceRow key={device.id} host={host} device={device} />
         ))}
@@ -40,24 +41,30 @@ export function DevicesSection({ host }: { host: Host }): ReactNode {
   );
 }
 
+function formatDateTime(timestamp: number): string {
+  return new Date(timestamp).toLocaleString([], { dateStyle: 'medium', timeStyle: 'short' });
+}
+
 function DeviceRow({ host, device }: { host: Host; device: Device }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const revocation = useCommand(host, 'device.revoke');
-  const lastSeenText = new Date(device.lastSeenAt).toLocaleString([], {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-  });
+  // Only the host knows which devices are connected now.
+  const isStatusKnown = useIsConnected(host);
+  const status = device.isConnected
+    ? ({ label: 'Connected', color: 'success' } as const)
+    : ({ label: `Last seen ${formatDateTime(device.lastSeenAt)}`, color: 'textMuted' } as const);
   return (
     <>
       <ListRow
         icon={Smartphone}
         title={device.name}
         subtitle={
-          device.isConnected ? (
-            <StatusIndicator label="Connected" color="success" />
-          ) : (
-            `Last seen ${lastSeenText}`
-          )
+          <>
+            {isStatusKnown && <StatusIndicator {...status} />}
+            <Text variant="caption" color="textMuted">
+              Paired {formatDateTime(device.pairedAt)}
+            </Text>
+          </>
         }
         actions={
           <Button

@@ -9,16 +9,14 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Divider,
-  EmptyState,
-  ErrorState,
   IconButton,
   ListRow,
-  LoadingState,
   Sheet,
   spacing,
   TextField,
 } from '../../design-system/index.ts';
-import { getErrorText, useCommand, useCommandQuery } from '../../services/index.ts';
+import { useCommand, useCommandQuery } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 
 const HOME_PATH = '~';
 
@@ -43,11 +41,16 @@ export function DirectoryPicker({ host, onClose }: { host: Host; onClose: () => 
   }
 
   function renderListing(): ReactNode {
-    if (query.error)
-      return <ErrorState title="Couldn’t open this folder" message={getErrorText(query.error)} />;
-    if (!query.data) return <LoadingState label="Loading folders" />;
-    if (query.data.directories.length === 0)
-      return <EmptyState icon={Folder} title="No folders inside" />;
+    if (!query.isSuccess || query.data.directories.length === 0)
+      return (
+        <ScreenState
+          host={host}
+          query={query}
+          loadingLabel="Loading folders…"
+          errorTitle="Couldn’t open this folder"
+          empty={{ icon: Folder, title: 'No folders inside' }}
+        />
+      );
     return (
       <FlashList
         key={query.data.path}

@@ -21,7 +21,7 @@ import { QrCode } from './qr-code.tsx';
 const ADDRESS_ICONS = { lan: Wifi, tailscale: Globe, vpn: Globe, loopback: Monitor };
 
 interface PairingOfferProps {
-  offer: CommandResult<'pairing.open'>;
+  offer: CommandResult<'pairing.open'> & CommandResult<'pairing.checkPin'>;
   onRequestNewPin: () => void;
 }
 
@@ -38,9 +38,10 @@ export function PairingOffer({ offer, onRequestNewPin }: PairingOfferProps): Rea
       <EmptyState icon={Lock} iconColor="danger" title="Pairing is locked" message={message} />
     );
   }
-  if (!expiryCountdown) {
+  if (!expiryCountdown || !offer.isCurrent) {
     const action = { label: 'Show a new PIN', onPress: onRequestNewPin };
-    return <EmptyState icon={TimerOff} title="This PIN has expired" action={action} />;
+    const title = expiryCountdown ? 'This PIN no longer works' : 'This PIN has expired';
+    return <EmptyState icon={TimerOff} title={title} action={action} />;
   }
   return (
     <>

@@ -9,7 +9,6 @@ import { useState, type ReactNode } from 'react';
 import {
   Button,
   ConfirmDialog,
-  EmptyState,
   ListRow,
   Menu,
   Section,
@@ -18,8 +17,15 @@ import {
   type MenuItem,
 } from '../../design-system/index.ts';
 import { useCommand, useItems } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { useDesktopSheet } from './desktop-navigation.ts';
 import { DirectoryPicker } from './directory-picker.tsx';
+
+const NO_PROJECTS = {
+  icon: Folder,
+  title: 'No projects',
+  message: 'Open a folder to work on it from every paired device.',
+};
 
 export function ProjectsSection({ host }: { host: Host }): ReactNode {
   const projects = useItems(host.stores.projects);
@@ -30,13 +36,7 @@ export function ProjectsSection({ host }: { host: Host }): ReactNode {
   return (
     <>
       <Section title="Project folders" accessory={openButton}>
-        {projects.length === 0 && (
-          <EmptyState
-            icon={Folder}
-            title="No projects"
-            message="Open a folder to work on it from every paired device."
-          />
-        )}
+        {projects.length === 0 && <ScreenState host={host} empty={NO_PROJECTS} />}
         {projects.map((project) => (
           <ProjectRow key={project.id} host={host} project={project} />
         ))}

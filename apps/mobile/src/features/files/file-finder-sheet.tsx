@@ -3,25 +3,22 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  Divider,
-  EmptyState,
-  ErrorState,
-  Icon,
-  LoadingState,
-  Sheet,
-  spacing,
-  TextField,
-  Touchable,
-} from '../../design-system/index.ts';
-import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { Divider, Icon, Sheet, spacing, TextField, Touchable } from '../../design-system/index.ts';
+import { useCommandQuery, useSessionScope } from '../../services/index.ts';
 import { describePath, PathLabel } from '../../views/files/path-label.tsx';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { openFile } from './file-viewer-store.ts';
+
+const NO_MATCHES = {
+  icon: FileSearch,
+  title: 'No matching files',
+  message: 'Try a shorter part of the name.',
+};
 
 export function FileFinderSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { host, sessionId } = useSessionScope();
   const [query, setQuery] = useState('');
-  const { data, error, refetch } = useCommandQuery(
+  const matches = useCommandQuery(
     host,
     'file.find',
     { sessionId, query },
@@ -36,25 +33,18 @@ export function FileFinderSheet({ onClose }: { onClose: () => void }): ReactNode
 
   /** The list on screen can still belong to an earlier keystroke. */
   async function selectBestMatch(): Promise<void> {
-    const result = await refetch({ cancelRefetch: false });
+    const result = await matches.refetch({ cancelRefetch: false });
     selectFile(result.data?.paths[0]);
   }
 
   function renderResults(): ReactNode {
-    if (error) return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
-    if (!data) return <LoadingState label="Listing files…" />;
-    if (data.paths.length === 0) {
+    if (!matches.isSuccess || matches.data.paths.length === 0)
       return (
-        <EmptyState
-          icon={FileSearch}
-          title="No matching files"
-          message="Try a shorter part of the name."
-        />
+        <ScreenState host={host} query={matches} loadingLabel="Listing files…" empty={NO_MATCHES} />
       );
-    }
     return (
       <ScrollView keyboardShouldPersistTaps="handled">
-        {data.paths.map((path) => (
+        {matches.data.paths.map((path) => (
           <Touchable
             key={path}
             label={describePath(path)}

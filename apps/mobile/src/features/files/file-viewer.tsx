@@ -8,14 +8,13 @@ import {
   Banner,
   createStyles,
   EmptyState,
-  ErrorState,
-  LoadingState,
   spacing,
   Text,
 } from '../../design-system/index.ts';
-import { getErrorText, useSessionScope } from '../../services/index.ts';
+import { useSessionScope } from '../../services/index.ts';
 import { CodeLine, type SourceLine } from '../../views/code/code-line.tsx';
 import { describeContent } from '../../views/files/describe-content.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import type { FileLocation } from './file-viewer-store.ts';
 import { LineCommentSheet } from './line-comment-sheet.tsx';
 
@@ -45,9 +44,10 @@ export function FileViewer({ sessionId, path, lineNumber = 0 }: FileLocation): R
 
   const file = data?.pages[0];
   const loadNextPage = (): void => void fetchNextPage({ cancelRefetch: false });
-  if (!file && error)
-    return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
-  if (!file || isSeeking) return <LoadingState label="Opening file…" />;
+  if (!file || isSeeking) {
+    const query = { isSuccess: false, error, refetch };
+    return <ScreenState host={host} query={query} loadingLabel="Opening file…" />;
+  }
   if (lines.length === 0) {
     return (
       <EmptyState
@@ -91,11 +91,10 @@ export function FileViewer({ sessionId, path, lineNumber = 0 }: FileLocation): R
         contentContainerStyle={styles.lines}
       />
       {error && hasNextPage && (
-        <Banner
-          tone="danger"
-          message={getErrorText(error)}
-          actions={[{ label: 'Try again', onPress: loadNextPage }]}
-          style={styles.banner}
+        <ScreenState
+          host={host}
+          query={{ isSuccess: false, error, refetch: loadNextPage }}
+          isInline
         />
       )}
       {commentedLine && (

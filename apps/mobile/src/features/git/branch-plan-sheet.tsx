@@ -1,21 +1,15 @@
 import {
+  CommandError,
   MAX_COMMIT_MESSAGE_LENGTH,
   type BranchAction,
   type BranchPlan,
 } from '@voice-coding/protocol';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  ButtonRow,
-  LoadingState,
-  Sheet,
-  Text,
-  TextField,
-} from '../../design-system/index.ts';
-import { getErrorText, useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { Banner, Button, ButtonRow, Sheet, Text, TextField } from '../../design-system/index.ts';
+import { isOfflineError, useCommandQuery, useSessionScope } from '../../services/index.ts';
 import { formatFileCount } from '../../views/files/file-names.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { ACTION_LABELS, describePlan } from './branch-text.ts';
 import { useCommitDraft } from './use-commit-draft.ts';
 import { useOperationCommand } from './use-operation-command.ts';
@@ -28,15 +22,14 @@ interface BranchPlanSheetProps {
 /** Closes once the operation has started. The session's banner then follows it. */
 export function BranchPlanSheet({ action, onClose }: BranchPlanSheetProps): ReactNode {
   const { host, sessionId } = useSessionScope();
-  const { data, error, refetch } = useCommandQuery(
-    host,
-    'branch.plan',
-    { sessionId, action },
-    { gcTime: 0 },
-  );
+  const query = useCommandQuery(host, 'branch.plan', { sessionId, action }, { gcTime: 0 });
+  const { data, error, refetch } = query;
   const draft = useCommitDraft();
   const start = useOperationCommand('branch.start', () => void refetch());
-  const plan = error ? undefined : data?.plan;
+  // The plan stays without a connection, because its footer says what became of the command.
+  const plan = error && !isOfflineError(error) ? undefined : data?.plan;
+  // The host explains why an action does not apply, such as a branch with nothing to merge.
+  const refusalText = error instanceof CommandError ? error.userMessage : undefined;
   const hasStarted = start.operation !== undefined;
   useEffect(() => {
     if (hasStarted) onClose();
@@ -104,13 +97,15 @@ export function BranchPlanSheet({ action, onClose }: BranchPlanSheetProps): Reac
   );
   return (
     <Sheet title={ACTION_LABELS[action]} footer={footer} onClose={onClose}>
-      {error && (
+      {refusalText !== undefined && (
         <Banner
-          message={getErrorText(error)}
+          message={refusalText}
           actions={[{ label: 'Check again', onPress: () => void refetch() }]}
         />
       )}
-      {!plan && !error && <LoadingState label="Reading the branch…" />}
+      {!plan && refusalText === undefined && (
+        <ScreenState host={host} query={query} loadingLabel="Reading the branch…" />
+      )}
       {plan && <Text>{describePlan(plan)}</Text>}
       {plan && renderUncommittedFiles(plan)}
     </Sheet>

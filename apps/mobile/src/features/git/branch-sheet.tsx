@@ -6,21 +6,9 @@ import GitBranch from 'lucide-react-native/icons/git-branch';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
 import { Fragment, useState, type ReactNode } from 'react';
-import {
-  Card,
-  Divider,
-  EmptyState,
-  ErrorState,
-  ListRow,
-  LoadingState,
-  Sheet,
-} from '../../design-system/index.ts';
-import {
-  getErrorText,
-  useCommandQuery,
-  useSession,
-  useSessionScope,
-} from '../../services/index.ts';
+import { Card, Divider, ListRow, Sheet } from '../../design-system/index.ts';
+import { useCommandQuery, useSession, useSessionScope } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { BranchPlanSheet } from './branch-plan-sheet.tsx';
 import { ACTION_LABELS, describeAction } from './branch-text.ts';
 
@@ -31,28 +19,32 @@ const ACTION_ICONS: Record<BranchAction, LucideIcon> = {
   pullRequest: GitPullRequest,
 };
 
+const NO_ACTIONS = {
+  icon: GitBranch,
+  title: 'Nowhere to merge or push',
+  message: 'This needs a branch with a base, such as that of a worktree session, or a remote.',
+};
+
 /** Lists what can be done with the session's branch, and then confirms the selected action. */
 export function BranchSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { host, sessionId } = useSessionScope();
   const session = useSession();
   const [selectedAction, setSelectedAction] = useState<BranchAction>();
-  const { data, error, refetch } = useCommandQuery(host, 'branch.listActions', { sessionId });
+  const query = useCommandQuery(host, 'branch.listActions', { sessionId });
 
   function renderActions(): ReactNode {
-    if (error) return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
-    if (!data) return <LoadingState label="Reading the branch…" />;
-    if (data.actions.length === 0) {
+    if (!query.isSuccess || query.data.actions.length === 0)
       return (
-        <EmptyState
-          icon={GitBranch}
-          title="Nowhere to merge or push"
-          message="This needs a branch with a base, such as that of a worktree session, or a remote."
+        <ScreenState
+          host={host}
+          query={query}
+          loadingLabel="Reading the branch…"
+          empty={NO_ACTIONS}
         />
       );
-    }
     return (
       <Card>
-        {data.actions.map((action, index) => (
+        {query.data.actions.map((action, index) => (
           <Fragment key={action}>
             {index > 0 && <Divider />}
             <ListRow

@@ -1,4 +1,5 @@
 import { MAX_COMMIT_MESSAGE_LENGTH, type ChangedFile } from '@voice-coding/protocol';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
@@ -14,9 +15,11 @@ import {
   TextField,
   Touchable,
 } from '../../design-system/index.ts';
-import { getErrorText, useSessionScope } from '../../services/index.ts';
+import { useSessionScope } from '../../services/index.ts';
 import { describeFileChange, FileSummary } from '../../views/diff/file-summary.tsx';
 import { formatFileCount } from '../../views/files/file-names.ts';
+import { RefreshErrorBanner } from '../connection/refresh-error-banner.tsx';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { OperationBanner } from './operation-banner.tsx';
 import { useChangedFiles } from './use-changed-files.ts';
 import { useCommitDraft } from './use-commit-draft.ts';
@@ -33,7 +36,7 @@ function getPaths(files: ChangedFile[]): ReadonlySet<string> {
 }
 
 export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): ReactNode {
-  const { sessionId } = useSessionScope();
+  const { host, sessionId } = useSessionScope();
   const changes = useChangedFiles('workingTree');
   const { message, setMessage, markSubmitted } = useCommitDraft();
   const [selectedPaths, setSelectedPaths] = useState(() => getPaths(suggestedFiles));
@@ -47,7 +50,6 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
   const selectedFiles = files.filter((file) => selectedPaths.has(file.path));
   const isAllSelected = selectedFiles.length === files.length;
   const isMessageValid = message.trim() !== '' && message.length <= MAX_COMMIT_MESSAGE_LENGTH;
-  const errorText = commit.errorText ?? (changes.error && getErrorText(changes.error));
 
   function togglePath(path: string): void {
     const paths = new Set(selectedPaths);
@@ -106,7 +108,8 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
   const footer = (
     <>
       {commit.operation && <OperationBanner operation={commit.operation} />}
-      {errorText && <Banner tone="danger" message={errorText} />}
+      {commit.errorText !== undefined && <Banner tone="danger" message={commit.errorText} />}
+      {files.length > 0 && <RefreshErrorBanner query={changes} />}
       <Button
         label={`Commit ${formatFileCount(selectedFiles.length)}`}
         variant="primary"
@@ -124,6 +127,14 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
         renderItem={renderFile}
         keyExtractor={(file) => file.path}
         ListHeaderComponent={header}
+        ListEmptyComponent={
+          <ScreenState
+            host={host}
+            query={changes}
+            loadingLabel="Reading changes…"
+            empty={{ icon: FileCheck, title: 'Nothing to commit' }}
+          />
+        }
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
         windowSize={3}

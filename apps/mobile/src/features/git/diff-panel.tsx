@@ -7,10 +7,7 @@ import { useStore } from 'zustand';
 import {
   Banner,
   createStyles,
-  EmptyState,
-  ErrorState,
   IconButton,
-  LoadingState,
   SegmentedControl,
   spacing,
 } from '../../design-system/index.ts';
@@ -20,11 +17,13 @@ import {
   selectDiffScope,
 } from '../../navigation/diff-navigation.ts';
 import type { PanelProps } from '../../navigation/session-layout.ts';
-import { getErrorText, useSessionScope } from '../../services/index.ts';
+import { useSessionScope } from '../../services/index.ts';
 import type { SourceLine } from '../../views/code/code-line.tsx';
 import { formatFileCount } from '../../views/files/file-names.ts';
 import { DiscardBanner } from '../checkpoints/discard-banner.tsx';
 import { RestoreSheet } from '../checkpoints/restore-sheet.tsx';
+import { RefreshErrorBanner } from '../connection/refresh-error-banner.tsx';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { FileFinderSheet } from '../files/file-finder-sheet.tsx';
 import { LineCommentSheet } from '../files/line-comment-sheet.tsx';
 import { BranchSheet } from './branch-sheet.tsx';
@@ -89,25 +88,23 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   const isAvailable = { workingTree: isRepository, branch: hasBase, session: true, turn: true };
   const defaultScope = isRepository ? 'workingTree' : 'session';
   const scope = isAvailable[selectedScope] ? selectedScope : defaultScope;
-  const { data: changes, error, refetch } = useChangedFiles(scope, isVisible);
+  const query = useChangedFiles(scope, isVisible);
+  const changes = query.data;
   const openBranchSheet = (): void => setOpenSheet('branch');
   const closeSheet = (): void => setOpenSheet(null);
 
   function renderChanges(): ReactNode {
-    if (!changes) {
-      if (!error) return <LoadingState label="Reading changes…" />;
-      return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
-    }
-    if (changes.files.length === 0)
+    if (!changes || changes.files.length === 0) {
+      const branchAction = { label: 'Update or push…', onPress: openBranchSheet };
+      const empty = {
+        icon: FileCheck,
+        ...EMPTY_STATE_TEXTS[scope],
+        action: scope === 'branch' ? branchAction : undefined,
+      };
       return (
-        <EmptyState
-          icon={FileCheck}
-          {...EMPTY_STATE_TEXTS[scope]}
-          action={
-            scope === 'branch' ? { label: 'Update or push…', onPress: openBranchSheet } : undefined
-          }
-        />
+        <ScreenState host={host} query={query} loadingLabel="Reading changes…" empty={empty} />
       );
+    }
     const action =
       scope === 'branch'
         ? { label: 'Merge or push…', onPress: openBranchSheet }
@@ -164,6 +161,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
           style={styles.banner}
         />
       )}
+      {Boolean(changes?.files.length) && <RefreshErrorBanner query={query} style={styles.banner} />}
       {renderChanges()}
       {restoreTarget && (
         <RestoreSheet

@@ -1,9 +1,15 @@
 import type { ChangedFile } from '@voice-coding/protocol';
 import { useEffect, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { Button, createStyles, spacing, Text, useTheme } from '../../design-system/index.ts';
-import { getErrorText } from '../../services/index.ts';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../design-system/index.ts';
+import {
+  getErrorText,
+  isOfflineError,
+  useIsConnected,
+  useSessionScope,
+} from '../../services/index.ts';
 import { ESTIMATED_LINE_HEIGHT_PX } from '../../views/diff/diff-list.tsx';
+import { ScreenState } from '../connection/screen-state.tsx';
 import type { FileDiffLoader, LoadedDiff } from './file-diff-loader.ts';
 
 const MAX_PLACEHOLDER_LINE_COUNT = 20;
@@ -16,23 +22,20 @@ interface FileFooterProps {
 
 /** Loads a file's next page once the list has scrolled near it. */
 export function FileFooter({ file, diff, loadDiff }: FileFooterProps): ReactNode {
-  const styles = useStyles();
   const { colors } = useTheme();
+  const { host } = useSessionScope();
+  const isConnected = useIsConnected(host);
+  const error = isOfflineError(diff?.error) ? null : diff?.error;
+  const canLoad = isConnected && !error;
   useEffect(() => {
     const controller = new AbortController();
-    if (!diff?.error) void loadDiff(file, controller.signal);
+    if (canLoad) void loadDiff(file, controller.signal);
     return () => controller.abort();
-  }, [file, diff, loadDiff]);
+  }, [file, diff, canLoad, loadDiff]);
 
-  if (diff?.error) {
-    return (
-      <View style={[styles.footer, styles.notice]}>
-        <Text variant="label" color="textMuted" style={styles.text}>
-          {getErrorText(diff.error)}
-        </Text>
-        <Button label="Try again" variant="plain" isCompact onPress={() => void loadDiff(file)} />
-      </View>
-    );
+  if (!canLoad) {
+    const query = { isSuccess: false, error, refetch: () => loadDiff(file) };
+    return <ScreenState host={host} query={query} errorTitle={getErrorText(error)} isInline />;
   }
   // The placeholder's height limits how many files load at once.
   const lineCount = Math.min(file.linesAdded + file.linesRemoved, MAX_PLACEHOLDER_LINE_COUNT);
@@ -43,8 +46,4 @@ export function FileFooter({ file, diff, loadDiff }: FileFooterProps): ReactNode
   );
 }
 
-const useStyles = createStyles(() => ({
-  footer: { padding: spacing.md },
-  notice: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1 },
-}));
+const styles = StyleSheet.create({ footer: { padding: spacing.md } });

@@ -1,14 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import {
-  CommandError,
-  createUuid,
-  type CommandInput,
-  type GitOperation,
-} from '@voice-coding/protocol';
+import { createUuid, type CommandInput, type GitOperation } from '@voice-coding/protocol';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import {
   getErrorText,
+  isOfflineError,
   useIsConnected,
   useServices,
   useSessionScope,
@@ -50,7 +46,7 @@ export function useOperationCommand<Type extends 'git.commit' | 'branch.start'>(
 
   function describeError(): string | undefined {
     if (!error || startedId === operationId) return undefined;
-    if (!(error instanceof CommandError && error.code === 'offline')) return getErrorText(error);
+    if (!isOfflineError(error)) return getErrorText(error);
     return isConnected ? 'This didn’t reach your desktop. Try again.' : UNKNOWN_OUTCOME_TEXT;
   }
 

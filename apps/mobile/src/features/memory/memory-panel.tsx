@@ -7,15 +7,15 @@ import {
   Button,
   ConfirmDialog,
   createStyles,
-  ErrorState,
   IconButton,
-  LoadingState,
   spacing,
   StatusIndicator,
   Text,
   typography,
 } from '../../design-system/index.ts';
-import { getErrorText } from '../../services/index.ts';
+import { getErrorText, useSessionScope } from '../../services/index.ts';
+import { RefreshErrorBanner } from '../connection/refresh-error-banner.tsx';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { useMemoryEditor, type MemoryEditor } from './use-memory-editor.ts';
 
 function SaveStatus({ editor }: { editor: MemoryEditor }): ReactNode {
@@ -48,8 +48,10 @@ function MemoryBanners({ editor }: { editor: MemoryEditor }): ReactNode {
           style={styles.banner}
         />
       )}
-      {editor.error && (
-        <Banner tone="danger" message={getErrorText(editor.error)} style={styles.banner} />
+      {editor.saveError ? (
+        <Banner tone="danger" message={getErrorText(editor.saveError)} style={styles.banner} />
+      ) : (
+        <RefreshErrorBanner query={editor.query} style={styles.banner} />
       )}
     </>
   );
@@ -59,12 +61,11 @@ export function MemoryPanel(): ReactNode {
   const styles = useStyles();
   const editor = useMemoryEditor();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { file, error, hasUnsavedChanges } = editor;
+  const { host } = useSessionScope();
+  const { file, query, hasUnsavedChanges } = editor;
 
-  if (!file && !hasUnsavedChanges) {
-    if (!error) return <LoadingState label="Reading project memory…" />;
-    return <ErrorState message={getErrorText(error)} onRetry={editor.reloadFile} />;
-  }
+  if (!file && !hasUnsavedChanges)
+    return <ScreenState host={host} query={query} loadingLabel="Reading project memory…" />;
   return (
     <>
       <View style={styles.toolbar}>

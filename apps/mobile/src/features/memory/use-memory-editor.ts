@@ -8,6 +8,7 @@ import {
   useDraft,
   useSession,
   useSessionScope,
+  type LoadStatus,
 } from '../../services/index.ts';
 import { getMemoryFormKey, type MemoryDraft } from './memory-drafts.ts';
 
@@ -18,14 +19,14 @@ export interface MemoryEditor {
   hasUnsavedChanges: boolean;
   hasConflict: boolean;
   isSaving: boolean;
-  error: Error | null;
+  query: LoadStatus;
+  saveError: Error | null;
   setText: (text: string) => void;
   /** Fails in a conflict, unless `isOverwrite`. */
   saveText: (options?: { isOverwrite: boolean }) => void;
   discardChanges: () => void;
   /** Defined from `discardChanges` until the next edit. */
   undoDiscard: (() => void) | undefined;
-  reloadFile: () => void;
 }
 
 export function useMemoryEditor(): MemoryEditor {
@@ -33,7 +34,8 @@ export function useMemoryEditor(): MemoryEditor {
   const { workDir, agentId } = useSession();
   const queryClient = useQueryClient();
   const target = { projectId, sessionId };
-  const { data: file, error: readError, refetch } = useCommandQuery(host, 'memory.read', target);
+  const query = useCommandQuery(host, 'memory.read', target);
+  const { data: file, refetch } = query;
   useEffect(
     () =>
       host.channel.onEvent((event) => {
@@ -86,7 +88,8 @@ export function useMemoryEditor(): MemoryEditor {
     // The desktop can report this device's own save before it acknowledges it.
     hasConflict: hasUnsavedChanges && baseVersion !== currentVersion && !save.isPending,
     isSaving: save.isPending,
-    error: (isConflictError ? null : save.error) ?? readError,
+    query,
+    saveError: isConflictError ? null : save.error,
     setText: (newText) => replaceDraft({ text: newText, baseVersion }),
     saveText: (options) =>
       save.mutate({
@@ -96,6 +99,5 @@ export function useMemoryEditor(): MemoryEditor {
       }),
     discardChanges: () => replaceDraft(undefined),
     undoDiscard: discardedDraft && (() => replaceDraft(discardedDraft)),
-    reloadFile: () => void refetch(),
   };
 }

@@ -1,28 +1,22 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { Host } from '@voice-coding/client';
 import type { Agent } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  ErrorState,
-  LoadingState,
-  RadioList,
-  spacing,
-  Text,
-} from '../../design-system/index.ts';
-import { getErrorText } from '../../services/index.ts';
+import { Banner, RadioList, spacing, Text } from '../../design-system/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 
 interface AgentPickerProps {
+  host: Host;
   agentList: UseQueryResult<{ agents: Agent[] }>;
   agentId: string | undefined;
   onChange: (agentId: string) => void;
 }
 
-export function AgentPicker({ agentList, agentId, onChange }: AgentPickerProps): ReactNode {
-  const { data, error, refetch } = agentList;
-  if (!data && error)
-    return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
-  if (!data) return <LoadingState label="Looking for agents…" />;
+export function AgentPicker({ host, agentList, agentId, onChange }: AgentPickerProps): ReactNode {
+  const { data, refetch } = agentList;
+  if (!data)
+    return <ScreenState host={host} query={agentList} loadingLabel="Looking for agents…" />;
 
   const options = data.agents
     .filter(({ isInstalled }) => isInstalled)

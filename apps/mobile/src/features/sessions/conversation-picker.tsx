@@ -1,14 +1,9 @@
 import type { Host } from '@voice-coding/client';
 import type { AgentConversation } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
-import {
-  Banner,
-  ErrorState,
-  formatTimestamp,
-  LoadingState,
-  RadioList,
-} from '../../design-system/index.ts';
-import { getErrorText, useCommandQuery, useServices } from '../../services/index.ts';
+import { Banner, formatTimestamp, RadioList } from '../../design-system/index.ts';
+import { useCommandQuery, useServices } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 
 interface ConversationPickerProps {
   host: Host;
@@ -26,12 +21,13 @@ export function ConversationPicker({
   onChange,
 }: ConversationPickerProps): ReactNode {
   const { clock } = useServices();
-  const { data, error, refetch } = useCommandQuery(host, 'session.listConversations', {
+  const query = useCommandQuery(host, 'session.listConversations', {
     projectId,
     agentId,
   });
-  if (error) return <ErrorState message={getErrorText(error)} onRetry={() => void refetch()} />;
-  if (!data) return <LoadingState label="Looking for conversations…" />;
+  if (!query.isSuccess)
+    return <ScreenState host={host} query={query} loadingLabel="Looking for conversations…" />;
+  const { data } = query;
   if (data.conversations.length === 0) {
     return <Banner message="This agent has no earlier conversations in this project." />;
   }

@@ -110,7 +110,7 @@ export function NewSessionSheet({
         onChange={setTypedLabel}
         onSubmit={submitForm}
       />
-      <AgentPicker agentList={agentList} agentId={agentId} onChange={changeAgent} />
+      <AgentPicker host={host} agentList={agentList} agentId={agentId} onChange={changeAgent} />
       <Card>
         <Switch
           label="Own git worktree"

@@ -4,19 +4,21 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, spacing, Switch } from '../../design-system/index.ts';
+import { spacing, Switch } from '../../design-system/index.ts';
 import { useProjectItems } from '../../services/index.ts';
 import { settingsStore, updateSettings } from '../../services/settings-store.ts';
-import { UnloadedState } from '../connection/unloaded-state.tsx';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { DeleteSessionDialog } from './delete-session-dialog.tsx';
 import { RenameSessionSheet } from './rename-session-sheet.tsx';
 import { SessionRow } from './session-row.tsx';
 
 const NO_SESSIONS = {
+  icon: MessagesSquare,
   title: 'No sessions yet',
   message: 'Start one, then just say what you need.',
 };
 const NO_ACTIVE_SESSIONS = {
+  icon: MessagesSquare,
   title: 'No active sessions',
   message: 'Turn off the filter to see the finished ones.',
 };
@@ -39,7 +41,7 @@ export function SessionList({
   onOpen,
 }: SessionListProps): ReactNode {
   const activeOnly = useStore(settingsStore, (settings) => settings.activeOnly);
-  const { items: sessions, isLoaded } = useProjectItems(host.stores.sessions, projectId);
+  const { items: sessions, query } = useProjectItems(host.stores.sessions, projectId);
   const [sessionToRename, setSessionToRename] = useState<Session | null>(null);
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
   const listedSessions = sessions
@@ -56,16 +58,19 @@ export function SessionList({
           style={styles.filter}
         />
       )}
-      {isLoaded && listedSessions.length === 0 ? (
-        <EmptyState
-          icon={MessagesSquare}
-          {...(sessions.length > 0 ? NO_ACTIVE_SESSIONS : NO_SESSIONS)}
+      {listedSessions.length === 0 ? (
+        <ScreenState
+          host={host}
+          query={query}
+          empty={sessions.length > 0 ? NO_ACTIVE_SESSIONS : NO_SESSIONS}
         />
       ) : (
         <FlatList
           data={listedSessions}
           contentContainerStyle={styles.list}
-          ListFooterComponent={isLoaded ? undefined : <UnloadedState host={host} />}
+          ListFooterComponent={
+            query.isSuccess ? undefined : <ScreenState host={host} query={query} isInline />
+          }
           renderItem={({ item }) => (
             <SessionRow
               host={host}

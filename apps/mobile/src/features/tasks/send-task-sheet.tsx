@@ -1,5 +1,6 @@
 import { sendMessage, type Host } from '@voice-coding/client';
 import type { Task } from '@voice-coding/protocol';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import {
   ListRow,
@@ -9,11 +10,18 @@ import {
   StatusIndicator,
   Text,
 } from '../../design-system/index.ts';
+import { selectTab } from '../../navigation/layout-store.ts';
 import { openSession } from '../../navigation/navigation.ts';
 import { useItems, useProjectItems } from '../../services/index.ts';
-import { UnloadedState } from '../connection/unloaded-state.tsx';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { describeRefusal } from '../prompts/describe-refusal.ts';
 import { getSessionIndicator } from '../sessions/session-status.ts';
+
+const NO_SESSIONS = {
+  icon: MessagesSquare,
+  title: 'This project has no sessions yet',
+  message: 'Start one, then send the task to it.',
+};
 
 interface SendTaskSheetProps {
   host: Host;
@@ -26,13 +34,14 @@ function formatTaskPrompt({ id, description }: Task): string {
 }
 
 export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): ReactNode {
-  const { items: sessions, isLoaded } = useProjectItems(host.stores.sessions, task.projectId);
+  const { items: sessions, query } = useProjectItems(host.stores.sessions, task.projectId);
   const questions = useItems(host.stores.questions);
 
   function sendTask(sessionId: string): void {
     const result = sendMessage(host, { sessionId, text: formatTaskPrompt(task) });
     if (result.ok) {
       onClose();
+      selectTab(sessionId, 'chat');
       openSession({ hostId: host.id, sessionId });
     } else showToast(describeRefusal(result.reason), 'danger');
   }
@@ -40,9 +49,7 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
   return (
     <Sheet title="Send to a session" onClose={onClose}>
       <Text color="textSecondary" numberOfLines={3}>
-        {sessions.length > 0 || !isLoaded
-          ? task.description
-          : 'This project has no sessions yet. Start one, then send the task to it.'}
+        {task.description}
       </Text>
       {sessions.length > 0 && (
         <Section title="Sessions">
@@ -60,7 +67,9 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
           })}
         </Section>
       )}
-      {!isLoaded && <UnloadedState host={host} />}
+      {(sessions.length === 0 || !query.isSuccess) && (
+        <ScreenState host={host} query={query} empty={NO_SESSIONS} isInline={sessions.length > 0} />
+      )}
     </Sheet>
   );
 }

@@ -4,8 +4,8 @@ import type { Task } from '@voice-coding/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, Text } from '../../design-system/index.ts';
-import { useCommand } from '../../services/index.ts';
-import { UnloadedState } from '../connection/unloaded-state.tsx';
+import { useCommand, type LoadStatus } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { SendTaskSheet } from './send-task-sheet.tsx';
 import { TaskRow } from './task-row.tsx';
 import { EditTaskSheet } from './task-sheet.tsx';
@@ -13,7 +13,7 @@ import { EditTaskSheet } from './task-sheet.tsx';
 interface TaskListProps {
   host: Host;
   tasks: Task[];
-  isLoaded: boolean;
+  query: LoadStatus;
 }
 
 type TaskListItem = Task | { id: string; title: string };
@@ -31,7 +31,7 @@ function getListItems(tasks: Task[]): TaskListItem[] {
   return [...createSection('Open', openTasks), ...createSection('Resolved', resolvedTasks)];
 }
 
-export function TaskList({ host, tasks, isLoaded }: TaskListProps): ReactNode {
+export function TaskList({ host, tasks, query }: TaskListProps): ReactNode {
   const [sheet, setSheet] = useState<{ kind: 'edit' | 'send'; task: Task } | null>(null);
   const editTask = useCommand(host, 'task.edit');
 
@@ -69,7 +69,9 @@ export function TaskList({ host, tasks, isLoaded }: TaskListProps): ReactNode {
         renderItem={renderItem}
         keyExtractor={(item) => item.id}
         getItemType={(item) => ('title' in item ? 'heading' : 'task')}
-        ListFooterComponent={isLoaded ? undefined : <UnloadedState host={host} />}
+        ListFooterComponent={
+          query.isSuccess ? undefined : <ScreenState host={host} query={query} isInline />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

@@ -4,47 +4,39 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, LoadingState, Section, spacing } from '../../design-system/index.ts';
+import { Section, spacing } from '../../design-system/index.ts';
 import { ConnectionBanner } from '../../features/connection/connection-banner.tsx';
 import { ConnectionIndicator } from '../../features/connection/connection-indicator.tsx';
+import { ScreenState } from '../../features/connection/screen-state.tsx';
 import { ProjectRow } from '../../features/projects/project-row.tsx';
 import { useAllProjects } from '../../features/projects/use-all-projects.ts';
 import { OrphanedMessageBanner } from '../../features/prompts/orphaned-message-banner.tsx';
-import { useIsConnected } from '../../services/index.ts';
 
 /** One host's active projects. */
 export function HostProjects({ host }: { host: Host }): ReactNode {
   const { name, role } = useStore(host.record);
-  const isConnected = useIsConnected(host);
   const projects = useAllProjects().filter((entry) => entry.host === host);
   const activeProjects = projects.filter(({ project }) => project.active);
 
-  const emptyState =
-    isConnected || projects.length > 0 ? (
-      <EmptyState
-        icon={FolderOpen}
-        title="Open a project folder in the desktop app"
-        message={
-          projects.length > 0
-            ? 'Or pick one of your inactive projects from the menu above.'
-            : 'It appears here as soon as you do.'
-        }
-        action={
-          role === 'desktop'
-            ? { label: 'Set up this desktop', onPress: () => router.push('/desktop') }
-            : undefined
-        }
-      />
-    ) : (
-      <LoadingState label="Waiting for your desktop…" />
-    );
+  const empty = {
+    icon: FolderOpen,
+    title: 'Open a project folder in the desktop app',
+    message:
+      projects.length > 0
+        ? 'Or pick one of your inactive projects from the menu above.'
+        : 'It appears here as soon as you do.',
+    action:
+      role === 'desktop'
+        ? { label: 'Set up this desktop', onPress: () => router.push('/desktop') }
+        : undefined,
+  };
 
   return (
     <View style={styles.host}>
       <ConnectionBanner host={host} />
       <OrphanedMessageBanner host={host} />
       <Section title={name} accessory={<ConnectionIndicator host={host} />}>
-        {activeProjects.length === 0 && emptyState}
+        {activeProjects.length === 0 && <ScreenState host={host} empty={empty} />}
         {activeProjects.map((entry) => (
           <ProjectRow key={entry.project.id} {...entry} />
         ))}
