@@ -1,8 +1,10 @@
 import { builtinModules } from 'node:module';
+import { join } from 'node:path';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { noDirectoryCycle } from './dev/eslint/no-directory-cycle.ts';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 const APP_FILES = ['apps/mobile/src/**/*.{ts,tsx}'];
@@ -77,36 +79,6 @@ function allowOnly(...packageNames) {
   };
 }
 
-const VOICE_MODULES = [
-  allowOnly('@voice-coding/protocol', 'markdown-it', 'zustand/vanilla'),
-  { regex: '^@voice-coding/protocol', allowTypeImports: true, message: 'Import only its types.' },
-];
-
-/** What each directory of `packages/voice` may import. It lists only earlier ones, so no cycle can form. */
-const VOICE_DIRECTORIES = {
-  locales: [],
-  input: ['locales'],
-  intents: ['locales'],
-  readout: ['locales'],
-  output: [],
-  dialogue: ['locales', 'input', 'intents', 'readout', 'output'],
-  runtime: ['input', 'readout', 'output', 'dialogue'],
-};
-
-const VOICE_DIRECTORY_RULES = Object.entries(VOICE_DIRECTORIES).map(([name, allowedNames]) => {
-  const forbiddenNames = Object.keys(VOICE_DIRECTORIES).filter(
-    (otherName) => otherName !== name && !allowedNames.includes(otherName),
-  );
-  const otherDirectories = {
-    regex: `^(\\.\\./)+((${forbiddenNames.join('|')})/|index\\.ts)`,
-    message: `${name} may import only these directories: ${allowedNames.join(', ') || 'none'}.`,
-  };
-  return restrictImports(
-    [`packages/voice/src/${name}/**/*.ts`],
-    [...VOICE_MODULES, otherDirectories],
-  );
-});
-
 export default defineConfig(
   globalIgnores([
     '**/{dist,.expo,.cache,test-results}/',
@@ -142,6 +114,17 @@ export default defineConfig(
     },
   },
 
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    plugins: { local: { rules: { 'no-directory-cycle': noDirectoryCycle } } },
+    rules: {
+      'local/no-directory-cycle': [
+        'error',
+        { aliases: { '@/': join(import.meta.dirname, 'apps/mobile/src') } },
+      ],
+    },
+  },
   restrictImports(
     ['packages/protocol/src/**/*.ts'],
     [allowOnly('zod', 'fflate', 'tweetnacl', '@noble', '@scure')],
@@ -150,8 +133,17 @@ export default defineConfig(
     ['packages/client/src/**/*.ts'],
     [allowOnly('@voice-coding/protocol', 'socket.io-client', 'zustand/vanilla')],
   ),
-  restrictImports(['packages/voice/src/**/*.ts'], VOICE_MODULES),
-  VOICE_DIRECTORY_RULES,
+  restrictImports(
+    ['packages/voice/src/**/*.ts'],
+    [
+      allowOnly('@voice-coding/protocol', 'markdown-it', 'zustand/vanilla'),
+      {
+        regex: '^@voice-coding/protocol',
+        allowTypeImports: true,
+        message: 'Import only its types.',
+      },
+    ],
+  ),
   restrictImports(['apps/companion/{bin.js,src/**/*.ts}'], [NOT_IN_COMPANION]),
   restrictImports(['apps/companion/src/agents/profiles/*.ts'], [NOT_IN_COMPANION], []),
   restrictImports(APP_FILES, [NOT_IN_APP, DEVICE_MODULES, DEVICE_EXPORTS]),

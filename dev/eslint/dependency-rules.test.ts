@@ -5,14 +5,14 @@ import { expect, test } from 'vitest';
 
 // The linted files do not exist, so no TypeScript project has their types.
 const eslint = new ESLint({
-  cwd: join(import.meta.dirname, '..'),
+  cwd: join(import.meta.dirname, '../..'),
   overrideConfig: tseslint.configs.disableTypeChecked,
 });
 
 async function listViolations(filePath, source) {
   const [{ messages, fatalErrorCount }] = await eslint.lintText(source, { filePath });
   expect(fatalErrorCount).toBe(0);
-  return messages.filter(({ ruleId }) => /^no-(restricted-|undef)/.test(ruleId));
+  return messages.filter(({ ruleId }) => /^(local\/|no-restricted-|no-undef)/.test(ruleId));
 }
 
 test.each([
@@ -21,10 +21,12 @@ test.each([
   ['packages/voice/src/a.ts', '@voice-coding/protocol'],
   ['packages/voice/src/a.ts', '../../client/src/index.ts'],
   ['packages/voice/src/intents/a.ts', '../dialogue/state.ts'],
-  ['packages/voice/src/locales/en/a.ts', '../../readout/summary.ts'],
+  ['packages/voice/src/locales/en/a.ts', '../../readout/a.ts'],
   ['packages/voice/src/dialogue/a.ts', '../runtime/ports.ts'],
   ['packages/voice/src/output/a.ts', '../index.ts'],
   ['apps/companion/src/a.ts', '@voice-coding/client'],
+  ['apps/companion/src/storage/a.ts', '../features/feature-context.ts'],
+  ['dev/a.ts', '../e2e/fixtures/chromium.ts'],
   ['apps/companion/src/agents/profiles/a.ts', '../../../../../dev/scripted-agent/profile.ts'],
   ['apps/companion/bin.js', '../../dev/main.ts'],
   ['apps/mobile/index.ts', '../../dev/mobile/index.ts'],
