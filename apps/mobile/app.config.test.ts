@@ -124,6 +124,13 @@ describe('AndroidManifest.xml', () => {
   });
 });
 
+test('patches the Android web view to deny media capture and to mute', () => {
+  const [path] = globSync(join(import.meta.dirname, '../../patches/react-native-webview+*.patch'));
+  const patch = readFileSync(path, 'utf8');
+  expect(patch).toMatch(/^\+.*RESOURCE_AUDIO_CAPTURE.*\n(\+.*\n)+\+ +request\.deny\(\);$/m);
+  expect(patch).toMatch(/^\+ +@ReactProp\(name = "audioMuted"\)$/m);
+});
+
 test('builds each patched Android module from source instead of its prebuilt archive', () => {
   const patchedPrebuiltNames = readdirSync(join(import.meta.dirname, '../../patches'))
     .map((fileName) => fileName.split('+').slice(0, -1).join('/'))
