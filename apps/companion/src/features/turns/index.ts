@@ -111,6 +111,8 @@ export function registerTurns(
     progressBySession.set(sessionId, progress);
     const prepared = prepareTurn(turn, progress.controller.signal);
     const [outcome] = await Promise.all([work(progress.controller.signal, prepared), prepared]);
+    // A device reads a reply's last sentence once it is complete, which need not wait for the hook.
+    if (outcome.state === 'finished') writeWithRetry(() => messages.completeReply(sessionId));
     const facts = await completeTurn(sessionId).catch(logHookFailure);
     saveTurnEnd(sessionId, () => {
       storage.runAfterCommit(() => progressBySession.delete(sessionId));
