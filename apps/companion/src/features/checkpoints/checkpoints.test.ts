@@ -202,6 +202,9 @@ test('runs the turn after a failed checkpoint, and does not undo an earlier turn
   });
 });
 
+const getBlockingGitScript = (lockPath) =>
+  `while [ -e ${lockPath} ]; do sleep 0.05; done; PATH=\${PATH#*programs:} exec git "$@"`;
+
 test('runs the turn when its checkpoint times out, and records the next turn', async () => {
   const timeouts = [];
   const setTimeout = (callback, delayMs) => {
@@ -209,16 +212,15 @@ test('runs the turn when its checkpoint times out, and records the next turn', a
     timeouts.push(callback);
     return () => undefined;
   };
-  const { companion, openSession } = await startCheckpointTest({
+  const { companion, repository, openSession } = await startCheckpointTest({
     clock: { ...systemClock, setTimeout },
   });
   const lockPath = join(companion.rootDirectory, 'lock');
-  companion.installProgram(
-    'git',
-    `while [ -e ${lockPath} ]; do sleep 0.05; done; PATH=\${PATH#*programs:} exec git "$@"`,
-  );
+  companion.installProgram('git', getBlockingGitScript(lockPath));
   const session = await openSession();
   await session.runTurn();
+  // A scan runs git only after the repository has changed.
+  repository.commitFiles({ 'a.txt': 'first' });
   writeFileSync(lockPath, '');
   onTestFinished(() => rmSync(lockPath, { force: true }));
   timeouts.length = 0;
@@ -230,6 +232,27 @@ test('runs the turn when its checkpoint times out, and records the next turn', a
   rmSync(lockPath);
   await session.runTurn(createEditStep('b.txt', 'second'));
   expect((await session.planRestore()).deletedPaths).toEqual(['b.txt']);
+});
+
+test('completes the reply while the scan after the turn is running', async () => {
+  const { companion, repository, openSession } = await startCheckpointTest();
+  const lockPath = join(companion.rootDirectory, 'lock');
+  companion.installProgram('git', getBlockingGitScript(lockPath));
+  const session = await openSession();
+  const events = [];
+  companion.getCompanion().eventLog.subscribe((event) => events.push(event));
+
+  const turn = session.runTurn({ type: 'reply', text: 'Done.' }, { type: 'wait' });
+  await expect.poll(() => events.some(({ type }) => type === 'agent.message')).toBe(true);
+  repository.commitFiles({ 'a.txt': 'first' });
+  writeFileSync(lockPath, '');
+  onTestFinished(() => rmSync(lockPath, { force: true }));
+  companion.agent.releaseGate();
+
+  await expect.poll(() => events.some(({ isComplete }) => isComplete)).toBe(true);
+  expect(events.map(({ type }) => type)).not.toContain('turn.end');
+  rmSync(lockPath);
+  expect(await turn).toMatchObject({ state: 'finished', summary: 'Done.' });
 });
 
 test('deletes the contents of a session with it, and those of a directory with its last session', async () => {

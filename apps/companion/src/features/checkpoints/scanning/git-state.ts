@@ -1,8 +1,8 @@
 import { join, resolve } from 'node:path';
-import { readStats } from '../../../file-system/project-path.ts';
 import { BACKGROUND_VARIABLES, runGit, splitRecords } from '../../../git/git-runner.ts';
 import { GENERATED_DIRECTORY_NAMES } from '../../../git/path-selection.ts';
 import { hasGitEntry, type GitLocation } from '../../../git/working-tree.ts';
+import { createFileCache } from './file-cache.ts';
 
 /** Excluded unless tracked, also outside a repository. A `.gitignore` can negate them. */
 export const DEFAULT_IGNORE_PATTERNS = [
@@ -45,12 +45,40 @@ export const NO_REPOSITORY_RULES: RepositoryRules = {
 /** The exit code outside a repository, and for a HEAD without a commit. */
 const FATAL_EXIT_CODE = 128;
 
-/** Its commands read no file content and write nothing, so they run no filter or hook. */
+interface Revisions {
+  head: Head;
+  /** `HEAD` while it is detached; empty without a commit. */
+  refName: string;
+  prefix: string;
+  /** Empty outside a repository. */
+  gitDirectory: string;
+  commonDirectory: string;
+}
+
+/** The files from which git resolves HEAD, in either ref format, and the HEAD of a nested `git init`. */
+function listRevisionSources(workDir: string, revisions: Revisions): string[] {
+  const { refName, gitDirectory, commonDirectory } = revisions;
+  if (refName === '') return [];
+  const tableListPath = join('reftable', 'tables.list');
+  return [
+    ...['HEAD', tableListPath].map((path) => join(gitDirectory, path)),
+    ...[refName, 'packed-refs', tableListPath].map((path) => join(commonDirectory, path)),
+    join(workDir, '.git', 'HEAD'),
+  ];
+}
+
+/**
+ * Its commands read no file content and write nothing, so they run no filter or hook. Their results
+ * are cached, because a spawn blocks the event loop, and each turn waits for two scans.
+ */
 export function createGitStateReader(
   workDir: string,
   getEnvironment: () => Promise<GitLocation['environment']>,
 ): GitStateReader {
-  let trackedCache: { key: string; paths: string[] } | undefined;
+  const revisionCache = createFileCache<Revisions>();
+  const configCache = createFileCache<string>();
+  const trackedPathCache = createFileCache<string[]>();
+  let revisionSourcePaths: string[] = [];
 
   async function readOutput(args: string[], otherExitCode = 0): Promise<string> {
     if (!hasGitEntry(workDir)) return '';
@@ -60,47 +88,58 @@ export function createGitStateReader(
     });
   }
 
-  async function readRevisions(): Promise<
-    { head: Head } & Record<'indexPath' | 'excludePath' | 'prefix', string>
-  > {
-    const pathArgs = ['--git-path', 'index', '--git-path', 'info/exclude', '--show-prefix'];
+  async function readRevisions(): Promise<Revisions> {
+    const pathArgs = ['--git-dir', '--git-common-dir', '--show-prefix'];
     const args = ['rev-parse', ...pathArgs, 'HEAD', '--symbolic-full-name', 'HEAD'];
     const output = await readOutput(args, FATAL_EXIT_CODE);
-    const [indexPath = '', excludePath = '', prefix = '', commitId = '', refName = ''] =
+    const [gitPath = '', commonPath = '', prefix = '', commitId = '', refName = ''] =
       output.split('\n');
-    const head = { branch: refName === 'HEAD' ? commitId : refName, commitId: refName && commitId };
-    return { head, indexPath, excludePath, prefix };
+    return {
+      head: { branch: refName === 'HEAD' ? commitId : refName, commitId: refName && commitId },
+      refName,
+      prefix,
+      gitDirectory: gitPath && resolve(workDir, gitPath),
+      commonDirectory: resolve(workDir, commonPath),
+    };
   }
 
-  async function readGlobalExcludePath(): Promise<string> {
-    const output = await readOutput(['config', '--path', '--get', 'core.excludesFile'], 1);
+  async function getRevisions(): Promise<Revisions> {
+    const revisions = await revisionCache(revisionSourcePaths, readRevisions);
+    revisionSourcePaths = listRevisionSources(workDir, revisions);
+    return revisions;
+  }
+
+  /** A change in an included or system file takes effect when one of `sourcePaths` changes. */
+  async function getGlobalExcludePath(sourcePaths: string[]): Promise<string> {
     const { HOME = '', XDG_CONFIG_HOME = '' } = await getEnvironment();
-    return output.trimEnd() || join(XDG_CONFIG_HOME || join(HOME, '.config'), 'git', 'ignore');
+    const configDirectory = join(XDG_CONFIG_HOME || join(HOME, '.config'), 'git');
+    const output = await configCache(
+      [...sourcePaths, join(HOME, '.gitconfig'), join(configDirectory, 'config')],
+      () => readOutput(['config', '--path', '--get', 'core.excludesFile'], 1),
+    );
+    return resolve(workDir, output.trimEnd() || join(configDirectory, 'ignore'));
   }
 
-  /** Matches every tracked path, so the result is reused until the index or a main rule file changes. */
-  async function readTrackedPaths(sourcePaths: string[]): Promise<string[]> {
-    const key = sourcePaths.map((path) => readStats(resolve(workDir, path))?.ctimeMs).join();
-    if (trackedCache?.key !== key) {
-      const patternArgs = DEFAULT_IGNORE_PATTERNS.map((pattern) => `--exclude=${pattern}`);
-      const args = ['ls-files', '-z', '--cached', '--ignored', '--exclude-standard'];
-      trackedCache = { key, paths: splitRecords(await readOutput([...args, ...patternArgs])) };
-    }
-    return trackedCache.paths;
+  async function readTrackedPaths(): Promise<string[]> {
+    const patternArgs = DEFAULT_IGNORE_PATTERNS.map((pattern) => `--exclude=${pattern}`);
+    const args = ['ls-files', '-z', '--cached', '--ignored', '--exclude-standard'];
+    return splitRecords(await readOutput([...args, ...patternArgs]));
   }
 
   return {
-    readHead: async () => (await readRevisions()).head,
+    readHead: async () => (await getRevisions()).head,
     async readState() {
-      const [{ head, indexPath, excludePath, prefix }, globalExcludePath] = await Promise.all([
-        readRevisions(),
-        hasGitEntry(workDir) ? readGlobalExcludePath() : '',
-      ]);
-      if (indexPath === '') return { head, repositoryRules: NO_REPOSITORY_RULES };
-      const excludeFilePaths = [globalExcludePath, excludePath].map((path) =>
-        resolve(workDir, path),
+      const { head, gitDirectory, commonDirectory, prefix } = await getRevisions();
+      if (gitDirectory === '') return { head, repositoryRules: NO_REPOSITORY_RULES };
+      const indexPath = join(gitDirectory, 'index');
+      const excludeFilePaths = [
+        await getGlobalExcludePath([indexPath, join(commonDirectory, 'config')]),
+        join(commonDirectory, 'info', 'exclude'),
+      ];
+      const trackedPaths = await trackedPathCache(
+        [indexPath, join(workDir, '.gitignore'), ...excludeFilePaths],
+        readTrackedPaths,
       );
-      const trackedPaths = await readTrackedPaths([indexPath, '.gitignore', ...excludeFilePaths]);
       return { head, repositoryRules: { prefix, excludeFilePaths, trackedPaths } };
     },
     async countCommitsSince(commitId) {
