@@ -184,7 +184,7 @@ test('the keyboard alone pairs, creates a session, sends a message and changes t
   await activateControl('button', 'New session');
   await submitText('Label', 'Parser');
   await submitText('Message', 'hello');
-  await activateControl('button', 'Layout');
+  await activateControl('button', 'More actions');
   await activateControl('menuitem', 'Side by side');
   await activateControl('button', 'Maximize Diff');
   await activateControl('tab', 'Memory');

@@ -104,9 +104,9 @@ test('attaches pasted and dropped files, but not the picture of pasted rich text
   await pasteData(chat.input, await createDataTransfer(page, createPng('pasted.png', 8, 8)));
   await expect(page.getByRole('button', { name: 'Remove pasted.png' })).toBeVisible();
   const dataTransfer = await createDataTransfer(page, createTextFile('empty.txt', ''));
-  await chat.statusBar.dispatchEvent('dragover', { dataTransfer });
+  await chat.input.dispatchEvent('dragover', { dataTransfer });
   await expect(page.getByText('Drop to attach')).toBeVisible();
-  await chat.statusBar.dispatchEvent('drop', { dataTransfer });
+  await chat.input.dispatchEvent('drop', { dataTransfer });
   await expect(page.getByText('Drop to attach')).toBeHidden();
   await expect(getRemoveButtons(page)).toHaveCount(2);
 

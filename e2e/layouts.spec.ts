@@ -1,4 +1,11 @@
 import { expect, PHONE_VIEWPORT, TABLET_VIEWPORT, test } from './fixtures/index.ts';
+import {
+  LANDSCAPE_PHONE_INSETS,
+  LANDSCAPE_PHONE_VIEWPORT,
+  PHONE_INSETS,
+  setSafeAreaInsets,
+} from './fixtures/viewports.ts';
+import { getVoiceIndicator } from './fixtures/voice-indicator.ts';
 
 test.use({ viewport: TABLET_VIEWPORT });
 
@@ -103,4 +110,128 @@ test('changing tab, layout and orientation keeps the draft and the scroll positi
   await expect(firstMessage).toBeInViewport();
   await expect(chat.getByRole('textbox')).toHaveValue('an unfinished draft');
   expect(await composerElement.evaluate((element) => element.isConnected)).toBe(true);
+});
+
+test.describe('on a phone', () => {
+  test.use({ viewport: PHONE_VIEWPORT });
+
+  /** Returns the names of the visible controls that reach into `insets` or beyond the window. */
+  function findControlsOutsideSafeArea(page, insets) {
+    return page
+      .getByRole('button')
+      .or(page.getByRole('menuitem'))
+      .evaluateAll(
+        (controls, { top, right, bottom, left }) =>
+          controls
+            .filter((control) => {
+              const box = control.getBoundingClientRect();
+              return (
+                box.top < top ||
+                box.left < left ||
+                box.right > innerWidth - right ||
+                box.bottom > innerHeight - bottom
+              );
+            })
+            .map((control) => control.ariaLabel),
+        insets,
+      );
+  }
+
+  test('the messages get 600 px during a turn, also between safe-area insets', async ({
+    page,
+    companion,
+    session,
+    chat,
+  }) => {
+    await companion.request('terminal.launch', { sessionId: session.id, label: 'Dev server' });
+    companion.agent.setScript('fix', [
+      { type: 'edit', path: 'notes.txt', newText: 'note\n'.repeat(120) },
+      { type: 'usage', inputTokens: 48_200, outputTokens: 3400 },
+    ]);
+    companion.agent.setScript('test', [
+      { type: 'plan', entries: ['Read', 'Fix', 'Test'], completedCount: 1 },
+      {
+        type: 'updates',
+        updates: [{ sessionUpdate: 'usage_update', used: 90_000, size: 200_000 }],
+      },
+      { type: 'wait' },
+    ]);
+    await chat.sendMessage('fix it');
+    await chat.decideApproval('Approve');
+    await expect(chat.statusBar).toContainText(/main.*\+120.*↑48.2k/);
+    await chat.sendMessage('test it');
+    await expect(page.getByRole('img', { name: 'Context 45% full' })).toBeVisible();
+    await expect(getVoiceIndicator(page)).toContainText('Listening');
+    for (const name of ['Plan 1/3', 'Mode:', 'Dev server', 'New terminal', 'Stop the agent'])
+      await expect(page.getByRole('button', { name })).toBeInViewport();
+
+    const getMessageArea = () => page.getByTestId('message-area').boundingBox();
+    const { y: topWithoutInsets } = await getMessageArea();
+    await setSafeAreaInsets(page, PHONE_INSETS);
+    await expect
+      .poll(async () => (await getMessageArea()).y)
+      .toBe(topWithoutInsets + PHONE_INSETS.top);
+    expect((await getMessageArea()).height).toBeGreaterThanOrEqual(600);
+  });
+
+  for (const [orientation, viewport, insets] of [
+    ['portrait', PHONE_VIEWPORT, PHONE_INSETS],
+    ['landscape', LANDSCAPE_PHONE_VIEWPORT, LANDSCAPE_PHONE_INSETS],
+  ]) {
+    test(`the frame, a menu and an approval stay inside the safe area in ${orientation}`, async ({
+      page,
+      companion,
+      chat,
+    }) => {
+      await page.setViewportSize(viewport);
+      await setSafeAreaInsets(page, insets);
+      const expectSafeControls = () =>
+        expect.poll(() => findControlsOutsideSafeArea(page, insets)).toEqual([]);
+      await expectSafeControls();
+
+      await page.getByRole('button', { name: 'More actions' }).click();
+      await expect(page.getByRole('menu')).toBeVisible();
+      await expectSafeControls();
+      await page.keyboard.press('Escape');
+
+      companion.agent.setScript('', [
+        { type: 'edit', path: 'notes.txt', newText: 'first\nsecond\n' },
+      ]);
+      await chat.sendMessage('add notes');
+      await expect(chat.approvalSheet.getByText('second')).toBeInViewport({ ratio: 1 });
+      await expectSafeControls();
+    });
+  }
+
+  test('a menu opens beside its button while a keyboard shrinks only the visual viewport', async ({
+    page,
+    chat,
+  }) => {
+    await chat.input.focus();
+    // As in Safari, which keeps the layout's height and pans to the focused field.
+    await page.evaluate(() => {
+      Object.defineProperty(visualViewport, 'height', { value: 500 });
+      visualViewport.dispatchEvent(new Event('resize'));
+    });
+    const button = page.getByRole('button', { name: 'Attach', exact: true });
+    const buttonBox = await button.boundingBox();
+    await button.click();
+
+    const { y, height } = await page.getByRole('menu').boundingBox();
+    expect(buttonBox.y - (y + height)).toBeGreaterThanOrEqual(0);
+    expect(buttonBox.y - (y + height)).toBeLessThan(16);
+  });
+
+  test('a long dictated draft shows its end', async ({ chat, speech }) => {
+    await speech.say('Start dictation.');
+    await speech.say(`${'Rename the parser and update every caller. '.repeat(12)}Then stop.`);
+    await expect(chat.input).toHaveValue(/Then stop\.$/);
+
+    const { scrollTop, hiddenHeight } = await chat.input.evaluate((input) => ({
+      scrollTop: input.scrollTop,
+      hiddenHeight: input.scrollHeight - input.clientHeight,
+    }));
+    expect(hiddenHeight).toBeGreaterThan(0);
+    expect(scrollTop).toBeCloseTo(hiddenHeight, -1);
+  });
 });

@@ -3,6 +3,11 @@ import { join } from 'node:path';
 import { spawnSync } from 'node:child_process';
 import { startTcpProxy } from '../dev/network/tcp-proxy.ts';
 import { expect, openSession, pairPage, TABLET_VIEWPORT, test } from './fixtures/index.ts';
+import {
+  LANDSCAPE_PHONE_INSETS,
+  LANDSCAPE_PHONE_VIEWPORT,
+  setSafeAreaInsets,
+} from './fixtures/viewports.ts';
 
 async function launchShell(page) {
   await page.getByRole('button', { name: 'New terminal' }).click();
@@ -104,6 +109,32 @@ test('chat, approvals and Ctrl-C work while yes floods a terminal', async ({
   await expect(output).toContainText(/[$#]/);
   await runCommand('echo status $?');
   await expect(output).toContainText('status 130');
+});
+
+test('a terminal has at least 10 rows on a phone in landscape', async ({ page, chat }) => {
+  await expect(chat.input).toBeVisible();
+  await page.setViewportSize(LANDSCAPE_PHONE_VIEWPORT);
+  await setSafeAreaInsets(page, LANDSCAPE_PHONE_INSETS);
+  const { output, input, runCommand } = await launchShell(page);
+  await runCommand('echo size $(stty size)');
+  await expect(output).toContainText(/size 1\d \d+/);
+  await expect(input).toBeInViewport({ ratio: 1 });
+});
+
+test('the dock scrolls to the tab of the shown terminal', async ({ page, companion, session }) => {
+  const launchTerminal = (label) =>
+    companion.request('terminal.launch', { sessionId: session.id, label });
+  for (const label of ['Dev server', 'Unit tests', 'Type check', 'Database', 'Deployment'])
+    await launchTerminal(label);
+  await page.getByRole('tab', { name: 'Terminal' }).click();
+  const shownTab = page.getByRole('button', { name: /, shown$/ });
+  await expect(shownTab).toHaveText('Deployment');
+  await expect(shownTab).toBeInViewport({ ratio: 0.95 });
+
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await page.getByRole('button', { name: 'Dev server' }).click();
+  await expect(shownTab).toHaveText('Dev server');
+  await expect(shownTab).toBeInViewport({ ratio: 0.95 });
 });
 
 test('Tab completes the text in the command field', async ({ page, session }) => {
@@ -277,7 +308,7 @@ test('H3: neither a reconnect at 1 Mbit/s nor a layout change replays 200,000 li
   await page.getByRole('tab', { name: 'Terminal' }).click();
   const output = page.getByRole('group', { name: 'Output of Build' });
   await expect(output).toContainText('199999');
-  await page.getByRole('button', { name: 'Layout' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('menuitem', { name: 'Side by side' }).click();
   await expect(output).toContainText('199999');
   expect(receivedLength).toBeLessThan(200_000);

@@ -20,6 +20,90 @@ test('the voice view shows the session and its state, and stops the agent', asyn
   await expect.poll(speech.getSpokenTexts).toEqual(['The agent has stopped.']);
 });
 
+test('the voice view shows the open request, then the result, each with its action', async ({
+  page,
+  companion,
+  chat,
+  speech,
+}) => {
+  companion.agent.setScript('', [
+    { type: 'edit', path: 'docs/NOTES.md', newText: 'Notes\n' },
+    { type: 'reply', text: 'I added **the notes**.' },
+  ]);
+  const summary = page.getByRole('group', { name: 'Summary' });
+  const stopButton = page.getByRole('button', { name: 'Stop the agent' });
+  await page.getByRole('button', { name: 'Voice view' }).click();
+  await expect(summary).toHaveText('Idle');
+  await expect(stopButton).toBeHidden();
+
+  await speech.say('Start a notes file');
+  await expect(
+    chat.approvalSheet.getByRole('button', { name: 'Approve', exact: true }),
+  ).toBeEnabled();
+  await chat.approvalSheet.getByRole('button', { name: 'Close' }).click();
+  await expect(summary).toContainText('Create NOTES.md');
+  await page.getByRole('button', { name: 'Review request' }).click();
+  await chat.decideApproval('Approve');
+
+  await expect(summary).toContainText(/Finished.*1 file changed.*I added the notes\./);
+  await expect(stopButton).toBeHidden();
+  await page.getByRole('button', { name: 'Review changes' }).click();
+  await expect(page.getByRole('tabpanel', { name: 'Diff' })).toContainText('NOTES.md');
+});
+
+test('without a connection, the header, Terminal and the voice view claim no current state', async ({
+  page,
+  companion,
+  chat,
+}) => {
+  let isOnline = true;
+  let closeSocket;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    closeSocket = () => socket.close();
+    if (isOnline) socket.connectToServer();
+    else void socket.close();
+  });
+  await page.reload();
+  companion.agent.setScript('', [{ type: 'wait' }]);
+  await chat.sendMessage('refactor');
+  const stopButton = page.getByRole('button', { name: 'Stop the agent' });
+  await expect(stopButton).toBeEnabled();
+
+  isOnline = false;
+  await closeSocket();
+  await expect(page.getByText('Not connected', { exact: true })).toBeVisible();
+  await expect(stopButton).toBeDisabled();
+  await page.getByRole('tab', { name: 'Terminal' }).click();
+  await expect(page.getByRole('tabpanel')).toContainText('Waiting for your desktop…');
+  await page.getByRole('button', { name: 'Voice view' }).click();
+  await expect(page.getByRole('group', { name: 'Summary' })).toHaveText('Last known: Running');
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(stopButton).toBeHidden();
+});
+
+test('the voice button ignores a tap that was meant for its previous action', async ({
+  page,
+  chat,
+  speech,
+}) => {
+  await expect(chat.input).toBeVisible();
+  await page.clock.install();
+  await page.reload();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('menuitem', { name: 'Turn off the microphone' }).click();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+
+  await page.getByRole('button', { name: 'Turn on the microphone' }).press('Enter');
+  await page.clock.runFor(100);
+  const offButton = page.getByRole('button', { name: 'Turn off the microphone' });
+  await offButton.press('Enter');
+  await page.clock.runFor(1000);
+  await expect(getVoiceIndicator(page)).toContainText('Listening');
+
+  await offButton.press('Enter');
+  await expect.poll(speech.getCaptureHints).toBeNull();
+});
+
 test('the touch lock covers sheets and outlasts a session switch, while voice keeps working', async ({
   page,
   companion,

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastViewport, useIsWideWindow, useTheme } from '../design-system/index.ts';
 import { useOpenedNotifications } from '../features/background/use-opened-notifications.ts';
 import { usePairingRedirect } from '../features/connection/use-pairing-redirect.ts';
@@ -16,10 +17,13 @@ export default function RootLayout(): ReactNode {
   useOpenedNotifications();
   return (
     <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
-      <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, animation }} />
-      <ToastViewport />
-      <TouchLock />
+      {/* On the web, expo-router's own provider reports zero insets. */}
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <Stack screenOptions={{ headerShown: false, animation }} />
+        <ToastViewport />
+        <TouchLock />
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }

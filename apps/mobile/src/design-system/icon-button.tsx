@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { CONTENT_COLORS, useVariantStyles, type ButtonVariant } from './button.tsx';
-import { applyOpacity } from './colors.ts';
+import { applyOpacity, type ColorName } from './colors.ts';
 import { Icon } from './icon.tsx';
 import { createStyles, radius } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -13,6 +13,8 @@ interface IconButtonProps {
   icon: LucideIcon;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Of a `plain` button's icon. */
+  color?: ColorName;
   /** Highlights a mode that is on. `label` must convey the state as well. */
   isActive?: boolean;
   /** See `Touchable`. */
@@ -24,13 +26,14 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   variant = 'plain',
+  color = 'textSecondary',
   isActive = false,
   style,
   ...touchableProps
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   const variantStyles = useVariantStyles();
-  const inactiveColor = variant === 'plain' ? 'textSecondary' : CONTENT_COLORS[variant];
+  const inactiveColor = variant === 'plain' ? color : CONTENT_COLORS[variant];
   return (
     <Touchable
       {...touchableProps}

@@ -22,6 +22,7 @@ export { Menu } from './menu.tsx';
 export { Overlay } from './overlay.tsx';
 export { Pill } from './pill.tsx';
 export { ProgressBar } from './progress-bar.tsx';
+export { ProgressRing } from './progress-ring.tsx';
 export { RadioList } from './radio-list.tsx';
 export { Screen } from './screen.tsx';
 export { SegmentedControl } from './segmented-control.tsx';
@@ -36,6 +37,7 @@ export {
 export { StatusIndicator } from './status-indicator.tsx';
 export { SwipeToDelete } from './swipe-to-delete.tsx';
 export { Switch } from './switch.tsx';
+export { TabBar } from './tab-bar.tsx';
 export { TextField } from './text-field.tsx';
 export { Text } from './text.tsx';
 export * from './theme.ts';

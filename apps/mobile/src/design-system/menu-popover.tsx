@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import {
   ScrollView,
+  StyleSheet,
   useWindowDimensions,
   View,
   type LayoutRectangle,
@@ -39,25 +40,38 @@ interface MenuPopoverProps {
 
 export function MenuPopover({ label, items, anchor, onClose }: MenuPopoverProps): ReactNode {
   const styles = useStyles();
-  const position = usePopoverPosition(anchor);
+  // The overlay ends at the keyboard on phones. In Safari, the window does.
+  const [overlayHeight, setOverlayHeight] = useState(Infinity);
+  const bounds = usePopoverBounds(anchor, overlayHeight);
   return (
     <Overlay label={label} isDimmed={false} onClose={onClose}>
-      <ScrollView role="menu" aria-label={label} style={[styles.menu, position]}>
-        {items.map((item, index) => (
-          <Fragment key={index}>
-            {item.group !== items[index - 1]?.group && (
-              <View style={index > 0 && styles.separator}>
-                {item.group !== undefined && (
-                  <Text variant="section" color="textMuted" style={styles.group}>
-                    {item.group}
-                  </Text>
-                )}
-              </View>
-            )}
-            <MenuRow item={item} onClose={onClose} />
-          </Fragment>
-        ))}
-      </ScrollView>
+      <View
+        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        style={[StyleSheet.absoluteFill, styles.passThrough]}
+      />
+      <View style={[styles.bounds, styles.passThrough, bounds]}>
+        <ScrollView
+          role="menu"
+          aria-label={label}
+          keyboardShouldPersistTaps="always"
+          style={styles.menu}
+        >
+          {items.map((item, index) => (
+            <Fragment key={index}>
+              {item.group !== items[index - 1]?.group && (
+                <View style={index > 0 && styles.separator}>
+                  {item.group !== undefined && (
+                    <Text variant="section" color="textMuted" style={styles.group}>
+                      {item.group}
+                    </Text>
+                  )}
+                </View>
+              )}
+              <MenuRow item={item} onClose={onClose} />
+            </Fragment>
+          ))}
+        </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -92,23 +106,26 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
   );
 }
 
-/** Opens towards the larger free area and stays inside the window. */
-function usePopoverPosition(anchor: LayoutRectangle): ViewStyle {
+/** Returns the larger free area above or below `anchor`, measured from the top, which no keyboard moves. */
+function usePopoverBounds(anchor: LayoutRectangle, overlayHeight: number): ViewStyle {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const left = Math.max(spacing.sm, Math.min(anchor.x, width - MENU_WIDTH - spacing.sm));
-  const top = anchor.y + anchor.height + spacing.xs;
-  const heightBelow = height - top - insets.bottom - spacing.sm;
-  const heightAbove = anchor.y - insets.top - spacing.md;
+  const maxLeft = width - insets.right - MENU_WIDTH - spacing.sm;
+  const left = Math.max(insets.left + spacing.sm, Math.min(anchor.x, maxLeft));
+  const minTop = insets.top + spacing.sm;
+  const topBelow = anchor.y + anchor.height + spacing.xs;
+  const heightBelow = Math.min(height, overlayHeight) - insets.bottom - spacing.sm - topBelow;
+  const heightAbove = Math.min(anchor.y, overlayHeight) - spacing.xs - minTop;
   return heightBelow >= heightAbove
-    ? { left, top, maxHeight: heightBelow }
-    : { left, bottom: height - anchor.y + spacing.xs, maxHeight: heightAbove };
+    ? { left, top: topBelow, height: heightBelow }
+    : { left, top: minTop, height: heightAbove, justifyContent: 'flex-end' };
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  bounds: { position: 'absolute', width: MENU_WIDTH },
+  passThrough: { pointerEvents: 'box-none' },
   menu: {
-    position: 'absolute',
-    width: MENU_WIDTH,
+    flexGrow: 0,
     borderWidth: 1,
     borderColor: colors.textMuted,
     borderRadius: radius.panel,

@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import type { ColorName } from './colors.ts';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, type ColorName } from './colors.ts';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
-import { createStyles, radius, spacing } from './theme.ts';
+import { radius, spacing, useTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 interface PillProps {
+  /** A pill with an empty label needs `icon` and `accessibilityLabel`. */
   label: string;
   accessibilityLabel?: string;
   icon?: LucideIcon;
@@ -27,13 +28,15 @@ export function Pill({
   onPress,
   disabled,
 }: PillProps): ReactNode {
-  const styles = useStyles();
+  const backgroundColor = applyOpacity(useTheme().colors[color], 0.1);
   const pill = (
-    <View style={styles.pill}>
-      {icon && <Icon icon={icon} color={color} size={14} />}
-      <Text variant="caption" color={color} isBold numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
+    <View style={[styles.pill, { backgroundColor }]}>
+      {icon && <Icon icon={icon} color={color} size={16} />}
+      {label !== '' && (
+        <Text variant="caption" color={color} isBold numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={14} />}
     </View>
   );
@@ -50,18 +53,18 @@ export function Pill({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  target: { flexShrink: 1, justifyContent: 'center', borderRadius: radius.full },
+const styles = StyleSheet.create({
+  target: { flexShrink: 1, justifyContent: 'center', borderRadius: radius.full, outlineOffset: -2 },
   pill: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
-    minHeight: 28,
-    paddingHorizontal: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
+    minHeight: 30,
+    paddingHorizontal: 10,
     borderRadius: radius.full,
   },
   label: { flexShrink: 1 },
-}));
+});

@@ -1,7 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { createStyles, radius, spacing } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -10,15 +8,11 @@ import { scaleWithFontSize } from './typography.ts';
 interface Segment<Value> {
   value: Value;
   label: string;
-  /** Shown instead of `label`, which remains the accessible name. */
-  icon?: LucideIcon;
 }
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
-  /** `tablist` switches content; `radiogroup` sets a value. */
-  role?: 'radiogroup' | 'tablist';
   options: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -28,7 +22,6 @@ interface SegmentedControlProps<Value> {
 /** Scrolls horizontally when large text makes the segments overflow. */
 export function SegmentedControl<Value extends string>({
   label,
-  role = 'radiogroup',
   options,
   value,
   onChange,
@@ -36,7 +29,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label} style={[styles.container, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.container, style]}>
       <ScrollView
         horizontal
         alwaysBounceHorizontal={false}
@@ -51,20 +44,15 @@ export function SegmentedControl<Value extends string>({
             <Touchable
               key={option.value}
               label={option.label}
-              {...(role === 'tablist'
-                ? { role: 'tab', 'aria-selected': isSelected }
-                : { role: 'radio', 'aria-checked': isSelected })}
+              role="radio"
+              aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={styles.segment}
             >
               <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-                {option.icon ? (
-                  <Icon icon={option.icon} color={color} size={18} />
-                ) : (
-                  <Text variant="label" color={color} isBold numberOfLines={1}>
-                    {option.label}
-                  </Text>
-                )}
+                <Text variant="label" color={color} isBold numberOfLines={1}>
+                  {option.label}
+                </Text>
               </View>
             </Touchable>
           );

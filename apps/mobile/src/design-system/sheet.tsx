@@ -12,6 +12,7 @@ import {
   MIN_TOUCH_SIZE,
   radius,
   spacing,
+  useIsLandscapePhone,
   useIsWideWindow,
 } from './theme.ts';
 
@@ -40,33 +41,53 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isWideWindow = useIsWideWindow();
-  const bottomPosition = [styles.bottomPosition, { paddingTop: insets.top + spacing.xl }];
+  const isLandscapePhone = useIsLandscapePhone();
+  const isCentered = useIsWideWindow() && !isLandscapePhone;
+  const bottomPosition = [
+    styles.bottomPosition,
+    {
+      paddingTop: insets.top + (isLandscapePhone ? spacing.sm : spacing.xl),
+      paddingRight: insets.right,
+      paddingLeft: insets.left,
+    },
+  ];
+  // A footer below the content would leave a large sheet no height for it.
+  const hasSideFooter = isLandscapePhone && isLarge;
   const bottomSheet = [styles.bottomSheet, { paddingBottom: insets.bottom }];
   return (
     <Overlay
       label={title}
       onClose={onClose}
-      style={isWideWindow ? styles.centerPosition : bottomPosition}
+      style={isCentered ? styles.centerPosition : bottomPosition}
     >
       <SlideIn
         from="bottom"
-        style={[styles.sheet, isLarge && styles.large, !isWideWindow && bottomSheet]}
+        style={[
+          styles.sheet,
+          isLarge && styles.large,
+          !isCentered && bottomSheet,
+          hasSideFooter && styles.row,
+        ]}
       >
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
-          {onClose && <IconButton label="Close" icon={X} onPress={onClose} />}
-        </View>
-        {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
+        <View style={[styles.main, hasSideFooter && styles.fill]}>
+          {' '}
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            {onClose && <IconButton label="Close" icon={X} onPress={onClose} />}
+          </View>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>{' '}
+        {Boolean(footer) && (
+          <View style={[styles.footer, hasSideFooter && styles.sideFooter]}>{footer}</View>
         )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </SlideIn>
     </Overlay>
   );
@@ -85,6 +106,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  row: { flexGrow: 1, flexDirection: 'row' },
+  main: { flexShrink: 1 },
+  fill: { flex: 1 },
+  sideFooter: { justifyContent: 'flex-end', width: '42%', borderTopWidth: 0, borderLeftWidth: 1 },
   large: { maxWidth: MAX_COLUMN_WIDTH },
   bottomSheet: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: {

@@ -1,4 +1,5 @@
 import {
+  Dimensions,
   StyleSheet,
   useColorScheme,
   useWindowDimensions,
@@ -14,6 +15,8 @@ export const radius = { inset: 6, panel: 12, sheet: 24, full: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 820;
 const MIN_WIDE_WINDOW_WIDTH = 768;
+/** The shorter side of the largest phone's screen is below this. */
+const MIN_TABLET_SCREEN_SIDE = 500;
 
 export interface Theme {
   scheme: 'light' | 'dark';
@@ -50,4 +53,11 @@ export function createStyles<
 /** True on tablets and in desktop windows, which have a sidebar and centred sheets. */
 export function useIsWideWindow(): boolean {
   return useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+}
+
+/** Uses the screen's size, because an on-screen keyboard makes a tablet's window as low. */
+export function useIsLandscapePhone(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  const windowWidth = useWindowDimensions().width;
+  return Math.min(width, height) < MIN_TABLET_SCREEN_SIDE && windowWidth >= MIN_TABLET_SCREEN_SIDE;
 }

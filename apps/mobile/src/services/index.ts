@@ -4,6 +4,7 @@ export { useDesktopHost, useHost, useHosts, useIsConnected, useItems } from './h
 export { useKnownProjectItems, useProjectItems } from './project-items.ts';
 export { useServices } from './services.ts';
 export { useSession, useSessionScope } from './session-scope.ts';
+export { useAcceptsInput } from './use-accepts-input.ts';
 export { useCountdown } from './use-countdown.ts';
 export { useDraft } from './use-draft.ts';
 export { useFormCommand } from './use-form-command.ts';

@@ -2,9 +2,10 @@ import type { Approval } from '@voice-coding/protocol';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactNode } from 'react';
-import { Button, ButtonRow, Sheet } from '../../design-system/index.ts';
+import { Button, ButtonRow, Sheet, spacing } from '../../design-system/index.ts';
 import {
   showErrorToast,
+  useAcceptsInput,
   useCommand,
   useIsConnected,
   useItems,
@@ -16,7 +17,6 @@ import { GrantControl } from '../grants/grant-control.tsx';
 import { ApprovalDetails } from './approval-details.tsx';
 import { RequestStatus } from './request-status.tsx';
 import { useIsRequestShown } from './request-visibility.ts';
-import { useAcceptsInput } from './use-accepts-input.ts';
 import { useOutcomeToast } from './use-outcome-toast.ts';
 
 const TITLES: Record<Approval['action']['type'], string> = {
@@ -79,6 +79,7 @@ function DecisionSheet({ approval, remainingCount }: ApprovalProps): ReactNode {
 
   function getButtonProps(approved: boolean): Omit<ComponentProps<typeof Button>, 'label'> {
     return {
+      style: { paddingHorizontal: spacing.md },
       disabled: !acceptsInput || !isConnected || decide.isPending,
       isLoading: decide.isPending && decide.variables.approved === approved,
       onPress: () =>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Banner, Text } from '../../design-system/index.ts';
+import { StyleSheet } from 'react-native';
+import { Banner, spacing, Text } from '../../design-system/index.ts';
 import { useIsConnected, useSessionScope } from '../../services/index.ts';
 import { VoiceIndicator } from '../voice/voice-indicator.tsx';
 
@@ -14,7 +15,7 @@ export function RequestStatus({ remainingCount, voiceHint }: RequestStatusProps)
   const isConnected = useIsConnected(useSessionScope().host);
   return (
     <>
-      <VoiceIndicator isCompact listeningHint={voiceHint} />
+      <VoiceIndicator listeningHint={voiceHint} style={styles.indicator} />
       {!isConnected && (
         <Banner tone="warning" message="You can answer once your desktop is connected again." />
       )}
@@ -26,3 +27,5 @@ export function RequestStatus({ remainingCount, voiceHint }: RequestStatusProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({ indicator: { marginBottom: spacing.xs } });

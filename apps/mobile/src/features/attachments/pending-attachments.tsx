@@ -62,7 +62,7 @@ export function PendingAttachments(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: spacing.md, marginTop: spacing.md },
+  scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: spacing.sm },
   removeButton: {
     position: 'absolute',

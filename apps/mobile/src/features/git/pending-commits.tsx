@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing, Text, Touchable } from '../../design-system/index.ts';
+import { MIN_TOUCH_SIZE, Text, Touchable } from '../../design-system/index.ts';
 import { useSession } from '../../services/index.ts';
 import { BranchSheet } from './branch-sheet.tsx';
 import { describePendingCommits } from './branch-text.ts';
@@ -17,7 +17,7 @@ export function PendingCommits(): ReactNode {
           onPress={() => setIsSheetOpen(true)}
           style={styles.target}
         >
-          <Text variant="code" color="accent">
+          <Text variant="caption" color="accent" isBold>
             {text}
           </Text>
         </Touchable>
@@ -27,7 +27,7 @@ export function PendingCommits(): ReactNode {
   );
 }
 
-// The touch target extends beyond the bar's line of text.
+// The touch target extends from the bar's line of text over the header's title.
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', marginVertical: -spacing.md },
+  target: { justifyContent: 'flex-end', marginTop: 16 - MIN_TOUCH_SIZE },
 });

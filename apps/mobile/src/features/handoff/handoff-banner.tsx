@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../design-system/index.ts';
 import { copyText } from '../../platform/clipboard.ts';
-import { useCommand, useSessionScope } from '../../services/index.ts';
+import { useCommand, useIsConnected, useSessionScope } from '../../services/index.ts';
 
 async function copyCommand(command: string): Promise<void> {
   const isCopied = await copyText(command);
@@ -25,6 +25,7 @@ export function HandoffBanner(): ReactNode {
   const styles = useStyles();
   const { host, sessionId } = useSessionScope();
   const handoff = useStore(host.stores.handoffs, (handoffs) => handoffs.get(sessionId));
+  const isConnected = useIsConnected(host);
   const handoffEnd = useCommand(host, 'handoff.end');
   if (!handoff) return null;
   return (
@@ -54,6 +55,7 @@ export function HandoffBanner(): ReactNode {
           label="Continue here"
           variant="plain"
           isCompact
+          disabled={!isConnected}
           isLoading={handoffEnd.isPending}
           onPress={() => handoffEnd.mutate({ sessionId })}
         />
@@ -68,10 +70,8 @@ const useStyles = createStyles(({ colors }) => ({
     margin: spacing.sm,
     padding: spacing.md,
     paddingBottom: 0,
-    borderWidth: 1,
-    borderColor: colors.accent,
     borderRadius: radius.panel,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.background,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   command: { padding: spacing.sm, borderRadius: radius.inset, backgroundColor: colors.inset },

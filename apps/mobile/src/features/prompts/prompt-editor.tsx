@@ -1,6 +1,6 @@
 import { lockPrompt } from '@voice-coding/client';
 import type { QueuedPrompt } from '@voice-coding/protocol';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button, ButtonRow, FormSheet, TextField } from '../../design-system/index.ts';
 import { getErrorText, useCommand, useDraft, useSessionScope } from '../../services/index.ts';
 
@@ -19,7 +19,6 @@ export function PromptEditor({ prompt, isQueued, onClose }: PromptEditorProps): 
     sessionId,
     name: `prompt/${messageId}`,
   });
-  const [errorText, setErrorText] = useState<string | null>(null);
 
   function closeEditor(): void {
     setText(undefined);
@@ -28,7 +27,8 @@ export function PromptEditor({ prompt, isQueued, onClose }: PromptEditorProps): 
 
   const edit = useCommand(host, 'prompt.edit', {
     onSuccess: closeEditor,
-    onError: (error) => setErrorText(getErrorText(error)),
+    // The field shows the error.
+    onError: () => undefined,
   });
   useEffect(() => lockPrompt(host.channel, { sessionId, messageId }), [host, sessionId, messageId]);
   const footer = (
@@ -56,7 +56,7 @@ export function PromptEditor({ prompt, isQueued, onClose }: PromptEditorProps): 
         multiline
         autoFocus
         value={text}
-        error={isQueued ? errorText : NOT_QUEUED_TEXT}
+        error={isQueued ? edit.error && getErrorText(edit.error) : NOT_QUEUED_TEXT}
         onChangeText={setText}
       />
     </FormSheet>

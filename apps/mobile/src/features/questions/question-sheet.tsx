@@ -2,6 +2,7 @@ import type { Question } from '@voice-coding/protocol';
 import type { ReactNode } from 'react';
 import { Button, ButtonRow, Sheet } from '../../design-system/index.ts';
 import {
+  useAcceptsInput,
   useCommand,
   useDraft,
   useIsConnected,
@@ -11,7 +12,6 @@ import {
 } from '../../services/index.ts';
 import { RequestStatus } from '../approvals/request-status.tsx';
 import { useIsRequestShown } from '../approvals/request-visibility.ts';
-import { useAcceptsInput } from '../approvals/use-accepts-input.ts';
 import { QuestionFieldInput, type FieldAnswer } from './question-field-input.tsx';
 
 /** By field name. */

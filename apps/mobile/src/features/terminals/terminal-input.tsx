@@ -1,7 +1,13 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { IconButton, MIN_TOUCH_SIZE, spacing, TextField } from '../../design-system/index.ts';
+import {
+  IconButton,
+  MIN_TOUCH_SIZE,
+  spacing,
+  TextField,
+  useIsLandscapePhone,
+} from '../../design-system/index.ts';
 import { useIsConnected, useSessionScope } from '../../services/index.ts';
 import { TerminalKeys, type TerminalKeysProps } from './terminal-keys.tsx';
 
@@ -10,6 +16,7 @@ export function TerminalInput(props: TerminalKeysProps): ReactNode {
   const { isControlLatched, onInput } = props;
   const { host, sessionId } = useSessionScope();
   const isConnected = useIsConnected(host);
+  const isLandscape = useIsLandscapePhone();
   const [text, setText] = useState('');
 
   useEffect(
@@ -38,9 +45,9 @@ export function TerminalInput(props: TerminalKeysProps): ReactNode {
   }
 
   return (
-    <>
+    <View style={[styles.controls, isLandscape && styles.row]}>
       <TerminalKeys {...props} onInput={sendKey} />
-      <View style={styles.row}>
+      <View style={[styles.row, isLandscape && styles.field]}>
         <TextField
           label="Command"
           isLabelHidden
@@ -65,12 +72,13 @@ export function TerminalInput(props: TerminalKeysProps): ReactNode {
           onPress={() => sendKey('\r')}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  controls: { gap: spacing.xs, padding: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   field: { flex: 1 },
   input: {
     ...Platform.select({ web: { fieldSizing: 'content' } }),

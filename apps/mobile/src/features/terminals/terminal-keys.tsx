@@ -85,7 +85,7 @@ export function TerminalKeys({
 
 const useStyles = createStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  row: { flexGrow: 1, gap: 2, padding: spacing.sm, paddingBottom: 0 },
+  row: { flexGrow: 1, gap: 2 },
   key: {
     flexGrow: 1,
     maxWidth: 72,

@@ -1,8 +1,10 @@
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, EmptyState, Hideable, spacing } from '../../design-system/index.ts';
+import { Hideable, spacing } from '../../design-system/index.ts';
 import type { PanelProps } from '../../navigation/session-layout.ts';
+import { useSessionScope } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { TerminalActions } from './terminal-actions.tsx';
 import { TerminalDock } from './terminal-dock.tsx';
 import { useSessionTerminals } from './terminal-selection.ts';
@@ -10,16 +12,20 @@ import { TerminalView } from './terminal-view.tsx';
 import { useLaunchTerminal } from './use-launch-terminal.ts';
 
 export function TerminalPanel({ isVisible }: PanelProps): ReactNode {
+  const { host } = useSessionScope();
   const { terminals, selectedTerminal } = useSessionTerminals();
   const launchTerminal = useLaunchTerminal();
 
   if (!selectedTerminal) {
     return (
-      <EmptyState
-        icon={SquareTerminal}
-        title="No terminals yet"
-        message="A terminal runs on your desktop, in this session’s folder."
-        action={{ label: 'Open a shell', onPress: () => launchTerminal() }}
+      <ScreenState
+        host={host}
+        empty={{
+          icon: SquareTerminal,
+          title: 'No terminals yet',
+          message: 'A terminal runs on your desktop, in this session’s folder.',
+          action: { label: 'Open a shell', onPress: () => launchTerminal() },
+        }}
       />
     );
   }
@@ -29,7 +35,6 @@ export function TerminalPanel({ isVisible }: PanelProps): ReactNode {
         <TerminalDock selectedId={selectedTerminal.id} />
         <TerminalActions key={selectedTerminal.id} terminal={selectedTerminal} />
       </View>
-      <Divider />
       <View style={styles.views}>
         {terminals.map((terminal) => (
           <Hideable

@@ -4,7 +4,6 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Banner,
   Button,
-  Divider,
   MONOSPACE_FONT_FAMILY,
   setTyping,
   spacing,
@@ -71,15 +70,12 @@ export function TerminalView({
         )}
       </View>
       {terminal.state === 'running' ? (
-        <>
-          <Divider />
-          <TerminalInput
-            isControlLatched={isControlLatched}
-            onControlPress={() => setIsControlLatched(!isControlLatched)}
-            onInput={sendInput}
-            onArrowPress={(finalByte) => xtermRef.current?.pressArrowKey?.(finalByte)}
-          />
-        </>
+        <TerminalInput
+          isControlLatched={isControlLatched}
+          onControlPress={() => setIsControlLatched(!isControlLatched)}
+          onInput={sendInput}
+          onArrowPress={(finalByte) => xtermRef.current?.pressArrowKey?.(finalByte)}
+        />
       ) : (
         <Banner
           tone={terminal.exitCode === 0 ? 'info' : 'danger'}

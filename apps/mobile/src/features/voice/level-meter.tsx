@@ -3,21 +3,34 @@ import { View } from 'react-native';
 import { createStyles, ProgressBar, radius } from '../../design-system/index.ts';
 import { useVoiceStatus } from '../../services/index.ts';
 
-const SEGMENT_COUNT = 16;
+const SEGMENT_PITCH = 7;
 
-/** The microphone level, or the progress of the speech models while they load. */
-export function LevelMeter({ height }: { height: number }): ReactNode {
+interface LevelMeterProps {
+  segmentCount: number;
+  height: number;
+}
+
+/**
+ * The microphone level, or the progress of the speech models while they load. No other component
+ * subscribes to the level, which changes with every audio frame.
+ */
+export function LevelMeter({ segmentCount, height }: LevelMeterProps): ReactNode {
   const styles = useStyles();
-  const activeCount = useVoiceStatus(({ level }) => Math.round(level * SEGMENT_COUNT));
+  const activeCount = useVoiceStatus(({ level }) => Math.round(level * segmentCount));
   const progress = useVoiceStatus(({ availability }) =>
     availability?.status === 'loading' ? availability.progress : null,
   );
-  if (progress !== null) return <ProgressBar label="Loading speech models" value={progress} />;
   return (
-    <View aria-hidden style={[styles.container, { height }]}>
-      {Array.from({ length: SEGMENT_COUNT }, (_, index) => (
-        <View key={index} style={[styles.segment, index < activeCount && styles.active]} />
-      ))}
+    <View style={{ width: segmentCount * SEGMENT_PITCH }}>
+      {progress === null ? (
+        <View aria-hidden style={[styles.container, { height }]}>
+          {Array.from({ length: segmentCount }, (_, index) => (
+            <View key={index} style={[styles.segment, index < activeCount && styles.active]} />
+          ))}
+        </View>
+      ) : (
+        <ProgressBar label="Loading speech models" value={progress} />
+      )}
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function TouchLock(): ReactNode {
 /** Unlocking takes two taps at opposite ends of the screen, which sustained contact cannot produce. */
 function LockedScreen(): ReactNode {
   const { clock, voice } = useServices();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const [isConfirming, setIsConfirming] = useState(false);
 
   useEffect(() => {
@@ -52,7 +52,12 @@ function LockedScreen(): ReactNode {
   }, [clock, isConfirming]);
 
   return (
-    <View style={[styles.screen, { marginTop: top, marginBottom: bottom }]}>
+    <View
+      style={[
+        styles.screen,
+        { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left },
+      ]}
+    >
       <View style={styles.controls}>
         {isConfirming && (
           <Button

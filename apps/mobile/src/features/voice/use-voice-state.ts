@@ -11,18 +11,37 @@ import { useVoiceStatus } from '../../services/index.ts';
 import type { VoiceService } from '../../services/services.ts';
 import { updateSettings } from '../../services/settings-store.ts';
 
+export interface VoiceAction {
+  label: string;
+  run: (voice: VoiceService) => void;
+  /** Ignores a tap right after the state has changed, which was meant for the previous action. */
+  isDelayed?: boolean;
+}
+
 interface VoiceState {
   label: string;
   icon: LucideIcon;
   color: ColorName;
   /** Shown while there is no caption. */
   hint: string;
-  /** What a tap on the indicator does. */
-  action?: { label: string; run: (voice: VoiceService) => void };
+  hasLevel?: boolean;
+  /** What a tap on the voice button does. */
+  action: VoiceAction;
 }
 
-const IDLE = { label: 'Idle', icon: MicOff, color: 'textMuted' } as const;
-const LISTENING = { label: 'Listening', icon: Mic, color: 'accent' } as const;
+const TURN_OFF: VoiceAction = {
+  label: 'Turn off the microphone',
+  run: () => updateSettings({ microphone: false }),
+  isDelayed: true,
+};
+const IDLE = { label: 'Idle', icon: MicOff, color: 'textMuted', action: TURN_OFF } as const;
+const LISTENING = {
+  label: 'Listening',
+  icon: Mic,
+  color: 'accent',
+  hasLevel: true,
+  action: TURN_OFF,
+} as const;
 
 const VOICE_STATES = {
   speaking: {
@@ -35,16 +54,16 @@ const VOICE_STATES = {
       run: (voice) => voice.dispatch({ type: 'stopSpeakingPressed' }),
     },
   },
-  listening: { ...LISTENING, hint: 'Just talk, or say “voice help”.' },
+  listening: { ...LISTENING, hint: 'Talk, or say “voice help”.' },
   readoutPaused: {
     ...LISTENING,
-    hint: 'Say “keep reading” for the rest.',
+    hint: 'Say “keep reading”.',
     action: {
       label: 'Keep reading',
       run: (voice) => voice.dispatch({ type: 'keepReadingPressed' }),
     },
   },
-  dictating: { ...LISTENING, label: 'Dictating', hint: 'Say “send that” or “cancel dictation”.' },
+  dictating: { ...LISTENING, label: 'Dictating', hint: 'Say “send that” when done.' },
   listeningPaused: {
     label: 'Paused',
     icon: Pause,
@@ -57,14 +76,14 @@ const VOICE_STATES = {
   },
   off: {
     ...IDLE,
-    hint: 'The microphone is off. Tap to talk.',
-    action: { label: 'Start listening', run: () => updateSettings({ microphone: true }) },
+    hint: 'Tap the microphone to talk.',
+    action: { label: 'Turn on the microphone', run: () => updateSettings({ microphone: true }) },
   },
   needsGesture: {
     label: 'Tap to start',
     icon: Play,
     color: 'warning',
-    hint: 'Your browser needs one tap before it can listen and speak.',
+    hint: 'Your browser needs one tap.',
     // The engine resumes on any tap. A restart would create its audio context outside the gesture.
     action: { label: 'Start listening', run: () => undefined },
   },
@@ -73,8 +92,10 @@ const VOICE_STATES = {
     icon: Hourglass,
     color: 'textMuted',
     hint: 'Preparing speech…',
+    hasLevel: true,
+    action: TURN_OFF,
   },
-  suspended: { ...IDLE, hint: 'Audio was interrupted. Listening resumes by itself.' },
+  suspended: { ...IDLE, hint: 'Interrupted. Resumes by itself.' },
   unavailable: { ...IDLE, hint: 'Voice input isn’t available.' },
 } satisfies Record<string, VoiceState>;
 
@@ -98,7 +119,7 @@ function getStateName(status: VoiceStatus): keyof typeof VOICE_STATES {
 
 /** `listeningHint` replaces the hint while the app listens. */
 export function useVoiceState(listeningHint?: string): VoiceState {
-  const state = VOICE_STATES[useVoiceStatus(getStateName)];
+  const state: VoiceState = VOICE_STATES[useVoiceStatus(getStateName)];
   return listeningHint && state.label === LISTENING.label
     ? { ...state, hint: listeningHint }
     : state;

@@ -1,20 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import Square from 'lucide-react-native/icons/square';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  createStyles,
-  Header,
-  Icon,
-  IconButton,
-  radius,
-  Screen,
-  spacing,
-  Text,
-  Touchable,
-} from '../../design-system/index.ts';
+import { Header, IconButton, Screen, spacing } from '../../design-system/index.ts';
 import {
   openVoiceHelp,
   setVoiceViewOpen,
@@ -23,13 +12,12 @@ import {
 import { useServices, useSessionScope, useVoiceStatus } from '../../services/index.ts';
 import { ConnectionBanner } from '../connection/connection-banner.tsx';
 import { StorageBanner } from '../connection/storage-banner.tsx';
+import { SessionAction } from './session-action.tsx';
 import { VoiceBanners } from './voice-banners.tsx';
 import { VoiceDisplay } from './voice-display.tsx';
-import { MicrophoneButton } from './voice-indicator.tsx';
 
 /** The full-screen view for a car mount or a kitchen counter. */
 export function VoiceView(): ReactNode {
-  const styles = useStyles();
   const { voice } = useServices();
   const { host } = useSessionScope();
   const isTouchLocked = useVoiceStatus(({ focus }) => focus.isTouchLocked);
@@ -49,7 +37,6 @@ export function VoiceView(): ReactNode {
             icon={MessageCircleQuestionMark}
             onPress={openVoiceHelp}
           />
-          <MicrophoneButton />
           <IconButton
             label="Lock touch"
             icon={Lock}
@@ -62,43 +49,25 @@ export function VoiceView(): ReactNode {
   return (
     <View style={StyleSheet.absoluteFill}>
       <Screen header={header} layout="column">
-        <VoiceDisplay />
-        <View style={styles.footer}>
-          <ConnectionBanner host={host} />
-          <StorageBanner />
-          <VoiceBanners />
-          <Touchable
-            label="Stop the agent"
-            onPress={() => voice.dispatch({ type: 'stopAgentPressed' })}
-            style={styles.stopButton}
-          >
-            <Icon icon={Square} color="danger" size={26} />
-            <Text variant="heading" color="danger" style={styles.stopLabel}>
-              Stop the agent
-            </Text>
-          </Touchable>
-        </View>
+        <VoiceDisplay>
+          <View style={styles.footer}>
+            <ConnectionBanner host={host} />
+            <StorageBanner />
+            <VoiceBanners />
+            <SessionAction />
+          </View>
+        </VoiceDisplay>
       </Screen>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  footer: { gap: spacing.sm, padding: spacing.lg },
-  stopButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    width: '100%',
-    maxWidth: 520,
-    minHeight: 80,
-    paddingHorizontal: spacing.lg,
-    borderWidth: 2,
-    borderColor: colors.danger,
-    borderRadius: radius.full,
-    backgroundColor: colors.surface,
+const styles = StyleSheet.create({
+  // The minimum height keeps the voice button still while the action comes and goes.
+  footer: {
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    minHeight: 72,
+    marginVertical: spacing.md,
   },
-  stopLabel: { flexShrink: 1 },
-}));
+});

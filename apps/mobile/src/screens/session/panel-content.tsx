@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, ErrorBoundary, Hideable, spacing } from '../../design-system/index.ts';
+import { View } from 'react-native';
+import { createStyles, ErrorBoundary, Hideable } from '../../design-system/index.ts';
 import { TAB_LABELS, type Tab } from '../../navigation/session-layout.ts';
 import type { PanelBounds } from './panel-grid.ts';
 import { PANEL_COMPONENTS } from './panel-registry.ts';
@@ -20,6 +20,7 @@ export function PanelContent({
   tabBarHeight,
   isScreenVisible,
 }: PanelContentProps): ReactNode {
+  const styles = useStyles();
   const [lastBounds, setLastBounds] = useState(bounds);
   if (bounds && bounds !== lastBounds) setLastBounds(bounds);
 
@@ -30,20 +31,23 @@ export function PanelContent({
   if (!lastBounds) return null;
   return (
     <Hideable isHidden={!bounds} style={[styles.cell, lastBounds]}>
-      <Card
+      <View
         role="tabpanel"
         aria-label={TAB_LABELS[tab]}
-        style={[styles.card, { marginTop: tabBarHeight + spacing.sm }]}
+        style={[
+          styles.panel,
+          lastBounds.left !== '0%' && styles.divided,
+          { marginTop: tabBarHeight },
+        ]}
       >
         <ErrorBoundary>{panel}</ErrorBoundary>
-      </Card>
+      </View>
     </Hideable>
   );
 }
 
-const styles = StyleSheet.create({
-  cell: { position: 'absolute', padding: spacing.xs, pointerEvents: 'box-none' },
-  card: { flex: 1 },
-});
-
-export const panelCellStyle = styles.cell;
+const useStyles = createStyles(({ colors }) => ({
+  cell: { position: 'absolute', pointerEvents: 'box-none' },
+  panel: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  divided: { borderLeftWidth: 1, borderColor: colors.border },
+}));

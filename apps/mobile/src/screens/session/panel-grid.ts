@@ -1,11 +1,11 @@
 /** Fits the five tabs and the maximize button. */
 const MIN_PANEL_WIDTH = 360;
-/** Fits the tabs, the voice indicator and the composer. */
-const MIN_PANEL_HEIGHT = 280;
+/** Fits the tabs and the chat's bar. */
+const MIN_PANEL_HEIGHT = 180;
 /** Leaves room for messages as well. */
-const MIN_STACKED_PANEL_HEIGHT = 390;
+const MIN_STACKED_PANEL_HEIGHT = 340;
 /** The additional height of the same controls at twice the font size, where they also wrap. */
-const LARGE_FONT_EXTRA_HEIGHT = 270;
+const LARGE_FONT_EXTRA_HEIGHT = 160;
 
 type Percentage = `${number}%`;
 export type PanelBounds = Record<'left' | 'top' | 'width' | 'height', Percentage>;

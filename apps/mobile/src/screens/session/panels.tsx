@@ -1,16 +1,18 @@
 import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { getFontScale, MIN_TOUCH_SIZE, spacing } from '../../design-system/index.ts';
+import { getFontScale, MIN_TOUCH_SIZE } from '../../design-system/index.ts';
 import { useSessionLayout } from '../../navigation/layout-store.ts';
 import { getVisiblePanels, TABS } from '../../navigation/session-layout.ts';
 import { useSessionScope } from '../../services/index.ts';
-import { panelCellStyle, PanelContent } from './panel-content.tsx';
+import { PanelContent } from './panel-content.tsx';
 import { computePanelGrid } from './panel-grid.ts';
 import { PanelTabs } from './panel-tabs.tsx';
 
 interface PanelsProps {
   availableWidth: number;
   isScreenVisible: boolean;
+  /** False while the header shows the tabs. */
+  hasTabBars: boolean;
 }
 
 /**
@@ -20,6 +22,7 @@ interface PanelsProps {
 export const Panels = memo(function Panels({
   availableWidth,
   isScreenVisible,
+  hasTabBars,
 }: PanelsProps): ReactNode {
   const sessionLayout = useSessionLayout(useSessionScope().sessionId);
   const [tabBarHeight, setTabBarHeight] = useState(MIN_TOUCH_SIZE);
@@ -38,17 +41,18 @@ export const Panels = memo(function Panels({
       contentContainerStyle={styles.scrollContent}
     >
       <View style={[styles.grid, { minHeight }]}>
-        {visiblePanels.map((panelIndex, index) => (
-          <View key={panelIndex} style={[panelCellStyle, bounds[index]]}>
-            <PanelTabs panelIndex={panelIndex} onHeightChange={setTabBarHeight} />
-          </View>
-        ))}
+        {hasTabBars &&
+          visiblePanels.map((panelIndex, index) => (
+            <View key={panelIndex} style={[styles.cell, bounds[index]]}>
+              <PanelTabs panelIndex={panelIndex} onHeightChange={setTabBarHeight} />
+            </View>
+          ))}
         {TABS.map((tab) => (
           <PanelContent
             key={tab}
             tab={tab}
             bounds={bounds[visibleTabs.indexOf(tab)]}
-            tabBarHeight={tabBarHeight}
+            tabBarHeight={hasTabBars ? tabBarHeight : 0}
             isScreenVisible={isScreenVisible}
           />
         ))}
@@ -58,6 +62,7 @@ export const Panels = memo(function Panels({
 });
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1, padding: spacing.xs, paddingTop: 0 },
+  scrollContent: { flexGrow: 1 },
+  cell: { position: 'absolute', pointerEvents: 'box-none' },
   grid: { flex: 1 },
 });

@@ -2,7 +2,14 @@ import type { Project } from '@voice-coding/protocol';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Drawer, Hideable, Screen, spacing, useIsWideWindow } from '../../design-system/index.ts';
+import {
+  Drawer,
+  Hideable,
+  Screen,
+  spacing,
+  useIsLandscapePhone,
+  useIsWideWindow,
+} from '../../design-system/index.ts';
 import { DismissedRequestBanner } from '../../features/approvals/dismissed-request-banner.tsx';
 import { ConnectionBanner } from '../../features/connection/connection-banner.tsx';
 import { StorageBanner } from '../../features/connection/storage-banner.tsx';
@@ -10,10 +17,11 @@ import { SessionOperationBanner } from '../../features/git/operation-banner.tsx'
 import { OrphanedMessageBanner } from '../../features/prompts/orphaned-message-banner.tsx';
 import { useSessionLayout } from '../../navigation/layout-store.ts';
 import { setVoiceViewOpen, useIsVoiceViewOpen } from '../../navigation/navigation.ts';
-import { getPanelCount } from '../../navigation/session-layout.ts';
+import { getPanelCount, getVisiblePanels } from '../../navigation/session-layout.ts';
 import { useSession, useSessionScope } from '../../services/index.ts';
 import { SessionsSidebar, SIDEBAR_WIDTH } from '../sessions/sessions-sidebar.tsx';
 import { getColumnCount } from './panel-grid.ts';
+import { PanelTabs } from './panel-tabs.tsx';
 import { Panels } from './panels.tsx';
 import { SessionHeader } from './session-header.tsx';
 import { SessionOverlays } from './session-overlays.tsx';
@@ -38,10 +46,16 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
 
   // The sidebar becomes a drawer where that makes room for another column of panels.
   const { width } = useWindowDimensions();
-  const panelCount = getPanelCount(useSessionLayout(sessionId));
+  const layout = useSessionLayout(sessionId);
+  const panelCount = getPanelCount(layout);
+  const isLandscapePhone = useIsLandscapePhone();
   const isDocked =
     useIsWideWindow() &&
+    !isLandscapePhone &&
     getColumnCount(panelCount, width - SIDEBAR_WIDTH) === getColumnCount(panelCount, width);
+
+  const [firstPanel = 0, secondPanel] = getVisiblePanels(layout);
+  const hasHeaderTabs = isLandscapePhone && secondPanel === undefined;
 
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const closeDrawer = useCallback(() => setIsDrawerOpen(false), []);
@@ -64,6 +78,7 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
           <View style={styles.session}>
             <SessionHeader
               projectName={project.name}
+              tabs={hasHeaderTabs && <PanelTabs key={sessionId} panelIndex={firstPanel} />}
               onOpenDrawer={isDocked ? undefined : () => setIsDrawerOpen(true)}
             />
             <ConnectionBanner host={host} style={styles.banner} />
@@ -74,6 +89,7 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
             <Panels
               key={sessionId}
               availableWidth={isDocked ? width - SIDEBAR_WIDTH : width}
+              hasTabBars={!hasHeaderTabs}
               isScreenVisible={isFocused && !isVoiceViewOpen}
             />
             <VoiceBar />
@@ -93,5 +109,5 @@ export function SessionFrame({ project }: { project: Project }): ReactNode {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   session: { flex: 1 },
-  banner: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
+  banner: { marginHorizontal: spacing.sm, marginVertical: spacing.xs },
 });

@@ -5,49 +5,68 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import {
   createStyles,
-  Header,
+  getFontScale,
   IconButton,
   radius,
   spacing,
   StatusIndicator,
   Text,
+  useIsLandscapePhone,
+  useIsWideWindow,
 } from '../../design-system/index.ts';
 import { getSessionIndicator } from '../../features/sessions/session-status.ts';
 import { setVoiceViewOpen } from '../../navigation/navigation.ts';
-import { useItems, useSession, useSessionScope } from '../../services/index.ts';
-import { LayoutMenu } from './layout-menu.tsx';
+import { useIsConnected, useItems, useSession, useSessionScope } from '../../services/index.ts';
 import { SessionMenu } from './session-menu.tsx';
+import { StatusBar } from './status-bar.tsx';
+
+/** With larger text, the status wraps below the title instead of truncating it. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 interface SessionHeaderProps {
   projectName: string;
   /** Undefined while the sidebar is docked. */
   onOpenDrawer: (() => void) | undefined;
+  /** Shown after the title, where the window has no height for a row of tabs. */
+  tabs: ReactNode;
 }
 
-export function SessionHeader({ projectName, onOpenDrawer }: SessionHeaderProps): ReactNode {
+export function SessionHeader({ projectName, onOpenDrawer, tabs }: SessionHeaderProps): ReactNode {
   const styles = useStyles();
+  const { host } = useSessionScope();
   const session = useSession();
-  const questions = useItems(useSessionScope().host.stores.questions);
+  const { label, color } = getSessionIndicator(session, useItems(host.stores.questions));
+  const isConnected = useIsConnected(host);
+  const isLandscapePhone = useIsLandscapePhone();
+  const hasLargeText = getFontScale() > MAX_SINGLE_ROW_FONT_SCALE;
+  const isCompact = !useIsWideWindow() || isLandscapePhone;
   return (
-    <Header
-      leading={onOpenDrawer && <DrawerButton onPress={onOpenDrawer} />}
-      title={session.label}
-      subtitle={
-        <View style={styles.subtitle}>
-          <StatusIndicator {...getSessionIndicator(session, questions)} />
-          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.projectName}>
-            {projectName}
+    <View style={[styles.header, !isCompact && styles.wideHeader]}>
+      {onOpenDrawer && <DrawerButton onPress={onOpenDrawer} />}
+      <View style={[styles.titles, !onOpenDrawer && styles.indented]}>
+        <View style={[styles.titleRow, hasLargeText && styles.wrapped]}>
+          <Text role="heading" isBold numberOfLines={1} style={styles.title}>
+            {session.label}
           </Text>
+          <View style={!hasLargeText && styles.status}>
+            {/* Without a connection, the session's status is unknown. */}
+            <StatusIndicator
+              label={isConnected ? label : 'Not connected'}
+              color={isConnected ? color : 'textMuted'}
+            />
+          </View>
+          {onOpenDrawer && !isCompact && (
+            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.title}>
+              {projectName}
+            </Text>
+          )}
         </View>
-      }
-      actions={
-        <>
-          <IconButton label="Voice view" icon={AudioLines} onPress={() => setVoiceViewOpen(true)} />
-          <LayoutMenu />
-          <SessionMenu />
-        </>
-      }
-    />
+        <StatusBar isCompact={isCompact} />
+      </View>
+      {Boolean(tabs) && <View style={styles.tabs}>{tabs}</View>}
+      <IconButton label="Voice view" icon={AudioLines} onPress={() => setVoiceViewOpen(true)} />
+      <SessionMenu isCompact={isCompact} />
+    </View>
   );
 }
 
@@ -70,8 +89,15 @@ function DrawerButton({ onPress }: { onPress: () => void }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  subtitle: { flexDirection: 'row', gap: spacing.sm },
-  projectName: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  wideHeader: { paddingTop: 6 },
+  titles: { flex: 2 },
+  indented: { paddingLeft: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrapped: { flexWrap: 'wrap' },
+  title: { flexShrink: 1 },
+  status: { maxWidth: '60%' },
+  tabs: { flex: 3, alignSelf: 'flex-end', marginLeft: spacing.sm },
   badge: {
     position: 'absolute',
     top: spacing.sm,

@@ -1,20 +1,20 @@
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyles, Icon, spacing, Text } from '../../design-system/index.ts';
+import { StyleSheet, View } from 'react-native';
+import { Icon, scaleWithFontSize, spacing, Text } from '../../design-system/index.ts';
 import { PendingCommits } from '../../features/git/pending-commits.tsx';
 import { useSession } from '../../services/index.ts';
 import { formatCompactCount } from './format-compact-count.ts';
 import { UsageCounters } from './usage-counters.tsx';
 
-export function StatusBar(): ReactNode {
-  const styles = useStyles();
+/** The header's second line. The branch is truncated before anything wraps. */
+export function StatusBar({ isCompact }: { isCompact: boolean }): ReactNode {
   const { branch, linesAdded, linesRemoved } = useSession();
   return (
     <View role="group" aria-label="Status bar" style={styles.bar}>
-      <View style={styles.repository}>
-        <Icon icon={GitBranch} label="Branch" color="textMuted" size={14} />
-        <Text variant="code" color="textSecondary" numberOfLines={1} style={styles.branch}>
+      <View style={[styles.repository, isCompact && styles.compactRepository]}>
+        <Icon icon={GitBranch} label="Branch" color="textMuted" size={12} />
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.branch}>
           {branch || 'No repository'}
         </Text>
         {branch !== '' && (
@@ -24,39 +24,30 @@ export function StatusBar(): ReactNode {
             aria-label={`${linesAdded} lines added, ${linesRemoved} removed`}
             style={styles.counters}
           >
-            <Text variant="code" color={linesAdded > 0 ? 'success' : 'textMuted'}>
+            <Text variant="caption" color={linesAdded > 0 ? 'success' : 'textMuted'}>
               +{formatCompactCount(linesAdded)}
             </Text>
-            <Text variant="code" color={linesRemoved > 0 ? 'danger' : 'textMuted'}>
+            <Text variant="caption" color={linesRemoved > 0 ? 'danger' : 'textMuted'}>
               −{formatCompactCount(linesRemoved)}
             </Text>
           </View>
         )}
       </View>
+      <UsageCounters isCompact={isCompact} />
       <PendingCommits />
-      <UsageCounters />
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   repository: {
-    flex: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    minWidth: 140,
+    gap: 3,
   },
+  compactRepository: { flexGrow: 1, flexBasis: scaleWithFontSize(110, 2) },
   branch: { flexShrink: 1 },
-  counters: { flexDirection: 'row', gap: spacing.sm, marginLeft: spacing.sm },
-}));
+  counters: { flexDirection: 'row', gap: spacing.xs, marginLeft: 3 },
+});

@@ -8,7 +8,8 @@ import { formatCompactCount } from './format-compact-count.ts';
 /** From here on, an agent is about to summarize its conversation and lose detail. */
 const HIGH_CONTEXT_PERCENT = 80;
 
-export function UsageCounters(): ReactNode {
+/** With `isCompact`, the units are omitted where both counters are shown. */
+export function UsageCounters({ isCompact }: { isCompact: boolean }): ReactNode {
   const { tokensIn, tokensOut, contextPercent } = useSession();
   const isLowerBound = useControls()?.hasPartialTokenCounts === true && tokensIn > 0;
   const hasContextPercent = typeof contextPercent === 'number';
@@ -16,19 +17,18 @@ export function UsageCounters(): ReactNode {
   return (
     <>
       <View accessible role="img" aria-label={tokensLabel}>
-        <Text variant="code" color="textMuted">
+        <Text variant="caption" color="textMuted">
           {isLowerBound && '≥ '}↑{formatCompactCount(tokensIn)} ↓{formatCompactCount(tokensOut)}
-          {/* A phone has room for only one unit. */}
-          {!hasContextPercent && ' tokens'}
+          {(!isCompact || !hasContextPercent) && ' tokens'}
         </Text>
       </View>
       {hasContextPercent && (
         <View accessible role="img" aria-label={`Context ${contextPercent}% full`}>
           <Text
-            variant="code"
+            variant="caption"
             color={contextPercent < HIGH_CONTEXT_PERCENT ? 'textMuted' : 'warning'}
           >
-            {contextPercent}% context
+            {contextPercent}%{!isCompact && ' context'}
           </Text>
         </View>
       )}

@@ -15,9 +15,9 @@ export function VoiceBar(): ReactNode {
     useServices().voice.settings,
     (settings) => settings.microphone || settings.readouts,
   );
-  return isVoiceOn && !isChatVisible && <VoiceIndicator isCompact style={styles.bar} />;
+  return isVoiceOn && !isChatVisible && <VoiceIndicator style={styles.bar} />;
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+  bar: { marginHorizontal: spacing.sm, marginVertical: spacing.xs },
 });

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../services/index.ts';
+import { useServices } from './services.ts';
 
 /** Longer than the time that a person needs to abort a tap once the screen has changed. */
 const INPUT_DELAY_MS = 600;
 
-/** False at first, so that a tap meant for what a sheet has just covered does not act on the sheet. */
+/** False at first, so that a tap meant for what the caller has just covered or replaced does not act on it. */
 export function useAcceptsInput(): boolean {
   const { clock } = useServices();
   const [acceptsInput, setAcceptsInput] = useState(false);
