@@ -4,15 +4,20 @@ import { appendToDraft } from './effects.ts';
 import type { EventOf } from './events.ts';
 import {
   findAgentApproval,
+  findSession,
   hasRunningTurn,
   isConnected,
+  isSpeechWaitingForUpload,
   listWaitingMessages,
   type HostedSession,
+  type SessionKey,
 } from './hosts.ts';
 import { sayError, sayFeedback } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
 const CONTINUATION_WINDOW_MS = 2000;
+/** An upload that ends sooner needs no explanation. */
+const UPLOAD_NOTICE_DELAY_MS = 2000;
 /** Keeps a radio from filling the queue. */
 const MAX_WAITING_UTTERANCE_COUNT = 3;
 
@@ -21,12 +26,15 @@ export interface DeliveryState {
   /** Why the latest text went to the draft. Each reason is spoken once until a message is sent. */
   announcedRefusal: string | null;
   earcon: { soundName: 'sent' | 'queued'; scheduledAt: number; dueAt: number } | null;
+  /** Explains why a spoken message has not arrived: a session's messages keep their order. */
+  uploadNotice: { session: SessionKey; dueAt: number } | null;
 }
 
 export const INITIAL_DELIVERY: DeliveryState = {
   lastMessage: null,
   announcedRefusal: null,
   earcon: null,
+  uploadNotice: null,
 };
 
 /** Text that the outbox refuses goes to the draft. */
@@ -84,7 +92,30 @@ function scheduleEarcon(
 }
 
 export function getDeliveryDeadline({ delivery, audio }: DialogueState): number {
-  return delivery.earcon && audio.owner.name !== 'user' ? delivery.earcon.dueAt : Infinity;
+  if (audio.owner.name === 'user') return Infinity;
+  return Math.min(delivery.earcon?.dueAt ?? Infinity, delivery.uploadNotice?.dueAt ?? Infinity);
+}
+
+function acceptMessage(delivery: DeliveryState, target: HostedSession, now: number): DeliveryState {
+  const next = { ...delivery, announcedRefusal: null };
+  if (!isConnected(target.host)) return scheduleEarcon(next, 'queued', now);
+  const session = { hostId: target.hostId, sessionId: target.sessionId };
+  return { ...next, uploadNotice: { session, dueAt: now + UPLOAD_NOTICE_DELAY_MS } };
+}
+
+function playDueFeedback(delivery: DeliveryState, state: DialogueState): Transition<DeliveryState> {
+  const { earcon, uploadNotice } = delivery;
+  if (earcon && earcon.dueAt <= state.now) {
+    const { soundName, scheduledAt } = earcon;
+    const next = { ...delivery, earcon: null };
+    const wasAnswered = soundName === 'sent' && getLastAudibleTime(state) > scheduledAt;
+    return wasAnswered ? [next] : [next, sayFeedback({ soundName })];
+  }
+  const target = findSession(state.hosts, uploadNotice?.session ?? null);
+  const next = { ...delivery, uploadNotice: null };
+  return target && isSpeechWaitingForUpload(target)
+    ? [next, sayFeedback(MESSAGE_PHRASES.uploading)]
+    : [next];
 }
 
 /** Sends spoken messages to the agent or to the draft, and makes the outcome audible. */
@@ -92,10 +123,8 @@ export const reduceDelivery: Reducer<DeliveryState> = (delivery, event, state) =
   switch (event.type) {
     case 'messageSpoken':
       return deliverSpeech(delivery, event, state);
-    case 'messageAccepted': {
-      const next = { ...delivery, announcedRefusal: null };
-      return [isConnected(event.target.host) ? next : scheduleEarcon(next, 'queued', state.now)];
-    }
+    case 'messageAccepted':
+      return [acceptMessage(delivery, event.target, state.now)];
     case 'messageRefused': {
       const { target, text, refusal } = event;
       return [
@@ -106,14 +135,8 @@ export const reduceDelivery: Reducer<DeliveryState> = (delivery, event, state) =
     }
     case 'spokenMessageDelivered':
       return [scheduleEarcon(delivery, event.isQueued ? 'queued' : 'sent', state.now)];
-    case 'deadlineReached': {
-      const { earcon } = delivery;
-      if (!earcon || state.now < getDeliveryDeadline(state)) return [delivery];
-      const { soundName, scheduledAt } = earcon;
-      const next = { ...delivery, earcon: null };
-      const wasAnswered = soundName === 'sent' && getLastAudibleTime(state) > scheduledAt;
-      return wasAnswered ? [next] : [next, sayFeedback({ soundName })];
-    }
+    case 'deadlineReached':
+      return state.now < getDeliveryDeadline(state) ? [delivery] : playDueFeedback(delivery, state);
     default:
       return [delivery];
   }

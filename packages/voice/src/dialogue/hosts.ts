@@ -14,6 +14,7 @@ export interface UnsentMessage {
   id: string;
   sessionId: string;
   spoken?: boolean;
+  attachments?: readonly unknown[];
   state: 'queued' | 'sending' | 'notDelivered';
   failure: { code: string } | null;
 }
@@ -115,6 +116,13 @@ export function countHeldPrompts(target: HostedSession): number {
 
 export function listUnsentMessages({ host, sessionId }: HostedSession): UnsentMessage[] {
   return host.unsentMessages.filter((message) => message.sessionId === sessionId);
+}
+
+export function isSpeechWaitingForUpload(target: HostedSession): boolean {
+  const messages = listUnsentMessages(target).filter(({ state }) => state === 'sending');
+  return (
+    messages.some(({ spoken }) => spoken) && messages.some(({ attachments }) => attachments?.length)
+  );
 }
 
 /** The messages, on the companion or on this device, that will run without another action. */

@@ -28,6 +28,26 @@ describe('spoken messages', () => {
     expect(speech.speaker.sounds).toEqual(['sent', 'queued']);
   });
 
+  test.each([
+    { uploadMs: 1000, notices: [] },
+    { uploadMs: 9000, notices: [expect.stringContaining('still uploading')] },
+  ])(
+    'explains only a long wait for an upload, here of $uploadMs ms',
+    async ({ uploadMs, notices }) => {
+      const { host, speech, say } = await startTestDialogue();
+      const upload = Promise.withResolvers();
+      host.setResponder('user.message', () => upload.promise);
+      const attachments = [{ kind: 'file', name: 'log.txt', data: 'AAAA' }];
+      host.outbox.send({ sessionId: 'backend', text: 'Look at this.', attachments });
+      await say('And make it blue.');
+      await vi.advanceTimersByTimeAsync(uploadMs);
+      upload.resolve({ isQueued: true });
+      await vi.advanceTimersByTimeAsync(5000);
+      expect(speech.speaker.sentences.map(({ text }) => text)).toEqual(notices);
+      expect(speech.speaker.sounds).toEqual(['queued']);
+    },
+  );
+
   test('sends "get status" to the agent as a git command', async () => {
     const { host, say } = await startTestDialogue();
     await say('Get status');
