@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DEFAULT_DEVICE_PORT, HANDSHAKE_TIMEOUT_MS } from '@voice-coding/protocol';
+import { loadAcpSdk } from '../../apps/companion/src/agents/acp/load-sdk.ts';
 import { AGENT_ID } from './simulated-desktop.ts';
 import { createSimulationState, type InitialData } from './simulation-state.ts';
 
@@ -10,6 +11,8 @@ const SETUP_SEED = -1;
 
 /** Creates two sessions in one project, and pairs two devices. */
 export async function createInitialData(rootDirectory: string): Promise<InitialData> {
+  // It uses real timers, for which the virtual clock does not wait.
+  await loadAcpSdk();
   const dataDirectory = join(rootDirectory, 'data');
   const projectDirectory = join(rootDirectory, 'project');
   mkdirSync(dataDirectory);

@@ -1,5 +1,6 @@
 import type { Session } from '@voice-coding/protocol';
 import type { Conversation } from '../../agents/acp/conversation.ts';
+import { loadAcpSdk } from '../../agents/acp/load-sdk.ts';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import type { AgentLauncher, AgentProcess } from '../../agents/agent-launcher.ts';
 import type { AgentProfile } from '../../agents/agent-profile.ts';
@@ -120,6 +121,7 @@ export function startAgentInstance(
     const conversationId = repository.findConversationId(sessionId);
     const agentProcess = await (launch = launchAgent(launchRequest));
     warnings = agentProcess.warnings ?? [];
+    await loadAcpSdk();
     const { openConversation } = await import('../../agents/acp/conversation.ts');
     const { conversation, history } = await openConversation({
       profile,

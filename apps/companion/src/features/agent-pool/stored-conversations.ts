@@ -1,6 +1,7 @@
 import { CommandError, type Session } from '@voice-coding/protocol';
 import type { ConnectionOptions } from '../../agents/acp/agent-connection.ts';
 import { listConversations } from '../../agents/acp/list-conversations.ts';
+import { loadAcpSdk } from '../../agents/acp/load-sdk.ts';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
 import type { ProjectService } from '../projects/index.ts';
 import type { InstanceDependencies } from './agent-instance.ts';
@@ -26,6 +27,7 @@ export async function readStoredHistory(
   const { context, repository } = dependencies;
   const conversationId = repository.findConversationId(session.id);
   if (!conversationId) return [];
+  await loadAcpSdk();
   const { readHistory } = await import('../../agents/acp/read-history.ts');
   const history = await runReader(dependencies, session, (options) =>
     readHistory({ ...options, workDir: session.workDir, random: context.random }, conversationId),
@@ -42,6 +44,7 @@ export function registerConversationList(
   const { context, agents, repository } = dependencies;
   context.commands.registerRequest('session.listConversations', async ({ projectId, agentId }) => {
     const workDir = projects.getProject(projectId).path;
+    await loadAcpSdk();
     const { connectAgent } = await import('../../agents/acp/agent-connection.ts');
     const conversations = await runReader(dependencies, { agentId, workDir }, async (options) =>
       listConversations(await connectAgent(options), workDir),
