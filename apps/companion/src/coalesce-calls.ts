@@ -3,17 +3,14 @@ import { createTaskQueue } from '@voice-coding/protocol';
 
 /**
  * Returns a function that settles with a run of `operation` which starts after the call. Runs do
- * not overlap: the calls during a run, or until `waitForCalls` resolves, share the next run.
+ * not overlap: the calls during a run, or in one event-loop iteration, share the next run.
  */
-export function coalesceCalls<Result>(
-  operation: () => Promise<Result>,
-  waitForCalls: () => Promise<void> = setImmediate,
-): () => Promise<Result> {
+export function coalesceCalls<Result>(operation: () => Promise<Result>): () => Promise<Result> {
   const { enqueueTask } = createTaskQueue();
   let nextRun: Promise<Result> | undefined;
 
   async function startRun(): Promise<Result> {
-    await waitForCalls();
+    await setImmediate();
     nextRun = undefined;
     return operation();
   }

@@ -1,4 +1,4 @@
-import { systemClock, systemRandomSource } from '@voice-coding/protocol';
+import { systemClock } from '@voice-coding/protocol';
 import { createCompanion, type Companion, type CompanionOptions } from '../companion.ts';
 import { startControlServer, type ServerStatus } from '../control/control-server.ts';
 import { createFileLogger, getLogPath } from '../logging/file-logger.ts';
@@ -7,6 +7,7 @@ import { startDailyBackups } from '../storage/backups/daily-backups.ts';
 import { getDataPaths } from '../storage/data-paths.ts';
 import { tryLockFile } from '../storage/file-lock.ts';
 import { startDeviceListener, type DeviceListenerOptions } from '../transport/device-listener.ts';
+import { nodeRandomSource } from '../transport/node-primitives.ts';
 import { startWebListener, type WebListenerOptions } from '../web/web-listener.ts';
 
 type SystemServices = 'clock' | 'random' | 'logger';
@@ -31,7 +32,7 @@ export class AlreadyRunningError extends Error {
 
 /** Rejects with `AlreadyRunningError` or a listener's error, and then leaves nothing open. */
 export async function startServer(options: ServerOptions): Promise<CompanionServer> {
-  const { dataDirectory, clock = systemClock, random = systemRandomSource } = options;
+  const { dataDirectory, clock = systemClock, random = nodeRandomSource } = options;
   // Locked first, because crash recovery would end the processes of a running instance.
   const releaseLock = tryLockFile(getDataPaths(dataDirectory).instanceLock);
   if (!releaseLock) {

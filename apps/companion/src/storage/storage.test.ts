@@ -9,13 +9,14 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openStorage } from './storage.ts';
 
-function createStorage() {
+function createStorage(syncFile) {
   const directory = mkdtempSync(join(tmpdir(), 'storage-'));
   const logger = { error: vi.fn() };
-  const storage = openStorage(join(directory, 'test.sqlite'), logger);
+  const storage = openStorage(join(directory, 'test.sqlite'), logger, syncFile);
   onTestFinished(() => {
     storage.database.close();
     rmSync(directory, { recursive: true });
@@ -55,6 +56,62 @@ test('keeps commit order when a callback commits or throws', () => {
   });
   expect(calls).toEqual(['first', 'second']);
   expect(logger.error).toHaveBeenCalledOnce();
+});
+
+function createStorageWithManualSync() {
+  const syncs = [];
+  const storage = createStorage(() => {
+    syncs.push(Promise.withResolvers());
+    return syncs.at(-1).promise;
+  });
+  storage.database.exec('CREATE TABLE items (value)');
+  const insertRow = () => storage.database.exec('INSERT INTO items VALUES (1)');
+  return { ...storage, syncs, insertRow };
+}
+
+test('shares a running sync only while no row has changed, and then the next one', async () => {
+  const { syncs, insertRow, syncToDisk } = createStorageWithManualSync();
+  const syncedNames = [];
+  const requestSync = (name) => syncToDisk().then(() => syncedNames.push(name));
+  void requestSync('first');
+  void requestSync('unchanged');
+  insertRow();
+  void requestSync('changed');
+  insertRow();
+  void requestSync('changed again');
+
+  syncs[0].resolve();
+  await setImmediate();
+  expect(syncedNames).toEqual(['first', 'unchanged']);
+  insertRow();
+  syncs[1].resolve();
+  await setImmediate();
+  expect(syncedNames).toEqual(['first', 'unchanged', 'changed', 'changed again']);
+  expect(syncs).toHaveLength(2);
+});
+
+test('starts a sync that was requested in a transaction after its commit', async () => {
+  const { syncs, insertRow, syncToDisk, runTransaction } = createStorageWithManualSync();
+  runTransaction(() => {
+    insertRow();
+    void syncToDisk();
+    expect(syncs).toEqual([]);
+  });
+  await setImmediate();
+  expect(syncs).toHaveLength(1);
+});
+
+test('rejects the calls that wait behind a failed sync, and syncs again at the next call', async () => {
+  const { syncs, insertRow, syncToDisk } = createStorageWithManualSync();
+  const firstCall = syncToDisk();
+  insertRow();
+  const outcomes = Promise.allSettled([firstCall, syncToDisk()]);
+  syncs[0].reject(new Error('EIO'));
+  expect(await outcomes).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+
+  const laterCall = syncToDisk();
+  syncs[1].resolve();
+  await expect(laterCall).resolves.toBeUndefined();
 });
 
 test('applies each migration once and atomically, and refuses a newer database', () => {

@@ -90,6 +90,8 @@ export function createCommandJournal(storage: Storage): CommandJournal {
 
   const runTransaction: RunOnce = (command, operation) =>
     storage.runTransaction(() => {
+      // The disk then works while the other callbacks run. `addDiskSync` reports a failure.
+      storage.runAfterCommit(() => void storage.syncToDisk().catch(() => undefined));
       const row = selectCommand.get(command.id);
       if (row) return getRecordedResult(command, row);
       const result = operation();

@@ -1,5 +1,10 @@
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
-import { DEFLATE_LEVEL, KEY_BYTES, type Primitives } from '@voice-coding/protocol';
+import {
+  DEFLATE_LEVEL,
+  KEY_BYTES,
+  type Primitives,
+  type RandomSource,
+} from '@voice-coding/protocol';
 import sodium from 'sodium-native';
 
 const TAG_BYTES = sodium.crypto_secretbox_MACBYTES;
@@ -7,6 +12,15 @@ const TAG_BYTES = sodium.crypto_secretbox_MACBYTES;
 function toBuffer(bytes: Uint8Array): Buffer {
   return Buffer.isBuffer(bytes) ? bytes : Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 }
+
+/** Reads the operating system's generator, with less overhead per call than Web Crypto. */
+export const nodeRandomSource: RandomSource = {
+  getBytes(byteCount) {
+    const bytes = new Uint8Array(byteCount);
+    sodium.randombytes_buf(toBuffer(bytes));
+    return bytes;
+  },
+};
 
 /** About ten times as fast as `portablePrimitives`. A client under Node can use it too. */
 export const nodePrimitives: Primitives = {
