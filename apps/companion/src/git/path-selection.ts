@@ -8,13 +8,6 @@ const GENERATED_PATH = new RegExp(
   `(?:^|/)(?:${GENERATED_DIRECTORY_NAMES.map((name) => RegExp.escape(name)).join('|')})/`,
 );
 
-const ENVIRONMENT_FILE_NAME = /^\.env(?:\..*)?$(?<!\.(?:example|sample|template))/;
-
-/** `.env` and its variants, which usually hold secrets. Their templates do not count. */
-export function isEnvironmentFile(path: string): boolean {
-  return ENVIRONMENT_FILE_NAME.test(posix.basename(path));
-}
-
 export function omitGeneratedPaths(untrackedPaths: string[]): string[] {
   return untrackedPaths.filter((path) => !GENERATED_PATH.test(path));
 }

@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { MAX_UNTRACKED_FILES } from '@voice-coding/protocol';
 import { expect, test } from 'vitest';
 import { addBareRemote } from '../../../../../dev/test-repository/index.ts';
@@ -56,6 +57,63 @@ test('refuses to commit an untracked environment file, but not its template', as
     '.env.example',
     'src/.gitignore',
   ]);
+});
+
+test('refuses to commit new credentials, recognized by name or by content', async () => {
+  const { companion } = await startRepositoryTest();
+  const session = await openWorktreeSession(companion);
+  const { privateKey, publicKey } = generateKeyPairSync('ed25519', {
+    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
+    publicKeyEncoding: { type: 'spki', format: 'pem' },
+  });
+  session.commitFiles({ 'test/fixture.pem': privateKey });
+  const harmlessFiles = {
+    'test/fixture.pem': `${privateKey}\n`,
+    'certs/public.pem': publicKey,
+    'id_ed25519.pub': 'ssh-ed25519 AAAA\n',
+    '.npmrc': '//registry.example/:_authToken=${NPM_TOKEN}\n',
+    'src/secrets.ts': "export const HEADER = '-----BEGIN PRIVATE KEY-----';\n",
+  };
+  const secretFiles = {
+    'deploy/id_ed25519': 'key\n',
+    'Release.P12': 'key\n',
+    '.aws/credentials': 'key\n',
+    'certs/server.pem': privateKey.replaceAll('\n', '\r\n'),
+    'shop-1234.json': JSON.stringify({ private_key: privateKey }),
+    'web/.npmrc': `//registry.example/:_authToken=npm_${'a'.repeat(36)}\n`,
+  };
+  session.writeFiles(harmlessFiles);
+
+  for (const [path, content] of Object.entries(secretFiles)) {
+    session.writeFiles({ [path]: content });
+    await expect(session.planAction('merge')).rejects.toThrow(`${path} may hold secrets`);
+    session.runGit('add', path);
+    await expect(session.planAction('merge')).rejects.toThrow(`${path} may hold secrets`);
+    session.runGit('rm', '--force', path);
+  }
+  expect((await session.planAction('merge')).uncommittedPaths.toSorted()).toEqual(
+    Object.keys(harmlessFiles).toSorted(),
+  );
+});
+
+test.each([
+  ['merge', 'merge.ff', 'only'],
+  ['update', 'merge.ff', 'only'],
+  ['merge', 'branch.main.mergeOptions', '--log --ff-only'],
+])('%s asks for a rebase and commits nothing if %s is %s', async (action, setting, value) => {
+  const { companion, repository } = await startRepositoryTest();
+  repository.runGit('config', setting, value);
+  const session = await openWorktreeSession(companion);
+  repository.commitFiles({ 'base.txt': '1\n' });
+  session.writeFiles({ 'session.txt': '1\n' });
+
+  expect((await session.runAction(action)).text).toBe(
+    'Nothing was merged, because main has new commits and your git settings allow only fast-forwards. Ask the agent to rebase this branch onto main.',
+  );
+  expect(session.runGit('status', '--porcelain')).toBe('?? session.txt');
+
+  session.runGit('rebase', 'main');
+  expect(await session.runAction('merge')).toMatchObject({ state: 'succeeded' });
 });
 
 test('refuses to commit while another agent works in the same directory', async () => {

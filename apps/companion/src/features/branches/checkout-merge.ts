@@ -2,20 +2,14 @@ import { existsSync } from 'node:fs';
 import { join, posix } from 'node:path';
 import { readStats } from '../../file-system/project-path.ts';
 import { countCommits, getBranchRef, resolveRef } from '../../git/branch-status.ts';
+import { formatPaths } from '../../git/format-paths.ts';
 import { runGit, splitRecords } from '../../git/git-runner.ts';
 import { listStagedPaths, readWorkingTree, type WorkingTree } from '../../git/working-tree.ts';
 import type { OperationControl } from '../git-operations/index.ts';
 import { OperationError, type Step } from '../git-operations/run-step.ts';
 
-const MAX_NAMED_PATH_COUNT = 3;
 /** These override configuration that would stash the user's work or stop before the commit. */
 const MERGE_ARGS = ['merge', '--no-edit', '--no-stat', '--no-autostash', '--no-squash', '--commit'];
-
-export function formatPaths(paths: string[]): string {
-  const names = paths.slice(0, MAX_NAMED_PATH_COUNT).join(', ');
-  const otherCount = paths.length - MAX_NAMED_PATH_COUNT;
-  return otherCount > 0 ? `${names} and ${otherCount} more` : names;
-}
 
 /** The whole working tree in which `branch` is checked out, if there is one. */
 export async function findCheckout(tree: WorkingTree, branch: string): Promise<WorkingTree | null> {
@@ -24,6 +18,17 @@ export async function findCheckout(tree: WorkingTree, branch: string): Promise<W
   return existsSync(directory)
     ? readWorkingTree({ directory, environment: tree.environment })
     : null;
+}
+
+/** Whether git's configuration forbids a merge commit on `branch`. */
+export async function isFastForwardOnly(tree: WorkingTree, branch: string): Promise<boolean> {
+  const readSetting = (name: string): Promise<string> =>
+    runGit(tree.directory, ['config', '--default=', name], tree);
+  // The last of the branch's own options overrides `merge.ff`.
+  const option = (await readSetting(`branch.${branch}.mergeOptions`))
+    .split(/\s+/)
+    .findLast((argument) => ['--ff', '--no-ff', '--ff-only'].includes(argument));
+  return option ? option === '--ff-only' : (await readSetting('merge.ff')).trim() === 'only';
 }
 
 async function listChangedPaths(

@@ -1,4 +1,5 @@
 import { countCommits, getBranchRef } from '../../git/branch-status.ts';
+import { formatPaths } from '../../git/format-paths.ts';
 import { advanceSubmodules } from '../../git/submodules.ts';
 import type { WorkingTree } from '../../git/working-tree.ts';
 import type { OperationControl, OperationOutcome } from '../git-operations/index.ts';
@@ -7,7 +8,7 @@ import { assertNoUnfinishedOperation, commitFiles } from '../git/commit-files.ts
 import {
   assertNoWorkAtRisk,
   findCheckout,
-  formatPaths,
+  isFastForwardOnly,
   mergeInCheckout,
 } from './checkout-merge.ts';
 import type { PlannedAction } from './plan-action.ts';
@@ -51,9 +52,15 @@ export async function mergeBranches(
   ): Promise<CheckedMerge | OperationOutcome> {
     const sourceRevision = isUpdate ? getBranchRef(source) : ownRevision;
     const targetRevision = isUpdate ? ownRevision : getBranchRef(target);
+    const isFastForward = (await countCommits(tree, targetRevision, sourceRevision)) === 0;
+    if (!isFastForward && (await isFastForwardOnly(tree, target))) {
+      const baseBranch = isUpdate ? source : target;
+      throw new OperationError(
+        `Nothing was merged, because ${baseBranch} has new commits and your git settings allow only fast-forwards. Ask the agent to rebase this branch onto ${baseBranch}.`,
+      );
+    }
     const { treeId, conflictPaths } = await predictMerge(tree, targetRevision, sourceRevision);
     if (conflictPaths.length > 0) return describeConflict(plan, conflictPaths);
-    const isFastForward = (await countCommits(tree, targetRevision, sourceRevision)) === 0;
     const checkout = await findCheckout(tree, target);
     if (checkout) {
       assertNoUnfinishedOperation(checkout, target);

@@ -13,13 +13,14 @@ import {
   listRemotes,
   resolveRef,
 } from '../../git/branch-status.ts';
-import { isEnvironmentFile, omitGeneratedPaths } from '../../git/path-selection.ts';
+import { formatPaths } from '../../git/format-paths.ts';
+import { omitGeneratedPaths } from '../../git/path-selection.ts';
+import { selectSecretFiles } from '../../git/secret-files.ts';
 import { listModifiedSubmodules } from '../../git/submodules.ts';
 import type { WorkingTree } from '../../git/working-tree.ts';
 import { findExecutable } from '../../processes/environment.ts';
 import { assertNoUnfinishedOperation } from '../git/commit-files.ts';
 import { createWorkingTreeDiff } from '../git/working-tree-diff.ts';
-import { formatPaths } from './checkout-merge.ts';
 import { findPushTarget, formatDestination, type PushTarget } from './push-branch.ts';
 
 const MAX_LISTED_PATH_COUNT = 20;
@@ -108,16 +109,13 @@ async function planTransfer(
   return { source, target, commitCount, pushTarget: await findPushTarget(tree, source, target) };
 }
 
-/** The user has not selected `commitPaths`, and a spoken plan names only the first few. */
-function assertNoNewEnvironmentFile(tree: WorkingTree, commitPaths: string[]): void {
-  const paths = commitPaths.filter(
-    (path) =>
-      isEnvironmentFile(path) && !tree.deletedPaths.has(path) && tree.untrackedPaths.includes(path),
-  );
+/** The user has not selected `addedPaths`, and a spoken plan names only the first few. */
+async function assertNoSecretFile(tree: WorkingTree, addedPaths: string[]): Promise<void> {
+  const paths = await selectSecretFiles(tree.directory, addedPaths);
   if (paths.length === 0) return;
   refuseAction(
     tree,
-    `has ${paths.length} untracked environment files`,
+    `has ${paths.length} new files with credentials`,
     `${formatPaths(paths)} may hold secrets and would be committed. Ask the agent to add that to .gitignore, or commit it yourself in Diff.`,
   );
 }
@@ -168,8 +166,11 @@ export async function planAction(
   const commitPaths = committedFiles.flatMap(({ path, oldPath }) =>
     oldPath ? [oldPath, path] : path,
   );
-  assertNoNewEnvironmentFile(tree, commitPaths);
   if (action !== 'push') assertAllFilesListed(tree);
+  const addedPaths = committedFiles
+    .filter(({ status }) => status === 'added')
+    .map(({ path }) => path);
+  await assertNoSecretFile(tree, addedPaths);
   const sourceCommitId = await resolveRef(tree, getBranchRef(transfer.source));
   return {
     ...transfer,

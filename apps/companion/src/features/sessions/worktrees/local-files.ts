@@ -4,12 +4,12 @@ import { isAbsolute, join, relative, resolve } from 'node:path';
 import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import { mapInBatches } from '../../../file-system/map-in-batches.ts';
 import { findProjectFile } from '../../../file-system/project-path.ts';
+import { formatPaths } from '../../../git/format-paths.ts';
 import { runGit, splitRecords } from '../../../git/git-runner.ts';
-import { isEnvironmentFile } from '../../../git/path-selection.ts';
+import { isSecretPath } from '../../../git/secret-files.ts';
 import type { WorkingTree } from '../../../git/working-tree.ts';
 
 const INCLUDE_FILE_NAME = '.worktreeinclude';
-const MAX_NAMED_PATH_COUNT = 5;
 
 /** The untracked files of the checkout at `root`. */
 async function listOtherFiles(
@@ -39,10 +39,8 @@ function listIncludedFiles(project: WorkingTree): Promise<Set<string>> | Set<str
     : new Set();
 }
 
-function describePaths(paths: Iterable<string>, getText: (names: string) => string): string[] {
-  const names = [...paths];
-  if (names.length > MAX_NAMED_PATH_COUNT) names.splice(MAX_NAMED_PATH_COUNT, Infinity, '…');
-  return names.length === 0 ? [] : [getText(names.join(', '))];
+function describeMissingFiles(paths: string[], explanation: string): string[] {
+  return paths.length === 0 ? [] : [`This worktree lacks ${formatPaths(paths)}. ${explanation}`];
 }
 
 /**
@@ -77,19 +75,17 @@ export async function copyLocalFiles(
     for (const path of exposedPaths) await rm(join(worktreePath, path), { recursive: true });
     skippedPaths = exposedPaths.union(hookPaths.difference(paths));
   }
-  const unlistedPaths = project.ignoredPaths
-    .values()
-    .filter((path) => isEnvironmentFile(path) && !listedPaths.has(prefix + path));
+  const unlistedPaths = [...project.ignoredPaths].filter(
+    (path) => isSecretPath(path) && !listedPaths.has(prefix + path),
+  );
   return [
-    ...describePaths(
-      skippedPaths,
-      (names) =>
-        `This worktree lacks ${names}. Only committed files and hooks, and those that a committed rule ignores, can be copied.`,
+    ...describeMissingFiles(
+      [...skippedPaths],
+      'Only committed files and hooks, and those that a committed rule ignores, can be copied.',
     ),
-    ...describePaths(
+    ...describeMissingFiles(
       unlistedPaths,
-      (names) =>
-        `This worktree lacks ${names}. New worktrees get the ignored files that you list in ${INCLUDE_FILE_NAME}.`,
+      `New worktrees get the ignored files that you list in ${INCLUDE_FILE_NAME}.`,
     ),
   ];
 }
