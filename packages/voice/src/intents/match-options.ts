@@ -2,7 +2,6 @@ import {
   ALL_OPTIONS,
   BOTH_OPTIONS,
   CORRECTIONS,
-  DISMISSALS,
   EXCEPTION_MARKERS,
   LEADING_OPTIONS,
   LIST_CONJUNCTIONS,
@@ -10,7 +9,7 @@ import {
   TRAILING_OPTIONS,
 } from '../locales/en/answer-phrases.ts';
 import { ANSWER_ENDINGS, ANSWER_LEAD_INS, REQUEST_FORMS } from '../locales/en/filler-phrases.ts';
-import { matchConfirmation } from './match-confirmation.ts';
+import { dismissals, matchConfirmation } from './match-confirmation.ts';
 import {
   matchOneOption,
   matchPolarLabel,
@@ -45,7 +44,6 @@ const trailingOptions = createPhraseSet(TRAILING_OPTIONS);
 const exceptionMarkers = createPhraseSet(EXCEPTION_MARKERS);
 const conjunctions = createPhraseSet(LIST_CONJUNCTIONS);
 const recommendedOption = createPhraseSet(RECOMMENDED_OPTION);
-const dismissals = createPhraseSet(DISMISSALS);
 
 export function listAnswerReadings(words: readonly Word[]): Readings {
   return listReadings(words, leadIns, endings);
