@@ -92,6 +92,20 @@ describe('speech in the background', () => {
     expect(await waitForSpokenSentences()).toEqual([expect.stringMatching(/^Lost the conn/)]);
   });
 
+  test('signals each lost connection once on the loudspeaker, and explains it on return', async () => {
+    const context = await startLockedPhone({}, 'loudspeaker');
+    const { host, speech, waitForSpokenSentences } = context;
+    for (const isConnected of [false, false, true, false]) {
+      host.setConnected(isConnected);
+      expect(await waitForSpokenSentences()).toEqual([]);
+    }
+    expect(speech.speaker.sounds).toEqual(['failed', 'failed']);
+
+    context.setForeground(true);
+    await vi.advanceTimersByTimeAsync(3000);
+    expect(await waitForSpokenSentences()).toEqual(['Lost the connection to the desktop.']);
+  });
+
   test.each([
     [false, 'phone'],
     [false, 'desktop'],

@@ -1,9 +1,9 @@
 import { CONNECTION_PHRASES, MESSAGE_PHRASES } from '../locales/en/dialogue/messages.ts';
 import type { ReadoutPart } from '../output/readout-queue.ts';
-import { canSpeak } from './background-speech.ts';
+import { canSoundInBackground, canSpeak } from './background-speech.ts';
 import { isConnected, type HostState } from './hosts.ts';
 import { queueLiveReadout } from './live-readouts.ts';
-import { sayError } from './readout-actions.ts';
+import { queueReadout, sayError } from './readout-actions.ts';
 import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 
 /** A sleeping phone always drops its socket. That is reported only if it lasts this long after a wake. */
@@ -13,6 +13,8 @@ interface HostReport {
   /** What the user believes. A host that has not been reached since the start is not `lost`. */
   announcedState: 'unknown' | 'connected' | 'lost';
   isConnected: boolean;
+  /** An earcon has stood in for the announcement of the current loss. */
+  hasSignaledLoss: boolean;
   undeliveredCount: number;
 }
 
@@ -30,6 +32,7 @@ export const INITIAL_CONNECTIONS: ConnectionsState = {
 const INITIAL_REPORT: HostReport = {
   announcedState: 'unknown',
   isConnected: false,
+  hasSignaledLoss: false,
   undeliveredCount: 0,
 };
 
@@ -41,6 +44,13 @@ function getAnnouncedState(
   if (announcedState === 'unknown') return isConnected(host) ? 'connected' : 'unknown';
   if (!canAnnounce || host.connectionStatus === 'connecting') return announcedState;
   return isConnected(host) ? 'connected' : 'lost';
+}
+
+/** A locked phone on the loudspeaker may not speak, and its silence would pass for a working agent. */
+function needsLossEarcon(report: HostReport, host: HostState, state: DialogueState): boolean {
+  const isLost =
+    report.announcedState === 'connected' && getAnnouncedState(report, host, true) === 'lost';
+  return isLost && !canSpeak(state) && canSoundInBackground(state);
 }
 
 function countUndeliveredMessages({ unsentMessages }: HostState): number {
@@ -77,6 +87,11 @@ function announceChanges(
     const isTrue = (item: HostState): boolean => isConnected(item) === report.isConnected;
     actions.push(queueHostReadout(host, 'connection', parts, isTrue));
   }
+  if (report.hasSignaledLoss && !previous.hasSignaledLoss) {
+    actions.push(
+      queueReadout({ kind: 'alert', key: 'connectionLost', parts: [{ soundName: 'failed' }] }),
+    );
+  }
   if (report.undeliveredCount > previous.undeliveredCount) {
     const parts = [{ soundName: 'failed' } as const, MESSAGE_PHRASES.notDelivered];
     actions.push(
@@ -99,6 +114,8 @@ function updateReports(
     const report = {
       announcedState: getAnnouncedState(previous, host, canAnnounce),
       isConnected: isConnected(host),
+      hasSignaledLoss:
+        !isConnected(host) && (previous.hasSignaledLoss || needsLossEarcon(previous, host, state)),
       undeliveredCount: countUndeliveredMessages(host),
     };
     reports.set(host.id, report);
