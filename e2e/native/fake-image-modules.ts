@@ -14,16 +14,30 @@ export const imageManipulator = {
   },
 };
 
+/** The URIs of the files that exist. */
+export const fileUris = new Set<string>();
+
+class FakeEntry {
+  uri: string;
+
+  constructor(location: string | { uri: string }, name = '') {
+    this.uri = (typeof location === 'string' ? location : location.uri) + name;
+  }
+
+  get exists(): boolean {
+    return [...fileUris].some((uri) => uri.startsWith(this.uri));
+  }
+
+  base64 = (): Promise<string> => Promise.resolve(btoa(this.uri));
+
+  delete(): void {
+    for (const uri of fileUris) if (uri.startsWith(this.uri)) fileUris.delete(uri);
+  }
+}
+
 /** Stands in for expo-file-system. A file's content is its URI. */
 export const fileSystem = {
-  File: class {
-    uri: string;
-
-    constructor(uri: string) {
-      this.uri = uri;
-    }
-
-    base64 = (): Promise<string> => Promise.resolve(btoa(this.uri));
-    delete = (): void => undefined;
-  },
+  Paths: { cache: { uri: 'file:///cache/' } },
+  Directory: FakeEntry,
+  File: FakeEntry,
 };

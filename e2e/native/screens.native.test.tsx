@@ -14,6 +14,7 @@ import {
   pressControl,
   startCompanionProcess,
 } from './app-driver.js';
+import { fileUris } from './fake-image-modules.ts';
 
 let companion;
 
@@ -110,13 +111,16 @@ test("annotates the phone's own web view, whose media pauses during an approval"
   await pressControl('button', 'Send with the next message');
 
   await screen.findByLabelText('Remove Annotated snapshot');
+  const photoUri = 'file:///cache/ImagePicker/photo.heic';
+  fileUris.add(photoUri);
   launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///photo.heic', fileName: 'photo.heic', mimeType: 'image/heic' }],
+    assets: [{ uri: photoUri, fileName: 'photo.heic', mimeType: 'image/heic' }],
   });
   View.prototype.measureInWindow.mockImplementation((callback) => callback(0, 0, 44, 44));
   await pressControl('button', 'Attach');
   await pressControl('menuitem', 'Photos');
   await screen.findByLabelText('Remove photo.heic');
+  await waitFor(() => expect(fileUris).not.toContain(photoUri));
 
   await enterText('Message', 'fix the parser');
   await pressControl('button', 'Send');
@@ -130,7 +134,7 @@ test("annotates the phone's own web view, whose media pauses during an approval"
       text: expect.stringContaining('https://shop.example'),
       images: [
         { data: btoa(`png 1568 data:image/png;base64,${btoa('drawing')}`) },
-        { mimeType: 'image/jpeg', data: btoa('jpeg 1568 file:///photo.heic') },
+        { mimeType: 'image/jpeg', data: btoa(`jpeg 1568 ${photoUri}`) },
       ],
     },
   ]);
@@ -159,4 +163,17 @@ test("streams a terminal over Expo's DOM bridge, and again after its web view ha
   calls.length = 0;
   await loadDomComponent();
   await waitFor(() => expect(calls.join()).toMatch(/"kind":"screen".*17 41/));
+});
+
+test("deletes the pickers' remaining copies at Unpair", async () => {
+  await launchApp();
+  for (const path of ['ImagePicker/photo.heic', 'DocumentPicker/notes.pdf', 'fonts/icons.ttf'])
+    fileUris.add(`file:///cache/${path}`);
+
+  await pressControl('button', 'Settings');
+  await pressControl('button', 'Unpair');
+  await screen.findByText(/^Unpair from/);
+  await userEvent.press(screen.getAllByRole('button', { name: 'Unpair' }).at(-1));
+
+  await waitFor(() => expect([...fileUris]).toEqual(['file:///cache/fonts/icons.ttf']));
 });

@@ -4,6 +4,7 @@ import { migrateMemoryDrafts, version1MemoryDrafts } from './features/memory/mem
 import { pairDesktopWindow } from './features/pairing/desktop-window-pairing.ts';
 import { persistedLayouts, pruneLayoutsOnRemoval } from './navigation/layout-store.ts';
 import { openSession } from './navigation/navigation.ts';
+import { clearPickerCache } from './platform/attachments/file-pickers';
 import type { PlatformServices } from './platform/platform-services.ts';
 import { createQueryClient } from './services/commands.ts';
 import { observeHosts } from './services/observe-hosts.ts';
@@ -30,6 +31,8 @@ export async function startServices(entryServices: PlatformServices): Promise<Se
   observeHosts(client, migrateMemoryDrafts);
   observeHosts(client, showHostNotices);
   observeHosts(client, pruneLayoutsOnRemoval);
+  // The subscription must outlive the host's removal, which precedes the erasure at Unpair.
+  observeHosts(client, (host) => void host.onErased(clearPickerCache));
   platform.lifecycle.onNetworkChange(client.reconnect);
   platform.lifecycle.isForeground.subscribe((isForeground) => {
     if (isForeground) client.reconnect();

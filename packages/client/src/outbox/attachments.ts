@@ -4,6 +4,7 @@ import {
   type Attachment,
   type AttachmentRefusal,
 } from '@voice-coding/protocol';
+import { createStore } from 'zustand/vanilla';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
 import type { CollectionStore } from '../stores/collection-store.ts';
@@ -16,6 +17,10 @@ export interface Attachments {
   /** Adds nothing if the message would exceed a limit, and returns that limit. */
   addAttachment: (sessionId: string, attachment: Attachment) => AttachmentRefusal | null;
   removeAttachments: (sessionId: string, attachments: readonly Attachment[]) => void;
+  /** By `sessionId`. Each promise resolves when that session's preparations so far have ended. */
+  preparations: CollectionStore<Promise<unknown>>;
+  /** The session's messages wait until `preparation`, which adds attachments, has ended. Returns it. */
+  trackPreparation: <Result>(sessionId: string, preparation: Promise<Result>) => Promise<Result>;
 }
 
 /** Format version 1 stores one drawing in place of a list. */
@@ -33,8 +38,21 @@ export async function loadAttachments(
   const key = getHostKey(hostId, 'attachments');
   const { values, setValue } = await loadSessionValues(documents, key, source, upgradeAttachments);
   const getList = (sessionId: string): Attachment[] => values.getState().get(sessionId) ?? [];
+  const preparations: Attachments['preparations'] = createStore(() => new Map());
   return {
     lists: values,
+    preparations,
+    trackPreparation(sessionId, preparation) {
+      const completion = Promise.allSettled([preparations.getState().get(sessionId), preparation]);
+      preparations.setState((current) => new Map(current).set(sessionId, completion), true);
+      void completion.then(() =>
+        preparations.setState(
+          (current) => new Map([...current].filter(([, other]) => other !== completion)),
+          true,
+        ),
+      );
+      return preparation;
+    },
     addAttachment(sessionId, attachment) {
       const list = [...getList(sessionId), attachment];
       const refusal = findAttachmentRefusal(list);

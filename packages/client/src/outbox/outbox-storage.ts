@@ -67,7 +67,8 @@ export async function loadOutboxEntries(
       ];
       return mergedEntries.length > 0 ? mergedEntries : undefined;
     });
-    for (const entry of subtractEntries(entries, previous)) {
+    const savedEntries = previous.filter(({ attachments }) => attachments);
+    for (const entry of subtractEntries(entries, savedEntries)) {
       if (entry.attachments) documents.write(getAttachmentsKey(entry), entry.attachments);
     }
     for (const entry of subtractEntries(previous, entries)) {

@@ -5,11 +5,11 @@ import {
   type AnnotatedSnapshot,
   type Attachment,
 } from '@voice-coding/protocol';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
 import { showToast } from '../../design-system/index.ts';
 import { openPng } from '../../platform/attachments/file-pickers';
 import type { ImageEncoding, PickedFile } from '../../platform/attachments/picked-file.ts';
-import type { SessionScope } from '../../services/session-scope.ts';
+import { useSessionScope, type SessionScope } from '../../services/session-scope.ts';
 import { ATTACHMENT_LIMIT_TEXTS } from './attachment-text.ts';
 
 /** Models scale a larger image down to about this size themselves. */
@@ -22,11 +22,9 @@ const RASTER_IMAGE_TYPE = /^image\/(png|jpeg|gif|webp|avif|hei[cf]|bmp)$/;
 
 type ScaledImage = Omit<AnnotatedSnapshot, 'pageUrl'> & { thumbnail: string };
 
-/** The `sessionId` of each `attachFiles` call that has not ended. */
-const usePendingSessionIds = create<string[]>(() => []);
-
 export function useIsPreparingAttachments(sessionId: string): boolean {
-  return usePendingSessionIds((sessionIds) => sessionIds.includes(sessionId));
+  const { host } = useSessionScope();
+  return useStore(host.attachments.preparations, (preparations) => preparations.has(sessionId));
 }
 
 async function scaleImage({
@@ -65,9 +63,8 @@ async function attachFile(
   return refusal && ATTACHMENT_LIMIT_TEXTS[refusal];
 }
 
-/** Adds `files` to the session's next message in order, and names those that it leaves out. */
-export async function attachFiles(scope: SessionScope, files: PickedFile[]): Promise<void> {
-  usePendingSessionIds.setState((sessionIds) => [...sessionIds, scope.sessionId], true);
+/** Returns a text for each file that it leaves out. */
+async function attachInOrder(scope: SessionScope, files: PickedFile[]): Promise<string[]> {
   const problems: string[] = [];
   for (const [index, file] of files.entries()) {
     const reason = await attachFile(scope, file);
@@ -78,11 +75,14 @@ export async function attachFiles(scope: SessionScope, files: PickedFile[]): Pro
     problems.push(`Not attached: ${subject}. ${reason}`);
     if (skippedCount > 0) break;
   }
-  usePendingSessionIds.setState(
-    (sessionIds) =>
-      sessionIds.filter((_id, index) => index !== sessionIds.indexOf(scope.sessionId)),
-    true,
-  );
+  return problems;
+}
+
+/** Adds `files` to the session's next message in order, and names those that it leaves out. */
+export async function attachFiles(scope: SessionScope, files: PickedFile[]): Promise<void> {
+  const problems = await scope.host.attachments
+    .trackPreparation(scope.sessionId, attachInOrder(scope, files))
+    .finally(() => files.forEach((file) => file.deleteCopy?.()));
   if (problems.length > 0) showToast(problems.join('\n'), 'danger');
 }
 
@@ -92,8 +92,10 @@ export async function attachDrawing(
   pngData: string,
   pageUrl: string,
 ): Promise<boolean> {
-  const image = await scaleImage(openPng(pngData));
-  const refusal = host.attachments.addAttachment(sessionId, { kind: 'drawing', pageUrl, ...image });
+  const preparation = scaleImage(openPng(pngData)).then((image) =>
+    host.attachments.addAttachment(sessionId, { kind: 'drawing', pageUrl, ...image }),
+  );
+  const refusal = await host.attachments.trackPreparation(sessionId, preparation);
   if (refusal) showToast(`${ATTACHMENT_LIMIT_TEXTS[refusal]} Send or remove one first.`, 'danger');
   return refusal === null;
 }

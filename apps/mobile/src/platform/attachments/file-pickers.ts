@@ -1,7 +1,7 @@
 import { MAX_ATTACHMENT_COUNT } from '@voice-coding/protocol';
 import { getImageAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -10,6 +10,18 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import type { FilePicker, FileSource, ImageEncoding, PickedFile } from './picked-file.ts';
+
+/** The subdirectories of the app's cache in which Expo's modules leave their files. */
+const COPY_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+function deleteIfPresent(entry: Directory | File): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Deletes the copies that remain if the app ends while it prepares an attachment. */
+export function clearPickerCache(): void {
+  for (const name of COPY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+}
 
 async function encodeImage(
   uri: string,
@@ -35,6 +47,10 @@ function toPickedFile(uri: string, name: string, mimeType = '', byteCount?: numb
     byteCount,
     readBase64: () => new File(uri).base64(),
     encodeImage: (encoding) => encodeImage(uri, encoding),
+    deleteCopy() {
+      // Any other URI is the user's original, or a data URI.
+      if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+    },
   };
 }
 

@@ -21,6 +21,10 @@ function chooseFiles(accept: string): Promise<PickedFile[]> {
   });
 }
 
+export function clearPickerCache(): void {
+  // A browser reads a picked file in place.
+}
+
 /** `data` is a PNG in Base64. */
 export function openPng(data: string): Pick<PickedFile, 'mimeType' | 'encodeImage'> {
   const bytes = new Uint8Array(portablePrimitives.decodeBase64(data));

@@ -18,6 +18,8 @@ export interface PickedFile {
   readBase64: () => Promise<string>;
   /** Returns Base64 of the upright image without its metadata. Rejects if it cannot be decoded. */
   encodeImage: (encoding: ImageEncoding) => Promise<string>;
+  /** Deletes the copy that a phone's picker has made in the app's cache. */
+  deleteCopy?: () => void;
 }
 
 export type FileSource = 'photos' | 'camera' | 'clipboard' | 'files';
