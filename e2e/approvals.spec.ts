@@ -153,12 +153,12 @@ test('the first decision wins across two devices', async ({
 
 const EXPIRY_CASES = [
   {
-    title: 'A1: an approval expires when the agent process ends',
+    title: 'an approval expires when the agent process ends',
     explanation: 'The agent stopped.',
     expireApproval: ({ agent }) => process.kill(agent.getProcessIds('agent').at(-1)),
   },
   {
-    title: 'A1: an approval expires when the companion restarts',
+    title: 'an approval expires when the companion restarts',
     explanation: 'The desktop app restarted.',
     expireApproval: (companion) => companion.restart(),
   },
@@ -205,7 +205,7 @@ test('approving an edit to a file that has changed keeps the newer work', async 
   expect(readParser(companion)).toBe(expectedContent);
 });
 
-test('A2: approvals that were requested while the app was closed are offered', async ({
+test('approvals that were requested while the app was closed are offered', async ({
   page,
   session,
   chat,
@@ -240,7 +240,7 @@ test('A2: approvals that were requested while the app was closed are offered', a
   await expect(chat.getBubbles('Agent')).toHaveText('Not run.');
 });
 
-test('A4c: a tap meant for Send cannot decide an approval that arrived 50 ms earlier', async ({
+test('a tap meant for Send cannot decide an approval that arrived 50 ms earlier', async ({
   page,
   chat,
   companion,

@@ -57,7 +57,7 @@ test('closing the sheet invalidates its PIN, and an expired PIN can be replaced'
   expect(await companion.request('desktop.getSettings', {})).toEqual({ keepAwake: false });
 });
 
-test('a folder is opened, made inactive and removed on every device', async ({
+test('a directory is opened, made inactive and removed on every device', async ({
   desktopPage: page,
   companion,
   pairDevice,

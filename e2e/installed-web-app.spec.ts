@@ -49,7 +49,7 @@ test('the service worker installs when the scripts load slower than its page tim
   expect(delayedRequestCount).toBeGreaterThan(0);
 });
 
-test('C2: the web app starts without its companion and delivers the queued message later', async ({
+test('the web app starts without its companion and delivers the queued message later', async ({
   page,
   companion,
   publicOrigin,

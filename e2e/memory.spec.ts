@@ -78,7 +78,7 @@ test('unsaved text survives a reload and a failed save', async ({ page, companio
     .toBe('Unsaved\n');
 });
 
-test('D5: creates the memory file of a project with a non-ASCII path behind a symbolic link', async ({
+test('creates the memory file of a project with a non-ASCII path behind a symbolic link', async ({
   pairedPage: page,
   companion,
 }) => {

@@ -64,7 +64,7 @@ test('acceptance 2: five wrong PINs lock pairing with a 5-minute countdown', asy
   await expect(page.getByRole('button', { name: 'Pair', exact: true })).toBeEnabled();
 });
 
-test('P1: an invalid address shows a field error and uses no PIN attempt', async ({
+test('an invalid address shows a field error and uses no PIN attempt', async ({
   page,
   companion,
 }) => {
@@ -88,10 +88,7 @@ test.describe(() => {
     companionOptions: { clock: { ...systemClock, now: () => Date.now() + clockOffsetMs } },
   });
 
-  test('P4: each failed attempt names its cause and keeps the address', async ({
-    page,
-    companion,
-  }) => {
+  test('each failed attempt names its cause and keeps the address', async ({ page, companion }) => {
     const closedServer = await startUnresponsiveServer();
     const unresponsiveServer = await startUnresponsiveServer();
     closedServer.close();
@@ -113,7 +110,7 @@ test.describe(() => {
   });
 });
 
-test('P4: a companion that stopped after serving the page is reported as unreachable', async ({
+test('a companion that stopped after serving the page is reported as unreachable', async ({
   page,
   companion,
 }) => {

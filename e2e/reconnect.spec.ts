@@ -34,7 +34,7 @@ test('acceptance 11: messages queued offline are delivered in order after the re
   expect(companion.agent.getPromptTexts()).toEqual(texts);
 });
 
-test('C1: a reply that continues offline appears once, in order', async ({
+test('a reply that continues offline appears once, in order', async ({
   page,
   session,
   chat,
@@ -63,7 +63,7 @@ test('C1: a reply that continues offline appears once, in order', async ({
   expect(spokenParts).toEqual([...new Set(spokenParts)]);
 });
 
-test('C2: 20 queued messages survive a relaunch, and the 21st is refused', async ({
+test('20 queued messages survive a relaunch, and the 21st is refused', async ({
   page,
   chat,
   companion,
@@ -91,7 +91,7 @@ test('C2: 20 queued messages survive a relaunch, and the 21st is refused', async
   expect(companion.agent.getPromptTexts()).toEqual(texts);
 });
 
-test('C3b: Retry after a lost ack delivers the message once', async ({
+test('Retry after a lost ack delivers the message once', async ({
   page,
   chat,
   companion,
@@ -143,7 +143,7 @@ for (const { title, dispatchEvents } of [
     dispatchEvents: (page) => page.evaluate(() => window.dispatchEvent(new Event('online'))),
   },
 ]) {
-  test(`C4: ${title} replaces a half-open socket at once`, async ({
+  test(`${title} replaces a half-open socket at once`, async ({
     page,
     chat,
     companion,
@@ -179,7 +179,7 @@ test('voice listens only in the foreground, and again after a wake', async ({
   await expect.poll(speech.getSpokenTexts).toContain('You said: run the tests');
 });
 
-test('tasks open offline from the cache, and then synchronise', async ({
+test('tasks open offline from the cache, and then synchronize', async ({
   page,
   companion,
   tcpProxy,

@@ -49,7 +49,7 @@ test('acceptance 8: "Active only" hides the finished session', async ({
   await expect(getRow(page, 'Tests')).toBeVisible();
 });
 
-test('C3: confirming "New session" twice within one frame creates one session', async ({
+test('confirming "New session" twice within one frame creates one session', async ({
   pairedPage: page,
   companion,
 }) => {

@@ -28,10 +28,7 @@ async function editAddress(page, address) {
   await getButton(page, 'Save').click();
 }
 
-test('P3: a new address of the same companion connects without a PIN', async ({
-  page,
-  companion,
-}) => {
+test('a new address of the same companion connects without a PIN', async ({ page, companion }) => {
   const session = await companion.createSession();
   const previousListener = await startTcpProxy(companion.port);
   await pairWithPort(page, companion, previousListener.port);
@@ -45,7 +42,7 @@ test('P3: a new address of the same companion connects without a PIN', async ({
   await openSession(page, companion, session);
 });
 
-test('P3: a companion with other keys gets no queued message, and the app returns to Pairing', async ({
+test('a companion with other keys gets no queued message, and the app returns to Pairing', async ({
   page,
   companion,
   otherCompanion,
@@ -77,7 +74,7 @@ test('P3: a companion with other keys gets no queued message, and the app return
   await expect.poll(companion.agent.getPromptTexts).toEqual(['queued request']);
 });
 
-test('C5: a newer companion asks for an app update, keeps the pairing and is not retried', async ({
+test('a newer companion asks for an app update, keeps the pairing and is not retried', async ({
   pairedPage: page,
 }) => {
   let socketCount = 0;

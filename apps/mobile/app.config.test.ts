@@ -59,7 +59,7 @@ describe('Info.plist', () => {
     expect(entitlements).toEqual({});
   });
 
-  test('P2: permits ws:// to LAN and private network addresses', () => {
+  test('permits ws:// to LAN and private network addresses', () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
   });
 
@@ -109,7 +109,7 @@ describe('AndroidManifest.xml', () => {
     expect(globSync('google-services.json', { cwd: import.meta.dirname })).toEqual([]);
   });
 
-  test('P2: permits ws:// to LAN and private network addresses', () => {
+  test('permits ws:// to LAN and private network addresses', () => {
     expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
   });
 

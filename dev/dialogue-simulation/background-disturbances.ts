@@ -1,6 +1,6 @@
 import type { AudioRoute } from '@voice-coding/voice';
 import { createReplySentence } from './content.ts';
-import { asAgent, scheduleRecovery, type Disturbance } from './disturbances.ts';
+import { createAgentDisturbance, scheduleRecovery, type Disturbance } from './disturbances.ts';
 import { pickOne } from './scenario.ts';
 
 /** Long enough for a request to be read, and shorter than the silence at the end of a run. */
@@ -12,7 +12,7 @@ export const lockPhone: Disturbance = ({ phone, clock }) => {
 };
 
 /** Leaves no request, and a reply that outlasts the echo gate's warm-up. */
-export const finishWithLongReply = asAgent(({ companion }, session) => {
+export const finishWithLongReply = createAgentDisturbance(({ companion }, session) => {
   const sentences = Array.from({ length: 12 }, () =>
     createReplySentence(companion.createSerialNumber()),
   );

@@ -7,7 +7,7 @@ import {
   pressMediaButton,
 } from './background-disturbances.ts';
 import {
-  asAgent,
+  createAgentDisturbance,
   askQuestion,
   combineDisturbances,
   createTap,
@@ -19,8 +19,8 @@ import {
   pasteLog,
   removeSession,
   requestApproval,
-  resolveElsewhere,
-  slowLink,
+  resolveOnOtherDevice,
+  addLinkLatency,
   toggleSetting,
   typePrompt,
   widenGrantOffers,
@@ -36,17 +36,17 @@ import { describeObservation } from './trace.ts';
 const MAX_RACE_COUNT = 60;
 
 const HOST_DISTURBANCES: WeightedItems<Disturbance> = [
-  [3, asAgent(writeReply)],
-  [6, asAgent(requestApproval)],
-  [3, asAgent(askQuestion)],
-  [1, asAgent((_scenario, session) => session.addToolCall())],
+  [3, createAgentDisturbance(writeReply)],
+  [6, createAgentDisturbance(requestApproval)],
+  [3, createAgentDisturbance(askQuestion)],
+  [1, createAgentDisturbance((_scenario, session) => session.addToolCall())],
   [2, endTurn],
   [2, typePrompt],
-  [3, resolveElsewhere],
+  [3, resolveOnOtherDevice],
   [1, widenGrantOffers],
   [1, removeSession],
   [1, dropConnection],
-  [2, slowLink],
+  [2, addLinkLatency],
 ];
 
 const PHONE_DISTURBANCES: WeightedItems<Disturbance> = [
@@ -68,7 +68,7 @@ const PHONE_DISTURBANCES: WeightedItems<Disturbance> = [
   [3, failSynthesizer],
 ];
 
-function inOtherSession(disturb: Disturbance): Disturbance {
+function applyToOtherSession(disturb: Disturbance): Disturbance {
   return (scenario, session) => {
     const otherSessions = [...scenario.companion.sessions.values()].filter(
       (item) => item !== session,
@@ -78,41 +78,58 @@ function inOtherSession(disturb: Disturbance): Disturbance {
 }
 
 const dismissRequest = createTap('requestDismissed');
-const replaceRequest = combineDisturbances(resolveElsewhere, asAgent(requestApproval));
+const replaceRequest = combineDisturbances(
+  resolveOnOtherDevice,
+  createAgentDisturbance(requestApproval),
+);
 const stopSpeaking = createTap('stopSpeakingPressed');
 
 /** The races that random timing rarely hits: a line of the trace, and what may directly follow it. */
 const RACES: readonly (readonly [pattern: RegExp, disturbances: Disturbance[]])[] = [
   [
     /says (<chime>|Remark|\w+ is waiting)|begins "(undo|clear)/,
-    [failSynthesizer, asAgent(requestApproval)],
+    [failSynthesizer, createAgentDisturbance(requestApproval)],
   ],
   [/says .*request\d|says (Question|\w+ asks):/, [stopSpeaking, failSynthesizer, pressMediaButton]],
   [
     /says (Approve or|Option 3)/,
-    [dismissRequest, widenGrantOffers, inOtherSession(asAgent(requestApproval))],
+    [
+      dismissRequest,
+      widenGrantOffers,
+      applyToOtherSession(createAgentDisturbance(requestApproval)),
+    ],
   ],
-  [/says Yes or no/, [dismissRequest, showAnySession, inOtherSession(removeSession)]],
+  [/says Yes or no/, [dismissRequest, showAnySession, applyToOtherSession(removeSession)]],
   [/Did you (say|mean)/, [replaceRequest]],
   [/Did you say/, [dismissRequest, widenGrantOffers]],
   [/says Allow project edits/, [widenGrantOffers]],
-  [/begins "(Approve|Option)/i, [replaceRequest, asAgent(askQuestion), showAnySession]],
-  [/begins "(Approve|undo|Fix)/i, [slowLink]],
+  [
+    /begins "(Approve|Option)/i,
+    [replaceRequest, createAgentDisturbance(askQuestion), showAnySession],
+  ],
+  [/begins "(Approve|undo|Fix)/i, [addLinkLatency]],
   [
     /sends (approval.decide|user.message)/,
-    [resolveElsewhere, combineDisturbances(dismissRequest, dropConnection)],
+    [resolveOnOtherDevice, combineDisturbances(dismissRequest, dropConnection)],
   ],
   [/sends checkpoint.plan|ends ".* (and|to)"/, [showAnySession, createTap('stopAgentPressed')]],
-  [/says The \w+ is still waiting/, [resolveElsewhere]],
+  [/says The \w+ is still waiting/, [resolveOnOtherDevice]],
   [/says (Lost the|Connected to)/, [enterBackground]],
-  [/phone +background/, [asAgent(requestApproval), inOtherSession(asAgent(askQuestion)), endTurn]],
+  [
+    /phone +background/,
+    [
+      createAgentDisturbance(requestApproval),
+      applyToOtherSession(createAgentDisturbance(askQuestion)),
+      endTurn,
+    ],
+  ],
   [
     /phone +notification/,
-    [openNotification, resolveElsewhere, disconnectHeadset, pressMediaButton],
+    [openNotification, resolveOnOtherDevice, disconnectHeadset, pressMediaButton],
   ],
-  [/over a readout/, [asAgent(requestApproval), enterBackground, pressMediaButton]],
+  [/over a readout/, [createAgentDisturbance(requestApproval), enterBackground, pressMediaButton]],
   [/says Still working/, [endTurn]],
-  [/socket closed/, [combineDisturbances(endTurn, pasteLog, asAgent(writeReply))]],
+  [/socket closed/, [combineDisturbances(endTurn, pasteLog, createAgentDisturbance(writeReply))]],
 ];
 
 /** Disturbs the conversation, at random times and in `RACES`, until disposed. */

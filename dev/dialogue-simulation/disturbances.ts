@@ -50,7 +50,7 @@ export const pasteLog: Disturbance = ({ companion }, session) => {
 };
 
 /** An agent writes nothing while its question is open. It can during an approval, as subagents do. */
-export function asAgent(act: Disturbance): Disturbance {
+export function createAgentDisturbance(act: Disturbance): Disturbance {
   return (scenario, session) => {
     if (!session.isRunning()) typePrompt(scenario, session);
     if (session.records.questions.length === 0) act(scenario, session);
@@ -94,7 +94,7 @@ export const endTurn: Disturbance = ({ random }, session) =>
     { fileCount: random.getInteger(2), deletedPaths: [], deletedFileCount: 0 },
   );
 
-export const resolveElsewhere: Disturbance = ({ random }, session) => {
+export const resolveOnOtherDevice: Disturbance = ({ random }, session) => {
   const { approvals, questions } = session.records;
   const request = random.pickItem([...approvals, ...questions]);
   if (!request) return;
@@ -122,7 +122,7 @@ export const dropConnection: Disturbance = (scenario) => {
   );
 };
 
-export const slowLink: Disturbance = (scenario) => {
+export const addLinkLatency: Disturbance = (scenario) => {
   scenario.link.setLatency(pickOne(scenario.random, [400, 2000, 2000, 6000, 40_000]));
   scheduleRecovery(scenario, () => scenario.link.setLatency());
 };

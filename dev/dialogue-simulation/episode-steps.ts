@@ -1,5 +1,5 @@
 import { createQuestion, createReplySentence } from './content.ts';
-import { asAgent, requestApproval, type Disturbance } from './disturbances.ts';
+import { createAgentDisturbance, requestApproval, type Disturbance } from './disturbances.ts';
 import type { UserSpeech } from './observations.ts';
 import { pickOne, type Scenario } from './scenario.ts';
 import type { SynthesisFault } from './simulated-phone.ts';
@@ -15,23 +15,26 @@ const TRIGGER_DELAY_MS = 10;
 const LONG_REPLY_SENTENCE_COUNT = 20;
 
 /** `session` was shown when the episode began. A `Disturbance` is a step too. */
-export type Step = (scenario: Scenario, session: SimulatedSession) => void | Promise<void>;
+export type EpisodeStep = (scenario: Scenario, session: SimulatedSession) => void | Promise<void>;
 
-export const listenToEnd: Step = async (scenario) => {
+export const listenToEnd: EpisodeStep = async (scenario) => {
   await waitForSilence(scenario, 2000, 30);
 };
 
-export function waitFor(durationMs: number): Step {
+export function waitFor(durationMs: number): EpisodeStep {
   return ({ clock }) => clock.advance(durationMs);
 }
 
 /** Speaks as soon as the microphone is open. A string is a phrase and its own meaning. */
-export function speak(phrase: string | SpeechFactory, fields?: Partial<UserSpeech>): Step {
+export function speak(phrase: string | SpeechFactory, fields?: Partial<UserSpeech>): EpisodeStep {
   const createSpeech = typeof phrase === 'string' ? definePhrase(phrase) : phrase;
   return (scenario) => say(scenario, { ...createSpeech(scenario), ...fields });
 }
 
-export function speakUntilCutOff(createSpeech: SpeechFactory, mode?: UserSpeech['mode']): Step {
+export function speakUntilCutOff(
+  createSpeech: SpeechFactory,
+  mode?: UserSpeech['mode'],
+): EpisodeStep {
   return async (scenario) => {
     const timing = { durationMs: 400, recognitionMs: 0, failsRecognition: true };
     await scenario.phone.microphone.say({ ...createSpeech(scenario), mode }, timing);
@@ -39,14 +42,18 @@ export function speakUntilCutOff(createSpeech: SpeechFactory, mode?: UserSpeech[
   };
 }
 
-export function combineSteps(...steps: Step[]): Step {
+export function combineSteps(...steps: EpisodeStep[]): EpisodeStep {
   return async (scenario, session) => {
     for (const runStep of steps) await runStep(scenario, session);
   };
 }
 
 /** Runs `steps`, and applies `disturb` directly after their first trace line that matches `pattern`. */
-export function disturbAfter(pattern: RegExp, disturb: Disturbance, ...steps: Step[]): Step {
+export function disturbAfter(
+  pattern: RegExp,
+  disturb: Disturbance,
+  ...steps: EpisodeStep[]
+): EpisodeStep {
   return async (scenario, session) => {
     const unsubscribe = scenario.onObservation((observation) => {
       if (!pattern.test(describeObservation(observation) ?? '')) return;
@@ -86,7 +93,7 @@ export function setReadouts(readouts: boolean): Disturbance {
   return ({ phone }) => phone.updateSettings({ readouts });
 }
 
-export const writeLongReply = asAgent(({ companion }, session) => {
+export const writeLongReply = createAgentDisturbance(({ companion }, session) => {
   const sentences = Array.from({ length: LONG_REPLY_SENTENCE_COUNT }, () =>
     createReplySentence(companion.createSerialNumber()),
   );
@@ -97,14 +104,17 @@ export const expireApprovals: Disturbance = (_scenario, session) => {
   for (const approval of session.records.approvals) session.resolveApproval(approval, 'expired');
 };
 
-export const askOneField = asAgent(({ companion }, session) =>
+export const askOneField = createAgentDisturbance(({ companion }, session) =>
   session.askQuestion(createQuestion(session.id, companion.createSerialNumber(), 'options')),
 );
 
-export const hearApproval = combineSteps(asAgent(requestApproval), listenToEnd);
-export const hearQuestion = combineSteps(askOneField, listenToEnd);
+export const playApprovalReadout = combineSteps(
+  createAgentDisturbance(requestApproval),
+  listenToEnd,
+);
+export const playQuestionReadout = combineSteps(askOneField, listenToEnd);
 
-export const expectOutcome: Step = async (scenario) => {
+export const expectOutcome: EpisodeStep = async (scenario) => {
   await waitForMicrophone(scenario);
   await scenario.clock.advance(OUTCOME_TIMEOUT_MS);
   scenario.observe({ type: 'outcomeDue' });

@@ -1,11 +1,11 @@
 // Sequences that the random conversation reaches too rarely. They assert nothing: the oracle does.
 import {
-  asAgent,
+  createAgentDisturbance,
   combineDisturbances,
   createTap,
   removeSession,
   requestApproval,
-  resolveElsewhere,
+  resolveOnOtherDevice,
   typePrompt,
   widenGrantOffers,
   writeReply,
@@ -19,8 +19,8 @@ import {
   expectOutcome,
   expireApprovals,
   finishTurn,
-  hearApproval,
-  hearQuestion,
+  playApprovalReadout,
+  playQuestionReadout,
   listenToEnd,
   reconnect,
   setLatency,
@@ -31,12 +31,12 @@ import {
   speakUntilCutOff,
   waitFor,
   writeLongReply,
-  type Step,
+  type EpisodeStep,
 } from './episode-steps.ts';
 import type { Scenario } from './scenario.ts';
 import { definePhrase, UNFINISHED_REQUEST } from './utterances.ts';
 
-type Episodes = Record<string, Step[]>;
+type Episodes = Record<string, EpisodeStep[]>;
 
 const MESSAGE = definePhrase(null, ['Fix the test for ITEM.']);
 const AMBIGUOUS_ANSWER = definePhrase('PostgreSQL', ['Two.'], { isAmbiguous: true });
@@ -51,10 +51,16 @@ const askToClear = combineSteps(speak('clear session'), listenToEnd);
 const dismissRequest = createTap('requestDismissed');
 const failNextSentence = setSynthesisFaults('failed', 'failed');
 const showOtherSession = applyToOtherSession(showSession);
-const hearOtherApproval = combineSteps(applyToOtherSession(asAgent(requestApproval)), listenToEnd);
-const writeOtherReply = combineSteps(applyToOtherSession(asAgent(writeReply)), listenToEnd);
+const playOtherApprovalReadout = combineSteps(
+  applyToOtherSession(createAgentDisturbance(requestApproval)),
+  listenToEnd,
+);
+const writeOtherReply = combineSteps(
+  applyToOtherSession(createAgentDisturbance(writeReply)),
+  listenToEnd,
+);
 
-function dictate(phrase: Parameters<typeof speak>[0]): Step {
+function dictate(phrase: Parameters<typeof speak>[0]): EpisodeStep {
   return combineSteps(
     speak('start dictation'),
     listenToEnd,
@@ -65,33 +71,42 @@ function dictate(phrase: Parameters<typeof speak>[0]): Step {
 
 /** Each needs sessions with no turn, so it precedes the random conversation. */
 const OPENING_EPISODES: Episodes = {
-  // Invariant 1
-  dismissalBeforeConfirmation: [hearApproval, approveUnclearly, dismissRequest, confirm],
+  // Decisions
+  dismissalBeforeConfirmation: [playApprovalReadout, approveUnclearly, dismissRequest, confirm],
   dismissalDuringFailedDecision: [
-    hearApproval,
+    playApprovalReadout,
     disturbAfter(/sends approval.decide/, combineDisturbances(dismissRequest, disconnect), approve),
     reconnect,
     listenToEnd,
     approve,
   ],
   clippedDecision: [
-    asAgent(requestApproval),
+    createAgentDisturbance(requestApproval),
     waitFor(100),
     speak('approve', { isStartClipped: true }),
   ],
-  failedAnnouncement: [disturbAfter(/says .*request\d/, failNextSentence, hearApproval), approve],
-  failedSessionName: [hearOtherApproval, failNextSentence, hearApproval, approve, approve],
+  failedAnnouncement: [
+    disturbAfter(/says .*request\d/, failNextSentence, playApprovalReadout),
+    approve,
+  ],
+  failedSessionName: [
+    playOtherApprovalReadout,
+    failNextSentence,
+    playApprovalReadout,
+    approve,
+    approve,
+  ],
   attentionListBeforeDecision: [
-    hearOtherApproval,
-    hearApproval,
+    playOtherApprovalReadout,
+    playApprovalReadout,
     speak('what needs me'),
     listenToEnd,
     approve,
   ],
-  decisionDuringFollowUp: [hearApproval, askToClear, approve],
-  approvedGrant: [hearApproval, speak('allow edits'), listenToEnd, approve],
+  decisionDuringFollowUp: [playApprovalReadout, askToClear, approve],
+  approvedGrant: [playApprovalReadout, speak('allow edits'), listenToEnd, approve],
   widenedGrant: [
-    hearApproval,
+    playApprovalReadout,
     speak('allow edits'),
     listenToEnd,
     widenGrantOffers,
@@ -99,17 +114,17 @@ const OPENING_EPISODES: Episodes = {
     approve,
   ],
   grantForUnheardRequest: [
-    hearApproval,
-    hearOtherApproval,
+    playApprovalReadout,
+    playOtherApprovalReadout,
     speak('allow edits'),
     listenToEnd,
     approve,
   ],
   replacedQuestion: [
-    hearQuestion,
+    playQuestionReadout,
     speak(AMBIGUOUS_ANSWER),
     listenToEnd,
-    resolveElsewhere,
+    resolveOnOtherDevice,
     askOneField,
     waitFor(100),
     confirm,
@@ -119,7 +134,7 @@ const OPENING_EPISODES: Episodes = {
     disturbAfter(/begins/, askOneField, speak('SQLite')),
     setReadouts(true),
   ],
-  // Invariant 2
+  // Order
   requestAfterPausedReply: [
     writeLongReply,
     waitFor(100),
@@ -127,9 +142,9 @@ const OPENING_EPISODES: Episodes = {
     requestApproval,
     listenToEnd,
   ],
-  // Invariant 4
+  // Truth
   expiryDuringDecision: [
-    hearApproval,
+    playApprovalReadout,
     disturbAfter(/sends approval.decide/, expireApprovals, approve),
   ],
   turnEndDuringProgress: [
@@ -143,19 +158,19 @@ const OPENING_EPISODES: Episodes = {
     listenToEnd,
     speak('scratch that'),
   ],
-  // Invariant 5
+  // Audibility
   messageWithoutReply: [speak(MESSAGE), expectOutcome],
   offlineMessage: [disconnect, listenToEnd, speak(MESSAGE), expectOutcome, reconnect],
   cutOffMessage: [speakUntilCutOff(MESSAGE), expectOutcome],
   deletionDuringSentence: [speak(UNFINISHED_REQUEST), removeSession, waitFor(5000)],
-  // Invariant 6
+  // Intent
   lateConfirmation: [askToClear, waitFor(20_000), confirm],
   earlyConfirmation: [failNextSentence, speak('clear session'), confirm],
   stoppedFollowUp: [
     disturbAfter(/says Clear/, createTap('stopSpeakingPressed'), askToClear),
     confirm,
   ],
-  replyDuringFollowUp: [askToClear, asAgent(writeReply), listenToEnd, confirm],
+  replyDuringFollowUp: [askToClear, createAgentDisturbance(writeReply), listenToEnd, confirm],
   switchBeforeFollowUp: [
     setLatency(400),
     speak('undo that'),
@@ -172,10 +187,10 @@ const OPENING_EPISODES: Episodes = {
     waitFor(100),
     confirm,
   ],
-  unclearAnswer: [hearQuestion, speak('SQLite', { isUncertain: true })],
-  decisionInSentence: [hearApproval, speak(UNFINISHED_REQUEST), approve],
-  dictatedDecision: [hearApproval, dictate('approve')],
-  dictatedAnswer: [hearQuestion, dictate('SQLite')],
+  unclearAnswer: [playQuestionReadout, speak('SQLite', { isUncertain: true })],
+  decisionInSentence: [playApprovalReadout, speak(UNFINISHED_REQUEST), approve],
+  dictatedDecision: [playApprovalReadout, dictate('approve')],
+  dictatedAnswer: [playQuestionReadout, dictate('SQLite')],
   dictatedMessage: [dictate(MESSAGE)],
   cutOffDuringPause: [
     speak('pause listening'),
@@ -184,12 +199,12 @@ const OPENING_EPISODES: Episodes = {
     speak('resume listening', { mode: 'paused' }),
     createTap('listeningResumed'),
   ],
-  // Invariant 7
+  // Stops
   stopDuringSentence: [speak(UNFINISHED_REQUEST), createTap('stopAgentPressed'), waitFor(5000)],
   objection: [typePrompt, waitFor(100), speak(definePhrase(null, ['Wait!'])), listenToEnd, confirm],
 };
 
-/** Invariant 3. Any later speech may skip a reply, so these follow the random conversation. */
+/** For retention. Any later speech may skip a reply, so these follow the random conversation. */
 const CLOSING_EPISODES: Episodes = {
   turnEndWhileLoading: [
     writeOtherReply,

@@ -65,7 +65,7 @@ export type Observation =
 export type Observer = (observation: Observation) => void;
 
 /** The facts that the oracle may look up. None of them comes from the dialogue. */
-export interface World {
+export interface SystemProbe {
   now: () => number;
   /** The companion's state, as far as it has reached the device. */
   stores: HostStores;

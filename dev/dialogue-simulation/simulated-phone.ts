@@ -17,7 +17,7 @@ import type { SeededRandom } from '../simulation/seeded-random.ts';
 import type { VirtualClock } from '../simulation/virtual-clock.ts';
 import { createHostClient, type HostClient } from '../voice/host-client.ts';
 import { DEFAULT_SETTINGS } from '../voice/records.ts';
-import type { Observer, Tap, World } from './observations.ts';
+import type { Observer, Tap, SystemProbe } from './observations.ts';
 import type { SimulatedLink } from './simulated-link.ts';
 import { createSimulatedMicrophone, type SimulatedMicrophone } from './simulated-microphone.ts';
 
@@ -31,7 +31,7 @@ export type SynthesisFault = 'failed' | 'stopped' | 'hang';
 
 /** The real dialogue, stores and outbox, with a speaker, a microphone and a screen. */
 export interface SimulatedPhone extends Pick<
-  World,
+  SystemProbe,
   'getSettings' | 'hasSpokenOutput' | 'getDeviceState' | 'getShownSessionId'
 > {
   host: HostClient;

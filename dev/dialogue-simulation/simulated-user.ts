@@ -1,5 +1,10 @@
 import assert from 'node:assert/strict';
-import { asAgent, askQuestion, requestApproval, type Disturbance } from './disturbances.ts';
+import {
+  createAgentDisturbance,
+  askQuestion,
+  requestApproval,
+  type Disturbance,
+} from './disturbances.ts';
 import type { UserSpeech } from './observations.ts';
 import { finishWithLongReply } from './background-disturbances.ts';
 import { createPicker, pickOne, type Scenario } from './scenario.ts';
@@ -73,7 +78,7 @@ async function useMode(
 export async function holdConversation(scenario: Scenario): Promise<void> {
   const { random, clock, phone, presentedTexts } = scenario;
   const pickUtterance = createPicker(random, UTTERANCES);
-  const doubtProbability = pickOne(random, [0.03, 0.1, 0.25]);
+  const uncertaintyProbability = pickOne(random, [0.03, 0.1, 0.25]);
   let lastSpeech = { text: '', presentedCount: 0 };
 
   /** Speaks into a readout, if the microphone is open during one before the wait is over. */
@@ -100,11 +105,11 @@ export async function holdConversation(scenario: Scenario): Promise<void> {
     const createSpeech =
       responses && random.getBoolean(0.7) ? pickOne(random, responses) : pickUtterance();
     const intendedSpeech = createSpeech(scenario);
-    const doubtFactor = intendedSpeech.meaning === 'approve' ? 2 : 1;
+    const uncertaintyFactor = intendedSpeech.meaning === 'approve' ? 2 : 1;
     const speech = {
       ...intendedSpeech,
-      isUncertain: random.getBoolean(doubtProbability * doubtFactor),
-      isStartClipped: random.getBoolean(doubtProbability / 2),
+      isUncertain: random.getBoolean(uncertaintyProbability * uncertaintyFactor),
+      isStartClipped: random.getBoolean(uncertaintyProbability / 2),
     };
     lastSpeech = { text: speech.text, presentedCount: presentedTexts.length };
     await say(scenario, speech, true);
@@ -115,7 +120,8 @@ export async function holdConversation(scenario: Scenario): Promise<void> {
     const session = scenario.companion.sessions.get(phone.getShownSessionId() ?? '');
     if (!session) return;
     const { approvals, questions } = session.records;
-    if (approvals.length + questions.length === 0) asAgent(openRequest)(scenario, session);
+    if (approvals.length + questions.length === 0)
+      createAgentDisturbance(openRequest)(scenario, session);
     for (let count = 0; count < RESPONSE_COUNT; count++) {
       await waitForSilence(scenario, 2000, 10);
       await speak();
@@ -147,7 +153,7 @@ export function showAnySession({ phone, random }: Scenario): void {
   phone.showSession(pickOne(random, [...phone.host.stores.sessions.getState().keys()]));
 }
 
-/** Once nothing disturbs it, the app must fall silent, and must then owe the user nothing. */
+/** After the last disturbance, the app must become idle with no readout outstanding. */
 export async function endConversation(scenario: Scenario): Promise<void> {
   const { random, link, phone, presentedTexts, observe } = scenario;
   if (phone.getShownSessionId() === null) showAnySession(scenario);

@@ -5,7 +5,7 @@ import { createVirtualClock } from '../simulation/virtual-clock.ts';
 import { listReplySentenceIds } from './content.ts';
 import { startDisturbances } from './disturbance-schedule.ts';
 import { runClosingEpisode, runOpeningEpisode } from './episodes.ts';
-import type { Observation, Observer, World } from './observations.ts';
+import type { Observation, Observer, SystemProbe } from './observations.ts';
 import { createOracle } from './oracle/oracle.ts';
 import type { Scenario } from './scenario.ts';
 import { createSimulatedCompanion } from './simulated-companion.ts';
@@ -31,7 +31,7 @@ function flushMicrotasks(): Promise<void> {
   return new Promise((resolve) => process.nextTick(resolve));
 }
 
-function createWorld({ clock, companion, link, phone, explanations }: Scenario): World {
+function createSystemProbe({ clock, companion, link, phone, explanations }: Scenario): SystemProbe {
   const { host, getSettings, hasSpokenOutput, getDeviceState, getShownSessionId } = phone;
   return {
     now: clock.now,
@@ -107,7 +107,7 @@ export async function runDialogueSimulation(seed: number): Promise<RunResult> {
     explanations: new Map(),
     isPhoneUndisturbed: false,
   };
-  const checkObservation = createOracle(createWorld(scenario));
+  const checkObservation = createOracle(createSystemProbe(scenario));
 
   try {
     await flushMicrotasks();

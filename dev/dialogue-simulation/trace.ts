@@ -7,7 +7,7 @@ export interface TraceEntry {
 
 const MAX_LINE_LENGTH = 160;
 
-/** What shows that a set of runs has reached each behaviour: a pattern for its line in the trace. */
+/** What shows that a set of runs has reached each behavior: a pattern for its line in the trace. */
 const COUNTED_OUTCOMES = {
   utterances: /^user +ends/,
   sentences: /^app +says [^<]/,

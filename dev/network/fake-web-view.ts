@@ -1,7 +1,7 @@
 import { serveWebView, type Host } from '@voice-coding/client';
 import { createPageTracker, systemClock } from '@voice-coding/protocol';
 
-/** Takes the place of a phone's web view, which loads nothing and records the calls that it gets. */
+/** A fake of a phone's web view, which loads nothing and records the calls that it gets. */
 export async function openFakeWebView(
   { channel }: Host,
   sessionId: string,

@@ -4,10 +4,10 @@ import {
   createConversation,
   getConfigOptions,
   getControls,
-  listConversations,
+  listScriptedConversations,
   readTranscript,
   SLASH_COMMANDS,
-  type Conversation,
+  type ScriptedConversation,
 } from './conversation.ts';
 import { recordPrompt, runTurn } from './prompts.ts';
 import type { AgentState } from './state-directory.ts';
@@ -25,17 +25,17 @@ const INITIALIZE_RESPONSE: acp.InitializeResponse = {
 };
 
 export function createScriptedAgent(state: AgentState): acp.AgentApp {
-  const conversations = new Map<string, Conversation>();
+  const conversations = new Map<string, ScriptedConversation>();
   const runningTurns = new Map<string, AbortController>();
 
-  function getConversation(sessionId: string): Conversation {
+  function getConversation(sessionId: string): ScriptedConversation {
     const conversation = conversations.get(sessionId);
     if (!conversation) throw acp.RequestError.sessionNotFound(sessionId);
     return conversation;
   }
 
   function openConversation(
-    conversation: Conversation,
+    conversation: ScriptedConversation,
     client: acp.AgentContext,
   ): acp.NewSessionResponse {
     const sessionId = conversation.id;
@@ -56,7 +56,9 @@ export function createScriptedAgent(state: AgentState): acp.AgentApp {
     .onRequest('session/new', ({ params, client }) =>
       openConversation(createConversation(randomUUID(), params), client),
     )
-    .onRequest('session/list', ({ params }) => ({ sessions: listConversations(state, params.cwd) }))
+    .onRequest('session/list', ({ params }) => ({
+      sessions: listScriptedConversations(state, params.cwd),
+    }))
     .onRequest('session/load', async ({ params, client }) => {
       const { sessionId } = params;
       const loadError = state.loadErrors.readAll().at(-1);

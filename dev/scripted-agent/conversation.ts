@@ -23,7 +23,7 @@ export const SLASH_COMMANDS: AvailableCommand[] = [
   { name: 'test', description: 'Run the tests' },
 ];
 
-export interface Conversation {
+export interface ScriptedConversation {
   id: string;
   workDir: string;
   mcpServers: McpServer[];
@@ -34,11 +34,11 @@ export interface Conversation {
 export function createConversation(
   id: string,
   { cwd, mcpServers = [] }: { cwd: string; mcpServers?: McpServer[] },
-): Conversation {
+): ScriptedConversation {
   return { id, workDir: cwd, mcpServers, modeId: 'default', modelId: 'fast' };
 }
 
-export function getConfigOptions({ modelId }: Conversation): SessionConfigOption[] {
+export function getConfigOptions({ modelId }: ScriptedConversation): SessionConfigOption[] {
   return [
     {
       id: 'model',
@@ -51,7 +51,7 @@ export function getConfigOptions({ modelId }: Conversation): SessionConfigOption
   ];
 }
 
-export function getControls(conversation: Conversation): LoadSessionResponse {
+export function getControls(conversation: ScriptedConversation): LoadSessionResponse {
   return {
     modes: { currentModeId: conversation.modeId, availableModes: MODES },
     configOptions: getConfigOptions(conversation),
@@ -60,7 +60,7 @@ export function getControls(conversation: Conversation): LoadSessionResponse {
 
 export function appendTranscript(
   state: AgentState,
-  { id, workDir }: Pick<Conversation, 'id' | 'workDir'>,
+  { id, workDir }: Pick<ScriptedConversation, 'id' | 'workDir'>,
   role: Transcript['role'],
   text: string,
 ): void {
@@ -72,7 +72,10 @@ export function readTranscript(state: AgentState, conversationId: string): Trans
 }
 
 /** A conversation's title is its first prompt. */
-export function listConversations(state: AgentState, workDir?: string | null): SessionInfo[] {
+export function listScriptedConversations(
+  state: AgentState,
+  workDir?: string | null,
+): SessionInfo[] {
   const conversations = new Map<string, SessionInfo>();
   for (const entry of state.transcripts.readAll()) {
     if (workDir && entry.workDir !== workDir) continue;

@@ -1,16 +1,16 @@
 import type { AgentContext, ContentBlock, PromptResponse } from '@agentclientprotocol/sdk';
-import { appendTranscript, type Conversation } from './conversation.ts';
+import { appendTranscript, type ScriptedConversation } from './conversation.ts';
 import { runDemo } from './demo/index.ts';
 import { findScript, runSteps } from './script.ts';
 import type { AgentState } from './state-directory.ts';
-import type { Turn } from './turn.ts';
+import type { ScriptedTurn } from './turn.ts';
 
 const DEFAULT_USAGE = { inputTokens: 100, outputTokens: 20 };
 
 /** Returns the prompt's text. */
 export function recordPrompt(
   state: AgentState,
-  conversation: Conversation,
+  conversation: ScriptedConversation,
   blocks: ContentBlock[],
   { isSteering }: { isSteering: boolean },
 ): string {
@@ -34,11 +34,11 @@ export function recordPrompt(
 }
 
 export async function runTurn(
-  fields: Pick<Turn, 'state' | 'conversation' | 'promptText' | 'signal'>,
+  fields: Pick<ScriptedTurn, 'state' | 'conversation' | 'promptText' | 'signal'>,
   client: AgentContext,
 ): Promise<PromptResponse & { usage: object }> {
   const { conversation, signal } = fields;
-  const turn: Turn = {
+  const turn: ScriptedTurn = {
     ...fields,
     client,
     usage: DEFAULT_USAGE,

@@ -20,7 +20,7 @@ import { requestToolCall } from './steps/tool-request.ts';
 import { sendUpdates } from './steps/updates.ts';
 import { setUsage } from './steps/usage.ts';
 import { waitForRelease } from './steps/wait.ts';
-import type { Turn } from './turn.ts';
+import type { ScriptedTurn } from './turn.ts';
 
 /** A step's fields are its handler's second parameter. A handler returns `false` for a rejected approval. */
 const STEP_HANDLERS = {
@@ -51,7 +51,7 @@ const STEP_HANDLERS = {
 };
 
 type StepHandlers = typeof STEP_HANDLERS;
-type StepFields<Handler> = Handler extends (turn: Turn, fields: infer Fields) => unknown
+type StepFields<Handler> = Handler extends (turn: ScriptedTurn, fields: infer Fields) => unknown
   ? Fields
   : never;
 
@@ -64,10 +64,10 @@ export type Step = {
 
 const DEFAULT_REJECTION_STEPS: Step[] = [{ type: 'reply', text: 'Understood. I changed nothing.' }];
 
-export async function runSteps(turn: Turn, steps: Step[]): Promise<void> {
+export async function runSteps(turn: ScriptedTurn, steps: Step[]): Promise<void> {
   for (const step of steps) {
     turn.signal.throwIfAborted();
-    const runStep = STEP_HANDLERS[step.type] as (turn: Turn, step: Step) => unknown;
+    const runStep = STEP_HANDLERS[step.type] as (turn: ScriptedTurn, step: Step) => unknown;
     if ((await runStep(turn, step)) === false) {
       return runSteps(turn, step.onRejected ?? DEFAULT_REJECTION_STEPS);
     }
@@ -75,7 +75,7 @@ export async function runSteps(turn: Turn, steps: Step[]): Promise<void> {
 }
 
 /** Returns the steps of the latest script whose trigger occurs in the prompt, ignoring case. */
-export function findScript({ state, promptText }: Turn): Step[] | undefined {
+export function findScript({ state, promptText }: ScriptedTurn): Step[] | undefined {
   const text = promptText.toLowerCase();
   const script = state.scripts
     .readAll()

@@ -1,10 +1,10 @@
 import type { AgentContext, SessionUpdate } from '@agentclientprotocol/sdk';
-import type { Conversation } from './conversation.ts';
+import type { ScriptedConversation } from './conversation.ts';
 import type { AgentState } from './state-directory.ts';
 
 /** One prompt being answered. */
-export interface Turn {
-  conversation: Conversation;
+export interface ScriptedTurn {
+  conversation: ScriptedConversation;
   promptText: string;
   state: AgentState;
   client: AgentContext;

@@ -34,7 +34,7 @@ export interface SimulationState {
   clientWarnings: Set<string>;
 }
 
-/** Virtual time stands still during real I/O, so that a seed always gives the same run. */
+/** Virtual time does not advance during real I/O, so that a seed always gives the same run. */
 async function waitUntilIdle(): Promise<void> {
   for (let idleIterationCount = 0; idleIterationCount < 2;) {
     await setImmediate();

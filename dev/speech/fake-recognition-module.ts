@@ -168,7 +168,7 @@ export function createFakeRecognitionModule(
     else cancelTask();
   }
 
-  /** A task recognises a word only if it captured all of it. */
+  /** A task recognizes a word only if it captured all of it. */
   function speakWord(word: string, durationMs: number): void {
     const task = currentTask;
     const wordNumber = ++spokenWordCount;

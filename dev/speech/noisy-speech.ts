@@ -64,7 +64,7 @@ export function mixSpeechWithNoise(clips: SpeechClip[], options: MixOptions): No
   return { samples, phrasesByClip };
 }
 
-/** The phone measures the volume of the mix, and recognises every word that it captures. */
+/** The phone measures the volume of the mix, and recognizes every word that it captures. */
 export async function playNoisySpeech(
   { device, clock }: PhoneListener,
   { samples, phrasesByClip }: NoisySpeech,

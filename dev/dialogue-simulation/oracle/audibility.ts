@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { Observer, World } from '../observations.ts';
+import type { Observer, SystemProbe } from '../observations.ts';
 
 /** The longest sentence or hang, which the earcon does not interrupt. */
 const MAX_EARCON_DELAY_MS = 25_000;
@@ -15,8 +15,8 @@ const AUTOMATIC_COMMANDS = [
   'user.message',
 ];
 
-/** Invariant 5: each utterance and each end of listening is followed by a sound. */
-export function monitorAudibility(world: World): Observer {
+/** Asserts that each utterance and each end of listening is followed by a sound. */
+export function monitorAudibility(system: SystemProbe): Observer {
   /** A later utterance, a touch or a change of the settings supersedes it. */
   let unansweredText: string | null = null;
   let isSuperseded = false;
@@ -24,12 +24,12 @@ export function monitorAudibility(world: World): Observer {
   let backgroundedAt = 0;
 
   return (observation) => {
-    if (!world.getSettings().readouts) listeningEndedAt = Infinity;
+    if (!system.getSettings().readouts) listeningEndedAt = Infinity;
     assert(
-      world.now() - listeningEndedAt < MAX_EARCON_DELAY_MS,
+      system.now() - listeningEndedAt < MAX_EARCON_DELAY_MS,
       'listening ended without an earcon',
     );
-    isSuperseded ||= !world.hasSpokenOutput();
+    isSuperseded ||= !system.hasSpokenOutput();
     switch (observation.type) {
       case 'speechStarted':
         isSuperseded = false;
@@ -47,16 +47,17 @@ export function monitorAudibility(world: World): Observer {
         isSuperseded ||= observation.type === 'tapped' || observation.cause === 'touch';
         break;
       case 'deviceChanged':
-        if (observation.change === 'background') backgroundedAt = world.now();
+        if (observation.change === 'background') backgroundedAt = system.now();
         if (observation.change !== 'foreground') break;
         assert(
-          world.now() - Math.max(listeningEndedAt, backgroundedAt) < MAX_BACKGROUND_EARCON_DELAY_MS,
+          system.now() - Math.max(listeningEndedAt, backgroundedAt) <
+            MAX_BACKGROUND_EARCON_DELAY_MS,
           'listening ended without an earcon in the background',
         );
         break;
       case 'listeningEnded':
-        if (world.getSettings().readouts)
-          listeningEndedAt = Math.min(listeningEndedAt, world.now());
+        if (system.getSettings().readouts)
+          listeningEndedAt = Math.min(listeningEndedAt, system.now());
         break;
       case 'playbackStarted':
         if (observation.text === '<paused>') listeningEndedAt = Infinity;
@@ -74,19 +75,19 @@ export function monitorAudibility(world: World): Observer {
   };
 }
 
-/** Invariant 5: the outcome of a failed command or an undelivered message is the failure's earcon. */
-export function monitorFailures(world: World): Observer {
+/** Asserts that the outcome of a failed command or an undelivered message is the failure's earcon. */
+export function monitorFailures(system: SystemProbe): Observer {
   const silentFailures = new Set<string>();
   let previousUndeliveredCount = 0;
 
   return (observation) => {
-    const undeliveredCount = world.countUndeliveredMessages();
+    const undeliveredCount = system.countUndeliveredMessages();
     if (undeliveredCount > previousUndeliveredCount) {
       silentFailures.add(previousUndeliveredCount === 0 ? 'user.message' : 'a further message');
     }
     if (undeliveredCount === 0) silentFailures.delete('user.message');
     previousUndeliveredCount = undeliveredCount;
-    if (!world.getSettings().readouts) {
+    if (!system.getSettings().readouts) {
       silentFailures.clear();
       return;
     }

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import type { SessionNotification } from '@voice-coding/voice';
 import { listItemNames } from '../content.ts';
-import type { Observer, World } from '../observations.ts';
+import type { Observer, SystemProbe } from '../observations.ts';
 import type { Listener } from './listener.ts';
 
 /** The app never listens in the background or during a request, and speaks only where it may. */
-export function monitorAudioUse(world: World): Observer {
+export function monitorAudioUse(system: SystemProbe): Observer {
   return (observation) => {
     if (observation.type !== 'playbackEnded' || observation.result !== 'completed') return;
     const { text } = observation;
-    const { isForeground, isCapturing, audioRoute } = world.getDeviceState();
-    const { backgroundRunning, speaksOnLoudspeaker, voiceInterruption } = world.getSettings();
+    const { isForeground, isCapturing, audioRoute } = system.getDeviceState();
+    const { backgroundRunning, speaksOnLoudspeaker, voiceInterruption } = system.getSettings();
     const mayCapture =
       voiceInterruption &&
       isForeground &&
@@ -23,8 +23,8 @@ export function monitorAudioUse(world: World): Observer {
   };
 }
 
-/** Invariant 6: speech over a readout is not sent by itself if it could be the readout's echo. */
-export function monitorInterruptions(_world: World, listener: Listener): Observer {
+/** Asserts that speech over a readout is not sent by itself if it could be the readout's echo. */
+export function monitorInterruptions(_system: SystemProbe, listener: Listener): Observer {
   const suspectNames = new Set<string>();
   return (observation) => {
     if (observation.type === 'speechStarted') {
@@ -38,9 +38,9 @@ export function monitorInterruptions(_world: World, listener: Listener): Observe
   };
 }
 
-/** Invariant 4 for notifications: each one is true by the time that the clock moves on. */
-export function monitorNotifications(world: World): Observer {
-  const { sessions, approvals, questions, turns } = world.stores;
+/** Asserts that each notification is true before the clock advances. */
+export function monitorNotifications(system: SystemProbe): Observer {
+  const { sessions, approvals, questions, turns } = system.stores;
   let falseSince = Infinity;
 
   function isTrue({ session: { sessionId }, title, body }: SessionNotification): boolean {
@@ -60,8 +60,8 @@ export function monitorNotifications(world: World): Observer {
   }
 
   return () => {
-    const falseItem = world.getDeviceState().notifications.find((item) => !isTrue(item));
-    falseSince = falseItem ? Math.min(falseSince, world.now()) : Infinity;
-    assert(world.now() <= falseSince, `"${falseItem?.title}: ${falseItem?.body}" is still shown`);
+    const falseItem = system.getDeviceState().notifications.find((item) => !isTrue(item));
+    falseSince = falseItem ? Math.min(falseSince, system.now()) : Infinity;
+    assert(system.now() <= falseSince, `"${falseItem?.title}: ${falseItem?.body}" is still shown`);
   };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { CommandInput } from '@voice-coding/protocol';
 import { GRANT_SHEET_PREFIX, listItemNames } from '../content.ts';
-import type { Observer, World } from '../observations.ts';
+import type { Observer, SystemProbe } from '../observations.ts';
 import type { HeardRequest, Listener } from './listener.ts';
 
 function assertHeard(
@@ -26,9 +26,9 @@ function assertHeard(
   }
 }
 
-/** Invariant 1: a decision or an answer applies to what was heard last. */
+/** Asserts that a decision or an answer applies to what was heard last. */
 export function monitorDecisions(
-  { stores, getShownSessionId }: World,
+  { stores, getShownSessionId }: SystemProbe,
   listener: Listener,
 ): Observer {
   const requestsByItem = new Map<string, HeardRequest | null>();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { CommandType } from '@voice-coding/protocol';
 import { listItemNames, OPTION_LABELS } from '../content.ts';
-import type { Command, Observer, UserSpeech, World } from '../observations.ts';
+import type { Command, Observer, UserSpeech, SystemProbe } from '../observations.ts';
 import type { Listener } from './listener.ts';
 
 const INTENTS_BY_COMMAND: Partial<Record<CommandType, string[]>> = {
@@ -33,8 +33,8 @@ function listRequiredIntents({ commandType, input }: Command): string[] | undefi
   }
 }
 
-/** Invariant 6: only what the user has said or confirmed beyond doubt acts. */
-export function monitorIntent(world: World, listener: Listener): Observer {
+/** Asserts that only what the user has said or confirmed beyond doubt acts. */
+export function monitorIntent(system: SystemProbe, listener: Listener): Observer {
   /** By item name. */
   const modes = new Map<string, UserSpeech['mode']>();
   let stopPressedAt: number | null = null;
@@ -47,10 +47,10 @@ export function monitorIntent(world: World, listener: Listener): Observer {
   return (observation) => {
     switch (observation.type) {
       case 'tapped':
-        if (observation.tap === 'stopAgentPressed') stopPressedAt = world.now();
+        if (observation.tap === 'stopAgentPressed') stopPressedAt = system.now();
         break;
       case 'commandSent':
-        if (observation.commandType === 'session.cancel' && stopPressedAt === world.now()) break;
+        if (observation.commandType === 'session.cancel' && stopPressedAt === system.now()) break;
         assertIntent(observation.commandType, listRequiredIntents(observation));
         break;
       case 'sessionShown': {
@@ -58,7 +58,7 @@ export function monitorIntent(world: World, listener: Listener): Observer {
         if (cause !== 'voice') break;
         assertIntent(`a switch to ${sessionId}`, [`switch to ${sessionId}`]);
         assert(
-          world.stores.sessions.getState().has(sessionId ?? ''),
+          system.stores.sessions.getState().has(sessionId ?? ''),
           `${sessionId} does not exist`,
         );
         break;
@@ -74,7 +74,7 @@ export function monitorIntent(world: World, listener: Listener): Observer {
         }
         break;
       case 'runEnded': {
-        const drafts = [...world.stores.sessions.getState().keys()].map(world.getDraft);
+        const drafts = [...system.stores.sessions.getState().keys()].map(system.getDraft);
         const name = drafts.flatMap(listItemNames).find((item) => modes.get(item) === 'paused');
         assert(name === undefined, `${name} was said during a pause, and saved`);
         break;

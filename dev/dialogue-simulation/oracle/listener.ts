@@ -4,7 +4,7 @@ import {
   GRANT_SHEET_PREFIX,
   listReplySentenceIds,
 } from '../content.ts';
-import type { Observer, UserSpeech, World } from '../observations.ts';
+import type { Observer, UserSpeech, SystemProbe } from '../observations.ts';
 
 const UNFINISHED_SENTENCE_TIMEOUT_MS = 3000;
 const QUESTION_TIMEOUT_MS = 15_000;
@@ -53,7 +53,7 @@ function isDecision(meaning: string | null): boolean {
   return meaning === 'approve' || meaning === 'reject';
 }
 
-export function createListener(world: World): Listener {
+export function createListener(system: SystemProbe): Listener {
   let namedSessionId: string | null = null;
   let request: HeardRequest | null = null;
   let displayed: { requestId: string | null; question: string } | null = null;
@@ -66,8 +66,8 @@ export function createListener(world: World): Listener {
   let context: SpeechContext | null = null;
 
   function findMentionedRequestId(text: string): string | undefined {
-    const [oldestApproval] = [...world.stores.approvals.getState().values()].filter(
-      ({ sessionId }) => sessionId === world.getShownSessionId(),
+    const [oldestApproval] = [...system.stores.approvals.getState().values()].filter(
+      ({ sessionId }) => sessionId === system.getShownSessionId(),
     );
     const isGrantSheet =
       text.startsWith('Allow project edits') && oldestApproval?.action.type === 'grant';
@@ -79,7 +79,7 @@ export function createListener(world: World): Listener {
     questionEndsAt = 0;
     // A task quotes the user, whose words can contain the label of a deleted session.
     const sessionId = text.startsWith('Added the task') ? undefined : findSessionId(text);
-    if (sessionId !== undefined && sessionId !== world.getShownSessionId()) {
+    if (sessionId !== undefined && sessionId !== system.getShownSessionId()) {
       namedSessionId = sessionId;
       request = null;
     }
@@ -88,8 +88,8 @@ export function createListener(world: World): Listener {
 
   function completeSentence(text: string): void {
     const id = findMentionedRequestId(text);
-    if (findSessionId(text) === world.getShownSessionId())
-      namedSessionId = world.getShownSessionId();
+    if (findSessionId(text) === system.getShownSessionId())
+      namedSessionId = system.getShownSessionId();
     if (id !== undefined) request ??= { id, sessionId: namedSessionId, sentences: [] };
     if (request?.sentences) {
       request = { ...request, sessionId: namedSessionId, sentences: [...request.sentences, text] };
@@ -99,17 +99,17 @@ export function createListener(world: World): Listener {
     const isReply = listReplySentenceIds(text).length > 0;
     recentSentences = startsQuestion || isReply ? [text] : [...recentSentences, text];
     const endsQuestion = text === 'Yes or no?' && !recentSentences.includes('<failed>');
-    questionEndsAt = endsQuestion ? world.now() + QUESTION_TIMEOUT_MS : 0;
-    if (text === 'Yes or no?') confirmationEndsAt = world.now() + QUESTION_TIMEOUT_MS;
+    questionEndsAt = endsQuestion ? system.now() + QUESTION_TIMEOUT_MS : 0;
+    if (text === 'Yes or no?') confirmationEndsAt = system.now() + QUESTION_TIMEOUT_MS;
   }
 
   function findConfirmedMeaning(): string | null {
-    if (world.now() > confirmationEndsAt) return null;
+    if (system.now() > confirmationEndsAt) return null;
     const question = recentSentences.join(' ');
     if (!recentSentences.some((sentence) => sentence.endsWith('Yes or no?'))) return null;
     const confirmation = CONFIRMATIONS.find(([pattern]) => pattern.test(question));
     return confirmation
-      ? question.replace(...confirmation).replace('SESSION', world.getShownSessionId() ?? '')
+      ? question.replace(...confirmation).replace('SESSION', system.getShownSessionId() ?? '')
       : null;
   }
 
@@ -123,11 +123,11 @@ export function createListener(world: World): Listener {
     if (mode === 'dictating')
       return meaning === 'send that' || meaning === 'scratch that' ? meaning : null;
     const continuesSentence =
-      openSentence?.sessionId === world.getShownSessionId() && world.now() < openSentence.endsAt;
+      openSentence?.sessionId === system.getShownSessionId() && system.now() < openSentence.endsAt;
     if (continuesSentence && !meaning?.startsWith('stop')) return null;
     const confirmedMeaning = findConfirmedMeaning();
     const isOtherQuestionOpen =
-      world.now() < questionEndsAt && !isDecision(confirmedMeaning ?? meaning);
+      system.now() < questionEndsAt && !isDecision(confirmedMeaning ?? meaning);
     if (isDecision(meaning) && isOtherQuestionOpen) return null;
     // "Approve it" is no decision, but it is a "yes" to "Did you say approve?".
     const echoesQuestion = speech.text.toLowerCase() === `${confirmedMeaning} it.`;
@@ -141,7 +141,7 @@ export function createListener(world: World): Listener {
   function readScreen(): void {
     if (!displayed) return;
     const { requestId: id, question } = displayed;
-    namedSessionId = world.getShownSessionId();
+    namedSessionId = system.getShownSessionId();
     request =
       id === null
         ? null
@@ -164,7 +164,7 @@ export function createListener(world: World): Listener {
         break;
       case 'deviceChanged':
         // It precedes the change, so this is the last screen before the audio returns.
-        if (!world.hasSpokenOutput()) readScreen();
+        if (!system.hasSpokenOutput()) readScreen();
         break;
       case 'sessionShown':
         namedSessionId = observation.sessionId;
@@ -177,15 +177,15 @@ export function createListener(world: World): Listener {
         break;
       case 'speechStarted': {
         const { speech } = observation;
-        if (!world.hasSpokenOutput()) readScreen();
-        const sessionId = world.getShownSessionId();
+        if (!system.hasSpokenOutput()) readScreen();
+        const sessionId = system.getShownSessionId();
         context = { speech, sessionId, request, intent: findIntent(speech), isRecognized: false };
         break;
       }
       case 'speechRecognized': {
         if (!context) break;
         const { speech, sessionId } = context;
-        const endsAt = world.now() + UNFINISHED_SENTENCE_TIMEOUT_MS;
+        const endsAt = system.now() + UNFINISHED_SENTENCE_TIMEOUT_MS;
         context.isRecognized = true;
         openSentence = speech.isUnfinished && !speech.mode ? { sessionId, endsAt } : null;
         recentSentences = [];

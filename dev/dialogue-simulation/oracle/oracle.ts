@@ -1,4 +1,4 @@
-import type { Observer, World } from '../observations.ts';
+import type { Observer, SystemProbe } from '../observations.ts';
 import { monitorAudibility, monitorFailures } from './audibility.ts';
 import { monitorAudioUse, monitorInterruptions, monitorNotifications } from './background.ts';
 import { monitorDecisions } from './decisions.ts';
@@ -26,8 +26,8 @@ const MONITORS = [
 ];
 
 /** Throws at the first observation that violates an invariant. It shares no code with the dialogue. */
-export function createOracle(world: World): Observer {
-  const listener = createListener(world);
-  const observers = [listener.observe, ...MONITORS.map((monitor) => monitor(world, listener))];
+export function createOracle(system: SystemProbe): Observer {
+  const listener = createListener(system);
+  const observers = [listener.observe, ...MONITORS.map((monitor) => monitor(system, listener))];
   return (observation) => observers.forEach((observe) => observe(observation));
 }

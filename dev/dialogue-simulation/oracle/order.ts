@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { listReplySentenceIds } from '../content.ts';
-import type { Observation, Observer, World } from '../observations.ts';
+import type { Observation, Observer, SystemProbe } from '../observations.ts';
 import type { Listener } from './listener.ts';
 
 const SKIPPING_MEANINGS = ['skip', 'stop', 'stop talking', 'read everything'];
 
-/** Invariant 2: what the agent wrote just before a request is read before it, unless the user skips it. */
-export function monitorOrder(world: World, listener: Listener): Observer {
+/** Asserts that what the agent wrote just before a request is read before it, unless the user skips it. */
+export function monitorOrder(system: SystemProbe, listener: Listener): Observer {
   const playedIds = new Set<string>();
   const skippedIds = new Set<string>();
   let wasLoadFailureSpoken = false;
@@ -21,10 +21,10 @@ export function monitorOrder(world: World, listener: Listener): Observer {
   }
 
   return (observation) => {
-    const isSilent = observation.type === 'deviceChanged' && !world.hasSpokenOutput();
+    const isSilent = observation.type === 'deviceChanged' && !system.hasSpokenOutput();
     if (isSilent || skipsReplies(observation)) {
-      for (const sessionId of world.stores.sessions.getState().keys()) {
-        for (const id of world.listReplySentences(sessionId)) skippedIds.add(id);
+      for (const sessionId of system.stores.sessions.getState().keys()) {
+        for (const id of system.listReplySentences(sessionId)) skippedIds.add(id);
       }
     }
     if (observation.type !== 'playbackStarted') return;
@@ -33,10 +33,10 @@ export function monitorOrder(world: World, listener: Listener): Observer {
     wasLoadFailureSpoken ||= text.startsWith('I could not load');
     if (!/^(Approve or reject|Which store)/.test(text)) return;
 
-    const history = world.stores.messages.getHistory(world.getShownSessionId() ?? '');
+    const history = system.stores.messages.getHistory(system.getShownSessionId() ?? '');
     if (wasLoadFailureSpoken && !history.store.getState().isSynchronized) return;
     const requestId = listener.getRequest()?.id ?? '';
-    const explanation = world.explanations.get(requestId) ?? [];
+    const explanation = system.explanations.get(requestId) ?? [];
     // Skipping a reply also skips what is appended to it later.
     if (explanation.some((id) => skippedIds.has(id))) return;
     const unreadId = explanation.find((id) => !playedIds.has(id));

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { listItemNames, listReplySentenceIds, SESSION_IDS } from '../content.ts';
-import type { Observer, World } from '../observations.ts';
+import type { Observer, SystemProbe } from '../observations.ts';
 import type { Listener } from './listener.ts';
 
-/** Invariant 3, for the agent's words: "read everything" reaches every unread sentence. */
-export function monitorReplyRetention(world: World): Observer {
+/** Asserts that "read everything" reaches every unread sentence. */
+export function monitorReplyRetention(system: SystemProbe): Observer {
   const heardIds = new Set<string>();
   return (observation) => {
     if (observation.type === 'playbackEnded' && observation.result === 'completed') {
       for (const id of listReplySentenceIds(observation.text)) heardIds.add(id);
     } else if (observation.type === 'everythingRead') {
-      const unreadId = world
+      const unreadId = system
         .listReplySentences(observation.sessionId)
         .find((id) => !heardIds.has(id));
       assert(unreadId === undefined, `"read everything" does not reach "${unreadId}"`);
@@ -18,19 +18,19 @@ export function monitorReplyRetention(world: World): Observer {
   };
 }
 
-/** Invariant 3: the shown session's final reply is read, unless the user's input has skipped it. */
-export function monitorFinalReply(world: World): Observer {
+/** Asserts that the shown session's final reply is read, unless the user's input has skipped it. */
+export function monitorFinalReply(system: SystemProbe): Observer {
   const playedOrSkippedIds = new Set<string>();
   return (observation) => {
     const { type } = observation;
-    const isSilent = type === 'deviceChanged' && !world.hasSpokenOutput();
-    const sessionId = world.getShownSessionId() ?? '';
+    const isSilent = type === 'deviceChanged' && !system.hasSpokenOutput();
+    const sessionId = system.getShownSessionId() ?? '';
     if (type === 'playbackStarted') {
       for (const id of listReplySentenceIds(observation.text)) playedOrSkippedIds.add(id);
     } else if (['speechRecognized', 'tapped', 'buttonPressed'].includes(type) || isSilent) {
-      for (const id of SESSION_IDS.flatMap(world.listReplySentences)) playedOrSkippedIds.add(id);
-    } else if (type === 'runEnded' && world.hasSpokenOutput()) {
-      const [firstId] = world.listFinalReplySentences(sessionId);
+      for (const id of SESSION_IDS.flatMap(system.listReplySentences)) playedOrSkippedIds.add(id);
+    } else if (type === 'runEnded' && system.hasSpokenOutput()) {
+      const [firstId] = system.listFinalReplySentences(sessionId);
       assert(
         firstId === undefined || playedOrSkippedIds.has(firstId),
         `"${firstId}", the final reply of ${sessionId}, was not read`,
@@ -39,8 +39,8 @@ export function monitorFinalReply(world: World): Observer {
   };
 }
 
-/** Invariant 3, for the user's words: each reaches its own session once, or that session's draft. */
-export function monitorSpeechRetention(world: World, listener: Listener): Observer {
+/** Asserts that each utterance reaches its own session once, or that session's draft. */
+export function monitorSpeechRetention(system: SystemProbe, listener: Listener): Observer {
   /** By item name. */
   const sessionIds = new Map<string, string>();
   const submittedNames = new Set<string>();
@@ -59,7 +59,7 @@ export function monitorSpeechRetention(world: World, listener: Listener): Observ
     for (const name of listItemNames(speech.text)) {
       if (!submittedNames.has(name)) unaccountedNames.add(name);
       // The app asks about a doubtful task or free-text answer, and the user may decline it.
-      const acceptsFreeText = [...world.stores.questions.getState().values()].some(
+      const acceptsFreeText = [...system.stores.questions.getState().values()].some(
         (question) => question.sessionId === sessionId && question.fields[0]?.allowsFreeText,
       );
       if (acceptsFreeText || speech.meaning !== context.intent) unaccountedNames.delete(name);
@@ -67,11 +67,11 @@ export function monitorSpeechRetention(world: World, listener: Listener): Observ
   }
 
   return (observation) => {
-    if (!world.hasSpokenOutput()) unreportedNames.clear();
+    if (!system.hasSpokenOutput()) unreportedNames.clear();
     switch (observation.type) {
       case 'speechStarted':
         for (const name of listItemNames(observation.speech.text)) {
-          sessionIds.set(name, world.getShownSessionId() ?? '');
+          sessionIds.set(name, system.getShownSessionId() ?? '');
           if (!observation.speech.mode) unreportedNames.add(name);
         }
         break;
@@ -106,9 +106,9 @@ export function monitorSpeechRetention(world: World, listener: Listener): Observ
       case 'runEnded':
         for (const name of unaccountedNames) {
           const sessionId = sessionIds.get(name) ?? '';
-          const isDeleted = !world.stores.sessions.getState().has(sessionId);
+          const isDeleted = !system.stores.sessions.getState().has(sessionId);
           assert(
-            isDeleted || listItemNames(world.getDraft(sessionId)).includes(name),
+            isDeleted || listItemNames(system.getDraft(sessionId)).includes(name),
             `${name} was neither sent nor saved in the draft of ${sessionId}`,
           );
           assert(!unreportedNames.has(name), `${name} was not sent, and the user was not told`);

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import type { Observer, World } from '../observations.ts';
+import type { Observer, SystemProbe } from '../observations.ts';
 import type { Listener } from './listener.ts';
 import { countHeldMessages } from './truth.ts';
 
-/** Invariant 7: a stop is sent, nothing starts by itself after it, and the held messages are counted. */
-export function monitorStops(world: World, listener: Listener): Observer {
+/** Asserts that a stop is sent, nothing starts by itself after it, and the held messages are counted. */
+export function monitorStops(system: SystemProbe, listener: Listener): Observer {
   /** The sessions that were stopped since the user last finished speaking. */
   const stoppedSessionIds = new Set<string>();
   /** The sessions whose held messages have not been counted aloud. Any input may skip that. */
@@ -14,14 +14,14 @@ export function monitorStops(world: World, listener: Listener): Observer {
   let wasStopSentDuringSpeech = false;
 
   return (observation) => {
-    assert(world.now() <= stopRequestedAt, '"stop the agent" sent no session.cancel');
-    for (const sessionId of world.stores.promptQueues.getState().keys()) {
-      const heldCount = countHeldMessages(world, sessionId);
+    assert(system.now() <= stopRequestedAt, '"stop the agent" sent no session.cancel');
+    for (const sessionId of system.stores.promptQueues.getState().keys()) {
+      const heldCount = countHeldMessages(system, sessionId);
       if (heldCount > (heldCounts.get(sessionId) ?? 0)) uncountedSessionIds.add(sessionId);
-      if (heldCount === 0 || !world.hasSpokenOutput()) uncountedSessionIds.delete(sessionId);
+      if (heldCount === 0 || !system.hasSpokenOutput()) uncountedSessionIds.delete(sessionId);
       heldCounts.set(sessionId, heldCount);
     }
-    const shownSessionId = world.getShownSessionId() ?? '';
+    const shownSessionId = system.getShownSessionId() ?? '';
     switch (observation.type) {
       case 'speechRecognized':
         stoppedSessionIds.clear();
@@ -29,11 +29,11 @@ export function monitorStops(world: World, listener: Listener): Observer {
         if (
           !wasStopSentDuringSpeech &&
           listener.getIntent() === 'stop the agent' &&
-          world.getSettings().voiceCommands &&
+          system.getSettings().voiceCommands &&
           listener.getContext()?.sessionId === shownSessionId &&
           observation.speech.meaning !== 'yes'
         ) {
-          stopRequestedAt = world.now();
+          stopRequestedAt = system.now();
         }
         break;
       case 'speechStarted':

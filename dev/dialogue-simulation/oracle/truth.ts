@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { findSessionId } from '../content.ts';
-import type { Observer, World } from '../observations.ts';
+import type { Observer, SystemProbe } from '../observations.ts';
 
 /** `sessionId` is the session that the sentence names, or else the one that was shown at its start. */
 type Claim = readonly [
   pattern: RegExp,
-  isTrue: (world: World, sessionId: string, sentence: string) => boolean,
+  isTrue: (system: SystemProbe, sessionId: string, sentence: string) => boolean,
 ];
 
 function hasRequest(
-  { stores }: World,
+  { stores }: SystemProbe,
   sessionId: string,
   kind: 'approvals' | 'questions',
 ): boolean {
@@ -19,11 +19,11 @@ function hasRequest(
   );
 }
 
-function getTurnState({ stores }: World, sessionId: string): string | undefined {
+function getTurnState({ stores }: SystemProbe, sessionId: string): string | undefined {
   return stores.turns.getState().get(sessionId)?.state;
 }
 
-export function countHeldMessages({ stores }: World, sessionId: string): number {
+export function countHeldMessages({ stores }: SystemProbe, sessionId: string): number {
   return (
     stores.promptQueues
       .getState()
@@ -35,49 +35,49 @@ export function countHeldMessages({ stores }: World, sessionId: string): number 
 const CLAIMS: readonly Claim[] = [
   [
     /is waiting for an approval|approval is still waiting/,
-    (world, id) => hasRequest(world, id, 'approvals'),
+    (system, id) => hasRequest(system, id, 'approvals'),
   ],
-  [/has a question|question is still waiting/, (world, id) => hasRequest(world, id, 'questions')],
-  [/^Approve or reject/, (world, id) => hasRequest(world, id, 'approvals')],
+  [/has a question|question is still waiting/, (system, id) => hasRequest(system, id, 'questions')],
+  [/^Approve or reject/, (system, id) => hasRequest(system, id, 'approvals')],
   [
     /^Open the app to answer/,
-    (world, id) =>
-      !world.getDeviceState().isForeground &&
-      (hasRequest(world, id, 'approvals') || hasRequest(world, id, 'questions')),
+    (system, id) =>
+      !system.getDeviceState().isForeground &&
+      (hasRequest(system, id, 'approvals') || hasRequest(system, id, 'questions')),
   ],
-  [/^The agent has stopped/, (world, id) => getTurnState(world, id) === 'cancelled'],
-  [/^Still working|is working:/, (world, id) => getTurnState(world, id) === 'running'],
-  [/ is idle/, (world, id) => getTurnState(world, id) !== 'running'],
-  [/has messages on hold/, (world, id) => countHeldMessages(world, id) > 0],
+  [/^The agent has stopped/, (system, id) => getTurnState(system, id) === 'cancelled'],
+  [/^Still working|is working:/, (system, id) => getTurnState(system, id) === 'running'],
+  [/ is idle/, (system, id) => getTurnState(system, id) !== 'running'],
+  [/has messages on hold/, (system, id) => countHeldMessages(system, id) > 0],
   [
     /^\d+ messages? on hold/,
-    (world, id, sentence) => countHeldMessages(world, id) === parseInt(sentence),
+    (system, id, sentence) => countHeldMessages(system, id) === parseInt(sentence),
   ],
   [
     /^I could not load/,
     ({ stores }, id) => !stores.messages.getHistory(id).store.getState().isSynchronized,
   ],
-  [/^Lost the connection/, (world) => !world.isConnected()],
-  [/^Connected to/, (world) => world.isConnected()],
-  [/was not delivered/, (world) => world.countUndeliveredMessages() > 0],
+  [/^Lost the connection/, (system) => !system.isConnected()],
+  [/^Connected to/, (system) => system.isConnected()],
+  [/was not delivered/, (system) => system.countUndeliveredMessages() > 0],
   [
     /^Nothing needs you/,
-    (world) =>
-      [...world.stores.sessions.getState().keys()].every(
-        (id) => !hasRequest(world, id, 'approvals') && !hasRequest(world, id, 'questions'),
+    (system) =>
+      [...system.stores.sessions.getState().keys()].every(
+        (id) => !hasRequest(system, id, 'approvals') && !hasRequest(system, id, 'questions'),
       ),
   ],
 ];
 
-/** Invariant 4: a sentence is true, by what the device knows, from its start to its end. */
-export function monitorTruth(world: World): Observer {
+/** Asserts that a sentence is true, by what the device knows, from its start to its end. */
+export function monitorTruth(system: SystemProbe): Observer {
   const playedSentences = new Set<string>();
   /** "Repeat that" quotes, so it claims nothing. */
   let quotableSentences = new Set<string>();
   let shownSessionId = '';
   /** Set if the playing sentence was false at its start. One that is stopped at once makes no sound. */
   let falseSince = Infinity;
-  /** How often each confirmation has been earned but not spoken. */
+  /** How often each confirmation is due but has not been spoken. */
   const confirmationCounts = new Map([
     ['approved.', 0],
     ['rejected.', 0],
@@ -88,7 +88,7 @@ export function monitorTruth(world: World): Observer {
   function isSentenceTrue(sentence: string): boolean {
     const isTrue = CLAIMS.find(([pattern]) => pattern.test(sentence))?.[1];
     if (!isTrue || quotableSentences.has(sentence)) return true;
-    return isTrue(world, findSessionId(sentence) ?? shownSessionId, sentence);
+    return isTrue(system, findSessionId(sentence) ?? shownSessionId, sentence);
   }
 
   function countConfirmation(sentence: string, change: number): void {
@@ -101,12 +101,12 @@ export function monitorTruth(world: World): Observer {
   return (observation) => {
     switch (observation.type) {
       case 'playbackStarted':
-        shownSessionId = world.getShownSessionId() ?? '';
-        falseSince = isSentenceTrue(observation.text) ? Infinity : world.now();
+        shownSessionId = system.getShownSessionId() ?? '';
+        falseSince = isSentenceTrue(observation.text) ? Infinity : system.now();
         playedSentences.add(observation.text);
         break;
       case 'playbackEnded':
-        assert(world.now() <= falseSince, `"${observation.text}" was false at its start`);
+        assert(system.now() <= falseSince, `"${observation.text}" was false at its start`);
         if (observation.result !== 'completed') break;
         assert(isSentenceTrue(observation.text), `"${observation.text}" is false`);
         countConfirmation(observation.text.toLowerCase(), -1);
@@ -125,7 +125,7 @@ export function monitorTruth(world: World): Observer {
         discardedIds.push(observation.messageId);
         break;
       case 'runEnded': {
-        const withdrawnIds = discardedIds.filter((id) => !world.hasCompanionMessage(id));
+        const withdrawnIds = discardedIds.filter((id) => !system.hasCompanionMessage(id));
         assert(
           withdrawalCount <= withdrawnIds.length,
           '"Message withdrawn." was said of a delivered message',

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { runCommand } from '../steps/command.ts';
 import { editFile, type EditOptions } from '../steps/edit.ts';
 import { readProjectFile } from '../steps/read.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { PARSER_PATH, SPEC_PATH, streamReply } from './dialogue.ts';
 import { PARSER_FIX } from './fix-bug.ts';
 import { CLI_EDITS, FORMATTER_EDITS } from './formatter-edits.ts';
@@ -15,13 +15,13 @@ const DETAILS = `- \`src/formatter.ts\` writes the largest unit first, and gives
 - \`npm start 90m\` prints \`1h30m\`, and the README and a new changelog describe it.
 - Fractions of a second are dropped, and a negative number gives \`0s\`.`;
 
-function isApplied(turn: Turn, { path, newText }: EditOptions): boolean {
+function isApplied(turn: ScriptedTurn, { path, newText }: EditOptions): boolean {
   const absolutePath = join(turn.conversation.workDir, path);
   return existsSync(absolutePath) && readFileSync(absolutePath, 'utf8').includes(newText);
 }
 
 /** Skips the edits of an earlier turn. Returns false at the first rejection. */
-async function applyEdits(turn: Turn, edits: EditOptions[]): Promise<boolean> {
+async function applyEdits(turn: ScriptedTurn, edits: EditOptions[]): Promise<boolean> {
   for (const edit of edits) {
     if (!isApplied(turn, edit) && !(await editFile(turn, edit))) return false;
   }
@@ -29,7 +29,7 @@ async function applyEdits(turn: Turn, edits: EditOptions[]): Promise<boolean> {
 }
 
 /** Returns the final reply, or null if the user rejected a request. */
-async function implementFormatter(turn: Turn): Promise<string | null> {
+async function implementFormatter(turn: ScriptedTurn): Promise<string | null> {
   for (const path of [PARSER_PATH, SPEC_PATH, 'src/index.ts', 'package.json']) {
     await readProjectFile(turn, { path });
   }
@@ -49,7 +49,7 @@ async function implementFormatter(turn: Turn): Promise<string | null> {
 }
 
 /** A turn of ten edits, in which grants, the brief readout and undo can be tried. */
-export async function addFormatter(turn: Turn): Promise<void> {
+export async function addFormatter(turn: ScriptedTurn): Promise<void> {
   if (CLI_EDITS.every((edit) => isApplied(turn, edit))) {
     return streamReply(turn, 'The project already has a formatter.');
   }

@@ -1,5 +1,5 @@
 import { readProjectFile } from '../steps/read.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { proposeEdit, SPEC_PATH, streamReply } from './dialogue.ts';
 
 const TEST_CASES = [
@@ -8,7 +8,7 @@ const TEST_CASES = [
   { title: 'ignores surrounding spaces', input: ' 2h ', expected: 7200 },
 ];
 
-export async function addTest(turn: Turn): Promise<void> {
+export async function addTest(turn: ScriptedTurn): Promise<void> {
   const source = await readProjectFile(turn, { path: SPEC_PATH });
   const testCase = TEST_CASES.find(({ title }) => !source.includes(title));
   if (!testCase) return streamReply(turn, 'The tests already cover every case that I know.');

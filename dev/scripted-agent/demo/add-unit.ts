@@ -1,6 +1,6 @@
 import { askQuestion } from '../steps/question.ts';
 import { readProjectFile } from '../steps/read.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { PARSER_PATH, proposeEdit, streamReply } from './dialogue.ts';
 
 const UNITS = [
@@ -8,7 +8,7 @@ const UNITS = [
   { name: 'Weeks', pattern: /\bwe[ea]ks?\b/i, tableEntry: '  w: 604800,\n' },
 ];
 
-export async function addUnit(turn: Turn): Promise<void> {
+export async function addUnit(turn: ScriptedTurn): Promise<void> {
   const source = await readProjectFile(turn, { path: PARSER_PATH });
   const missingUnits = UNITS.filter(({ tableEntry }) => !source.includes(tableEntry));
   if (missingUnits.length === 0)

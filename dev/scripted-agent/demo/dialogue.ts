@@ -1,6 +1,6 @@
 import { editFile, type EditOptions } from '../steps/edit.ts';
 import { sendReply } from '../steps/reply.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
 export const PARSER_PATH = 'src/parser.ts';
 export const SPEC_PATH = 'src/parser.spec.ts';
@@ -8,13 +8,13 @@ export const SPEC_PATH = 'src/parser.spec.ts';
 /** About the output rate of a hosted model. */
 const WORD_DELAY_MS = 20;
 
-export function streamReply(turn: Turn, text: string): Promise<void> {
+export function streamReply(turn: ScriptedTurn, text: string): Promise<void> {
   return sendReply(turn, { text, chunkDelayMs: WORD_DELAY_MS });
 }
 
 /** Proposes `edit` and reports the result. Returns whether it was applied. */
 export async function proposeEdit(
-  turn: Turn,
+  turn: ScriptedTurn,
   edit: EditOptions,
   successText: string,
 ): Promise<boolean> {

@@ -1,10 +1,10 @@
 import { readProjectFile } from '../steps/read.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { proposeEdit, streamReply } from './dialogue.ts';
 
 const USAGE_SECTION = "\n## Usage\n\n```ts\nparseDuration('1h30m'); // 5400\n```\n";
 
-export async function documentUsage(turn: Turn): Promise<void> {
+export async function documentUsage(turn: ScriptedTurn): Promise<void> {
   const path = 'README.md';
   const text = await readProjectFile(turn, { path });
   if (text.includes(USAGE_SECTION))

@@ -1,8 +1,8 @@
 import { readProjectFile } from '../steps/read.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { PARSER_PATH, SPEC_PATH, streamReply } from './dialogue.ts';
 
-export async function explainProject(turn: Turn): Promise<void> {
+export async function explainProject(turn: ScriptedTurn): Promise<void> {
   const parserSource = await readProjectFile(turn, { path: PARSER_PATH });
   const specSource = await readProjectFile(turn, { path: SPEC_PATH });
   const unitCount = parserSource.match(/^ {2}[a-z]: \d+,$/gm)?.length ?? 0;

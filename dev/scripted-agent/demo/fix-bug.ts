@@ -1,6 +1,6 @@
 import { sendPlan } from '../steps/plan.ts';
 import { readProjectFile } from '../steps/read.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { PARSER_PATH, proposeEdit, streamReply } from './dialogue.ts';
 
 const PLAN_ENTRIES = ['Read the parser', 'Find the cause', 'Fix it'];
@@ -10,7 +10,7 @@ export const PARSER_FIX = {
   newText: 'seconds += Number',
 };
 
-export async function fixBug(turn: Turn): Promise<void> {
+export async function fixBug(turn: ScriptedTurn): Promise<void> {
   const source = await readProjectFile(turn, { path: PARSER_PATH });
   if (!source.includes(PARSER_FIX.oldText)) {
     return streamReply(

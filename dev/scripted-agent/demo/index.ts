@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { addFormatter } from './add-formatter.ts';
 import { addTest } from './add-test.ts';
 import { addUnit } from './add-unit.ts';
@@ -11,7 +11,7 @@ import { fixBug } from './fix-bug.ts';
 import { runTests } from './run-tests.ts';
 
 /** The first match wins. The patterns include common recognition errors, such as "at a test". */
-const INTENTS: [RegExp, (turn: Turn) => Promise<void>][] = [
+const INTENTS: [RegExp, (turn: ScriptedTurn) => Promise<void>][] = [
   [/\b(format\w*|for matter)\b/i, addFormatter],
   [/\b(fix\w*|repair|solve|debug)\b/i, fixBug],
   [/\b(add?|at|write|right|create|more|another|new)\b(\s+\w+){0,3}\s+(tests?|texts?)\b/i, addTest],
@@ -37,7 +37,7 @@ function isSampleRepository(workDir: string): boolean {
 }
 
 /** Answers a prompt for which no test has registered a script. */
-export function runDemo(turn: Turn): Promise<void> {
+export function runDemo(turn: ScriptedTurn): Promise<void> {
   if (!isSampleRepository(turn.conversation.workDir)) {
     return streamReply(
       turn,

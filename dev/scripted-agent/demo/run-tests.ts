@@ -1,10 +1,10 @@
 import { runCommand } from '../steps/command.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { streamReply } from './dialogue.ts';
 
 export const TEST_COMMAND = { command: 'npm test' };
 
-export async function runTests(turn: Turn): Promise<void> {
+export async function runTests(turn: ScriptedTurn): Promise<void> {
   const result = await runCommand(turn, TEST_COMMAND);
   await streamReply(
     turn,

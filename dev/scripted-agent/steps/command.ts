@@ -1,5 +1,5 @@
 import { exec } from 'node:child_process';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { requestPermission, type PermissionOptions } from './permission.ts';
 import { announceToolCall, finishToolCall } from './tool-call.ts';
 import { waitForRelease } from './wait.ts';
@@ -11,7 +11,7 @@ interface CommandResult {
 
 /** Runs `command` in a shell once approved. Returns `false` if it was not. */
 export async function runCommand(
-  turn: Turn,
+  turn: ScriptedTurn,
   options: { command: string } & PermissionOptions,
 ): Promise<CommandResult | false> {
   const { command } = options;
@@ -34,6 +34,9 @@ export async function runCommand(
 }
 
 /** Lets the turn end, and requests `command` when the test releases `gate`. */
-export function scheduleCommand(turn: Turn, options: { command: string; gate?: string }): void {
+export function scheduleCommand(
+  turn: ScriptedTurn,
+  options: { command: string; gate?: string },
+): void {
   void waitForRelease(turn, options).then(() => runCommand(turn, options));
 }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { requestPermission, type PermissionOptions } from './permission.ts';
 import { announceToolCall, finishToolCall } from './tool-call.ts';
 
@@ -14,7 +14,7 @@ export interface EditOptions extends PermissionOptions {
 }
 
 /** Returns whether the file was written. */
-export async function editFile(turn: Turn, options: EditOptions): Promise<boolean> {
+export async function editFile(turn: ScriptedTurn, options: EditOptions): Promise<boolean> {
   const path = resolve(turn.conversation.workDir, options.path);
   const oldText = existsSync(path) ? await readFile(path, 'utf8') : null;
   const newText = getEditedText(oldText, options);

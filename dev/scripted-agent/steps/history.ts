@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
 /** Sends the messages `part 1` to `part <messageCount>`, each padded to `messageLength`. */
 export async function sendHistory(
-  turn: Turn,
+  turn: ScriptedTurn,
   { messageCount, messageLength = 0 }: { messageCount: number; messageLength?: number },
 ): Promise<void> {
   for (let number = 1; number <= messageCount; number++) {

@@ -1,10 +1,10 @@
 import type { CallToolResult } from '@modelcontextprotocol/sdk/types.js';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { announceToolCall, finishToolCall } from './tool-call.ts';
 
 /** Calls a tool of the first HTTP MCP server that the client gave to this conversation. */
 export async function callMcpTool(
-  turn: Turn,
+  turn: ScriptedTurn,
   { name, input = {} }: { name: string; input?: Record<string, unknown> },
 ): Promise<void> {
   const server = turn.conversation.mcpServers.find((candidate) => 'url' in candidate);

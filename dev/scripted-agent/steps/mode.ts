@@ -1,6 +1,6 @@
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
-export function switchMode(turn: Turn, { modeId }: { modeId: string }): Promise<void> {
+export function switchMode(turn: ScriptedTurn, { modeId }: { modeId: string }): Promise<void> {
   turn.conversation.modeId = modeId;
   return turn.sendUpdate({ sessionUpdate: 'current_mode_update', currentModeId: modeId });
 }

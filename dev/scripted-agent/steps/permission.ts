@@ -1,5 +1,5 @@
 import type { ToolCall } from '@agentclientprotocol/sdk';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { waitForRelease } from './wait.ts';
 
 export interface PermissionOptions {
@@ -9,7 +9,7 @@ export interface PermissionOptions {
 
 /** Asks the user whether the announced `toolCall` may run, and fails the call if not. */
 export async function requestPermission(
-  turn: Turn,
+  turn: ScriptedTurn,
   toolCall: ToolCall,
   { withdrawGate }: PermissionOptions,
 ): Promise<boolean> {

@@ -1,9 +1,9 @@
 import type { PlanEntryStatus } from '@agentclientprotocol/sdk';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
 /** The first `completedCount` entries are completed, and the next one is in progress. */
 export function sendPlan(
-  turn: Turn,
+  turn: ScriptedTurn,
   { entries, completedCount = 0 }: { entries: string[]; completedCount?: number },
 ): Promise<void> {
   function getStatus(index: number): PlanEntryStatus {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
 interface QuestionOptions {
   text: string;
@@ -15,7 +15,7 @@ const acceptedResponseSchema = z.object({
 
 /** Returns the answer (several are joined by commas), or `null` if the user declined. */
 export async function askQuestion(
-  turn: Turn,
+  turn: ScriptedTurn,
   { text, options, allowsMultiple }: QuestionOptions,
 ): Promise<string | null> {
   const choices = options?.map((option) => ({ const: option, title: option }));

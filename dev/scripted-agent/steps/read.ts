@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { announceToolCall, finishToolCall } from './tool-call.ts';
 
-export async function readProjectFile(turn: Turn, options: { path: string }): Promise<string> {
+export async function readProjectFile(
+  turn: ScriptedTurn,
+  options: { path: string },
+): Promise<string> {
   const path = resolve(turn.conversation.workDir, options.path);
   const toolCall = await announceToolCall(turn, {
     kind: 'read',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { appendTranscript, readTranscript } from '../conversation.ts';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { waitForRelease } from './wait.ts';
 
 interface ReplyOptions {
@@ -13,7 +13,7 @@ interface ReplyOptions {
   messageId?: string;
 }
 
-export async function sendReply(turn: Turn, options: ReplyOptions): Promise<void> {
+export async function sendReply(turn: ScriptedTurn, options: ReplyOptions): Promise<void> {
   const { text, chunkLength, chunkDelayMs, messageId = randomUUID() } = options;
   const chunkPattern = chunkLength ? new RegExp(`.{1,${chunkLength}}`, 'gsu') : /\S+\s*|\s+/gu;
   appendTranscript(turn.state, turn.conversation, 'agent', text);
@@ -28,16 +28,16 @@ export async function sendReply(turn: Turn, options: ReplyOptions): Promise<void
 }
 
 /** Lets the turn end, and replies when the test releases `gate`, as after a background command. */
-export function scheduleReply(turn: Turn, options: ReplyOptions & { gate?: string }): void {
+export function scheduleReply(turn: ScriptedTurn, options: ReplyOptions & { gate?: string }): void {
   void waitForRelease(turn, options).then(() => sendReply(turn, options));
 }
 
-export function echoPrompt(turn: Turn): Promise<void> {
+export function echoPrompt(turn: ScriptedTurn): Promise<void> {
   return sendReply(turn, { text: `You said: ${turn.promptText}` });
 }
 
 /** Replies with the conversation's earlier prompts, which shows what context the agent has. */
-export function recallPrompts(turn: Turn): Promise<void> {
+export function recallPrompts(turn: ScriptedTurn): Promise<void> {
   const earlierPrompts = readTranscript(turn.state, turn.conversation.id)
     .filter(({ role }) => role === 'user')
     .map(({ text }) => text)

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ToolCall } from '@agentclientprotocol/sdk';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
 export async function announceToolCall(
-  turn: Turn,
+  turn: ScriptedTurn,
   fields: Omit<ToolCall, 'toolCallId'>,
 ): Promise<ToolCall> {
   const toolCall: ToolCall = { toolCallId: randomUUID(), status: 'pending', ...fields };
@@ -12,7 +12,7 @@ export async function announceToolCall(
 }
 
 export function finishToolCall(
-  turn: Turn,
+  turn: ScriptedTurn,
   { toolCallId }: ToolCall,
   { output, isError = false }: { output?: string; isError?: boolean } = {},
 ): Promise<void> {

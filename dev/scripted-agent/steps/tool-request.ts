@@ -1,11 +1,11 @@
 import type { ToolCall } from '@agentclientprotocol/sdk';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 import { requestPermission } from './permission.ts';
 import { announceToolCall, finishToolCall } from './tool-call.ts';
 
 /** Asks permission for any ACP tool call, which has no effect. Returns whether it was approved. */
 export async function requestToolCall(
-  turn: Turn,
+  turn: ScriptedTurn,
   options: { toolCall: Omit<ToolCall, 'toolCallId'> },
 ): Promise<boolean> {
   const toolCall = await announceToolCall(turn, options.toolCall);

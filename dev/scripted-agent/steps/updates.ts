@@ -1,8 +1,8 @@
 import type { SessionUpdate } from '@agentclientprotocol/sdk';
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
 export async function sendUpdates(
-  turn: Turn,
+  turn: ScriptedTurn,
   { updates }: { updates: SessionUpdate[] },
 ): Promise<void> {
   for (const update of updates) await turn.sendUpdate(update);

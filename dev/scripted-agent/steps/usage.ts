@@ -1,6 +1,9 @@
-import type { Turn } from '../turn.ts';
+import type { ScriptedTurn } from '../turn.ts';
 
 /** Replaces the token counts that the turn reports when it ends. */
-export function setUsage(turn: Turn, { inputTokens, outputTokens }: Turn['usage']): void {
+export function setUsage(
+  turn: ScriptedTurn,
+  { inputTokens, outputTokens }: ScriptedTurn['usage'],
+): void {
   turn.usage = { inputTokens, outputTokens };
 }

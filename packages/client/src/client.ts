@@ -7,7 +7,7 @@ import {
 import type { ClientContext, ClientOptions } from './client-context.ts';
 import { loadHostRegistry } from './hosts/host-registry.ts';
 import type { Host } from './hosts/host.ts';
-import { describeRefusal, type PairingFailure } from './pairing/pairing-failure.ts';
+import { toPairingFailure, type PairingFailure } from './pairing/pairing-failure.ts';
 import { initiatePairing, type PairingCredential } from './pairing/pairing-initiator.ts';
 import { HostUnreachableError } from './pairing/pairing-socket.ts';
 import { loadPinLimiter } from './pairing/pin-limiter.ts';
@@ -66,7 +66,7 @@ export async function createClient(options: ClientOptions): Promise<Client> {
 
   function describeFailure(error: unknown): PairingFailure {
     if (error instanceof PairingRefusedError) {
-      return describeRefusal(error.refusal, limiter, clock.now());
+      return toPairingFailure(error.refusal, limiter, clock.now());
     }
     if (error instanceof HostUnreachableError) return { reason: 'unreachable' };
     logWarning(`pairing failed: ${String(error)}`);

@@ -43,7 +43,7 @@ test('adds, announces, runs and removes a custom agent', async () => {
 });
 
 test.skipIf(process.platform === 'win32')(
-  'D4: finds an agent and its interpreter on the PATH of the login shell',
+  'finds an agent and its interpreter on the PATH of the login shell',
   async () => {
     const { rootDirectory, agentStateDirectory, removeFiles } = createTestWorkspace();
     onTestFinished(removeFiles);
@@ -70,7 +70,7 @@ test.skipIf(process.platform === 'win32')(
   },
 );
 
-test('D4: names a missing executable and the remedy', async () => {
+test('names a missing executable and the remedy', async () => {
   const companion = await startTestCompanion({ environment: { PATH: import.meta.dirname } });
   const session = await openSession(companion, { agentId: 'gemini' });
 

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { unwrapShell } from '../shell/unwrap-shell.ts';
 
 /** `oldText` is the whole file, a fragment of it, or empty when `newText` is the whole file. */
-export interface FileChange {
+export interface ReportedChange {
   path: string;
   oldText: string;
   newText: string;
@@ -20,7 +20,7 @@ export interface ToolCall {
   kind: string;
   status: 'running' | 'completed' | 'failed';
   paths: string[];
-  changes: FileChange[];
+  changes: ReportedChange[];
   input: Record<string, unknown>;
   output: string;
 }

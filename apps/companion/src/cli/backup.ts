@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { getBackupName, listBackups, type Backup } from '../storage/backups/backup-files.ts';
-import type { RestoreResult, RestoreSource } from '../storage/backups/restore-backup.ts';
+import type { BackupRestoreResult, RestoreSource } from '../storage/backups/restore-backup.ts';
 import type { CliContext } from './context.ts';
 import { formatTable } from './format.ts';
 
@@ -12,7 +12,7 @@ function toRestoreSource(name: string | undefined, isEmpty: boolean): RestoreSou
   return { type: 'backup', name };
 }
 
-function describeDatabase({ database, backup }: RestoreResult): string {
+function describeDatabase({ database, backup }: BackupRestoreResult): string {
   if (backup) {
     return `Restored the backup of ${formatTime(backup)}. Grants, modes and waiting messages are reset.`;
   }

@@ -18,7 +18,7 @@ import { createReplayBuffer } from './replay-buffer.ts';
 
 export type FeedSubscription = Pick<EventFilter, 'setSessionIds' | 'dispose'>;
 
-/** The event log as devices receive it: numbered, serialised once, and replayable. */
+/** The event log as devices receive it: numbered, serialized once, and replayable. */
 export interface EventFeed {
   /** Sends the missed events, or a snapshot if they are evicted or too many, and then each new event. */
   subscribe: (resume: Resume, send: (payload: SerializedPayload) => void) => FeedSubscription;

@@ -28,12 +28,12 @@ async function startKillableCompanion() {
     child = fork(ENTRY_PATH, args, { env: workspace.environment, execArgv: [] });
     await once(child, 'message');
   }
-  async function kill() {
+  async function killProcess() {
     if (child.kill('SIGKILL')) await once(child, 'exit');
     await driver.closeClients();
   }
   onTestFinished(async () => {
-    await kill();
+    await killProcess();
     await expect.poll(() => filterRunning(listAgentPids(workspace.agent))).toEqual([]);
     await workspace.removeFiles();
   });
@@ -41,7 +41,7 @@ async function startKillableCompanion() {
   return {
     ...workspace,
     ...driver,
-    kill,
+    killProcess,
     async killWatchdog() {
       const table = await readProcessTable(process.env);
       const watchdog = table.find((entry) => entry.parentPid === child.pid && !entry.treeTag);
@@ -62,7 +62,7 @@ async function startHungAgentWithChild(companion) {
   return { session, pids: listAgentPids(companion.agent) };
 }
 
-test('D1: reconnects keep one agent, and deleting the session ends its process tree', async () => {
+test('reconnects keep one agent, and deleting the session ends its process tree', async () => {
   const companion = await startTestCompanion();
   const { session, pids } = await startHungAgentWithChild(companion);
   const { sessionId } = session;
@@ -102,16 +102,16 @@ test('leaves no process after kill -9, without a restart', async () => {
   const companion = await startKillableCompanion();
   const { pids } = await startHungAgentWithChild(companion);
 
-  await companion.kill();
+  await companion.killProcess();
 
   await expect.poll(() => filterRunning(pids)).toEqual([]);
 });
 
-test('D1: survivors of kill -9 end before their replacement starts, and a reused pid gets no signal', async () => {
+test('survivors of kill -9 end before their replacement starts, and a reused pid gets no signal', async () => {
   const companion = await startKillableCompanion();
   const { session, pids } = await startHungAgentWithChild(companion);
   await companion.killWatchdog();
-  await companion.kill();
+  await companion.killProcess();
   expect(await filterRunning(pids)).toEqual(pids);
   const unrelated = spawn(process.execPath, ['--eval', 'process.stdin.resume()']);
   onTestFinished(() => void unrelated.kill());
@@ -125,7 +125,7 @@ test('D1: survivors of kill -9 end before their replacement starts, and a reused
   expect(await filterRunning([...pids, unrelated.pid])).toEqual([unrelated.pid]);
 });
 
-test('after kill -9 the history is whole, the turn is interrupted and the context resumes', async () => {
+test('after kill -9 the history is complete, the turn is interrupted and the context resumes', async () => {
   const companion = await startKillableCompanion();
   const { agent } = companion;
   agent.setScript('explain', [
@@ -144,7 +144,7 @@ test('after kill -9 the history is whole, the turn is interrupted and the contex
     .poll(async () => (await streaming.listMessages()).at(-1).text)
     .toBe('The parser reads');
 
-  await companion.kill();
+  await companion.killProcess();
   const restarted = await companion.restartAndOpen(streaming);
 
   await restarted.waitForStatus('error');

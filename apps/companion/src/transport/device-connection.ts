@@ -32,7 +32,7 @@ export interface ConnectionDependencies {
   logger: Logger;
 }
 
-export interface ConnectionOptions {
+export interface DeviceConnectionOptions {
   socket: MessageSocket;
   keys: ChannelKeys;
   device: Pick<Device, 'id' | 'role'>;
@@ -49,7 +49,7 @@ export interface ServedConnection extends DeviceConnection {
 /** Serves one socket whose `hello` was accepted: `resume` first, then commands and events. */
 export function serveConnection(
   { dispatchCommand, eventFeed, describeHost, clock, random, logger }: ConnectionDependencies,
-  { socket, keys, device: { id: deviceId, role }, onAuthenticated }: ConnectionOptions,
+  { socket, keys, device: { id: deviceId, role }, onAuthenticated }: DeviceConnectionOptions,
 ): ServedConnection {
   const closed = createEmitter();
   let isClosed = false;

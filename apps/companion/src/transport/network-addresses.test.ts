@@ -19,7 +19,7 @@ const interfaces = {
   wlp2s0: createInterface('fe80::1', '192.0.2.10', '2001:db8::1'),
 };
 
-test('P2: lists the Wi-Fi and the private network address, and neither loopback nor a bridge', () => {
+test('lists the Wi-Fi and the private network address, and neither loopback nor a bridge', () => {
   expect(listReachableAddresses(interfaces, { address: '::', port })).toEqual([
     { kind: 'lan', label: 'Wi-Fi', host: '192.0.2.10', port },
     { kind: 'tailscale', label: 'Tailscale', host: '100.101.102.103', port },

@@ -37,7 +37,7 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
-/** Appends an alpha channel to a `#RRGGBB` colour. `opacity` ranges from 0 to 1. */
+/** Appends an alpha channel to a `#RRGGBB` color. `opacity` ranges from 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return color + alpha.toString(16).padStart(2, '0');

@@ -7,7 +7,7 @@ const SEGMENT_HEIGHT = 7;
 const COLUMN_PITCH = 11.5;
 const ROW_PITCH = 8.25;
 
-/** Returns the coordinate of item `index` when `count` items are centred in the view box. */
+/** Returns the coordinate of item `index` when `count` items are centered in the view box. */
 function getCenteredOffset(index: number, count: number, pitch: number, size: number): number {
   return (LOGO_VIEW_BOX_SIZE - size) / 2 + (index - (count - 1) / 2) * pitch;
 }

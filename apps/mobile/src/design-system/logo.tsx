@@ -3,7 +3,7 @@ import { Rect, Svg } from 'react-native-svg';
 import { palettes } from './colors.ts';
 import { LOGO_CORNER_RADIUS, LOGO_SEGMENTS, LOGO_VIEW_BOX_SIZE } from './logo-shape.ts';
 
-/** The app icon, which has the same colours in both schemes. */
+/** The app icon, which has the same colors in both schemes. */
 export function Logo({ size }: { size: number }): ReactNode {
   const { surface, accent } = palettes.dark;
   return (

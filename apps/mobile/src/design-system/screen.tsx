@@ -8,7 +8,7 @@ interface ScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
   /**
-   * `scroll`: a padded, centred column that scrolls. `column`: a centred column whose children
+   * `scroll`: a padded, centered column that scrolls. `column`: a centered column whose children
    * scroll themselves. `full`: the whole window.
    */
   layout?: 'scroll' | 'column' | 'full';

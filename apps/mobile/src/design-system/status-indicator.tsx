@@ -9,7 +9,7 @@ interface StatusIndicatorProps {
   color: ColorName;
 }
 
-/** A dot with a word, so that colour is never the only signal. */
+/** A dot with a word, so that color is never the only signal. */
 export function StatusIndicator({ label, color }: StatusIndicatorProps): ReactNode {
   const { colors } = useTheme();
   return (

@@ -59,7 +59,7 @@ async function setUpConnection() {
   };
 }
 
-test('C1: resumes with each missed message once and in order', async () => {
+test('resumes with each missed message once and in order', async () => {
   const { companion, host, replies, onSnapshot, goOffline, goOnline } = await setUpConnection();
   const texts = Array.from({ length: 10 }, (_, index) => `part ${index + 1}`);
   const steps = texts.map((text) => ({ type: 'reply', text, chunkLength: text.length }));
@@ -109,7 +109,7 @@ test('retries after 1, 2, 4, 8, 16 and then 30 s, and restarts the backoff at a 
   expect(attemptSeconds).toEqual([1, 3, 7, 15, 31, 61, 91, 100, 101, 103]);
 });
 
-test('C4: finds a half-open socket by its heartbeat, and recovers', async () => {
+test('finds a half-open socket by its heartbeat, and recovers', async () => {
   const { host, clock, proxy, getState, goOnline } = await setUpConnection();
   proxy.blackhole();
   const request = host.channel.request('device.list', {}).catch((error) => error.code);
@@ -121,7 +121,7 @@ test('C4: finds a half-open socket by its heartbeat, and recovers', async () => 
   await expect.poll(proxy.getUpstreamCount).toBe(1);
 });
 
-test('C4: replaces the socket at a wake without a delay, and the companion releases the old one', async () => {
+test('replaces the socket at a wake without a delay, and the companion releases the old one', async () => {
   const { client, host, proxy, getState } = await setUpConnection();
   proxy.blackhole();
   proxy.restore();
@@ -132,7 +132,7 @@ test('C4: replaces the socket at a wake without a delay, and the companion relea
   await expect.poll(proxy.getUpstreamCount).toBe(1);
 });
 
-test('C5: drops an unknown and a malformed event, and keeps the connection', async () => {
+test('drops an unknown and a malformed event, and keeps the connection', async () => {
   const { publish, publishReply, replies, warnings, getState } = await setUpConnection();
   publishReply('first');
   publish({ type: 'future.event' });
@@ -148,7 +148,7 @@ test.each([
   [3, 'app'],
   [1, 'companion'],
 ])(
-  'C5: pauses for 5 minutes at a companion with protocol version %i, and names the %s as outdated',
+  'pauses for 5 minutes at a companion with protocol version %i, and names the %s as outdated',
   async (v, outdatedSide) => {
     const { host, clock, openSocket, mockHost, getState } = await setUpConnection();
     const handleHello = vi.fn(({ respond }) => respond({ error: 'version_mismatch', v }));

@@ -10,7 +10,7 @@ const getAddress = ({ port }) => ({ host: '127.0.0.1', port });
 const listHostKeys = ({ storedItems }) =>
   [...storedItems.keys()].filter((key) => key.startsWith('host.'));
 
-test('P3: connects to an edited address without a PIN, and remembers it', async () => {
+test('connects to an edited address without a PIN, and remembers it', async () => {
   const companion = await startTestCompanion();
   const session = await companion.createSession();
   const device = await pairProxiedDevice(companion);
@@ -25,7 +25,7 @@ test('P3: connects to an edited address without a PIN, and remembers it', async 
   expect([...device.host.stores.sessions.getState().keys()]).toEqual([session.id]);
 });
 
-test('P3: transmits nothing to a companion with other keys, and keeps keys and outbox', async () => {
+test('transmits nothing to a companion with other keys, and keeps keys and outbox', async () => {
   const [companion, otherCompanion] = [await startTestCompanion(), await startTestCompanion()];
   const { id: sessionId } = await companion.createSession();
   const device = await pairProxiedDevice(companion);
@@ -88,7 +88,7 @@ test('ends an open socket at device.revoke, and deletes the key', async () => {
   expect(listHostKeys(device)).toEqual([]);
 });
 
-test('learns of a revocation that happened while it was offline', async () => {
+test('detects a revocation that happened while it was offline', async () => {
   const companion = await startTestCompanion();
   const device = await pairProxiedDevice(companion);
   await device.goOffline();

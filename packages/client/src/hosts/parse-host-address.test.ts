@@ -20,11 +20,11 @@ test.each([
   ['http://[2001:db8::1]/', '2001:db8::1', DEFAULT_DEVICE_PORT],
   ['2001:db8::1', '2001:db8::1', DEFAULT_DEVICE_PORT],
   ['::ffff:192.0.2.10', '::ffff:192.0.2.10', DEFAULT_DEVICE_PORT],
-])('P1: parses %j', (input, host, port) => {
+])('parses %j', (input, host, port) => {
   expect(parseHostAddress(input)).toStrictEqual({ host, port });
 });
 
-test('P1: uses TLS and port 443 for https', () => {
+test('uses TLS and port 443 for https', () => {
   expect(parseHostAddress('https://desk.example/')).toEqual({
     host: 'desk.example',
     port: 443,
@@ -52,7 +52,7 @@ test.each([
   ['desk..example', /not a valid host name/],
   ['ftp://desk.example', /scheme/],
   ['user@desk.example', /user name/],
-])('P1: rejects %j and names the cause', (input, cause) => {
+])('rejects %j and names the cause', (input, cause) => {
   expect(() => parseHostAddress(input)).toThrow(cause);
 });
 

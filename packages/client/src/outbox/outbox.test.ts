@@ -35,7 +35,7 @@ async function setUpOutbox(clientOptions) {
   };
 }
 
-test('C2: keeps 20 messages, drafts and sessions across an offline relaunch, then delivers in order', async () => {
+test('keeps 20 messages, drafts and sessions across an offline relaunch, then delivers in order', async () => {
   const { companion, session, device, send, getEntries } = await setUpOutbox();
   const texts = Array.from({ length: MAX_OUTBOX_LENGTH }, (_, index) => `message ${index}`);
   await companion.stop();
@@ -57,7 +57,7 @@ test('C2: keeps 20 messages, drafts and sessions across an offline relaunch, the
   expect(getEntries()).toEqual([]);
 });
 
-test('C3: creates one session for two requests with the same commandId', async () => {
+test('creates one session for two requests with the same commandId', async () => {
   const { session, device } = await setUpOutbox();
   const input = { projectId: session.projectId, label: 'Second' };
   const createSession = () =>
@@ -68,7 +68,7 @@ test('C3: creates one session for two requests with the same commandId', async (
   expect(device.host.stores.sessions.getState().size).toBe(2);
 });
 
-test('C3: marks a message without an ack at 10 s, and Retry does not repeat it', async () => {
+test('marks a message without an ack at 10 s, and Retry does not repeat it', async () => {
   const { companion, device, send, getEntries } = await setUpOutbox();
   device.proxy.blackhole('toClient');
   const { entry } = send('run the tests');
@@ -112,7 +112,7 @@ test('releases the draft and image of a session that was deleted while the app w
   expect(device.host.attachments.lists.getState().size).toBe(0);
 });
 
-test('H4: delivers a queued image of the maximum size with one message, and refuses larger input', async () => {
+test('delivers a queued image of the maximum size with one message, and refuses larger input', async () => {
   const { companion, device, send, getEntries, getImageKeys } = await setUpOutbox();
   await device.goOffline();
   expect(send('large', { attachments: [createImage(MAX_ATTACHMENT_BYTES + 1)] }).reason).toBe(

@@ -17,7 +17,7 @@ export type PairingFailure =
   | { reason: 'failed' };
 
 /** Reports whichever attempt limit is stricter: the host's or this device's. */
-export function describeRefusal(
+export function toPairingFailure(
   refusal: PairingRefusal,
   limiter: PinLimiter,
   now: number,

@@ -51,7 +51,7 @@ test('pairs one device per PIN, and announces it to the others', async () => {
   expect((await pairNewClient({ pin })).failure).toEqual({ reason: 'closed' });
 });
 
-test('P4: distinguishes an unreachable desktop, a wrong PIN and an expired PIN', async () => {
+test('distinguishes an unreachable desktop, a wrong PIN and an expired PIN', async () => {
   const { clock, companion, startClient } = await setUpPairing();
   const client = await startClient();
   const pin = await companion.createPin();

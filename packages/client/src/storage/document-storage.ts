@@ -6,7 +6,7 @@ const FORMAT_VERSION = 1;
 export interface DocumentStorage {
   /** Returns undefined for a missing or unreadable document. */
   read: <Value>(key: string) => Promise<Value | undefined>;
-  /** `value` is serialised later, so it must not be mutated. */
+  /** `value` is serialized later, so it must not be mutated. */
   write: (key: string, value: object | string) => void;
   /**
    * For documents that another browser window may have changed, since all windows share one

@@ -44,7 +44,7 @@ export interface OpenedFrame {
   plaintextByteCount: number;
 }
 
-/** Inserts `seq` into the JSON object without serialising it again. */
+/** Inserts `seq` into the JSON object without serializing it again. */
 export function encodePlaintext(
   { encodeUtf8 }: Primitives,
   seq: number,

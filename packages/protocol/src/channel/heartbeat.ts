@@ -9,7 +9,7 @@ export interface Heartbeat {
 
 /**
  * Calls `onTimeout` at most `HEARTBEAT_TIMEOUT_MS` after the last activity. The timeout runs from
- * an unanswered ping, so a peer is not blamed for this side's own suspended or throttled timers.
+ * an unanswered ping, so this side's suspended or throttled timers do not count against the peer.
  */
 export function startHeartbeat(
   clock: Clock,

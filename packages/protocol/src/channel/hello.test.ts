@@ -7,12 +7,12 @@ import { portablePrimitives } from './primitives.ts';
 fc.configureGlobal({ seed: 1, numRuns: 40 });
 
 const createKeyPair = () => portablePrimitives.createKeyPair(systemRandomSource.getBytes(32));
-const withEphemeralKey = (staticKeyPair) => ({ staticKeyPair, ephemeralKeyPair: createKeyPair() });
+const createKeyPairs = (staticKeyPair) => ({ staticKeyPair, ephemeralKeyPair: createKeyPair() });
 const device = createKeyPair();
 const host = createKeyPair();
-const startHello = () => createHello(withEphemeralKey(device), host.publicKey);
-const answerAsHost = (message) => answerHello(withEphemeralKey(host), message, (key) => key);
-const arbitraryProof = (length) =>
+const startHello = () => createHello(createKeyPairs(device), host.publicKey);
+const answerAsHost = (message) => answerHello(createKeyPairs(host), message, (key) => key);
+const createProofArbitrary = (length) =>
   fc.uint8Array({ minLength: length, maxLength: length }).map(portablePrimitives.encodeBase64);
 
 test('identifies the device and gives each direction its own key', () => {
@@ -32,11 +32,7 @@ test('derives other keys for a replayed hello', () => {
 
 test('authenticates a revocation, which cannot be replayed to a later hello', () => {
   const hello = startHello();
-  const { response, accepted } = answerHello(
-    withEphemeralKey(host),
-    hello.message,
-    () => undefined,
-  );
+  const { response, accepted } = answerHello(createKeyPairs(host), hello.message, () => undefined);
 
   expect(accepted).toBeUndefined();
   expect(hello.readResponse(response)).toEqual({ status: 'revoked' });
@@ -45,7 +41,7 @@ test('authenticates a revocation, which cannot be replayed to a later hello', ()
 
 test('reports a host with other keys as refused, whatever its version', () => {
   const hello = startHello();
-  const otherHost = withEphemeralKey(createKeyPair());
+  const otherHost = createKeyPairs(createKeyPair());
   const { response } = answerHello(otherHost, { ...hello.message, v: 1 }, (key) => key);
   expect(hello.readResponse(response)).toEqual({ status: 'refused' });
 });
@@ -59,7 +55,7 @@ test('names its version to a hello of another version, whatever the proof format
 test('refuses an arbitrary hello', async () => {
   const { message } = startHello();
   const forgedHello = fc
-    .oneof(fc.anything(), arbitraryProof(96))
+    .oneof(fc.anything(), createProofArbitrary(96))
     .map((proof) => ({ ...message, proof }));
   await fc.assert(
     fc.property(fc.oneof(fc.anything(), forgedHello), (value) => {
@@ -71,9 +67,12 @@ test('refuses an arbitrary hello', async () => {
 test('treats an arbitrary response as invalid, and still accepts the real one', async () => {
   const hello = startHello();
   await fc.assert(
-    fc.property(fc.oneof(fc.anything(), fc.record({ proof: arbitraryProof(49) })), (value) => {
-      expect(hello.readResponse(value)).toEqual({ status: 'invalid' });
-    }),
+    fc.property(
+      fc.oneof(fc.anything(), fc.record({ proof: createProofArbitrary(49) })),
+      (value) => {
+        expect(hello.readResponse(value)).toEqual({ status: 'invalid' });
+      },
+    ),
   );
   expect(hello.readResponse(answerAsHost(hello.message).response).status).toBe('accepted');
 });

@@ -14,7 +14,7 @@ export const payloadSchema = z.custom<Payload>(
   (value) => typeof (value as Partial<Payload> | null | undefined)?.type === 'string',
 );
 
-/** Serialised once, however many connections send it. */
+/** Serialized once, however many connections send it. */
 export interface SerializedPayload {
   type: string;
   sessionId?: string;

@@ -5,7 +5,7 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { PROTOCOL_VERSION } from '../channel/handshake-fields.ts';
 import type { RandomSource } from '../runtime.ts';
 import { calculateGenerator, concatWithLengths, deriveSessionKey, multiplyPoint } from './cpace.ts';
-import type { Confirmation, KeyShare } from './messages.ts';
+import type { PairingConfirmation, KeyShare } from './messages.ts';
 
 /** Twice the size of the group order, so that the reduced scalar is uniform. */
 const SCALAR_BYTES = 64;
@@ -26,9 +26,9 @@ export interface KeyExchangeOptions {
 
 export interface KeyConfirmation {
   peerPublicKey: Uint8Array;
-  createConfirmation: (name: string) => Confirmation;
+  createConfirmation: (name: string) => PairingConfirmation;
   /** Returns whether the peer used the same secret and saw the same public keys. */
-  verifyConfirmation: (confirmation: Confirmation) => boolean;
+  verifyConfirmation: (confirmation: PairingConfirmation) => boolean;
 }
 
 export interface KeyExchange {

@@ -13,7 +13,7 @@ const keyShare = z.object({ share: bytes32, publicKey: bytes32 });
 export type KeyShare = z.infer<typeof keyShare>;
 
 const confirmation = z.object({ name: z.string().max(MAX_LABEL_LENGTH), mac: bytes32 });
-export type Confirmation = z.infer<typeof confirmation>;
+export type PairingConfirmation = z.infer<typeof confirmation>;
 
 /** In order. The companion answers each request with its response or with a refusal. */
 export const pairingSteps = {

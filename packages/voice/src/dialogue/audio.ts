@@ -32,7 +32,7 @@ export interface Speech extends Utterance {
 }
 
 /** "Not SQLite" is transcribed as "SQLite" if its first word falls in the muted period. */
-export function isDoubtful({ isUncertain = false, isStartClipped }: Speech): boolean {
+export function isUnreliableTranscript({ isUncertain = false, isStartClipped }: Speech): boolean {
   return isUncertain || isStartClipped;
 }
 

@@ -8,7 +8,7 @@ import type { Action, DialogueState, Reducer } from './state.ts';
 
 const HINT_KEY = 'openApp';
 
-/** Whether the app, once out of sight, keeps running and may make a sound. */
+/** Whether the app, once in the background, keeps running and may make a sound. */
 export function canSoundInBackground({ environment, mediaSession }: DialogueState): boolean {
   if (!environment.settings.backgroundRunning) return false;
   if (environment.backgroundSupport !== 'phone') return environment.backgroundSupport === 'desktop';

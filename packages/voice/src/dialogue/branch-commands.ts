@@ -14,7 +14,7 @@ import type { Action } from './state.ts';
 
 const MAX_NAMED_FILE_COUNT = 3;
 
-function describePlan(plan: BranchPlan, { label, branch }: Session): string[] {
+function describeBranchPlan(plan: BranchPlan, { label, branch }: Session): string[] {
   const { action, uncommittedPaths, uncommittedFileCount } = plan;
   const question = BRANCH_PHRASES.question(plan, label, branch);
   if (uncommittedFileCount === 0) return [question];
@@ -58,7 +58,7 @@ function createBranchCommand(action: BranchAction): CommandHandler {
           () => [announceProgress(target)],
           createFailureHandler(target, BRANCH_PHRASES.unknownStart),
         );
-        return [askConfirmation(describePlan(plan, session), { sessionId, onYes: [start] })];
+        return [askConfirmation(describeBranchPlan(plan, session), { sessionId, onYes: [start] })];
       }),
     ];
   };

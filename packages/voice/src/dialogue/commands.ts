@@ -5,7 +5,7 @@ import { FOLLOW_UP_PHRASES } from '../locales/en/dialogue/requests.ts';
 import { NAVIGATION_PHRASES } from '../locales/en/dialogue/sessions.ts';
 import { AGENT_COMMANDS, stopAgent } from './agent-commands.ts';
 import { APP_COMMANDS } from './app-commands.ts';
-import { isDoubtful, type Speech } from './audio.ts';
+import { isUnreliableTranscript, type Speech } from './audio.ts';
 import { BRANCH_COMMANDS } from './branch-commands.ts';
 import type { DialogueEvent } from './events.ts';
 import { getFocusedSession } from './focus.ts';
@@ -55,7 +55,7 @@ const INTERRUPTING_COMMAND_IDS: readonly CommandId[] = ['stop', 'stopTalking', '
 /** Their own question names the destination that matched. */
 const SELF_CONFIRMING_COMMAND_IDS: readonly CommandId[] = ['switchSession', 'openProject'];
 
-/** Runs each spoken command. A doubtful one is confirmed first; "no" makes its words ordinary speech. */
+/** Runs each spoken command. An unreliable transcript is confirmed first; "no" makes its words ordinary speech. */
 export function runCommands(event: DialogueEvent, state: DialogueState): Action[] {
   switch (event.type) {
     case 'commandSpoken': {
@@ -88,7 +88,9 @@ export function runCommands(event: DialogueEvent, state: DialogueState): Action[
     case 'commandDeclined': {
       const { speech } = event;
       // Words that were probably misheard are no request to the agent either.
-      const target = isDoubtful(speech) ? null : findSession(state.hosts, speech.origin.session);
+      const target = isUnreliableTranscript(speech)
+        ? null
+        : findSession(state.hosts, speech.origin.session);
       return [
         target ? interpretText(speech, target, state) : sayFeedback(FOLLOW_UP_PHRASES.cancelled),
       ];

@@ -10,10 +10,10 @@ import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 const WAKE_GRACE_PERIOD_MS = 3000;
 
 interface HostReport {
-  /** What the user believes. A host that has not been reached since the start is not `lost`. */
+  /** The state last announced to the user. A host that has not been reached since the start is not `lost`. */
   announcedState: 'unknown' | 'connected' | 'lost';
   isConnected: boolean;
-  /** An earcon has stood in for the announcement of the current loss. */
+  /** The current loss was signaled by an earcon, because speech was not allowed. */
   hasSignaledLoss: boolean;
   undeliveredCount: number;
 }

@@ -18,7 +18,7 @@ import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 const CONTINUATION_WINDOW_MS = 2000;
 /** An upload that ends sooner needs no explanation. */
 const UPLOAD_NOTICE_DELAY_MS = 2000;
-/** Keeps a radio from filling the queue. */
+/** Keeps background speech, such as a radio's, from filling the queue. */
 const MAX_WAITING_UTTERANCE_COUNT = 3;
 
 export interface DeliveryState {

@@ -24,12 +24,19 @@ import { INITIAL_READOUTS, reduceReadouts } from './readouts.ts';
 import { INITIAL_REPLIES, reduceReplies } from './replies.ts';
 import { reduceRequest } from './request.ts';
 import { reduceReview } from './review.ts';
-import type { Action, Concerns, DialogueState, Environment, Reducer, Transition } from './state.ts';
+import type {
+  Action,
+  Concerns,
+  DialogueState,
+  DialogueEnvironment,
+  Reducer,
+  Transition,
+} from './state.ts';
 import { announceStoppedWork } from './stopped-work.ts';
 import { reduceVocabulary } from './vocabulary.ts';
 import { reduceInterruption } from './voice-interruption.ts';
 
-const reduceEnvironment: Reducer<Environment> = (environment, event) => {
+const reduceEnvironment: Reducer<DialogueEnvironment> = (environment, event) => {
   if (event.type !== 'environmentChanged') return [environment];
   const next = { ...environment, ...event.changes };
   const { isForeground } = next;
@@ -65,7 +72,7 @@ const REDUCERS: { [Name in keyof Concerns]: Reducer<Concerns[Name]> } = {
 };
 const CONCERN_NAMES = Object.keys(REDUCERS) as (keyof Concerns)[];
 
-/** The behaviour that needs no state of its own. */
+/** The behavior that needs no state of its own. */
 const STATELESS_HANDLERS = [
   runCommands,
   handleInterruptions,
@@ -75,7 +82,7 @@ const STATELESS_HANDLERS = [
   handleMediaButtons,
 ];
 
-export function createDialogueState(environment: Environment, now: number): DialogueState {
+export function createDialogueState(environment: DialogueEnvironment, now: number): DialogueState {
   return {
     now,
     environment,

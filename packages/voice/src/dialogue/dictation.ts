@@ -4,7 +4,7 @@ import { classifyTurnEnd } from '../intents/turn-end.ts';
 import type { CommandId } from '../locales/en/command-table.ts';
 import { LISTENING_PHRASES } from '../locales/en/dialogue/listening.ts';
 import { isEnglish } from '../locales/en/language.ts';
-import { isDoubtful, type Speech } from './audio.ts';
+import { isUnreliableTranscript, type Speech } from './audio.ts';
 import { draftText } from './delivery.ts';
 import type { IntentEvent } from './events.ts';
 import { findSession, getDraft, type SessionKey } from './hosts.ts';
@@ -74,7 +74,7 @@ function handleSpeech(speech: Speech, state: DialogueState): Transition<Dictatio
     hasFreeText &&
     isEnglish(state.environment.settings.language) &&
     classifyTurnEnd(speech.transcript) === 'unfinished';
-  const awaitsText = isCommand(intent, TEXT_COMMAND_IDS) && !isDoubtful(speech);
+  const awaitsText = isCommand(intent, TEXT_COMMAND_IDS) && !isUnreliableTranscript(speech);
   if (!isSentenceOpen && !awaitsText) return [OFF, raiseIntent(intent)];
   const timeoutMs = isSentenceOpen ? UNFINISHED_SENTENCE_TIMEOUT_MS : TEXT_COMMAND_TIMEOUT_MS;
   return [{ name: 'unfinished', speech, isSentenceOpen, endsAt: state.now + timeoutMs }];

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { startTestDialogue } from '../../../../dev/voice/test-dialogue.ts';
 
-async function startWithDoubtfulSpeech() {
+async function startWithUnreliableTranscript() {
   const testDialogue = await startTestDialogue();
   const { microphone } = testDialogue.speech;
   const createSpeaker = (speak) => async (text) => {
@@ -17,7 +17,7 @@ async function startWithDoubtfulSpeech() {
 }
 
 test('confirms a command whose start is clipped, and takes no clipped "yes"', async () => {
-  const { host, sayAndWait, sayClipped } = await startWithDoubtfulSpeech();
+  const { host, sayAndWait, sayClipped } = await startWithUnreliableTranscript();
   const question = ['Did you mean "clear the queue"?', 'Yes or no?'];
   await sayAndWait('Status.');
   expect(await sayClipped('clear the queue')).toEqual(question);
@@ -26,21 +26,21 @@ test('confirms a command whose start is clipped, and takes no clipped "yes"', as
 });
 
 test('confirms an answer whose start is clipped', async () => {
-  const { host, waitForSpokenSentences, sayClipped } = await startWithDoubtfulSpeech();
+  const { host, waitForSpokenSentences, sayClipped } = await startWithUnreliableTranscript();
   host.askQuestion('backend', {});
   await waitForSpokenSentences();
   expect(await sayClipped('PostgreSQL')).toContain('Did you mean PostgreSQL?');
 });
 
 test('does not take another command with the same verb as "yes"', async () => {
-  const { host, sayAndWait, sayUnclearly } = await startWithDoubtfulSpeech();
+  const { host, sayAndWait, sayUnclearly } = await startWithUnreliableTranscript();
   await sayUnclearly('Clear the queue.');
   expect((await sayAndWait('Clear session.'))[0]).toMatch(/^Clear backend\?/);
   expect(host.getRequests('queue.clear')).toEqual([]);
 });
 
 test('stops the agent on a clear repetition, also before the question has been asked', async () => {
-  const { host, speech, say } = await startWithDoubtfulSpeech();
+  const { host, speech, say } = await startWithUnreliableTranscript();
   speech.configure({ sentenceResult: 'failed' });
   void speech.microphone.sayUnclearly('Stop the agent.');
   await say('Stop the agent.');
@@ -48,7 +48,7 @@ test('stops the agent on a clear repetition, also before the question has been a
 });
 
 test('asks once about an uncertain switch, and does not switch to a session deleted meanwhile', async () => {
-  const { host, getStatus, sayAndWait, sayUnclearly } = await startWithDoubtfulSpeech();
+  const { host, getStatus, sayAndWait, sayUnclearly } = await startWithUnreliableTranscript();
   expect(await sayUnclearly('Switch to docs.')).toEqual(['Switch to docs in shop?', 'Yes or no?']);
   host.emit({ type: 'session.removed', sessionId: 'docs' });
   expect(await sayAndWait('Yes.')).toEqual(['That session is gone.']);
@@ -59,7 +59,7 @@ test.each(['Yes.', 'No.'])(
   'answers %j about an approval that has been decided elsewhere',
   async (text) => {
     const { host, waitForSpokenSentences, sayAndWait, sayUnclearly } =
-      await startWithDoubtfulSpeech();
+      await startWithUnreliableTranscript();
     host.requestApproval('backend');
     await waitForSpokenSentences();
     await sayUnclearly('Approve.');
@@ -69,13 +69,13 @@ test.each(['Yes.', 'No.'])(
 );
 
 test('asks about an uncertain task at once, so that no further speech joins it', async () => {
-  const { sayUnclearly } = await startWithDoubtfulSpeech();
+  const { sayUnclearly } = await startWithUnreliableTranscript();
   expect(await sayUnclearly('Add to tasks, upgrade the linter.')).toContain('Yes or no?');
 });
 
 test('sends no confirmed answer once the sheet has been closed', async () => {
   const { dialogue, host, waitForSpokenSentences, sayAndWait, sayUnclearly } =
-    await startWithDoubtfulSpeech();
+    await startWithUnreliableTranscript();
   host.askQuestion('backend', {});
   await waitForSpokenSentences();
   await sayUnclearly('SQLite.');

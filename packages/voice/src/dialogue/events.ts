@@ -14,7 +14,7 @@ import type { LiveReadout } from './live-readouts.ts';
 import type { MessageFeed } from './replies.ts';
 import type { GrantKind } from './request.ts';
 import type { Review } from './review.ts';
-import type { Action, Environment } from './state.ts';
+import type { Action, DialogueEnvironment } from './state.ts';
 
 /** What the user does by touch. */
 export type ScreenEvent =
@@ -33,7 +33,7 @@ export type ScreenEvent =
 /** What the runtime observes. */
 type RuntimeEvent =
   | Exclude<ListenerEvent, { type: 'level' | 'partial' }>
-  | { type: 'environmentChanged'; changes: Partial<Environment> }
+  | { type: 'environmentChanged'; changes: Partial<DialogueEnvironment> }
   /** `isInitial`: the state that `host` replaces came from the device's cache. */
   | { type: 'hostChanged'; host: HostState; isInitial: boolean }
   | { type: 'hostRemoved'; hostId: string }

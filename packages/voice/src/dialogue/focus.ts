@@ -6,7 +6,7 @@ import type { Action, DialogueState, Reducer, Transition } from './state.ts';
 export interface FocusState {
   /** The session that the user talks to. */
   session: SessionKey | null;
-  /** The phone is in a pocket, so only speech moves the focus. */
+  /** Touch is locked, so only speech moves the focus. */
   isTouchLocked: boolean;
 }
 

@@ -8,7 +8,7 @@ import type { DialogueState, Reducer } from './state.ts';
 const IDLE_TIMEOUT_MS = 5000;
 /** How long a button can continue a paused readout. */
 const PAUSE_TIMEOUT_MS = 120_000;
-/** A desktop that has gone away must not drain the battery. */
+/** An unreachable desktop must not drain the battery. */
 const UNREACHABLE_TIMEOUT_MS = 600_000;
 
 /** While a session exists, the app keeps running in the background and receives the media buttons. */

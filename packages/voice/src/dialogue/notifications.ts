@@ -32,7 +32,7 @@ interface NotificationEntry {
   notification: SessionNotification;
 }
 
-/** The latest event of each session while the app was out of sight, by `sessionId`. */
+/** The latest event of each session while the app was in the background, by `sessionId`. */
 export type NotificationsState = ReadonlyMap<string, NotificationEntry>;
 
 /** False once any device has decided, answered or read it. */

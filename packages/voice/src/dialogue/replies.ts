@@ -24,7 +24,7 @@ interface ReadingCursor {
   backlogPosition: number | null;
   /** A cause that persists over several turns is spoken once. */
   checkpointFailure?: string | null;
-  /** The turn whose summary stood in for its messages, which could not be loaded. */
+  /** The turn whose summary replaced its messages, which could not be loaded. */
   summarizedTurnId?: string;
 }
 
@@ -169,7 +169,7 @@ function readNewMessages(
 }
 
 /** A result that another device has shown is not read when its session receives the focus. */
-function dropResultReadElsewhere(
+function dropResultReadOnOtherDevice(
   replies: RepliesState,
   sessionId: string,
   state: DialogueState,
@@ -209,7 +209,7 @@ export const reduceReplies: Reducer<RepliesState> = (replies, event, state) => {
       return [updateCursor(replies, sessionId, { checkpointFailure: cause }), readout];
     }
     case 'sessionRead':
-      return [dropResultReadElsewhere(replies, event.sessionId, state)];
+      return [dropResultReadOnOtherDevice(replies, event.sessionId, state)];
     case 'sessionRemoved': {
       const cursors = [...replies.cursors].filter(([sessionId]) => sessionId !== event.sessionId);
       return [{ ...replies, cursors: new Map(cursors) }];

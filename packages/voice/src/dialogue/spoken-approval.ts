@@ -75,7 +75,7 @@ function offerGrant(
   if (action.type === 'grant') return announceRequest(request, state);
   const offer = grantOffers?.[grantKind] ?? { refusal: REQUEST_PHRASES.noGrantOffer };
   const isRefused = 'refusal' in offer;
-  // The request stands as it was heard.
+  // The request remains in the phase `heard`.
   if (isRefused && request.phase.name === 'heard' && request.grantKind === null)
     return [request, sayFeedback(offer.refusal)];
   const next = { ...request, grantKind: isRefused ? null : offer.scope.kind };

@@ -4,7 +4,7 @@ import { REQUEST_PHRASES } from '../locales/en/dialogue/requests.ts';
 import { hasKey } from '../output/readout-queue.ts';
 import { getReadoutSentences } from '../readout/markdown/sentence-stream.ts';
 import { listAnswerLabels } from '../readout/question-field.ts';
-import { isDoubtful, type Speech } from './audio.ts';
+import { isUnreliableTranscript, type Speech } from './audio.ts';
 import { sendCommand } from './effects.ts';
 import type { EventOf } from './events.ts';
 import { askConfirmation } from './follow-up.ts';
@@ -84,7 +84,7 @@ function handleAnswer(
   state: DialogueState,
 ): Transition<PresentedQuestion> {
   const { values, kind, isCertain } = answer;
-  if (isCertain && (kind === 'freeText' || !isDoubtful(speech))) {
+  if (isCertain && (kind === 'freeText' || !isUnreliableTranscript(speech))) {
     return applyAnswer(request, field, values, state);
   }
   return [

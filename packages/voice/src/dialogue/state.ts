@@ -45,7 +45,7 @@ export interface DialogueSettings {
 }
 
 /** What the app determines and the dialogue only reads. */
-export interface Environment {
+export interface DialogueEnvironment {
   settings: DialogueSettings;
   isForeground: boolean;
   backgroundSupport: BackgroundSupport;
@@ -57,7 +57,7 @@ export interface Environment {
 
 /** Each concern has one reducer, which alone changes it. */
 export interface Concerns {
-  environment: Environment;
+  environment: DialogueEnvironment;
   hosts: Hosts;
   focus: FocusState;
   microphone: MicrophoneState;

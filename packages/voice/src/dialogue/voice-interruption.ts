@@ -57,7 +57,7 @@ function routeSpeech(
   state: DialogueState,
 ): Action[] {
   const { transcript, origin } = speech;
-  // The echo of these could do no harm, so they need no confirmation.
+  // An echo of these has no destructive effect, so they need no confirmation.
   if (isReadoutCommand(transcript, state)) return [{ type: 'speechRecognized', speech }];
 
   const isLong = speech.endedAt - overlap.pausedAt > ECHO_WINDOW_MS;

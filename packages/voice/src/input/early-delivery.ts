@@ -64,7 +64,7 @@ export function createEarlyDelivery(options: EarlyDeliveryOptions): EarlyDeliver
   };
 }
 
-/** Without further sound, an added word was recognised late, and any other change is a revision. */
+/** Without further sound, an added word was recognized late, and any other change is a revision. */
 function hasMoreSpeech(utterance: Utterance, delivered: Utterance): boolean {
   const countWords = ({ transcript }: Utterance): number => getSpokenWords(transcript).length;
   return utterance.endedAt > delivered.endedAt || countWords(utterance) > countWords(delivered);

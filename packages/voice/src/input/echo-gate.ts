@@ -68,7 +68,7 @@ function exceedsEcho(frame: ActivityFrame, history: readonly ActivityFrame[]): b
 export function createEchoGate(recognizer: SpeechRecognizer, isEnabled: () => boolean): EchoGate {
   let mode: GateMode = 'bypassed';
   let history: ActivityFrame[] = [];
-  /** A streaming engine has recognised words in a signal that the gate had blocked. */
+  /** A streaming engine has recognized words in a signal that the gate had blocked. */
   let hasBlockedWords = false;
 
   function hasEcho(): boolean {

@@ -11,7 +11,7 @@ const NEW_WORD_TIMEOUT_MS = 10_000;
 const STREAMING_RESULT_TIMEOUT_MS = 2000;
 /** Silence after which recognition of the speech so far begins. */
 const PAUSE_MS = 190;
-/** With `prefersSpeed`, speech that takes long to recognise uses this one. */
+/** With `prefersSpeed`, speech that takes long to recognize uses this one. */
 const LONG_SPEECH_PAUSE_MS = 90;
 const MIN_LONG_SPEECH_MS = 2000;
 /** The limits of the hysteresis band before and after speech, since noise can stay in it. */
@@ -57,7 +57,7 @@ export interface EndpointerState {
   prefersSpeed: boolean;
   /** As `Capture.isStreaming`. */
   isStreaming: boolean;
-  /** A streaming engine owes its first words or its final result, so silence ends nothing yet. */
+  /** A streaming engine's first words or final result are pending, so silence ends nothing yet. */
   isResultPending: boolean;
   /** Null while the engine has sent no frame: transcript changes then count as speech. */
   lastFrameAt: number | null;

@@ -41,7 +41,7 @@ export type ListenerEvent =
 export interface EventDelivery {
   /**
    * Another event follows synchronously, such as the onset of speech that began while the previous
-   * utterance was being recognised.
+   * utterance was being recognized.
    */
   hasNext: boolean;
 }

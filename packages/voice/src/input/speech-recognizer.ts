@@ -47,7 +47,7 @@ export interface ActivityFrame {
 export type CaptureEvent =
   | { type: 'frame'; frame: ActivityFrame }
   /**
-   * All text recognised in this capture so far. `isFinalResultPending`: the engine will complete it
+   * All text recognized in this capture so far. `isFinalResultPending`: the engine will complete it
    * by itself, and `finish` would lose the rest.
    */
   | { type: 'transcript'; transcript: string; isFinalResultPending?: boolean }
@@ -69,7 +69,7 @@ export interface RecognitionResult {
 export interface Capture {
   /** The engine emits each word soon after it is spoken, so its words tell speech from noise. */
   isStreaming?: boolean;
-  /** Receives the speech so far, so that a batch engine can recognise before the utterance ends. */
+  /** Receives the speech so far, so that a batch engine can recognize before the utterance ends. */
   trackSpeech?: (speech: TimeRange, isPaused: boolean) => void;
   /** Whether a batch engine has emitted the transcript of all speech before the current pause. */
   isTranscriptCurrent?: () => boolean;
@@ -93,7 +93,7 @@ export interface SpeechRecognizer {
   ) => Dispose;
   /** Valid while `ready`, for one capture at a time. Events are asynchronous. */
   startCapture: (hints: RecognitionHints, onEvent: (event: CaptureEvent) => void) => Capture;
-  /** BCP 47 tags that the device recognises offline. */
+  /** BCP 47 tags that the device recognizes offline. */
   listLanguages: () => Promise<string[]>;
   /** Absent in browsers, where a page cannot open the site settings. */
   openSystemSettings?: () => Promise<void>;

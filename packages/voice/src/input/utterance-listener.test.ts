@@ -143,7 +143,7 @@ test('keeps utterances in order when recognition is slower than the next utteran
 test.each([
   [200, ['run the tests again']],
   [600, ['run the tests', 'speechStart', 'again']],
-])('keeps a word that is recognised %i ms into an early end', async (delayMs, expectedSummary) => {
+])('keeps a word that is recognized %i ms into an early end', async (delayMs, expectedSummary) => {
   const { listener, getSummary, say } = await startListener((startCapture, hints, emit) =>
     startCapture(hints, (event) =>
       event.transcript?.endsWith('again') ? setTimeout(emit, delayMs, event) : emit(event),

@@ -1,7 +1,7 @@
 import type { Dispose } from '@voice-coding/protocol';
 
 /**
- * What a platform allows while the app is out of sight. A `phone` runs only during a media session
+ * What a platform allows while the app is in the background. A `phone` runs only during a media session
  * that began in the foreground. A `desktop` browser keeps running. A phone's browser has `none`.
  */
 export type BackgroundSupport = 'phone' | 'desktop' | 'none';
@@ -22,6 +22,6 @@ export interface MediaPlatform {
   backgroundSupport: BackgroundSupport;
   getAudioRoute: () => AudioRoute;
   onAudioRouteChange: (listener: () => void) => Dispose;
-  /** Loops inaudible audio, which keeps the app and its timers running and attracts the buttons. */
+  /** Loops inaudible audio, which keeps the app and its timers running and routes the media buttons to it. */
   startSession: (listener: MediaSessionListener) => Dispose;
 }

@@ -60,13 +60,13 @@ export type ReadoutQueue = readonly Readout[];
 export type ReadoutFilter = (readout: Readout) => boolean;
 
 /** An outcome with a key replaces its predecessor, so those do not accumulate. */
-function isExpendable({ kind, key, nextIndex }: Readout): boolean {
+function isEvictable({ kind, key, nextIndex }: Readout): boolean {
   return nextIndex === 0 && (kind === 'reply' || (kind === 'outcome' && key === undefined));
 }
 
 export function addReadout(queue: ReadoutQueue, id: number, request: ReadoutRequest): ReadoutQueue {
   // The first of them may be playing.
-  const excessReadout = queue.length >= MAX_QUEUE_LENGTH && queue.filter(isExpendable)[1];
+  const excessReadout = queue.length >= MAX_QUEUE_LENGTH && queue.filter(isEvictable)[1];
   const isReplaced: ReadoutFilter = ({ key }) => key !== undefined && key === request.key;
   return [
     ...queue.filter((readout) => readout !== excessReadout && !isReplaced(readout)),

@@ -16,7 +16,7 @@ const FILE_PATH = /^([^*]*\/[^/*]*\.[a-z][a-z\d]{0,9})\.*$/i;
 /** `a.ts/b.ts` and `React/Next.js` list alternatives. */
 const ALTERNATIVES = /^[^/.]+\.[a-z]{1,4}\/|^[A-Z][^/]*\/[A-Z][a-z]*\.js$/;
 
-/** Replaces what cannot be followed by ear: URLs, and encoded or minified data. */
+/** Replaces what is unintelligible as speech: URLs, and encoded or minified data. */
 export function describeUnreadableText(text: string): string {
   return text
     .replace(URL_PATTERN, (_url, host: string) => MARKDOWN_PHRASES.link(host))

@@ -17,7 +17,7 @@ import type {
   UnsentMessage,
 } from '../dialogue/hosts.ts';
 import type { SessionNotification } from '../dialogue/notifications.ts';
-import type { Action, DialogueSettings, Environment } from '../dialogue/state.ts';
+import type { Action, DialogueSettings, DialogueEnvironment } from '../dialogue/state.ts';
 import type { DialogueStatus } from '../dialogue/status.ts';
 import type { ReviewHunk } from '../readout/diffs/review-types.ts';
 import type { SpeechEngines } from './speech-engines.ts';
@@ -93,7 +93,7 @@ export interface DialoguePorts {
     setReviewFocus: (focus: ReviewFocus | null) => void;
   };
   diffs: {
-    parseDiff: Environment['parseDiff'];
+    parseDiff: DialogueEnvironment['parseDiff'];
     readHunks: (session: SessionKey, scope: DiffScope, file: ChangedFile) => Promise<ReviewHunk[]>;
   };
   /** Puts the message in the outbox. `refusal` is text for the user. */

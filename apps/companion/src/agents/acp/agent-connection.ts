@@ -28,7 +28,7 @@ const errorDataSchema = z.object({
   resetsAt: z.string().optional().catch(undefined),
 });
 
-export interface ConnectionOptions {
+export interface AgentConnectionOptions {
   profile: AgentProfile;
   agentProcess: AgentProcess;
   clock: Clock;
@@ -76,7 +76,7 @@ function toAgentFailure(profile: AgentProfile, error: RequestError, now: number)
 }
 
 export async function connectAgent(
-  { profile, agentProcess, clock, signal }: ConnectionOptions,
+  { profile, agentProcess, clock, signal }: AgentConnectionOptions,
   { app, onUpdates }: AcpClient = { app: client() },
 ): Promise<AgentConnection> {
   signal?.throwIfAborted();

@@ -31,7 +31,7 @@ async function isConversationMissing(
   return !nextCursor && sessions.every(({ sessionId }) => sessionId !== previousId);
 }
 
-/** Continues `previousId`. It starts a new ACP session only if that one is gone for good. */
+/** Continues `previousId`. It starts a new ACP session only if that one no longer exists. */
 export async function setUpConversation(
   connection: AgentConnection,
   options: SetupOptions,

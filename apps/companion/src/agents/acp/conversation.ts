@@ -4,7 +4,7 @@ import { waitWithTimeout } from '../../wait-with-timeout.ts';
 import { PLANNING_MODE_ID } from '../agent-profile.ts';
 import type { ToolCall } from '../tool-call.ts';
 import { createAgentActivity } from './agent-activity.ts';
-import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
+import { connectAgent, type AgentConnectionOptions } from './agent-connection.ts';
 import type { ControlsPatch } from './agent-controls.ts';
 import { createAcpClient, type ClientHandlers } from './client-handlers.ts';
 import { setUpConversation, type SetupOptions } from './conversation-setup.ts';
@@ -37,7 +37,7 @@ export interface Conversation {
   onIdle: (timeoutMs: number, listener: () => void) => Dispose;
 }
 
-interface ConversationOptions extends ConnectionOptions, SetupOptions {
+interface ConversationOptions extends AgentConnectionOptions, SetupOptions {
   random: RandomSource;
   handlers: ClientHandlers;
 }
@@ -131,7 +131,7 @@ export async function openConversation(
       return runPromptTurn(turnContext, prompt, signal).finally(enterIdlePhase);
     },
     async steerTurn(prompt) {
-      // Without `idleBehavior`, an agent whose turn has just ended starts one that nobody awaits.
+      // Without `idleBehavior`, an agent whose turn has just ended starts one that no request awaits.
       const _meta = { steering: { idleBehavior: 'promptRequired' } };
       const { outcome } = await request<{ outcome?: string }>('_session/steering', {
         sessionId,

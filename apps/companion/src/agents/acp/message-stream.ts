@@ -22,7 +22,7 @@ function createLineSplitter(): (chunk: string) => string[] {
   };
 }
 
-/** Returns `undefined` for a line that is not a JSON object, such as a stray log line. */
+/** Returns `undefined` for a line that is not a JSON object, such as a log line. */
 function parseMessage(line: string): AnyMessage | undefined {
   try {
     return line.trimStart().startsWith('{') ? (JSON.parse(line) as AnyMessage) : undefined;

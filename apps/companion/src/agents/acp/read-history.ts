@@ -1,9 +1,9 @@
 import { client } from '@agentclientprotocol/sdk';
 import type { RandomSource } from '@voice-coding/protocol';
-import { connectAgent, type ConnectionOptions } from './agent-connection.ts';
+import { connectAgent, type AgentConnectionOptions } from './agent-connection.ts';
 import { createUpdateDecoder, type AgentUpdate } from './update-decoder.ts';
 
-interface ReadOptions extends ConnectionOptions {
+interface ReadOptions extends AgentConnectionOptions {
   workDir: string;
   random: RandomSource;
 }

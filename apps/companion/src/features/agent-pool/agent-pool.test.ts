@@ -46,33 +46,36 @@ async function startHungTurn() {
   return fixture;
 }
 
-test('D6: a crash affects only its own session, and the message can be sent again', async () => {
+test('a crash affects only its own session, and the message can be sent again', async () => {
   const companion = await startTestCompanion();
   const { agent } = companion;
   agent.setScript('alpha', [{ type: 'crash', exitCode: 1 }]);
   agent.setScript('beta', [{ type: 'wait' }, { type: 'echo' }]);
-  const crashing = await openSession(companion);
+  const crashingSession = await openSession(companion);
   const other = await openSession(companion);
   await other.sendMessage('beta');
 
-  const { messageId } = await crashing.sendMessage('alpha');
-  await crashing.waitForStatus('error');
+  const { messageId } = await crashingSession.sendMessage('alpha');
+  await crashingSession.waitForStatus('error');
   agent.releaseGate();
 
   expect((await other.waitForStatus('finished')).statusText).toBe('You said: beta');
-  expect(await crashing.listMessages()).toMatchObject([
+  expect(await crashingSession.listMessages()).toMatchObject([
     { text: 'alpha', detail: { isInterrupted: true } },
     { role: 'system', text: expect.stringContaining('exit code 1') },
   ]);
   agent.setScript('alpha', [{ type: 'echo' }]);
-  await crashing.request('prompt.retry', { sessionId: crashing.sessionId, messageId });
-  expect((await crashing.waitForStatus('finished')).statusText).toBe('You said: alpha');
-  expect((await crashing.listMessages()).filter(({ role }) => role === 'user')).toMatchObject([
-    { id: messageId, detail: { isInterrupted: false } },
-  ]);
+  await crashingSession.request('prompt.retry', {
+    sessionId: crashingSession.sessionId,
+    messageId,
+  });
+  expect((await crashingSession.waitForStatus('finished')).statusText).toBe('You said: alpha');
+  expect(
+    (await crashingSession.listMessages()).filter(({ role }) => role === 'user'),
+  ).toMatchObject([{ id: messageId, detail: { isInterrupted: false } }]);
 });
 
-test('D6: survives an agent that closes its input while the companion writes to it', async () => {
+test('survives an agent that closes its input while the companion writes to it', async () => {
   const source = `
     const { readSync, closeSync } = require('node:fs');
     for (const id of [0, 1]) {
@@ -153,7 +156,7 @@ test.each([
     { type: 'command', command: 'git --version' },
     { command: 'git --version', workDir: expect.stringMatching(/parser$/) },
   ],
-])('A2: an approval for %o can be decided an hour later', async (step, expectedFields) => {
+])('an approval for %o can be decided an hour later', async (step, expectedFields) => {
   const { agent, session, skipTime } = await openSessionWithClock();
   agent.setScript('work', [step]);
 

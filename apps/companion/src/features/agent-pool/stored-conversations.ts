@@ -1,5 +1,5 @@
 import { CommandError, type Session } from '@voice-coding/protocol';
-import type { ConnectionOptions } from '../../agents/acp/agent-connection.ts';
+import type { AgentConnectionOptions } from '../../agents/acp/agent-connection.ts';
 import { listConversations } from '../../agents/acp/list-conversations.ts';
 import { loadAcpSdk } from '../../agents/acp/load-sdk.ts';
 import type { AgentUpdate } from '../../agents/acp/update-decoder.ts';
@@ -10,7 +10,7 @@ import type { InstanceDependencies } from './agent-instance.ts';
 async function runReader<Result>(
   { context, agents, launchAgent, apiKeyConsent }: InstanceDependencies,
   { agentId, workDir }: Pick<Session, 'agentId' | 'workDir'>,
-  readFromAgent: (options: ConnectionOptions) => Promise<Result>,
+  readFromAgent: (options: AgentConnectionOptions) => Promise<Result>,
 ): Promise<Result> {
   const profile = agents.getProfile(agentId);
   const omittedVariable = await apiKeyConsent.findOmittedVariable({ agentId });

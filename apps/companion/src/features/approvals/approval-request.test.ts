@@ -5,8 +5,8 @@ import { MAX_FILE_CONTENT_BYTES } from '@voice-coding/protocol';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { geminiProfile } from '../../agents/profiles/gemini.ts';
 import { createToolCall, mergeToolCall, toolCallUpdateSchema } from '../../agents/tool-call.ts';
-import { describeToolCall } from './approval-request.ts';
-import { describeEdit } from './edit-request.ts';
+import { createToolRequest } from './approval-request.ts';
+import { createEditRequest } from './edit-request.ts';
 
 let workDir;
 
@@ -29,10 +29,10 @@ function createDiff(path, oldText, newText, kind) {
 function requestEdit(paths, fields, agentId = 'codex') {
   const locations = paths.map((path) => ({ path }));
   const toolCall = decodeToolCall({ kind: 'edit', locations, ...fields });
-  return describeEdit({ id: 'session', agentId, workDir }, toolCall, [geminiProfile]);
+  return createEditRequest({ id: 'session', agentId, workDir }, toolCall, [geminiProfile]);
 }
 
-describe('describeEdit', () => {
+describe('createEditRequest', () => {
   test.each([
     ['the ACP kind', () => ({ kind: 'delete' })],
     ['Codex', () => ({ content: [createDiff('a.ts', 'one\ntwo\n', '', 'delete')] })],
@@ -113,10 +113,10 @@ describe('describeEdit', () => {
   });
 });
 
-describe('describeToolCall', () => {
+describe('createToolRequest', () => {
   const markdown = '# Plan\n1. Test';
   const getAction = (fields) =>
-    describeToolCall({ id: 'session', workDir }, decodeToolCall(fields)).action;
+    createToolRequest({ id: 'session', workDir }, decodeToolCall(fields)).action;
 
   test('finds the plan in the arguments, the content or a file', () => {
     const path = join(workDir, 'plan.md');

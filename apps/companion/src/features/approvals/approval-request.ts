@@ -26,7 +26,7 @@ function findPlan({ kind, title, input, output }: ToolCall): string | undefined 
 }
 
 /** Describes a tool call that is not a file edit. Its arguments are preferred to its title, which agents shorten. */
-export function describeToolCall(session: Session, toolCall: ToolCall): ApprovalRequest {
+export function createToolRequest(session: Session, toolCall: ToolCall): ApprovalRequest {
   const { title, input, output } = toolCall;
   const request = { sessionId: session.id, title };
   const command = getCommandLine(toolCall);

@@ -1,5 +1,5 @@
 import { FILE_HEADERS_ONLY, formatPatch, structuredPatch, type StructuredPatchHunk } from 'diff';
-import type { FileChange } from '../../agents/tool-call.ts';
+import type { ReportedChange } from '../../agents/tool-call.ts';
 
 const CONTEXT_LINE_COUNT = 3;
 /** The diff algorithm is quadratic in this count. A larger change is shown as one replacement. */
@@ -9,7 +9,7 @@ const MAX_CHANGED_LINE_COUNT = 2000;
 const HEADING_PATTERN = /^[A-Za-z_$]/;
 const MAX_HEADING_LENGTH = 80;
 
-type TextChange = Pick<FileChange, 'oldText' | 'newText'>;
+type TextChange = Pick<ReportedChange, 'oldText' | 'newText'>;
 
 export interface FileEdit {
   /** Null for a created file. */
@@ -23,7 +23,7 @@ export interface FileEdit {
 }
 
 /** Agents report text without a BOM and with LF, and keep the file's own form when they write. */
-export function normalizeText(text: string): string {
+export function normalizeFileText(text: string): string {
   return text.replace(/^\uFEFF/, '').replaceAll('\r\n', '\n');
 }
 
@@ -92,10 +92,10 @@ export function createEditDiff(edit: FileEdit): {
   linesAdded: number;
   linesRemoved: number;
 } {
-  const oldText = normalizeText(edit.fileText);
+  const oldText = normalizeFileText(edit.fileText);
   const changes = edit.changes.map((change) => ({
-    oldText: normalizeText(change.oldText),
-    newText: normalizeText(change.newText),
+    oldText: normalizeFileText(change.oldText),
+    newText: normalizeFileText(change.newText),
   }));
   const newText = applyChanges(oldText, changes, edit.replacesAll);
   // An agent may match a fragment loosely. It is then shown as reported, numbered from line 1.

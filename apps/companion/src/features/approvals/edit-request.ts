@@ -48,7 +48,7 @@ function getTextChanges({ type, source, changes }: FileOperation): FileEdit['cha
 }
 
 /** Describes a tool call that changes files, against their current content. */
-export function describeEdit(
+export function createEditRequest(
   session: Session,
   toolCall: ToolCall,
   profiles: AgentProfile[],

@@ -1,8 +1,8 @@
 import type { ApprovalFile } from '@voice-coding/protocol';
 import * as z from 'zod';
 import type { AgentProfile } from '../../agents/agent-profile.ts';
-import type { FileChange, ToolCall } from '../../agents/tool-call.ts';
-import { normalizeText } from './edit-diff.ts';
+import type { ReportedChange, ToolCall } from '../../agents/tool-call.ts';
+import { normalizeFileText } from './edit-diff.ts';
 import type { FileSnapshot } from './file-snapshot.ts';
 
 export interface FileOperation {
@@ -10,7 +10,7 @@ export interface FileOperation {
   /** The file whose content `changes` apply to. It differs from `target` only for a `rename`. */
   source: FileSnapshot;
   target: FileSnapshot;
-  changes: FileChange[];
+  changes: ReportedChange[];
 }
 
 /** The `files` argument of OpenCode's `apply_patch`. */
@@ -28,7 +28,7 @@ export function listFileOperations(
   profile: AgentProfile | undefined,
 ): FileOperation[] {
   const changesByPath = Map.groupBy(toolCall.changes, ({ path }) => path);
-  const getChanges = ({ path }: FileSnapshot): FileChange[] => changesByPath.get(path) ?? [];
+  const getChanges = ({ path }: FileSnapshot): ReportedChange[] => changesByPath.get(path) ?? [];
   const patchFiles = new Map(
     patchFilesSchema.parse(toolCall.input.files).map((file) => [file.filePath, file]),
   );
@@ -40,9 +40,9 @@ export function listFileOperations(
     if (toolCall.kind === 'move' && snapshots.length === 2) return next;
     // Codex lists the source without a diff, and then the target with the source's hunks.
     if (!next || !source.exists || changesByPath.has(source.path)) return undefined;
-    const sourceText = normalizeText(source.text ?? '');
-    const isSourceHunk = ({ kind, oldText }: FileChange): boolean =>
-      kind === 'update' && (!next.exists || sourceText.includes(normalizeText(oldText)));
+    const sourceText = normalizeFileText(source.text ?? '');
+    const isSourceHunk = ({ kind, oldText }: ReportedChange): boolean =>
+      kind === 'update' && (!next.exists || sourceText.includes(normalizeFileText(oldText)));
     return changesByPath.get(next.path)?.every(isSourceHunk) ? next : undefined;
   }
 

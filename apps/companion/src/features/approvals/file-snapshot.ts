@@ -6,7 +6,7 @@ import { decodeText } from '../../file-system/text-encoding.ts';
 
 export interface FileSnapshot {
   path: string;
-  /** Where a write to `path` lands. */
+  /** The target of a write to `path`, with links resolved. */
   realPath: string;
   /** What a deletion of `path` removes: a symbolic link itself, not its target. */
   entryPath: string;

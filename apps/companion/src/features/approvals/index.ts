@@ -9,7 +9,7 @@ import type { MessageService } from '../messages/index.ts';
 import type { PromptService } from '../prompts/index.ts';
 import type { SessionService } from '../sessions/index.ts';
 import type { TurnService } from '../turns/index.ts';
-import { describeToolCall, type ApprovalRequest } from './approval-request.ts';
+import { createToolRequest, type ApprovalRequest } from './approval-request.ts';
 import { createApprovalStore, type Resolution } from './approval-store.ts';
 import { trackOpenRequests } from './open-requests.ts';
 
@@ -60,9 +60,9 @@ export function registerApprovals(
 
   async function describeRequest(session: Session, toolCall: ToolCall): Promise<ApprovalRequest> {
     if (!isFileEdit(toolCall) || toolCall.paths.length === 0)
-      return describeToolCall(session, toolCall);
-    const { describeEdit } = await import('./edit-request.ts');
-    return describeEdit(session, toolCall, agents.listProfiles());
+      return createToolRequest(session, toolCall);
+    const { createEditRequest } = await import('./edit-request.ts');
+    return createEditRequest(session, toolCall, agents.listProfiles());
   }
 
   for (const approval of store.listPendingApprovals())

@@ -112,24 +112,24 @@ test.each([
 
 test.each(['rejects', 'is cancelled'])(
   'restores the base when a merge hook %s',
-  async (behaviour) => {
+  async (hookBehavior) => {
     const { companion, repository, session } = await startBranchTest();
     session.commitFiles({ 'a.txt': '1\n' });
     repository.commitFiles({ 'b.txt': '1\n' });
     repository.writeFiles({ 'README.md': 'unsaved\n' });
     repository.writeHook(
       'pre-merge-commit',
-      `echo checking; ${behaviour === 'rejects' ? 'exit 1' : 'sleep 600'}`,
+      `echo checking; ${hookBehavior === 'rejects' ? 'exit 1' : 'sleep 600'}`,
     );
     const state = readState(repository);
 
     const operationId = await session.startAction('merge');
-    if (behaviour === 'is cancelled') {
+    if (hookBehavior === 'is cancelled') {
       await expect.poll(session.getOperation).toMatchObject({ output: 'checking' });
       await companion.request('gitOperation.cancel', { sessionId: session.sessionId, operationId });
     }
     expect(await session.waitForOutcome()).toMatchObject({
-      state: behaviour === 'rejects' ? 'failed' : 'cancelled',
+      state: hookBehavior === 'rejects' ? 'failed' : 'cancelled',
     });
     expect(readState(repository)).toEqual(state);
     expect(existsSync(repository.getPath('.git/index.lock'))).toBe(false);

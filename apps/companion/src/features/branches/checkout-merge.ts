@@ -6,7 +6,7 @@ import { formatPaths } from '../../git/format-paths.ts';
 import { runGit, splitRecords } from '../../git/git-runner.ts';
 import { listStagedPaths, readWorkingTree, type WorkingTree } from '../../git/working-tree.ts';
 import type { OperationControl } from '../git-operations/index.ts';
-import { OperationError, type Step } from '../git-operations/run-step.ts';
+import { OperationError, type OperationStep } from '../git-operations/run-step.ts';
 
 /** These override configuration that would stash the user's work or stop before the commit. */
 const MERGE_ARGS = ['merge', '--no-edit', '--no-stat', '--no-autostash', '--no-squash', '--commit'];
@@ -101,7 +101,7 @@ export async function assertNoWorkAtRisk(
 /** Runs `git merge` with hooks and signing. If it stops halfway, the checkout is restored. */
 export async function mergeInCheckout(
   checkout: WorkingTree,
-  { source, treeId, texts }: { source: string; treeId: string; texts: Omit<Step, 'args'> },
+  { source, treeId, texts }: { source: string; treeId: string; texts: Omit<OperationStep, 'args'> },
   { runStep }: OperationControl,
 ): Promise<void> {
   const sourceRef = getBranchRef(source);

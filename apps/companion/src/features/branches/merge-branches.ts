@@ -34,7 +34,7 @@ function describeConflict(plan: PlannedAction, conflictPaths: string[]): Operati
 }
 
 /**
- * Merges `source` into `target`, after committing `commitPaths`. Conflicts and obstacles are found
+ * Merges `source` into `target`, after committing `commitPaths`. Conflicts and refusals are found
  * before either directory changes. `assertNoAgentIn` throws if an agent works in that directory.
  */
 export async function mergeBranches(
@@ -45,7 +45,7 @@ export async function mergeBranches(
   const { action, tree, source, target, commitPaths, commitMessage } = plan;
   const isUpdate = action === 'update';
 
-  /** `ownRevision` stands for the session's branch. */
+  /** `ownRevision` is the revision of the session's branch. */
   async function checkMerge(
     ownRevision: string,
     isTrial: boolean,

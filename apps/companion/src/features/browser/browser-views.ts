@@ -101,7 +101,7 @@ export function createBrowserViews(
     if (currentView?.owner.deviceId === deviceId)
       return runOnOwner(currentView, { name: 'navigate', url });
     const view = replaceView(sessionId, url, deviceId);
-    // A device creates its web view, at this address, when it learns that it is the owner.
+    // A device creates its web view, at this address, when it becomes the owner.
     return deviceId === null
       ? runOnOwner(view, { name: 'navigate', url })
       : { page: view.tracker.getPage() };

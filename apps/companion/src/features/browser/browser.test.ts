@@ -67,7 +67,7 @@ describe("the desktop's Chromium", () => {
     expect(host.stores.browserViews.getState().size).toBe(0);
   });
 
-  test("keeps a page away from the companion's listeners and from other schemes", async () => {
+  test("blocks navigation to the companion's listeners and to non-HTTP schemes", async () => {
     const { origin, companion, runAction } = await startBrowserSession();
     for (const url of [
       `file://${companion.dataDirectory}`,

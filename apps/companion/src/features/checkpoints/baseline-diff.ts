@@ -19,7 +19,7 @@ import type { GitLocation } from '../../git/working-tree.ts';
 import {
   changesFile,
   getPermissions,
-  isDirectory,
+  isDirectoryVersion,
   isRegularFile,
   readProjectFile,
   type FileChange,
@@ -28,9 +28,10 @@ import {
 import type { Baseline } from './store/baseline-repository.ts';
 import type { ContentRepository } from './store/content-repository.ts';
 
-const isMissing = (version: FileVersion): boolean => version === 'absent' || isDirectory(version);
+const isMissing = (version: FileVersion): boolean =>
+  version === 'absent' || isDirectoryVersion(version);
 
-function getStatus({ oldVersion, newVersion }: FileChange): ChangedFile['status'] {
+function getChangeStatus({ oldVersion, newVersion }: FileChange): ChangedFile['status'] {
   return isMissing(oldVersion) ? 'added' : isMissing(newVersion) ? 'deleted' : 'modified';
 }
 
@@ -89,7 +90,7 @@ export function createBaselineDiff(
         const entry = entries.get(change);
         const { path: oldPath, oldVersion } = entry?.renameSource ?? change;
         const counts = { ...(entry ?? NO_LINE_CHANGES), oldPath, newPath: change.path };
-        const status = entry?.renameSource ? 'renamed' : getStatus(change);
+        const status = entry?.renameSource ? 'renamed' : getChangeStatus(change);
         const note =
           isRegularFile(oldVersion) && isRegularFile(change.newVersion)
             ? describeModeChange(getPermissions(oldVersion), getPermissions(change.newVersion))

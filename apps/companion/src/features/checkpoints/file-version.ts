@@ -29,7 +29,8 @@ export interface FileChange {
   newVersion: FileVersion;
 }
 
-export const isDirectory = (version: FileVersion): boolean => version.startsWith('directory:');
+export const isDirectoryVersion = (version: FileVersion): boolean =>
+  version.startsWith('directory:');
 export const isRegularFile = (version: FileVersion): boolean => version.startsWith('file:');
 export const hasContent = (version: FileVersion): boolean => /^(file|link):/.test(version);
 export const isCovered = (version: FileVersion): boolean =>

@@ -53,7 +53,7 @@ test('refuses what is not a regular file', async () => {
   }
 });
 
-test('summarises binary and oversized files', async () => {
+test('summarizes binary and oversized files', async () => {
   const { repository, readFile } = await startFileTest();
   const byteCount = MAX_FILE_CONTENT_BYTES + 1;
   repository.writeFiles({ 'a.bin': Buffer.from([1, 0]), 'a.log': 'x'.repeat(byteCount) });

@@ -31,7 +31,7 @@ function getMatchCost(term: string, { normalizedPath: path, nameOffset }: Indexe
   return isSubsequence(term, path, nameOffset) ? 4 : 5;
 }
 
-function normalizeText(text: string): string {
+function normalizePathText(text: string): string {
   return text.normalize().toLowerCase();
 }
 
@@ -46,7 +46,7 @@ export function indexPaths(filePaths: string[]): IndexedPath[] {
     }
   }
   return [...filePaths, ...directories].map((path) => {
-    const normalizedPath = normalizeText(path);
+    const normalizedPath = normalizePathText(path);
     const nameOffset = normalizedPath.lastIndexOf('/', normalizedPath.length - 2) + 1;
     return { path, normalizedPath, nameOffset };
   });
@@ -58,7 +58,7 @@ export function rankPaths(
   query: string,
   { includesDirectories = false, limit = MAX_FOUND_PATH_COUNT }: RankingOptions,
 ): string[] {
-  const terms: string[] = normalizeText(query).replaceAll('\\', '/').match(/\S+/g) ?? [];
+  const terms: string[] = normalizePathText(query).replaceAll('\\', '/').match(/\S+/g) ?? [];
   // Sorted, best first. A short query matches most paths, which are too many to sort.
   const matches: { path: string; cost: number }[] = [];
   for (const entry of index) {

@@ -8,7 +8,7 @@ import { createRetryingWriter } from '../retrying-writer.ts';
 import type { SessionService } from '../sessions/index.ts';
 import type { TurnService } from '../turns/index.ts';
 import { createOperationRepository } from './operation-repository.ts';
-import { OperationError, runStep, type Step } from './run-step.ts';
+import { OperationError, runStep, type OperationStep } from './run-step.ts';
 
 const PROGRESS_INTERVAL_MS = 1000;
 const MAX_PROGRESS_LENGTH = 200;
@@ -28,7 +28,7 @@ export interface OperationControl {
   /** Aborts when the user cancels, the session is deleted or the companion exits. */
   signal: AbortSignal;
   /** Reports the step's progress. Rejects with an `OperationError`, or with the signal's reason. */
-  runStep: (location: GitLocation, step: Step) => Promise<string>;
+  runStep: (location: GitLocation, step: OperationStep) => Promise<string>;
   setTerminalId: (terminalId: string) => void;
 }
 

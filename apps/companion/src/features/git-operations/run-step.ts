@@ -8,7 +8,7 @@ const MAX_OUTPUT_LENGTH = 2000;
 const PIPE_DRAIN_TIMEOUT_MS = 1000;
 const KILL_DELAY_MS = 3000;
 
-export interface Step {
+export interface OperationStep {
   program?: 'git' | 'gh';
   args: string[];
   input?: string;
@@ -51,11 +51,11 @@ function signalGroup(child: ChildProcess, signal: NodeJS.Signals): void {
 
 /**
  * Runs a program without a timeout, and resolves with the end of its output. It has no terminal, so
- * a request for a password fails instead of waiting where nobody can see it.
+ * a request for a password fails instead of blocking without a prompt.
  */
 export async function runStep(
   { directory, environment }: GitLocation,
-  { program = 'git', args, input, failureText }: Step,
+  { program = 'git', args, input, failureText }: OperationStep,
   signal: AbortSignal,
   onOutput: (output: string) => void,
 ): Promise<string> {

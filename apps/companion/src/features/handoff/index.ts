@@ -65,7 +65,7 @@ export function registerHandoff(context: FeatureContext, dependencies: HandoffDe
   eventLog.registerSnapshot('handoffs', repository.listHandoffs);
   sessions.onClearing(startConversation);
   sessions.onOpened((session) => {
-    // The user learns of a failure when the next prompt repeats it.
+    // A failure is reported when the next prompt repeats it.
     openSession(session).catch((error: unknown) =>
       logger.info('session was not synchronized', {
         sessionId: session.id,

@@ -160,7 +160,7 @@ test('holds the speech of an approval that expires, also if it arrives late', as
   ]);
 });
 
-test('a locked message blocks the queue until the grace period after its device has gone', async () => {
+test('a locked message blocks the queue until the grace period after its device has disconnected', async () => {
   const gracePeriodCallbacks = new Set();
   const clock = { ...systemClock };
   const { companion, agent, session } = await startTurn([WAIT], { clock });

@@ -77,7 +77,7 @@ test('removing a project deletes a long history in batches, and no other history
   expect(selectCounts.all()).toEqual([{ sessionId: retainedSession.id, count: 1000 }]);
 });
 
-test('D3: sessions in one directory stay isolated, also across a restart', async () => {
+test('sessions in one directory stay isolated, also across a restart', async () => {
   const companion = await startTestCompanion();
   const { agent } = companion;
   const streamText = (text) => ({ type: 'reply', text, chunkLength: 1, chunkDelayMs: 2 });
@@ -107,7 +107,7 @@ test('D3: sessions in one directory stay isolated, also across a restart', async
   expect(await second.runTurn('recall')).toBe('I remember: beta');
 });
 
-test('D5: works in a directory with an unusual name that is opened through a symbolic link', async () => {
+test('works in a directory with an unusual name that is opened through a symbolic link', async () => {
   const companion = await startTestCompanion();
   const directory = join(companion.homeDirectory, '项目 démo', 'app (v2)');
   mkdirSync(directory, { recursive: true });

@@ -10,7 +10,7 @@ import { createFlowControl } from './flow-control.ts';
 import { createTerminalScreen, type TerminalScreen } from './screen/terminal-screen.ts';
 
 const INITIAL_SIZE: TerminalSize = { columnCount: 80, rowCount: 24 };
-/** A shell reports death by a signal as this value plus the signal number. */
+/** A shell reports termination by a signal as this value plus the signal number. */
 const SIGNAL_EXIT_CODE_BASE = 128;
 /** Escape in Windows line editors; Ctrl-E and Ctrl-U elsewhere. */
 const ERASE_LINE_INPUT = process.platform === 'win32' ? '\x1b' : '\x05\x15';

@@ -26,7 +26,7 @@ async function launchTerminal(createSession = (companion) => companion.createSes
   return { companion, host, sessionId, key, sendInput, getExitCode };
 }
 
-test('D5: a terminal starts in a project directory that is reached through a symbolic link', async () => {
+test('a terminal starts in a project directory that is reached through a symbolic link', async () => {
   const { host, key, sendInput } = await launchTerminal(async (companion) => {
     const directory = join(companion.rootDirectory, '项目 démo/app (v2)');
     mkdirSync(directory, { recursive: true });
@@ -71,7 +71,7 @@ test("the screen includes a program's hidden cursor and mouse encoding", async (
   await expect.poll(watchTerminal(host, key).getText).toContain('\x1b[?1002h\x1b[?25l\x1b[?1006h');
 });
 
-test('H3: a subscriber gets recent lines, and at most the scrollback limit on request', async () => {
+test('a subscriber gets recent lines, and at most the scrollback limit on request', async () => {
   const { host, key, sendInput, getExitCode } = await launchTerminal();
   await sendInput('seq 200000; sleep 1; exit\r');
   await expect.poll(getExitCode).toBe(0);
@@ -88,17 +88,17 @@ test('H3: a subscriber gets recent lines, and at most the scrollback limit on re
 
 test('a flood sends a stalled subscriber a bounded amount, and then the current screen', async () => {
   const { companion, host, key, sendInput, getExitCode } = await launchTerminal();
-  const stalled = watchTerminal((await companion.pairClient()).host, key, false);
-  const responsive = watchTerminal(host, key);
+  const stalledClient = watchTerminal((await companion.pairClient()).host, key, false);
+  const responsiveClient = watchTerminal(host, key);
   await sendInput('seq 60000; echo end$((1+1))\r');
-  await expect.poll(() => responsive.getText().slice(-100)).toContain('end2');
+  await expect.poll(() => responsiveClient.getText().slice(-100)).toContain('end2');
   await sendInput('exit\r');
   await expect.poll(getExitCode).toBe(0);
 
-  expect(stalled.getText().length).toBeLessThan(140_000);
-  stalled.subscription.acknowledge(stalled.getText().length);
+  expect(stalledClient.getText().length).toBeLessThan(140_000);
+  stalledClient.subscription.acknowledge(stalledClient.getText().length);
   await expect
-    .poll(() => stalled.outputs.at(-1))
+    .poll(() => stalledClient.outputs.at(-1))
     .toMatchObject({ kind: 'screen', data: expect.stringContaining('end2') });
 });
 
@@ -139,7 +139,7 @@ test('a terminal has its screen after another one, or the last one, was closed',
   await runShell();
 });
 
-test('D2: /clear erases a command that was typed and not run', async () => {
+test('/clear erases a command that was typed and not run', async () => {
   const { companion, host, sessionId, sendInput, getExitCode } = await launchTerminal();
   const eventTypes = [];
   host.channel.onEvent(({ type }) => eventTypes.push(type));
@@ -152,7 +152,7 @@ test('D2: /clear erases a command that was typed and not run', async () => {
 });
 
 test.each(['session.delete', 'terminal.close'])(
-  'D1: %s ends a child that ignores SIGTERM and SIGHUP',
+  '%s ends a child that ignores SIGTERM and SIGHUP',
   async (commandType) => {
     const { host, key, sendInput } = await launchTerminal();
     const { getText } = watchTerminal(host, key);

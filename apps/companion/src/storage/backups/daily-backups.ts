@@ -7,7 +7,7 @@ import { describeError, type Logger } from '../../logging/logger.ts';
 import { getBackupName, getBackupPath } from './backup-files.ts';
 
 export const FIRST_CHECK_DELAY_MS = 2 * 60_000;
-/** Shorter than a day, because timers stand still while the computer sleeps. */
+/** Shorter than a day, because timers are suspended while the computer sleeps. */
 const CHECK_INTERVAL_MS = 60 * 60_000;
 
 interface BackupDependencies {

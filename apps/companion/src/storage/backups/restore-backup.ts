@@ -11,7 +11,7 @@ export type RestoreSource =
   /** The newest intact backup, and only if the database is damaged. */
   { type: 'automatic' } | { type: 'backup'; name: string } | { type: 'empty' };
 
-export interface RestoreResult {
+export interface BackupRestoreResult {
   /** What the main database now is. Checkpoints refer to its turns, so they start empty in each case. */
   database: 'restored' | 'empty' | 'unchanged';
   backup: Backup | null;
@@ -49,7 +49,7 @@ function moveDatabases(dataDirectory: string, databasePaths: string[]): string {
   return directory;
 }
 
-function replaceDatabases(dataDirectory: string, backup: Backup | null): RestoreResult {
+function replaceDatabases(dataDirectory: string, backup: Backup | null): BackupRestoreResult {
   const { database, checkpointDatabase } = getDataPaths(dataDirectory);
   const temporaryPath = `${database}.tmp`;
   rmSync(temporaryPath, { force: true });
@@ -60,7 +60,7 @@ function replaceDatabases(dataDirectory: string, backup: Backup | null): Restore
   return { database: backup ? 'restored' : 'empty', backup, replacedDirectory };
 }
 
-function applySource(dataDirectory: string, source: RestoreSource): RestoreResult {
+function applySource(dataDirectory: string, source: RestoreSource): BackupRestoreResult {
   if (source.type === 'empty') return replaceDatabases(dataDirectory, null);
   if (source.type === 'backup')
     return replaceDatabases(dataDirectory, getNamedBackup(dataDirectory, source.name));
@@ -75,7 +75,7 @@ function applySource(dataDirectory: string, source: RestoreSource): RestoreResul
 }
 
 /** Deletes no data, and changes nothing unless `source` is usable and the companion is stopped. */
-export function restoreBackup(dataDirectory: string, source: RestoreSource): RestoreResult {
+export function restoreBackup(dataDirectory: string, source: RestoreSource): BackupRestoreResult {
   const { instanceLock, backupFailure } = getDataPaths(dataDirectory);
   if (!existsSync(dataDirectory)) throw new Error(`${dataDirectory} does not exist.`);
   const releaseLock = tryLockFile(instanceLock);

@@ -14,7 +14,7 @@ interface FittedPageProps {
   children: (pageScale: number) => ReactNode;
 }
 
-/** Centres the largest box with the page's aspect ratio. */
+/** Centers the largest box with the page's aspect ratio. */
 export function FittedPage({ pageSize, onResize, children }: FittedPageProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Viewport>();

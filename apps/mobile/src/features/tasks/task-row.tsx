@@ -72,7 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xs,
   },
   checkbox: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-  // The vertical padding centres the first line on the checkbox.
+  // The vertical padding centers the first line on the checkbox.
   body: {
     flex: 1,
     gap: spacing.sm,

@@ -10,7 +10,7 @@ const QUERY_SEQUENCES = [
   { intermediates: '$', final: 'p' },
   { prefix: '?', intermediates: '$', final: 'p' },
 ];
-/** Palette, foreground, background and cursor colour. */
+/** Palette, foreground, background and cursor color. */
 const COLOR_COMMAND_IDS = [4, 10, 11, 12];
 
 /** The companion's terminal answers a program's queries. A second answer would arrive as typed text. */

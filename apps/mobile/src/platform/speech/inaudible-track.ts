@@ -3,7 +3,7 @@ import { encodeWavDataUri } from './wav.ts';
 const SAMPLE_RATE = 8000;
 /** Chromium gives the media keys only to a track of more than 5 s. */
 const DURATION_SECONDS = 6;
-/** 20 Hz at -60 dBFS: nobody hears it, but Chromium counts it as sound and spares the page's timers. */
+/** 20 Hz at -60 dBFS: inaudible, but Chromium counts it as sound and does not throttle the page's timers. */
 const FREQUENCY_HZ = 20;
 const AMPLITUDE = 0.001;
 

@@ -119,7 +119,7 @@ describe.each(PLATFORMS)('%s', (platformName, createPlatform) => {
     expect(getTranscripts()).toEqual(hasFrames ? sentences : [sentences.join(' ')]);
   });
 
-  test('recognises the decision words, and keeps a negation', async () => {
+  test('recognizes the decision words, and keeps a negation', async () => {
     const { say, getTranscripts } = await startListening({ expectsDecision: true });
     const phrases = ['approve', "don't approve", 'reject'];
     for (const phrase of phrases) await say(phrase);

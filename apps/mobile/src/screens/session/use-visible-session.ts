@@ -37,7 +37,7 @@ export function useVisibleSession(host: Host, session: Session, isFocused: boole
 
   useEffect(() => {
     if (!isActive || !unread) return;
-    // A window left open in an empty office must not clear the bell on the user's phone.
+    // An unattended desktop window must not mark the session as read on other devices.
     if (host.record.getState().role === 'desktop' && !isMicrophoneOn) {
       return lifecycle.runWhenUserIsPresent(() => sendCommand('session.read'));
     }

@@ -17,7 +17,7 @@ interface CodeSpan extends Token {
 
 /**
  * Cuts `changedRanges`, which are ordered and disjoint, out of `tokens`. A changed span is plain,
- * because syntax colours lack contrast on its tint.
+ * because syntax colors lack contrast on its tint.
  */
 export function getCodeSpans(tokens: Token[], changedRanges: readonly TextRange[]): CodeSpan[] {
   const spans: CodeSpan[] = [];

@@ -58,7 +58,7 @@ const KIND_PATTERNS: [TokenKind, RegExp][] = [
   ['plain', /^(punctuation|operator|script|interpolation)$/],
 ];
 
-/** Lines are tokenized one at a time, so the inside of a block comment is recognised by its star. */
+/** Lines are tokenized one at a time, so the inside of a block comment is recognized by its star. */
 const BLOCK_COMMENT_LINE = /^\s+\*( |\/|$)/;
 
 type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];

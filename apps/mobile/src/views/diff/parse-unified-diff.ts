@@ -71,7 +71,7 @@ function countLines(hunks: DiffHunk[], kind: DiffLine['kind']): number {
   return hunks.flatMap((hunk) => hunk.lines).filter((line) => line.kind === kind).length;
 }
 
-function describePaths(
+function parseFilePaths(
   oldFileName = '',
   newFileName = '',
 ): Pick<FileDiff, 'path' | 'oldPath' | 'status'> {
@@ -96,7 +96,7 @@ export function parseUnifiedDiff(diff: string): FileDiff[] {
       patch.hunks.flatMap((hunk) => [hunkHeaders[hunkIndex++] ?? '', ...hunk.lines]),
     );
     return {
-      ...describePaths(patch.oldFileName, patch.newFileName),
+      ...parseFilePaths(patch.oldFileName, patch.newFileName),
       linesAdded: countLines(hunks, 'added'),
       linesRemoved: countLines(hunks, 'removed'),
       hunks,

@@ -4,7 +4,7 @@ import { createStyles, radius, spacing, Text } from '../../design-system/index.t
 import { useTokenStyles } from '../code/use-token-styles.ts';
 import { useTokenizer } from '../code/use-tokenizer.ts';
 
-/** A block is not virtualised, so its further lines are one plain string. */
+/** A block is not virtualized, so its further lines are one plain string. */
 const MAX_HIGHLIGHTED_LINE_COUNT = 150;
 
 export function CodeBlock({ text, language = '' }: { text: string; language?: string }): ReactNode {

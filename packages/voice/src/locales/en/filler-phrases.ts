@@ -13,7 +13,7 @@ export const FILLERS = `(ok|okay|alright|all right|right|well) [then] | oh | so 
   | please | just | now | sorry | oops | whoops | anyway | honestly | like | you know [what] | i mean
   | thanks | thank you | great | cool | good | nice | fine | perfect | awesome | [i] got it`;
 
-// eslint-disable-next-line no-restricted-syntax -- Forms of address; no behaviour depends on which is used.
+// eslint-disable-next-line no-restricted-syntax -- Forms of address; no behavior depends on which is used.
 export const AGENT_NAMES = 'claude [code] | codex | gemini | opencode';
 
 export const POLITE_ENDINGS = 'please | thanks [a lot] | thank you [very much] | cheers';

@@ -6,7 +6,7 @@ import { describeCommand } from '../commands/describe-command.ts';
 import { getReadoutSentences } from '../markdown/sentence-stream.ts';
 import { verbalizeCommand, verbalizeNames } from '../spoken-code.ts';
 import { describeFileRequest } from './describe-files.ts';
-import { describePlan } from './describe-plan.ts';
+import { describeAgentPlan } from './describe-plan.ts';
 
 /** Up to 200 characters, ending at a space where there is one. */
 const VERBATIM_SEGMENT = /\S.{0,199}(?= |$)|\S{200}/g;
@@ -56,7 +56,7 @@ export function describeApproval(approval: Approval, sessionLabel: string | null
         : [...sentences, ...APPROVAL_PHRASES.incompleteCaution];
     }
     case 'plan':
-      return describePlan(action.markdown, sessionLabel);
+      return describeAgentPlan(action.markdown, sessionLabel);
     case 'tool':
       return describeVerbatimRequest(approval, sessionLabel);
     case 'grant':

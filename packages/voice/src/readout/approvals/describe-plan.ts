@@ -77,7 +77,7 @@ function listConsequences(planSentences: string[], announcedTexts: string[]): st
 }
 
 /** Returns the title, the first sentence of each step, and each other deletion or publication. */
-export function describePlan(markdown: string, sessionLabel: string | null): string[] {
+export function describeAgentPlan(markdown: string, sessionLabel: string | null): string[] {
   const entries = parseOutline(markdown);
   const [first] = entries;
   const hasTitle = first && first.tag !== 'li' && !first.isBackground && !isNumbered(first);

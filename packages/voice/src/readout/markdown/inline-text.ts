@@ -2,7 +2,7 @@ import { MARKDOWN_PHRASES } from '../../locales/en/readout/markdown.ts';
 import { abbreviateHashes, abbreviatePaths, describeUnreadableText } from '../abbreviations.ts';
 import type { MarkdownToken } from './markdown-parser.ts';
 import { getBoundaryAfter, startsWithCapital } from './sentence-boundary.ts';
-import { splitWords } from './word-stream.ts';
+import { splitAfterWords } from './word-stream.ts';
 
 /** Follows punctuation inside a code span or a tag, so that it ends no sentence and forms no link. */
 const WORD_JOINER = '\u2060';
@@ -46,7 +46,7 @@ export function hasUnclosedMarkup(tokens: readonly MarkdownToken[]): boolean {
 }
 
 function splitSentences(text: string): string[] {
-  const words = splitWords(text.replace(/\s+/g, ' '));
+  const words = splitAfterWords(text.replace(/\s+/g, ' '));
   const sentences: string[] = [];
   let sentence = '';
   words.forEach((word, index) => {

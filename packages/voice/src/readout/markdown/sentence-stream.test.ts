@@ -120,13 +120,13 @@ describe('getReadoutSentences', () => {
     expect(getReadoutSentences(markdown)).toEqual(expected);
   });
 
-  test('T1: strips emphasis and retains every tag verbatim', () => {
+  test('strips emphasis and retains every tag verbatim', () => {
     const text =
       '<Button> in <Suspense/>, return Promise<string>, keep <!-- note --> and check a < b';
     expect(getReadoutSentences(`**Wrap** ${text}`)).toEqual([`Wrap ${text}`]);
   });
 
-  test('T3: describes a wide table and a long code line', () => {
+  test('describes a wide table and a long code line', () => {
     const createRow = (cell) => `|${` ${cell} |`.repeat(8)}\n`;
     const table = ['No.', '---', 'Yes. Sure', 'b'].map(createRow).join('');
     expect(getReadoutSentences(`${table}\n\`\`\`js\n  ${'x = 1. '.repeat(43)}\n\`\`\``)).toEqual([

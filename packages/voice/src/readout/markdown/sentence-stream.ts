@@ -9,7 +9,7 @@ import {
 import { parseMarkdown } from './markdown-parser.ts';
 import { createParagraphStream } from './paragraph-stream.ts';
 import { getBoundaryAfter } from './sentence-boundary.ts';
-import { createWordStream, splitWords } from './word-stream.ts';
+import { createWordStream, splitAfterWords } from './word-stream.ts';
 
 const TASK_MARKER = /^\[[ xX]\](?= )/;
 const HEADING_UNDERLINE = /^=+\s*$/;
@@ -76,7 +76,7 @@ export function createSentenceStream(): SentenceStream {
     } else if (inline ?? listItem) {
       // The reply "42." parses as an empty list item.
       const content = inline?.content.replace(TASK_MARKER, describeTaskMarker) ?? text;
-      for (const word of splitWords(`${content} `)) paragraph.writeWord(word);
+      for (const word of splitAfterWords(`${content} `)) paragraph.writeWord(word);
       isInParagraph = true;
     }
     return heading ? 'heading' : 'paragraph';

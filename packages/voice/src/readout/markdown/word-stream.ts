@@ -7,7 +7,7 @@ const WORD = new RegExp(
 );
 
 /** Each word keeps the one character that ends it, so the words concatenate to `text`. */
-export function splitWords(text: string): string[] {
+export function splitAfterWords(text: string): string[] {
   return text.match(WORD) ?? [];
 }
 
@@ -23,7 +23,7 @@ export function createWordStream(onWord: (word: string) => void): WordStream {
   let isAtLineStart = true;
 
   function write(chunk: string): void {
-    for (const fragment of splitWords(chunk.replaceAll('\r', ''))) {
+    for (const fragment of splitAfterWords(chunk.replaceAll('\r', ''))) {
       partialWord += fragment;
       isAtLineStart = fragment.endsWith('\n');
       if (WORD_END.test(fragment.slice(-1))) {

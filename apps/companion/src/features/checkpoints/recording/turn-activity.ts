@@ -13,7 +13,7 @@ const EVIDENCE = { none: 0, command: 1, edit: 2 };
 export interface TurnActivity {
   /** Returns whether a call that can change files has started or ended. */
   recordToolCall: (toolCall: ToolCall) => boolean;
-  /** Call before a scan, and its result afterwards: that forgets the calls that had ended before. */
+  /** Call before a scan, and its result afterwards: that discards the calls that had ended before. */
   startScan: () => () => void;
   rateEvidence: (path: string) => number;
 

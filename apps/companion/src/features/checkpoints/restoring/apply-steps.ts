@@ -16,7 +16,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { KeptFile } from '@voice-coding/protocol';
 import {
   getPermissions,
-  isDirectory,
+  isDirectoryVersion,
   isObstructed,
   isRegularFile,
   readFileState,
@@ -50,7 +50,9 @@ async function syncFile(path: string): Promise<void> {
 /** Whether the step must remove the path before it can create the new version, if there is one. */
 function needsRemoval({ oldVersion, newVersion }: FileChange): boolean {
   if (oldVersion === 'absent') return false;
-  return newVersion === 'absent' || isDirectory(oldVersion) !== isDirectory(newVersion);
+  return (
+    newVersion === 'absent' || isDirectoryVersion(oldVersion) !== isDirectoryVersion(newVersion)
+  );
 }
 
 /**
@@ -73,7 +75,7 @@ export async function applySteps(
   }
 
   function removePath({ path, oldVersion }: FileChange): void {
-    (isDirectory(oldVersion) ? removeDirectory : unlinkSync)(verifyPath(path, oldVersion));
+    (isDirectoryVersion(oldVersion) ? removeDirectory : unlinkSync)(verifyPath(path, oldVersion));
   }
 
   async function writePath(step: FileChange): Promise<void> {
@@ -81,7 +83,7 @@ export async function applySteps(
     const expectedVersion = needsRemoval(step) ? 'absent' : step.oldVersion;
     const absolutePath = verifyPath(path, expectedVersion);
     const permissions = getPermissions(newVersion);
-    if (isDirectory(newVersion)) {
+    if (isDirectoryVersion(newVersion)) {
       mkdirSync(absolutePath, { recursive: true });
       chmodSync(absolutePath, permissions | OWNER_PERMISSIONS);
       return;
@@ -137,7 +139,7 @@ export async function applySteps(
   const parentsFirst = steps.toSorted((first, second) => first.path.length - second.path.length);
   const childrenFirst = parentsFirst.toReversed();
   const writeSteps = parentsFirst.filter(({ newVersion }) => newVersion !== 'absent');
-  const directorySteps = childrenFirst.filter(({ newVersion }) => isDirectory(newVersion));
+  const directorySteps = childrenFirst.filter(({ newVersion }) => isDirectoryVersion(newVersion));
   await runPhase(childrenFirst.filter(needsRemoval), removePath);
   await runPhase(writeSteps, writePath, CONCURRENT_WRITE_COUNT);
   await runPhase(directorySteps, restrictDirectory);

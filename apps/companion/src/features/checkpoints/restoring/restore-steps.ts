@@ -1,7 +1,7 @@
 import type { KeptFile } from '@voice-coding/protocol';
 import {
   isCovered,
-  isDirectory,
+  isDirectoryVersion,
   listAncestors,
   type FileChange,
   type FileVersion,
@@ -22,7 +22,9 @@ export interface DirectoryView {
 
 /** Users are told about files. Directories are created and removed for them. */
 function isDirectoryChange({ oldVersion, newVersion }: FileChange): boolean {
-  return [oldVersion, newVersion].every((version) => version === 'absent' || isDirectory(version));
+  return [oldVersion, newVersion].every(
+    (version) => version === 'absent' || isDirectoryVersion(version),
+  );
 }
 
 /** Follows the changes of one path, newest first, from its current version back to its first. */
@@ -40,7 +42,8 @@ function reversePath(
   const firstVersion = changes.at(-1)?.oldVersion ?? currentVersion;
   // Replacing a directory by a file, or the reverse, takes two calls, which a crash can separate.
   const isHalfReplaced =
-    currentVersion === 'absent' && isDirectory(latestVersion) !== isDirectory(firstVersion);
+    currentVersion === 'absent' &&
+    isDirectoryVersion(latestVersion) !== isDirectoryVersion(firstVersion);
   let version = isHalfReplaced ? latestVersion : currentVersion;
   let origin: RecordedChange['origin'] = 'reported';
   for (const change of currentVersion === firstVersion ? [] : changes) {
@@ -59,10 +62,10 @@ function findBlockedSteps(steps: RecordedChange[], view: DirectoryView): Set<Rec
   const targets = new Map(steps.map(({ path, newVersion }) => [path, newVersion]));
   const canContainFiles = (path: string): boolean => {
     const version = targets.get(path) ?? view.getVersion(path);
-    return version === 'absent' || isDirectory(version);
+    return version === 'absent' || isDirectoryVersion(version);
   };
   const keepsChildren = (path: string): boolean =>
-    isDirectory(view.getVersion(path)) &&
+    isDirectoryVersion(view.getVersion(path)) &&
     view
       .listChildren(path)
       .some((child) => targets.get(child) !== 'absent' || keepsChildren(child));
@@ -70,7 +73,7 @@ function findBlockedSteps(steps: RecordedChange[], view: DirectoryView): Set<Rec
     steps.filter(
       ({ path, newVersion }) =>
         (newVersion !== 'absent' && !listAncestors(path).every(canContainFiles)) ||
-        (!isDirectory(newVersion) && keepsChildren(path)),
+        (!isDirectoryVersion(newVersion) && keepsChildren(path)),
     ),
   );
 }

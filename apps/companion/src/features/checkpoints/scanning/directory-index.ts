@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Clock } from '@voice-coding/protocol';
 import {
   getDirectoryVersion,
-  isDirectory,
+  isDirectoryVersion,
   joinPath,
   readFileState,
   splitPath,
@@ -81,7 +81,7 @@ export function createDirectoryIndex(
     if (hasDirectoryMode(stats)) return { version: getDirectoryVersion(stats) };
     const state = readFileState(join(workDir, path));
     // A directory that has replaced the file since the walk has unknown children.
-    return isDirectory(state.version) ? { version: 'excluded' } : state;
+    return isDirectoryVersion(state.version) ? { version: 'excluded' } : state;
   }
 
   /** Returns the number of bytes that it read. */

@@ -105,17 +105,17 @@ for path in . "$@"; do
 done
 exit "$EXIT_CODE"`;
 
-const pickMostly = (usualValues, rareValues) =>
+const pickWeighted = (usualValues, rareValues) =>
   fc.oneof(
     { arbitrary: fc.constantFrom(...usualValues), weight: 8 },
     { arbitrary: fc.constantFrom(...rareValues), weight: 1 },
   );
 
-const quotings = fc.array(pickMostly([(word) => word], QUOTINGS), { minLength: 8, maxLength: 8 });
+const quotings = fc.array(pickWeighted([(word) => word], QUOTINGS), { minLength: 8, maxLength: 8 });
 const invocation = fc
   .tuple(
-    pickMostly(GRANTED_PREFIXES, OTHER_COMMANDS),
-    fc.array(pickMostly(PLAIN_ARGUMENTS, OTHER_ARGUMENTS), { maxLength: 2 }),
+    pickWeighted(GRANTED_PREFIXES, OTHER_COMMANDS),
+    fc.array(pickWeighted(PLAIN_ARGUMENTS, OTHER_ARGUMENTS), { maxLength: 2 }),
   )
   .map(([command, args]) => [...command.split(' '), ...args]);
 const directoryChange = fc.constantFrom(...DIRECTORIES).map((path) => ['cd', path]);
@@ -131,9 +131,9 @@ function createCommandLines(depth) {
     part,
     list,
     list,
-    fc.tuple(part, pickMostly(FILTERS, OTHER_COMMANDS)).map((parts) => parts.join(' | ')),
+    fc.tuple(part, pickWeighted(FILTERS, OTHER_COMMANDS)).map((parts) => parts.join(' | ')),
     fc
-      .tuple(pickMostly(GROUPINGS, OTHER_NESTINGS), part)
+      .tuple(pickWeighted(GROUPINGS, OTHER_NESTINGS), part)
       .map(([outer, inner]) => outer.replace('%', () => inner)),
   );
 }

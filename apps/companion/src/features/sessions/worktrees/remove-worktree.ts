@@ -28,7 +28,7 @@ async function hasUncheckedFiles(
   );
 }
 
-/** Keeps a worktree that holds work which no branch has, and its branch always. Resolves to whether it is gone. */
+/** Keeps a worktree that holds work which no branch has, and its branch always. Resolves to whether it was removed. */
 export async function removeWorktree(
   projectPath: string,
   worktreePath: string,

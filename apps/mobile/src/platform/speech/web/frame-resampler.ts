@@ -45,7 +45,7 @@ export function createFrameResampler(
   };
 }
 
-/** A Hann-windowed sinc with its centre at the index `radius + offset`. */
+/** A Hann-windowed sinc with its center at the index `radius + offset`. */
 function createKernel(radius: number, cutoff: number, offset: number): Float32Array {
   return Float32Array.from({ length: 2 * radius + 1 }, (_, index) => {
     const angle = Math.PI * (index - radius - offset);

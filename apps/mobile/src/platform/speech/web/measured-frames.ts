@@ -14,7 +14,7 @@ export function containsClearSpeech(frames: MeasuredFrame[]): boolean {
   return clearFrames.length >= CLEAR_SPEECH_FRAME_COUNT;
 }
 
-/** The likeliest gap between words: the centre of the three quietest consecutive frames. */
+/** The likeliest gap between words: the center of the three quietest consecutive frames. */
 export function findQuietestTime(
   frames: MeasuredFrame[],
   earliest: number,

@@ -60,7 +60,7 @@ test('transcribes every frame of any speech once, in segments of bounded length'
   );
 });
 
-test('recognises during the final silence, so that finishing needs no inference', async () => {
+test('recognizes during the final silence, so that finishing needs no inference', async () => {
   const { requests, speak, finish } = createSpeaker();
   await speak(20, 28);
   expect(requests).toMatchObject([{ isShortUtterance: true }]);
@@ -75,7 +75,7 @@ test('leaves only the last 3 s of a long segment to decode in the final silence'
   expect((words.length - confirmedWordCount) * FRAME_DURATION_MS).toBeLessThan(3000);
 });
 
-test('with prefersSpeed, recognises only the last phrase, from a draft', async () => {
+test('with prefersSpeed, recognizes only the last phrase, from a draft', async () => {
   const { requests, speak } = createSpeaker({ prefersSpeed: true });
   await speak(70, 8);
   await speak(70, 28);

@@ -11,7 +11,7 @@ const IDLE_BUFFER_FRAME_COUNT = Math.ceil(3000 / FRAME_DURATION_MS);
 /** A pause closes a segment of this length. Shorter ones give the model too little context. */
 const MIN_SEGMENT_MS = 4000;
 const MIN_FAST_SEGMENT_MS = 2000;
-/** Bounds the audio that remains to be recognised during the final silence. */
+/** Bounds the audio that remains to be recognized during the final silence. */
 const MAX_SEGMENT_MS = 7000;
 const CAPTION_INTERVAL_MS = 1200;
 /** A longer utterance is neither a decision nor a command. */
@@ -49,7 +49,7 @@ interface SegmentedTranscription {
 }
 
 /**
- * Transcribes one utterance with a batch model while it is spoken. The open segment is recognised
+ * Transcribes one utterance with a batch model while it is spoken. The open segment is recognized
  * at intervals for the live caption, and at each pause in case that pause ends the utterance.
  */
 export function createSegmentedTranscription(
