@@ -133,6 +133,30 @@ test('names each file that it does not attach, and keeps the others', async ({ p
   await expect(chat.input).toHaveValue('kept');
 });
 
+test('sends speech with the photo that is still being scaled', async ({
+  page,
+  companion,
+  chat,
+  speech,
+}) => {
+  await expect(chat.input).toBeVisible();
+  await page.evaluate(() => {
+    const decodeImage = globalThis.createImageBitmap;
+    const { promise, resolve } = Promise.withResolvers();
+    globalThis.resumeDecoding = resolve;
+    globalThis.createImageBitmap = (blob) => promise.then(() => decodeImage(blob));
+  });
+  await chooseFiles(page, 'Photos', [createPng('error.png', 8, 8)]);
+  await speech.say('Explain this error');
+  await expect.poll(() => readStoredText(page)).toContain('Explain this error');
+
+  await page.evaluate(() => globalThis.resumeDecoding());
+  await expect
+    .poll(companion.agent.getPrompts)
+    .toMatchObject([{ text: expect.stringContaining('Explain this error'), images: [{}] }]);
+  await expect(getRemoveButtons(page)).toHaveCount(0);
+});
+
 test('completes a path at the caret, by keyboard and by tap', async ({ page, companion, chat }) => {
   const suggestions = page.getByRole('group', { name: 'Paths' }).getByRole('button');
   await chat.input.pressSequentially('compare @parser');

@@ -25,7 +25,10 @@ const MONITORS = [
   monitorNotifications,
 ];
 
-/** Throws at the first observation that violates an invariant. It shares no code with the dialogue. */
+/**
+ * Throws at the first observation that violates a guarantee of docs/voice.md. It shares no code
+ * with the dialogue.
+ */
 export function createOracle(system: SystemProbe): Observer {
   const listener = createListener(system);
   const observers = [listener.observe, ...MONITORS.map((monitor) => monitor(system, listener))];
