@@ -87,8 +87,13 @@ test('scales photos down, and delivers them with a file after an offline reload'
   await expect(bubble).toContainText('crash.log');
   await expect(bubble.getByRole('img', { name: 'screen.png' }).locator('img')).toHaveJSProperty(
     'naturalHeight',
-    256,
+    384,
   );
+
+  await bubble.getByRole('button', { name: 'Enlarge screen.png' }).click();
+  const enlargedImage = otherPage.getByRole('dialog', { name: 'screen.png' }).locator('img');
+  await expect(enlargedImage).toHaveJSProperty('naturalHeight', 384);
+  expect((await enlargedImage.boundingBox()).height).toBeGreaterThan(400);
 });
 
 test('attaches pasted and dropped files, but not the picture of pasted rich text', async ({

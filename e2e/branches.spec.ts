@@ -129,7 +129,10 @@ test('keeps a commit message, and follows the commit after its sheet has closed'
 }) => {
   const repository = createRepositoryDriver(session.workDir);
   repository.writeFiles({ 'notes.md': 'Weeks\n' });
-  repository.writeHook('pre-commit', 'echo "notes.md: line too long"; exit 1');
+  repository.writeHook(
+    'pre-commit',
+    String.raw`printf "notes.md: \033[31mline too long\033[0m"; exit 1`,
+  );
   const sheet = page.getByRole('dialog', { name: 'Commit', exact: true });
   const messageField = sheet.getByRole('textbox', { name: 'Commit message' });
   async function openCommitSheet() {

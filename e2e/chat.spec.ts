@@ -136,3 +136,25 @@ test('an interrupted prompt is sent again only by Retry', async ({ chat, compani
   await expect(chat.getBubbles('You').getByText('Interrupted')).toBeHidden();
   expect(companion.agent.getPromptTexts()).toEqual(['build it', 'build it']);
 });
+
+test('command output is shown without escape sequences', async ({ chat, companion }) => {
+  const command = String.raw`printf '1 of 13\r\033[32m12 passed\033[39m, \033[31m1 failed\033[0m'`;
+  companion.agent.setScript('', [{ type: 'command', command }]);
+  await chat.sendMessage('test');
+  await chat.decideApproval('Approve');
+
+  await chat.getBubbles('Tool').getByRole('button', { expanded: false }).click();
+  await expect(chat.getBubbles('Tool').getByRole('group', { name: 'Code' })).toHaveText(
+    '12 passed, 1 failed',
+  );
+});
+
+test('a deeply nested list keeps the rest of its reply', async ({ chat, companion }) => {
+  const items = Array.from({ length: 60 }, (_, depth) => `${'  '.repeat(depth)}- level ${depth}`);
+  const text = `${items.join('\n')}\n\nThe end.`;
+  companion.agent.setScript('', [{ type: 'reply', text, chunkLength: 500 }]);
+  await chat.sendMessage('outline');
+
+  await expect(chat.getBubbles('Agent').getByText('The end.')).toBeInViewport();
+  await expect(chat.getBubbles('Agent').getByText('level 59')).toBeInViewport({ ratio: 1 });
+});

@@ -156,6 +156,7 @@ test('a question is answered by touch', async ({ chat, companion }) => {
 
   await expect(sheet).toBeHidden();
   await expect.poll(companion.agent.getOutcomes).toMatchObject([{ answer: 'SQLite' }]);
+  await expect(chat.getBubbles('Question')).toHaveText(/^Which database\?\s*SQLite$/);
 });
 
 test('questions take several options or typed text, which a closed sheet keeps', async ({

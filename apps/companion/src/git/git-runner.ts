@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { devNull } from 'node:os';
+import { toPlainText } from '../terminal-text.ts';
 
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 120_000;
@@ -62,7 +63,7 @@ export function runGit(
     if (typeof status === 'number' && successExitCodes.includes(status)) resolve(stdout);
     else {
       const message = `git ${args.join(' ')} failed with ${String(status)}`;
-      reject(new GitError(message, (stderr || stdout).trim()));
+      reject(new GitError(message, toPlainText(stderr || stdout).trim()));
     }
   });
   // A git process that exits early closes the pipe. Its exit code reports the failure.

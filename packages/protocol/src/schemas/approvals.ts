@@ -7,7 +7,7 @@ import { parsedCommand } from './shell.ts';
 export const approvalState = z.enum(['pending', 'approved', 'rejected', 'expired']);
 export type ApprovalState = z.infer<typeof approvalState>;
 
-const approvalFile = z.object({
+export const approvalFile = z.object({
   /** Relative to the session's directory, or absolute when outside it. */
   path: z.string(),
   operation: z.enum(['create', 'edit', 'delete', 'rename']),
@@ -38,11 +38,18 @@ const approvalAction = z.discriminatedUnion('type', [
 ]);
 export type ApprovalAction = z.infer<typeof approvalAction>;
 
+/** `withdrawn`: by the agent. `stopped`: the user stopped the turn, or cleared or deleted the session. */
+export const expiryReason = z.enum([
+  'withdrawn',
+  'stopped',
+  'agentExited',
+  'companionRestarted',
+  'fileChanged',
+]);
+
 const outcomeFields = {
   state: approvalState,
-  expiryReason: z
-    .enum(['withdrawn', 'agentExited', 'companionRestarted', 'fileChanged'])
-    .nullable(),
+  expiryReason: expiryReason.nullable(),
   decidedAt: timestamp.nullable(),
   decidedByDeviceId: id.nullable(),
 };
@@ -53,6 +60,8 @@ const approval = z.object({
   kind: z.enum(['edit', 'command', 'tool']),
   action: approvalAction,
   title: z.string(),
+  /** The id of the message of the tool call that asks, if there is one. */
+  toolCallId: id.optional(),
   /** The first of `files`, or empty. */
   filePath: z.string(),
   files: z.array(approvalFile),

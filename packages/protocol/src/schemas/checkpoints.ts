@@ -51,6 +51,8 @@ const turnCheckpoint = z.object({
   /** The position of the turn's last message. */
   lastPosition: count,
   fileCount: count,
+  /** `null` if the turn's record has been pruned. */
+  durationMs: count.nullable(),
   /** The undo that reverted the turn. */
   restoreId: id.nullable(),
   /** For the user: why the turn has no checkpoint. */
@@ -66,6 +68,11 @@ export const commands = {
       turns: z.array(turnCheckpoint),
       discards: z.array(z.object({ restoreId: id, lastPosition: count, path: z.string() })),
     },
+  ),
+  /** Compares the files before and after an ended turn of `checkpoint.list`. */
+  'checkpoint.countLines': defineCommand(
+    { sessionId: id, turnId: id },
+    { linesAdded: count, linesRemoved: count },
   ),
   /** Changes no file. A refusal, also for lack of changes, has a `userMessage`. */
   'checkpoint.plan': defineCommand({ sessionId: id, target: restoreTarget }, { plan: restorePlan }),

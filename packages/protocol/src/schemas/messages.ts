@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_MESSAGE_PAGE_LENGTH } from '../limits.ts';
-import { approvalState } from './approvals.ts';
+import { approvalFile, approvalState, expiryReason } from './approvals.ts';
 import { attachmentSummary } from './attachments.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id, timestamp } from './fields.ts';
@@ -30,10 +30,20 @@ const messageDetail = z.discriminatedUnion('kind', [
     kind: z.literal('approval'),
     approvalId: id,
     state: approvalState,
+    expiryReason: expiryReason.optional(),
     decidedByGrant: grantScope.optional(),
+    toolCallId: id.optional(),
+    files: z
+      .array(approvalFile.pick({ path: true, linesAdded: true, linesRemoved: true }))
+      .optional(),
   }),
   /** Role `system`. */
-  z.object({ kind: z.literal('notice'), level: z.enum(['info', 'error']) }),
+  z.object({
+    kind: z.literal('notice'),
+    level: z.enum(['info', 'error']),
+    /** The parts of `text` if it records the answers to a question. A skipped field has `null`. */
+    answers: z.array(z.object({ question: z.string(), answer: z.string().nullable() })).optional(),
+  }),
 ]);
 export type MessageDetail = z.infer<typeof messageDetail>;
 

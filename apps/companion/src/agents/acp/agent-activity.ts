@@ -1,7 +1,7 @@
 import { createEmitter, type Clock, type Dispose } from '@voice-coding/protocol';
 
 /** The `reason` of the signal of a request that the agent no longer waits for. */
-export type WithdrawalReason = 'withdrawn' | 'agentExited';
+export type WithdrawalReason = 'withdrawn' | 'stopped' | 'agentExited';
 
 const REQUEST_CANCELLED_CODE = -32800;
 /** Timeouts are minutes long, and restarting them for every message would slow a burst. */
@@ -15,7 +15,7 @@ export interface AgentActivity {
     handleRequest: (signal: AbortSignal) => Promise<Result>,
   ) => Promise<Result>;
   withdrawRequests: () => void;
-  /** Withdraws the open requests, and every new one until the result is disposed. */
+  /** For a stopped turn. Aborts the open requests, and every new one until the result is disposed. */
   refuseRequests: () => Dispose;
   /** Calls `listener` once, after `timeoutMs` without activity, an open request or `isBusy`. */
   onInactive: (timeoutMs: number, isBusy: () => boolean, listener: () => void) => Dispose;
@@ -41,18 +41,19 @@ export function createAgentActivity(clock: Clock): AgentActivity {
     activity.emit();
   }
 
-  function withdrawRequests(): void {
-    for (const abortRequest of openRequests) abortRequest('withdrawn');
+  function abortRequests(reason: WithdrawalReason): void {
+    for (const abortRequest of openRequests) abortRequest(reason);
   }
 
   return {
     recordActivity,
-    withdrawRequests,
+    withdrawRequests: () => abortRequests('withdrawn'),
     async trackRequest(sdkSignal, handleRequest) {
       const controller = new AbortController();
       const abortRequest = (reason: WithdrawalReason): void => controller.abort(reason);
       sdkSignal.addEventListener('abort', () => abortRequest(toWithdrawalReason(sdkSignal.reason)));
-      if (isRefusing || sdkSignal.aborted) abortRequest('withdrawn');
+      if (isRefusing) abortRequest('stopped');
+      if (sdkSignal.aborted) abortRequest('withdrawn');
       openRequests.add(abortRequest);
       try {
         return await handleRequest(controller.signal);
@@ -63,7 +64,7 @@ export function createAgentActivity(clock: Clock): AgentActivity {
     },
     refuseRequests() {
       isRefusing = true;
-      withdrawRequests();
+      abortRequests('stopped');
       return () => void (isRefusing = false);
     },
     onInactive(timeoutMs, isBusy, listener) {

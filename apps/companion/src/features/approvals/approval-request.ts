@@ -10,7 +10,7 @@ const PLAN_FILE_TITLE_PATTERN = /^Requesting plan approval for: (.+\.md)$/;
 export interface ApprovalRequest
   extends
     Pick<Approval, 'sessionId' | 'kind' | 'action' | 'title'>,
-    Partial<Pick<Approval, 'command' | 'workDir' | 'files' | 'diff'>> {
+    Partial<Pick<Approval, 'toolCallId' | 'command' | 'workDir' | 'files' | 'diff'>> {
   /** Approving fails if one of these files has changed. */
   snapshots?: FileSnapshot[];
 }

@@ -39,7 +39,13 @@ export function createApprovalStore(
 ): ApprovalStore {
   const repository = createApprovalRepository(storage);
 
-  function saveApprovalMessage({ id, sessionId, title, state, decidedByGrant }: Approval): void {
+  function saveApprovalMessage(approval: Approval): void {
+    const { id, sessionId, title, state, expiryReason, decidedByGrant, toolCallId } = approval;
+    const files = approval.files.map(({ path, linesAdded, linesRemoved }) => ({
+      path,
+      linesAdded,
+      linesRemoved,
+    }));
     messages.saveMessage({
       id,
       sessionId,
@@ -49,7 +55,10 @@ export function createApprovalStore(
         kind: 'approval',
         approvalId: id,
         state,
+        ...(expiryReason && { expiryReason }),
         ...(decidedByGrant && { decidedByGrant }),
+        ...(toolCallId && { toolCallId }),
+        ...(files.length > 0 && { files }),
       },
     });
   }
@@ -60,6 +69,7 @@ export function createApprovalStore(
       kind,
       action,
       title,
+      toolCallId,
       files = [],
       diff = '',
       command = null,
@@ -71,6 +81,7 @@ export function createApprovalStore(
       kind,
       action,
       title,
+      toolCallId,
       filePath: files[0]?.path ?? '',
       files,
       diff,

@@ -60,7 +60,7 @@ test.each([
   ],
   [
     'the turn is cancelled',
-    'withdrawn',
+    'stopped',
     ({ session: { request, sessionId } }) => request('session.cancel', { sessionId }),
   ],
 ])(

@@ -71,11 +71,12 @@ export function registerApprovals(
   eventLog.subscribe((event) => {
     if (event.type !== 'session.removed' && event.type !== 'session.cleared') return;
     checkQueuesBySession.delete(event.sessionId);
-    for (const approval of listApprovals(event.sessionId)) expireApproval(approval, 'withdrawn');
+    for (const approval of listApprovals(event.sessionId)) expireApproval(approval, 'stopped');
   });
   agentPool.setHooks({
     async requestPermission(session, toolCall, signal) {
-      const state = await requestApproval(await describeRequest(session, toolCall), signal);
+      const request = await describeRequest(session, toolCall);
+      const state = await requestApproval({ ...request, toolCallId: toolCall.id }, signal);
       if (state !== 'approved') turns.recordRefusal(session.id, toolCall.id);
       return state;
     },

@@ -36,6 +36,10 @@ export interface OpenRequests {
   expireApproval: (approval: Approval, expiryReason: ExpiryReason) => void;
 }
 
+function toExpiryReason(abortReason: unknown): ExpiryReason {
+  return abortReason === 'agentExited' || abortReason === 'stopped' ? abortReason : 'withdrawn';
+}
+
 function createLateDecisionError({ id, state }: Approval): CommandError {
   const isDecided = state === 'approved' || state === 'rejected';
   return new CommandError(
@@ -82,8 +86,7 @@ export function trackOpenRequests(
       request,
       grants.getOffers(request.sessionId, requirement),
     );
-    const handleAbort = (): void =>
-      expireApproval(approval, signal?.reason === 'agentExited' ? 'agentExited' : 'withdrawn');
+    const handleAbort = (): void => expireApproval(approval, toExpiryReason(signal?.reason));
     signal?.addEventListener('abort', handleAbort);
     const { promise, resolve } = Promise.withResolvers<FinalState>();
     function settle(state: FinalState): void {

@@ -23,6 +23,7 @@ import {
   isRegularFile,
   readProjectFile,
   type FileChange,
+  type FileState,
   type FileVersion,
 } from './file-version.ts';
 import type { Baseline } from './store/baseline-repository.ts';
@@ -35,11 +36,12 @@ function getChangeStatus({ oldVersion, newVersion }: FileChange): ChangedFile['s
   return isMissing(oldVersion) ? 'added' : isMissing(newVersion) ? 'deleted' : 'modified';
 }
 
-/** Compares `baselines` with the files on disk. It needs no repository. */
+/** Compares `baselines` with the results of `readNewState`, by default the files on disk. It needs no repository. */
 export function createBaselineDiff(
   { directory: workDir, environment }: GitLocation,
-  baselines: Baseline[],
+  baselines: Pick<Baseline, 'path' | 'version'>[],
   { findContent }: ContentRepository,
+  readNewState = (path: string): FileState => readProjectFile(workDir, path),
 ): DiffSource {
   /**
    * git compares the files `a/<index>` and `b/<index>`, named after their index in `changes`. A link
@@ -54,7 +56,7 @@ export function createBaselineDiff(
       for (const { path, version: oldVersion } of baselines) {
         if (!listedPaths.has(path)) continue;
         await setImmediate();
-        const { version: newVersion, content } = readProjectFile(workDir, path);
+        const { version: newVersion, content } = readNewState(path);
         const change = { path, oldVersion, newVersion };
         const isComparable = oldVersion !== 'unstored' && newVersion !== 'unstored';
         if (!changesFile(change) || (isComparable && oldVersion === newVersion)) continue;

@@ -7,6 +7,7 @@ import { createBaselineDiff } from './baseline-diff.ts';
 import { migrateBaselines } from './baseline-migration/index.ts';
 import type { CheckpointDependencies } from './checkpoint-services.ts';
 import { isCovered } from './file-version.ts';
+import { registerHistoryCommands } from './history-commands.ts';
 import { createDirectoryRegistry } from './recording/directory-registry.ts';
 import { registerRestoreCommands } from './restoring/restore-commands.ts';
 import type { BaselineScope } from './store/baseline-repository.ts';
@@ -33,25 +34,9 @@ export function registerCheckpoints(
   const migration = migrateBaselines(context.storage, services).catch(logFailure);
   context.onShutdown(() => migration);
   const findRecording = recordTurns(context, services);
+  registerHistoryCommands(context, services);
   registerRestoreCommands(context, services);
   sessions.onOpened((session) => void getDirectory(session.id).prepareIndex().catch(logFailure));
-
-  context.commands.registerRequest('checkpoint.list', ({ sessionId }) => {
-    const checkpoints = store.checkpoints.listCheckpoints(sessions.getSession(sessionId).id);
-    const { turn = [], discard = [] } = Object.groupBy(checkpoints.reverse(), ({ kind }) => kind);
-    return {
-      turns: turn.flatMap(({ id: turnId, lastPosition, fileCount, restoreId, failure }) =>
-        lastPosition !== null && (fileCount > 0 || failure !== null)
-          ? { turnId, lastPosition, fileCount, restoreId, failure }
-          : [],
-      ),
-      discards: discard.map(({ id, lastPosition }) => ({
-        restoreId: id,
-        lastPosition: lastPosition ?? 0,
-        path: store.checkpoints.listChanges(id)[0]?.path ?? '',
-      })),
-    };
-  });
 
   function canRestoreFile(sessionId: string, absolutePath: string): boolean {
     const recording = findRecording(sessionId);

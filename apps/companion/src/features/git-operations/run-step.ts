@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { stripVTControlCharacters } from 'node:util';
 import type { GitLocation } from '../../git/working-tree.ts';
+import { toPlainText } from '../../terminal-text.ts';
 
 const MAX_OUTPUT_LENGTH = 2000;
 /** A daemon that the program started, such as a key agent, can hold its pipes open. */
@@ -30,14 +30,7 @@ export class OperationError extends Error {
   }
 }
 
-/** Keeps what a terminal would show: no escape sequences, and a progress line's last state. */
-function formatOutput(output: string): string {
-  return stripVTControlCharacters(output)
-    .split('\n')
-    .map((line) => line.split('\r').findLast(Boolean) ?? '')
-    .join('\n')
-    .trim();
-}
+const formatOutput = (output: string): string => toPlainText(output).trim();
 
 /** Git removes its lock files on SIGTERM. The group includes its hooks. */
 function signalGroup(child: ChildProcess, signal: NodeJS.Signals): void {

@@ -4,6 +4,7 @@ import {
   type CommandInput,
   type Dispose,
 } from '@voice-coding/protocol';
+import { toPlainText } from '../../terminal-text.ts';
 import type { DeviceConnection } from '../../transport/command-registry.ts';
 import type { FeatureContext } from '../feature-context.ts';
 import type { MessageRepository } from './message-repository.ts';
@@ -49,7 +50,7 @@ export function registerToolOutput(
   function findOutput({ sessionId, messageId }: ToolCallKey): string | undefined {
     const message = repository.findMessage(messageId);
     return message?.sessionId === sessionId && message.detail.kind === 'toolCall'
-      ? message.detail.output
+      ? toPlainText(message.detail.output)
       : undefined;
   }
 

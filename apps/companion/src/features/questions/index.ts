@@ -23,11 +23,12 @@ interface QuestionDependencies {
   messages: MessageService;
 }
 
-function formatAnswer({ text, options }: QuestionField, values: string[] = []): string {
+/** Returns `null` for a skipped field. */
+function formatAnswer({ options }: QuestionField, values: string[] = []): string | null {
   const labels = values.map(
     (value) => options.find((option) => option.value === value)?.label ?? value,
   );
-  return labels.length > 0 ? `${text}\nAnswer: ${labels.join(', ')}` : `${text}\nNot answered`;
+  return labels.length > 0 ? labels.join(', ') : null;
 }
 
 /** Questions are not stored, because none outlives the agent process that asked it. */
@@ -40,6 +41,21 @@ export function registerQuestions(
   function closeQuestion({ id, sessionId }: Question, response: CreateElicitationResponse): void {
     openQuestions.get(id)?.respond(response);
     if (openQuestions.delete(id)) eventLog.publish({ type: 'question.resolved', sessionId, id });
+  }
+
+  function saveAnswers({ id, sessionId, fields }: Question, values: Map<string, string[]>): void {
+    const answers = fields.map((field) => ({
+      question: field.text,
+      answer: formatAnswer(field, values.get(field.name)),
+    }));
+    const text = answers
+      .flatMap(({ question, answer }) => [
+        question,
+        answer === null ? 'Not answered' : `Answer: ${answer}`,
+      ])
+      .join('\n');
+    const detail = { kind: 'notice', level: 'info', answers } as const;
+    messages.saveMessage({ id, sessionId, role: 'system', text, detail });
   }
 
   eventLog.registerSnapshot('questions', () =>
@@ -83,8 +99,7 @@ export function registerQuestions(
     const response = input.answers
       ? { action: 'accept', content: encodeAnswers(formFields, answers) }
       : { action: 'decline' };
-    const lines = question.fields.map((field) => formatAnswer(field, answers.get(field.name)));
-    messages.addNotice(question.sessionId, 'info', lines.join('\n'));
+    saveAnswers(question, answers);
     storage.runAfterCommit(() => closeQuestion(question, response));
     return {};
   });

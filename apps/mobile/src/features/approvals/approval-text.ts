@@ -8,6 +8,7 @@ export const WARNING_TEXTS: Record<NonNullable<ApprovalFile['warning']>, string>
 
 const EXPIRY_TEXTS: Record<NonNullable<Approval['expiryReason']>, string> = {
   withdrawn: 'The agent withdrew it.',
+  stopped: 'You stopped the agent.',
   agentExited: 'The agent stopped.',
   companionRestarted: 'The desktop app restarted.',
   fileChanged: 'The file changed after the agent asked, so the edit was not applied.',

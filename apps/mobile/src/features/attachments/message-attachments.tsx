@@ -47,7 +47,9 @@ function MessageTile({ messageId, index, summary }: MessageTileProps): ReactNode
     },
   );
   const thumbnailUri = result?.data ? toThumbnailUri(result.data) : undefined;
-  return <AttachmentTile summary={summary} thumbnailUri={thumbnailUri} />;
+  return (
+    <AttachmentTile summary={summary} thumbnailUri={thumbnailUri} attachment={unsentAttachment} />
+  );
 }
 
 const styles = StyleSheet.create({

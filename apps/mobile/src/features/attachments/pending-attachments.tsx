@@ -37,7 +37,11 @@ export function PendingAttachments(): ReactNode {
         const summary = summarizeAttachment(attachment);
         return (
           <View key={index}>
-            <AttachmentTile summary={summary} thumbnailUri={getThumbnailUri(attachment)} />
+            <AttachmentTile
+              summary={summary}
+              thumbnailUri={getThumbnailUri(attachment)}
+              attachment={attachment}
+            />
             <Touchable
               label={`Remove ${getAttachmentName(summary)}`}
               onPress={() => host.attachments.removeAttachments(sessionId, [attachment])}

@@ -15,7 +15,7 @@ import { ATTACHMENT_LIMIT_TEXTS } from './attachment-text.ts';
 /** Models scale a larger image down to about this size themselves. */
 const JPEG: ImageEncoding = { mimeType: 'image/jpeg', maxEdgeLength: 1568, quality: 0.8 };
 const PNG: ImageEncoding = { ...JPEG, mimeType: 'image/png' };
-const THUMBNAIL: ImageEncoding = { ...JPEG, maxEdgeLength: 256, quality: 0.6 };
+const THUMBNAIL: ImageEncoding = { ...JPEG, maxEdgeLength: 384, quality: 0.6 };
 /** PNG keeps the text of a screenshot sharp. Above this size, that is not worth the upload time. */
 const MAX_PNG_BYTES = 256 * 1024;
 const RASTER_IMAGE_TYPE = /^image\/(png|jpeg|gif|webp|avif|hei[cf]|bmp)$/;

@@ -1,39 +1,70 @@
 import type { RestoreTarget, TurnCheckpoint } from '@voice-coding/protocol';
-import FileDiff from 'lucide-react-native/icons/file-diff';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Icon, spacing, Text } from '../../design-system/index.ts';
+import { Button, createStyles, Icon, radius, spacing, Text } from '../../design-system/index.ts';
 import { selectDiffScope } from '../../navigation/diff-navigation.ts';
 import { selectTab } from '../../navigation/layout-store.ts';
-import { useSessionScope } from '../../services/index.ts';
+import { useCommandQuery, useSessionScope } from '../../services/index.ts';
+import { LineCounts } from '../../views/diff/file-summary.tsx';
 import { formatFileCount, splitPath } from '../../views/files/file-names.ts';
+import { formatDuration } from './format-duration.ts';
 import type { SessionCheckpoints } from './use-checkpoints.ts';
 
 type RequestRestore = (target: RestoreTarget) => void;
 
 interface ChangesRowProps {
   text: string;
-  isWarning?: boolean;
-  children?: ReactNode;
+  /** A second line. */
+  details?: ReactNode;
+  children: ReactNode;
 }
 
-function ChangesRow({ text, isWarning = false, children }: ChangesRowProps): ReactNode {
+function ChangesRow({ text, details, children }: ChangesRowProps): ReactNode {
+  const styles = useStyles();
   return (
     <View role="article" aria-label="Changes" style={styles.row}>
       <View style={styles.summary}>
-        <Icon
-          icon={isWarning ? TriangleAlert : FileDiff}
-          color={isWarning ? 'warning' : 'textMuted'}
-          size={16}
-        />
-        <Text variant="label" color="textMuted" style={styles.text}>
+        <Text variant="label" isBold>
           {text}
         </Text>
+        {Boolean(details) && <View style={styles.details}>{details}</View>}
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
+  );
+}
+
+function FailureRow({ failure }: { failure: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="article" aria-label="Changes" style={styles.failure}>
+      <Icon icon={TriangleAlert} color="warning" size={16} />
+      <Text variant="label" color="textMuted" style={styles.failureText}>
+        {`This turn can’t be undone. ${failure}`}
+      </Text>
+    </View>
+  );
+}
+
+function TurnFigures({ turn: { turnId, durationMs } }: { turn: TurnCheckpoint }): ReactNode {
+  const { host, sessionId } = useSessionScope();
+  const { data: lineCounts } = useCommandQuery(
+    host,
+    'checkpoint.countLines',
+    { sessionId, turnId },
+    { staleTime: ({ state }) => (state.data ? 'static' : 0) },
+  );
+  return (
+    <>
+      {lineCounts && <LineCounts {...lineCounts} />}
+      {durationMs !== null && (
+        <Text variant="label" color="textMuted">
+          {`in ${formatDuration(durationMs)}`}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -47,8 +78,7 @@ function TurnRow({
   const { host, sessionId } = useSessionScope();
   const { turnId, restoreId, fileCount, failure } = turn;
   const isLatest = useStore(host.stores.turns, (turns) => turns.get(sessionId)?.id === turnId);
-  if (failure !== null)
-    return <ChangesRow isWarning text={`This turn can’t be undone. ${failure}`} />;
+  if (failure !== null) return <FailureRow failure={failure} />;
   if (restoreId !== null) {
     return (
       <ChangesRow text={`Changes to ${formatFileCount(fileCount)} undone`}>
@@ -68,7 +98,10 @@ function TurnRow({
   }
 
   return (
-    <ChangesRow text={`${formatFileCount(fileCount)} changed`}>
+    <ChangesRow
+      text={`${formatFileCount(fileCount)} changed`}
+      details={<TurnFigures turn={turn} />}
+    >
       {isLatest && <Button label="Review" variant="plain" isCompact onPress={reviewTurn} />}
       <Button
         label={isLatest ? 'Undo' : 'Undo this and later'}
@@ -87,7 +120,7 @@ interface CheckpointRowsProps {
 }
 
 /** The turn or discard that ends with the message at `position`, with the action that reverses it. */
-export function CheckpointRows({
+export const CheckpointRows = memo(function CheckpointRows({
   checkpoints,
   position,
   onRestore,
@@ -109,17 +142,31 @@ export function CheckpointRows({
       )}
     </>
   );
-}
+});
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: spacing.md },
-  summary: {
-    flexGrow: 1,
-    flexShrink: 1,
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.panel,
+  },
+  summary: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  failure: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    marginVertical: spacing.sm,
   },
-  text: { flexShrink: 1, minWidth: 0 },
-});
+  failureText: { flexShrink: 1 },
+}));

@@ -37,9 +37,13 @@ export function MessageListFooter({ history }: EdgeProps): ReactNode {
   return (
     <>
       {hasNewer && <PageButton history={history} label="Later messages" load={history.loadNewer} />}
-      {!hasNewer && status === 'running' && questions.length === 0 && (
+      {!hasNewer && status === 'running' && (
         <View style={styles.activity}>
-          <StatusIndicator label="Working…" color="accent" />
+          {questions.length === 0 ? (
+            <StatusIndicator label="Working…" color="accent" />
+          ) : (
+            <StatusIndicator label="Waiting for your answer" color="warning" />
+          )}
         </View>
       )}
       {!hasNewer && status === 'error' && <RetryButton history={history} />}
@@ -98,5 +102,5 @@ function PageButton({ history, label, load }: PageButtonProps): ReactNode {
 const styles = StyleSheet.create({
   pageButton: { alignItems: 'center' },
   retry: { alignSelf: 'center' },
-  activity: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  activity: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

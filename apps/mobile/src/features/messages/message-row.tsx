@@ -1,46 +1,54 @@
-import type { MessageHistory } from '@voice-coding/client';
-import type { Message, MessageDetail } from '@voice-coding/protocol';
-import type { ReactNode } from 'react';
-import { useCommand, useSessionScope, useThrottledStore } from '../../services/index.ts';
-import { ApprovalBubble } from '../approvals/approval-bubble.tsx';
-import { AgentBubble } from './agent-bubble.tsx';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles, spacing } from '../../design-system/index.ts';
+import { useCommand, useSessionScope } from '../../services/index.ts';
+import { matchText } from '../../views/markdown/find-match.ts';
+import { AgentReply } from './agent-reply.tsx';
 import { Notice } from './notice.tsx';
-import { ToolLine } from './tool-line.tsx';
+import { SearchMatch, type SearchFocus } from './search-match.tsx';
+import { ApprovalRow, ToolRow, type StepRowProps } from './tool-row.tsx';
 import { UserBubble, type DeliveryStatus } from './user-bubble.tsx';
+import { hasKind, type MessageOfKind } from './work-steps.ts';
 
-interface MessageRowProps {
-  history: MessageHistory;
-  position: number;
+interface MessageRowProps extends StepRowProps {
+  /** It belongs to the group above it. */
+  isNested: boolean;
+  focus: SearchFocus | undefined;
 }
 
-/** Subscribes to one message, so that a streamed chunk renders only this row. */
-export function MessageRow({ history, position }: MessageRowProps): ReactNode {
-  const message = useThrottledStore(
-    history.store,
-    ({ messages }) => messages[position - (messages[0]?.position ?? 0)],
+export const MessageRow = memo(function MessageRow({
+  isNested,
+  focus,
+  ...step
+}: MessageRowProps): ReactNode {
+  const styles = useStyles();
+  const { message } = step;
+  return (
+    <View style={isNested && styles.nested}>
+      {hasKind(message, 'reply') ? (
+        <AgentReply message={message} focus={focus} />
+      ) : focus ? (
+        <SearchMatch focus={focus} {...matchText(message.text, focus.terms)}>
+          <PlainMessage {...step} />
+        </SearchMatch>
+      ) : (
+        <PlainMessage {...step} />
+      )}
+    </View>
   );
-  if (!message) return null;
-  const { sessionId, text, detail } = message;
-  switch (detail.kind) {
-    case 'prompt':
-      return <PromptBubble message={message} detail={detail} />;
-    case 'reply':
-      return /\S/.test(text) && <AgentBubble text={text} isStreaming={!detail.isComplete} />;
-    case 'toolCall':
-      return <ToolLine sessionId={sessionId} messageId={message.id} title={text} call={detail} />;
-    case 'approval':
-      return <ApprovalBubble {...detail} title={text} />;
-    case 'notice':
-      return <Notice text={text} level={detail.level} />;
-  }
+});
+
+/** Any message but a reply. Its text is not Markdown. */
+function PlainMessage(props: StepRowProps): ReactNode {
+  const { message, approval } = props;
+  if (hasKind(message, 'prompt')) return <PromptBubble message={message} />;
+  if (hasKind(message, 'toolCall')) return <ToolRow {...props} message={message} />;
+  if (hasKind(message, 'notice')) return <Notice message={message} />;
+  return approval && <ApprovalRow {...props} approval={approval} />;
 }
 
-interface PromptBubbleProps {
-  message: Message;
-  detail: Extract<MessageDetail, { kind: 'prompt' }>;
-}
-
-function PromptBubble({ message, detail }: PromptBubbleProps): ReactNode {
+function PromptBubble({ message }: { message: MessageOfKind<'prompt'> }): ReactNode {
+  const { detail } = message;
   const { host, sessionId } = useSessionScope();
   const retry = useCommand(host, 'prompt.retry');
   const retryPrompt = (): void => retry.mutate({ sessionId, messageId: message.id });
@@ -59,3 +67,13 @@ function PromptBubble({ message, detail }: PromptBubbleProps): ReactNode {
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  // The rule descends from the centre of the group's chevron.
+  nested: {
+    marginLeft: spacing.sm - 1,
+    paddingLeft: spacing.lg,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
+}));

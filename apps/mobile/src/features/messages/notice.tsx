@@ -1,11 +1,38 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, Icon, radius, spacing, Text } from '../../design-system/index.ts';
+import {
+  applyOpacity,
+  createStyles,
+  Icon,
+  radius,
+  spacing,
+  Text,
+} from '../../design-system/index.ts';
+import type { MessageOfKind } from './work-steps.ts';
 
-export function Notice({ text, level }: { text: string; level: 'info' | 'error' }): ReactNode {
+export function Notice({ message }: { message: MessageOfKind<'notice'> }): ReactNode {
   const styles = useStyles();
-  return level === 'error' ? (
+  const { text, detail } = message;
+  if (detail.answers) {
+    return detail.answers.map(({ question, answer }, index) => (
+      <View key={index} role="article" aria-label="Question" style={styles.question}>
+        <View style={styles.questionIcon}>
+          <Icon icon={MessageCircleQuestionMark} color="textMuted" size={16} />
+        </View>
+        <View style={styles.text}>
+          <Text selectable variant="label" color="textMuted">
+            {question}
+          </Text>
+          <Text selectable variant="label" color={answer === null ? 'textMuted' : 'text'} isBold>
+            {answer ?? 'Not answered'}
+          </Text>
+        </View>
+      </View>
+    ));
+  }
+  return detail.level === 'error' ? (
     <View role="article" aria-label="Error" style={[styles.notice, styles.error]}>
       <Icon icon={CircleAlert} color="danger" size={18} />
       <Text selectable variant="label" style={styles.text}>
@@ -33,11 +60,11 @@ const useStyles = createStyles(({ colors }) => ({
   error: {
     alignItems: 'flex-start',
     padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.danger,
     borderRadius: radius.panel,
-    backgroundColor: colors.surface,
+    backgroundColor: applyOpacity(colors.danger, 0.1),
   },
+  question: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.sm },
+  questionIcon: { paddingTop: 2 },
   text: { flexShrink: 1, minWidth: 0 },
   rule: { flexGrow: 1, minWidth: spacing.lg, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -39,5 +39,5 @@ function Caption({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  caption: { paddingLeft: spacing.xl },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { parseMarkdown } from '@voice-coding/voice';
 import { useEffect } from 'react';
 import { useServices } from '../../services/index.ts';
@@ -7,12 +6,12 @@ import { useServices } from '../../services/index.ts';
 const PRELOAD_DELAY_MS = 100;
 
 /** Using an export evaluates its module, and the first parse compiles the parser's patterns. */
-function preloadLibraries(): unknown[] {
-  return [FlashList, parseMarkdown('**Text** with `code`.\n\n- https://example.com')];
+function preloadParser(): void {
+  parseMarkdown('**Text** with `code`.\n\n- https://example.com');
 }
 
-/** Evaluates the conversation's largest libraries before the user opens a session. */
+/** Evaluates the Markdown parser before the user opens a session. */
 export function usePreloadConversation(): void {
   const { clock } = useServices();
-  useEffect(() => clock.setTimeout(preloadLibraries, PRELOAD_DELAY_MS), [clock]);
+  useEffect(() => clock.setTimeout(preloadParser, PRELOAD_DELAY_MS), [clock]);
 }

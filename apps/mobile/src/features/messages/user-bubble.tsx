@@ -68,7 +68,12 @@ export function UserBubble({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  message: { alignItems: 'flex-end', paddingVertical: spacing.xs, paddingLeft: spacing.xxl },
+  message: {
+    alignItems: 'flex-end',
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    paddingLeft: spacing.xxl,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   bubble: {
     flexShrink: 1,

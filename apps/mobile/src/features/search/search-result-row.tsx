@@ -32,7 +32,8 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
   const origin = [AUTHORS[role], project?.name, host.record.getState().name].join(' · ');
 
   function openResult(): void {
-    void host.stores.messages.getHistory(sessionId).jumpTo(position);
+    const terms = excerpt.filter(({ isMatch }) => isMatch).map(({ text }) => text);
+    void host.stores.messages.getHistory(sessionId).jumpTo(position, terms);
     openSession({ hostId: host.id, sessionId });
   }
 

@@ -59,6 +59,16 @@ test('parses lists, code and tables', () => {
   expect(table.rows.map((row) => row.map(getText).join())).toEqual(['A,B', '1,2']);
 });
 
+test.each([
+  ['list', (depth) => `${'  '.repeat(depth)}- level${depth}`],
+  ['quote', (depth) => `${'>'.repeat(depth + 1)} level${depth}`],
+])('keeps all text in and after a deeply nested %s', (_kind, createLine) => {
+  const lines = Array.from({ length: 120 }, (_, depth) => createLine(depth));
+  const blocks = parseBlocks(`${lines.join('\n')}\n\nThe end.`);
+  expect(JSON.stringify(blocks).match(/level\d+/g)).toHaveLength(120);
+  expect(getText(blocks.at(-1).spans)).toBe('The end.');
+});
+
 test.each(['A paragraph.\n\n', '- an item\n'])(
   'reuses the earlier blocks of a long %j',
   (block) => {

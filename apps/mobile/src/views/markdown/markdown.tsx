@@ -2,6 +2,7 @@ import { memo, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, Divider, spacing, Text } from '../../design-system/index.ts';
 import { CodeBlock } from './code-block.tsx';
+import { findMatchingBlock } from './find-match.ts';
 import { InlineText } from './inline-text.tsx';
 import { createIncrementalParser, type MarkdownBlock } from './markdown-blocks.ts';
 import { MarkdownTable } from './markdown-table.tsx';
@@ -9,26 +10,38 @@ import { MarkdownTable } from './markdown-table.tsx';
 /** A chunk renders and lays out only the last group of a long reply. */
 const BLOCKS_PER_GROUP = 32;
 
-export interface MarkdownProps {
+interface MarkdownProps {
   text: string;
   isStreaming: boolean;
+  /** `renderMatch` wraps the block that best matches `terms`. See `TextMatch` for `offsetFraction`. */
+  search?: {
+    terms: readonly string[];
+    renderMatch: (block: ReactNode, offsetFraction: number) => ReactNode;
+  };
 }
 
 /** `text` may only grow. Give the component a new `key` for another text. */
-export function Markdown({ text, isStreaming }: MarkdownProps): ReactNode {
+export function Markdown({ text, isStreaming, search }: MarkdownProps): ReactNode {
   const styles = useStyles();
   const [parseBlocks] = useState(createIncrementalParser);
   const blocks = useMemo(() => parseBlocks(text, isStreaming), [parseBlocks, text, isStreaming]);
+  const match = search && findMatchingBlock(blocks, search.terms);
   return (
     <View style={styles.blocks}>
-      {Array.from({ length: Math.ceil(blocks.length / BLOCKS_PER_GROUP) }, (_, index) => (
-        <BlockGroup
-          key={index}
-          blocks={blocks.slice(index * BLOCKS_PER_GROUP, (index + 1) * BLOCKS_PER_GROUP)}
-        />
-      ))}
+      <BlockGroups blocks={blocks.slice(0, match?.index)} />
+      {match && search.renderMatch(<Block block={match.block} />, match.offsetFraction)}
+      {match && <BlockGroups blocks={blocks.slice(match.index + 1)} />}
     </View>
   );
+}
+
+function BlockGroups({ blocks }: { blocks: readonly MarkdownBlock[] }): ReactNode {
+  return Array.from({ length: Math.ceil(blocks.length / BLOCKS_PER_GROUP) }, (_, index) => (
+    <BlockGroup
+      key={index}
+      blocks={blocks.slice(index * BLOCKS_PER_GROUP, (index + 1) * BLOCKS_PER_GROUP)}
+    />
+  ));
 }
 
 const BlockGroup = memo(

@@ -1,10 +1,11 @@
-import type { CommandError, Message } from '@voice-coding/protocol';
+import type { CommandError, Dispose, Message } from '@voice-coding/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { HostChannel } from '../../connection/host-channel.ts';
 import {
   appendPage,
   applyMessageEvent,
   EMPTY_WINDOW,
+  MAX_WINDOW_LENGTH,
   prependPage,
   replaceEnd,
   type MessageEvent,
@@ -20,6 +21,8 @@ export interface MessageHistoryState extends MessageWindow {
   isLoading: boolean;
   /** The position that `jumpTo` requested. */
   focusPosition: number | null;
+  /** The texts to show within the message at `focusPosition`. */
+  focusTerms: readonly string[];
   /** Why the latest page request failed. */
   error: CommandError | null;
 }
@@ -30,7 +33,11 @@ export interface MessageHistory {
   loadOlder: () => Promise<void>;
   loadNewer: () => Promise<void>;
   /** Replaces the window with the page around `position`, or with the latest page for `null`. */
-  jumpTo: (position: number | null) => Promise<void>;
+  jumpTo: (position: number | null, terms?: readonly string[]) => Promise<void>;
+  /** Whether another page would displace messages at the opposite end of the window. */
+  isFull: () => boolean;
+  /** Until the result is disposed, new messages do not displace the oldest, which may be on screen. */
+  keepOldest: () => Dispose;
   /** Reloads the window unless it is synchronized or a request is pending within its timeout. */
   synchronize: () => Promise<void>;
 }
@@ -55,6 +62,7 @@ const INITIAL_STATE: MessageHistoryState = {
   isSynchronized: false,
   isLoading: false,
   focusPosition: null,
+  focusTerms: [],
   error: null,
 };
 const LATEST_RANGE: PageRange = { limit: PAGE_LENGTH };
@@ -69,6 +77,7 @@ export function createMessageHistory(
   let reloadRange = LATEST_RANGE;
   /** The messages before this position were kept across missed events, and await their reload. */
   let staleEndPosition = 0;
+  let keepsOldest = false;
 
   /** A page may be older or newer than the events that race with it, so they are applied to it again. */
   async function loadPage(
@@ -101,7 +110,7 @@ export function createMessageHistory(
     );
     const page = { ...outcome.page, hasNewer };
     const mergedWindow = events.reduce<MessageWindow | null>(
-      (result, event) => result && applyMessageEvent(result, event),
+      (result, event) => result && applyMessageEvent(result, event, keepsOldest),
       mergePage(window, page),
     );
     if (!mergedWindow) return replaceWindow(getCurrentRange());
@@ -167,13 +176,19 @@ export function createMessageHistory(
       const beforePosition = lastMessage.position + 1 + PAGE_LENGTH;
       await loadPage({ beforePosition, limit: PAGE_LENGTH }, appendPage);
     },
-    jumpTo(position) {
-      store.setState({ ...INITIAL_STATE, focusPosition: position });
+    jumpTo(position, focusTerms = []) {
+      store.setState({ ...INITIAL_STATE, focusPosition: position, focusTerms });
       const beforePosition = position === null ? undefined : position + PAGE_LENGTH / 2;
       return replaceWindow({ beforePosition, limit: PAGE_LENGTH });
     },
+    isFull: () => store.getState().messages.length + PAGE_LENGTH > MAX_WINDOW_LENGTH,
+    keepOldest() {
+      keepsOldest = true;
+      return () => void (keepsOldest = false);
+    },
     async synchronize() {
       const { isSynchronized, isLoading, error } = store.getState();
+      if (isSynchronized && error && !isLoading) store.setState({ error: null });
       if (isSynchronized) await reloadStaleMessages();
       else if (!isLoading || error) await replaceWindow(reloadRange);
     },
@@ -181,7 +196,7 @@ export function createMessageHistory(
       concurrentEvents?.push(event);
       const state = store.getState();
       if (!state.isSynchronized) return;
-      const window = applyMessageEvent(state, event);
+      const window = applyMessageEvent(state, event, keepsOldest);
       if (window) store.setState(window);
       else void replaceWindow(getCurrentRange());
     },

@@ -1,4 +1,4 @@
-import { CommandError, createEmitter } from '@voice-coding/protocol';
+import { CommandError, createEmitter, MAX_MESSAGE_PAGE_LENGTH } from '@voice-coding/protocol';
 import * as fc from 'fast-check';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { expect, test } from 'vitest';
@@ -153,6 +153,21 @@ test('holds at most MAX_WINDOW_LENGTH messages while streaming and while paging'
   expect(host.getState()).toMatchObject({
     messages: host.messages.slice(-MAX_WINDOW_LENGTH - PAGE_LENGTH, -PAGE_LENGTH),
     hasNewer: true,
+  });
+});
+
+test('keeps the oldest messages on request, and leaves later ones to paging', async () => {
+  const { host } = await openSession(0);
+  host.history.keepOldest();
+  for (let index = 0; index <= MAX_MESSAGE_PAGE_LENGTH; index++) host.addNotice();
+  await host.settle();
+  expect(host.getState()).toMatchObject({ messages: host.messages.slice(0, -1), hasNewer: true });
+
+  void host.history.loadNewer();
+  await host.settle();
+  expect(host.getState()).toMatchObject({
+    messages: host.messages.slice(-MAX_WINDOW_LENGTH),
+    hasNewer: false,
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Message, ServerEvent } from '@voice-coding/protocol';
+import { MAX_MESSAGE_PAGE_LENGTH, type Message, type ServerEvent } from '@voice-coding/protocol';
 
 export const MAX_WINDOW_LENGTH = 500;
 
@@ -35,12 +35,19 @@ export function replaceEnd(window: MessageWindow, page: MessageWindow): MessageW
     : page;
 }
 
-/** Drops the oldest message of a window that has `MAX_WINDOW_LENGTH` messages. */
+/** Drops the oldest messages past `MAX_WINDOW_LENGTH`. */
 function appendMessage(window: MessageWindow, message: Message): MessageWindow {
   const isFull = window.messages.length >= MAX_WINDOW_LENGTH;
-  const messages = window.messages.concat([message]);
-  if (isFull) messages.shift();
+  const messages = window.messages.slice(1 - MAX_WINDOW_LENGTH);
+  messages.push(message);
   return { messages, hasOlder: window.hasOlder || isFull, hasNewer: window.hasNewer };
+}
+
+/** The window grows to the length that one request can reload, and then stops following the end. */
+function appendWithoutDropping(window: MessageWindow, message: Message): MessageWindow {
+  return window.messages.length < MAX_MESSAGE_PAGE_LENGTH
+    ? { ...window, messages: [...window.messages, message] }
+    : { ...window, hasNewer: true };
 }
 
 /** Adds the messages of `page` that follow `window`. */
@@ -54,10 +61,12 @@ export function appendPage(window: MessageWindow, page: MessageWindow): MessageW
 /**
  * Returns `null` when `event` shows that an earlier event was missed. An event that a page already
  * reflects is harmless: a chunk changes nothing, and an update is followed by the later updates.
+ * With `keepsOldest`, a new message displaces none.
  */
 export function applyMessageEvent(
   window: MessageWindow,
   event: MessageEvent,
+  keepsOldest: boolean,
 ): MessageWindow | null {
   const { messages, hasNewer } = window;
   const { position } = event.type === 'message.update' ? event.message : event;
@@ -68,7 +77,8 @@ export function applyMessageEvent(
   const message =
     event.type === 'message.update' ? event.message : appendChunk(previousMessage, event);
   if (!message || index > messages.length) return null;
-  if (!previousMessage) return appendMessage(window, message);
+  if (!previousMessage)
+    return (keepsOldest ? appendWithoutDropping : appendMessage)(window, message);
 
   const updatedMessages = [...messages];
   updatedMessages[index] = message;

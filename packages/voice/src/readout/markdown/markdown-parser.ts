@@ -1,4 +1,4 @@
-import MarkdownIt, { type StateInline, type Token } from 'markdown-it';
+import MarkdownIt, { type StateBlock, type StateInline, type Token } from 'markdown-it';
 
 export type MarkdownToken = Token;
 
@@ -28,9 +28,25 @@ function tokenizeBareCode(state: StateInline, isSilent: boolean): boolean {
   return true;
 }
 
+/** Six lists, at two token levels each. A phone has no width for more. */
+const MAX_BLOCK_LEVEL = 12;
+
+/** Makes each line past `MAX_BLOCK_LEVEL` a paragraph. At its own limit, markdown-it drops all further text. */
+function tokenizeDeepLine(state: StateBlock, lineIndex: number): boolean {
+  if (state.level <= MAX_BLOCK_LEVEL) return false;
+  state.line = lineIndex + 1;
+  state.push('paragraph_open', 'p', 1).map = [lineIndex, state.line];
+  const inline = state.push('inline', '', 0);
+  inline.content = state.getLines(lineIndex, state.line, state.blkIndent, false).trim();
+  inline.children = [];
+  state.push('paragraph_close', 'p', -1);
+  return true;
+}
+
 // Without reference links, a block parses the same whatever is streamed after it.
 const parser = new MarkdownIt({ html: false, linkify: true }).disable('reference');
 parser.linkify.set({ fuzzyEmail: false }).add('//', null);
+parser.block.ruler.before('table', 'deep_line', tokenizeDeepLine);
 parser.inline.ruler.before('escape', 'bare_code', tokenizeBareCode);
 
 /** The Markdown dialect of bubbles and readouts: tags stay text, and only URLs with a scheme are links. */

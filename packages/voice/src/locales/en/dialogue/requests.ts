@@ -28,6 +28,7 @@ export const REQUEST_PHRASES = {
   },
   expiryReasons: {
     withdrawn: 'The request was withdrawn.',
+    stopped: 'Stopping cancelled the request.',
     agentExited: 'The request expired, because the agent stopped.',
     companionRestarted: 'The request expired, because the desktop app restarted.',
     fileChanged: 'The request expired, because the file has changed since.',

@@ -1,0 +1,44 @@
+import type { Message, MessageDetail } from '@voice-coding/protocol';
+
+export type MessageOfKind<Kind extends MessageDetail['kind']> = Message & {
+  detail: Extract<MessageDetail, { kind: Kind }>;
+};
+
+/** One row of an agent's work: a reply, a tool call with its approval, or an approval without a call. */
+export interface Step {
+  message: Message;
+  /** For an approval without a call, `message` itself. */
+  approval?: MessageOfKind<'approval'>;
+}
+
+/** `cancelled`: the approval expired, so the call did not run. */
+export type StepOutcome = 'waiting' | 'running' | 'completed' | 'failed' | 'rejected' | 'cancelled';
+
+const APPROVAL_OUTCOMES = {
+  pending: 'waiting',
+  approved: undefined,
+  rejected: 'rejected',
+  expired: 'cancelled',
+} as const;
+
+export function hasKind<Kind extends MessageDetail['kind']>(
+  message: Message,
+  kind: Kind,
+): message is MessageOfKind<Kind> {
+  return message.detail.kind === kind;
+}
+
+/** The approval wins, because agents report a call that was not allowed as failed. */
+export function getOutcome({ message: { detail }, approval }: Step): StepOutcome {
+  const approvalOutcome = approval && APPROVAL_OUTCOMES[approval.detail.state];
+  return approvalOutcome ?? (detail.kind === 'toolCall' ? detail.status : 'completed');
+}
+
+const FILE_TOOL_KINDS = new Set(['read', 'edit', 'delete', 'move']);
+
+/** The files that the call reads or changes. Only its approval lists more than the first. */
+export function listPaths({ message: { detail }, approval }: Step): string[] {
+  if (detail.kind !== 'toolCall' || !FILE_TOOL_KINDS.has(detail.toolKind)) return [];
+  const paths = approval?.detail.files?.map(({ path }) => path);
+  return paths ?? (detail.filePath === null ? [] : [detail.filePath]);
+}
