@@ -70,7 +70,6 @@ export function Sheet({
         ]}
       >
         <View style={[styles.main, hasSideFooter && styles.fill]}>
-          {' '}
           <View style={styles.header}>
             <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
@@ -84,7 +83,7 @@ export function Sheet({
           ) : (
             children
           )}
-        </View>{' '}
+        </View>
         {Boolean(footer) && (
           <View style={[styles.footer, hasSideFooter && styles.sideFooter]}>{footer}</View>
         )}
