@@ -98,7 +98,7 @@ export function PanelTabs({ panelIndex, onHeightChange }: PanelTabsProps): React
             onPress={toggleMaximized}
           />
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 }
