@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { AxeBuilder } from '@axe-core/playwright';
 import { PNG } from 'pngjs';
 import { openFakeWebView } from '../dev/network/fake-web-view.ts';
 import { startTestSite } from '../dev/network/test-site.ts';
@@ -9,10 +10,14 @@ const RED = [255, 45, 45];
 const BLUE = [30, 107, 255];
 const WHITE = [255, 255, 255];
 
+const DIALOG_PAGE = `<html style="height: 100%"><h1>Orders</h1><script>
+  onclick = () => (location.hash = confirm('Rename <b>this</b> order?') && prompt('Name?', 'Ada'));
+</script>`;
+
 const test = baseTest.extend({
   async origin({ chat }, use) {
     await expect(chat.input).toBeVisible();
-    const site = await startTestSite();
+    const site = await startTestSite({ '/dialogs': DIALOG_PAGE });
     await use(site.origin);
     site.close();
   },
@@ -109,6 +114,66 @@ test("pointer, key and scroll input reach the desktop's page", async ({ page, or
   await expect(page.getByText('Only http:// and https:// addresses can be opened.')).toBeVisible();
   await page.getByRole('button', { name: 'Previous page' }).click();
   await expect(getAddressField(page)).toHaveValue(new RegExp(`^${origin}`));
+});
+
+test("the user answers the page's dialogs, and a key meant for the page does not", async ({
+  page,
+  origin,
+}) => {
+  await openAddress(page, `${origin}/dialogs`);
+  await waitForScreencast(page);
+  const dialog = page.getByRole('group', { name: 'The page asks' });
+  await getScreencast(page).click();
+  await expect(dialog).toContainText('Rename <b>this</b> order?');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeDisabled();
+  await openAddress(page, `${origin}/cart`);
+  await expect(page.getByText('Answer the page’s question first.')).toBeVisible();
+  await dialog.getByRole('button', { name: 'Cancel' }).click();
+  await expect(getAddressField(page)).toHaveValue(`${origin}/dialogs#false`);
+  await expect(page.getByText('Answer the page’s question first.')).toBeHidden();
+
+  await getScreencast(page).click();
+  await dialog.getByRole('button', { name: 'OK' }).click();
+  await expect(dialog.getByRole('textbox')).toHaveValue('Ada');
+  await page.reload();
+  await dialog.getByRole('textbox').fill('Grace');
+  const { violations } = await new AxeBuilder({ page })
+    .include('[aria-label="The page asks"]')
+    .analyze();
+  expect(violations).toEqual([]);
+  await page.keyboard.press('Enter');
+  await expect(getAddressField(page)).toHaveValue(`${origin}/dialogs#Grace`);
+  await expect(dialog).toBeHidden();
+});
+
+test('offline, the panel keeps typed text and claims nothing, and its error ends on reconnect', async ({
+  page,
+  companion,
+  origin,
+}) => {
+  await openAddress(page, origin);
+  await waitForScreencast(page);
+  await page.getByRole('button', { name: 'Show keyboard' }).click();
+  const textField = page.getByRole('textbox', { name: 'Text for the page' });
+  await textField.fill('teapot');
+  await page.getByRole('button', { name: 'Hide keyboard' }).click();
+  await page.getByRole('button', { name: 'Show keyboard' }).click();
+
+  await companion.stop();
+  await expect(page.getByText('Waiting for your desktop…').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('No page open')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeDisabled();
+  await textField.press('Enter');
+  await expect(textField).toHaveValue('teapot');
+  await openAddress(page, `${origin}/cart`);
+  const offlineError = page.getByText('Your desktop isn’t connected.');
+  await expect(offlineError).toBeVisible();
+
+  await companion.start();
+  await expect(page.getByText('No page open')).toBeVisible();
+  await expect(offlineError).toBeHidden();
+  await expect(getAddressField(page)).toHaveValue(`${origin}/cart`);
 });
 
 test('a page that never finishes loading can be reloaded', async ({ page, chat }) => {

@@ -1,3 +1,4 @@
+import { startTestSite } from '../dev/network/test-site.ts';
 import { expect, test } from './fixtures/index.ts';
 import { openTasks } from './fixtures/navigation.ts';
 
@@ -57,5 +58,33 @@ for (const [name, pressTwice] of Object.entries(DOUBLE_PRESSES)) {
     await page.getByRole('textbox', { name: 'Description' }).fill('Fourth');
     await page.getByRole('button', { name: 'Add task' }).press('Enter');
     await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Open · 3', 'Resolved · 1']);
+  });
+
+  test(`a double ${name} on a page does not answer the dialog that it opens`, async ({
+    page,
+    chat,
+  }) => {
+    await expect(chat.input).toBeVisible();
+    const site = await startTestSite({
+      '/': `<html style="height: 100%" onclick="location.hash += confirm('Delete?')">`,
+    });
+    await page.getByRole('tab', { name: 'Browser' }).click();
+    const address = page.getByRole('textbox', { name: 'Address' });
+    await address.fill(site.origin);
+    await address.press('Enter');
+    await expect(address).toHaveValue(`${site.origin}/`, { timeout: 60_000 });
+    const screencast = page.getByRole('application', { name: 'Web page' });
+    await expect.poll(async () => (await screencast.boundingBox()).height).toBeGreaterThan(400);
+    const okButton = page.getByRole('button', { name: 'OK' });
+    const cancelButton = page.getByRole('button', { name: 'Cancel' });
+    await screencast.click();
+    const point = await getCenter(okButton);
+    await cancelButton.press('Enter');
+    await expect(address).toHaveValue(/#false$/);
+
+    await pressTwice(page, point, () => expect(okButton).toBeVisible());
+    await cancelButton.press('Enter');
+    await expect(address).toHaveValue(/#falsefalse$/);
+    site.close();
   });
 }

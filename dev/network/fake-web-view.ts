@@ -23,6 +23,7 @@ export async function openFakeWebView(
     reload: () => finishLoad('reload'),
     evaluateScript: () => Promise.resolve({ text: 'Text on the phone' }),
     captureImage: () => Promise.reject(new Error('the fake web view has no image')),
+    answerDialog: () => Promise.reject(new Error('the fake web view has no dialog')),
   });
   // Commands are handled in order, so this ack follows the first `browser.report`.
   await channel.request('project.list', {});

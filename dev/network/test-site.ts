@@ -15,16 +15,23 @@ const PAGES: Record<string, string> = {
 
 export interface TestSite {
   origin: string;
+  /** The method and path of each request so far. */
+  requests: string[];
   close: () => void;
 }
 
-/** Serves a small shop on loopback. `/redirect?URL` redirects to URL. */
+/** Serves a small shop on loopback. `/redirect?URL` redirects to URL, and `/echo` returns the method and the body. */
 export async function startTestSite(extraPages: Record<string, string> = {}): Promise<TestSite> {
+  const requests: string[] = [];
   const server = createServer((request, response) => {
     const { pathname, search } = new URL(request.url ?? '/', 'http://localhost');
+    requests.push(`${request.method} ${pathname}`);
     const html = extraPages[pathname] ?? PAGES[pathname];
     if (pathname === '/redirect') response.writeHead(302, { Location: search.slice(1) }).end();
-    else
+    else if (pathname === '/echo') {
+      response.writeHead(200, { 'Content-Type': 'text/plain' }).write(`${request.method} `);
+      request.pipe(response);
+    } else
       response
         .writeHead(html ? 200 : 404, { 'Content-Type': 'text/html; charset=utf-8' })
         .end(html);
@@ -32,6 +39,7 @@ export async function startTestSite(extraPages: Record<string, string> = {}): Pr
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    requests,
     close: () => server.close().closeAllConnections(),
   };
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { systemClock } from '@voice-coding/protocol';
-import { NativeModules, View } from 'react-native';
+import { NativeModules, Platform, View } from 'react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { captureRef } from 'react-native-view-shot';
 import { createScriptedSpeech } from '../../dev/mobile/scripted-speech/scripted-speech.ts';
@@ -91,6 +91,14 @@ test("annotates the phone's own web view, whose media pauses during an approval"
 
   await pressControl('button', 'Draw');
   await pressControl('radio', 'Blue');
+  const getStackScreen = () =>
+    screen.container.queryAll(({ props }) => 'fullScreenSwipeEnabled' in props).at(-1);
+  if (Platform.OS === 'ios') {
+    expect(getStackScreen().props).toMatchObject({
+      fullScreenSwipeEnabled: 'false',
+      gestureEnabled: false,
+    });
+  }
   const drawMode = screen.getByLabelText('Pen colour').parent.parent;
   await reportLayout(
     drawMode.children.find(({ props }) => props.onLayout),
@@ -111,6 +119,7 @@ test("annotates the phone's own web view, whose media pauses during an approval"
   await pressControl('button', 'Send with the next message');
 
   await screen.findByLabelText('Remove Annotated snapshot');
+  if (Platform.OS === 'ios') expect(getStackScreen().props.gestureEnabled).toBe(true);
   const photoUri = 'file:///cache/ImagePicker/photo.heic';
   fileUris.add(photoUri);
   launchImageLibraryAsync.mockResolvedValue({

@@ -36,9 +36,12 @@ export {
 export {
   browserActionParameters,
   isWebUrl,
+  pageDialogSchema,
   type BrowserAction,
   type BrowserResult,
   type BrowserView,
+  type DialogAnswer,
+  type PageDialog,
   type PageImage,
   type PageInput,
   type PageState,

@@ -20,7 +20,8 @@ export default function RootLayout(): ReactNode {
       {/* On the web, expo-router's own provider reports zero insets. */}
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false, animation }} />
+        {/* From iOS 26, a swipe to the right anywhere would go back, even on a page or a drawing. */}
+        <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }} />
         <ToastViewport />
         <TouchLock />
       </SafeAreaProvider>

@@ -1,4 +1,9 @@
-import { Platform, type GestureResponderEvent, type PointerEvent } from 'react-native';
+import {
+  Platform,
+  type GestureResponderEvent,
+  type PointerEvent,
+  type ViewProps,
+} from 'react-native';
 
 /** A little longer than the double-tap timeouts of iOS and Android, and shorter than a reaction to a new screen. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -34,3 +39,12 @@ export function registerTap(event: GestureResponderEvent | PointerEvent): { isRe
   if (!isRepeat) previousTap = { x, y, time: event.timeStamp };
   return { isRepeat };
 }
+
+/** For a surface that handles its own touches, whose first tap can put a control under the finger. */
+export const TAP_RECORDING_PROPS: ViewProps = {
+  onPointerDown: recordPointerType,
+  onStartShouldSetResponderCapture(event) {
+    registerTap(event);
+    return false;
+  },
+};

@@ -1,4 +1,10 @@
-export { showErrorToast, useCommand, useCommandQuery, type LoadStatus } from './commands.ts';
+export {
+  showErrorToast,
+  useCommand,
+  useCommandQuery,
+  useHostMutation,
+  type LoadStatus,
+} from './commands.ts';
 export { getErrorText, isOfflineError } from './error-text.ts';
 export { useDesktopHost, useHost, useHosts, useIsConnected, useItems } from './hosts.ts';
 export { useKnownProjectItems, useProjectItems } from './project-items.ts';

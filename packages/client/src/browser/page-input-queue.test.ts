@@ -16,18 +16,20 @@ test('merges adjacent waiting moves and scrolls, and keeps the order', async () 
     ENTER,
     ENTER,
   ];
-  inputs.forEach(createPageInputQueue(sendInput));
-  await expect
-    .poll(() => sendInput.mock.calls.flat())
-    .toEqual([createMove(1), createMove(3), createScroll(12), ENTER, ENTER]);
+  expect(await Promise.all(inputs.map(createPageInputQueue(sendInput)))).not.toContain(false);
+  expect(sendInput.mock.calls.flat()).toEqual([
+    createMove(1),
+    createMove(3),
+    createScroll(12),
+    ENTER,
+    ENTER,
+  ]);
 });
 
 test('drops the waiting inputs after a failure, and sends later ones', async () => {
   const sendInput = vi.fn().mockRejectedValueOnce(new Error('offline')).mockResolvedValue({});
   const enqueueInput = createPageInputQueue(sendInput);
-  enqueueInput(createMove(1));
-  enqueueInput(ENTER);
-  await new Promise((resolve) => setImmediate(resolve));
-  enqueueInput(createMove(2));
+  expect(await Promise.all([createMove(1), ENTER].map(enqueueInput))).toEqual([false, false]);
+  expect(await enqueueInput(createMove(2))).toBe(true);
   expect(sendInput.mock.calls.flat()).toEqual([createMove(1), createMove(2)]);
 });

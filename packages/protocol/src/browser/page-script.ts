@@ -3,7 +3,7 @@ import type { BrowserAction } from '../schemas/browser.ts';
 const MAX_PAGE_TEXT_LENGTH = 50_000;
 
 // Source text instead of a function, because Hermes does not keep the source of functions.
-const PAGE_FUNCTION = String.raw`(action) => {
+const PAGE_FUNCTION = String.raw`async (action) => {
   if (action.name === 'readText') {
     const text = document.documentElement.innerText ?? '';
     const limit = ${MAX_PAGE_TEXT_LENGTH};
@@ -21,6 +21,11 @@ const PAGE_FUNCTION = String.raw`(action) => {
   ];
   const fieldSelector = 'input, textarea, [contenteditable]';
   const controlSelector = fieldSelector + ', a, button, summary, select, [role], [onclick]';
+  // Dispatched events reach an element that would ignore the user's.
+  const isDisabled = (element) =>
+    element.closest(':disabled:not(fieldset), [aria-disabled=true], [inert]') !== null ||
+    getComputedStyle(element.closest('a, button, [role=button]') ?? document.documentElement).pointerEvents === 'none' ||
+    (document.querySelector('dialog:modal') !== null && element.closest('dialog:modal') === null);
 
   let matches = listVisible(action.name === 'type' ? fieldSelector : controlSelector).filter((element) =>
     listNames(element).some((name) => normalizeText(name) === normalizeText(action.target)));
@@ -33,6 +38,7 @@ const PAGE_FUNCTION = String.raw`(action) => {
   if (matches.length !== 1) return { matchCount: matches.length };
 
   const [element] = matches;
+  if (isDisabled(element) || (action.name === 'type' && element.readOnly)) return { disabledElement: 'target' };
   element.scrollIntoView({ block: 'nearest' });
   element.focus();
   if (action.name === 'click') {
@@ -44,14 +50,19 @@ const PAGE_FUNCTION = String.raw`(action) => {
   if (!element.matches(fieldSelector) || document.activeElement !== element) return { matchCount: 0 };
   document.execCommand('selectAll');
   document.execCommand('insertText', false, action.text);
-  if (action.submit) {
-    const enterKey = new KeyboardEvent('keydown', { key: 'Enter', bubbles: true, cancelable: true });
-    if (element.dispatchEvent(enterKey)) element.form?.requestSubmit();
-  }
+  if (!action.submit) return {};
+
+  // A framework can enable the submit button in a microtask that follows the input event.
+  await new Promise((resolve) => setTimeout(resolve));
+  const enterKey = new KeyboardEvent('keydown', { key: 'Enter', bubbles: true, cancelable: true });
+  if (!element.dispatchEvent(enterKey) || !element.form) return {};
+  const submitButton = [...element.form.elements].find(({ type }) => type === 'submit');
+  if (submitButton?.matches(':disabled')) return { disabledElement: 'submitButton' };
+  element.form.requestSubmit(submitButton);
   return {};
 }`;
 
-/** Returns an expression that performs a click, type or readText action. The parameters enter it as JSON data. */
+/** Returns an expression, whose value is a promise, that performs a click, type or readText action. The parameters enter it as JSON data. */
 export function buildPageScript(action: BrowserAction): string {
   return `(${PAGE_FUNCTION})(${JSON.stringify(action)})`;
 }

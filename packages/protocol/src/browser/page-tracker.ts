@@ -8,14 +8,17 @@ const NAVIGATION_START_TIMEOUT_MS = 100;
 const LOAD_TIMEOUT_MS = 15_000;
 const MAX_TITLE_LENGTH = 200;
 const MAX_URL_LENGTH = 8192;
+const MAX_DIALOG_TEXT_LENGTH = 2000;
 
 /** The navigation state of one web view. */
 export interface PageTracker {
   getPage: () => PageState;
   updatePage: (fields: Partial<PageState>) => void;
   onChange: (listener: (page: PageState) => void) => Dispose;
-  /** Waits for the navigation that an action has started or is about to start. */
+  /** Waits for the navigation that an action has started or is about to start, or for a dialog. */
   waitForLoad: () => Promise<void>;
+  /** Resolves to undefined if a dialog opens first, which blocks `operation` until it is answered. */
+  raceWithDialog: <Result>(operation: Promise<Result>) => Promise<Result | undefined>;
 }
 
 function createLoadingPage(url: string): PageState {
@@ -26,6 +29,21 @@ function createLoadingPage(url: string): PageState {
     canGoForward: false,
     isLoading: true,
     loadError: null,
+    dialog: null,
+  };
+}
+
+/** The page controls these values, and every device receives them. */
+function truncateTexts({ dialog, ...page }: PageState): PageState {
+  return {
+    ...page,
+    title: page.title.slice(0, MAX_TITLE_LENGTH),
+    url: page.url.slice(0, MAX_URL_LENGTH),
+    dialog: dialog && {
+      ...dialog,
+      message: dialog.message.slice(0, MAX_DIALOG_TEXT_LENGTH),
+      defaultText: dialog.defaultText.slice(0, MAX_DIALOG_TEXT_LENGTH),
+    },
   };
 }
 
@@ -34,11 +52,12 @@ export function createPageTracker(url: string, clock: Clock): PageTracker {
   let page = createLoadingPage(url);
 
   function waitForLoadingState(isLoading: boolean, timeoutMs: number): Promise<void> {
-    if (page.isLoading === isLoading) return Promise.resolve();
+    const isFinished = (): boolean => page.isLoading === isLoading || page.dialog !== null;
+    if (isFinished()) return Promise.resolve();
     return new Promise((resolve) => {
       const cancelTimeout = clock.setTimeout(finishWaiting, timeoutMs);
       const removeListener = changed.subscribe(() => {
-        if (page.isLoading === isLoading) finishWaiting();
+        if (isFinished()) finishWaiting();
       });
       function finishWaiting(): void {
         cancelTimeout();
@@ -51,10 +70,7 @@ export function createPageTracker(url: string, clock: Clock): PageTracker {
   return {
     getPage: () => page,
     updatePage(fields) {
-      const nextPage = { ...page, ...fields };
-      // The page controls both values, and every device receives them.
-      nextPage.title = nextPage.title.slice(0, MAX_TITLE_LENGTH);
-      nextPage.url = nextPage.url.slice(0, MAX_URL_LENGTH);
+      const nextPage = truncateTexts({ ...page, ...fields });
       if (JSON.stringify(nextPage) !== JSON.stringify(page)) changed.emit((page = nextPage));
     },
     onChange: changed.subscribe,
@@ -62,5 +78,13 @@ export function createPageTracker(url: string, clock: Clock): PageTracker {
       await waitForLoadingState(true, NAVIGATION_START_TIMEOUT_MS);
       await waitForLoadingState(false, LOAD_TIMEOUT_MS);
     },
+    raceWithDialog: (operation) =>
+      new Promise((resolve, reject) => {
+        const removeListener = changed.subscribe(({ dialog }) => {
+          if (dialog) resolve(undefined);
+        });
+        if (page.dialog) resolve(undefined);
+        operation.finally(removeListener).then(resolve, reject);
+      }),
   };
 }

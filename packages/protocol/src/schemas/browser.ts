@@ -21,12 +21,20 @@ export const browserActionParameters = {
   navigate: { url: webUrl },
   click: { target },
   type: { target, text: typedText, submit: z.boolean().optional().describe('Submit the form') },
+  answerDialog: {
+    accept: z.boolean().describe('true for OK, false for Cancel'),
+    text: typedText.optional().describe('The answer to a prompt; omit it to keep the default'),
+  },
 };
+
+const dialogAnswer = z.object({ dialogId: id, ...browserActionParameters.answerDialog });
+export type DialogAnswer = z.infer<typeof dialogAnswer>;
 
 const browserAction = z.discriminatedUnion('name', [
   z.object({ name: z.literal('navigate'), ...browserActionParameters.navigate }),
   z.object({ name: z.literal('click'), ...browserActionParameters.click }),
   z.object({ name: z.literal('type'), ...browserActionParameters.type }),
+  dialogAnswer.extend({ name: z.literal('answerDialog') }),
   z.object({ name: z.enum(['back', 'forward', 'reload', 'snapshot', 'readText']) }),
 ]);
 export type BrowserAction = z.infer<typeof browserAction>;
@@ -39,6 +47,16 @@ export type Viewport = z.infer<typeof viewport>;
 const pageImage = viewport.extend({ data: z.string() });
 export type PageImage = z.infer<typeof pageImage>;
 
+/** A JavaScript dialog, which blocks the page until it is answered. */
+export const pageDialogSchema = z.object({
+  id,
+  kind: z.enum(['alert', 'confirm', 'prompt', 'beforeunload']),
+  message: z.string(),
+  /** The initial text of a prompt. */
+  defaultText: z.string(),
+});
+export type PageDialog = z.infer<typeof pageDialogSchema>;
+
 const pageState = z.object({
   url: z.string(),
   title: z.string(),
@@ -46,6 +64,7 @@ const pageState = z.object({
   canGoForward: z.boolean(),
   isLoading: z.boolean(),
   loadError: z.string().nullable(),
+  dialog: pageDialogSchema.nullable().default(null),
 });
 export type PageState = z.infer<typeof pageState>;
 
@@ -91,7 +110,10 @@ export const commands = {
     {},
   ),
 
-  /** Resizes the desktop's page and sends its frames on this connection, each after the previous one is acknowledged. */
+  /**
+   * Sends the frames of the desktop's page on this connection, each after the previous one is
+   * acknowledged. The page has the `viewport` of the subscriber that subscribed or used it last.
+   */
   'browser.subscribe': defineCommand({ sessionId: id, viewport }, {}),
   'browser.acknowledge': defineCommand({ sessionId: id }, {}),
   'browser.unsubscribe': defineCommand({ sessionId: id }, {}),

@@ -5,6 +5,7 @@ import {
   type BrowserAction,
   type BrowserResult,
   type BrowserView,
+  type PageState,
   type PageTracker,
 } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
@@ -26,7 +27,7 @@ export interface BrowserViews {
   openUrl: (sessionId: string, url: string, deviceId: string | null) => Promise<BrowserResult>;
   runAction: (sessionId: string, action: BrowserAction) => Promise<BrowserResult>;
   findOwner: (sessionId: string) => DesktopOwner | DeviceOwner | undefined;
-  findUrl: (sessionId: string) => string | undefined;
+  findPage: (sessionId: string) => PageState | undefined;
   closeView: (sessionId: string) => void;
 }
 
@@ -125,7 +126,7 @@ export function createBrowserViews(
       );
     },
     findOwner: (sessionId) => views.get(sessionId)?.owner,
-    findUrl: (sessionId) => views.get(sessionId)?.tracker.getPage().url,
+    findPage: (sessionId) => views.get(sessionId)?.tracker.getPage(),
     closeView,
   };
 }

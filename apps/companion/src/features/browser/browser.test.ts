@@ -1,8 +1,8 @@
 import { subscribeToScreencast } from '@voice-coding/client';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { openFakeWebView } from '../../../../../dev/network/fake-web-view.ts';
-import { startTestSite } from '../../../../../dev/network/test-site.ts';
 import { createVirtualClock } from '../../../../../dev/simulation/virtual-clock.ts';
+import { startBrowserSession } from '../../../../../dev/test-companion/browser-session.ts';
 import { startTestCompanion } from '../../../../../dev/test-companion/vitest.ts';
 
 /** Reports which of the ports in its query accept a request from the page. */
@@ -19,25 +19,9 @@ const CONNECTION_PAGE = `<body><script type="module">
   document.body.textContent = results.join(' ');
 </script>`;
 
-async function startBrowserSession() {
-  const site = await startTestSite({ '/connect': CONNECTION_PAGE });
-  onTestFinished(site.close);
-  const companion = await startTestCompanion();
-  const { host } = await companion.pairClient();
-  const sessionId = (await companion.createSession()).id;
-  const runAction = (name, parameters) =>
-    host.channel.request(
-      'browser.run',
-      { sessionId, action: { name, ...parameters } },
-      { timeoutMs: 50_000 },
-    );
-  return { origin: site.origin, companion, host, sessionId, runAction };
-}
-
 describe("the desktop's Chromium", () => {
   test('executes every action that a phone issues', async () => {
-    const { origin, host, sessionId, runAction } = await startBrowserSession();
-    const getPage = () => host.stores.browserViews.getState().get(sessionId).page;
+    const { origin, host, sessionId, runAction, getPage } = await startBrowserSession();
     expect((await runAction('navigate', { url: origin })).page).toMatchObject({
       title: 'Shop',
       canGoBack: false,
@@ -68,7 +52,9 @@ describe("the desktop's Chromium", () => {
   });
 
   test("blocks navigation to the companion's listeners and to non-HTTP schemes", async () => {
-    const { origin, companion, runAction } = await startBrowserSession();
+    const { origin, companion, runAction } = await startBrowserSession({
+      '/connect': CONNECTION_PAGE,
+    });
     for (const url of [
       `file://${companion.dataDirectory}`,
       'javascript:1',
@@ -87,6 +73,17 @@ describe("the desktop's Chromium", () => {
       const { page } = await runAction('navigate', { url: `${origin}/redirect?${target}` });
       expect(page.loadError).toMatch(/^net::ERR_/);
     }
+  });
+
+  test('opens a page again after the last one was closed, also during its launch', async () => {
+    const { origin, host, sessionId, runAction } = await startBrowserSession();
+    const closePage = () => host.channel.request('browser.close', { sessionId });
+    const firstOutcome = runAction('navigate', { url: origin }).catch((error) => error);
+    await closePage();
+    expect((await runAction('navigate', { url: origin })).page.title).toBe('Shop');
+    await closePage();
+    expect((await runAction('navigate', { url: `${origin}/cart` })).page.title).toBe('Cart');
+    expect((await firstOutcome).page.loadError).toBe('The page has closed');
   });
 
   test('sends the next frame only after an acknowledgement', async () => {

@@ -1,12 +1,58 @@
-import { executeBrowserAction, type Clock, type PageTracker } from '@voice-coding/protocol';
-import { createChromiumDriver } from './chromium-driver.ts';
+import {
+  executeBrowserAction,
+  type Clock,
+  type Dispose,
+  type PageTracker,
+  type WebViewDriver,
+} from '@voice-coding/protocol';
 import type { ChromiumProcess } from './chromium-process.ts';
+import {
+  connectViewPort,
+  runInBackground,
+  type ChromiumView,
+  type ChromiumViewListener,
+  type RemoteChromiumView,
+} from './chromium-worker/view-rpc.ts';
 import { createScreencast, type Screencast } from './screencast.ts';
 import type { WebViewOwner } from './web-view-owner.ts';
+
+export const DIALOG_TIMEOUT_MS = 300_000;
 
 export interface DesktopOwner extends WebViewOwner {
   deviceId: null;
   getScreencast: () => Promise<Screencast>;
+}
+
+function createDriver(view: RemoteChromiumView, tracker: PageTracker): WebViewDriver {
+  return {
+    tracker,
+    navigate: (url) => runInBackground(view.navigate(url)),
+    goBack: () => runInBackground(view.goBack()),
+    goForward: () => runInBackground(view.goForward()),
+    reload: () => runInBackground(view.reload()),
+    evaluateScript: view.evaluateScript,
+    captureImage: view.captureImage,
+    answerDialog: view.answerDialog,
+  };
+}
+
+/** Dismisses each dialog that stays unanswered for `DIALOG_TIMEOUT_MS`. */
+function limitDialogDuration(
+  view: RemoteChromiumView,
+  tracker: PageTracker,
+  clock: Clock,
+): Dispose {
+  let timer: { dialogId: string; cancel: Dispose } | undefined;
+  tracker.onChange(({ dialog }) => {
+    if (dialog?.id === timer?.dialogId) return;
+    timer?.cancel();
+    timer = undefined;
+    if (!dialog) return;
+    const answer = { dialogId: dialog.id, accept: false };
+    const dismissDialog = (): void => runInBackground(view.answerDialog(answer));
+    timer = { dialogId: dialog.id, cancel: clock.setTimeout(dismissDialog, DIALOG_TIMEOUT_MS) };
+  });
+  return () => timer?.cancel();
 }
 
 /** Opens a page in the companion's Chromium. `onClose` also reports a failed launch or a crash. */
@@ -17,11 +63,21 @@ export function createDesktopOwner(
   tracker: PageTracker,
   onClose: () => void,
 ): DesktopOwner {
-  const opening = chromium.openPage().then(async (page) => {
-    page.once('close', onClose);
-    const devTools = await page.context().newCDPSession(page);
-    const driver = await createChromiumDriver(page, devTools, tracker);
-    return { page, driver, screencast: createScreencast(sessionId, page, clock) };
+  const opening = chromium.openView().then((port) => {
+    const view = connectViewPort<ChromiumView, ChromiumViewListener>(port, {
+      updatePage: tracker.updatePage,
+      addFrame: (captureId, image) => screencast.addFrame(captureId, image),
+    });
+    const screencast: Screencast = createScreencast(sessionId, view, tracker, clock);
+    const cancelDialogTimeout = limitDialogDuration(view, tracker, clock);
+    port.once('close', () => {
+      cancelDialogTimeout();
+      screencast.dispose();
+      onClose();
+      // Ends the actions that wait for a load.
+      tracker.updatePage({ isLoading: false, loadError: 'The page has closed' });
+    });
+    return { port, screencast, driver: createDriver(view, tracker) };
   });
   opening.catch(onClose);
 
@@ -29,6 +85,6 @@ export function createDesktopOwner(
     deviceId: null,
     runAction: async (action) => executeBrowserAction((await opening).driver, action),
     getScreencast: async () => (await opening).screencast,
-    close: () => void opening.then(({ page }) => page.close()).catch(onClose),
+    close: () => runInBackground(opening.then(({ port }) => port.close())),
   };
 }

@@ -20,7 +20,7 @@ interface BrowserDependencies {
 }
 
 export interface BrowserService {
-  /** Keeps pages away from one of the companion's listeners. `endpoint` is `host:port`, where `*` matches any host. */
+  /** Blocks the requests of pages to one of the companion's listeners. `endpoint` is `host:port`, where `*` matches any host. */
   blockEndpoint: (endpoint: string) => void;
 }
 
@@ -28,12 +28,17 @@ export function registerBrowser(
   context: FeatureContext,
   { sessions, processes, approvals, mcp }: BrowserDependencies,
 ): BrowserService {
-  const { commands, eventLog, dataDirectory } = context;
+  const { commands, eventLog, dataDirectory, logger } = context;
   const blockedEndpoints: string[] = [];
-  const chromium = createChromiumProcess(join(dataDirectory, 'browser-profile'), processes, () => {
-    const mcpPort = mcp.getPort();
-    return mcpPort === undefined ? blockedEndpoints : [...blockedEndpoints, `*:${mcpPort}`];
-  });
+  const chromium = createChromiumProcess(
+    join(dataDirectory, 'browser-profile'),
+    processes,
+    logger,
+    () => {
+      const mcpPort = mcp.getPort();
+      return mcpPort === undefined ? blockedEndpoints : [...blockedEndpoints, `*:${mcpPort}`];
+    },
+  );
   const views = createBrowserViews(context, chromium);
 
   function getDeviceOwner(sessionId: string, { device }: Caller): DeviceOwner {
@@ -94,8 +99,8 @@ export function registerBrowser(
     if (device) (await getScreencast(sessionId)).unsubscribe(device.connection);
     return {};
   });
-  commands.registerRequest('browser.input', async ({ sessionId, input }) => {
-    await (await getScreencast(sessionId)).applyInput(input);
+  commands.registerRequest('browser.input', async ({ sessionId, input }, { device }) => {
+    await (await getScreencast(sessionId)).applyInput(input, device?.connection);
     return {};
   });
 

@@ -1,104 +1,112 @@
-import type { Clock, Dispose, PageInput, Viewport } from '@voice-coding/protocol';
-import type { CDPSession, Page } from 'playwright-core';
+import {
+  CommandError,
+  type Clock,
+  type Dispose,
+  type PageImage,
+  type PageInput,
+  type PageTracker,
+  type Viewport,
+} from '@voice-coding/protocol';
 import type { DeviceConnection } from '../../transport/command-registry.ts';
-import { createFrameStream } from './frame-stream.ts';
+import { runInBackground, type RemoteChromiumView } from './chromium-worker/view-rpc.ts';
+import { createFrameStream, type FrameStream } from './frame-stream.ts';
 
 /** In pixels. */
 const MAX_FRAME_DIMENSION = 1600;
-const RESTART_DELAY_MS = 100;
 
 interface Subscriber {
-  acknowledge: () => void;
-  dispose: Dispose;
+  /** Each subscriber has a capture, so a slow link lowers no other device's quality. */
+  captureId: number;
+  viewport: Viewport;
+  stream: FrameStream;
+  removeCloseListener: Dispose;
 }
 
-/** Shows a Chromium page on devices and applies their input to it. */
+/** Shows a Chromium view on devices, at the size of the one that used it last, and applies their input. */
 export interface Screencast {
   subscribe: (connection: DeviceConnection, viewport: Viewport) => Promise<void>;
   acknowledge: (connection: DeviceConnection) => void;
   unsubscribe: (connection: DeviceConnection) => void;
-  applyInput: (input: PageInput) => Promise<void>;
+  applyInput: (input: PageInput, connection: DeviceConnection | undefined) => Promise<void>;
+  addFrame: (captureId: number, image: PageImage) => void;
+  dispose: Dispose;
 }
 
-async function dispatchInput({ mouse, keyboard }: Page, input: PageInput): Promise<void> {
-  if (input.kind === 'key') return keyboard.press(input.key);
-  if (input.kind === 'text')
-    return input.text.length === 1 ? keyboard.type(input.text) : keyboard.insertText(input.text);
-  await mouse.move(input.x, input.y);
-  if (input.kind === 'pointerDown') await mouse.down();
-  if (input.kind === 'pointerUp') await mouse.up();
-  if (input.kind === 'scroll') await mouse.wheel(input.deltaX, input.deltaY);
-}
-
-export function createScreencast(sessionId: string, page: Page, clock: Clock): Screencast {
+export function createScreencast(
+  sessionId: string,
+  view: RemoteChromiumView,
+  { getPage, raceWithDialog }: PageTracker,
+  clock: Clock,
+): Screencast {
+  /** In order of last use. */
   const subscribers = new Map<DeviceConnection, Subscriber>();
+  let nextCaptureId = 0;
+  let appliedViewport: Viewport | undefined;
 
-  /** Each subscriber has a DevTools session, so a slow link lowers no other device's quality. */
-  function createSubscriber(connection: DeviceConnection, viewport: Viewport): Subscriber {
-    const devTools = page.context().newCDPSession(page);
-    const stream = createFrameStream({
-      clock,
-      sendImage: (image) => connection.sendEvent({ type: 'browser.frame', sessionId, image }),
-      restartCapture: startCapture,
-    });
-    const removeCloseListener = connection.onClose(() => unsubscribe(connection));
-    let cancelRestart: Dispose | undefined;
-    let isDisposed = false;
+  function startCapture({ captureId, viewport, stream }: Subscriber): void {
+    const { quality, scale } = stream.getQualityLevel();
+    const maxWidth = Math.min(Math.ceil(scale * viewport.width), MAX_FRAME_DIMENSION);
+    const maxHeight = Math.min(Math.ceil(scale * viewport.height), MAX_FRAME_DIMENSION);
+    runInBackground(view.startCapture(captureId, { quality, maxWidth, maxHeight }));
+  }
 
-    /** Chromium refuses these calls while a navigation commits, so a failure restarts the capture. */
-    function callDevTools(operation: (session: CDPSession) => unknown): void {
-      devTools.then(operation).catch(() => {
-        cancelRestart?.();
-        if (!isDisposed) cancelRestart = clock.setTimeout(startCapture, RESTART_DELAY_MS);
-      });
-    }
+  async function reconcileViewport(): Promise<void> {
+    const viewport = [...subscribers.values()].at(-1)?.viewport;
+    if (!viewport || viewport === appliedViewport) return;
+    appliedViewport = viewport;
+    await raceWithDialog(view.setViewport(viewport));
+  }
 
-    function startCapture(): void {
-      const { quality, scale } = stream.getQualityLevel();
-      const maxWidth = Math.min(Math.ceil(scale * viewport.width), MAX_FRAME_DIMENSION);
-      const maxHeight = Math.min(Math.ceil(scale * viewport.height), MAX_FRAME_DIMENSION);
-      callDevTools((session) => session.send('Page.stopScreencast'));
-      callDevTools((session) =>
-        session.send('Page.startScreencast', { format: 'jpeg', quality, maxWidth, maxHeight }),
-      );
-    }
-
-    callDevTools((session) =>
-      session.on('Page.screencastFrame', ({ data, metadata, sessionId: frameId }) => {
-        const { deviceWidth, deviceHeight } = metadata;
-        stream.addFrame({ data, width: Math.round(deviceWidth), height: Math.round(deviceHeight) });
-        callDevTools(() => session.send('Page.screencastFrameAck', { sessionId: frameId }));
-      }),
-    );
-    startCapture();
-
-    return {
-      acknowledge: stream.acknowledge,
-      dispose() {
-        isDisposed = true;
-        cancelRestart?.();
-        removeCloseListener();
-        stream.dispose();
-        callDevTools((session) => session.detach());
-      },
-    };
+  function removeSubscriber(connection: DeviceConnection): void {
+    const subscriber = subscribers.get(connection);
+    if (!subscriber) return;
+    subscribers.delete(connection);
+    subscriber.removeCloseListener();
+    subscriber.stream.dispose();
+    runInBackground(view.stopCapture(subscriber.captureId));
   }
 
   function unsubscribe(connection: DeviceConnection): void {
-    subscribers.get(connection)?.dispose();
-    subscribers.delete(connection);
+    removeSubscriber(connection);
+    runInBackground(reconcileViewport());
   }
 
-  page.once('close', () => subscribers.keys().forEach(unsubscribe));
-
   return {
-    async subscribe(connection, viewport) {
-      unsubscribe(connection);
-      subscribers.set(connection, createSubscriber(connection, viewport));
-      await page.setViewportSize(viewport);
+    subscribe(connection, viewport) {
+      removeSubscriber(connection);
+      const subscriber: Subscriber = {
+        captureId: nextCaptureId++,
+        viewport,
+        stream: createFrameStream({
+          clock,
+          sendImage: (image) => connection.sendEvent({ type: 'browser.frame', sessionId, image }),
+          restartCapture: () => startCapture(subscriber),
+        }),
+        removeCloseListener: connection.onClose(() => unsubscribe(connection)),
+      };
+      subscribers.set(connection, subscriber);
+      startCapture(subscriber);
+      return reconcileViewport();
     },
-    acknowledge: (connection) => subscribers.get(connection)?.acknowledge(),
+    acknowledge: (connection) => subscribers.get(connection)?.stream.acknowledge(),
     unsubscribe,
-    applyInput: (input) => dispatchInput(page, input),
+    async applyInput(input, connection) {
+      // Input that waited for the answer would act on a page that the user has not seen.
+      if (getPage().dialog)
+        throw new CommandError('conflict', `input ${input.kind} rejected: a dialog is open`);
+      await raceWithDialog(view.applyInput(input));
+      // The coordinates of a click refer to the layout before the resize.
+      if (!connection || input.kind === 'pointerMove' || input.kind === 'pointerDown') return;
+      const subscriber = subscribers.get(connection);
+      if (!subscriber) return;
+      subscribers.delete(connection);
+      subscribers.set(connection, subscriber);
+      await reconcileViewport();
+    },
+    addFrame(captureId, image) {
+      const subscriber = subscribers.values().find((other) => other.captureId === captureId);
+      subscriber?.stream.addFrame(image);
+    },
+    dispose: () => subscribers.keys().forEach(removeSubscriber),
   };
 }

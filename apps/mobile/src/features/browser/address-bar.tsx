@@ -1,38 +1,42 @@
 import { parsePageAddress } from '@voice-coding/client';
-import { useState, type ReactNode } from 'react';
+import { CommandError, type PageState } from '@voice-coding/protocol';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../design-system/index.ts';
-import { getErrorText } from '../../services/index.ts';
+import { getErrorText, useHostMutation, useSessionScope } from '../../services/index.ts';
 
 export function AddressBar({
-  url,
+  page,
   onOpen,
 }: {
-  url: string;
+  page: PageState | undefined;
   onOpen: (url: string) => Promise<unknown>;
 }): ReactNode {
+  const { host } = useSessionScope();
+  const url = page?.url ?? '';
+  const dialogId = page?.dialog?.id;
   const [draft, setDraft] = useState<string | null>(null);
-  const [error, setError] = useState<string | null>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [previousUrl, setPreviousUrl] = useState(url);
   // An abandoned edit must not hide the address of the pages that follow.
   if (url !== previousUrl) {
     setPreviousUrl(url);
-    if (!isFocused) {
-      setDraft(null);
-      setError(null);
-    }
+    if (url && !isFocused) setDraft(null);
   }
 
-  function submitAddress(): void {
-    const address = parsePageAddress(draft ?? url);
-    setError('error' in address ? address.error : null);
-    if ('error' in address) return;
-    onOpen(address.url).then(
-      () => setDraft((currentDraft) => (currentDraft === draft ? null : currentDraft)),
-      (openError: unknown) => setError(getErrorText(openError)),
-    );
-  }
+  const { error, mutate, reset } = useHostMutation(host, {
+    async mutationFn(text: string) {
+      const address = parsePageAddress(text);
+      if ('error' in address)
+        throw new CommandError('invalid_input', `address ${text} is not valid`, address.error);
+      await onOpen(address.url);
+      setDraft((currentDraft) => (currentDraft === text ? null : currentDraft));
+    },
+    // Shown below the field.
+    onError: () => undefined,
+  });
+  // An error ends with an edit, with its draft, and with the dialog that blocked the navigation.
+  useEffect(reset, [reset, draft, dialogId]);
 
   return (
     <TextField
@@ -45,11 +49,11 @@ export function AddressBar({
       autoCorrect={false}
       selectTextOnFocus
       value={draft ?? url}
-      error={error}
+      error={error && getErrorText(error)}
       onChangeText={setDraft}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
-      onSubmitEditing={submitAddress}
+      onSubmitEditing={() => mutate(draft ?? url)}
       containerStyle={styles.field}
     />
   );

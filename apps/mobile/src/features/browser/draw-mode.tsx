@@ -1,7 +1,8 @@
 import type { PageImage } from '@voice-coding/protocol';
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
 import {
@@ -18,13 +19,17 @@ import { attachDrawing } from '../attachments/prepare-attachments.ts';
 import { DrawingCanvas, exportDrawing, type Stroke } from './drawing-canvas.tsx';
 import { PEN_COLORS, PenPicker } from './pen-picker.tsx';
 
-interface DrawModeProps {
+export interface PageSnapshot {
   image: PageImage;
   pageUrl: string;
+}
+
+interface DrawModeProps extends PageSnapshot {
+  isVisible: boolean;
   onClose: () => void;
 }
 
-export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode {
+export function DrawMode({ image, pageUrl, isVisible, onClose }: DrawModeProps): ReactNode {
   const scope = useSessionScope();
   const svgRef = useRef<Svg>(null);
   const [color, setColor] = useState(PEN_COLORS.Red);
@@ -35,6 +40,14 @@ export function DrawMode({ image, pageUrl, onClose }: DrawModeProps): ReactNode 
   // It joins the draft when it ends, so that a pointer move writes nothing to storage.
   const [activeStroke, setActiveStroke] = useState<Stroke | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // The back gesture of iOS would take a stroke that starts at the screen's edge.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isVisible) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isVisible]);
 
   function endStroke(): void {
     if (activeStroke) setStrokes([...strokes, activeStroke]);

@@ -3,8 +3,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { EmptyState } from '../../design-system/index.ts';
 import { useSessionScope } from '../../services/index.ts';
+import { ScreenState } from '../connection/screen-state.tsx';
 import { DesktopPage } from './desktop-page.tsx';
 import { DevicePage } from './device-page.tsx';
 
@@ -31,22 +31,33 @@ export function PageContent({
 
   if (!view) {
     return (
-      <EmptyState
-        icon={Globe}
-        title="No page open"
-        message="Enter an address, then draw on the page to show the agent what you mean. “localhost” is your desktop."
+      <ScreenState
+        host={host}
+        empty={{
+          icon: Globe,
+          title: 'No page open',
+          message:
+            'Enter an address, then draw on the page to show the agent what you mean. “localhost” is your desktop.',
+        }}
       />
     );
   }
   if (view.ownerDeviceId === null)
-    return <DesktopPage isVisible={isVisible} showsKeyboard={showsKeyboard} />;
+    return (
+      <DesktopPage dialog={view.page.dialog} isVisible={isVisible} showsKeyboard={showsKeyboard} />
+    );
   if (view.ownerDeviceId === ownDeviceId) return <DevicePage initialUrl={view.page.url} />;
   return (
-    <EmptyState
-      icon={Smartphone}
-      title={`Open on ${ownerName ?? 'another device'}`}
-      message="The controls above act on the page there."
-      action={{ label: 'Open it here', onPress: () => onOpenHere(view.page.url) }}
+    <ScreenState
+      host={host}
+      empty={{
+        icon: Smartphone,
+        title: `Open on ${ownerName ?? 'another device'}`,
+        message: view.page.dialog
+          ? `The page waits for an answer there: “${view.page.dialog.message}”`
+          : 'The controls above act on the page there.',
+        action: { label: 'Open it here', onPress: () => onOpenHere(view.page.url) },
+      }}
     />
   );
 }

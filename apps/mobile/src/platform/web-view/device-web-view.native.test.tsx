@@ -83,18 +83,49 @@ test("returns a script's result and ignores the page's own messages", async () =
     window: { ReactNativeWebView: { postMessage: (message) => messages.push(message) } },
     document: { documentElement: { innerText: 'Welcome' } },
   });
+  await waitFor(() => expect(messages).toHaveLength(3));
   for (const data of messages) await fireEvent(getWebView(), 'message', { nativeEvent: { data } });
   expect((await result).text).toBe('Welcome');
 });
 
-test('loads only http and https, also for a new window', async () => {
+test('loads only http and https, and leaves the request of a new window to the web view', async () => {
   await openHomePage();
-  for (const url of ['file:///data/keys', 'intent://scan', 'voicecoding://pair', CART_URL]) {
-    expect(getWebView().props.source.uri).toBe(HOME_URL);
-    expect(getWebView().props.onShouldStartLoadWithRequest({ url })).toBe(url === CART_URL);
-    await fireEvent(getWebView(), 'openWindow', { nativeEvent: { targetUrl: url } });
-  }
-  expect(getWebView().props.source.uri).toBe(CART_URL);
+  const { props } = getWebView();
+  for (const url of ['file:///data/keys', 'voicecoding://pair', 'about:blank', CART_URL])
+    expect(props.onShouldStartLoadWithRequest({ url, isTopFrame: true })).toBe(url === CART_URL);
+  expect(props.onShouldStartLoadWithRequest({ url: 'about:srcdoc', isTopFrame: false })).toBe(true);
+  expect(props.setSupportMultipleWindows).toBe(false);
+  expect(props.onOpenWindow).toBeUndefined();
+});
+
+test('a dialog ends the action that opened it, and blocks others until the user answers', async () => {
+  const { tracker, startAction } = await renderPage();
+  await reportNavigation(HOME_URL);
+  const messages = [];
+  const window = {
+    ReactNativeWebView: { postMessage: (message) => messages.push(message) },
+    confirm: () => false,
+  };
+  const script = getWebView().props.injectedJavaScriptBeforeContentLoaded;
+  expect(runInNewContext(`${script}${script} window.confirm('Delete?')`, { window })).toBe(false);
+  expect(messages).toHaveLength(2);
+  const postMessage = (data) => fireEvent(getWebView(), 'message', { nativeEvent: { data } });
+
+  const { result } = await startAction({ name: 'click', target: 'Delete' });
+  await postMessage(messages[0]);
+  const { dialog } = (await result).page;
+  expect(dialog).toMatchObject({ kind: 'confirm', message: 'Delete?' });
+  expect(await (await startAction({ name: 'readText' })).result).toMatchObject({
+    code: 'conflict',
+  });
+  const answer = await startAction({ name: 'answerDialog', dialogId: dialog.id, accept: true });
+  expect(await answer.result).toMatchObject({ code: 'unavailable' });
+  await postMessage(messages[1]);
+  expect(tracker.getPage().dialog).toBeNull();
+
+  await postMessage(messages[0]);
+  await fireEvent(getWebView(), 'renderProcessGone');
+  expect(tracker.getPage().dialog).toBeNull();
 });
 
 test('replaces the web view at the current address when its renderer has ended', async () => {

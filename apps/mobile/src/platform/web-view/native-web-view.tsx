@@ -1,4 +1,4 @@
-import { isWebUrl } from '@voice-coding/protocol';
+import { CommandError, isWebUrl } from '@voice-coding/protocol';
 import {
   useCallback,
   useEffect,
@@ -11,11 +11,21 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { WebView } from 'react-native-webview';
-import { createScriptBridge } from './script-bridge.ts';
+import { createScriptBridge, DIALOG_REPORT_SCRIPT } from './script-bridge.ts';
 import type { DeviceWebViewProps } from './web-view-types.ts';
 
 interface PatchedProps {
   audioMuted: boolean;
+}
+
+function rejectDialogAnswer(): Promise<never> {
+  return Promise.reject(
+    new CommandError(
+      'unavailable',
+      'browser answerDialog rejected: a web view shows its dialogs as system alerts',
+      'Answer this on the device that shows the page.',
+    ),
+  );
 }
 
 /** `isMediaPaused` takes effect only on Android. */
@@ -33,9 +43,15 @@ export function NativeWebView({
   // After a failed load, iOS still shows the previous page, or none.
   const shownUrlRef = useRef('');
   const bridge = useMemo(
-    () => createScriptBridge((script) => webView?.injectJavaScript(script)),
-    [webView],
+    () =>
+      createScriptBridge(
+        (script) => webView?.injectJavaScript(script),
+        (dialog) => tracker.updatePage({ dialog }),
+      ),
+    [webView, tracker],
   );
+  // The script of a web view that has been replaced or unmounted reports no end of its dialog.
+  useEffect(() => () => tracker.updatePage({ dialog: null }), [webViewKey, tracker]);
 
   // Neither an unchanged `source` nor, on Android, the address that is shown loads anything.
   const navigate = useCallback(
@@ -62,6 +78,7 @@ export function NativeWebView({
       goForward: webView.goForward,
       reload: () => navigate(tracker.getPage().url),
       evaluateScript: bridge.evaluateScript,
+      answerDialog: rejectDialogAnswer,
       captureImage: async () => ({
         width: Math.round(sizeRef.current.width),
         height: Math.round(sizeRef.current.height),
@@ -83,10 +100,13 @@ export function NativeWebView({
         source={{ uri }}
         // An origin outside this list would be handed to another app, so the handler below filters.
         originWhitelist={['*']}
-        onShouldStartLoadWithRequest={({ url }) => isWebUrl(url) || url.startsWith('about:')}
-        onOpenWindow={({ nativeEvent: { targetUrl } }) =>
-          isWebUrl(targetUrl) && navigate(targetUrl)
+        onShouldStartLoadWithRequest={({ url, isTopFrame }) =>
+          isWebUrl(url) || (url.startsWith('about:') && !isTopFrame)
         }
+        // Loads a new window's request here, as iOS does without `onOpenWindow`. That event has
+        // only the address, so it would lose the body of a POST.
+        setSupportMultipleWindows={false}
+        injectedJavaScriptBeforeContentLoaded={DIALOG_REPORT_SCRIPT}
         // For iOS. On Android, the patch in `patches/` denies the microphone and the camera.
         mediaCapturePermissionGrantType="deny"
         // Added by the same patch.
@@ -110,7 +130,10 @@ export function NativeWebView({
           tracker.updatePage({ isLoading: false, loadError: description });
         }}
         onRenderProcessGone={replaceWebView}
-        onContentProcessDidTerminate={webView?.reload}
+        onContentProcessDidTerminate={() => {
+          tracker.updatePage({ dialog: null });
+          webView?.reload();
+        }}
       />
     </View>
   );

@@ -50,6 +50,7 @@ export function createRemountableDriver(tracker: PageTracker): RemountableDriver
       goBack: () => attachedWebView?.goBack(),
       goForward: () => attachedWebView?.goForward(),
       reload: () => navigate(tracker.getPage().url),
+      answerDialog: async (answer) => (await waitForWebView()).answerDialog(answer),
       captureImage: async () => (await waitForWebView()).captureImage(),
       async evaluateScript(expression, actionName) {
         const webView = await waitForWebView();

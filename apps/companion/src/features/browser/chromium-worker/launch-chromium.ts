@@ -1,28 +1,21 @@
-import { CommandError } from '@voice-coding/protocol';
 import { chromium, type BrowserContext } from 'playwright-core';
-import { CHROMIUM_PRIVACY_ARGS, findChromium } from '../../chromium/find-chromium.ts';
-import type { Environment } from '../../processes/environment.ts';
+import { CHROMIUM_PRIVACY_ARGS } from '../../../chromium/find-chromium.ts';
+import type { Environment } from '../../../processes/environment.ts';
 
 export interface ChromiumOptions {
+  executablePath: string;
   profileDirectory: string;
   environment: Environment;
   /** `host` or `host:port` patterns, in which `*` matches any host. */
   blockedEndpoints: string[];
 }
 
-export async function launchChromium({
+export function launchChromium({
+  executablePath,
   profileDirectory,
   environment,
   blockedEndpoints,
 }: ChromiumOptions): Promise<BrowserContext> {
-  const executablePath = await findChromium(environment);
-  if (!executablePath) {
-    throw new CommandError(
-      'unavailable',
-      'no Chromium, Chrome or Edge executable was found on PATH',
-      'Install Chromium or Google Chrome on your desktop to open pages there.',
-    );
-  }
   // Resolver rules cover what request interception misses: redirects, workers and WebSockets.
   const resolverRules = blockedEndpoints.map((endpoint) => `MAP ${endpoint} ~NOTFOUND`);
   return chromium.launchPersistentContext(profileDirectory, {
@@ -33,6 +26,7 @@ export async function launchChromium({
       `--host-resolver-rules=${resolverRules.join(',')}`,
       '--force-device-scale-factor=2',
     ],
+    ignoreDefaultArgs: ['--disable-popup-blocking'],
     chromiumSandbox: process.getuid?.() !== 0,
     deviceScaleFactor: 2,
     acceptDownloads: false,

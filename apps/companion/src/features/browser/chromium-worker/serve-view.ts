@@ -1,0 +1,95 @@
+import type { MessagePort } from 'node:worker_threads';
+import type { Dispose, PageInput, PageState, Viewport } from '@voice-coding/protocol';
+import type { BrowserContext, Dialog, Page } from 'playwright-core';
+import { createDialogQueue } from './dialog-queue.ts';
+import { startFrameCapture } from './frame-capture.ts';
+import {
+  connectViewPort,
+  runInBackground,
+  type CaptureOptions,
+  type ChromiumView,
+  type ChromiumViewListener,
+} from './view-rpc.ts';
+import { createWindowStack } from './window-stack.ts';
+
+async function dispatchInput({ mouse, keyboard }: Page, input: PageInput): Promise<void> {
+  if (input.kind === 'key') return keyboard.press(input.key);
+  if (input.kind === 'text')
+    return input.text.length === 1 ? keyboard.type(input.text) : keyboard.insertText(input.text);
+  await mouse.move(input.x, input.y);
+  if (input.kind === 'pointerDown') await mouse.down();
+  if (input.kind === 'pointerUp') await mouse.up();
+  if (input.kind === 'scroll') await mouse.wheel(input.deltaX, input.deltaY);
+}
+
+/** Opens a page, and implements `ChromiumView` for it on `port`. */
+export async function serveView(context: BrowserContext, port: MessagePort): Promise<void> {
+  // Registered before the first `await`, because the port can close while the page opens.
+  const portClosed = new Promise((resolve) => port.once('close', resolve));
+  const captures = new Map<number, { options: CaptureOptions; stop: Dispose }>();
+  let viewport: Viewport | undefined;
+
+  function updatePage(fields: Partial<PageState>): void {
+    runInBackground(listener.updatePage.asEvent(fields));
+  }
+
+  function stopCapture(captureId: number): void {
+    captures.get(captureId)?.stop();
+    captures.delete(captureId);
+  }
+
+  function startCapture(captureId: number, options: CaptureOptions): void {
+    captures.get(captureId)?.stop();
+    const stop = startFrameCapture(windows.getTopPage(), options, (image) =>
+      runInBackground(listener.addFrame.asEvent(captureId, image)),
+    );
+    captures.set(captureId, { options, stop });
+  }
+
+  async function applyViewport(): Promise<void> {
+    if (viewport) await windows.getTopPage().setViewportSize(viewport);
+  }
+
+  const dialogs = createDialogQueue(updatePage);
+  const windows = await createWindowStack(await context.newPage(), {
+    onChange: updatePage,
+    onTopPageChange() {
+      runInBackground(applyViewport());
+      for (const [captureId, { options }] of captures) startCapture(captureId, options);
+    },
+    onEmpty: () => port.close(),
+  });
+
+  function handleDialog(dialog: Dialog): void {
+    if (windows.hasPage(dialog.page())) dialogs.addDialog(dialog);
+  }
+  // A listener on each page would miss a dialog that opens while a new window loads.
+  context.on('dialog', handleDialog).on('dialogclosed', dialogs.removeDialog);
+
+  const listener = connectViewPort<ChromiumViewListener, ChromiumView>(port, {
+    navigate: (url) => runInBackground(windows.getTopPage().goto(url)),
+    goBack: () => runInBackground(windows.goBack()),
+    goForward: () => runInBackground(windows.getTopPage().goForward()),
+    reload: () => runInBackground(windows.getTopPage().reload()),
+    evaluateScript: (expression) => windows.getTopPage().evaluate(expression),
+    async captureImage() {
+      const page = windows.getTopPage();
+      const { width, height } = page.viewportSize() ?? { width: 1, height: 1 };
+      const jpeg = await page.screenshot({ type: 'jpeg', quality: 85 });
+      return { width, height, data: jpeg.toString('base64') };
+    },
+    answerDialog: dialogs.answerDialog,
+    applyInput: (input) => dispatchInput(windows.getTopPage(), input),
+    setViewport(nextViewport) {
+      viewport = nextViewport;
+      return applyViewport();
+    },
+    startCapture,
+    stopCapture,
+  });
+
+  await portClosed;
+  context.off('dialog', handleDialog).off('dialogclosed', dialogs.removeDialog);
+  captures.keys().forEach(stopCapture);
+  windows.close();
+}
