@@ -1,17 +1,9 @@
 import { addBareRemote, createRepositoryDriver } from '../dev/test-repository/index.ts';
 import { expect, openSession, test } from './fixtures/index.ts';
+import { expectSpokenReply } from './fixtures/spoken-reply.ts';
 
 /** A short set-up can end before the session is named. */
 const WORKTREE_READY = /(?=.*Started the worktree)(?=.*is set up)/;
-
-/** Waits for `expectedText` among the sentences that follow the utterance. */
-async function sayAndHear(speech, text, expectedText) {
-  const previousCount = (await speech.getSpokenTexts()).length;
-  await speech.say(text);
-  await expect
-    .poll(async () => (await speech.getSpokenTexts()).slice(previousCount).join(' '))
-    .toMatch(expectedText);
-}
 
 test('starts three worktrees by voice, merges them, one after a conflict, and pushes', async ({
   companion,
@@ -42,17 +34,25 @@ test('starts three worktrees by voice, merges them, one after a conflict, and pu
       { type: 'reply', text: `Finished ${label}.` },
     ]);
     if (label === 'weeks') {
-      await sayAndHear(speech, 'New worktree called weeks.', /Run npm ci in each.*Yes or no/);
-      await sayAndHear(speech, 'Yes.', WORKTREE_READY);
-    } else await sayAndHear(speech, `New worktree called ${label}.`, WORKTREE_READY);
-    await sayAndHear(speech, `Work on ${label}.`, /approve or reject/i);
-    await sayAndHear(speech, 'Approve.', /1 file changed/);
+      await expectSpokenReply(
+        speech,
+        'New worktree called weeks.',
+        /Run npm ci in each.*Yes or no/,
+      );
+      await expectSpokenReply(speech, 'Yes.', WORKTREE_READY);
+    } else await expectSpokenReply(speech, `New worktree called ${label}.`, WORKTREE_READY);
+    await expectSpokenReply(speech, `Work on ${label}.`, /approve or reject/i);
+    await expectSpokenReply(speech, 'Approve.', /1 file changed/);
   }
 
   for (const label of ['weeks', 'manual']) {
-    await sayAndHear(speech, `Switch to ${label}.`, /Switched to/);
-    await sayAndHear(speech, 'Merge this session.', /into main\? That first commits.*Yes or no/);
-    await sayAndHear(speech, 'Yes.', /Merged into main/);
+    await expectSpokenReply(speech, `Switch to ${label}.`, /Switched to/);
+    await expectSpokenReply(
+      speech,
+      'Merge this session.',
+      /into main\? That first commits.*Yes or no/,
+    );
+    await expectSpokenReply(speech, 'Yes.', /Merged into main/);
   }
 
   const command =
@@ -61,19 +61,31 @@ test('starts three worktrees by voice, merges them, one after a conflict, and pu
     { type: 'command', command },
     { type: 'reply', text: 'Resolved.' },
   ]);
-  await sayAndHear(speech, 'Switch to days.', /Switched to/);
-  await sayAndHear(speech, 'Merge this session.', /Yes or no/);
-  await sayAndHear(speech, 'Yes.', /conflicts with main in units.txt.*Ask the agent.*Yes or no/);
+  await expectSpokenReply(speech, 'Switch to days.', /Switched to/);
+  await expectSpokenReply(speech, 'Merge this session.', /Yes or no/);
+  await expectSpokenReply(
+    speech,
+    'Yes.',
+    /conflicts with main in units.txt.*Ask the agent.*Yes or no/,
+  );
   expect(repository.runGit('status', '--short')).toBe('');
-  await sayAndHear(speech, 'Yes.', /approve or reject/i);
-  await sayAndHear(speech, 'Approve.', /2 files changed/);
+  await expectSpokenReply(speech, 'Yes.', /approve or reject/i);
+  await expectSpokenReply(speech, 'Approve.', /2 files changed/);
   await expect(chat.statusBar).toContainText('2 unmerged · 5 unpushed');
-  await sayAndHear(speech, 'Status.', /2 commits not merged into main. 5 commits not pushed/);
-  await sayAndHear(speech, 'Merge this session.', /Merge days into main\? Yes or no/);
-  await sayAndHear(speech, 'Yes.', /Merged into main/);
+  await expectSpokenReply(
+    speech,
+    'Status.',
+    /2 commits not merged into main. 5 commits not pushed/,
+  );
+  await expectSpokenReply(speech, 'Merge this session.', /Merge days into main\? Yes or no/);
+  await expectSpokenReply(speech, 'Yes.', /Merged into main/);
 
-  await sayAndHear(speech, 'Push this branch.', /Push 5 commits of main to origin\? Yes or no/);
-  await sayAndHear(speech, 'Yes.', /Pushed main to origin/);
+  await expectSpokenReply(
+    speech,
+    'Push this branch.',
+    /Push 5 commits of main to origin\? Yes or no/,
+  );
+  await expectSpokenReply(speech, 'Yes.', /Pushed main to origin/);
   expect(remote.runGit('show', 'main:units.txt', 'main:manual.md')).toBe('weeks\ndays\nUsage');
   await expect(chat.statusBar).not.toContainText(/unmerged|unpushed/);
 });

@@ -25,7 +25,7 @@ test('the status bar shows the branch and follows changed lines', async ({ chat,
   await expect(chat.statusBar.getByRole('img', { name: '2 lines added, 0 removed' })).toBeVisible();
 });
 
-test('T1: both bubbles show angle brackets literally', async ({ chat, companion }) => {
+test('both bubbles show angle brackets literally', async ({ chat, companion }) => {
   const tags =
     '<Button> in <Suspense/>, return Promise<string>, keep <!-- note --> and check a < b';
   const text = `**Wrap** ${tags}`;
@@ -37,7 +37,7 @@ test('T1: both bubbles show angle brackets literally', async ({ chat, companion 
   expect(companion.agent.getPromptTexts()).toEqual([text]);
 });
 
-test('T2: an Enter that ends a composition does not send', async ({ page, chat, companion }) => {
+test('an Enter that ends a composition does not send', async ({ page, chat, companion }) => {
   const devTools = await page.context().newCDPSession(page);
   await chat.input.focus();
   await devTools.send('Input.imeSetComposition', {
@@ -56,7 +56,7 @@ test('T2: an Enter that ends a composition does not send', async ({ page, chat, 
   await expect(chat.input).toBeEmpty();
 });
 
-test('T3: a wide table and a long code line scroll inside the bubble', async ({
+test('a wide table and a long code line scroll inside the bubble', async ({
   page,
   chat,
   companion,

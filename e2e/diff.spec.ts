@@ -147,7 +147,7 @@ test('follows the spoken review', async ({ page, session, speech }) => {
   await expect(panel.locator('[aria-current=true]')).toContainText('Line 247');
 });
 
-test('H2: a long line is truncated, a PNG is binary and a small change stays readable', async ({
+test('a long line is truncated, a PNG is binary and a small change stays readable', async ({
   page,
   session,
 }) => {

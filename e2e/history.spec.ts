@@ -26,7 +26,7 @@ async function scrollToPart(page, number, direction) {
   }).toPass({ intervals: [50], timeout: 60_000 });
 }
 
-test('H1: a session of 10,000 messages opens at its end and pages on scroll', async ({
+test('a session of 10,000 messages opens at its end and pages on scroll', async ({
   page,
   speech,
   companion,
@@ -76,8 +76,7 @@ async function scrollFrameByFrame(log, { direction, lastNumber }) {
     );
     for (const reply of replies) seenNumbers.add(Number(reply.textContent.split(' ')[1]));
     const hasArrived = [...seenNumbers].some((number) => direction * (number - lastNumber) >= 0);
-    if (hasArrived || jumps.length > 0)
-      return { seenNumbers: [...seenNumbers], jumps };
+    if (hasArrived || jumps.length > 0) return { seenNumbers: [...seenNumbers], jumps };
 
     const anchor = replies.at(direction < 0 ? 0 : -1);
     scroller.scrollTop += direction * 0.9 * scroller.clientHeight;
@@ -115,7 +114,10 @@ test('a session of 5,000 messages scrolls end to end without a jump while it str
   const log = page.getByRole('log', { name: 'Messages' });
 
   async function expectScrollWithoutJump(direction, firstNumber, lastNumber) {
-    const { seenNumbers, jumps } = await log.evaluate(scrollFrameByFrame, { direction, lastNumber });
+    const { seenNumbers, jumps } = await log.evaluate(scrollFrameByFrame, {
+      direction,
+      lastNumber,
+    });
     expect(jumps).toEqual([]);
     const lowestNumber = Math.min(firstNumber, lastNumber);
     const length = Math.abs(lastNumber - firstNumber) + 1;

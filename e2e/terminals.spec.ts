@@ -232,7 +232,7 @@ test.describe('on a touch screen', () => {
   });
 });
 
-test('D2: /clear empties the terminal input', async ({ page, chat }) => {
+test('/clear empties the terminal input', async ({ page, chat }) => {
   const { input } = await launchShell(page);
   await input.fill('ls');
   await page.getByRole('tab', { name: 'Chat' }).click();
@@ -244,10 +244,7 @@ test('D2: /clear empties the terminal input', async ({ page, chat }) => {
   await expect(input).toHaveValue('');
 });
 
-test('T2: only committed text of an input method reaches the terminal', async ({
-  page,
-  session,
-}) => {
+test('only committed text of an input method reaches the terminal', async ({ page, session }) => {
   const { output, input } = await launchShell(page);
   const devTools = await page.context().newCDPSession(page);
   async function composeText() {
@@ -277,7 +274,7 @@ test('T2: only committed text of an input method reaches the terminal', async ({
   ).toPass();
 });
 
-test('H3: neither a reconnect at 1 Mbit/s nor a layout change replays 200,000 lines', async ({
+test('neither a reconnect at 1 Mbit/s nor a layout change replays 200,000 lines', async ({
   page,
   companion,
 }) => {

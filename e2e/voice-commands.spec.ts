@@ -1,15 +1,7 @@
 import { appendFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from './fixtures/index.ts';
-
-/** Waits for `expectedText` among the sentences that follow the utterance. */
-async function sayAndHear(speech, text, expectedText) {
-  const previousCount = (await speech.getSpokenTexts()).length;
-  await speech.say(text);
-  await expect
-    .poll(async () => (await speech.getSpokenTexts()).slice(previousCount).join(' '))
-    .toContain(expectedText);
-}
+import { expectSpokenReply } from './fixtures/spoken-reply.ts';
 
 test('withdraws a queued message, stops the agent and clears the session', async ({
   page,
@@ -18,16 +10,16 @@ test('withdraws a queued message, stops the agent and clears the session', async
   speech,
 }) => {
   companion.agent.setScript('Refactor', [{ type: 'reply', text: 'On it. ' }, { type: 'wait' }]);
-  await sayAndHear(speech, 'Refactor everything', 'On it.');
+  await expectSpokenReply(speech, 'Refactor everything', 'On it.');
   await speech.say('Then delete the tests');
   await expect(page.getByRole('list', { name: 'Queued messages' })).toContainText(
     'delete the tests',
   );
 
-  await sayAndHear(speech, 'Scratch that.', 'Message withdrawn.');
-  await sayAndHear(speech, 'Stop the agent.', 'The agent has stopped.');
-  await sayAndHear(speech, 'Clear session.', 'Yes or no?');
-  await sayAndHear(speech, 'Yes.', 'Session cleared.');
+  await expectSpokenReply(speech, 'Scratch that.', 'Message withdrawn.');
+  await expectSpokenReply(speech, 'Stop the agent.', 'The agent has stopped.');
+  await expectSpokenReply(speech, 'Clear session.', 'Yes or no?');
+  await expectSpokenReply(speech, 'Yes.', 'Session cleared.');
   await expect(chat.getBubbles('Notice').filter({ hasText: /cleared/i })).toBeVisible();
   expect(companion.agent.getPromptTexts()).toEqual([
     expect.stringContaining('Refactor everything'),
@@ -41,10 +33,10 @@ test('reviews the working tree, with the Diff tab following', async ({
   speech,
 }) => {
   appendFileSync(join(companion.projectDirectory, 'README.md'), 'Supports hours.\n');
-  await sayAndHear(speech, 'Status.', `${session.label} is idle.`);
-  await sayAndHear(speech, 'What changed?', '1 file changed. README.md: 1 line added.');
+  await expectSpokenReply(speech, 'Status.', `${session.label} is idle.`);
+  await expectSpokenReply(speech, 'What changed?', '1 file changed. README.md: 1 line added.');
   await speech.say('Show diff.');
-  await sayAndHear(speech, 'Read the diff.', 'adds 1 line: Supports hours.');
+  await expectSpokenReply(speech, 'Read the diff.', 'adds 1 line: Supports hours.');
   await expect(page.getByRole('tabpanel', { name: 'Diff' })).toContainText('Supports hours.');
 });
 
@@ -54,11 +46,11 @@ test('starts a session, and adds a task and a memory', async ({
   chat,
   speech,
 }) => {
-  await sayAndHear(speech, 'New session called Search.', 'Started the session Search.');
+  await expectSpokenReply(speech, 'New session called Search.', 'Started the session Search.');
   await expect(page.getByRole('heading', { name: 'Search' })).toBeVisible();
-  await sayAndHear(speech, 'Add to tasks, support days.', 'Added the task: support days.');
-  await sayAndHear(speech, 'List tasks.', '1 open task. 1: support days');
-  await sayAndHear(speech, 'Add to memory, use tabs.', 'Added to memory: use tabs.');
+  await expectSpokenReply(speech, 'Add to tasks, support days.', 'Added the task: support days.');
+  await expectSpokenReply(speech, 'List tasks.', '1 open task. 1: support days');
+  await expectSpokenReply(speech, 'Add to memory, use tabs.', 'Added to memory: use tabs.');
   expect(readFileSync(join(companion.projectDirectory, 'AGENTS.md'), 'utf8')).toContain(
     '- use tabs',
   );
@@ -81,7 +73,7 @@ test('Settings selects a voice, turns commands off and opens the generated help'
 
   await page.goto(sessionUrl);
   await expect(chat.input).toBeVisible();
-  await sayAndHear(speech, 'What needs me?', 'You said: What needs me?');
+  await expectSpokenReply(speech, 'What needs me?', 'You said: What needs me?');
   expect(await page.evaluate(() => globalThis.scriptedSpeech.speaker.sentences)).toMatchObject([
     { voiceId: 'scripted-gb' },
   ]);

@@ -22,7 +22,7 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-export interface Action {
+export interface ButtonAction {
   label: string;
   onPress: () => void;
 }
@@ -32,7 +32,7 @@ interface BannerProps {
   detail?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  actions?: readonly Action[];
+  actions?: readonly ButtonAction[];
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -30,7 +30,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet on phones and a centred dialog in wide windows. It is open while mounted. */
+/** A bottom sheet on phones and a centered dialog in wide windows. It is open while mounted. */
 export function Sheet({
   title,
   onClose,

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import type { Action } from './banner.tsx';
+import type { ButtonAction } from './banner.tsx';
 import { Button } from './button.tsx';
 import type { ColorName } from './colors.ts';
 import { Icon } from './icon.tsx';
@@ -15,7 +15,7 @@ export interface EmptyStateProps {
   title: string;
   /** Says what to do next. */
   message?: string;
-  action?: Action;
+  action?: ButtonAction;
 }
 
 export function EmptyState({

@@ -28,7 +28,7 @@ const themes: Record<Theme['scheme'], Theme> = {
   dark: { scheme: 'dark', colors: palettes.dark },
 };
 
-/** One subscription to the system's colour scheme serves every component. */
+/** One subscription to the system's color scheme serves every component. */
 export const ThemeContext = createContext(themes.light);
 
 export function useSystemTheme(): Theme {
@@ -39,7 +39,7 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Returns a hook for the current colour scheme's style sheet, which is built on first use. */
+/** Returns a hook for the current color scheme's style sheet, which is built on first use. */
 export function createStyles<
   const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(defineStyles: (theme: Theme) => Styles): () => Styles {
@@ -50,7 +50,7 @@ export function createStyles<
   };
 }
 
-/** True on tablets and in desktop windows, which have a sidebar and centred sheets. */
+/** True on tablets and in desktop windows, which have a sidebar and centered sheets. */
 export function useIsWideWindow(): boolean {
   return useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
 }

@@ -44,12 +44,12 @@ test('the first decision wins across devices and records its device', async () =
 
 test.each([
   [
-    'A1: the agent is killed',
+    'the agent is killed',
     'agentExited',
     ({ companion }) => process.kill(companion.agent.getProcessIds('agent')[0], 'SIGKILL'),
   ],
   [
-    'A1: the companion restarts',
+    'the companion restarts',
     'companionRestarted',
     ({ companion, session }) => companion.restart().then(session.reconnect),
   ],

@@ -71,7 +71,7 @@ export function readFileState(absolutePath: string): FileState {
 }
 
 /** The session's directory itself has the empty path. */
-export function splitPath(path: string): [parentPath: string, name: string] {
+export function splitParentPath(path: string): [parentPath: string, name: string] {
   const index = path.lastIndexOf('/');
   return [path.slice(0, Math.max(index, 0)), path.slice(index + 1)];
 }

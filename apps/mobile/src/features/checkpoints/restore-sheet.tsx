@@ -16,7 +16,7 @@ import {
   useSessionScope,
 } from '../../services/index.ts';
 import { PlanDetails } from './plan-details.tsx';
-import { ACTION_TEXTS, describeRestoreResult, getRestoreTitle } from './restore-text.ts';
+import { ACTION_TEXTS, formatRestoreResult, getRestoreTitle } from './restore-text.ts';
 
 interface RestoreSheetProps {
   target: RestoreTarget;
@@ -38,10 +38,7 @@ export function RestoreSheet({ target, onRestored, onClose }: RestoreSheetProps)
     onSuccess(result, { planId }) {
       // A toast would cover the banner that follows a discard.
       if (target.type !== 'discard')
-        showToast(
-          describeRestoreResult(result),
-          result.keptFiles.length > 0 ? 'warning' : 'success',
-        );
+        showToast(formatRestoreResult(result), result.keptFiles.length > 0 ? 'warning' : 'success');
       onRestored?.(planId);
       onClose();
     },

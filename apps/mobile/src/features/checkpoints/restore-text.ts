@@ -31,7 +31,7 @@ export function getRestoreTitle(
     : ACTION_TEXTS[type].title;
 }
 
-export function describeRestoreResult({
+export function formatRestoreResult({
   restoredPaths,
   deletedPaths,
   keptFiles,

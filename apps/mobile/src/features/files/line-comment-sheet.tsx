@@ -13,7 +13,7 @@ import {
 } from '../../design-system/index.ts';
 import { useDraft, useSessionScope } from '../../services/index.ts';
 import { CodeLine, type SourceLine } from '../../views/code/code-line.tsx';
-import { describeRefusal } from '../prompts/describe-refusal.ts';
+import { describeOutboxRefusal } from '../prompts/describe-refusal.ts';
 import { formatLineComment, getLineQuote } from './format-line-comment.ts';
 
 interface LineCommentSheetProps {
@@ -37,7 +37,7 @@ export function LineCommentSheet({ line, onClose }: LineCommentSheetProps): Reac
       showToast('Comment added to the chat', 'success');
       setComment(undefined);
       onClose();
-    } else setError(describeRefusal(result.reason));
+    } else setError(describeOutboxRefusal(result.reason));
   }
 
   return (

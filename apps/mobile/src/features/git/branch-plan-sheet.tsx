@@ -10,7 +10,7 @@ import { Banner, Button, ButtonRow, Sheet, Text, TextField } from '../../design-
 import { isOfflineError, useCommandQuery, useSessionScope } from '../../services/index.ts';
 import { formatFileCount } from '../../views/files/file-names.ts';
 import { ScreenState } from '../connection/screen-state.tsx';
-import { ACTION_LABELS, describePlan } from './branch-text.ts';
+import { ACTION_LABELS, formatBranchPlan } from './branch-text.ts';
 import { useCommitDraft } from './use-commit-draft.ts';
 import { useOperationCommand } from './use-operation-command.ts';
 
@@ -106,7 +106,7 @@ export function BranchPlanSheet({ action, onClose }: BranchPlanSheetProps): Reac
       {!plan && refusalText === undefined && (
         <ScreenState host={host} query={query} loadingLabel="Reading the branch…" />
       )}
-      {plan && <Text>{describePlan(plan)}</Text>}
+      {plan && <Text>{formatBranchPlan(plan)}</Text>}
       {plan && renderUncommittedFiles(plan)}
     </Sheet>
   );

@@ -42,7 +42,7 @@ export function describeAction(action: BranchAction, session: Session): string {
   }
 }
 
-export function describePlan({ action, source, target, commitCount }: BranchPlan): string {
+export function formatBranchPlan({ action, source, target, commitCount }: BranchPlan): string {
   const subject = commitCount > 0 ? `${formatCommitCount(commitCount)} of ${source}` : source;
   switch (action) {
     case 'merge':

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { Banner, Sheet, showToast, Text } from '../../design-system/index.ts';
 import { openSystemBrowser } from '../../platform/system-browser.ts';
 import { showErrorToast, useCommand, useItems, useSessionScope } from '../../services/index.ts';
-import { describeRefusal } from '../prompts/describe-refusal.ts';
+import { describeOutboxRefusal } from '../prompts/describe-refusal.ts';
 import { showTerminal } from '../terminals/terminal-selection.ts';
 
 /** After this long without progress, the step may be waiting for the user at the desk. */
@@ -56,7 +56,7 @@ export function OperationBanner({ operation, style }: OperationBannerProps): Rea
   function sendToAgent(prompt: string): void {
     const result = host.outbox.send({ sessionId, text: prompt });
     if (result.ok) setDelegatedId(operationId);
-    else showToast(describeRefusal(result.reason), 'danger');
+    else showToast(describeOutboxRefusal(result.reason), 'danger');
   }
 
   const actions: BannerActions[number][] = [];

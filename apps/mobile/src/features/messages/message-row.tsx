@@ -69,7 +69,7 @@ function PromptBubble({ message }: { message: MessageOfKind<'prompt'> }): ReactN
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The rule descends from the centre of the group's chevron.
+  // The rule descends from the center of the group's chevron.
   nested: {
     marginLeft: spacing.sm - 1,
     paddingLeft: spacing.lg,

@@ -19,7 +19,7 @@ import { AttachMenu } from '../attachments/attach-menu.tsx';
 import { PendingAttachments } from '../attachments/pending-attachments.tsx';
 import { useIsPreparingAttachments } from '../attachments/prepare-attachments.ts';
 import { ComposerInput } from './composer-input.tsx';
-import { describeRefusal } from './describe-refusal.ts';
+import { describeOutboxRefusal } from './describe-refusal.ts';
 import { PathSuggestions } from './path-suggestions.tsx';
 import { SlashSuggestions } from './slash-suggestions.tsx';
 import { usePathCompletion } from './use-path-completion.ts';
@@ -89,7 +89,7 @@ export function Composer({ leading, caption, trailing }: ComposerProps): ReactNo
       {refusal && (
         <Banner
           tone="warning"
-          message={describeRefusal(refusal)}
+          message={describeOutboxRefusal(refusal)}
           onDismiss={() => setRefusal(null)}
         />
       )}

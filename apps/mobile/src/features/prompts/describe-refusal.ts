@@ -2,7 +2,7 @@ import type { OutboxRefusal } from '@voice-coding/client';
 import { MAX_MESSAGE_TEXT_BYTES, MAX_OUTBOX_LENGTH } from '@voice-coding/protocol';
 import { ATTACHMENT_LIMIT_TEXTS } from '../attachments/attachment-text.ts';
 
-export function describeRefusal(reason: OutboxRefusal): string {
+export function describeOutboxRefusal(reason: OutboxRefusal): string {
   switch (reason) {
     case 'outboxFull':
       return `${MAX_OUTBOX_LENGTH} messages are already waiting. Send this one once they are delivered.`;

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Banner, showToast } from '../../design-system/index.ts';
 import { useIsConnected } from '../../services/index.ts';
 import { getAttachmentName } from '../attachments/attachment-text.ts';
-import { describeRefusal } from './describe-refusal.ts';
+import { describeOutboxRefusal } from './describe-refusal.ts';
 
 const MAX_EXCERPT_LENGTH = 120;
 
@@ -38,7 +38,7 @@ export function OrphanedMessageBanner({
   function resendMessage(targetId: string): void {
     const result = outbox.send({ sessionId: targetId, text, attachments, spoken });
     if (result.ok) outbox.discard(id);
-    else showToast(describeRefusal(result.reason), 'danger');
+    else showToast(describeOutboxRefusal(result.reason), 'danger');
   }
 
   const title =

@@ -14,7 +14,7 @@ import { selectTab } from '../../navigation/layout-store.ts';
 import { openSession } from '../../navigation/navigation.ts';
 import { useItems, useProjectItems } from '../../services/index.ts';
 import { ScreenState } from '../connection/screen-state.tsx';
-import { describeRefusal } from '../prompts/describe-refusal.ts';
+import { describeOutboxRefusal } from '../prompts/describe-refusal.ts';
 import { getSessionIndicator } from '../sessions/session-status.ts';
 
 const NO_SESSIONS = {
@@ -43,7 +43,7 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
       onClose();
       selectTab(sessionId, 'chat');
       openSession({ hostId: host.id, sessionId });
-    } else showToast(describeRefusal(result.reason), 'danger');
+    } else showToast(describeOutboxRefusal(result.reason), 'danger');
   }
 
   return (

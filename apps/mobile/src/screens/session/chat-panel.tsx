@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AttachmentDropZone } from '../../features/attachments/attachment-drop-zone.tsx';
 import { CheckpointFailure } from '../../features/checkpoints/checkpoint-failure.tsx';
 import { HandoffBanner } from '../../features/handoff/handoff-banner.tsx';
-import { Conversation } from '../../features/messages/conversation.tsx';
+import { ChatHistory } from '../../features/messages/chat-history.tsx';
 import { PromptQueue } from '../../features/prompts/prompt-queue.tsx';
 import { VoiceBanners } from '../../features/voice/voice-banners.tsx';
 import { ChatBar } from './chat-bar.tsx';
@@ -17,7 +17,7 @@ export function ChatPanel(): ReactNode {
       {showsBanners && <CheckpointFailure />}
       {showsBanners && <HandoffBanner />}
       <View testID="message-area" style={styles.fill}>
-        <Conversation />
+        <ChatHistory />
       </View>
       <ChatBar>
         <PromptQueue />

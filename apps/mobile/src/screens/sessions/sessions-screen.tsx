@@ -7,13 +7,13 @@ import { useStore } from 'zustand';
 import { EmptyState, Screen, spacing, useIsWideWindow } from '../../design-system/index.ts';
 import { ConnectionBanner } from '../../features/connection/connection-banner.tsx';
 import { UnavailableScreen } from '../../features/connection/unavailable-screen.tsx';
-import { usePreloadConversation } from '../../features/messages/use-preload-conversation.ts';
+import { usePreloadMarkdownParser } from '../../features/messages/use-preload-markdown-parser.ts';
 import { OrphanedMessageBanner } from '../../features/prompts/orphaned-message-banner.tsx';
 import { useHost } from '../../services/index.ts';
 import { SessionsSidebar } from './sessions-sidebar.tsx';
 
 export function SessionsScreen(): ReactNode {
-  usePreloadConversation();
+  usePreloadMarkdownParser();
   const { hostId, projectId } = useLocalSearchParams<{ hostId: string; projectId: string }>();
   const host = useHost(hostId);
   return host ? <ProjectSessions host={host} projectId={projectId} /> : <Redirect href="/" />;

@@ -7,7 +7,7 @@ import { findChangedRanges } from './find-changed-ranges.ts';
 import { useTokenStyles } from './use-token-styles.ts';
 import { useTokenizer } from './use-tokenizer.ts';
 
-/** A line over the limit is generated code, whose start is enough to recognise it. */
+/** A line over the limit is generated code, whose start is enough to recognize it. */
 const PREVIEW_LENGTH = 80;
 const MIN_DIGIT_COUNT = 2;
 const NO_BREAK_SPACE = '\u00A0';

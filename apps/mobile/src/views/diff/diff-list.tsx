@@ -26,7 +26,7 @@ interface DiffListProps<Section> extends Pick<FlashListProps<unknown>, 'onConten
   onPressLine?: (line: SourceLine) => void;
 }
 
-/** One virtualised list of the headers and lines of all `sections`. */
+/** One virtualized list of the headers and lines of all `sections`. */
 export function DiffList<Section extends DiffSection>({
   sections,
   layout,

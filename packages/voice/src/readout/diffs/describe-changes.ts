@@ -112,7 +112,7 @@ function describeLines(kind: ChangeKind, lines: readonly string[]): string[] {
   return [DIFF_PHRASES.changedLines(kind, lines.length, content, lines.length > texts.length)];
 }
 
-function describeEdit({ removed, added }: Edit): string[] {
+function describeLineEdit({ removed, added }: Edit): string[] {
   if (removed.length === added.length && added.length <= MAX_READ_LINE_COUNT) {
     return removed.map((line, index) => describeLineChange(line, added[index] ?? ''));
   }
@@ -127,7 +127,7 @@ export function describeHunk({ heading, lines }: ReviewHunk): string[] {
     const name = findEnclosingName(precedingLines, edit.removed[0] ?? edit.added[0] ?? '');
     const location =
       name === undefined ? DIFF_PHRASES.atLine(edit.lineNumber) : DIFF_PHRASES.inDeclaration(name);
-    return describeEdit(edit).map(
+    return describeLineEdit(edit).map(
       (text, index) => `${index === 0 ? location : DIFF_PHRASES.sameLocation}, ${text}.`,
     );
   });

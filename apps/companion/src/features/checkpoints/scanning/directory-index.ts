@@ -6,7 +6,7 @@ import {
   isDirectoryVersion,
   joinPath,
   readFileState,
-  splitPath,
+  splitParentPath,
   type FileChange,
   type FileState,
   type FileVersion,
@@ -69,7 +69,7 @@ export function createDirectoryIndex(
   }
 
   function getVersion(path: string): FileVersion {
-    const [parentPath, name] = splitPath(path);
+    const [parentPath, name] = splitParentPath(path);
     const version = getEntries(parentPath).get(name)?.version;
     if (version) return version;
     return parentPath !== '' && getVersion(parentPath) === 'excluded' ? 'excluded' : 'absent';

@@ -3,7 +3,7 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { Ignore } from 'ignore';
-import { listAncestors, splitPath } from '../file-version.ts';
+import { listAncestors, splitParentPath } from '../file-version.ts';
 import { DEFAULT_IGNORE_PATTERNS, NO_REPOSITORY_RULES, type RepositoryRules } from './git-state.ts';
 
 const MATCHER_OPTIONS = { ignoreCase: process.platform !== 'linux', allowRelativePaths: true };
@@ -91,7 +91,7 @@ export function createExclusionRules(
 
   function getDirectory(path: string): { patterns: PatternSet; isRepository: boolean } {
     const directory = directories.get(path) ?? {
-      patterns: addIgnoreFile(getDirectory(splitPath(path)[0]).patterns, `${prefix}${path}/`),
+      patterns: addIgnoreFile(getDirectory(splitParentPath(path)[0]).patterns, `${prefix}${path}/`),
       isRepository: existsSync(`${workDir}/${path}/.git`),
     };
     directories.set(path, directory);
@@ -101,7 +101,7 @@ export function createExclusionRules(
   return {
     getFingerprint: (path) => getDirectory(path).patterns.fingerprint + includedPathsHash,
     isExcluded(path, isDirectory) {
-      const [parentPath, name] = splitPath(path);
+      const [parentPath, name] = splitParentPath(path);
       if (VERSION_CONTROL_NAME.test(name) || path === dataPath) return true;
       if (isDirectory && getDirectory(path).isRepository) return true;
       if (includedPaths.has(path)) return false;

@@ -11,7 +11,7 @@ function preloadParser(): void {
 }
 
 /** Evaluates the Markdown parser before the user opens a session. */
-export function usePreloadConversation(): void {
+export function usePreloadMarkdownParser(): void {
   const { clock } = useServices();
   useEffect(() => clock.setTimeout(preloadParser, PRELOAD_DELAY_MS), [clock]);
 }

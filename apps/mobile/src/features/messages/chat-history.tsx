@@ -19,7 +19,7 @@ const EMPTY_STATE = {
 };
 
 /** The session's messages, or the reason that there are none. */
-export function Conversation(): ReactNode {
+export function ChatHistory(): ReactNode {
   const { host, sessionId } = useSessionScope();
   const history = host.stores.messages.getHistory(sessionId);
   // A layout effect sends the request one frame earlier.
