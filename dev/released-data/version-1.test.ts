@@ -136,6 +136,10 @@ describe('desktop data', () => {
 
   test('returns the same session diffs, search results, settings and memory version', async () => {
     for (const { type, input, result } of expected.responses) {
+      // Version 1 left Markdown delimiters in an excerpt.
+      if (type === 'message.search')
+        for (const part of result.results.flatMap(({ excerpt }) => excerpt))
+          part.text = part.text.replaceAll('**', '');
       expect(await requestValidResult(type, input), type).toMatchObject(result);
     }
   });

@@ -38,7 +38,7 @@ export function SearchScreen(): ReactNode {
         <EmptyState
           icon={Search}
           title="Search every session"
-          message="Find what you or an agent said, on all your paired desktops."
+          message="Find what you or an agent said, on all your paired desktops. Put a phrase in quotes."
         />
       ) : (
         <SearchResults query={query} />
@@ -48,7 +48,7 @@ export function SearchScreen(): ReactNode {
 }
 
 function SearchResults({ query }: { query: string }): ReactNode {
-  const outcome = useMessageSearch(query);
+  const { outcome, loadNextPage } = useMessageSearch(query);
   if (!outcome) return <LoadingState label="Searching…" />;
   const { results, failures, pendingHosts } = outcome;
   const pendingNames = pendingHosts.map(({ record }) => record.getState().name).join(', ');
@@ -58,7 +58,7 @@ function SearchResults({ query }: { query: string }): ReactNode {
         <Banner
           key={host.id}
           tone="warning"
-          message={`${host.record.getState().name} wasn’t searched`}
+          message={`${host.record.getState().name} ${results.some((result) => result.host === host) ? 'has more results' : 'wasn’t searched'}`}
           detail={getErrorText(error)}
           actions={[{ label: 'Try again', onPress: () => void refetch() }]}
           style={styles.item}
@@ -72,12 +72,15 @@ function SearchResults({ query }: { query: string }): ReactNode {
         />
       ) : (
         <FlashList
+          key={outcome.query}
           data={results}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SearchResultRow result={item} />}
           ListFooterComponent={
             pendingHosts.length > 0 ? <LoadingState label={`Searching ${pendingNames}…`} /> : null
           }
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
         />

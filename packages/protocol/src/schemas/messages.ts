@@ -5,6 +5,7 @@ import { attachmentSummary } from './attachments.ts';
 import { defineCommand } from './define-command.ts';
 import { count, id, timestamp } from './fields.ts';
 import { grantScope } from './grants.ts';
+import { nextCursor } from './paging.ts';
 
 const messageDetail = z.discriminatedUnion('kind', [
   /** Role `user`. An interrupted prompt is sent again only by `prompt.retry`. */
@@ -81,9 +82,10 @@ export const commands = {
     },
     { messages: z.array(message), hasOlder: z.boolean() },
   ),
+  /** Newest first. `cursor` is the `nextCursor` of the previous page. */
   'message.search': defineCommand(
-    { query: z.string().max(500) },
-    { results: z.array(searchResult) },
+    { query: z.string().max(500), cursor: count.optional() },
+    { results: z.array(searchResult), nextCursor },
   ),
   /** Sends the whole output and then its changes, as `toolOutput.update`, until the socket closes. */
   'toolOutput.subscribe': defineCommand(toolCallKey, {}),

@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../design-system/index.ts';
+import { selectTab } from '../../navigation/layout-store.ts';
 import { openSession } from '../../navigation/navigation.ts';
 import { useServices } from '../../services/index.ts';
 import type { HostSearchResult } from './use-message-search.ts';
@@ -34,6 +35,7 @@ export function SearchResultRow({ result }: { result: HostSearchResult }): React
   function openResult(): void {
     const terms = excerpt.filter(({ isMatch }) => isMatch).map(({ text }) => text);
     void host.stores.messages.getHistory(sessionId).jumpTo(position, terms);
+    selectTab(sessionId, 'chat');
     openSession({ hostId: host.id, sessionId });
   }
 

@@ -70,3 +70,41 @@ test('a failed query rejects, and the next one starts a new worker', async () =>
 
   expect(await findPositions('c#')).toEqual([0]);
 });
+
+test('a phrase matches across inline Markdown, before and after indexing', async () => {
+  const texts = [
+    'The **token bucket** refills.',
+    'the token `bucket` refills',
+    'the [token](https://example.com/token) *bucket* refills',
+    'refills the bucket token',
+    'use a**2 + b**2',
+  ];
+  const { companion, clock, findPositions } = await startSearchTest(texts);
+  const queries = ['"token bucket refills"', '"a**2 + b"', 'example.com', '"The **token"'];
+  const expectedPositions = [[2, 1, 0], [4], [2], [0]];
+
+  expect(await Promise.all(queries.map(findPositions))).toEqual(expectedPositions);
+  await clock.advance(IDLE_TIMEOUT_MS);
+  expect(await Promise.all(queries.map(findPositions))).toEqual(expectedPositions);
+
+  const { results } = await companion.request('message.search', { query: '"bucket refills."' });
+  expect(results[0].excerpt).toEqual([
+    { text: 'The token ', isMatch: false },
+    { text: 'bucket refills.', isMatch: true },
+  ]);
+});
+
+test.each(['parser', 'c#'])('the pages of "%s" hold each match once', async (query) => {
+  const { companion, clock } = await startSearchTest(Array(100).fill('C# parser'));
+  const firstPage = await companion.request('message.search', { query });
+  await clock.advance(IDLE_TIMEOUT_MS);
+  const lastPage = await companion.request('message.search', {
+    query,
+    cursor: firstPage.nextCursor,
+  });
+
+  expect([...firstPage.results, ...lastPage.results].map(({ position }) => position)).toEqual(
+    Array.from({ length: 100 }, (_, index) => 99 - index),
+  );
+  expect(lastPage.nextCursor).toBeUndefined();
+});

@@ -8,13 +8,13 @@ export function registerMessageSearch(context: FeatureContext): void {
   const scheduleIndexing = startMessageIndexer(context);
   const searchMessages = createSearchWorker(context);
 
-  context.commands.registerRequest('message.search', async ({ query }) => {
+  context.commands.registerRequest('message.search', async ({ query, cursor }) => {
     const terms = toSearchText(query)
       .matchAll(/"([^"\0]+)"|[^\s\0]+/g)
       .map(([word, phrase]) => phrase ?? word);
     const uniqueTerms = [...new Set(terms)];
     if (uniqueTerms.length === 0) return { results: [] };
     scheduleIndexing();
-    return { results: await searchMessages(uniqueTerms) };
+    return searchMessages({ terms: uniqueTerms, cursor });
   });
 }

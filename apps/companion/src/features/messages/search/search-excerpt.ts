@@ -1,5 +1,5 @@
 import type { MessageSearchResult } from '@voice-coding/protocol';
-import { foldText, normalizeText } from './search-text.ts';
+import { foldText, normalizeText, removeInlineMarkup } from './search-text.ts';
 
 const LEADING_LENGTH = 40;
 const EXCERPT_LENGTH = 200;
@@ -9,11 +9,14 @@ export function createExcerpt(
   messageText: string,
   foldedTerms: string[],
 ): MessageSearchResult['excerpt'] {
-  const text = normalizeText(messageText);
   const alternatives = foldedTerms
     .toSorted((first, second) => second.length - first.length)
     .map((term) => RegExp.escape(term));
   const pattern = new RegExp(`(${alternatives.join('|')})`, 'u');
+  const sourceText = normalizeText(messageText);
+  const displayedText = removeInlineMarkup(sourceText);
+  // A term can also be in the markup itself, such as a link's address.
+  const text = pattern.test(foldText(displayedText)) ? displayedText : sourceText;
   const start = Math.max(0, foldText(text).search(pattern) - LEADING_LENGTH);
   const end = start + EXCERPT_LENGTH;
   const excerpt = [start > 0 ? '…' : '', text.slice(start, end), end < text.length ? '…' : '']

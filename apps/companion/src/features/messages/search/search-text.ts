@@ -20,3 +20,15 @@ export function foldText(normalizedText: string): string {
 
 /** The form in which queries and messages are compared. */
 export const toSearchText = (text: string): string => foldText(normalizeText(text));
+
+/** A code span, a link, or emphasis that starts and ends at a word boundary. */
+const INLINE_MARKUP =
+  /(?<!`)`([^`]{1,500})`(?!`)|\[([^[\]]{1,500})\]\([^()\s]{1,500}\)|(?<![\w*])(\*{1,3}|~~)(?![\s/])([^*~]{1,500})(?<!\s)\3(?![\w*])/g;
+
+/** Returns `text` as the chat shows it: without the delimiters of inline Markdown. */
+export function removeInlineMarkup(text: string): string {
+  return text.replaceAll(INLINE_MARKUP, (_match, ...groups: (string | undefined)[]) => {
+    const [code, linkText, , emphasizedText] = groups;
+    return code ?? removeInlineMarkup(linkText ?? emphasizedText ?? '');
+  });
+}

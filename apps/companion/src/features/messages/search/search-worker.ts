@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { getCompileCacheDir } from 'node:module';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-import { createTaskQueue, type Dispose, type MessageSearchResult } from '@voice-coding/protocol';
+import { createTaskQueue, type Dispose } from '@voice-coding/protocol';
 import type { FeatureContext } from '../../feature-context.ts';
+import type { SearchPage, SearchRequest } from './search-query.ts';
 
 export const IDLE_TIMEOUT_MS = 60_000;
 
@@ -15,7 +16,7 @@ export function createSearchWorker({
   storage,
   clock,
   onShutdown,
-}: FeatureContext): (foldedTerms: string[]) => Promise<MessageSearchResult[]> {
+}: FeatureContext): (request: SearchRequest) => Promise<SearchPage> {
   let worker: Worker | undefined;
   let cancelIdleTimer: Dispose | undefined;
   const { enqueueTask } = createTaskQueue();
@@ -28,19 +29,19 @@ export function createSearchWorker({
     worker = undefined;
   }
 
-  async function runQuery(terms: string[]): Promise<MessageSearchResult[]> {
+  async function runQuery(request: SearchRequest): Promise<SearchPage> {
     cancelIdleTimer?.();
     worker ??= new Worker(join(import.meta.dirname, 'search-worker-main.ts'), {
       workerData: storage.database.name,
       // A worker does not inherit the cache, without which it would load Node's type stripper.
       env: { NODE_COMPILE_CACHE: getCompileCacheDir() ?? '' },
     }).once('error', () => (worker = undefined));
-    worker.postMessage(terms);
-    const [results] = (await once(worker, 'message')) as [MessageSearchResult[]];
+    worker.postMessage(request);
+    const [page] = (await once(worker, 'message')) as [SearchPage];
     cancelIdleTimer = clock.setTimeout(() => void enqueueTask(stopWorker), IDLE_TIMEOUT_MS);
-    return results;
+    return page;
   }
 
   onShutdown(() => enqueueTask(stopWorker));
-  return (terms) => enqueueTask(() => runQuery(terms));
+  return (request) => enqueueTask(() => runQuery(request));
 }
