@@ -63,6 +63,7 @@ export const commands = {
   'session.create': defineCommand(
     {
       projectId: id,
+      /** Gets a number if the project has it already, as in `session.rename`. */
       label,
       /** Defaults to the agent of the project's latest session, else the first installed one. */
       agentId: id.optional(),

@@ -33,6 +33,16 @@ describe('background sessions', () => {
     ]);
   });
 
+  test('names the project and the host of a session whose label another host has', async () => {
+    const { addHost, waitForSpokenSentences } = await startTestDialogue();
+    const laptop = addHost('Laptop');
+    laptop.updateSession('laptop-docs', { label: 'Docs' });
+    laptop.askQuestion('laptop-docs', {});
+    expect(await waitForSpokenSentences()).toEqual([
+      expect.stringMatching(/^Docs in .+ on Laptop has a question\.$/),
+    ]);
+  });
+
   test('drops the announcement of an approval that another device has decided', async () => {
     const { host, waitForSpokenSentences } = await startTestDialogue();
     host.streamReply('backend', 'One.');

@@ -13,6 +13,7 @@ import { removeReadouts, sayError } from './readout-actions.ts';
 import {
   describeAttention,
   getRequestKind,
+  getSessionName,
   hasFailed,
   summarizeOutcome,
 } from './session-summary.ts';
@@ -46,7 +47,7 @@ export function offerOtherSession(state: DialogueState): Action {
   const target = findOtherApprovalSession(state);
   if (!target) return sayError(REQUEST_PHRASES.noLongerWaiting);
   return askConfirmation(
-    [REQUEST_PHRASES.notDecided, REQUEST_PHRASES.switchOffer(target.session.label)],
+    [REQUEST_PHRASES.notDecided, REQUEST_PHRASES.switchOffer(getSessionName(target, state.hosts))],
     {
       namedSessionId: target.sessionId,
       onYes: [requestSwitch(target)],
@@ -57,7 +58,7 @@ export function offerOtherSession(state: DialogueState): Action {
 function announceSession(
   target: HostedSession,
   topic: Topic,
-  describeSession: (target: HostedSession) => string[],
+  describeSession: (target: HostedSession, name: string) => string[],
   state: DialogueState,
 ): Action[] {
   const { sessionId } = target;
@@ -67,21 +68,21 @@ function announceSession(
   const key = `${KEY_PREFIX}${sessionId}:${topic}`;
   return [
     queueSessionReadout(target, { kind, key, namedSessionId: sessionId }, (currentTarget) => {
-      const sentences = describeSession(currentTarget);
+      const sentences = describeSession(currentTarget, getSessionName(currentTarget, state.hosts));
       if (sentences.length === 0) return [];
       return [...(settings.chime ? [CHIME] : []), ...(settings.summaries ? sentences : [])];
     }),
   ];
 }
 
-function describeWaitingRequest(target: HostedSession): string[] {
+function describeWaitingRequest(target: HostedSession, name: string): string[] {
   const requestKind = getRequestKind(target);
-  return requestKind ? [SESSION_PHRASES.attention[requestKind](target.session.label)] : [];
+  return requestKind ? [SESSION_PHRASES.attention[requestKind](name)] : [];
 }
 
-function describeHeldQueue(target: HostedSession): string[] {
+function describeHeldQueue(target: HostedSession, name: string): string[] {
   const hasHeldPrompts = countHeldPrompts(target) > 0;
-  return hasHeldPrompts ? [SESSION_PHRASES.attention.heldQueue(target.session.label)] : [];
+  return hasHeldPrompts ? [SESSION_PHRASES.attention.heldQueue(name)] : [];
 }
 
 function cancelAnnouncements(keySuffix: string): Action {
@@ -104,8 +105,9 @@ export function announceBackgroundSessions(event: DialogueEvent, state: Dialogue
     case 'turnEnded': {
       const { target, turn } = event;
       if (turn.state === 'cancelled') return [];
+      const name = getSessionName(target, state.hosts);
       const sentences = [
-        ...summarizeOutcome(target.session.label, hasFailed(turn), turn.notice ?? turn.summary),
+        ...summarizeOutcome(name, hasFailed(turn), turn.notice ?? turn.summary),
         ...describeTurnWarnings(turn),
       ];
       return announceSession(target, 'outcome', () => sentences, state);

@@ -8,6 +8,7 @@ import { describeField } from '../readout/question-field.ts';
 import { findSession } from './hosts.ts';
 import { queueReadout, removeReadouts } from './readout-actions.ts';
 import type { PresentedApproval, PresentedQuestion, PresentedRequest } from './request.ts';
+import { getSessionName } from './session-summary.ts';
 import type { Action, DialogueState, Transition } from './state.ts';
 
 export const ANNOUNCEMENT_KEY = 'request';
@@ -38,7 +39,7 @@ export function describeRequest(
   { hosts, readouts }: DialogueState,
 ): string[] {
   const target = readouts.namedSessionId === request.sessionId ? null : findSession(hosts, request);
-  const label = target?.session.label ?? null;
+  const label = target ? getSessionName(target, hosts) : null;
   return request.kind === 'approval'
     ? [...describeApproval(request.approval, label), ...describeDecision(request)]
     : describeQuestion(request, label);

@@ -1,5 +1,5 @@
 import type { Turn } from '@voice-coding/protocol';
-import { SESSION_PHRASES } from '../locales/en/dialogue/sessions.ts';
+import { NAVIGATION_PHRASES, SESSION_PHRASES } from '../locales/en/dialogue/sessions.ts';
 import { summarizeMarkdown } from '../readout/summary.ts';
 import { isFocused } from './focus.ts';
 import {
@@ -20,6 +20,21 @@ const MAX_SUMMARY_SENTENCE_COUNT = 2;
 /** In order of urgency. */
 const ATTENTION_REASONS = ['approval', 'question', 'error', 'heldQueue', 'result'] as const;
 type AttentionReason = (typeof ATTENTION_REASONS)[number];
+
+/** The label, with the project if a session elsewhere has the same label. */
+export function getSessionName({ host, session }: HostedSession, hosts: Hosts): string {
+  const label = session.label.toLowerCase();
+  const sharingHosts = [...hosts.values()].filter(({ sessions }) =>
+    [...sessions.values()].some(
+      (other) => other.id !== session.id && other.label.toLowerCase() === label,
+    ),
+  );
+  const project = host.projects.get(session.projectId);
+  if (sharingHosts.length === 0 || !project) return session.label;
+  const hostName = sharingHosts.some((other) => other.id !== host.id) ? host.name : undefined;
+  const projectName = NAVIGATION_PHRASES.projectName(project.name, hostName);
+  return NAVIGATION_PHRASES.sessionName(session.label, projectName);
+}
 
 export function hasFailed({ state }: Turn): boolean {
   return state === 'failed' || state === 'interrupted';
@@ -80,7 +95,7 @@ export function describeAttention(
   const entries = listAttentionEntries(sessions);
   return {
     parts: entries.map(({ target, reason }) =>
-      SESSION_PHRASES.attention[reason](target.session.label),
+      SESSION_PHRASES.attention[reason](getSessionName(target, state.hosts)),
     ),
     namedSessionId: entries.find(({ target }) => !isFocused(state, target.sessionId))?.target
       .sessionId,

@@ -3,6 +3,7 @@ import { describeError } from '../../logging/logger.ts';
 import { getDataPaths } from '../../storage/data-paths.ts';
 import type { PairedDevices } from '../../transport/device-authority.ts';
 import type { FeatureContext } from '../feature-context.ts';
+import { createUniqueName } from '../unique-name.ts';
 import { readDeviceList, writeDeviceList } from './device-list-file.ts';
 
 type DeviceRecord = Device & { publicKey: Uint8Array };
@@ -10,7 +11,7 @@ type DeviceRow = Omit<DeviceRecord, 'role' | 'isConnected'>;
 
 export interface DeviceRegistry extends PairedDevices {
   listDevices: () => Device[];
-  /** Resolves once the pairing is on disk. */
+  /** Numbers a name that another device has. Resolves once the pairing is on disk. */
   addDevice: (fields: Pick<DeviceRecord, 'name' | 'role' | 'publicKey'>) => Promise<void>;
   /** Throws `not_found`. */
   removeDevice: (deviceId: string) => void;
@@ -71,7 +72,11 @@ export function createDeviceRegistry(context: FeatureContext): DeviceRegistry {
     addDevice(fields) {
       const id = deriveId(fields.publicKey);
       const now = clock.now();
-      const record = { ...fields, id, pairedAt: now, lastSeenAt: now, isConnected: false };
+      const takenNames = [...records.values()]
+        .filter(({ role }) => role === fields.role)
+        .map(({ name }) => name);
+      const name = createUniqueName(fields.name, takenNames);
+      const record = { ...fields, id, name, pairedAt: now, lastSeenAt: now, isConnected: false };
       if (record.role === 'device') replace.run(record);
       saveDeviceList();
       records.set(id, record);

@@ -1,7 +1,9 @@
 import { basename } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { CommandError, createUuid, type Project } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
 import { createProjectRepository } from './project-repository.ts';
+import { qualifyNames } from './qualify-names.ts';
 import { resolveDirectory } from './resolve-directory.ts';
 
 type SessionDeleter = (projectId: string) => Promise<void>;
@@ -29,14 +31,27 @@ export function registerProjects({
     return project;
   }
 
-  function saveProject(project: Project): Project {
-    repository.saveProject(project);
-    eventLog.publish({ type: 'project.update', project });
-    return project;
+  const listProjects = (): Project[] => qualifyNames(repository.listProjects());
+
+  /** Publishes each project that `write` changes, which includes the names that it qualifies. */
+  function updateProjects(write: () => void): Project[] {
+    const previousProjects = new Map(listProjects().map((project) => [project.id, project]));
+    write();
+    const projects = listProjects();
+    for (const project of projects) {
+      if (!isDeepStrictEqual(project, previousProjects.get(project.id)))
+        eventLog.publish({ type: 'project.update', project });
+    }
+    return projects;
   }
 
-  eventLog.registerSnapshot('projects', repository.listProjects);
-  commands.registerRequest('project.list', () => ({ projects: repository.listProjects() }));
+  function saveProject(project: Project): Project {
+    const projects = updateProjects(() => repository.saveProject(project));
+    return projects.find(({ id }) => id === project.id) ?? project;
+  }
+
+  eventLog.registerSnapshot('projects', listProjects);
+  commands.registerRequest('project.list', () => ({ projects: listProjects() }));
 
   commands.registerTransaction('project.add', (input) => {
     const path = resolveDirectory(input.path, environment);
@@ -52,7 +67,7 @@ export function registerProjects({
 
   commands.registerEffect('project.remove', async ({ projectId }) => {
     await deleteSessions?.(getProject(projectId).id);
-    repository.deleteProject(projectId);
+    updateProjects(() => repository.deleteProject(projectId));
     eventLog.publish({ type: 'project.removed', projectId });
     return {};
   });

@@ -17,6 +17,8 @@ export interface SessionRepository {
   listSessions: () => Session[];
   /** Oldest first. */
   listSessionIds: (filter?: SessionFilter) => string[];
+  /** The labels of the other sessions in the project of `identity`. */
+  listSiblingLabels: (identity: SessionIdentity) => string[];
   listWorkDirs: () => Set<string>;
   readPage: PageReader<Session>;
   findSession: (sessionId: string) => Session | undefined;
@@ -64,6 +66,11 @@ export function createSessionRepository(storage: Storage): SessionRepository {
        WHERE project_id = coalesce(?, project_id) AND work_dir = coalesce(?, work_dir) ORDER BY rowid`,
     )
     .pluck();
+  const selectSiblingLabels = database
+    .prepare<[string, string], string>(
+      'SELECT label FROM sessions WHERE project_id = ? AND id != ?',
+    )
+    .pluck();
   const selectWorkDirs = database
     .prepare<[], string>('SELECT DISTINCT work_dir FROM sessions')
     .pluck();
@@ -102,6 +109,7 @@ export function createSessionRepository(storage: Storage): SessionRepository {
     listSessions: () => selectAll.all().map(toSession),
     listSessionIds: ({ projectId, workDir } = {}) =>
       selectIds.all(projectId ?? null, workDir ?? null),
+    listSiblingLabels: ({ projectId, id }) => selectSiblingLabels.all(projectId, id),
     listWorkDirs: () => new Set(selectWorkDirs.all()),
     readPage(request) {
       const { items, nextCursor } = readRows(request);

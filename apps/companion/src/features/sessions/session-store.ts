@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { CommandError, type Session, type SessionStats } from '@voice-coding/protocol';
 import type { FeatureContext } from '../feature-context.ts';
+import { createUniqueName } from '../unique-name.ts';
 import {
   createSessionRepository,
   type SessionIdentity,
@@ -22,6 +23,7 @@ export interface SessionStore extends Pick<
   getSession: (sessionId: string) => Session;
   findSession: (sessionId: string) => Session | undefined;
   listSessions: () => Session[];
+  /** Numbers a label that another session of the project has. */
   saveSession: (identity: SessionIdentity) => Session;
   removeSession: (sessionId: string) => void;
   /** Has no effect on a removed session. */
@@ -71,7 +73,8 @@ export function createSessionStore({ storage, eventLog, clock }: FeatureContext)
       return { items: items.map(applyUnsavedStatus), nextCursor };
     },
     saveSession(identity) {
-      repository.saveIdentity(identity, clock.now());
+      const label = createUniqueName(identity.label, repository.listSiblingLabels(identity));
+      repository.saveIdentity({ ...identity, label }, clock.now());
       const session = getSession(identity.id);
       eventLog.publish({ type: 'session.update', sessionId: session.id, session });
       return session;

@@ -18,7 +18,8 @@ import { HostAddressSheet } from './host-address-sheet.tsx';
 
 export function HostRow({ host }: { host: Host }): ReactNode {
   const { client, clock } = useServices();
-  const { name, address, lastSeenAt } = useStore(host.record);
+  const { name, address, lastSeenAt, deviceId } = useStore(host.record);
+  const deviceName = useStore(host.stores.devices, (devices) => devices.get(deviceId)?.name);
   const isConnected = useIsConnected(host);
   const [dialog, setDialog] = useState<'address' | 'unpair' | null>(null);
   const unpairing = useMutation({
@@ -35,6 +36,11 @@ export function HostRow({ host }: { host: Host }): ReactNode {
         <Text variant="code" color="textMuted" selectable>
           {formatHostAddress(address)}
         </Text>
+        {deviceName !== undefined && (
+          <Text variant="caption" color="textMuted">
+            Knows this device as “{deviceName}”
+          </Text>
+        )}
         <View style={styles.line}>
           <ConnectionIndicator host={host} />
           {!isConnected && (
