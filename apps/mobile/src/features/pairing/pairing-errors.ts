@@ -1,5 +1,6 @@
 import type { PairingFailure } from '@voice-coding/client';
 import { formatHostAddress, PIN_LENGTH, type HostAddress } from '@voice-coding/protocol';
+import { needsLocalNetworkPermission } from '../../platform/local-network.ts';
 import { UPDATE_TEXTS } from '../connection/connection-text.ts';
 
 export interface PairingErrors {
@@ -24,10 +25,14 @@ export function getPairingErrors(failure: PairingFailure, address: HostAddress):
       return { pin: 'This PIN has expired. Show a new one on your desktop.' };
     case 'closed':
       return { pin: 'Your desktop isn’t showing a PIN. Choose “Pair a device” there first.' };
-    case 'unreachable':
+    case 'unreachable': {
+      const permissionText = needsLocalNetworkPermission()
+        ? ' Local Network must also be on for this app in Settings.'
+        : '';
       return {
-        address: `The desktop at ${formatHostAddress(address)} is unreachable. Check that the desktop app is running and that both devices are on the same network or VPN.`,
+        address: `The desktop at ${formatHostAddress(address)} is unreachable. Check that the desktop app is running and that both devices are on the same network or VPN.${permissionText}`,
       };
+    }
     case 'incompatible':
       return { form: UPDATE_TEXTS[failure.outdatedSide] };
     case 'failed':

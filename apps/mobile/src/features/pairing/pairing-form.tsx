@@ -13,6 +13,7 @@ import {
   typography,
 } from '../../design-system/index.ts';
 import { openProjects } from '../../navigation/navigation.ts';
+import { retryAfterLocalNetworkAlert } from '../../platform/local-network.ts';
 import { useCountdown, useServices } from '../../services/index.ts';
 import { parseDesktopAddress } from './desktop-address.ts';
 import { getPairingErrors, type PairingErrors } from './pairing-errors.ts';
@@ -23,7 +24,7 @@ interface PairingFormProps {
 }
 
 export function PairingForm({ initialAddress, initialPin }: PairingFormProps): ReactNode {
-  const { client } = useServices();
+  const { client, clock } = useServices();
   const pinField = useRef<ComponentRef<typeof TextInput>>(null);
   const [addressText, setAddressText] = useState(initialAddress);
   const [pin, setPin] = useState(initialPin);
@@ -39,7 +40,11 @@ export function PairingForm({ initialAddress, initialPin }: PairingFormProps): R
     setIsPairing(true);
     try {
       const address = parseDesktopAddress(addressText);
-      const result = await client.pair(address, { pin });
+      const result = await retryAfterLocalNetworkAlert(
+        clock,
+        () => client.pair(address, { pin }),
+        (attempt) => !attempt.ok && attempt.failure.reason === 'unreachable',
+      );
       if (result.ok) openProjects();
       else setErrors(getPairingErrors(result.failure, address));
     } catch (error) {
