@@ -211,3 +211,34 @@ test('a diff of 300 files and 5 MB loads what is near the screen, and voice work
     panel.getByRole('button', { name: /^module-399/, expanded: false }),
   ).toBeInViewport();
 });
+
+test('a wrapped line continues at its own indentation', async ({ page, session }) => {
+  const code = 'word '.repeat(30).trim();
+  createRepositoryDriver(session.workDir).writeFiles({ 'a.txt': `flush\n      ${code}\n` });
+  const panel = await openDiffPanel(page);
+
+  const flushBox = await panel.getByText('flush', { exact: true }).boundingBox();
+  const wrappedBox = await panel.getByText(code, { exact: true }).boundingBox();
+  expect(wrappedBox.height).toBeGreaterThan(2 * flushBox.height);
+  expect(wrappedBox.x - flushBox.x).toBeGreaterThan(40);
+});
+
+test('a new first file appears at the top, and does not move a scrolled list', async ({
+  page,
+  session,
+}) => {
+  const repository = createRepositoryDriver(session.workDir);
+  const lines = Array.from({ length: 80 }, (_, index) => `row ${index + 1}\n`);
+  repository.writeFiles({ 'z.txt': lines.join('') });
+  const panel = await openDiffPanel(page);
+  const getLine = (name) => panel.getByRole('button', { name: `Added line ${name}`, exact: true });
+  await expect(getLine('1: row 1')).toBeInViewport();
+
+  repository.writeFiles({ 'b.txt': 'second\n' });
+  await expect(getLine('1: second')).toBeInViewport();
+
+  await scrollUntilVisible(panel.getByRole('group', { name: 'Changes' }), getLine('80: row 80'));
+  repository.writeFiles({ 'a.txt': 'first\n'.repeat(15) });
+  await expect(panel.getByText('3 files')).toBeVisible();
+  await expect(getLine('80: row 80')).toBeInViewport();
+});

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import {
   Banner,
   createStyles,
+  getFontScale,
   IconButton,
   SegmentedControl,
   spacing,
@@ -32,6 +33,8 @@ import { CommitSheet } from './commit-sheet.tsx';
 import { useChangedFiles } from './use-changed-files.ts';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 800;
+/** For three full scope labels at the default font size. */
+const MIN_FULL_LABELS_WIDTH = 360;
 
 const SCOPE_OPTIONS = [
   { value: 'workingTree', label: 'Working tree' },
@@ -40,7 +43,7 @@ const SCOPE_OPTIONS = [
 ] as const;
 
 /** Four full labels do not fit on a phone. */
-const SCOPE_OPTIONS_WITH_BRANCH = [
+const SHORT_SCOPE_OPTIONS = [
   { value: 'workingTree', label: 'Working' },
   { value: 'branch', label: 'Branch' },
   { value: 'session', label: 'Session' },
@@ -81,6 +84,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'finder' | 'commit' | 'branch' | null>(null);
   const [commentedLine, setCommentedLine] = useState<SourceLine | null>(null);
   const [isWide, setIsWide] = useState(false);
+  const [isNarrow, setIsNarrow] = useState(false);
 
   const focus = useStore(diffFocusStore, (value) =>
     value?.sessionId === sessionId ? value : null,
@@ -90,6 +94,7 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   const scope = isAvailable[selectedScope] ? selectedScope : defaultScope;
   const query = useChangedFiles(scope, isVisible);
   const changes = query.data;
+  const scopeOptions = hasBase || isNarrow ? SHORT_SCOPE_OPTIONS : SCOPE_OPTIONS;
   const openBranchSheet = (): void => setOpenSheet('branch');
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -130,16 +135,15 @@ export function DiffPanel({ isVisible }: PanelProps): ReactNode {
   return (
     <View
       style={styles.panel}
-      onLayout={(event) => setIsWide(event.nativeEvent.layout.width >= MIN_SIDE_BY_SIDE_WIDTH)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setIsWide(layout.width >= MIN_SIDE_BY_SIDE_WIDTH);
+        setIsNarrow(layout.width < MIN_FULL_LABELS_WIDTH * getFontScale());
+      }}
     >
       <View style={styles.toolbar}>
         <SegmentedControl
           label="Changes to show"
-          options={
-            hasBase
-              ? SCOPE_OPTIONS_WITH_BRANCH
-              : SCOPE_OPTIONS.filter(({ value }) => isAvailable[value])
-          }
+          options={scopeOptions.filter(({ value }) => isAvailable[value])}
           value={scope}
           onChange={(value) => selectDiffScope(sessionId, value)}
           style={styles.scopes}

@@ -1,7 +1,13 @@
 import { MAX_DISPLAYED_LINE_LENGTH } from '@voice-coding/protocol';
 import { memo, useState, type ReactNode } from 'react';
-import { Pressable, Text, View } from 'react-native';
-import { applyOpacity, createStyles, spacing, typography } from '../../design-system/index.ts';
+import { Text, View } from 'react-native';
+import {
+  applyOpacity,
+  createStyles,
+  spacing,
+  Touchable,
+  typography,
+} from '../../design-system/index.ts';
 import { getCodeSpans } from './code-spans.ts';
 import { findChangedRanges } from './find-changed-ranges.ts';
 import { useTokenStyles } from './use-token-styles.ts';
@@ -11,6 +17,7 @@ import { useTokenizer } from './use-tokenizer.ts';
 const PREVIEW_LENGTH = 80;
 const MIN_DIGIT_COUNT = 2;
 const NO_BREAK_SPACE = '\u00A0';
+const TAB = '    ';
 const MARKERS = { context: NO_BREAK_SPACE, added: '+', removed: '−' };
 const LINE_LABELS = { context: 'Line', added: 'Added line', removed: 'Removed line' };
 
@@ -36,7 +43,12 @@ function truncateLine(text: string): string {
   return text.length > MAX_DISPLAYED_LINE_LENGTH ? text.slice(0, PREVIEW_LENGTH) : text;
 }
 
-/** Wraps instead of scrolling sideways, so that a narrow panel hides nothing. */
+function splitIndent(text: string): { indent: string; code: string } {
+  const code = text.replace(/^[ \t]+/, '');
+  return { indent: text.slice(0, text.length - code.length), code };
+}
+
+/** Wraps at its own indentation instead of scrolling sideways, so that a narrow panel hides nothing. */
 export const CodeLine = memo(function CodeLine({
   digitCount,
   gutterNumber,
@@ -51,10 +63,14 @@ export const CodeLine = memo(function CodeLine({
   // Holds the text instead of a flag, because the list reuses this component for other lines.
   const [expandedText, setExpandedText] = useState<string>();
   const text = expandedText === line.text ? line.text : truncateLine(line.text);
-  const changedRanges =
+  const { indent, code } = splitIndent(text);
+  const counterpart =
     kind === 'context' || counterpartText === undefined
-      ? []
-      : findChangedRanges(kind, text, truncateLine(counterpartText));
+      ? undefined
+      : splitIndent(truncateLine(counterpartText));
+  const changedRanges =
+    kind !== 'context' && counterpart ? findChangedRanges(kind, code, counterpart.code) : [];
+  const isReindented = counterpart?.code === code && counterpart.indent !== indent;
   const changedStyle = kind === 'added' ? styles.addedWords : styles.removedWords;
 
   const content = (
@@ -67,8 +83,13 @@ export const CodeLine = memo(function CodeLine({
           NO_BREAK_SPACE +
           MARKERS[kind]}
       </Text>
+      {indent !== '' && (
+        <Text numberOfLines={1} style={[styles.indent, isReindented && changedStyle]}>
+          {indent.replaceAll('\t', TAB).replaceAll(' ', NO_BREAK_SPACE)}
+        </Text>
+      )}
       <Text style={styles.code}>
-        {getCodeSpans(tokenizeLine(path, text), changedRanges).map((span, index) => {
+        {getCodeSpans(tokenizeLine(path, code), changedRanges).map((span, index) => {
           const style = span.isChanged
             ? changedStyle
             : span.kind !== 'plain' && tokenStyles[span.kind];
@@ -97,33 +118,37 @@ export const CodeLine = memo(function CodeLine({
   const lineStyle = [styles.line, kind !== 'context' && styles[kind]];
   if (!onPress) return <View style={lineStyle}>{content}</View>;
   return (
-    <Pressable
-      role="button"
-      aria-label={`${LINE_LABELS[kind]} ${gutterNumber ?? lineNumber}: ${text.trim()}`}
+    <Touchable
+      label={`${LINE_LABELS[kind]} ${gutterNumber ?? lineNumber}: ${text.trim()}`}
       accessibilityHint="Writes a comment to the agent"
       onPress={() => onPress(line)}
-      style={({ pressed }) => [lineStyle, pressed && styles.pressed]}
+      style={lineStyle}
     >
       {content}
-    </Pressable>
+    </Touchable>
   );
 });
 
 const useStyles = createStyles(({ colors }) => ({
   line: {
     flexGrow: 1,
+    minHeight: 0,
     flexDirection: 'row',
-    gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
-    outlineColor: colors.accent,
     outlineOffset: -2,
   },
   added: { backgroundColor: applyOpacity(colors.success, 0.12) },
   removed: { backgroundColor: applyOpacity(colors.danger, 0.12) },
-  pressed: { backgroundColor: applyOpacity(colors.accent, 0.2) },
-  gutter: { ...typography.code, color: colors.textMuted, userSelect: 'none' },
+  gutter: {
+    ...typography.code,
+    marginRight: spacing.sm,
+    color: colors.textMuted,
+    userSelect: 'none',
+  },
   changedGutter: { color: colors.textSecondary },
+  // The limit leaves room for deeply nested code. The colour hides the ellipsis that it causes.
+  indent: { ...typography.code, flexShrink: 0, maxWidth: '50%', color: 'transparent' },
   code: { ...typography.code, flex: 1, minWidth: 0, color: colors.text, writingDirection: 'ltr' },
   // Over the line's tint, these add up to 36%.
   addedWords: { backgroundColor: applyOpacity(colors.success, 0.27) },

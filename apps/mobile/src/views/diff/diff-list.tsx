@@ -69,6 +69,8 @@ export function DiffList<Section extends DiffSection>({
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       stickyHeaderIndices={isScrolled ? headerIndices : undefined}
+      // At the top, an anchored position would leave new files above the viewport.
+      maintainVisibleContentPosition={{ disabled: !isScrolled }}
       onLoad={() => setIsLoaded(true)}
       onScroll={(event) => {
         topRowRef.current = rows[listRef.current?.getFirstVisibleIndex() ?? 0];
