@@ -88,7 +88,7 @@ export function BranchPlanSheet({ action, onClose }: BranchPlanSheetProps): Reac
         <Button
           label={ACTION_LABELS[action]}
           variant="primary"
-          disabled={draft.message.length > MAX_COMMIT_MESSAGE_LENGTH}
+          disabled={!start.canSubmit || draft.message.length > MAX_COMMIT_MESSAGE_LENGTH}
           isLoading={start.isPending}
           onPress={() => confirmPlan(plan)}
         />

@@ -85,6 +85,7 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
     <>
       <TextField
         label="Commit message"
+        placeholder="What changed, and why"
         multiline
         maxLength={MAX_COMMIT_MESSAGE_LENGTH}
         value={message}
@@ -113,7 +114,7 @@ export function CommitSheet({ suggestedFiles, onClose }: CommitSheetProps): Reac
       <Button
         label={`Commit ${formatFileCount(selectedFiles.length)}`}
         variant="primary"
-        disabled={!isMessageValid || selectedFiles.length === 0}
+        disabled={!commit.canSubmit || !isMessageValid || selectedFiles.length === 0}
         isLoading={commit.isPending}
         onPress={submitCommit}
       />

@@ -4,8 +4,15 @@ import { useEffect, useState, type ComponentProps, type ReactNode } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner, Sheet, showToast, Text } from '../../design-system/index.ts';
+import { selectTab } from '../../navigation/layout-store.ts';
 import { openSystemBrowser } from '../../platform/system-browser.ts';
-import { showErrorToast, useCommand, useItems, useSessionScope } from '../../services/index.ts';
+import {
+  showErrorToast,
+  useCommand,
+  useIsConnected,
+  useItems,
+  useSessionScope,
+} from '../../services/index.ts';
 import { describeOutboxRefusal } from '../prompts/describe-refusal.ts';
 import { showTerminal } from '../terminals/terminal-selection.ts';
 
@@ -13,6 +20,7 @@ import { showTerminal } from '../terminals/terminal-selection.ts';
 const STALL_DELAY_MS = 15_000;
 const STALL_TEXT =
   'Still running. It may be waiting for a hook, or for a passphrase on your desktop.';
+const OFFLINE_TEXT = 'It continues on your desktop. The result appears when you reconnect.';
 const MAX_DETAIL_LENGTH = 120;
 const TONES = {
   running: 'info',
@@ -50,13 +58,16 @@ export function OperationBanner({ operation, style }: OperationBannerProps): Rea
   const dismissal = useCommand(host, 'gitOperation.dismiss');
   const setup = useCommand(host, 'worktree.runSetup');
   const [delegatedId, setDelegatedId] = useState<string>();
-  const isStalled = useIsStalled(operation);
+  const isConnected = useIsConnected(host);
+  const isStalled = useIsStalled(operation) && isConnected;
   const isRunning = state === 'running';
 
   function sendToAgent(prompt: string): void {
     const result = host.outbox.send({ sessionId, text: prompt });
-    if (result.ok) setDelegatedId(operationId);
-    else showToast(describeOutboxRefusal(result.reason), 'danger');
+    if (result.ok) {
+      setDelegatedId(operationId);
+      selectTab(sessionId, 'chat');
+    } else showToast(describeOutboxRefusal(result.reason), 'danger');
   }
 
   const actions: BannerActions[number][] = [];
@@ -79,13 +90,14 @@ export function OperationBanner({ operation, style }: OperationBannerProps): Rea
     });
 
   const lastLine = output.slice(output.lastIndexOf('\n') + 1).slice(0, MAX_DETAIL_LENGTH);
+  const progressText = isStalled ? STALL_TEXT : lastLine || undefined;
   return (
     <>
       <Banner
         tone={TONES[state]}
         icon={isRunning ? Loader : undefined}
         message={text}
-        detail={isStalled ? STALL_TEXT : lastLine || undefined}
+        detail={isRunning && !isConnected ? OFFLINE_TEXT : progressText}
         actions={actions}
         onDismiss={isRunning ? undefined : () => dismissal.mutate({ sessionId, operationId })}
         style={style}

@@ -10,6 +10,7 @@ import {
   useSessionScope,
 } from '../../services/index.ts';
 
+const OFFLINE_TEXT = 'Your desktop isn’t connected. You can continue once it’s back.';
 const UNKNOWN_OUTCOME_TEXT =
   'Your desktop isn’t connected. If this has reached it, it continues there, and the result appears when you reconnect.';
 
@@ -19,7 +20,9 @@ interface OperationCommand<Input> {
   /** The one that the latest `submit` has started. */
   operation: GitOperation | undefined;
   isPending: boolean;
-  /** Why no operation has started. */
+  /** False without a connection, since a new `submit` would hide the outcome of the previous one. */
+  canSubmit: boolean;
+  /** Why no operation has started, or can start. */
   errorText: string | undefined;
 }
 
@@ -45,7 +48,7 @@ export function useOperationCommand<Type extends 'git.commit' | 'branch.start'>(
   });
 
   function describeError(): string | undefined {
-    if (!error || startedId === operationId) return undefined;
+    if (!error || startedId === operationId) return isConnected ? undefined : OFFLINE_TEXT;
     if (!isOfflineError(error)) return getErrorText(error);
     return isConnected ? 'This didn’t reach your desktop. Try again.' : UNKNOWN_OUTCOME_TEXT;
   }
@@ -59,6 +62,7 @@ export function useOperationCommand<Type extends 'git.commit' | 'branch.start'>(
     },
     operation,
     isPending: isPending || operation?.state === 'running',
+    canSubmit: isConnected,
     errorText: describeError(),
   };
 }
