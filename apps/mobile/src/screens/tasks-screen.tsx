@@ -44,7 +44,7 @@ function ProjectTasks({ host, projectId }: { host: Host; projectId: string }): R
         <Header title="Tasks" subtitle={projectName} onBack={goBack} actions={newTaskButton} />
       }
     >
-      <ConnectionBanner host={host} style={styles.banner} />
+      {tasks.length > 0 && <ConnectionBanner host={host} style={styles.banner} />}
       {tasks.length > 0 ? (
         <TaskList host={host} tasks={tasks} query={query} />
       ) : (

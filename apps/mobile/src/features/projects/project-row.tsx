@@ -3,12 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, ListRow, spacing, StatusIndicator, Text } from '../../design-system/index.ts';
-import { openProject } from '../../navigation/navigation.ts';
+import type { ProjectKey } from '../../navigation/navigation.ts';
 import { useItems, useKnownProjectItems } from '../../services/index.ts';
 import { summarizeSessions } from '../sessions/session-status.ts';
 import type { HostProject } from './use-all-projects.ts';
 
-export function ProjectRow({ host, project }: HostProject): ReactNode {
+interface ProjectRowProps extends HostProject {
+  onOpen: (key: ProjectKey) => void;
+}
+
+export function ProjectRow({ host, project, onOpen }: ProjectRowProps): ReactNode {
   const { items: sessions, isLoaded } = useKnownProjectItems(host.stores.sessions, project.id);
   const indicators = summarizeSessions(sessions, useItems(host.stores.questions), isLoaded);
   const unreadCount = sessions.filter(({ unread }) => unread).length;
@@ -19,7 +23,7 @@ export function ProjectRow({ host, project }: HostProject): ReactNode {
     <ListRow
       title={project.name}
       accessibilityLabel={[project.name, ...descriptions].join(', ')}
-      onPress={() => openProject({ hostId: host.id, projectId: project.id })}
+      onPress={() => onOpen({ hostId: host.id, projectId: project.id })}
       subtitle={
         <>
           <View style={styles.indicators}>

@@ -101,7 +101,7 @@ export function NewSessionSheet({
     <FormSheet
       title="New session"
       onClose={onClose}
-      hasUnsavedInput={Boolean(typedLabel) && !creation.isPending}
+      hasUnsavedInput={Boolean(typedLabel ?? typedSetupCommand) && !creation.isPending}
       footer={footer}
     >
       <LabelField

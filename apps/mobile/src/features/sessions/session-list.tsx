@@ -1,16 +1,29 @@
 import type { Host } from '@voice-coding/client';
 import type { Session } from '@voice-coding/protocol';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
-import { spacing, Switch } from '../../design-system/index.ts';
-import { useProjectItems } from '../../services/index.ts';
+import {
+  createStyles,
+  Menu,
+  radius,
+  spacing,
+  SwipeToDelete,
+  Switch,
+  Text,
+} from '../../design-system/index.ts';
+import { useCommandQuery, useItems, useProjectItems } from '../../services/index.ts';
 import { settingsStore, updateSettings } from '../../services/settings-store.ts';
 import { ScreenState } from '../connection/screen-state.tsx';
 import { DeleteSessionDialog } from './delete-session-dialog.tsx';
 import { RenameSessionSheet } from './rename-session-sheet.tsx';
+import { GROUP_TITLES, type SessionEntry } from './session-entries.ts';
 import { SessionRow } from './session-row.tsx';
+import { useSessionEntries } from './use-session-entries.ts';
+import { useStableEntries } from './use-stable-entries.ts';
 
 const NO_SESSIONS = {
   icon: MessagesSquare,
@@ -30,78 +43,112 @@ interface SessionListProps {
   onOpen: (session: Session) => void;
 }
 
-function compareByRecency(left: Session, right: Session): number {
-  return (right.lastMessageAt ?? right.updatedAt) - (left.lastMessageAt ?? left.updatedAt);
-}
-
 export function SessionList({
   host,
   projectId,
   selectedSessionId,
   onOpen,
 }: SessionListProps): ReactNode {
+  const styles = useStyles();
   const activeOnly = useStore(settingsStore, (settings) => settings.activeOnly);
   const { items: sessions, query } = useProjectItems(host.stores.sessions, projectId);
-  const [sessionToRename, setSessionToRename] = useState<Session | null>(null);
-  const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
-  const listedSessions = sessions
-    .filter(({ status }) => !activeOnly || status !== 'finished')
-    .sort(compareByRecency);
+  const agentList = useCommandQuery(host, 'agent.list', {}, { staleTime: Infinity });
+  const cachedAgents = useItems(host.stores.customAgents);
+  const agents = agentList.data?.agents ?? cachedAgents;
+  const [dialog, setDialog] = useState<{ kind: 'rename' | 'delete'; session: Session }>();
+  const list = useStableEntries(useSessionEntries(host, sessions));
+  const entries = list.entries.filter(
+    ({ session }) => !activeOnly || session.status !== 'finished',
+  );
 
+  function renderEntry({ item: entry, index }: ListRenderItemInfo<SessionEntry>): ReactElement {
+    const { session, group } = entry;
+    const isFirst = entries[index - 1]?.group !== group;
+    const isLast = entries[index + 1]?.group !== group;
+    const confirmDeletion = (): void => setDialog({ kind: 'delete', session });
+    const menuItems = [
+      { label: 'Rename', icon: Pencil, onSelect: () => setDialog({ kind: 'rename', session }) },
+      { label: 'Delete', icon: Trash, isDestructive: true, onSelect: confirmDeletion },
+    ];
+    return (
+      <>
+        {isFirst && (
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="section"
+            color={group === 'blocked' ? 'warning' : 'textMuted'}
+            style={[styles.heading, index > 0 && styles.laterHeading]}
+          >
+            {GROUP_TITLES[group]}
+          </Text>
+        )}
+        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+          <SwipeToDelete onDelete={() => list.isTouchMisaimed() || confirmDeletion()}>
+            <SessionRow
+              entry={entry}
+              origin={agents.find(({ id }) => id === session.agentId)?.name ?? session.agentId}
+              isSelected={session.id === selectedSessionId}
+              menu={<Menu label={`Actions for ${session.label}`} items={menuItems} />}
+              onPress={() => list.isTouchMisaimed() || onOpen(session)}
+            />
+          </SwipeToDelete>
+        </View>
+      </>
+    );
+  }
+
+  const filter = (
+    <Switch
+      label="Active only"
+      value={activeOnly}
+      onChange={(value) => updateSettings({ activeOnly: value })}
+      style={styles.filter}
+    />
+  );
+  const SessionDialog = dialog?.kind === 'rename' ? RenameSessionSheet : DeleteSessionDialog;
   return (
     <>
-      {sessions.length > 0 && (
-        <Switch
-          label="Active only"
-          value={activeOnly}
-          onChange={(value) => updateSettings({ activeOnly: value })}
-          style={styles.filter}
-        />
-      )}
-      {listedSessions.length === 0 ? (
-        <ScreenState
-          host={host}
-          query={query}
-          empty={sessions.length > 0 ? NO_ACTIVE_SESSIONS : NO_SESSIONS}
-        />
-      ) : (
+      <View {...list.containerProps} style={styles.container}>
         <FlatList
-          data={listedSessions}
+          data={entries}
+          keyExtractor={({ session }) => session.id}
+          renderItem={renderEntry}
+          windowSize={5}
           contentContainerStyle={styles.list}
-          ListFooterComponent={
-            query.isSuccess ? undefined : <ScreenState host={host} query={query} isInline />
-          }
-          renderItem={({ item }) => (
-            <SessionRow
+          ListHeaderComponent={list.entries.length > 0 ? filter : undefined}
+          ListEmptyComponent={
+            <ScreenState
               host={host}
-              session={item}
-              isSelected={item.id === selectedSessionId}
-              onOpen={onOpen}
-              onRename={setSessionToRename}
-              onDelete={setSessionToDelete}
+              query={query}
+              empty={list.entries.length > 0 ? NO_ACTIVE_SESSIONS : NO_SESSIONS}
             />
-          )}
+          }
+          ListFooterComponent={
+            query.isSuccess || entries.length === 0 ? undefined : (
+              <ScreenState host={host} query={query} isInline />
+            )
+          }
         />
-      )}
-      {sessionToRename && (
-        <RenameSessionSheet
-          host={host}
-          session={sessionToRename}
-          onClose={() => setSessionToRename(null)}
-        />
-      )}
-      {sessionToDelete && (
-        <DeleteSessionDialog
-          host={host}
-          session={sessionToDelete}
-          onClose={() => setSessionToDelete(null)}
-        />
+      </View>
+      {dialog && (
+        <SessionDialog host={host} session={dialog.session} onClose={() => setDialog(undefined)} />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  filter: { marginHorizontal: spacing.sm, paddingVertical: spacing.xs, paddingRight: spacing.sm },
-  list: { gap: spacing.sm, padding: spacing.sm },
-});
+const useStyles = createStyles(({ colors }) => ({
+  filter: { marginBottom: spacing.xs, paddingVertical: 0, paddingHorizontal: spacing.sm },
+  container: { flex: 1 },
+  list: { flexGrow: 1, padding: spacing.sm, paddingTop: 0 },
+  heading: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  laterHeading: { paddingTop: spacing.lg },
+  row: { overflow: 'hidden', borderWidth: 1, borderBottomWidth: 0, borderColor: colors.border },
+  firstRow: { borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+  },
+}));

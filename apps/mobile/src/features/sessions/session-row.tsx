@@ -1,79 +1,125 @@
-import type { Host } from '@voice-coding/client';
-import type { Session } from '@voice-coding/protocol';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactNode } from 'react';
+import GitBranch from 'lucide-react-native/icons/git-branch';
+import { useId, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
-  Card,
+  applyOpacity,
   createStyles,
   formatTimestamp,
   Icon,
-  ListRow,
-  Menu,
   spacing,
   StatusIndicator,
-  SwipeToDelete,
   Text,
+  Touchable,
 } from '../../design-system/index.ts';
-import { useItems, useServices } from '../../services/index.ts';
-import { getSessionIndicator } from './session-status.ts';
+import { useServices } from '../../services/index.ts';
+import type { SessionEntry } from './session-entries.ts';
+import { summarizeReply } from './summarize-reply.ts';
 
 interface SessionRowProps {
-  host: Host;
-  session: Session;
-  isSelected: boolean;
-  onOpen: (session: Session) => void;
-  onRename: (session: Session) => void;
-  onDelete: (session: Session) => void;
+  entry: SessionEntry;
+  /** Precedes the branch: the agent's name, or the project's in a list of several projects. */
+  origin: string;
+  isSelected?: boolean;
+  /** A control at the end of the row. */
+  menu?: ReactNode;
+  onPress: () => void;
 }
 
-export const SessionRow = memo(function SessionRow({
-  host,
-  session,
-  isSelected,
-  onOpen,
-  onRename,
-  onDelete,
+export function SessionRow({
+  entry: { session, indicator, preview, isPreviewPlain },
+  origin,
+  isSelected = false,
+  menu,
+  onPress,
 }: SessionRowProps): ReactNode {
   const styles = useStyles();
   const { clock } = useServices();
-  const indicator = getSessionIndicator(session, useItems(host.stores.questions));
-  const time =
-    session.lastMessageAt === null ? null : formatTimestamp(session.lastMessageAt, clock.now());
-  const nameParts = [session.label, indicator.label, time, session.unread && 'unread'];
-  const menuItems = [
-    { label: 'Rename', icon: Pencil, onSelect: () => onRename(session) },
-    { label: 'Delete', icon: Trash, isDestructive: true, onSelect: () => onDelete(session) },
-  ];
-  return (
-    <Card style={isSelected && styles.selected}>
-      <SwipeToDelete onDelete={() => onDelete(session)}>
-        <ListRow
-          title={session.label}
-          accessibilityLabel={nameParts.filter(Boolean).join(', ')}
-          isSelected={isSelected}
-          onPress={() => onOpen(session)}
-          subtitle={
-            <View style={styles.details}>
-              <StatusIndicator {...indicator} />
-              {time !== null && (
-                <Text variant="caption" color="textMuted">
-                  {time}
-                </Text>
-              )}
-            </View>
-          }
-          accessory={session.unread && <Icon icon={BellRing} color="warning" size={18} />}
-          actions={<Menu label={`Actions for ${session.label}`} items={menuItems} />}
-        />
-      </SwipeToDelete>
-    </Card>
+  const descriptionId = useId();
+  const { label, unread, lastMessageAt, branch, linesAdded, linesRemoved } = session;
+  const time = lastMessageAt === null ? null : formatTimestamp(lastMessageAt, clock.now());
+  const previewText = useMemo(
+    () => (preview && !isPreviewPlain ? summarizeReply(preview) : preview),
+    [preview, isPreviewPlain],
   );
-});
+  const lineCounts = linesAdded + linesRemoved > 0 && `+${linesAdded} −${linesRemoved}`;
+  return (
+    <View style={isSelected && styles.selected}>
+      <Touchable
+        label={[label, indicator.label, time, unread && 'unread'].filter(Boolean).join(', ')}
+        accessibilityHint={[previewText, origin, branch, lineCounts].filter(Boolean).join(', ')}
+        aria-describedby={descriptionId}
+        aria-current={isSelected}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <View style={[styles.heading, Boolean(menu) && styles.besideMenu]}>
+          <Text isBold numberOfLines={2}>
+            {label}
+          </Text>
+          <View style={[styles.line, styles.wrapping]}>
+            <StatusIndicator {...indicator} />
+            {time !== null && (
+              <Text variant="caption" color="textMuted">
+                {time}
+              </Text>
+            )}
+            {unread && <Icon icon={BellRing} color="warning" size={16} />}
+          </View>
+        </View>
+        <View id={descriptionId} style={styles.description}>
+          {Boolean(previewText) && (
+            <Text variant="label" color="textSecondary" numberOfLines={2}>
+              {previewText}
+            </Text>
+          )}
+          <View style={styles.line}>
+            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.origin}>
+              {origin}
+            </Text>
+            {branch !== '' && (
+              <View style={styles.branch}>
+                <Icon icon={GitBranch} color="textMuted" size={12} />
+                <Text
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={1}
+                  style={styles.shrinking}
+                >
+                  {branch}
+                </Text>
+              </View>
+            )}
+            {lineCounts && (
+              <Text variant="caption" isBold numberOfLines={1} style={styles.lineCounts}>
+                <Text variant="caption" color="success" isBold>{`+${linesAdded} `}</Text>
+                <Text variant="caption" color="danger" isBold>{`−${linesRemoved}`}</Text>
+              </Text>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      {Boolean(menu) && <View style={styles.menu}>{menu}</View>}
+    </View>
+  );
+}
 
 const useStyles = createStyles(({ colors }) => ({
-  selected: { borderColor: colors.accent },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  selected: { backgroundColor: applyOpacity(colors.accent, 0.1) },
+  content: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    outlineOffset: -2,
+  },
+  heading: { gap: 2 },
+  besideMenu: { paddingRight: spacing.xl },
+  description: { gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  shrinking: { flexShrink: 1 },
+  origin: { flexShrink: 1, maxWidth: '60%' },
+  branch: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, minWidth: spacing.xxl },
+  lineCounts: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  menu: { position: 'absolute', top: 2, right: 0 },
 }));

@@ -1,7 +1,7 @@
 import type { Question, Session, SessionStatus } from '@voice-coding/protocol';
 import type { ColorName } from '../../design-system/index.ts';
 
-interface Indicator {
+export interface Indicator {
   label: string;
   color: ColorName;
 }

@@ -2,6 +2,7 @@ import { sendMessage, type Host } from '@voice-coding/client';
 import type { Task } from '@voice-coding/protocol';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   ListRow,
   Section,
@@ -12,10 +13,11 @@ import {
 } from '../../design-system/index.ts';
 import { selectTab } from '../../navigation/layout-store.ts';
 import { openSession } from '../../navigation/navigation.ts';
-import { useItems, useProjectItems } from '../../services/index.ts';
+import { useProjectItems } from '../../services/index.ts';
 import { ScreenState } from '../connection/screen-state.tsx';
 import { describeOutboxRefusal } from '../prompts/describe-refusal.ts';
-import { getSessionIndicator } from '../sessions/session-status.ts';
+import { useSessionEntries } from '../sessions/use-session-entries.ts';
+import { useStableEntries } from '../sessions/use-stable-entries.ts';
 
 const NO_SESSIONS = {
   icon: MessagesSquare,
@@ -35,9 +37,12 @@ function formatTaskPrompt({ id, description }: Task): string {
 
 export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): ReactNode {
   const { items: sessions, query } = useProjectItems(host.stores.sessions, task.projectId);
-  const questions = useItems(host.stores.questions);
+  const { entries, containerProps, isTouchMisaimed } = useStableEntries(
+    useSessionEntries(host, sessions),
+  );
 
   function sendTask(sessionId: string): void {
+    if (isTouchMisaimed()) return;
     const result = sendMessage(host, { sessionId, text: formatTaskPrompt(task) });
     if (result.ok) {
       onClose();
@@ -52,10 +57,9 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
         {task.description}
       </Text>
       {sessions.length > 0 && (
-        <Section title="Sessions">
-          {sessions.map((session) => {
-            const indicator = getSessionIndicator(session, questions);
-            return (
+        <View {...containerProps}>
+          <Section title="Sessions">
+            {entries.map(({ session, indicator }) => (
               <ListRow
                 key={session.id}
                 title={session.label}
@@ -63,9 +67,9 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
                 accessibilityLabel={`${session.label}, ${indicator.label}`}
                 onPress={() => sendTask(session.id)}
               />
-            );
-          })}
-        </Section>
+            ))}
+          </Section>
+        </View>
       )}
       {(sessions.length === 0 || !query.isSuccess) && (
         <ScreenState host={host} query={query} empty={NO_SESSIONS} isInline={sessions.length > 0} />

@@ -1,7 +1,7 @@
 import type { Host } from '@voice-coding/client';
 import { router } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Section, spacing } from '../../design-system/index.ts';
@@ -11,9 +11,18 @@ import { ScreenState } from '../../features/connection/screen-state.tsx';
 import { ProjectRow } from '../../features/projects/project-row.tsx';
 import { useAllProjects } from '../../features/projects/use-all-projects.ts';
 import { OrphanedMessageBanner } from '../../features/prompts/orphaned-message-banner.tsx';
+import type { ProjectKey } from '../../navigation/navigation.ts';
+
+interface HostProjectsProps {
+  host: Host;
+  onOpen: (key: ProjectKey) => void;
+}
 
 /** One host's active projects. */
-export function HostProjects({ host }: { host: Host }): ReactNode {
+export const HostProjects = memo(function HostProjects({
+  host,
+  onOpen,
+}: HostProjectsProps): ReactNode {
   const { name, role } = useStore(host.record);
   const projects = useAllProjects().filter((entry) => entry.host === host);
   const activeProjects = projects.filter(({ project }) => project.active);
@@ -38,11 +47,11 @@ export function HostProjects({ host }: { host: Host }): ReactNode {
       <Section title={name} accessory={<ConnectionIndicator host={host} />}>
         {activeProjects.length === 0 && <ScreenState host={host} empty={empty} />}
         {activeProjects.map((entry) => (
-          <ProjectRow key={entry.project.id} {...entry} />
+          <ProjectRow key={entry.project.id} {...entry} onOpen={onOpen} />
         ))}
       </Section>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ host: { gap: spacing.lg } });

@@ -1,18 +1,39 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useIsFocused } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import type { ReactNode } from 'react';
-import { Header, IconButton, Menu, Screen } from '../../design-system/index.ts';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Header, IconButton, Menu, Screen, spacing } from '../../design-system/index.ts';
 import { useProjectMenuItems } from '../../features/projects/use-project-menu-items.ts';
-import { openProject } from '../../navigation/navigation.ts';
+import type { SessionEntry } from '../../features/sessions/session-entries.ts';
+import { useAttentionEntries } from '../../features/sessions/use-session-entries.ts';
+import { useStableEntries } from '../../features/sessions/use-stable-entries.ts';
+import { selectTab } from '../../navigation/layout-store.ts';
+import { openProject, openSession, type ProjectKey } from '../../navigation/navigation.ts';
 import { useAppDestinations } from '../../navigation/use-app-destinations.ts';
 import { useHosts } from '../../services/index.ts';
+import { AttentionSection } from './attention-section.tsx';
 import { HostProjects } from './host-projects.tsx';
 
 export function ProjectsScreen(): ReactNode {
   const hosts = useHosts();
   const destinations = useAppDestinations();
   const { inactiveItems } = useProjectMenuItems(openProject);
+  const { entries, containerProps, isTouchMisaimed } = useStableEntries(
+    useAttentionEntries(useIsFocused()),
+  );
+  const showProject = useCallback(
+    (key: ProjectKey) => {
+      if (!isTouchMisaimed()) openProject(key);
+    },
+    [isTouchMisaimed],
+  );
   if (hosts.length === 0) return <Redirect href="/pair" />;
+
+  function showSession({ host, session }: SessionEntry): void {
+    if (isTouchMisaimed()) return;
+    selectTab(session.id, 'chat');
+    openSession({ hostId: host.id, sessionId: session.id });
+  }
 
   const actions = (
     <>
@@ -26,9 +47,15 @@ export function ProjectsScreen(): ReactNode {
   );
   return (
     <Screen header={<Header title="Projects" actions={actions} />}>
-      {hosts.map((host) => (
-        <HostProjects key={host.id} host={host} />
-      ))}
+      <View {...containerProps} style={styles.sections}>
+        <AttentionSection group="blocked" entries={entries} onOpen={showSession} />
+        <AttentionSection group="unread" entries={entries} onOpen={showSession} />
+        {hosts.map((host) => (
+          <HostProjects key={host.id} host={host} onOpen={showProject} />
+        ))}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sections: { gap: spacing.xl } });

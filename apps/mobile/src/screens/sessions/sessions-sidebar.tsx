@@ -61,6 +61,7 @@ export function SessionsSidebar({
       />
       {banner}
       <SessionList
+        key={project.id}
         host={host}
         projectId={project.id}
         selectedSessionId={selectedSessionId}
