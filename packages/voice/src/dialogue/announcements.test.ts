@@ -36,11 +36,11 @@ describe('background sessions', () => {
   test('names the project and the host of a session whose label another host has', async () => {
     const { addHost, waitForSpokenSentences } = await startTestDialogue();
     const laptop = addHost('Laptop');
+    const project = { id: 'project', name: 'blog', path: '/blog', active: true };
+    laptop.emit({ type: 'project.update', project });
     laptop.updateSession('laptop-docs', { label: 'Docs' });
     laptop.askQuestion('laptop-docs', {});
-    expect(await waitForSpokenSentences()).toEqual([
-      expect.stringMatching(/^Docs in .+ on Laptop has a question\.$/),
-    ]);
+    expect(await waitForSpokenSentences()).toEqual(['Docs in blog on Laptop has a question.']);
   });
 
   test('drops the announcement of an approval that another device has decided', async () => {
