@@ -38,7 +38,7 @@ const manifest = Object.fromEntries(
 writeFileSync(path.join(outputDirectory, MODEL_MANIFEST_NAME), JSON.stringify(manifest));
 
 await Promise.all(
-  ['detection-worker', 'recognition-worker', 'microphone-worklet'].map((name) =>
+  ['download-worker', 'detection-worker', 'recognition-worker', 'microphone-worklet'].map((name) =>
     build({
       input: path.join(sourceDirectory, 'workers', `${name}.ts`),
       platform: 'browser',

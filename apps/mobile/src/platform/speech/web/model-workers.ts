@@ -1,8 +1,8 @@
-import { transfer, wrap } from 'comlink';
-import { downloadModelFiles } from './model-download.ts';
-import { SPEECH_ASSET_PATH } from './speech-assets.ts';
+import { proxy, transfer, wrap } from 'comlink';
+import { SPEECH_ASSET_PATH, type ModelFiles } from './speech-assets.ts';
 import type { SpeechModels } from './speech-models.ts';
 import type { DetectionWorker } from './workers/detection-worker.ts';
+import type { DownloadWorker } from './workers/download-worker.ts';
 import type { RecognitionWorker } from './workers/recognition-worker.ts';
 
 /** The remainder of the progress bar stands for compiling the models. */
@@ -24,7 +24,7 @@ export async function startModelWorkers(
   let jobCount = 0;
 
   try {
-    const { silero, ...files } = await downloadModelFiles((progress) =>
+    const { silero, ...files } = await downloadInWorker((progress) =>
       onProgress(progress * DOWNLOAD_PROGRESS_SHARE),
     );
     const buffers = Object.values(files).map(({ buffer }) => buffer);
@@ -58,6 +58,25 @@ export async function startModelWorkers(
       return applyTimeout(recognition.transcribe(jobId, { ...request, hints }), CALL_TIMEOUT_MS);
     },
   };
+}
+
+/** The responses hold about 100 MiB until a full garbage collection, or the end of their worker. */
+async function downloadInWorker(onProgress: (progress: number) => void): Promise<ModelFiles> {
+  const worker = startWorker('download-worker.js');
+  let isRunning = true;
+  try {
+    return await new Promise((resolve, reject) => {
+      worker.onerror = () => reject(new Error('download-worker.js did not start'));
+      // Progress has its own message port, so a late report could follow the outcome.
+      const reportProgress = proxy((progress: number) => {
+        if (isRunning) onProgress(progress);
+      });
+      wrap<DownloadWorker>(worker).download(reportProgress).then(resolve, reject);
+    });
+  } finally {
+    isRunning = false;
+    worker.terminate();
+  }
 }
 
 function startWorker(fileName: string): Worker {
