@@ -75,9 +75,16 @@ export async function loadMoonshine(
       });
     }
 
+    const getForcedState = await runDecoder([START_TOKEN, ...forcedTokens], [EMPTY_CACHE]);
+    const forcedOutputs = getForcedState(0).cache.outputs;
+    const isForced = ({ state: { cache }, token }: DecoderStep): boolean =>
+      cache.outputs === forcedOutputs && token === forcedTokens[cache.tokenCount - 1];
+
     return {
-      getForcedState: await runDecoder([START_TOKEN, ...forcedTokens], [EMPTY_CACHE]),
+      getForcedState,
       async appendTokens(steps) {
+        if (steps.every(isForced))
+          return steps.map(({ state }) => getForcedState(state.cache.tokenCount));
         const getNextState = await runDecoder(
           steps.map(({ token }) => token),
           steps.map(({ state }) => state.cache),
