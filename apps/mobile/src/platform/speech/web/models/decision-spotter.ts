@@ -61,22 +61,22 @@ export async function spotDecision(
     (word) => getPhraseMargin(isolated, word) >= MIN_CERTAIN_ISOLATED_MARGIN,
   );
   if (clearWord) {
-    return { transcript: clearWord, isUncertain: hasWrongEnding(clearWord, samples, Infinity) };
+    return { transcript: clearWord, isUncertain: hasDoubtfulEnding(clearWord, samples, Infinity) };
   }
   const best = await compareInCarrierPhrases(samples, words, options);
   if (!best || Math.max(...best.margins) < MIN_UNCERTAIN_MARGIN) return null;
   const isUncertain =
     !isCertain(best, MIN_CERTAIN_MEAN_MARGIN) ||
-    hasWrongEnding(best.word, samples, getMeanMargin(best));
+    hasDoubtfulEnding(best.word, samples, getMeanMargin(best));
   return { transcript: best.word, isUncertain };
 }
 
-function hasWrongEnding(word: ApprovalDecision, samples: Float32Array, margin: number): boolean {
+function hasDoubtfulEnding(word: ApprovalDecision, samples: Float32Array, margin: number): boolean {
   if (word !== 'approve') return false;
   const ending = classifyWordEnding(samples);
   return ending === 'other'
     ? margin < MIN_MEAN_MARGIN_WITHOUT_FRICATIVE
-    : ending === 'voicelessFricative';
+    : ending !== 'voicedFricative';
 }
 
 /** Resolves with the one of `words` that has the highest mean margin. */

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { createSilence, readClip } from '../../../../../../../dev/speech/clips.ts';
-import { concatenateSamples } from '../audio-format.ts';
+import { concatenateSamples, SAMPLE_RATE } from '../audio-format.ts';
 import { classifyWordEnding } from './word-ending.ts';
+
+const readPaddedClip = (clipName) => concatenateSamples([readClip(clipName), createSilence(200)]);
 
 test.each([
   ['approve', 'voicedFricative'],
@@ -9,6 +11,19 @@ test.each([
   ['a-probe', 'other'],
   ['a-prune', 'other'],
 ])('classifies the ending of %s as %s', (clipName, expectedEnding) => {
-  const samples = concatenateSamples([readClip(clipName), createSilence(200)]);
-  expect(classifyWordEnding(samples)).toBe(expectedEnding);
+  expect(classifyWordEnding(readPaddedClip(clipName))).toBe(expectedEnding);
+});
+
+test('measures a voiceless fricative despite low-frequency rumble', () => {
+  const samples = readPaddedClip('a-proof').map(
+    (sample, index) => sample + 0.02 * Math.sin((2 * Math.PI * 25 * index) / SAMPLE_RATE),
+  );
+  expect(classifyWordEnding(samples)).toBe('voicelessFricative');
+});
+
+test('reports an ending that broadband noise could hide', () => {
+  const samples = readPaddedClip('a-proof').map(
+    (sample, index) => sample + 0.02 * Math.sin(index ** 2),
+  );
+  expect(classifyWordEnding(samples)).toBe('masked');
 });
