@@ -9,9 +9,9 @@ test('a whole task is finished by voice, with no pointer or key event', async ({
   page,
   companion,
   session,
-  audio,
   sayClip,
-  sayDecision,
+  sayCommand,
+  waitUntilAudible,
   getSpokenTexts,
 }) => {
   const readSource = () => readFileSync(join(companion.projectDirectory, EDIT.path), 'utf8');
@@ -36,25 +36,31 @@ test('a whole task is finished by voice, with no pointer or key event', async ({
     return types;
   });
 
+  async function sayAndExpect(clipName, pattern) {
+    await sayCommand(clipName, pattern);
+    await waitUntilAudible();
+  }
+
   /** Runs `action`, and expects the app's audible response to match `pattern`. */
   async function expectResponse(action, pattern) {
     const previousCount = getSpokenTexts().length;
     await action();
-    using monitor = audio.speaker.startMonitor();
     await expect.poll(() => getSpokenTexts().slice(previousCount).join(' ')).toMatch(pattern);
-    await expect.poll(() => monitor.audibleDurationMs).toBeGreaterThan(200);
+    await waitUntilAudible();
   }
-  const sayAndExpect = (clipName, pattern) => expectResponse(() => sayClip(clipName), pattern);
 
-  await sayAndExpect('fix-the-type-error-in-the-user-service', /Which fix\?.*Change one line\.$/);
+  await expectResponse(
+    () => sayClip('fix-the-type-error-in-the-user-service'),
+    /Which fix\?.*Change one line\.$/,
+  );
   await sayAndExpect('option-two', /^You chose Change one line\. Edit parser.*reject this\?$/);
   await sayAndExpect(
     'read-the-diff',
     /In parseDuration, seconds equals becomes minus equals.*last change\.$/,
   );
-  await expectResponse(() => sayDecision('reject'), /Rejected\. Edit parser.*reject this\?$/);
+  await sayAndExpect('reject', /Rejected\. Edit parser.*reject this\?$/);
   expect(readSource()).toBe(originalSource);
-  await expectResponse(() => sayDecision('approve'), /Approved\.$/);
+  await sayAndExpect('approve', /Approved\.$/);
   await expect.poll(readSource).toContain('seconds += Number');
 
   await sayAndExpect('new-session-called-search', /^Started the session search\.$/i);

@@ -6,7 +6,8 @@ import { startVirtualAudio } from './virtual-audio.ts';
 
 const test = baseTest.extend({ appVariant: 'production' });
 
-const LONG_SENTENCE = `The parser now accepts ${'weeks and days and hours and '.repeat(6)}minutes.`;
+/** Lasts about 25 s, so that the media keys arrive during it also on a loaded machine. */
+const LONG_SENTENCE = `The parser now accepts ${'weeks and days and hours and '.repeat(14)}minutes.`;
 
 /** Records what reaches the real synthesizer and every microphone track. */
 function observeAudioApis() {

@@ -27,6 +27,6 @@ test('loads the cached speech models while the companion is unreachable', async 
   await page.reload();
   await waitUntilListening(page);
   // Each thread of the recognizer is a worker with the same URL.
-  expect(new Set(page.workers().map((worker) => worker.url())).size).toBe(2);
+  await expect.poll(() => new Set(page.workers().map((worker) => worker.url())).size).toBe(2);
   expect(await page.evaluate(() => crossOriginIsolated)).toBe(true);
 });
