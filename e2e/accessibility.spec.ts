@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { startTestSite } from '../dev/network/test-site.ts';
+import { addBareRemote, createRepositoryDriver } from '../dev/test-repository/index.ts';
 import { expect, PHONE_VIEWPORT, TABLET_VIEWPORT, test } from './fixtures/index.ts';
 
 const getControl = (page, role, name) => page.getByRole(role, { name, exact: true });
@@ -103,6 +104,8 @@ for (const options of [
       await getControl(page, 'button', 'Approve').click();
       await expectNoSeriousViolation(getControl(page, 'article', 'Agent'));
       await expectAccessibleSheet(page, /^Mode:/, 'Accept edits');
+      await expectAccessibleSheet(page, 'More actions', 'Continue at the desk');
+      await expectAccessibleSheet(page, 'Undo', 'parser.ts');
 
       await getControl(page, 'tab', 'Diff').click();
       await expectNoSeriousViolation(getControl(page, 'button', /^Added line/));
@@ -129,6 +132,51 @@ for (const options of [
       await expectNoSeriousViolation(getControl(page, 'button', 'Unlock'));
     });
 
+    test('axe reports no serious violation during a turn', async ({ page, companion, chat }) => {
+      companion.agent.setScript('fix it', [
+        { type: 'plan', entries: ['Read', 'Fix', 'Test'], completedCount: 1 },
+        { type: 'command', command: 'ls src' },
+        { type: 'wait' },
+      ]);
+      await chat.sendMessage('fix it');
+      await page.getByRole('switch', { name: /^Always allow/ }).click();
+      await expectNoSeriousViolation(chat.approvalSheet);
+      await chat.decideApproval('Approve');
+      await chat.sendMessage('then add a test');
+      await expectNoSeriousViolation(getControl(page, 'list', 'Queued messages'));
+      await expectAccessibleSheet(page, /^Plan 1/, 'Test');
+      await expectAccessibleSheet(page, 'Edit then add a test', 'Save');
+
+      await getControl(page, 'button', 'Voice view').click();
+      await expectNoSeriousViolation(getControl(page, 'group', 'Summary'));
+      await getControl(page, 'button', 'Stop the agent').click();
+      await getControl(page, 'button', 'Close voice view').click();
+      await chat.input.fill('/');
+      await expectNoSeriousViolation(getControl(page, 'button', 'Resume the queue'));
+    });
+
+    test('axe reports no serious violation with commits, at the desk and offline', async ({
+      page,
+      companion,
+      chat,
+    }) => {
+      const repository = createRepositoryDriver(companion.projectDirectory);
+      addBareRemote(companion, repository);
+      repository.commitFiles({ 'notes.md': 'Notes\n' });
+      await chat.sendMessage('hello');
+      await expectAccessibleSheet(page, /^Commits:/, 'Push');
+
+      await getControl(page, 'button', 'More actions').click();
+      await getControl(page, 'menuitem', 'Continue at the desk').click();
+      await expectNoSeriousViolation(getControl(page, 'status', 'At the desk'));
+
+      await companion.stop();
+      await getControl(page, 'tab', 'Terminal').click();
+      await expectNoSeriousViolation(page.getByText('Reconnecting…'));
+      await getControl(page, 'button', 'Voice view').click();
+      await expectNoSeriousViolation(page.getByText(/^Last known/));
+    });
+
     test('axe reports no serious violation with a terminal, a page and a drawing', async ({
       page,
       chat,
@@ -137,6 +185,10 @@ for (const options of [
       await getControl(page, 'tab', 'Terminal').click();
       await getControl(page, 'button', 'Open a shell').click();
       await expectNoSeriousViolation(page.locator('.xterm-rows', { hasText: /[$#]/ }));
+      await getControl(page, 'button', 'Actions for Shell').click();
+      await getControl(page, 'menuitem', 'Rename').click();
+      await expectNoSeriousViolation(getControl(page, 'textbox', 'Label'));
+      await page.keyboard.press('Escape');
 
       const site = await startTestSite();
       try {

@@ -34,6 +34,26 @@ test('acceptance 11: messages queued offline are delivered in order after the re
   expect(companion.agent.getPromptTexts()).toEqual(texts);
 });
 
+test('the refusal of a 21st message disappears once the outbox has room', async ({
+  page,
+  chat,
+  tcpProxy,
+  banner,
+}) => {
+  tcpProxy.cut();
+  await expect(banner).toBeVisible();
+  for (let index = 0; index <= 20; index++) {
+    await chat.input.fill(`message ${index}`);
+    await chat.input.press('Enter');
+  }
+  const refusal = page.getByText('20 messages are already waiting');
+  await expect(refusal).toBeVisible();
+
+  tcpProxy.restore();
+  await expect(refusal).toBeHidden({ timeout: 45_000 });
+  await expect(chat.input).toHaveValue('message 20');
+});
+
 test('a reply that continues offline appears once, in order', async ({
   page,
   session,

@@ -33,7 +33,7 @@ function createMenuItems(
 
 /**
  * Shows what the agent may do without asking, and changes its grants, mode and model. With
- * `isCompact`, only the icon and its colour show it.
+ * `isCompact`, the label is only the number of grants.
  */
 export function AgentMenu({ isCompact }: { isCompact: boolean }): ReactNode {
   const { host, sessionId } = useSessionScope();
@@ -51,6 +51,7 @@ export function AgentMenu({ isCompact }: { isCompact: boolean }): ReactNode {
   const modeName = modes.find(({ id }) => id === modeId)?.name ?? modeId ?? fallbackName;
   const hasGrants = grantItems.length > 0;
   const label = hasGrants ? `${modeName} · ${grantItems.length} allowed` : modeName;
+  const compactLabel = hasGrants ? String(grantItems.length) : '';
   const askingAppearance = hasGrants ? APPEARANCES.granted : APPEARANCES.asking;
 
   const modeGroup = `${agentName} mode`;
@@ -72,7 +73,7 @@ export function AgentMenu({ isCompact }: { isCompact: boolean }): ReactNode {
       items={[...grantItems, ...(modes.length > 0 ? modeItems : [fixedMode]), ...modelItems]}
       renderTrigger={(openMenu) => (
         <Pill
-          label={isCompact ? '' : label}
+          label={isCompact ? compactLabel : label}
           accessibilityLabel={`Mode: ${label}${asksBeforeActing ? '' : ', acts without asking'}`}
           onPress={openMenu}
           {...(asksBeforeActing ? askingAppearance : APPEARANCES.notAsking)}

@@ -57,10 +57,10 @@ export function SessionSummary({ host, session }: SessionSummaryProps): ReactNod
   return (
     <View role="group" aria-label="Summary" style={styles.summary}>
       <View style={styles.header}>
-        <Text isBold color={isConnected ? color : 'textMuted'}>
+        <Text isBold color={isConnected ? color : 'textSecondary'}>
           {isConnected ? label : `Last known: ${label}`}
         </Text>
-        {fileCount > 0 && <Text color="textMuted">{formatFileCount(fileCount)} changed</Text>}
+        {fileCount > 0 && <Text color="textSecondary">{formatFileCount(fileCount)} changed</Text>}
       </View>
       {Boolean(text) && (
         <Text variant="heading" numberOfLines={5} style={styles.text}>

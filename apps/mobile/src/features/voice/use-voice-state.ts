@@ -34,7 +34,8 @@ const TURN_OFF: VoiceAction = {
   run: () => updateSettings({ microphone: false }),
   isDelayed: true,
 };
-const IDLE = { label: 'Idle', icon: MicOff, color: 'textMuted', action: TURN_OFF } as const;
+const RESTART: VoiceAction = { label: 'Listen again', run: (voice) => voice.restartListening() };
+const IDLE = { label: 'Idle', icon: MicOff, color: 'textMuted', action: RESTART } as const;
 const LISTENING = {
   label: 'Listening',
   icon: Mic,
