@@ -13,6 +13,14 @@ const STATUSES = {
   rename: 'renamed',
 } as const;
 
+/** A diff's header can truncate a longer path. */
+const MAX_HEADER_PATH_LENGTH = 32;
+
+function repeatsDiffHeader({ title, files, diff }: Approval): boolean {
+  const path = files.length === 1 && diff !== '' ? files[0]?.path : undefined;
+  return path !== undefined && path.length <= MAX_HEADER_PATH_LENGTH && title.endsWith(` ${path}`);
+}
+
 /** The title, the cautions, and the files that the diff below does not show. */
 export function FileDetails({ approval }: { approval: Approval }): ReactNode {
   const { title, files, diff } = approval;
@@ -29,7 +37,7 @@ export function FileDetails({ approval }: { approval: Approval }): ReactNode {
   ].filter(({ affectedFiles }) => affectedFiles.length > 0);
   return (
     <>
-      <Text>{title}</Text>
+      {!repeatsDiffHeader(approval) && <Text>{title}</Text>}
       {cautions.map(({ message, affectedFiles }) => {
         const paths = affectedFiles.map(({ path, oldPath }) =>
           oldPath === null ? path : `${oldPath} → ${path}`,

@@ -1,6 +1,6 @@
 import Monitor from 'lucide-react-native/icons/monitor';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
   Button,
@@ -29,7 +29,12 @@ export function HandoffBanner(): ReactNode {
   const handoffEnd = useCommand(host, 'handoff.end');
   if (!handoff) return null;
   return (
-    <View role="status" aria-label="At the desk" style={styles.banner}>
+    <ScrollView
+      role="status"
+      aria-label="At the desk"
+      style={styles.banner}
+      contentContainerStyle={styles.content}
+    >
       <View style={styles.heading}>
         <Icon icon={Monitor} color="accent" size={18} />
         <Text variant="label" isBold>
@@ -60,19 +65,19 @@ export function HandoffBanner(): ReactNode {
           onPress={() => handoffEnd.mutate({ sessionId })}
         />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   banner: {
-    gap: spacing.xs,
+    flexGrow: 0,
+    maxHeight: '50%',
     margin: spacing.sm,
-    padding: spacing.md,
-    paddingBottom: 0,
     borderRadius: radius.panel,
     backgroundColor: colors.background,
   },
+  content: { gap: spacing.xs, padding: spacing.md, paddingBottom: 0 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   command: { padding: spacing.sm, borderRadius: radius.inset, backgroundColor: colors.inset },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
