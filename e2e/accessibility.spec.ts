@@ -103,6 +103,8 @@ for (const options of [
       await expectNoSeriousViolation(getControl(page, 'button', 'Approve'));
       await getControl(page, 'button', 'Approve').click();
       await expectNoSeriousViolation(getControl(page, 'article', 'Agent'));
+      await page.getByRole('article', { name: 'Tool' }).getByRole('button').first().click();
+      await expectNoSeriousViolation(getControl(page, 'button', 'Open src/parser.ts'));
       await expectAccessibleSheet(page, /^Mode:/, 'Accept edits');
       await expectAccessibleSheet(page, 'More actions', 'Continue at the desk');
       await expectAccessibleSheet(page, 'Undo', 'parser.ts');

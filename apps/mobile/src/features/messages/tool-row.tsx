@@ -55,12 +55,24 @@ export function ToolRow({ isOpened, onToggle, onOpenApproval, ...step }: ToolRow
   const outcome = getOutcome(step);
   const paths = listPaths(step);
   const files = outcome === 'completed' ? (approval?.detail.files ?? []) : [];
+  const linesAdded = files.reduce((sum, file) => sum + file.linesAdded, 0);
+  const linesRemoved = files.reduce((sum, file) => sum + file.linesRemoved, 0);
+  // The name contains the visible text in its order, so that voice control finds the row by it.
+  const label = [
+    title,
+    ...(paths.length > 0 ? describePaths(paths) : []),
+    linesAdded > 0 && `+${linesAdded}`,
+    linesRemoved > 0 && `−${linesRemoved}`,
+    outcome !== 'completed' && outcome,
+  ]
+    .filter(Boolean)
+    .join(', ');
   const titleVariant = detail.toolKind === 'execute' ? 'code' : 'label';
   return (
     <View role="article" aria-label="Tool">
       <View style={styles.row}>
         <Touchable
-          label={outcome === 'completed' ? title : `${title}, ${outcome}`}
+          label={label}
           aria-expanded={isOpened}
           onPress={() => onToggle(id)}
           style={styles.call}
@@ -82,10 +94,7 @@ export function ToolRow({ isOpened, onToggle, onOpenApproval, ...step }: ToolRow
               {title}
             </Text>
           )}
-          <LineCounts
-            linesAdded={files.reduce((sum, file) => sum + file.linesAdded, 0)}
-            linesRemoved={files.reduce((sum, file) => sum + file.linesRemoved, 0)}
-          />
+          <LineCounts linesAdded={linesAdded} linesRemoved={linesRemoved} />
           <View>
             {outcome === 'running' && <StatusIndicator label="Running" color="accent" />}
             {outcome === 'failed' && <StatusIndicator label="Failed" color="danger" />}
@@ -114,16 +123,22 @@ export function ToolRow({ isOpened, onToggle, onOpenApproval, ...step }: ToolRow
   );
 }
 
-/** The directory gets only the width that the name leaves. */
-function FileLabel({ paths: [path = '', ...otherPaths] }: { paths: string[] }): ReactNode {
+function describePaths([path = '', ...otherPaths]: string[]): [name: string, directory: string] {
   const { directory, fileName } = splitPath(path);
+  if (otherPaths.length > 0) return [`${fileName} and ${otherPaths.length} more`, ''];
+  return [fileName, directory && `${directory}/`];
+}
+
+/** The directory gets only the width that the name leaves. */
+function FileLabel({ paths }: { paths: string[] }): ReactNode {
+  const [name, directory] = describePaths(paths);
   return (
     <View style={[styles.remainder, styles.file]}>
       <Text variant="label" color="textSecondary" style={styles.fileName}>
-        {otherPaths.length > 0 ? `${fileName} and ${otherPaths.length} more` : fileName}
+        {name}
       </Text>
       <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.remainder}>
-        {otherPaths.length === 0 && directory !== '' && `${directory}/`}
+        {directory}
       </Text>
     </View>
   );
