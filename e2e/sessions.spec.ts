@@ -2,8 +2,8 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, openSession, TABLET_VIEWPORT, test } from './fixtures/index.ts';
 
-const FINISHED_READ = /, Finished, [^,]+$/;
-const FINISHED_UNREAD = /, Finished, [^,]+, unread$/;
+const FINISHED_READ = /, Finished, .+(?<!, unread)$/;
+const FINISHED_UNREAD = /, Finished, .+, unread$/;
 
 const getRow = (page, label) => page.getByRole('button', { name: new RegExp(`^${label},`) });
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });

@@ -138,7 +138,9 @@ test('acceptance 7: a background finish plays the chime, speaks a summary and sh
 
   await speech.say('Switch to docs.');
   await expect.poll(speech.getSpokenTexts).toContain('One is slow.');
-  await expect(page.getByRole('button', { name: /^Docs, Finished, [^,]+$/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Docs, Finished, .+(?<!, unread)$/ }),
+  ).toBeVisible();
 });
 
 test('a question is read aloud and answered by voice', async ({ companion, chat, speech }) => {

@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import GitBranch from 'lucide-react-native/icons/git-branch';
-import { useId, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   applyOpacity,
@@ -35,7 +35,6 @@ export function SessionRow({
 }: SessionRowProps): ReactNode {
   const styles = useStyles();
   const { clock } = useServices();
-  const descriptionId = useId();
   const { label, unread, lastMessageAt, branch, linesAdded, linesRemoved } = session;
   const time = lastMessageAt === null ? null : formatTimestamp(lastMessageAt, clock.now());
   const previewText = useMemo(
@@ -43,12 +42,11 @@ export function SessionRow({
     [preview, isPreviewPlain],
   );
   const lineCounts = linesAdded + linesRemoved > 0 && `+${linesAdded} −${linesRemoved}`;
+  const nameParts = [label, indicator.label, time, previewText, origin, branch, lineCounts];
   return (
     <View style={isSelected && styles.selected}>
       <Touchable
-        label={[label, indicator.label, time, unread && 'unread'].filter(Boolean).join(', ')}
-        accessibilityHint={[previewText, origin, branch, lineCounts].filter(Boolean).join(', ')}
-        aria-describedby={descriptionId}
+        label={[...nameParts, unread && 'unread'].filter(Boolean).join(', ')}
         aria-current={isSelected}
         onPress={onPress}
         style={styles.content}
@@ -67,7 +65,7 @@ export function SessionRow({
             {unread && <Icon icon={BellRing} color="warning" size={16} />}
           </View>
         </View>
-        <View id={descriptionId} style={styles.description}>
+        <View style={styles.description}>
           {Boolean(previewText) && (
             <Text variant="label" color="textSecondary" numberOfLines={2}>
               {previewText}
