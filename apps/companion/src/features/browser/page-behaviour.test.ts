@@ -13,6 +13,10 @@ const PAGES = {
     <button onclick="onbeforeunload = (event) => event.preventDefault()">Edit</button>
     <a href="/alert" target="_blank">Open</a>
     <p id="output"></p>`,
+  '/press': `<body style="margin: 0">
+    <div onmousedown="alert('Pressed')" onclick="output.append('click;')"
+      onmousemove="output.append('buttons ' + event.buttons + ';')" style="height: 100px"></div>
+    <p id="output"></p>`,
   '/alert': '<title>Alert</title><script>alert("Welcome")</script>',
   '/disabled': `<body onclick="document.body.append('click;')" onsubmit="document.body.append('submit;'); return false">
     <button disabled><b id="label">Native</b></button>
@@ -70,6 +74,17 @@ describe('a dialog', () => {
     await expect.poll(() => getPage().dialog?.message).toBe('Two');
     await expect(answerDialog(firstDialog, true)).rejects.toMatchObject({ code: 'conflict' });
     expect(getPage().dialog.message).toBe('Two');
+  });
+
+  test('releases the mouse button whose press opened it, without a click', async () => {
+    const { host, sessionId, getPage, answerDialog, readText } = await openPage('/press');
+    const sendInput = (kind, x) =>
+      host.channel.request('browser.input', { sessionId, input: { kind, x, y: 20 } });
+    await sendInput('pointerDown', 20);
+    await expect(sendInput('pointerUp', 20)).rejects.toMatchObject({ code: 'conflict' });
+    await answerDialog(getPage().dialog, true);
+    await sendInput('pointerMove', 40);
+    expect(await readText()).toBe('buttons 0;buttons 0;');
   });
 
   test('acknowledges the input that opened it, and rejects further input', async () => {

@@ -10,7 +10,7 @@ export interface DialogQueue {
 }
 
 export function createDialogQueue(onChange: (fields: Partial<PageState>) => void): DialogQueue {
-  let entries: { dialog: Dialog; description: PageDialog }[] = [];
+  let entries: { dialog: Dialog; description: PageDialog; onClose: () => void }[] = [];
 
   function setEntries(nextEntries: typeof entries): void {
     entries = nextEntries;
@@ -18,7 +18,9 @@ export function createDialogQueue(onChange: (fields: Partial<PageState>) => void
   }
 
   function removeDialog(dialog: Dialog): void {
-    setEntries(entries.filter((entry) => entry.dialog !== dialog));
+    const removedEntry = entries.find((entry) => entry.dialog === dialog);
+    if (removedEntry) dialog.page()?.off('close', removedEntry.onClose);
+    setEntries(entries.filter((entry) => entry !== removedEntry));
   }
 
   return {
@@ -29,8 +31,9 @@ export function createDialogQueue(onChange: (fields: Partial<PageState>) => void
         message: dialog.message(),
         defaultText: dialog.defaultValue(),
       };
-      setEntries([...entries, { dialog, description }]);
-      dialog.page()?.once('close', () => removeDialog(dialog));
+      const onClose = (): void => removeDialog(dialog);
+      setEntries([...entries, { dialog, description, onClose }]);
+      dialog.page()?.once('close', onClose);
     },
     removeDialog,
     async answerDialog({ dialogId, accept, text }) {

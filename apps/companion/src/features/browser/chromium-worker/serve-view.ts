@@ -28,6 +28,8 @@ export async function serveView(context: BrowserContext, port: MessagePort): Pro
   const portClosed = new Promise((resolve) => port.once('close', resolve));
   const captures = new Map<number, { options: CaptureOptions; stop: Dispose }>();
   let viewport: Viewport | undefined;
+  /** `interrupted`: a dialog opened while the button was down, so its `pointerUp` is rejected. */
+  let buttonState: 'up' | 'down' | 'interrupted' = 'up';
 
   function updatePage(fields: Partial<PageState>): void {
     runInBackground(listener.updatePage.asEvent(fields));
@@ -61,8 +63,23 @@ export async function serveView(context: BrowserContext, port: MessagePort): Pro
   });
 
   function handleDialog(dialog: Dialog): void {
-    if (windows.hasPage(dialog.page())) dialogs.addDialog(dialog);
+    if (!windows.hasPage(dialog.page())) return;
+    if (buttonState === 'down') buttonState = 'interrupted';
+    dialogs.addDialog(dialog);
   }
+
+  async function applyInput(input: PageInput): Promise<void> {
+    const page = windows.getTopPage();
+    if (buttonState === 'interrupted') {
+      buttonState = 'up';
+      // Outside the viewport, the release does not click the element that opened the dialog.
+      await dispatchInput(page, { kind: 'pointerUp', x: -1, y: -1 });
+    }
+    if (input.kind === 'pointerDown') buttonState = 'down';
+    if (input.kind === 'pointerUp') buttonState = 'up';
+    await dispatchInput(page, input);
+  }
+
   // A listener on each page would miss a dialog that opens while a new window loads.
   context.on('dialog', handleDialog).on('dialogclosed', dialogs.removeDialog);
 
@@ -79,7 +96,7 @@ export async function serveView(context: BrowserContext, port: MessagePort): Pro
       return { width, height, data: jpeg.toString('base64') };
     },
     answerDialog: dialogs.answerDialog,
-    applyInput: (input) => dispatchInput(windows.getTopPage(), input),
+    applyInput,
     setViewport(nextViewport) {
       viewport = nextViewport;
       return applyViewport();
