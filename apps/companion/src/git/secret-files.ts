@@ -5,16 +5,17 @@ import { readStats } from '../file-system/project-path.ts';
 
 /** Each pattern matches whole segments at the end of a path. */
 const SECRET_PATH_PATTERNS = [
-  String.raw`\.env(?:\.[^/]*)?`,
+  String.raw`\.env(?:rc|[._-][^/]*)?|[^/]+\.env`,
   String.raw`id_(?:rsa|dsa|ecdsa|ed25519)(?:_sk)?`,
-  String.raw`[^/]+\.(?:p12|pfx|jks|keystore|ppk|kdbx|tfstate(?:\.backup)?)`,
+  String.raw`[^/]+\.(?:p12|pfx|jks|keystore|ppk|kdbx|tfvars(?:\.json)?|tfstate(?:\.backup)?)`,
   String.raw`\.(?:netrc|pgpass|pypirc|htpasswd|git-credentials|dev\.vars)`,
   String.raw`\.?(?:credentials|secrets|client_secret[^/]*)\.(?:json|ya?ml|toml)`,
   String.raw`\.aws/credentials|\.docker/config\.json|\.kube/config|config/master\.key`,
 ];
 const SECRET_PATH = new RegExp(`(?:^|/)(?:${SECRET_PATH_PATTERNS.join('|')})$`, 'i');
 /** Templates, and Android's debug keystore, whose password is public. */
-const PUBLIC_PATH = /\.(?:example|sample|template)$|(?:^|\/)debug\.keystore$/i;
+const PUBLIC_PATH =
+  /(?:^|[/._-])(?:example|sample|template)(?:\.env|\.tfvars)?$|(?:^|\/)debug\.keystore$/i;
 
 /** For files whose name does not tell: a `.pem` file may be a certificate, and `.npmrc` is usually shared. */
 const SECRET_CONTENT_PATTERNS = [

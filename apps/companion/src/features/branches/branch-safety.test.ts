@@ -59,6 +59,17 @@ test('refuses to commit an untracked environment file, but not its template', as
   ]);
 });
 
+test('refuses to commit a template that was renamed to an environment file', async () => {
+  const { companion } = await startRepositoryTest();
+  const session = await openWorktreeSession(companion);
+  const template = 'HOST=localhost\nPORT=5432\nUSER=shop\nDATABASE=orders\n';
+  session.commitFiles({ '.env.example': template });
+  session.runGit('mv', '.env.example', '.env');
+  session.writeFiles({ '.env': `${template}KEY=1\n` });
+
+  await expect(session.planAction('merge')).rejects.toThrow('.env may hold secrets');
+});
+
 test('refuses to commit new credentials, recognized by name or by content', async () => {
   const { companion } = await startRepositoryTest();
   const session = await openWorktreeSession(companion);

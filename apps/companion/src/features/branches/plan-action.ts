@@ -15,7 +15,7 @@ import {
 } from '../../git/branch-status.ts';
 import { formatPaths } from '../../git/format-paths.ts';
 import { omitGeneratedPaths } from '../../git/path-selection.ts';
-import { selectSecretFiles } from '../../git/secret-files.ts';
+import { isSecretPath, selectSecretFiles } from '../../git/secret-files.ts';
 import { listModifiedSubmodules } from '../../git/submodules.ts';
 import type { WorkingTree } from '../../git/working-tree.ts';
 import { findExecutable } from '../../processes/environment.ts';
@@ -167,8 +167,9 @@ export async function planAction(
     oldPath ? [oldPath, path] : path,
   );
   if (action !== 'push') assertAllFilesListed(tree);
+  // `mv .env.example .env` is listed as a rename. A file whose old name was secret too is not new.
   const addedPaths = committedFiles
-    .filter(({ status }) => status === 'added')
+    .filter(({ status, oldPath }) => (oldPath ? !isSecretPath(oldPath) : status === 'added'))
     .map(({ path }) => path);
   await assertNoSecretFile(tree, addedPaths);
   const sourceCommitId = await resolveRef(tree, getBranchRef(transfer.source));
