@@ -138,7 +138,7 @@ test('names each file that it does not attach, and keeps the others', async ({ p
   await expect(chat.input).toHaveValue('kept');
 });
 
-test('sends speech with the photo that is still being scaled', async ({
+test('drafts speech while a photo is being scaled, and then sends both', async ({
   page,
   companion,
   chat,
@@ -153,9 +153,12 @@ test('sends speech with the photo that is still being scaled', async ({
   });
   await chooseFiles(page, 'Photos', [createPng('error.png', 8, 8)]);
   await speech.say('Explain this error');
-  await expect.poll(() => readStoredText(page)).toContain('Explain this error');
+  await speech.waitForSentence('An attachment was not ready');
+  await expect(chat.input).toHaveValue('Explain this error');
 
   await page.evaluate(() => globalThis.resumeDecoding());
+  await expect(getRemoveButtons(page)).toHaveCount(1);
+  await speech.say('send that');
   await expect
     .poll(companion.agent.getPrompts)
     .toMatchObject([{ text: expect.stringContaining('Explain this error'), images: [{}] }]);

@@ -4,7 +4,7 @@ import { startDialogue, type DialogueSettings, type ReviewFocus } from '@voice-c
 import { createStore } from 'zustand/vanilla';
 import { reviewPositionStore } from './features/approvals/review-position.ts';
 import { readFileHunks } from './features/git/read-file-hunks.ts';
-import { describeOutboxRefusal } from './features/prompts/describe-refusal.ts';
+import { describeSpeechRefusal } from './features/prompts/describe-refusal.ts';
 import { focusDiffHunk } from './navigation/diff-navigation.ts';
 import { selectTab } from './navigation/layout-store.ts';
 import { visibleSessionStore, type SessionKey } from './navigation/visible-session.ts';
@@ -65,7 +65,7 @@ export function startVoiceService(options: VoiceServiceOptions): VoiceService {
       const result = sendMessage(getHost(hostId), message);
       return result.ok
         ? { messageId: result.entry.id }
-        : { refusal: describeOutboxRefusal(result.reason) };
+        : { refusal: describeSpeechRefusal(result.reason) };
     },
     postNotification: options.notifier.post,
     setSpeechRate: (speechRate) => updateSettings({ speechRate }),

@@ -31,3 +31,4 @@ export type { PresentedApproval, PresentedRequest } from './dialogue/request.ts'
 export type { DialogueSettings } from './dialogue/state.ts';
 export type { DialoguePorts, VoiceStatus } from './runtime/ports.ts';
 export { startDialogue, type Dialogue } from './runtime/runtime.ts';
+export { MESSAGE_PHRASES } from './locales/en/dialogue/messages.ts';

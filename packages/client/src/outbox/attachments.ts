@@ -4,7 +4,7 @@ import {
   type Attachment,
   type AttachmentRefusal,
 } from '@voice-coding/protocol';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getHostKey } from '../storage/document-keys.ts';
 import type { DocumentStorage } from '../storage/document-storage.ts';
 import type { CollectionStore } from '../stores/collection-store.ts';
@@ -17,9 +17,9 @@ export interface Attachments {
   /** Adds nothing if the message would exceed a limit, and returns that limit. */
   addAttachment: (sessionId: string, attachment: Attachment) => AttachmentRefusal | null;
   removeAttachments: (sessionId: string, attachments: readonly Attachment[]) => void;
-  /** By `sessionId`. Each promise resolves when that session's preparations so far have ended. */
-  preparations: CollectionStore<Promise<unknown>>;
-  /** The session's messages wait until `preparation`, which adds attachments, has ended. Returns it. */
+  /** The `sessionId` of each preparation that has not ended. */
+  preparingSessionIds: StoreApi<readonly string[]>;
+  /** `sendMessage` refuses the session's messages until `preparation`, which adds attachments, has ended. */
   trackPreparation: <Result>(sessionId: string, preparation: Promise<Result>) => Promise<Result>;
 }
 
@@ -38,20 +38,18 @@ export async function loadAttachments(
   const key = getHostKey(hostId, 'attachments');
   const { values, setValue } = await loadSessionValues(documents, key, source, upgradeAttachments);
   const getList = (sessionId: string): Attachment[] => values.getState().get(sessionId) ?? [];
-  const preparations: Attachments['preparations'] = createStore(() => new Map());
+  const preparingSessionIds = createStore<readonly string[]>(() => []);
   return {
     lists: values,
-    preparations,
+    preparingSessionIds,
     trackPreparation(sessionId, preparation) {
-      const completion = Promise.allSettled([preparations.getState().get(sessionId), preparation]);
-      preparations.setState((current) => new Map(current).set(sessionId, completion), true);
-      void completion.then(() =>
-        preparations.setState(
-          (current) => new Map([...current].filter(([, other]) => other !== completion)),
+      preparingSessionIds.setState((ids) => [...ids, sessionId], true);
+      return preparation.finally(() =>
+        preparingSessionIds.setState(
+          (ids) => ids.filter((_id, index) => index !== ids.indexOf(sessionId)),
           true,
         ),
       );
-      return preparation;
     },
     addAttachment(sessionId, attachment) {
       const list = [...getList(sessionId), attachment];

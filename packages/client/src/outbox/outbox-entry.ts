@@ -12,5 +12,6 @@ export interface OutboxEntry extends OutgoingMessage {
   failure: CommandFailure | null;
 }
 
-export type OutboxRefusal = 'outboxFull' | 'textTooLarge' | AttachmentRefusal;
+export type OutboxRefusal =
+  'outboxFull' | 'textTooLarge' | 'attachmentNotReady' | AttachmentRefusal;
 export type SendResult = { ok: true; entry: OutboxEntry } | { ok: false; reason: OutboxRefusal };

@@ -67,8 +67,7 @@ export async function loadOutboxEntries(
       ];
       return mergedEntries.length > 0 ? mergedEntries : undefined;
     });
-    const savedEntries = previous.filter(({ attachments }) => attachments);
-    for (const entry of subtractEntries(entries, savedEntries)) {
+    for (const entry of subtractEntries(entries, previous)) {
       if (entry.attachments) documents.write(getAttachmentsKey(entry), entry.attachments);
     }
     for (const entry of subtractEntries(previous, entries)) {

@@ -5,7 +5,6 @@ import {
   findAttachmentRefusal,
   MAX_MESSAGE_TEXT_BYTES,
   MAX_OUTBOX_LENGTH,
-  type Attachment,
   type CommandError,
   type CommandResult,
   type Dispose,
@@ -19,10 +18,7 @@ import type { OutboxEntry, OutboxRefusal, OutgoingMessage, SendResult } from './
 export interface Outbox {
   /** Oldest first, for all sessions of the host. */
   entries: StoreApi<readonly OutboxEntry[]>;
-  /** A deferred entry is stored at once, and transmitted at `completeDeferred` or after a restart. */
-  send: (message: OutgoingMessage, options?: { isDeferred: boolean }) => SendResult;
-  /** Returns false if the entry has been discarded meanwhile. */
-  completeDeferred: (entryId: string, attachments: Attachment[] | undefined) => boolean;
+  send: (message: OutgoingMessage) => SendResult;
   retry: (entryId: string) => void;
   /** An entry that has been transmitted may reach the agent nevertheless. */
   discard: (entryId: string) => void;
@@ -51,7 +47,6 @@ export function createOutbox(
   entries: Outbox['entries'],
 ): Outbox {
   const delivered = createEmitter<[OutboxEntry, CommandResult<'user.message'>]>();
-  const deferredEntryIds = new Set<string>();
 
   function updateEntries(getStatus: (entry: OutboxEntry) => DeliveryStatus | false): void {
     const updatedEntries = entries.getState().map((entry) => {
@@ -77,7 +72,6 @@ export function createOutbox(
   /** Transmits `entry` if the host is connected, and returns its new status. */
   function transmitEntry(entry: OutboxEntry, ageMs?: number): DeliveryStatus {
     if (connectionState.getState().status !== 'connected') return QUEUED;
-    if (deferredEntryIds.has(entry.id)) return SENDING;
     const { id, createdAt, state, failure, ...message } = entry;
     const onTimeout = (error: CommandError): void => handleFailure(id, error);
     channel.request('user.message', { ...message, ageMs }, { commandId: id, onTimeout }).then(
@@ -102,7 +96,7 @@ export function createOutbox(
 
   return {
     entries,
-    send(message, options) {
+    send(message) {
       // An entry of a deleted session is never resent, so it takes no slot.
       const waitingEntries = entries
         .getState()
@@ -110,22 +104,9 @@ export function createOutbox(
       const reason = findRefusal(message, waitingEntries.length);
       if (reason) return { ok: false, reason };
       const entry = { ...message, id: createUuid(random), createdAt: clock.now(), ...QUEUED };
-      if (options?.isDeferred) deferredEntryIds.add(entry.id);
       Object.assign(entry, transmitEntry(entry));
       entries.setState([...entries.getState(), entry], true);
       return { ok: true, entry };
-    },
-    completeDeferred(entryId, attachments) {
-      deferredEntryIds.delete(entryId);
-      const deferredEntry = entries.getState().find(({ id }) => id === entryId);
-      if (!deferredEntry) return false;
-      const entry = { ...deferredEntry, attachments };
-      Object.assign(entry, retransmitEntry(entry));
-      entries.setState(
-        (current) => current.map((other) => (other.id === entryId ? entry : other)),
-        true,
-      );
-      return true;
     },
     retry: (entryId) =>
       updateEntries(

@@ -24,7 +24,7 @@ type ScaledImage = Omit<AnnotatedSnapshot, 'pageUrl'> & { thumbnail: string };
 
 export function useIsPreparingAttachments(sessionId: string): boolean {
   const { host } = useSessionScope();
-  return useStore(host.attachments.preparations, (preparations) => preparations.has(sessionId));
+  return useStore(host.attachments.preparingSessionIds, (ids) => ids.includes(sessionId));
 }
 
 async function scaleImage({

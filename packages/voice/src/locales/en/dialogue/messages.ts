@@ -3,6 +3,7 @@ import { quoteCommand } from './quote-command.ts';
 
 export const MESSAGE_PHRASES = {
   queueLimit: `Three messages are waiting, so further speech goes to the draft. Say ${quoteCommand('send')} to send it.`,
+  attachmentNotReady: `An attachment was not ready, so your words are in the draft. Say ${quoteCommand('send')} to send both.`,
   notDelivered: `Your message was not delivered. Say ${quoteCommand('retry')} to try again.`,
   uploading: 'An attachment is still uploading. Your message will follow.',
   resending: 'Sending again.',
