@@ -4,10 +4,7 @@
 import { enableCompileCache } from 'node:module';
 import { join } from 'node:path';
 
-/**
- * Under load, V8 would grow its young generation to 128 MiB. It reads this flag only at start-up.
- * `npm start` passes it, which saves a second start of Node and also works on Windows.
- */
+/** Under load, V8 would grow its young generation to 128 MiB. It reads this flag only at start-up. */
 const HEAP_FLAG = '--max-semi-space-size=4';
 
 const { argv, execArgv, execPath, platform } = process;
