@@ -97,7 +97,7 @@ test('a newer companion asks for an app update, keeps the pairing and is not ret
   expect(socketCount).toBe(1);
 
   isCompanionNewer = false;
-  await getButton(page, 'Try now').click();
+  await Promise.all([page.waitForEvent('load'), getButton(page, 'Reload').click()]);
   await expect(page.getByText('Connected', { exact: true })).toBeVisible();
 });
 

@@ -4,6 +4,10 @@ export function getPageUrl(): URL | undefined {
   return undefined;
 }
 
+export function reloadPage(): void {
+  throw new Error('reloadPage requires a page, and getPageUrl returned undefined');
+}
+
 export function takeUrlFragment(): string {
   return '';
 }

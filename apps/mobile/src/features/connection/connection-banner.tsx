@@ -5,6 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../design-system/index.ts';
 import { openPairing } from '../../navigation/navigation.ts';
+import { getPageUrl, reloadPage } from '../../platform/page-location';
 import { useIsFocused } from 'expo-router';
 import { useServices } from '../../services/index.ts';
 import { getRefusalText, UPDATE_TEXTS } from './connection-text.ts';
@@ -52,7 +53,12 @@ export function ConnectionBanner({ host, style }: ConnectionBannerProps): ReactN
         <Banner
           tone="danger"
           message={UPDATE_TEXTS[connection.outdatedSide]}
-          actions={retryActions}
+          // A companion serves its own web app, and an installed one has no reload button.
+          actions={
+            connection.outdatedSide === 'app' && getPageUrl()
+              ? [{ label: 'Reload', onPress: reloadPage }]
+              : retryActions
+          }
           style={style}
         />
       );
