@@ -25,7 +25,7 @@ test('a commit whose ack is lost cannot be repeated offline, and reports its out
   tcpProxy.blackhole('toClient');
   await commitButton.click();
   await expect.poll(() => repository.runGit('log', '-1', '--format=%s')).toBe('Add notes');
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await expect(sheet).toContainText('If this has reached it, it continues there');
   await expect(commitButton).toBeDisabled();
 
@@ -34,7 +34,7 @@ test('a commit whose ack is lost cannot be repeated offline, and reports its out
   await expect(page.getByRole('status').filter({ hasText: /^Committed/ })).toBeVisible();
 });
 
-test('the output of a failed hook has no colour escapes, and the message stays', async ({
+test('the output of a failed hook has no color escapes, and the message stays', async ({
   sheet,
   repository,
 }) => {
@@ -78,7 +78,7 @@ test('the branch sheet waits for the host, and loads at the reconnect', async ({
   const branchButton = page.getByRole('button', { name: 'Merge or push…' });
   await expect(branchButton).toBeVisible();
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await branchButton.click();
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByText('Waiting for your desktop…')).toBeVisible();

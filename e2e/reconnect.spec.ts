@@ -21,7 +21,7 @@ test('acceptance 11: messages queued offline are delivered in order after the re
   banner,
 }) => {
   const texts = ['one', 'two', 'three'];
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await expect(banner).toBeVisible();
   for (const text of texts) await chat.sendMessage(text);
   await expect(chat.getBubbles('You').getByText('Waiting for connection')).toHaveCount(3);
@@ -40,7 +40,7 @@ test('the refusal of a 21st message disappears once the outbox has room', async 
   tcpProxy,
   banner,
 }) => {
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await expect(banner).toBeVisible();
   for (let index = 0; index <= 20; index++) {
     await chat.input.fill(`message ${index}`);
@@ -70,7 +70,7 @@ test('a reply that continues offline appears once, in order', async ({
   await chat.sendMessage('count');
   await expect(chat.getBubbles('Agent')).toHaveCount(3);
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await expect(banner).toBeVisible();
   companion.agent.releaseGate();
   await expect.poll(() => host.stores.sessions.getState().get(session.id).status).toBe('finished');
@@ -92,7 +92,7 @@ test('20 queued messages survive a relaunch, and the 21st is refused', async ({
 }) => {
   test.slow();
   const texts = Array.from({ length: 20 }, (_, index) => `message ${index + 1}`);
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await companion.stop();
   await expect(banner).toBeVisible();
   for (const text of [...texts, 'message 21']) await chat.sendMessage(text);
@@ -213,7 +213,7 @@ test('tasks open offline from the cache, and then synchronize', async ({
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
   await expect.poll(() => readDeviceStorage(page)).toContain('Cached');
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await createTask('Missed');
   await page.reload();
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
@@ -231,7 +231,7 @@ test('a failed write on the device is shown, and repeated until it succeeds', as
   banner,
 }) => {
   const storageBanner = page.getByRole('alert').getByText('This device can’t save');
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await expect(banner).toBeVisible();
   const originalPut = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
   await page.evaluate(() => {
@@ -283,7 +283,7 @@ test('cached messages open offline, are not read aloud, and are replaced by the 
   await expect(page.getByText('Finished', { exact: true })).toBeVisible();
   await expect.poll(() => readDeviceStorage(page)).toContain('toolCall');
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await page.reload();
   await expect(banner).toBeVisible();
   await expect(chat.getBubbles('Agent')).toHaveText(['The parser is fine.']);
@@ -293,7 +293,7 @@ test('cached messages open offline, are not read aloud, and are replaced by the 
   await expect(chat.getBubbles('Tool')).toContainText('SECONDS_PER_UNIT');
   expect(await speech.getSpokenTexts()).not.toContain('The parser is fine.');
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await page.reload();
   await expect(chat.getBubbles('Agent')).toHaveText(['The parser is fine.']);
   await createSessionDriver((await companion.pairClient()).host, session.id).runTurn('recite');
@@ -310,7 +310,7 @@ test('a start whose connection attempt has no answer shows a banner until it con
   await page.reload();
   await expect(connectingBanner).toBeVisible();
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   tcpProxy.restore();
   await expect(page.getByText('No messages yet')).toBeVisible();
   await expect(connectingBanner).toBeHidden();

@@ -14,7 +14,7 @@ test('Tasks is called empty only while the host is connected', async ({
   await openTasks(page, companion);
   await expect(page.getByText('No tasks yet')).toBeVisible();
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await expect(getOfflineState(page)).toBeVisible();
   await expect(page.getByText('No tasks yet')).toBeHidden();
 
@@ -30,7 +30,7 @@ test('the offline error of a memory save ends at the reconnect, and the text sta
   await openSession(page, companion, await companion.createSession());
   await page.getByRole('tab', { name: 'Memory' }).click();
   await page.getByRole('textbox', { name: 'Project memory' }).fill('Use pnpm');
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   const error = page.getByText('Your desktop isn’t connected.');
   await expect(error).toBeVisible();
@@ -53,7 +53,7 @@ test('a file diff that was expanded offline loads at the reconnect', async ({
   const fileHeader = page.getByRole('button', { name: /^a0\.txt/ });
   await expect(fileHeader).toBeVisible();
 
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await fileHeader.click();
   await expect(getOfflineState(page.getByRole('group', { name: 'Changes' }))).toBeVisible();
 

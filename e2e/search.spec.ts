@@ -34,7 +34,7 @@ test('an unresponsive host delays only its own search results', async ({
   await expect(results).toHaveText([/staging/]);
   await expect(page.getByText(/^Searching .+…$/)).toBeVisible();
 
-  secondHost.tcpProxy.cut();
+  secondHost.tcpProxy.disconnect();
   await expect(page.getByText('wasn’t searched')).toBeVisible();
   secondHost.tcpProxy.restore();
   await expect(results).toHaveCount(2);

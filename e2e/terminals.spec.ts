@@ -37,7 +37,7 @@ test('vim keeps its screen across a reconnect and a resize', async ({ page, comp
   await page.keyboard.type('ifirst line');
   await expect(output).toContainText('first line');
 
-  proxy.cut();
+  proxy.disconnect();
   await expect(page.getByText('Reconnecting…')).toBeVisible();
   await page.setViewportSize(TABLET_VIEWPORT);
   proxy.restore();
@@ -291,7 +291,7 @@ test('neither a reconnect at 1 Mbit/s nor a layout change replays 200,000 lines'
     label: 'Build',
   });
 
-  proxy.cut();
+  proxy.disconnect();
   await expect(page.getByText('Reconnecting…')).toBeVisible();
   await companion.request('terminal.input', {
     sessionId: session.id,

@@ -49,7 +49,7 @@ test('after a lost ack, an unchanged form takes effect once and an edited form i
     tcpProxy.blackhole('toClient');
     await getButton(page, 'Add task').click();
     await expect.poll(() => listTaskDescriptions(companion)).toContain(description);
-    tcpProxy.cut();
+    tcpProxy.disconnect();
     await expect(getButton(page, 'Add task')).toBeEnabled();
     tcpProxy.restore();
     await expect(
@@ -121,7 +121,7 @@ test('an offline message for a deleted session can be sent to another', async ({
   tcpProxy,
 }) => {
   const otherSession = await companion.createSession('Other');
-  tcpProxy.cut();
+  tcpProxy.disconnect();
   await expect(page.getByText('Reconnecting…')).toBeVisible();
   await chat.sendMessage('written offline');
   await companion.request('session.delete', { sessionId: session.id });

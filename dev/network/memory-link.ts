@@ -23,7 +23,7 @@ export interface MemoryLink {
   /** Discards everything from now on, a close too. */
   blackhole: () => void;
   /** Closes both sockets at once, and discards the messages in flight. */
-  cut: () => void;
+  disconnect: () => void;
 }
 
 export function createMemoryLink(
@@ -72,7 +72,7 @@ export function createMemoryLink(
     blackhole() {
       isBlackholed = true;
     },
-    cut() {
+    disconnect() {
       isBlackholed = true;
       companionSocket.close();
       clientSocket.close();

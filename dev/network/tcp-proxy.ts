@@ -18,7 +18,7 @@ interface ProxiedConnection {
 export interface TcpProxy {
   port: number;
   /** Closes every connection, and each new one until `restore`. */
-  cut: () => void;
+  disconnect: () => void;
   /** Discards traffic, by default in both directions, and forwards no close. */
   blackhole: (direction?: Direction) => void;
   /** Forwards new connections again. A blackholed connection stays half-open. */
@@ -88,7 +88,7 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
     forwardTraffic(upstream, client, 'toClient');
   }
 
-  function cut(): void {
+  function disconnect(): void {
     isCut = true;
     for (const { sockets } of connections) sockets.forEach((socket) => socket.destroy());
   }
@@ -101,7 +101,7 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
 
   return {
     port: (server.address() as AddressInfo).port,
-    cut,
+    disconnect,
     blackhole(direction) {
       discardedDirections = direction ? [direction] : DIRECTIONS;
       for (const connection of connections) {
@@ -124,7 +124,7 @@ export async function startTcpProxy(initialTargetPort: number): Promise<TcpProxy
     getUpstreamCount: () => upstreamCount,
     getRecording: () => Buffer.concat(recording),
     async close() {
-      cut();
+      disconnect();
       await once(server.close(), 'close');
     },
   };

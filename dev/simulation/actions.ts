@@ -59,7 +59,7 @@ const bindToRandomSession =
   };
 
 const crashCompanion: Action = ({ network, desktop }) => {
-  for (const link of network.links) link.cut();
+  for (const link of network.links) link.disconnect();
   return desktop.crash();
 };
 
@@ -88,7 +88,7 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [2, bindToRandomSession(resumeQueue)],
   [1, bindToRandomSession(clearQueue)],
   [2, bindToRandomSession(sendNow)],
-  [2, ({ random, network }) => random.pickItem([...network.links])?.cut()],
+  [2, ({ random, network }) => random.pickItem([...network.links])?.disconnect()],
   [1, ({ random, network }) => random.pickItem([...network.links])?.blackhole()],
   [3, (_state, device) => device.client.reconnect()],
   [2, (_state, device) => device.restart()],

@@ -40,7 +40,7 @@ export async function pairProxiedDevice(
     storedItems,
     warnings,
     goOffline() {
-      proxy.cut();
+      proxy.disconnect();
       return waitForStatus(device.host, 'reconnecting');
     },
     async goOnline() {

@@ -46,7 +46,10 @@ export function DesktopPage({
   useEffect(() => {
     if (!isVisible || !viewport) return;
     function showFrame(image: PageImage): void {
-      setFrames((shown) => [...shown.slice(-1), { index: (shown.at(-1)?.index ?? 0) + 1, image }]);
+      setFrames((previousFrames) => [
+        ...previousFrames.slice(-1),
+        { index: (previousFrames.at(-1)?.index ?? 0) + 1, image },
+      ]);
     }
     subscriptionRef.current = subscribeToScreencast(
       channel,

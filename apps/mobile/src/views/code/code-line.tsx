@@ -147,7 +147,7 @@ const useStyles = createStyles(({ colors }) => ({
     userSelect: 'none',
   },
   changedGutter: { color: colors.textSecondary },
-  // The limit leaves room for deeply nested code. The colour hides the ellipsis that it causes.
+  // The limit leaves room for deeply nested code. The color hides the ellipsis that it causes.
   indent: { ...typography.code, flexShrink: 0, maxWidth: '50%', color: 'transparent' },
   code: { ...typography.code, flex: 1, minWidth: 0, color: colors.text, writingDirection: 'ltr' },
   // Over the line's tint, these add up to 36%.

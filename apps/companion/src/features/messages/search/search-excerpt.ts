@@ -1,5 +1,5 @@
 import type { MessageSearchResult } from '@voice-coding/protocol';
-import { foldText, normalizeText, removeInlineMarkup } from './search-text.ts';
+import { foldText, normalizeSearchText, removeInlineMarkup } from './search-text.ts';
 
 const LEADING_LENGTH = 40;
 const EXCERPT_LENGTH = 200;
@@ -13,7 +13,7 @@ export function createExcerpt(
     .toSorted((first, second) => second.length - first.length)
     .map((term) => RegExp.escape(term));
   const pattern = new RegExp(`(${alternatives.join('|')})`, 'u');
-  const sourceText = normalizeText(messageText);
+  const sourceText = normalizeSearchText(messageText);
   const displayedText = removeInlineMarkup(sourceText);
   // A term can also be in the markup itself, such as a link's address.
   const text = pattern.test(foldText(displayedText)) ? displayedText : sourceText;

@@ -1,7 +1,7 @@
 const LATIN_OR_GREEK_LETTER = /[\u00c0-\u024f\u0386-\u03ce\u1e00-\u1eff]/g;
 
 /** Composes characters and collapses whitespace, so that a phrase also matches across lines. */
-export function normalizeText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return text.normalize().replaceAll(/\s{2,}|[^\S ]/g, ' ');
 }
 
@@ -19,7 +19,7 @@ export function foldText(normalizedText: string): string {
 }
 
 /** The form in which queries and messages are compared. */
-export const toSearchText = (text: string): string => foldText(normalizeText(text));
+export const toSearchText = (text: string): string => foldText(normalizeSearchText(text));
 
 /** A code span, a link, or emphasis that starts and ends at a word boundary. */
 const INLINE_MARKUP =
