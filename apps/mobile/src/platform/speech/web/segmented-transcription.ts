@@ -13,6 +13,8 @@ const MIN_SEGMENT_MS = 4000;
 const MIN_FAST_SEGMENT_MS = 2000;
 /** Bounds the audio that remains to be recognized during the final silence. */
 const MAX_SEGMENT_MS = 7000;
+/** Where a segment of that length may be split. A narrow range often has no gap between words. */
+const SPLIT_MARGIN_MS = { start: 2000, end: 1000 };
 const CAPTION_INTERVAL_MS = 1200;
 /** A longer utterance is neither a decision nor a command. */
 const MAX_SHORT_UTTERANCE_MS = 1600;
@@ -113,7 +115,11 @@ export function createSegmentedTranscription(
     } else if (job?.isCaption === false && recognizedUntil - startedAt >= minSegmentMs) {
       closeSegment(Math.max(recognizedUntil, speech.endedAt - 2 * PRE_ROLL_MS));
     } else if (speech.endedAt - startedAt >= MAX_SEGMENT_MS) {
-      const splitAt = findQuietestTime(frames, startedAt + MIN_SEGMENT_MS, speech.endedAt - 1000);
+      const splitAt = findQuietestTime(
+        frames,
+        startedAt + SPLIT_MARGIN_MS.start,
+        speech.endedAt - SPLIT_MARGIN_MS.end,
+      );
       recognizeOpenSegment({ ...speech, endedAt: splitAt }, splitAt, false);
       closeSegment(splitAt);
     } else if (
