@@ -81,6 +81,27 @@ test('a turn that ends while the user has scrolled up moves nothing', async ({
   await expect(chat.getBubbles('Agent')).toHaveText(['Done.']);
 });
 
+test('the chat still follows a turn that continued behind another tab', async ({
+  page,
+  chat,
+  companion,
+}) => {
+  const createLongReply = (ending) => createReplyStep(`${'A line.\n\n'.repeat(50)}${ending}`);
+  companion.agent.setScript('', [
+    createLongReply('First.'),
+    { type: 'wait' },
+    createLongReply('Second.'),
+  ]);
+  await chat.sendMessage('explain');
+  await expect(chat.getBubbles('Agent').getByText('First.')).toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Memory' }).click();
+  companion.agent.releaseGate();
+  await expect(page.getByText('Finished', { exact: true })).toBeVisible();
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await expect(chat.getBubbles('Agent').getByText('Second.')).toBeInViewport();
+});
+
 test('an open output stays when later calls collapse its run', async ({ chat, companion }) => {
   const readStep = { type: 'read', path: 'README.md' };
   companion.agent.setScript('', [

@@ -1,6 +1,6 @@
 import type { MessageDetail } from '@voice-coding/protocol';
-import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, radius, spacing, StatusIndicator, Touchable } from '../../design-system/index.ts';
@@ -45,7 +45,7 @@ export function ApprovalBadge({
         style={[styles.badge, state === 'approved' && styles.iconBadge]}
       >
         {state === 'approved' ? (
-          <Icon icon={decidedByGrant ? ShieldCheck : Check} color="textMuted" size={16} />
+          <Icon icon={decidedByGrant ? ShieldCheck : UserCheck} color="textMuted" size={16} />
         ) : (
           <StatusIndicator {...indicator} />
         )}

@@ -1,10 +1,10 @@
 import type { MessageHistory } from '@voice-coding/client';
-import type { Message } from '@voice-coding/protocol';
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSessionScope, useThrottledStore } from '../../services/index.ts';
 import type { SessionCheckpoints } from '../checkpoints/use-checkpoints.ts';
 import { groupMessages, listPositions, type Group, type Row } from './group-messages.ts';
+import { createMessageSelector } from './message-selector.ts';
 
 interface Rows {
   rows: Row[];
@@ -13,27 +13,6 @@ interface Rows {
   toggleGroup: (group: Group) => void;
   /** Collapses the turns that ended while the user was reading. */
   collapseEndedTurns: () => void;
-}
-
-const isStreaming = ({ detail }: Message): boolean => detail.kind === 'reply' && !detail.isComplete;
-
-function hasSameRow(first: Message, second: Message | undefined): boolean {
-  if (first === second) return true;
-  return (
-    first.id === second?.id && isStreaming(first) && isStreaming(second) && /\S/.test(first.text)
-  );
-}
-
-/** The selector keeps its previous result while only the text of a streaming reply changes. */
-function createMessageSelector(): (state: { messages: readonly Message[] }) => readonly Message[] {
-  let selected: readonly Message[] = [];
-  return ({ messages }) => {
-    const isUnchanged =
-      selected.length === messages.length &&
-      selected.every((message, index) => hasSameRow(message, messages[index]));
-    if (!isUnchanged) selected = messages;
-    return selected;
-  };
 }
 
 /** The rows of `history`. A turn collapses at its end only if `isFollowing`, so that no row on screen moves. */

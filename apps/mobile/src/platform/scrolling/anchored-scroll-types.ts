@@ -23,7 +23,7 @@ export interface AnchoredScrollHandle {
   stopFollowing: () => void;
   /** Scrolls to the point at `heightFraction` of the height of `target`, a descendant. */
   reveal: (target: ComponentRef<typeof View>, heightFraction: number) => void;
-  /** Calls `onViewportChange`, unless the view is hidden or not laid out yet. */
+  /** Call it after the rows have changed. It calls `onViewportChange`, unless the view is hidden or not laid out yet. */
   reportViewport: () => void;
 }
 

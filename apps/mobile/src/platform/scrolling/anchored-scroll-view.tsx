@@ -48,7 +48,8 @@ export function AnchoredScrollView({
     const { height, contentHeight, targetOffset } = state;
     if (height === 0 || contentHeight === 0) return;
     const endOffset = Math.max(0, contentHeight - height);
-    state.isFollowing = canFollow && (state.isFollowing || endOffset === 0);
+    state.isFollowing =
+      canFollow && (state.isFollowing || endOffset - state.offset <= ROUNDING_TOLERANCE);
     if (state.isFollowing || targetOffset !== null) {
       const offset = targetOffset === null ? endOffset : targetOffset - height * REVEAL_FRACTION;
       state.offset = Math.min(Math.max(offset, 0), endOffset);
@@ -67,7 +68,8 @@ export function AnchoredScrollView({
     state.offset = contentOffset.y;
     state.scrolledContentHeight = contentSize.height;
     if (distance !== 0) state.direction = distance < 0 ? 'up' : 'down';
-    if (distance < 0 && distanceToEnd > ROUNDING_TOLERANCE) state.isFollowing = false;
+    // A scroll without a drag, as by a screen reader. A shorter one corrects for an unmounted row.
+    if (distance < 0 && distanceToEnd > state.height / 2) state.isFollowing = false;
     if (distance > 0 && distanceToEnd <= RESUME_DISTANCE) state.isFollowing = canFollow;
     reportViewport();
   }
@@ -76,10 +78,17 @@ export function AnchoredScrollView({
     stateRef.current.isFollowing = false;
   }
 
+  function resumeAtEnd({ contentOffset, contentSize }: NativeScrollEvent): void {
+    const state = stateRef.current;
+    const distanceToEnd = contentSize.height - state.height - contentOffset.y;
+    if (distanceToEnd <= ROUNDING_TOLERANCE) state.isFollowing = canFollow;
+    reportViewport();
+  }
+
   useImperativeHandle(ref, () => ({
     followEnd: () => applyLayout({ isFollowing: true }),
     stopFollowing,
-    reportViewport,
+    reportViewport: () => applyLayout({}),
     reveal(target, heightFraction) {
       const content = scrollViewRef.current?.getInnerViewRef();
       if (!content) return;
@@ -98,6 +107,7 @@ export function AnchoredScrollView({
       onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
       // A streamed chunk would otherwise pull the content from under the finger.
       onScrollBeginDrag={stopFollowing}
+      onScrollEndDrag={({ nativeEvent }) => resumeAtEnd(nativeEvent)}
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       nestedScrollEnabled

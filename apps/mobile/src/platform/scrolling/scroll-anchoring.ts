@@ -27,6 +27,7 @@ export function anchorScrolling(scroller: HTMLElement, options: AnchoringOptions
   const content = scroller.firstElementChild as HTMLElement;
   let isFollowing = options.startsAtEnd;
   let direction: Viewport['direction'] = null;
+  let isHidden = false;
   let previous = { offset: 0, endOffset: 0 };
   /** All visible rows, since a change can remove some of them. `top` is relative to `content`. */
   let anchors: { row: Element; top: number }[] = [];
@@ -56,15 +57,17 @@ export function anchorScrolling(scroller: HTMLElement, options: AnchoringOptions
 
   function synchronize(): void {
     const { clientHeight: height, scrollHeight } = scroller;
-    if (height === 0) return;
+    const wasHidden = isHidden;
+    isHidden = height === 0;
+    if (isHidden) return;
     const endOffset = scrollHeight - height;
     // Safari reports offsets beyond both ends while it bounces.
     const readOffset = (): number => Math.min(Math.max(scroller.scrollTop, 0), endOffset);
     const isAtEnd = (offset: number): boolean => endOffset - offset <= ROUNDING_TOLERANCE;
 
-    // The browser itself lowers the offset when the content shrinks.
+    // The browser itself lowers the offset when the content shrinks, and may reset a hidden view's.
     const wasClamped = readOffset() < previous.offset && isAtEnd(readOffset());
-    const userOffset = wasClamped ? previous.offset : readOffset();
+    const userOffset = wasClamped || wasHidden ? previous.offset : readOffset();
     if (userOffset !== previous.offset) {
       direction = userOffset < previous.offset ? 'up' : 'down';
       const isNearEnd = previous.endOffset - userOffset <= RESUME_DISTANCE;
