@@ -44,7 +44,7 @@ test('sessions are grouped by urgency, each with its agent, branch and last repl
       'RECENT',
       'Docs',
     ]);
-  await expect(getRow(page, 'Parser')).toHaveAccessibleName(/, Change parser\.ts, /);
+  await expect(getRow(page, 'Parser')).toHaveAccessibleName(/, Edit parser\.ts, /);
   await expect(getRow(page, 'Tests')).toHaveAccessibleName(
     /, All 12 tests in parser\.ts pass\., Demo agent, main/,
   );

@@ -49,6 +49,13 @@ test('the voice view shows the open request, then the result, each with its acti
   await expect(stopButton).toBeHidden();
   await page.getByRole('button', { name: 'Review changes' }).click();
   await expect(page.getByRole('tabpanel', { name: 'Diff' })).toContainText('NOTES.md');
+
+  await page.getByRole('button', { name: 'Voice view' }).click();
+  await speech.say('Undo that');
+  await speech.waitForSentence('Yes or no?');
+  await speech.say('Yes');
+  await expect(summary).toHaveText('FinishedThe last changes were undone.');
+  await expect(page.getByRole('button', { name: 'Review changes' })).toBeHidden();
 });
 
 test('without a connection, the header, Terminal and the voice view claim no current state', async ({

@@ -56,8 +56,9 @@ export function MenuPopover({ label, items, anchor, onClose }: MenuPopoverProps)
           keyboardShouldPersistTaps="always"
           style={styles.menu}
         >
+          {/* A row whose item changes is remounted, which cancels a press on it. */}
           {items.map((item, index) => (
-            <Fragment key={index}>
+            <Fragment key={`${index} ${item.label}`}>
               {item.group !== items[index - 1]?.group && (
                 <View style={index > 0 && styles.separator}>
                   {item.group !== undefined && (

@@ -1,11 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
+import type { Host } from '@voice-coding/client';
 import type { CommandType, EventType } from '@voice-coding/protocol';
 import { useEffect } from 'react';
-import { useSessionScope } from './session-scope.ts';
 
 /** Fetches the session's queries of `commandType` again after each of its events of `eventType`. */
-export function useEventInvalidation(eventType: EventType, commandType: CommandType): void {
-  const { host, sessionId } = useSessionScope();
+export function useEventInvalidation(
+  host: Host,
+  sessionId: string,
+  eventType: EventType,
+  commandType: CommandType,
+): void {
   const queryClient = useQueryClient();
   useEffect(() => host.channel.subscribeToSession(sessionId), [host, sessionId]);
   useEffect(

@@ -4,8 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, createStyles, Icon, radius, spacing, Text } from '../../design-system/index.ts';
-import { selectDiffScope } from '../../navigation/diff-navigation.ts';
-import { selectTab } from '../../navigation/layout-store.ts';
+import { showTurnDiff } from '../../navigation/diff-navigation.ts';
 import { useCommandQuery, useSessionScope } from '../../services/index.ts';
 import { LineCounts } from '../../views/diff/file-summary.tsx';
 import { formatFileCount, splitPath } from '../../views/files/file-names.ts';
@@ -92,17 +91,14 @@ function TurnRow({
     );
   }
 
-  function reviewTurn(): void {
-    selectDiffScope(sessionId, 'turn');
-    selectTab(sessionId, 'diff');
-  }
-
   return (
     <ChangesRow
       text={`${formatFileCount(fileCount)} changed`}
       details={<TurnFigures turn={turn} />}
     >
-      {isLatest && <Button label="Review" variant="plain" isCompact onPress={reviewTurn} />}
+      {isLatest && (
+        <Button label="Review" variant="plain" isCompact onPress={() => showTurnDiff(sessionId)} />
+      )}
       <Button
         label={isLatest ? 'Undo' : 'Undo this and later'}
         variant="plain"

@@ -70,7 +70,7 @@ export function AgentMenu({ isCompact }: { isCompact: boolean }): ReactNode {
   return (
     <Menu
       label="Mode and model"
-      items={[...grantItems, ...(modes.length > 0 ? modeItems : [fixedMode]), ...modelItems]}
+      items={[...(modes.length > 0 ? modeItems : [fixedMode]), ...modelItems, ...grantItems]}
       renderTrigger={(openMenu) => (
         <Pill
           label={isCompact ? compactLabel : label}

@@ -8,7 +8,7 @@ import { readChangedFiles, type ChangeList } from './read-changed-files.ts';
 export function useChangedFiles(scope: DiffScope, isEnabled = true): UseQueryResult<ChangeList> {
   const { host, sessionId } = useSessionScope();
   const [requestQueue] = useState(createTaskQueue);
-  useEventInvalidation('git.changed', 'git.changes');
+  useEventInvalidation(host, sessionId, 'git.changed', 'git.changes');
   return useQuery({
     enabled: isEnabled,
     queryKey: [host.id, 'git.changes', { sessionId, scope }],

@@ -14,7 +14,13 @@ import {
   useIsLandscapePhone,
   useIsWideWindow,
 } from '../../design-system/index.ts';
-import { useCommand, useIsConnected, useSession, useSessionScope } from '../../services/index.ts';
+import {
+  useAcceptsInput,
+  useCommand,
+  useIsConnected,
+  useSession,
+  useSessionScope,
+} from '../../services/index.ts';
 import { AttachMenu } from '../attachments/attach-menu.tsx';
 import { PendingAttachments } from '../attachments/pending-attachments.tsx';
 import { useIsPreparingAttachments } from '../attachments/prepare-attachments.ts';
@@ -41,6 +47,7 @@ interface ComposerProps {
 export function Composer({ leading, caption, trailing }: ComposerProps): ReactNode {
   const styles = useStyles();
   const { host, sessionId } = useSessionScope();
+  const { status } = useSession();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useStore(host.drafts.texts, (texts) => texts.get(sessionId) ?? '');
   const hasAttachments = useStore(host.attachments.lists, (lists) => lists.has(sessionId));
@@ -115,7 +122,7 @@ export function Composer({ leading, caption, trailing }: ComposerProps): ReactNo
                 onBlur={() => setIsFocused(false)}
               />
               <AttachMenu />
-              <StopButton />
+              {(status === 'running' || status === 'awaitingApproval') && <StopButton />}
               {hasContent && (
                 <IconButton
                   label="Send"
@@ -137,16 +144,15 @@ export function Composer({ leading, caption, trailing }: ComposerProps): ReactNo
 
 function StopButton(): ReactNode {
   const { host, sessionId } = useSessionScope();
-  const { status } = useSession();
+  const acceptsInput = useAcceptsInput();
   const isConnected = useIsConnected(host);
   const cancel = useCommand(host, 'session.cancel');
-  if (status !== 'running' && status !== 'awaitingApproval') return null;
   return (
     <IconButton
       label="Stop the agent"
       icon={CircleStop}
       color="danger"
-      disabled={!isConnected || cancel.isPending}
+      disabled={!acceptsInput || !isConnected || cancel.isPending}
       onPress={() => cancel.mutate({ sessionId })}
     />
   );

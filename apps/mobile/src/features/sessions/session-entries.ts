@@ -1,7 +1,7 @@
 import type { Host } from '@voice-coding/client';
 import type { Approval, PromptQueue, Question, Session } from '@voice-coding/protocol';
-import { splitPath } from '../../views/files/file-names.ts';
 import { getSessionIndicator, type Indicator } from './session-status.ts';
+import { summarizeApproval, summarizeQuestion } from './summarize-request.ts';
 
 /** In display order. */
 export const GROUP_TITLES = {
@@ -36,17 +36,12 @@ export interface PendingItems {
 function describeBlocker({ id }: Session, pending: PendingItems): string | undefined {
   const isOwn = ({ sessionId }: { sessionId: string }): boolean => sessionId === id;
   const approval = pending.approvals.find(isOwn);
-  if (approval) return approval.files.length > 0 ? describeFiles(approval) : approval.title;
+  if (approval) return summarizeApproval(approval);
   const question = pending.questions.find(isOwn);
-  if (question) return question.fields[0]?.text ?? 'The agent has a question';
+  if (question) return summarizeQuestion(question);
   const heldCount = pending.promptQueues.find(isOwn)?.prompts.filter((item) => item.isHeld).length;
   if (!heldCount) return undefined;
   return heldCount === 1 ? '1 message is on hold' : `${heldCount} messages are on hold`;
-}
-
-/** An agent's own title has the whole path, of which a row would show only the directories. */
-function describeFiles({ files }: Approval): string {
-  return `Change ${files.map(({ path }) => splitPath(path).fileName).join(', ')}`;
 }
 
 function getGroup({ status, unread }: Session, hasBlocker: boolean): SessionGroup {

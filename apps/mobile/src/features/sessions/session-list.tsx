@@ -84,13 +84,13 @@ export function SessionList({
           </Text>
         )}
         <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-          <SwipeToDelete onDelete={() => list.isTouchMisaimed() || confirmDeletion()}>
+          <SwipeToDelete onDelete={() => list.isTouchStale() || confirmDeletion()}>
             <SessionRow
               entry={entry}
               origin={agents.find(({ id }) => id === session.agentId)?.name ?? session.agentId}
               isSelected={session.id === selectedSessionId}
               menu={<Menu label={`Actions for ${session.label}`} items={menuItems} />}
-              onPress={() => list.isTouchMisaimed() || onOpen(session)}
+              onPress={() => list.isTouchStale() || onOpen(session)}
             />
           </SwipeToDelete>
         </View>

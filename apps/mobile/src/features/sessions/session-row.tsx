@@ -2,6 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import {
   applyOpacity,
   createStyles,
@@ -14,6 +15,7 @@ import {
 } from '../../design-system/index.ts';
 import { useServices } from '../../services/index.ts';
 import type { SessionEntry } from './session-entries.ts';
+import type { Indicator } from './session-status.ts';
 import { summarizeReply } from './summarize-reply.ts';
 
 interface SessionRowProps {
@@ -27,7 +29,7 @@ interface SessionRowProps {
 }
 
 export function SessionRow({
-  entry: { session, indicator, preview, isPreviewPlain },
+  entry: { host, session, indicator: lastIndicator, preview, isPreviewPlain },
   origin,
   isSelected = false,
   menu,
@@ -35,6 +37,13 @@ export function SessionRow({
 }: SessionRowProps): ReactNode {
   const styles = useStyles();
   const { clock } = useServices();
+  const isOffline = useStore(
+    host.connection,
+    ({ status }) => status !== 'connected' && status !== 'connecting',
+  );
+  const indicator: Indicator = isOffline
+    ? { label: `Last known: ${lastIndicator.label}`, color: 'textMuted' }
+    : lastIndicator;
   const { label, unread, lastMessageAt, branch, linesAdded, linesRemoved } = session;
   const time = lastMessageAt === null ? null : formatTimestamp(lastMessageAt, clock.now());
   const previewText = useMemo(

@@ -17,7 +17,7 @@ interface StableEntries {
   /** For the view around the rows. */
   containerProps: ViewProps;
   /** Whether the current touch began just after rows had moved. Its press must be ignored. */
-  isTouchMisaimed: () => boolean;
+  isTouchStale: () => boolean;
 }
 
 /** Defers changes of `liveEntries` while the user points at the list, or another screen covers it. */
@@ -37,13 +37,13 @@ export function useStableEntries(liveEntries: SessionEntry[]): StableEntries {
     layoutRef.current = { keys, movedAt: hasMoved ? clock.getMonotonicTime() : previous.movedAt };
   }, [entries, clock]);
 
-  const isMisaimedRef = useRef(false);
+  const isStaleRef = useRef(false);
   const cancelReleaseRef = useRef<Dispose>(undefined);
   function deferChanges(delayMs: number): void {
     setIsPointerActive(true);
     cancelReleaseRef.current?.();
     cancelReleaseRef.current = clock.setTimeout(() => {
-      isMisaimedRef.current = false;
+      isStaleRef.current = false;
       setIsPointerActive(false);
     }, delayMs);
   }
@@ -53,7 +53,7 @@ export function useStableEntries(liveEntries: SessionEntry[]): StableEntries {
     containerProps: {
       onTouchStart() {
         const elapsedMs = clock.getMonotonicTime() - layoutRef.current.movedAt;
-        isMisaimedRef.current = elapsedMs < REACTION_TIME_MS;
+        isStaleRef.current = elapsedMs < REACTION_TIME_MS;
         deferChanges(TOUCH_TIMEOUT_MS);
       },
       onTouchMove: () => deferChanges(TOUCH_TIMEOUT_MS),
@@ -63,6 +63,6 @@ export function useStableEntries(liveEntries: SessionEntry[]): StableEntries {
         if (nativeEvent.pointerType === 'mouse') deferChanges(RELEASE_DELAY_MS);
       },
     },
-    isTouchMisaimed: useCallback(() => isMisaimedRef.current, []),
+    isTouchStale: useCallback(() => isStaleRef.current, []),
   };
 }

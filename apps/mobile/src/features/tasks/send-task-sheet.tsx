@@ -37,12 +37,12 @@ function formatTaskPrompt({ id, description }: Task): string {
 
 export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): ReactNode {
   const { items: sessions, query } = useProjectItems(host.stores.sessions, task.projectId);
-  const { entries, containerProps, isTouchMisaimed } = useStableEntries(
+  const { entries, containerProps, isTouchStale } = useStableEntries(
     useSessionEntries(host, sessions),
   );
 
   function sendTask(sessionId: string): void {
-    if (isTouchMisaimed()) return;
+    if (isTouchStale()) return;
     const result = sendMessage(host, { sessionId, text: formatTaskPrompt(task) });
     if (result.ok) {
       onClose();

@@ -15,16 +15,17 @@ import {
   useTheme,
   type ColorName,
 } from '../../design-system/index.ts';
-import { selectDiffScope } from '../../navigation/diff-navigation.ts';
-import { selectTab } from '../../navigation/layout-store.ts';
+import { showTurnDiff } from '../../navigation/diff-navigation.ts';
 import { setVoiceViewOpen } from '../../navigation/navigation.ts';
 import {
+  useAcceptsInput,
   useIsConnected,
   useServices,
   useSession,
   useSessionScope,
   useVoiceStatus,
 } from '../../services/index.ts';
+import { useIsLastTurnUndone } from '../checkpoints/use-checkpoints.ts';
 
 interface Action {
   label: string;
@@ -41,6 +42,7 @@ function useSessionAction(): Action | null {
   const hasChanges = useStore(host.stores.turns, (turns) =>
     Boolean(turns.get(sessionId)?.changes?.fileCount),
   );
+  const isUndone = useIsLastTurnUndone(host, sessionId);
   if (!useIsConnected(host)) return null;
   if (requestKind) {
     return {
@@ -58,14 +60,13 @@ function useSessionAction(): Action | null {
       run: () => voice.dispatch({ type: 'stopAgentPressed' }),
     };
   }
-  if (!hasChanges) return null;
+  if (!hasChanges || isUndone) return null;
   return {
     label: 'Review changes',
     icon: FileDiff,
     color: 'accent',
     run() {
-      selectDiffScope(sessionId, 'turn');
-      selectTab(sessionId, 'diff');
+      showTurnDiff(sessionId);
       setVoiceViewOpen(false);
     },
   };
@@ -73,14 +74,17 @@ function useSessionAction(): Action | null {
 
 /** The one action that the session's state allows, large enough for a car mount. */
 export function SessionAction(): ReactNode {
-  const { colors } = useTheme();
   const action = useSessionAction();
-  if (!action) return null;
-  const { label, icon, color, run } = action;
+  return action && <ActionButton key={action.label} {...action} />;
+}
+
+function ActionButton({ label, icon, color, run }: Action): ReactNode {
+  const { colors } = useTheme();
+  const acceptsInput = useAcceptsInput();
   return (
     <Touchable
-      key={label}
       label={label}
+      disabled={!acceptsInput}
       onPress={run}
       style={[styles.button, { backgroundColor: applyOpacity(colors[color], 0.12) }]}
     >

@@ -6,20 +6,17 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStyles, radius, spacing, Text } from '../../design-system/index.ts';
 import { useIsConnected, useItems, useVoiceStatus } from '../../services/index.ts';
-import { formatFileCount, splitPath } from '../../views/files/file-names.ts';
+import { formatFileCount } from '../../views/files/file-names.ts';
+import { useIsLastTurnUndone } from '../checkpoints/use-checkpoints.ts';
 import { getSessionIndicator } from '../sessions/session-status.ts';
+import { summarizeApproval, summarizeQuestion } from '../sessions/summarize-request.ts';
 
-const OPERATION_VERBS = { create: 'Create', edit: 'Edit', delete: 'Delete', rename: 'Rename to' };
 const MAX_RESULT_SENTENCE_COUNT = 2;
 
 function describeRequest(request: PresentedRequest): string {
-  if (request.kind === 'question') return request.question.fields[0]?.text ?? '';
-  const { action, command, files, title } = request.approval;
-  if (action.type === 'command') return `Run ${command ?? title}`;
-  if (action.type !== 'files' || files.length === 0) return title;
-  return files
-    .map(({ operation, path }) => `${OPERATION_VERBS[operation]} ${splitPath(path).fileName}`)
-    .join(', ');
+  return request.kind === 'question'
+    ? summarizeQuestion(request.question)
+    : summarizeApproval(request.approval);
 }
 
 function describeResult({ state, summary }: Turn): string {
@@ -40,16 +37,20 @@ export function SessionSummary({ host, session }: SessionSummaryProps): ReactNod
   const { label, color } = getSessionIndicator(session, useItems(host.stores.questions));
   const isConnected = useIsConnected(host);
   const requestText = useVoiceStatus(({ request }) => request && describeRequest(request));
+  const isUndone = useIsLastTurnUndone(host, session.id);
   const endedTurn = useStore(host.stores.turns, (turns) => {
     const turn = turns.get(session.id);
-    return turn?.state === 'running' ? undefined : turn;
+    return turn?.state === 'running' || isUndone ? undefined : turn;
   });
   const stepText = useStore(
     host.stores.controls,
     (controls) =>
       controls.get(session.id)?.plan.find((step) => step.status === 'in_progress')?.text,
   );
-  const resultText = useMemo(() => endedTurn && describeResult(endedTurn), [endedTurn]);
+  const resultText = useMemo(
+    () => (isUndone ? 'The last changes were undone.' : endedTurn && describeResult(endedTurn)),
+    [endedTurn, isUndone],
+  );
   const text = requestText ?? (session.status === 'running' ? stepText : resultText);
   const fileCount = endedTurn?.changes?.fileCount ?? 0;
   const failedCommand = endedTurn?.failedCommands[0];

@@ -15,7 +15,7 @@ export interface VoiceAction {
   label: string;
   run: (voice: VoiceService) => void;
   /** Ignores a tap right after the state has changed, which was meant for the previous action. */
-  isDelayed?: boolean;
+  hasInputDelay?: boolean;
 }
 
 interface VoiceState {
@@ -32,7 +32,7 @@ interface VoiceState {
 const TURN_OFF: VoiceAction = {
   label: 'Turn off the microphone',
   run: () => updateSettings({ microphone: false }),
-  isDelayed: true,
+  hasInputDelay: true,
 };
 const RESTART: VoiceAction = { label: 'Listen again', run: (voice) => voice.restartListening() };
 const IDLE = { label: 'Idle', icon: MicOff, color: 'textMuted', action: RESTART } as const;

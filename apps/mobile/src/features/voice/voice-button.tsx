@@ -11,7 +11,7 @@ interface ActionButtonProps {
 
 function ActionButton({ action, children }: ActionButtonProps): ReactNode {
   const { voice } = useServices();
-  const acceptsInput = useAcceptsInput() || !action.isDelayed;
+  const acceptsInput = useAcceptsInput() || !action.hasInputDelay;
   return (
     <Touchable
       label={action.label}

@@ -18,13 +18,8 @@ interface AttentionSectionProps {
 function AttentionRow({ entry, onPress }: { entry: SessionEntry; onPress: () => void }): ReactNode {
   const { host, session } = entry;
   const project = useStore(host.stores.projects, (projects) => projects.get(session.projectId));
-  // The host's own banner can be below the viewport.
-  const isOffline = useStore(
-    host.connection,
-    ({ status }) => status !== 'connected' && status !== 'connecting',
-  );
   const hostName = useHosts().length > 1 && host.record.getState().name;
-  const origin = [isOffline && 'Offline', project?.name, hostName].filter(Boolean).join(' · ');
+  const origin = [project?.name, hostName].filter(Boolean).join(' · ');
   return <SessionRow entry={entry} origin={origin} onPress={onPress} />;
 }
 

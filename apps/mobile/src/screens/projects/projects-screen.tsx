@@ -18,19 +18,19 @@ export function ProjectsScreen(): ReactNode {
   const hosts = useHosts();
   const destinations = useAppDestinations();
   const { inactiveItems } = useProjectMenuItems(openProject);
-  const { entries, containerProps, isTouchMisaimed } = useStableEntries(
+  const { entries, containerProps, isTouchStale } = useStableEntries(
     useAttentionEntries(useIsFocused()),
   );
   const showProject = useCallback(
     (key: ProjectKey) => {
-      if (!isTouchMisaimed()) openProject(key);
+      if (!isTouchStale()) openProject(key);
     },
-    [isTouchMisaimed],
+    [isTouchStale],
   );
   if (hosts.length === 0) return <Redirect href="/pair" />;
 
   function showSession({ host, session }: SessionEntry): void {
-    if (isTouchMisaimed()) return;
+    if (isTouchStale()) return;
     selectTab(session.id, 'chat');
     openSession({ hostId: host.id, sessionId: session.id });
   }
