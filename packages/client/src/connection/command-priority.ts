@@ -33,11 +33,12 @@ function dependsOn(command: OrderedCommand, earlier: OrderedCommand): boolean {
   }
 }
 
-export function dependsOnBulkCommand(
+/** The bulk commands of `pendingCommands` on which `command` depends. */
+export function listBulkDependencies<Command extends SentCommand>(
   command: OrderedCommand,
-  pendingCommands: Iterable<SentCommand>,
-): boolean {
-  return [...pendingCommands].some(
+  pendingCommands: Iterable<Command>,
+): Command[] {
+  return [...pendingCommands].filter(
     (pending) =>
       pending.priority === 'bulk' &&
       pending.sessionId === command.sessionId &&
@@ -55,6 +56,7 @@ export function getCommandPriority(
   pendingCommands: Iterable<SentCommand>,
 ): Priority {
   if (URGENT_COMMANDS.has(command.type)) return 'urgent';
-  const isBulk = jsonLength > CHUNK_BYTES || dependsOnBulkCommand(command, pendingCommands);
+  const isBulk =
+    jsonLength > CHUNK_BYTES || listBulkDependencies(command, pendingCommands).length > 0;
   return isBulk ? 'bulk' : 'normal';
 }

@@ -15,8 +15,8 @@ import {
 } from '@voice-coding/protocol';
 import type { ClientContext } from '../client-context.ts';
 import {
-  dependsOnBulkCommand,
   getCommandPriority,
+  listBulkDependencies,
   type OrderedCommand,
   type SentCommand,
 } from './command-priority.ts';
@@ -51,7 +51,7 @@ const TIMEOUT_MS_BY_COMMAND: Partial<Record<CommandType, number>> = {
   'session.listConversations': AGENT_START_TIMEOUT_MS,
 };
 
-interface PendingCommand extends SentCommand {
+interface PendingCommand extends SentCommand, Pick<RequestOptions, 'onOvertaken'> {
   restartTimeout: () => void;
   settle: (outcome: CommandOutcome) => void;
 }
@@ -73,7 +73,11 @@ export function createCommandSender(
 
   function waitForOutcome(
     { type, commandId, sessionId, priority }: SentCommand,
-    { timeoutMs = TIMEOUT_MS_BY_COMMAND[type] ?? ACK_TIMEOUT_MS, onTimeout }: RequestOptions = {},
+    {
+      timeoutMs = TIMEOUT_MS_BY_COMMAND[type] ?? ACK_TIMEOUT_MS,
+      onTimeout,
+      onOvertaken,
+    }: RequestOptions = {},
   ): Promise<CommandOutcome> {
     return new Promise((resolve) => {
       let cancelTimeout = clock.setTimeout(handleTimeout, timeoutMs);
@@ -82,6 +86,7 @@ export function createCommandSender(
         sessionId,
         priority,
         commandId,
+        onOvertaken,
         restartTimeout() {
           cancelTimeout();
           cancelTimeout = clock.setTimeout(handleTimeout, timeoutMs);
@@ -104,6 +109,9 @@ export function createCommandSender(
 
   /** Applies an urgent command also to the bulk commands that it has overtaken. */
   function repeatInBulkLane(command: OrderedCommand): void {
+    const overtakenCommands = listBulkDependencies(command, pendingCommands);
+    if (overtakenCommands.length === 0) return;
+    for (const { onOvertaken } of overtakenCommands) onOvertaken?.();
     const repeatedCommand = { ...command, commandId: createUuid(random) };
     channel.send(serializePayload(repeatedCommand), 'bulk');
     void waitForOutcome({ ...repeatedCommand, priority: 'bulk' });
@@ -122,8 +130,7 @@ export function createCommandSender(
     }
     const priority = getCommandPriority(command, payload.json.length, pendingCommands);
     channel.send(payload, priority);
-    if (priority === 'urgent' && dependsOnBulkCommand(command, pendingCommands))
-      repeatInBulkLane(command);
+    if (priority === 'urgent') repeatInBulkLane(command);
 
     const outcome = await waitForOutcome({ ...command, priority }, options);
     if (!outcome.ok) {

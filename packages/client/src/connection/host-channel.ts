@@ -15,6 +15,8 @@ export interface RequestOptions {
   timeoutMs?: number;
   /** Replaces the rejection with `timeout`: the request then waits until the socket closes. */
   onTimeout?: (error: CommandError) => void;
+  /** Called when an urgent command that depends on this one is sent ahead of it. */
+  onOvertaken?: () => void;
 }
 
 export interface EventOrigin {

@@ -8,7 +8,7 @@ export interface OutboxEntry extends OutgoingMessage {
   createdAt: number;
   /** `queued` waits for a connection. `notDelivered` had no ack in time, or was refused. */
   state: 'queued' | 'sending' | 'notDelivered';
-  /** Set for `notDelivered`. After a `timeout` the next connection resends it; otherwise only `retry` does. */
+  /** Set for `notDelivered`, and once a stop has overtaken the entry. After a `timeout` the next connection resends it; otherwise only `retry` does. */
   failure: CommandFailure | null;
 }
 

@@ -199,3 +199,26 @@ test('a stop overtakes an image, and applies to its message but not to a later o
   expect(await stopResult).toEqual({ wasRunning: false });
   await expect.poll(() => turnStates).toEqual(['cancelled', 'finished']);
 });
+
+test.each([
+  ['a lost socket', () => undefined],
+  ['a relaunch', (device) => device.relaunch()],
+])('a message that a stop overtook is resent after %s only by retry', async (_title, interrupt) => {
+  const { companion, session, device, send, getEntries } = await setUpOutbox();
+  device.proxy.blackhole('toServer');
+  const { entry } = send('look', { attachments: [createImage(2_000_000)] });
+  device.host.channel.request('session.cancel', { sessionId: session.id }).catch(() => undefined);
+  await expect.poll(() => [...device.storedItems.values()].join()).toContain('session.cancel');
+
+  device.proxy.disconnect();
+  device.proxy.restore();
+  await interrupt(device);
+  await expect.poll(getEntries).toMatchObject([{ state: 'notDelivered' }]);
+  device.host.reconnect();
+  await waitForStatus(device.host, 'connected');
+  send('later');
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['later']);
+
+  device.host.outbox.retry(entry.id);
+  await expect.poll(companion.agent.getPromptTexts).toHaveLength(2);
+});

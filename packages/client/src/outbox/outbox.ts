@@ -6,6 +6,7 @@ import {
   MAX_MESSAGE_TEXT_BYTES,
   MAX_OUTBOX_LENGTH,
   type CommandError,
+  type CommandFailure,
   type CommandResult,
   type Dispose,
 } from '@voice-coding/protocol';
@@ -30,6 +31,20 @@ export interface Outbox {
 type DeliveryStatus = Pick<OutboxEntry, 'state' | 'failure'>;
 const QUEUED: DeliveryStatus = { state: 'queued', failure: null };
 const SENDING: DeliveryStatus = { state: 'sending', failure: null };
+
+/** The stop that follows such an entry ends with the socket, so only `retry` may resend it. */
+const STOPPED: CommandFailure = {
+  code: 'interrupted',
+  message: 'session.cancel overtook this outbox entry',
+  userMessage: 'You stopped the agent before this arrived. Retry sends it now.',
+};
+
+function getStatusAfterError(entry: OutboxEntry, error: CommandError): DeliveryStatus | false {
+  const isTransient = error.code === 'offline' || error.code === 'timeout';
+  if (isTransient && entry.failure === STOPPED) return { state: 'notDelivered', failure: STOPPED };
+  if (error.code === 'offline') return entry.state === 'sending' && QUEUED;
+  return { state: 'notDelivered', failure: error.toFailure() };
+}
 
 function findRefusal(
   { text, attachments = [] }: OutgoingMessage,
@@ -61,12 +76,7 @@ export function createOutbox(
   }
 
   function handleFailure(entryId: string, error: CommandError): void {
-    if (error.code === 'offline') {
-      updateEntries(({ id, state }) => id === entryId && state === 'sending' && QUEUED);
-    } else {
-      const failure = error.toFailure();
-      updateEntries(({ id }) => id === entryId && { state: 'notDelivered', failure });
-    }
+    updateEntries((entry) => entry.id === entryId && getStatusAfterError(entry, error));
   }
 
   /** Transmits `entry` if the host is connected, and returns its new status. */
@@ -74,7 +84,10 @@ export function createOutbox(
     if (connectionState.getState().status !== 'connected') return QUEUED;
     const { id, createdAt, state, failure, ...message } = entry;
     const onTimeout = (error: CommandError): void => handleFailure(id, error);
-    channel.request('user.message', { ...message, ageMs }, { commandId: id, onTimeout }).then(
+    const onOvertaken = (): void =>
+      updateEntries((other) => other.id === id && { state: other.state, failure: STOPPED });
+    const options = { commandId: id, onTimeout, onOvertaken };
+    channel.request('user.message', { ...message, ageMs }, options).then(
       (result) => {
         removeEntry(id);
         delivered.emit(entry, result);
