@@ -16,19 +16,19 @@ const deviceList = z.array(storedDevice);
 
 export type StoredDevice = z.output<typeof storedDevice>;
 
-/** A missing or damaged file lists no devices, so that it cannot readmit one. */
-export function readDeviceList(path: string): StoredDevice[] {
+/** Returns null for a missing or damaged file. */
+export function readDeviceList(path: string): StoredDevice[] | null {
   try {
     return deviceList.parse(JSON.parse(readFileSync(path, 'utf8')));
   } catch {
-    return [];
+    return null;
   }
 }
 
 /** Deletes the file if it cannot be updated, because it may list a revoked device. */
 export function writeDeviceList(path: string, devices: StoredDevice[]): void {
   const content = deviceList.encode(devices);
-  if (isDeepStrictEqual(content, deviceList.encode(readDeviceList(path)))) return;
+  if (isDeepStrictEqual(content, deviceList.encode(readDeviceList(path) ?? []))) return;
   try {
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
     // In place: a power loss can undo a rename, which would bring back the previous list.

@@ -53,12 +53,21 @@ export function createDeviceRegistry(context: FeatureContext): DeviceRegistry {
 
   function restoreDeviceList(): void {
     database.exec('DELETE FROM devices');
-    for (const device of readDeviceList(deviceListPath))
+    for (const device of readDeviceList(deviceListPath) ?? [])
       replace.run({ ...device, lastSeenAt: device.pairedAt });
   }
 
+  /** SQLite silently discards a damaged WAL, and with it the revocations that it held. */
+  function reconcileDeviceList(): void {
+    const listedDevices = readDeviceList(deviceListPath);
+    for (const { id } of selectAll.all()) {
+      if (listedDevices?.every((device) => device.id !== id)) deleteById.run(id);
+    }
+    saveDeviceList();
+  }
+
   if (context.restoreState.isFirstStart) storage.runTransaction(restoreDeviceList);
-  else saveDeviceList();
+  else reconcileDeviceList();
   const records = new Map<string, DeviceRecord>(
     selectAll.all().map((row) => [row.id, { ...row, role: 'device', isConnected: false }]),
   );

@@ -59,6 +59,24 @@ test.each([
   expect(await companion.request('device.list', {})).toEqual({ devices: [] });
 });
 
+test('a start keeps a revocation that the database has lost', async () => {
+  const companion = await startTestCompanion();
+  const { host } = await companion.pairClient({ deviceName: 'Lost phone' });
+  await companion.pairClient({ deviceName: 'Tablet' });
+  const { database } = getDataPaths(companion.dataDirectory);
+  await companion.stop();
+  copyFileSync(database, `${database}.old`);
+  await companion.start();
+  await companion.request('device.revoke', { deviceId: host.record.getState().deviceId });
+  await companion.stop();
+
+  copyFileSync(`${database}.old`, database);
+  await companion.start();
+
+  const { devices } = await companion.request('device.list', {});
+  expect(devices).toMatchObject([{ name: 'Tablet' }]);
+});
+
 test('a restore ends grants and modes that do not ask, and a later restart does not', async () => {
   const companion = await startTestCompanion();
   const session = await openSession(companion);
