@@ -10,8 +10,20 @@ import { explainProject } from './explain-project.ts';
 import { fixBug } from './fix-bug.ts';
 import { runTests } from './run-tests.ts';
 
+const INTRODUCTION = `I’m the demo agent. Say **“add a formatter”** to try a task of ten edits.
+
+1. When I ask to edit, say **“allow edits”**, then **“approve”**.
+2. Say **“approve”** when I want to run the tests.
+3. You hear a short result. **“Undo that”** takes everything back.
+
+Without a microphone, type the task and use the buttons. I can also explain the project, run the tests, fix the bug, add a test or add a unit.`;
+
+const UNDO_HINT =
+  'Say “undo that” aloud, or tap **Undo** below my changes. Typed text comes to me.';
+
 /** The first match wins. The patterns include common recognition errors, such as "at a test". */
 const INTENTS: [RegExp, (turn: ScriptedTurn) => Promise<void>][] = [
+  [/\bundo\b/i, (turn) => streamReply(turn, UNDO_HINT)],
   [/\b(format\w*|for matter)\b/i, addFormatter],
   [/\b(fix\w*|repair|solve|debug)\b/i, fixBug],
   [/\b(add?|at|write|right|create|more|another|new)\b(\s+\w+){0,3}\s+(tests?|texts?)\b/i, addTest],
@@ -22,14 +34,6 @@ const INTENTS: [RegExp, (turn: ScriptedTurn) => Promise<void>][] = [
   [/\b(edit|change|improve|refactor|update)\b/i, fixBug],
   [/\b(explain|describe|summar\w+|overview|project|code|parser)\b/i, explainProject],
 ];
-
-const INTRODUCTION = `I’m the demo agent. Say **“add a formatter”** to try a task of ten edits.
-
-1. When I ask to edit, say **“allow edits”**, then **“approve”**.
-2. Say **“approve”** when I want to run the tests.
-3. You hear a short result. **“Undo that”** takes everything back.
-
-I can also explain the project, run the tests, fix the bug, add a test or add a unit.`;
 
 function isSampleRepository(workDir: string): boolean {
   const path = join(workDir, PARSER_PATH);
