@@ -176,7 +176,9 @@ for (const options of [
       await getControl(page, 'tab', 'Terminal').click();
       await expectNoSeriousViolation(page.getByText('Reconnecting…'));
       await getControl(page, 'button', 'Voice view').click();
-      await expectNoSeriousViolation(page.getByText(/^Last known/));
+      await expectNoSeriousViolation(
+        page.getByRole('group', { name: 'Summary' }).getByText(/^Last known/),
+      );
     });
 
     test('axe reports no serious violation with a terminal, a page and a drawing', async ({

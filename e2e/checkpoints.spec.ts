@@ -98,7 +98,7 @@ test('refuses an undo during a turn, and plans it again afterwards', async ({
   await runTurn(createEditStep('notes.md', 'agent\n'), DONE_STEP);
   const endTurn = await startTurn();
 
-  await page.getByRole('button', { name: 'Undo this and later' }).click();
+  await page.getByRole('button', { name: 'Undo', exact: true }).click();
   const sheet = page.getByRole('dialog', { name: 'Undo this turn?' });
   await expect(sheet.getByRole('alert')).toContainText('The agent is still working.');
   await endTurn();

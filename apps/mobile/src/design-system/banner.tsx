@@ -96,6 +96,6 @@ const useStyles = createStyles(({ colors }) => ({
     marginRight: spacing.sm,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, padding: spacing.md, paddingLeft: 0 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: spacing.md, paddingLeft: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
 }));

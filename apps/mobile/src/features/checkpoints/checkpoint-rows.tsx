@@ -69,9 +69,11 @@ function TurnFigures({ turn: { turnId, durationMs } }: { turn: TurnCheckpoint })
 
 function TurnRow({
   turn,
+  hasLaterChanges,
   onRestore,
 }: {
   turn: TurnCheckpoint;
+  hasLaterChanges: boolean;
   onRestore: RequestRestore;
 }): ReactNode {
   const { host, sessionId } = useSessionScope();
@@ -100,7 +102,7 @@ function TurnRow({
         <Button label="Review" variant="plain" isCompact onPress={() => showTurnDiff(sessionId)} />
       )}
       <Button
-        label={isLatest ? 'Undo' : 'Undo this and later'}
+        label={hasLaterChanges ? 'Undo this and later' : 'Undo'}
         variant="plain"
         isCompact
         onPress={() => onRestore({ type: 'undo', turnId })}
@@ -122,10 +124,13 @@ export const CheckpointRows = memo(function CheckpointRows({
   onRestore,
 }: CheckpointRowsProps): ReactNode {
   const turn = checkpoints.turns.find(({ lastPosition }) => lastPosition === position);
+  const hasLaterChanges = checkpoints.turns.some(
+    ({ lastPosition, restoreId }) => lastPosition > position && restoreId === null,
+  );
   const discard = checkpoints.discards.find(({ lastPosition }) => lastPosition === position);
   return (
     <>
-      {turn && <TurnRow turn={turn} onRestore={onRestore} />}
+      {turn && <TurnRow turn={turn} hasLaterChanges={hasLaterChanges} onRestore={onRestore} />}
       {discard && (
         <ChangesRow text={`Changes to ${splitPath(discard.path).fileName} discarded`}>
           <Button

@@ -43,7 +43,7 @@ export function PlanButton({ isCompact }: { isCompact: boolean }): ReactNode {
         style={styles.button}
       >
         <ProgressRing value={completedCount / steps.length} color={color} size={14} />
-        <Text variant="caption" color={color} isBold>
+        <Text variant="caption" color={color} isBold style={styles.progress}>
           {progress}
         </Text>
         {!isCompact && (
@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
   },
   steps: { gap: spacing.md },
   step: { flexDirection: 'row', gap: spacing.md },
+  progress: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });

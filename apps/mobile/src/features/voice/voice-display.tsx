@@ -12,13 +12,17 @@ import { VoiceButton } from './voice-button.tsx';
 
 const MAX_CAPTION_LENGTH = 70;
 const CAPTION_LINE_COUNT = 3;
-/** A lower window has no room for the large button above the summary. */
+/** In a lower window the button is smaller, and precedes the summary, which could push it off screen. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
+
+function useIsTallWindow(): boolean {
+  return useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+}
 
 function VoiceState({ hasSession }: { hasSession: boolean }): ReactNode {
   const { label, color, hint, hasLevel } = useVoiceState();
   const caption = useCaption(MAX_CAPTION_LENGTH);
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsTallWindow();
   return (
     <View role="group" aria-label="Voice" style={styles.voice}>
       <View style={[styles.state, !isTall && styles.row]}>
@@ -67,6 +71,7 @@ export function VoiceDisplay({ children }: { children?: ReactNode }): ReactNode 
   const session = useVoiceStatus(({ focus }) => focus.session);
   const host = useHost(session?.hostId ?? '');
   const isLandscape = useIsLandscapePhone();
+  const isTall = useIsTallWindow();
   const sessionState = host && session && (
     <SessionState host={host} sessionId={session.sessionId} />
   );
@@ -85,8 +90,9 @@ export function VoiceDisplay({ children }: { children?: ReactNode }): ReactNode 
   return (
     <>
       <ScrollView contentContainerStyle={styles.display}>
-        {sessionState}
+        {isTall && sessionState}
         {voiceState}
+        {!isTall && sessionState}
       </ScrollView>
       <View style={styles.footer}>{children}</View>
     </>
