@@ -122,14 +122,20 @@ export function createMessageHistory(
   function replaceWindow(range: PageRange): Promise<void> {
     reloadRange = range;
     store.setState({ isSynchronized: false });
-    if (range !== LATEST_RANGE || store.getState().messages.length <= PAGE_LENGTH) {
+    const isLong = store.getState().messages.length > PAGE_LENGTH;
+    if (range !== LATEST_RANGE || !(isLong || keepsOldest)) {
       staleEndPosition = 0;
       return loadPage(range, (_window, page) => page);
     }
-    return loadPage(range, replaceEnd, ({ messages }) => {
-      staleEndPosition = messages[0]?.position ?? 0;
-      return reloadStaleMessages();
-    });
+    return loadPage(
+      range,
+      (window, page) => replaceEnd(window, page, keepsOldest),
+      ({ messages }) => {
+        const endPosition = (store.getState().messages.at(-1)?.position ?? -1) + 1;
+        staleEndPosition = Math.min(messages[0]?.position ?? 0, endPosition);
+        return reloadStaleMessages();
+      },
+    );
   }
 
   async function reloadStaleMessages(): Promise<void> {

@@ -171,6 +171,32 @@ test('keeps the oldest messages on request, and leaves later ones to paging', as
   });
 });
 
+test.each([
+  { length: PAGE_LENGTH, missedCount: 1, expectedLength: PAGE_LENGTH + 1 },
+  { length: 700, missedCount: 1, expectedLength: 701 },
+  { length: 700, missedCount: 2 * PAGE_LENGTH, expectedLength: 700 },
+  { length: MAX_MESSAGE_PAGE_LENGTH, missedCount: 1, expectedLength: MAX_MESSAGE_PAGE_LENGTH },
+])(
+  'keeps and reloads a window of $length that is being read, after $missedCount missed messages',
+  async ({ length, missedCount, expectedLength }) => {
+    const { host } = await openSession(0);
+    host.history.keepOldest();
+    for (let index = 0; index < length; index++) host.addNotice();
+    await host.settle();
+    host.disconnect();
+    host.updateNotice(length - 1);
+    for (let index = 0; index < missedCount; index++) host.addNotice();
+    await host.connect({ hasSnapshot: true });
+    await host.settle();
+
+    expect(host.getState()).toMatchObject({
+      messages: host.messages.slice(0, expectedLength),
+      hasNewer: expectedLength < length + missedCount,
+      isSynchronized: true,
+    });
+  },
+);
+
 test('opens at a position, also when that was requested offline, and pages to the end', async () => {
   const host = createFakeHost(200);
   host.disconnect();

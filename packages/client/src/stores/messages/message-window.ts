@@ -14,25 +14,35 @@ export interface MessageWindow {
 
 export const EMPTY_WINDOW: MessageWindow = { messages: [], hasOlder: false, hasNewer: false };
 
-/** Puts `page` before the later messages of `window`, and drops the newest past `MAX_WINDOW_LENGTH`. */
+/** Puts `page` before the later messages of `window`, and drops the newest that a full window has no capacity for. */
 export function prependPage(window: MessageWindow, page: MessageWindow): MessageWindow {
   const lastPosition = page.messages.at(-1)?.position ?? -1;
   const laterMessages = window.messages.filter(({ position }) => position > lastPosition);
   const messages = [...page.messages, ...laterMessages];
+  const maxLength = Math.max(MAX_WINDOW_LENGTH, window.messages.length);
   return {
-    messages: messages.slice(0, MAX_WINDOW_LENGTH),
+    messages: messages.slice(0, maxLength),
     hasOlder: page.hasOlder,
-    hasNewer: window.hasNewer || messages.length > MAX_WINDOW_LENGTH,
+    hasNewer: window.hasNewer || messages.length > maxLength,
   };
 }
 
-/** Returns `page`, preceded by the older messages of `window` if their positions are consecutive. */
-export function replaceEnd(window: MessageWindow, page: MessageWindow): MessageWindow {
+/**
+ * Returns `page`, preceded by the older messages of `window` if their positions are consecutive.
+ * With `keepsOldest`, those stay in any case, and what does not fit or follow them is left to paging.
+ */
+export function replaceEnd(
+  window: MessageWindow,
+  page: MessageWindow,
+  keepsOldest: boolean,
+): MessageWindow {
   const firstPosition = page.messages[0]?.position ?? 0;
   const messages = window.messages.filter(({ position }) => position < firstPosition);
-  return messages.at(-1)?.position === firstPosition - 1
-    ? appendPage({ messages, hasOlder: window.hasOlder, hasNewer: false }, page)
-    : page;
+  if (messages.length === 0) return page;
+  const olderWindow: MessageWindow = { messages, hasOlder: window.hasOlder, hasNewer: false };
+  if (messages.at(-1)?.position !== firstPosition - 1)
+    return keepsOldest ? { ...olderWindow, hasNewer: true } : page;
+  return page.messages.reduce(keepsOldest ? appendWithoutDropping : appendMessage, olderWindow);
 }
 
 /** Drops the oldest messages past `MAX_WINDOW_LENGTH`. */
