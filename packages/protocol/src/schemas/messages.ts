@@ -22,6 +22,8 @@ const messageDetail = z.discriminatedUnion('kind', [
     /** ACP tool kind, such as `read`, `edit` or `execute`. */
     toolKind: z.string(),
     status: z.enum(['running', 'completed', 'failed']),
+    /** The call is `failed` only because the user stopped the turn while it ran. */
+    wasStopped: z.literal(true).optional(),
     filePath: z.string().nullable(),
     /** The end of the output. Empty where it is omitted; `toolOutput.subscribe` loads it. */
     output: z.string(),

@@ -19,6 +19,14 @@ import { registerToolOutput } from './tool-output.ts';
 /** A page ends early at this much text, so that long messages cannot exceed a payload. */
 const MAX_PAGE_TEXT_LENGTH = 1024 * 1024;
 
+const TOOL_CALL_OUTCOMES = {
+  completed: { status: 'completed' },
+  failed: { status: 'failed' },
+  stopped: { status: 'failed', wasStopped: true },
+} as const;
+
+type ToolCallOutcome = keyof typeof TOOL_CALL_OUTCOMES;
+
 /** Call the functions that write inside a transaction. */
 export interface MessageService {
   findMessage: (messageId: string) => Message | undefined;
@@ -26,11 +34,11 @@ export interface MessageService {
   insertMessages: Timeline['insertMessages'];
   iterateMessages: MessageRepository['iterateMessages'];
   addNotice: (sessionId: string, level: 'info' | 'error', text: string) => void;
-  /** Completes the streaming reply and gives running tool calls `toolStatus`. */
-  closeOpenMessages: (sessionId: string, toolStatus: 'completed' | 'failed') => void;
+  /** Completes the streaming reply and gives running tool calls `outcome`. */
+  closeOpenMessages: (sessionId: string, outcome: ToolCallOutcome) => void;
   /** Completes the streaming reply, if there is one. */
   completeReply: (sessionId: string) => void;
-  failToolCall: (toolCallId: string) => void;
+  closeToolCall: (toolCallId: string, outcome: ToolCallOutcome) => void;
   /** The agent's last message from `firstPosition` on, unless a user message follows it. */
   findFinalReply: (sessionId: string, firstPosition: number) => Message | undefined;
   getNextPosition: (sessionId: string) => number;
@@ -59,10 +67,14 @@ export function registerMessages(
       detail: { kind: 'notice', level },
     });
 
-  function closeOpenMessages(sessionId: string | null, status: 'completed' | 'failed'): void {
+  function saveOutcome(message: Message | undefined, outcome: ToolCallOutcome): void {
+    if (message?.detail.kind === 'toolCall')
+      saveMessage({ ...message, detail: { ...message.detail, ...TOOL_CALL_OUTCOMES[outcome] } });
+  }
+
+  function closeOpenMessages(sessionId: string | null, outcome: ToolCallOutcome): void {
     for (const message of repository.listOpenMessages(sessionId)) {
-      const { detail } = message;
-      if (detail.kind === 'toolCall') saveMessage({ ...message, detail: { ...detail, status } });
+      if (message.detail.kind === 'toolCall') saveOutcome(message, outcome);
       else completeReply(message.sessionId);
     }
   }
@@ -104,11 +116,8 @@ export function registerMessages(
     completeReply,
     onAgentOutput: agentOutput.subscribe,
     getNextPosition: (sessionId) => getNextPosition(repository.findTimelineEnd(sessionId)),
-    failToolCall(toolCallId) {
-      const message = repository.findMessage(toolCallId);
-      if (message?.detail.kind === 'toolCall')
-        saveMessage({ ...message, detail: { ...message.detail, status: 'failed' } });
-    },
+    closeToolCall: (toolCallId, outcome) =>
+      saveOutcome(repository.findMessage(toolCallId), outcome),
     findFinalReply(sessionId, firstPosition) {
       const message = repository
         .iterateMessages(sessionId, { omitsToolCalls: true })

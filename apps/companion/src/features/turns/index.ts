@@ -56,6 +56,8 @@ interface TurnDependencies {
 interface TurnProgress {
   controller: AbortController;
   refusedToolCallIds: Set<string>;
+  /** The calls that the agent reported as failed after the user's stop. */
+  stoppedToolCallIds: Set<string>;
   failedCommands: string[];
 }
 
@@ -106,6 +108,7 @@ export function registerTurns(
     const progress: TurnProgress = {
       controller: new AbortController(),
       refusedToolCallIds: new Set(),
+      stoppedToolCallIds: new Set(),
       failedCommands: [],
     };
     progressBySession.set(sessionId, progress);
@@ -117,7 +120,10 @@ export function registerTurns(
     saveTurnEnd(sessionId, () => {
       storage.runAfterCommit(() => progressBySession.delete(sessionId));
       // Some agents report no status for a call that was rejected.
-      for (const toolCallId of progress.refusedToolCallIds) messages.failToolCall(toolCallId);
+      for (const toolCallId of progress.refusedToolCallIds)
+        messages.closeToolCall(toolCallId, 'failed');
+      for (const toolCallId of progress.stoppedToolCallIds)
+        messages.closeToolCall(toolCallId, 'stopped');
       const { failedCommands } = progress;
       store.endTurn(sessionId, resolveOutcome(outcome, progress), { ...facts, failedCommands });
     });
@@ -136,8 +142,12 @@ export function registerTurns(
     const progress = progressBySession.get(session.id);
     if (!progress || progress.controller.signal.aborted) return;
     for (const update of updates) {
-      if (update.type === 'toolCall' && !progress.refusedToolCallIds.has(update.toolCall.id))
-        progress.failedCommands = applyCommandResult(progress.failedCommands, update.toolCall);
+      if (update.type !== 'toolCall' || progress.refusedToolCallIds.has(update.toolCall.id))
+        continue;
+      const { toolCall } = update;
+      if (toolCall.status === 'failed' && progress.controller.signal.aborted)
+        progress.stoppedToolCallIds.add(toolCall.id);
+      else progress.failedCommands = applyCommandResult(progress.failedCommands, toolCall);
     }
   });
   context.onShutdown(() => (hooks = undefined));

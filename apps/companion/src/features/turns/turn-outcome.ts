@@ -13,6 +13,14 @@ const STOP_NOTICES = new Map([
   ['refusal', 'The agent declined to continue with this request.'],
 ]);
 
+/** Of the tool calls that still run when the turn ends, by the turn's state. */
+const TOOL_CALL_OUTCOMES = {
+  finished: 'completed',
+  cancelled: 'stopped',
+  failed: 'failed',
+  interrupted: 'failed',
+} as const;
+
 export type TurnOutcome =
   | { state: 'finished'; stopReason: string }
   | { state: 'cancelled' | 'interrupted' }
@@ -28,7 +36,7 @@ export function recordOutcome(
   { sessionId, firstPosition }: Turn,
   outcome: TurnOutcome,
 ): Pick<Turn, 'summary' | 'notice'> {
-  messages.closeOpenMessages(sessionId, outcome.state === 'finished' ? 'completed' : 'failed');
+  messages.closeOpenMessages(sessionId, TOOL_CALL_OUTCOMES[outcome.state]);
   switch (outcome.state) {
     case 'cancelled':
       messages.addNotice(sessionId, 'info', 'The agent stopped.');

@@ -78,6 +78,8 @@ test('lists the commands whose latest run failed, without rejected and cancelled
 
   await session.waitForStatus('idle');
   expect(session.getTurn()).toMatchObject({ state: 'cancelled', failedCommands: ['test -f b'] });
+  const stoppedCalls = (await session.listMessages()).filter(({ detail }) => detail.wasStopped);
+  expect(stoppedCalls).toMatchObject([{ text: 'sleep 600' }]);
 });
 
 test('a queued /clear leaves the result and the bell of the turn before it', async () => {
