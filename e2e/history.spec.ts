@@ -62,19 +62,28 @@ test('a session of 10,000 messages opens at its end and pages on scroll', async 
 
 /**
  * Runs in the page. Scrolls nearly a screen per frame until `part <lastNumber>` is visible, and waits at an
- * edge. A jump is a row that moves by another distance than the scroll did.
+ * edge. A jump is a row that moves by another distance than the scroll did. Throws if no new part
+ * appears for `stallTimeoutMs`.
  */
-async function scrollFrameByFrame(log, { direction, lastNumber }) {
+async function scrollFrameByFrame(log, { direction, lastNumber, stallTimeoutMs }) {
   const scroller = log.firstElementChild;
   const getTop = (element) => element.getBoundingClientRect().top;
   const seenNumbers = new Set();
   const jumps = [];
+  let progressTime = performance.now();
   for (;;) {
     const { top, bottom } = scroller.getBoundingClientRect();
     const replies = [...log.querySelectorAll('[aria-label=Agent]')].filter(
       (reply) => getTop(reply) + reply.offsetHeight > top && getTop(reply) < bottom,
     );
+    const previousCount = seenNumbers.size;
     for (const reply of replies) seenNumbers.add(Number(reply.textContent.split(' ')[1]));
+    if (seenNumbers.size > previousCount) progressTime = performance.now();
+    if (performance.now() - progressTime > stallTimeoutMs) {
+      const { scrollTop, scrollHeight, textContent } = scroller;
+      const edges = [textContent.slice(0, 100), textContent.slice(-100)];
+      throw new Error(`scroll stalled: ${JSON.stringify({ scrollTop, scrollHeight, edges })}`);
+    }
     const hasArrived = [...seenNumbers].some((number) => direction * (number - lastNumber) >= 0);
     if (hasArrived || jumps.length > 0) return { seenNumbers: [...seenNumbers], jumps };
 
@@ -87,13 +96,26 @@ async function scrollFrameByFrame(log, { direction, lastNumber }) {
   }
 }
 
+async function expectScrollWithoutJump(page, firstNumber, lastNumber) {
+  const direction = Math.sign(lastNumber - firstNumber);
+  const { seenNumbers, jumps } = await page
+    .getByRole('log', { name: 'Messages' })
+    .evaluate(scrollFrameByFrame, { direction, lastNumber, stallTimeoutMs: 60_000 });
+  expect(jumps).toEqual([]);
+  const lowestNumber = Math.min(firstNumber, lastNumber);
+  const length = Math.abs(lastNumber - firstNumber) + 1;
+  const numbers = Array.from({ length }, (_, index) => lowestNumber + index);
+  expect([...new Set(numbers).difference(new Set(seenNumbers))]).toEqual([]);
+}
+
 test('a session of 5,000 messages scrolls end to end without a jump while it streams', async ({
   page,
   chat,
   companion,
   session,
 }) => {
-  test.setTimeout(240_000);
+  // Each step has its own timeout for a stall. The total depends on the machine's frame rate.
+  test.setTimeout(900_000);
   await page.setViewportSize({ width: 390, height: 1400 });
   const createReplies = (firstNumber, length, options) =>
     Array.from({ length }, (_, index) => ({
@@ -111,33 +133,49 @@ test('a session of 5,000 messages scrolls end to end without a jump while it str
   ]);
   await companion.request('user.message', { sessionId: session.id, text: 'recite' });
   await expect(getPart(page, 5000)).toBeInViewport({ timeout: 120_000 });
-  const log = page.getByRole('log', { name: 'Messages' });
 
-  async function expectScrollWithoutJump(direction, firstNumber, lastNumber) {
-    const { seenNumbers, jumps } = await log.evaluate(scrollFrameByFrame, {
-      direction,
-      lastNumber,
-    });
-    expect(jumps).toEqual([]);
-    const lowestNumber = Math.min(firstNumber, lastNumber);
-    const length = Math.abs(lastNumber - firstNumber) + 1;
-    const numbers = Array.from({ length }, (_, index) => lowestNumber + index);
-    expect([...new Set(numbers).difference(new Set(seenNumbers))]).toEqual([]);
-  }
-
-  await expectScrollWithoutJump(-1, 5000, 4900);
+  await expectScrollWithoutJump(page, 5000, 4900);
   companion.agent.releaseGate();
-  await expectScrollWithoutJump(-1, 4900, 1);
-  await expectScrollWithoutJump(1, 1, 5000);
+  await expectScrollWithoutJump(page, 4900, 1);
+  await expectScrollWithoutJump(page, 1, 5000);
 
   await scrollToPart(page, 5300, 1);
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden({ timeout: 200 });
-  }).toPass();
+  }).toPass({ timeout: 60_000 });
   companion.agent.releaseGate();
   await expect(getPart(page, 5320)).toBeInViewport();
   expect(await chat.getBubbles('Agent').count()).toBeLessThan(100);
+});
+
+test('pages across collapsed turns in both directions without a jump', async ({
+  pairedPage: page,
+  companion,
+}) => {
+  test.slow();
+  const turnCount = 30;
+  const session = await companion.createSession('Archive');
+  const { host } = await companion.pairClient();
+  // 690 messages exceed the window, and nearly every page boundary is inside a turn.
+  const reads = Array.from({ length: 21 }, () => ({ type: 'read', path: 'README.md' }));
+  for (let number = 1; number <= turnCount; number++) {
+    const text = `part ${number}${' with more lines'.repeat(9)}`;
+    companion.agent.setScript(`turn ${number}.`, [
+      ...reads,
+      { type: 'reply', text, chunkLength: 500 },
+    ]);
+    await companion.request('user.message', { sessionId: session.id, text: `turn ${number}.` });
+  }
+  const getSummary = () => host.stores.turns.getState().get(session.id)?.summary;
+  await expect.poll(getSummary, { timeout: 120_000 }).toContain(`part ${turnCount} `);
+  await openSession(page, companion, session);
+  await expect(getPart(page, turnCount)).toBeInViewport();
+
+  await expectScrollWithoutJump(page, turnCount, 1);
+  await expect(getPart(page, turnCount)).not.toBeAttached();
+  await expectScrollWithoutJump(page, 1, turnCount);
+  await expect(createChatDriver(page).getBubbles('Work').last()).toHaveText('Read README.md');
 });
 
 test('the list follows a streamed reply until the user scrolls up', async ({

@@ -34,6 +34,23 @@ test('acceptance 11: messages queued offline are delivered in order after the re
   expect(companion.agent.getPromptTexts()).toEqual(texts);
 });
 
+test('the chat says "Working…" only while it is connected', async ({
+  page,
+  chat,
+  companion,
+  tcpProxy,
+}) => {
+  companion.agent.setScript('', [{ type: 'wait' }]);
+  const indicator = page.getByRole('log', { name: 'Messages' }).getByText('Working…');
+  await chat.sendMessage('work');
+  await expect(indicator).toBeVisible();
+
+  tcpProxy.disconnect();
+  await expect(indicator).toBeHidden();
+  tcpProxy.restore();
+  await expect(indicator).toBeVisible();
+});
+
 test('the refusal of a 21st message disappears once the outbox has room', async ({
   page,
   chat,

@@ -149,6 +149,68 @@ test('a stop during an approval is attributed to the user, on screen and aloud',
   await expect.poll(speech.getSpokenTexts).toContain('Stopping cancelled the request.');
 });
 
+test('a command that was running at a stop reads "Stopped", and is no failure', async ({
+  chat,
+  companion,
+  session,
+}) => {
+  companion.agent.setScript('', [
+    { type: 'read', path: 'README.md' },
+    { type: 'command', command: 'sleep 600' },
+  ]);
+  await chat.sendMessage('wait');
+  await chat.decideApproval('Approve');
+  await expect(chat.getBubbles('Tool')).toHaveText('sleep 600Running');
+  await companion.request('session.cancel', { sessionId: session.id });
+
+  await expect(chat.getBubbles('Tool')).toHaveText('sleep 600Stopped');
+  await expect(chat.getBubbles('Work')).toHaveText('Read README.md, ran 1 command');
+});
+
+test('the badge of each of two pending approvals opens its own request', async ({
+  page,
+  chat,
+  companion,
+}) => {
+  companion.agent.setScript('', [
+    { type: 'backgroundCommand', command: 'echo second' },
+    { type: 'command', command: 'echo first' },
+  ]);
+  const badges = page.getByRole('button', { name: /^Needs you/ });
+  await chat.sendMessage('run both');
+  await expect(chat.approvalSheet).toContainText('echo first');
+  companion.agent.releaseGate();
+  await page.keyboard.press('Escape');
+  await expect(badges).toHaveCount(2);
+
+  await badges.last().click();
+  const waitingSheet = page.getByRole('dialog', { name: 'Waiting for an earlier request' });
+  await expect(waitingSheet).toContainText('echo second');
+  await page.keyboard.press('Escape');
+  await badges.first().click();
+  await expect(chat.approvalSheet).toContainText('echo first');
+});
+
+test('an output that opens at the end of the chat does not move its row', async ({
+  chat,
+  companion,
+}) => {
+  companion.agent.setScript('', [
+    createReplyStep('A line.\n\n'.repeat(50)),
+    { type: 'read', path: 'src/parser.ts' },
+    { type: 'wait' },
+  ]);
+  await chat.sendMessage('read');
+  const row = chat.getBubbles('Tool').getByRole('button', { name: /^Read/ });
+  await expect(row).toHaveText('parser.tssrc/');
+  await row.hover();
+  const box = await row.boundingBox();
+
+  await row.click();
+  await expect(chat.getBubbles('Tool')).toContainText('SECONDS_PER_UNIT');
+  expect(await row.boundingBox()).toEqual(box);
+});
+
 test('a search result opens at its match, in a long reply of a collapsed turn', async ({
   page,
   chat,

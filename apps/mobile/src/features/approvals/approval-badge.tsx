@@ -33,15 +33,20 @@ export function ApprovalBadge({
   const { voice } = useServices();
   const indicator = INDICATORS[expiryReason === 'stopped' ? expiryReason : state];
   const stateText = decidedByGrant ? `You allowed ${formatScope(decidedByGrant)}` : indicator.label;
+
+  /** Requests are decided in order, so one behind the current request opens read-only. */
+  function openRequest(): void {
+    const { request } = voice.status.getState();
+    if (state !== 'pending') onOpen({ approvalId, stateText });
+    else if (!request || request.id === approvalId) voice.dispatch({ type: 'requestReopened' });
+    else onOpen({ approvalId, stateText: 'Waiting for an earlier request' });
+  }
+
   return (
     <View role="article" aria-label="Approval">
       <Touchable
         label={`${stateText}: ${title}`}
-        onPress={() =>
-          state === 'pending'
-            ? voice.dispatch({ type: 'requestReopened' })
-            : onOpen({ approvalId, stateText })
-        }
+        onPress={openRequest}
         style={[styles.badge, state === 'approved' && styles.iconBadge]}
       >
         {state === 'approved' ? (

@@ -5,7 +5,7 @@ import { ApprovalDetails } from './approval-details.tsx';
 
 export interface PastApproval {
   approvalId: string;
-  /** How it ended, as the sheet's title. */
+  /** Its state, as the sheet's title. */
   stateText: string;
 }
 

@@ -42,7 +42,7 @@ function createRows(messages, input) {
 function formatRow(row) {
   if (row.type === 'step') return row.message.text;
   if (row.type === 'changes') return '(changes)';
-  const { text, problemText } = summarizeWork(row.steps);
+  const { text, problemText } = summarizeWork(row);
   return `[${[text, problemText, row.isPartial && 'partial'].filter(Boolean).join('; ')}]`;
 }
 
@@ -83,14 +83,21 @@ describe('a finished turn', () => {
     expect(formatRows(drafts)).toEqual(['[Edited a.ts; 1 rejected]', 'b.ts', 'Ok']);
   });
 
-  test('counts every failure, and shows the latest one that no retry resolved', () => {
+  test('counts the commands whose latest run failed, and shows the last of them', () => {
     const drafts = [
+      call('execute', 'lint', 'failed'),
       call('execute', 'lint', 'failed'),
       call('execute', 'test', 'failed'),
       call('execute', 'test'),
       call('search', 'grep'),
     ];
-    expect(formatRows(drafts)).toEqual(['[Ran 3 commands, 1 search; 2 failed]', 'lint']);
+    expect(formatRows(drafts)).toEqual(['[Ran 4 commands, 1 search; 1 failed]', 'lint']);
+  });
+
+  test('does not count a failure that a run in a later group superseded', () => {
+    const failure = call('execute', 'test', 'failed');
+    const drafts = [failure, edit('a.ts'), reply('Again'), call('execute', 'test')];
+    expect(formatRows(drafts)).toEqual(['[Edited a.ts, ran 1 command]', 'Again', 'test']);
   });
 
   test('names a single file once', () => {
@@ -151,6 +158,21 @@ test('a turn that continues beyond the loaded messages is marked as partial', ()
     'Reading.',
     '[Read 2 files; partial]',
   ]);
+});
+
+test('the first row keeps its key when an older page extends it, at any page boundary', () => {
+  const messages = createMessages([TEN_EDITS, TEN_EDITS]);
+  const keys = createRows(messages).map(({ key }) => key);
+  for (let start = 1; start < messages.length; start++) {
+    const [firstRow] = createRows(messages.slice(start), { hasOlder: true });
+    expect(keys, `start ${start}`).toContain(firstRow.key);
+  }
+});
+
+test('the group of a running turn keeps its key when a call extends it', () => {
+  const messages = createMessages(['a.ts', 'b.ts', 'c.ts'].map((path) => call('read', path)));
+  const getKey = (length) => createRows(messages.slice(0, length), { livePosition: 0 })[0].key;
+  expect(getKey(3)).toBe(getKey(2));
 });
 
 test('any window has ordered rows with unique keys, and shows any position once it is expanded', () => {

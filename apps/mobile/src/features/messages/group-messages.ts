@@ -1,5 +1,11 @@
 import type { Message } from '@voice-coding/protocol';
-import { getOutcome, hasKind, type MessageOfKind, type Step } from './work-steps.ts';
+import {
+  getOutcome,
+  hasKind,
+  listUnresolvedSteps,
+  type MessageOfKind,
+  type Step,
+} from './work-steps.ts';
 
 /** A summary that replaced a single call would save no row. */
 const MIN_GROUP_CALL_COUNT = 2;
@@ -14,6 +20,8 @@ export type Row = { key: string; position: number } & (
 
 export interface Group {
   steps: readonly Step[];
+  /** Those of `steps` that did not succeed and were not run again. */
+  unresolvedSteps: readonly Step[];
   isExpanded: boolean;
   /** It can continue beyond the loaded messages. */
   isPartial: boolean;
@@ -38,6 +46,7 @@ export interface GroupingInput {
 /** The agent's consecutive steps, with no prompt, notice or end of a turn between them. */
 interface Segment {
   steps: Step[];
+  unresolvedSteps: Step[];
   isCutAtStart: boolean;
   isCutAtEnd: boolean;
 }
@@ -54,30 +63,28 @@ function createStepRow(step: Step, isNested = false): Row {
   return { type: 'step', key, position, isNested, ...step };
 }
 
-/** The latest call that did not succeed, except a failure whose retry did. */
-function findUnresolvedStep(steps: readonly Step[]): Step | undefined {
-  const completedTitles = new Set<string>();
-  return steps.findLast((step) => {
-    const outcome = getOutcome(step);
-    if (outcome === 'completed') completedTitles.add(step.message.text);
-    const wasRetried = outcome === 'failed' && completedTitles.has(step.message.text);
-    return outcome !== 'completed' && !wasRetried;
-  });
-}
-
 /** Collapses `steps`, a slice of `segment`, to a summary. Unfinished calls and `featuredStep` stay below it. */
 function collapseSteps(
   steps: Step[],
   segment: Segment,
-  { expandedPositions, openedCallIds }: GroupingInput,
+  { livePosition, expandedPositions, openedCallIds }: GroupingInput,
   featuredStep: Step | undefined,
 ): Row[] {
-  const [firstStep] = steps;
-  if (!firstStep || steps.filter((step) => !isReply(step)).length < MIN_GROUP_CALL_COUNT)
+  const [firstStep, lastStep] = [steps[0], steps.at(-1)];
+  if (!firstStep || !lastStep) return [];
+  const canGrowAtStart = segment.isCutAtStart && firstStep === segment.steps[0];
+  const canGrowAtEnd =
+    lastStep === segment.steps.at(-1) &&
+    (segment.isCutAtEnd || lastStep.message.position >= livePosition);
+  // The first row anchors the scroll position while an older page loads, so it must keep its key.
+  const callCount = steps.filter((step) => !isReply(step)).length;
+  if (callCount < (canGrowAtStart ? 1 : MIN_GROUP_CALL_COUNT))
     return steps.map((step) => createStepRow(step));
-  const { id, position } = firstStep.message;
+  const key = `group-${(canGrowAtEnd ? firstStep : lastStep).message.id}`;
+  const { position } = firstStep.message;
+  const unresolvedSteps = steps.filter((step) => segment.unresolvedSteps.includes(step));
   const isExpanded = steps.flatMap(listPositions).some((item) => expandedPositions.has(item));
-  const isPartial = segment.isCutAtEnd || (segment.isCutAtStart && firstStep === segment.steps[0]);
+  const isPartial = segment.isCutAtEnd || canGrowAtStart;
   const visibleSteps = steps.filter(
     (step) =>
       isExpanded ||
@@ -86,7 +93,7 @@ function collapseSteps(
       step === featuredStep,
   );
   return [
-    { type: 'group', key: `group-${id}`, position, steps, isExpanded, isPartial },
+    { type: 'group', key, position, steps, unresolvedSteps, isExpanded, isPartial },
     ...visibleSteps.map((step) => createStepRow(step, true)),
   ];
 }
@@ -107,7 +114,7 @@ function groupFinishedWork(segment: Segment, input: GroupingInput): Row[] {
   const { steps } = segment;
   const replyEnd = steps.findLastIndex(isReply) + 1;
   const replyStart = steps.slice(0, replyEnd).findLastIndex((step) => !isReply(step)) + 1;
-  const unresolvedStep = findUnresolvedStep(steps);
+  const unresolvedStep = segment.unresolvedSteps.at(-1);
   return [
     ...collapseSteps(steps.slice(0, replyStart), segment, input, unresolvedStep),
     ...steps.slice(replyStart, replyEnd).map((step) => createStepRow(step)),
@@ -131,12 +138,20 @@ export function groupMessages(input: GroupingInput): Row[] {
   const approvals = indexApprovals(input.messages);
   const mergedApprovals = new Set<Message>(approvals.values());
   const rows: Row[] = [];
-  let segment: Segment = { steps: [], isCutAtStart: input.hasOlder, isCutAtEnd: false };
+  let steps: Step[] = [];
+  let isCutAtStart = input.hasOlder;
 
-  function endSegment(): void {
-    const isLive = segment.steps.some(({ message }) => message.position >= input.livePosition);
+  function endSegment(isCutAtEnd = false): void {
+    const segment = {
+      steps,
+      unresolvedSteps: listUnresolvedSteps(steps),
+      isCutAtStart,
+      isCutAtEnd,
+    };
+    const isLive = steps.some(({ message }) => message.position >= input.livePosition);
     rows.push(...(isLive ? groupLiveWork : groupFinishedWork)(segment, input));
-    segment = { steps: [], isCutAtStart: false, isCutAtEnd: false };
+    steps = [];
+    isCutAtStart = false;
   }
 
   for (const message of input.messages) {
@@ -146,16 +161,15 @@ export function groupMessages(input: GroupingInput): Row[] {
       endSegment();
       rows.push(createStepRow({ message }));
     } else if (hasKind(message, 'approval')) {
-      if (!mergedApprovals.has(message)) segment.steps.push({ message, approval: message });
+      if (!mergedApprovals.has(message)) steps.push({ message, approval: message });
     } else if (hasKind(message, 'toolCall') || /\S/.test(text)) {
-      segment.steps.push({ message, approval: approvals.get(id) });
+      steps.push({ message, approval: approvals.get(id) });
     }
     if (input.checkpointPositions.has(position)) {
       endSegment();
       rows.push({ type: 'changes', key: `changes-${position}`, position });
     }
   }
-  segment.isCutAtEnd = input.hasNewer;
-  endSegment();
+  endSegment(input.hasNewer);
   return rows;
 }

@@ -12,7 +12,7 @@ interface GroupRowProps {
 }
 
 export function GroupRow({ group, onToggle }: GroupRowProps): ReactNode {
-  const { text, problemText } = summarizeWork(group.steps);
+  const { text, problemText } = summarizeWork(group);
   const actionText = group.isPartial ? `${text} and more` : text;
   return (
     <View role="article" aria-label="Work">

@@ -5,6 +5,7 @@ import { Button, spacing, StatusIndicator, Text } from '../../design-system/inde
 import {
   getErrorText,
   useCommand,
+  useIsConnected,
   useItems,
   useSession,
   useSessionScope,
@@ -29,6 +30,7 @@ export function MessageListHeader({ history }: EdgeProps): ReactNode {
 export function MessageListFooter({ history }: EdgeProps): ReactNode {
   const { host, sessionId } = useSessionScope();
   const { status } = useSession();
+  const isConnected = useIsConnected(host);
   const hasNewer = useThrottledStore(history.store, (state) => state.hasNewer);
   const entries = useThrottledStore(host.outbox.entries, (state) => state).filter(
     (entry) => entry.sessionId === sessionId,
@@ -37,7 +39,7 @@ export function MessageListFooter({ history }: EdgeProps): ReactNode {
   return (
     <>
       {hasNewer && <PageButton history={history} label="Later messages" load={history.loadNewer} />}
-      {!hasNewer && status === 'running' && (
+      {!hasNewer && isConnected && status === 'running' && (
         <View style={styles.activity}>
           {questions.length === 0 ? (
             <StatusIndicator label="Working…" color="accent" />

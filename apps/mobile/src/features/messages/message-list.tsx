@@ -1,7 +1,15 @@
 import type { MessageHistory } from '@voice-coding/client';
 import type { RestoreTarget } from '@voice-coding/protocol';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, MAX_COLUMN_WIDTH, spacing } from '../../design-system/index.ts';
 import type { AnchoredScrollHandle } from '../../platform/scrolling/anchored-scroll-types.ts';
@@ -68,11 +76,19 @@ export function MessageList({ history }: { history: MessageHistory }): ReactNode
     [host, sessionId],
   );
 
-  function handleToggle(group: Group): void {
+  function handleToggleGroup(group: Group): void {
     scrollRef.current?.stopFollowing();
     keepMountedRows(rows);
     toggleGroup(group);
   }
+
+  const handleToggleCall = useCallback(
+    (messageId: string) => {
+      scrollRef.current?.stopFollowing();
+      toggleCall(messageId);
+    },
+    [toggleCall],
+  );
 
   function renderRow(row: Row): ReactNode {
     switch (row.type) {
@@ -83,13 +99,13 @@ export function MessageList({ history }: { history: MessageHistory }): ReactNode
             approval={row.approval}
             isNested={row.isNested}
             isOpened={openedCallIds.has(row.message.id)}
-            onToggle={toggleCall}
+            onToggle={handleToggleCall}
             onOpenApproval={setPastApproval}
             focus={listPositions(row).includes(focusPosition ?? -1) ? focus : undefined}
           />
         );
       case 'group':
-        return <GroupRow group={row} onToggle={handleToggle} />;
+        return <GroupRow group={row} onToggle={handleToggleGroup} />;
       case 'changes':
         return (
           <CheckpointRows

@@ -1,4 +1,5 @@
 import { splitPath } from '../../views/files/file-names.ts';
+import type { Group } from './group-messages.ts';
 import { getOutcome, listPaths, type Step } from './work-steps.ts';
 
 interface WorkSummary {
@@ -21,13 +22,13 @@ const PROBLEM_OUTCOMES = ['failed', 'rejected', 'cancelled'] as const;
 
 type Action = (typeof ACTIONS)[number];
 
-/** A command that failed still ran. Any other call counts only if it completed. */
+/** A command that failed or was stopped still ran. Any other call counts only if it completed. */
 function findPerformedAction(step: Step): Action | undefined {
   const { detail } = step.message;
   if (detail.kind !== 'toolCall') return undefined;
   const outcome = getOutcome(step);
-  if (outcome !== 'completed' && (outcome !== 'failed' || detail.toolKind !== 'execute'))
-    return undefined;
+  const hasRun = detail.toolKind === 'execute' && ['failed', 'stopped'].includes(outcome);
+  if (outcome !== 'completed' && !hasRun) return undefined;
   return ACTIONS.find(({ toolKinds }) => toolKinds.includes(detail.toolKind)) ?? OTHER_ACTION;
 }
 
@@ -64,14 +65,14 @@ function describeActions(steps: readonly Step[]): string {
   return phrases.join(', ').replace(/^./, (letter) => letter.toUpperCase());
 }
 
-export function summarizeWork(steps: readonly Step[]): WorkSummary {
-  const outcomes = steps.map(getOutcome);
+export function summarizeWork({ steps, unresolvedSteps }: Group): WorkSummary {
+  const outcomes = unresolvedSteps.map(getOutcome);
   const problems = PROBLEM_OUTCOMES.flatMap((outcome) => {
     const { length } = outcomes.filter((item) => item === outcome);
     return length > 0 ? `${length} ${outcome}` : [];
   });
   return {
-    text: describeActions(steps) || `${steps.length} steps`,
+    text: describeActions(steps) || (steps.length === 1 ? '1 step' : `${steps.length} steps`),
     problemText: problems.join(', '),
   };
 }

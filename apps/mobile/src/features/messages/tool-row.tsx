@@ -98,6 +98,7 @@ export function ToolRow({ isOpened, onToggle, onOpenApproval, ...step }: ToolRow
           <View>
             {outcome === 'running' && <StatusIndicator label="Running" color="accent" />}
             {outcome === 'failed' && <StatusIndicator label="Failed" color="danger" />}
+            {outcome === 'stopped' && <StatusIndicator label="Stopped" color="textMuted" />}
           </View>
         </Touchable>
         {approval && (

@@ -43,9 +43,11 @@ export function useMountedRows(history: MessageHistory): MountedRows {
   /** In a full window, a page displaces the opposite end. That end must be far, and behind the user. */
   function loadPage({ direction }: Viewport, isNearStart: boolean, isNearEnd: boolean): void {
     if (history.store.getState().error) return;
-    const hasRoom = !history.isFull();
-    if (isNearStart && (hasRoom || (direction === 'up' && !isNearEnd))) void history.loadOlder();
-    if (isNearEnd && (hasRoom || (direction === 'down' && !isNearStart))) void history.loadNewer();
+    const hasCapacity = !history.isFull();
+    if (isNearStart && (hasCapacity || (direction === 'up' && !isNearEnd)))
+      void history.loadOlder();
+    if (isNearEnd && (hasCapacity || (direction === 'down' && !isNearStart)))
+      void history.loadNewer();
   }
 
   function fillViewport(viewport: Viewport, rows: readonly Row[]): void {
@@ -61,5 +63,10 @@ export function useMountedRows(history: MessageHistory): MountedRows {
     loadPage(viewport, isNearStart && startIndex === 0, viewport.distanceToEnd < viewport.height);
   }
 
-  return { isFollowing, getStartIndex, keepMountedRows: (rows) => mountFrom(rows, getStartIndex(rows)), fillViewport };
+  return {
+    isFollowing,
+    getStartIndex,
+    keepMountedRows: (rows) => mountFrom(rows, getStartIndex(rows)),
+    fillViewport,
+  };
 }

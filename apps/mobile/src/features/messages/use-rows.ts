@@ -34,14 +34,14 @@ export function useRows(
   const [openedCallIds, setOpenedCallIds] = useState<ReadonlySet<string>>(() => new Set());
 
   const runningPosition = turn?.state === 'running' ? turn.firstPosition : Infinity;
-  const [live, setLive] = useState({ runningPosition, position: runningPosition });
-  if (live.runningPosition !== runningPosition) {
-    const position = isFollowing ? runningPosition : Math.min(live.position, runningPosition);
-    setLive({ runningPosition, position });
+  const [liveRange, setLiveRange] = useState({ runningPosition, position: runningPosition });
+  if (liveRange.runningPosition !== runningPosition) {
+    const position = isFollowing ? runningPosition : Math.min(liveRange.position, runningPosition);
+    setLiveRange({ runningPosition, position });
   }
 
   const latestTurnPosition = turn?.firstPosition;
-  const livePosition = live.position;
+  const livePosition = liveRange.position;
   const rows = useMemo(
     () =>
       groupMessages({
@@ -92,6 +92,6 @@ export function useRows(
     openedCallIds,
     toggleCall,
     toggleGroup,
-    collapseEndedTurns: () => setLive({ runningPosition, position: runningPosition }),
+    collapseEndedTurns: () => setLiveRange({ runningPosition, position: runningPosition }),
   };
 }

@@ -11,8 +11,9 @@ export interface Step {
   approval?: MessageOfKind<'approval'>;
 }
 
-/** `cancelled`: the approval expired, so the call did not run. */
-export type StepOutcome = 'waiting' | 'running' | 'completed' | 'failed' | 'rejected' | 'cancelled';
+/** `cancelled`: the approval expired, so the call did not run. `stopped`: the user stopped its run. */
+export type StepOutcome =
+  'waiting' | 'running' | 'completed' | 'failed' | 'stopped' | 'rejected' | 'cancelled';
 
 const APPROVAL_OUTCOMES = {
   pending: 'waiting',
@@ -31,7 +32,24 @@ export function hasKind<Kind extends MessageDetail['kind']>(
 /** The approval wins, because agents report a call that was not allowed as failed. */
 export function getOutcome({ message: { detail }, approval }: Step): StepOutcome {
   const approvalOutcome = approval && APPROVAL_OUTCOMES[approval.detail.state];
-  return approvalOutcome ?? (detail.kind === 'toolCall' ? detail.status : 'completed');
+  if (approvalOutcome) return approvalOutcome;
+  if (detail.kind !== 'toolCall') return 'completed';
+  return detail.wasStopped ? 'stopped' : detail.status;
+}
+
+/** The steps that did not succeed, except each failure that a later run of the same call superseded. */
+export function listUnresolvedSteps(steps: readonly Step[]): Step[] {
+  const latestRunsByTitle = new Map(
+    steps
+      .filter((step) => hasKind(step.message, 'toolCall'))
+      .filter((step) => ['completed', 'failed'].includes(getOutcome(step)))
+      .map((step) => [step.message.text, step]),
+  );
+  return steps.filter((step) => {
+    const outcome = getOutcome(step);
+    if (outcome === 'failed') return latestRunsByTitle.get(step.message.text) === step;
+    return outcome !== 'completed';
+  });
 }
 
 const FILE_TOOL_KINDS = new Set(['read', 'edit', 'delete', 'move']);

@@ -48,3 +48,12 @@ test('keeps following when a new row replaces an old one of the same height', as
   ref.current.reportViewport();
   expect(scrollTo).toHaveBeenLastCalledWith({ y: 1400, animated: false });
 });
+
+test('stays still when a row expands at the end, also if the rows are reported before their size', async () => {
+  const { ref, emit, scrollTo, getViewport } = await renderView();
+  ref.current.stopFollowing();
+  ref.current.reportViewport();
+  await emit('contentSizeChange', 390, 2600);
+  expect(scrollTo).not.toHaveBeenCalled();
+  expect(getViewport()).toMatchObject({ isFollowing: false, distanceToEnd: 600 });
+});

@@ -88,7 +88,8 @@ export function AnchoredScrollView({
   useImperativeHandle(ref, () => ({
     followEnd: () => applyLayout({ isFollowing: true }),
     stopFollowing,
-    reportViewport: () => applyLayout({}),
+    // `contentHeight` may precede the new rows, so it must not resume following.
+    reportViewport: () => (stateRef.current.isFollowing ? applyLayout({}) : reportViewport()),
     reveal(target, heightFraction) {
       const content = scrollViewRef.current?.getInnerViewRef();
       if (!content) return;

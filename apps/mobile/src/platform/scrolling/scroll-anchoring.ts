@@ -93,9 +93,10 @@ export function anchorScrolling(scroller: HTMLElement, options: AnchoringOptions
   const resizeObserver = new ResizeObserver(synchronize);
   resizeObserver.observe(scroller);
   resizeObserver.observe(content);
-  // Rows can be added at one end and removed at the other with no change of size.
+  // Rows can be added at one end and removed at the other with no change of size. And content that
+  // shrinks and grows within one frame lowers the offset, which would count as a scroll by the user.
   const mutationObserver = new MutationObserver(synchronize);
-  mutationObserver.observe(content, { childList: true });
+  mutationObserver.observe(content, { childList: true, subtree: true });
 
   return {
     synchronize,
