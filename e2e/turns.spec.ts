@@ -180,13 +180,15 @@ test('the badge of each of two pending approvals opens its own request', async (
   await chat.sendMessage('run both');
   await expect(chat.approvalSheet).toContainText('echo first');
   companion.agent.releaseGate();
-  await page.keyboard.press('Escape');
+  const rejectButton = chat.approvalSheet.getByRole('button', { name: 'Reject', exact: true });
+  await expect(rejectButton).toBeEnabled();
+  await chat.approvalSheet.getByRole('button', { name: 'Close' }).click();
   await expect(badges).toHaveCount(2);
 
   await badges.last().click();
   const waitingSheet = page.getByRole('dialog', { name: 'Waiting for an earlier request' });
   await expect(waitingSheet).toContainText('echo second');
-  await page.keyboard.press('Escape');
+  await waitingSheet.getByRole('button', { name: 'Close' }).click();
   await badges.first().click();
   await expect(chat.approvalSheet).toContainText('echo first');
 });

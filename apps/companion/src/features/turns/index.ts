@@ -140,14 +140,14 @@ export function registerTurns(
   );
   agentPool.onUpdates((session, updates) => {
     const progress = progressBySession.get(session.id);
-    if (!progress || progress.controller.signal.aborted) return;
+    if (!progress) return;
     for (const update of updates) {
       if (update.type !== 'toolCall' || progress.refusedToolCallIds.has(update.toolCall.id))
         continue;
       const { toolCall } = update;
-      if (toolCall.status === 'failed' && progress.controller.signal.aborted)
-        progress.stoppedToolCallIds.add(toolCall.id);
-      else progress.failedCommands = applyCommandResult(progress.failedCommands, toolCall);
+      if (!progress.controller.signal.aborted)
+        progress.failedCommands = applyCommandResult(progress.failedCommands, toolCall);
+      else if (toolCall.status === 'failed') progress.stoppedToolCallIds.add(toolCall.id);
     }
   });
   context.onShutdown(() => (hooks = undefined));
