@@ -133,7 +133,7 @@ test('a revoked device returns to Pairing and can pair again', async ({
   await getButton(page, 'Pair').click();
 
   await page.getByRole('button', { name: companion.project.name }).click();
-  await expect(getButton(page, `${session.label}, Idle`)).toBeVisible();
+  await expect(page.getByRole('button', { name: `${session.label}, Idle` })).toBeVisible();
 });
 
 test('a new pairing and a new agent are announced', async ({ pairedPage: page, companion }) => {
