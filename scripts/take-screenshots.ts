@@ -58,7 +58,7 @@ async function captureConversation(page: Page, companion: TestCompanion): Promis
   await page.emulateMedia({ colorScheme: 'light' });
   await page.getByRole('button', { name: 'Layout' }).click();
   await page.getByRole('menuitem', { name: 'Side by side' }).click();
-  await page.getByRole('button', { name: /^src\/formatter\.ts/, expanded: false }).click();
+  await page.getByRole('button', { name: /^formatter\.ts/, expanded: false }).click();
   await page
     .getByRole('button', { name: /^Added line/ })
     .first()
