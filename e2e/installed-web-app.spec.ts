@@ -66,7 +66,7 @@ test('the web app starts without its companion and delivers the queued message l
 
   await page.goto(publicOrigin);
   await page.getByRole('button', { name: companion.project.name }).click();
-  await page.getByRole('button', { name: `${session.label}, Idle` }).click();
+  await page.getByRole('button', { name: `${session.label}, Last known: Idle` }).click();
   await expect(chat.getBubbles('You')).toContainText('one');
 
   await companion.start();
