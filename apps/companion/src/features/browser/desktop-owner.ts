@@ -6,12 +6,11 @@ import {
   type WebViewDriver,
 } from '@voice-coding/protocol';
 import type { ChromiumProcess } from './chromium-process.ts';
-import {
-  connectViewPort,
-  runInBackground,
-  type ChromiumView,
-  type ChromiumViewListener,
-  type RemoteChromiumView,
+import { runInBackground } from './chromium-worker/run-in-background.ts';
+import type {
+  ChromiumView,
+  ChromiumViewListener,
+  RemoteChromiumView,
 } from './chromium-worker/view-rpc.ts';
 import { createScreencast, type Screencast } from './screencast.ts';
 import type { WebViewOwner } from './web-view-owner.ts';
@@ -63,22 +62,25 @@ export function createDesktopOwner(
   tracker: PageTracker,
   onClose: () => void,
 ): DesktopOwner {
-  const opening = chromium.openView().then((port) => {
-    const view = connectViewPort<ChromiumView, ChromiumViewListener>(port, {
-      updatePage: tracker.updatePage,
-      addFrame: (captureId, image) => screencast.addFrame(captureId, image),
-    });
-    const screencast: Screencast = createScreencast(sessionId, view, tracker, clock);
-    const cancelDialogTimeout = limitDialogDuration(view, tracker, clock);
-    port.once('close', () => {
-      cancelDialogTimeout();
-      screencast.dispose();
-      onClose();
-      // Ends the actions that wait for a load.
-      tracker.updatePage({ isLoading: false, loadError: 'The page has closed' });
-    });
-    return { port, screencast, driver: createDriver(view, tracker) };
-  });
+  const rpcModule = import('./chromium-worker/view-rpc.ts');
+  const opening = Promise.all([chromium.openView(), rpcModule]).then(
+    ([port, { connectViewPort }]) => {
+      const view = connectViewPort<ChromiumView, ChromiumViewListener>(port, {
+        updatePage: tracker.updatePage,
+        addFrame: (captureId, image) => screencast.addFrame(captureId, image),
+      });
+      const screencast: Screencast = createScreencast(sessionId, view, tracker, clock);
+      const cancelDialogTimeout = limitDialogDuration(view, tracker, clock);
+      port.once('close', () => {
+        cancelDialogTimeout();
+        screencast.dispose();
+        onClose();
+        // Ends the actions that wait for a load.
+        tracker.updatePage({ isLoading: false, loadError: 'The page has closed' });
+      });
+      return { port, screencast, driver: createDriver(view, tracker) };
+    },
+  );
   opening.catch(onClose);
 
   return {

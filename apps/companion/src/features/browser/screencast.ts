@@ -8,7 +8,8 @@ import {
   type Viewport,
 } from '@voice-coding/protocol';
 import type { DeviceConnection } from '../../transport/command-registry.ts';
-import { runInBackground, type RemoteChromiumView } from './chromium-worker/view-rpc.ts';
+import { runInBackground } from './chromium-worker/run-in-background.ts';
+import type { RemoteChromiumView } from './chromium-worker/view-rpc.ts';
 import { createFrameStream, type FrameStream } from './frame-stream.ts';
 
 /** In pixels. */

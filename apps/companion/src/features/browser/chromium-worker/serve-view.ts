@@ -3,9 +3,9 @@ import type { Dispose, PageInput, PageState, Viewport } from '@voice-coding/prot
 import type { BrowserContext, Dialog, Page } from 'playwright-core';
 import { createDialogQueue } from './dialog-queue.ts';
 import { startFrameCapture } from './frame-capture.ts';
+import { runInBackground } from './run-in-background.ts';
 import {
   connectViewPort,
-  runInBackground,
   type CaptureOptions,
   type ChromiumView,
   type ChromiumViewListener,

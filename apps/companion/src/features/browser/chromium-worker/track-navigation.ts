@@ -1,6 +1,6 @@
 import { isWebUrl, type PageState } from '@voice-coding/protocol';
 import type { Page } from 'playwright-core';
-import { runInBackground } from './view-rpc.ts';
+import { runInBackground } from './run-in-background.ts';
 
 /** Chromium reports this for a load that another navigation or a download has replaced. */
 const ABORTED_LOAD_ERROR = 'net::ERR_ABORTED';

@@ -56,8 +56,3 @@ export function connectViewPort<Remote extends object, Local extends object>(
   );
   return remote;
 }
-
-/** For an operation whose failure is reported as `loadError`, or means that the page has closed. */
-export function runInBackground(operation: Promise<unknown>): void {
-  operation.catch(() => undefined);
-}

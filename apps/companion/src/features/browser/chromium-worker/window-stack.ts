@@ -5,7 +5,7 @@ import {
   type NavigationState,
   type NavigationTracker,
 } from './track-navigation.ts';
-import { runInBackground } from './view-rpc.ts';
+import { runInBackground } from './run-in-background.ts';
 
 /** Opening one more closes the oldest. */
 const MAX_WINDOW_COUNT = 8;

@@ -3,7 +3,7 @@
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 import { launchChromium, type ChromiumOptions } from './launch-chromium.ts';
 import { serveView } from './serve-view.ts';
-import { runInBackground } from './view-rpc.ts';
+import { runInBackground } from './run-in-background.ts';
 
 const context = await launchChromium(workerData as ChromiumOptions);
 
