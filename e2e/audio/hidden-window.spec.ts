@@ -77,7 +77,7 @@ test('a hidden window speaks, notifies and obeys media keys, with the microphone
   });
   windowUrl.pathname = `/hosts/${companion.getCompanion().transport.hostId}/sessions/${parser.id}`;
   await page.goto(windowUrl.href);
-  await page.waitForSelector('::-p-text(The microphone is off)');
+  await page.waitForSelector('::-p-text(Tap the microphone to talk)');
   await page.goto(`${windowUrl.origin}/settings`);
   await clickControl('switch', 'Keep running in the background');
   await clickControl('switch', 'Microphone');
