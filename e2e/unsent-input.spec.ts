@@ -1,4 +1,5 @@
 import { MAX_TASK_TEXT_LENGTH } from '@voice-coding/protocol';
+import { startTestSite } from '../dev/network/test-site.ts';
 import { expect, openSession } from './fixtures/index.ts';
 import { openTasks } from './fixtures/navigation.ts';
 import { test } from './fixtures/proxied-test.ts';
@@ -140,10 +141,16 @@ test('a drawing survives a reload, and a second one is attached beside it', asyn
   chat,
   companion,
 }) => {
+  using resources = new DisposableStack();
+  const site = await startTestSite();
+  resources.defer(site.close);
   const strokes = page.getByRole('img', { name: 'Drawing canvas' }).locator('path');
   await page.getByRole('tab', { name: 'Browser' }).click();
-  await getField(page, 'Address').fill(companion.webUrl);
+  await getField(page, 'Address').fill(`${site.origin}/cart`);
   await page.keyboard.press('Enter');
+  await expect.poll(() => site.requests, { timeout: 60_000 }).toContain('GET /cart');
+  await expect(page.getByRole('application', { name: 'Web page' })).toBeVisible();
+  await expect(getButton(page, 'Reload')).toBeVisible();
   await getButton(page, 'Draw').click();
   await page.getByRole('img', { name: 'Drawing canvas' }).click();
   await expect.poll(() => readStoredText(page)).toContain('/strokes');
