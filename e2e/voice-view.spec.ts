@@ -96,11 +96,15 @@ test('the voice button ignores a tap that was meant for its previous action', as
   await expect(chat.input).toBeVisible();
   await page.clock.install();
   await page.reload();
+  await expect(getVoiceIndicator(page)).toContainText('Listening');
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('menuitem', { name: 'Turn off the microphone' }).click();
+  // The button appears after the `paused` earcon, whose playback needs a running clock.
+  const onButton = page.getByRole('button', { name: 'Turn on the microphone' });
+  await expect(onButton).toBeVisible();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
 
-  await page.getByRole('button', { name: 'Turn on the microphone' }).press('Enter');
+  await onButton.press('Enter');
   await page.clock.runFor(100);
   const offButton = page.getByRole('button', { name: 'Turn off the microphone' });
   await offButton.press('Enter');
