@@ -44,10 +44,11 @@ for (const [name, pressTwice] of Object.entries(DOUBLE_PRESSES)) {
     pairedPage: page,
     companion,
   }) => {
+    // A task from the offline cache would be shown before the page is connected.
+    await openTasks(page, companion);
     const projectId = companion.project.id;
     for (const description of ['First', 'Second', 'Third'])
       await companion.request('task.create', { projectId, description });
-    await openTasks(page, companion);
 
     const checkbox = page.getByRole('group', { name: 'Third' }).getByRole('checkbox');
     await pressTwice(page, await getCenter(checkbox), () => expect(checkbox).toBeChecked());
