@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures/index.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 
 const LABEL = 'Keep running in the background';
 
@@ -14,6 +15,7 @@ test('the phone app offers background running once, with its cost', async ({
   await expect(offer).toContainText('uses more battery and pauses your music');
   await offer.getByRole('button', { name: 'Turn on' }).click();
   await expect(offer).toBeHidden();
+  await expect.poll(() => readStoredText(page)).toMatch(/wasBackgroundRunningOffered\W+true/);
 
   await page.goto('/settings');
   await expect(page.getByRole('switch', { name: 'Speak on the loudspeaker' })).not.toBeChecked();

@@ -1,14 +1,12 @@
 import { createSessionDriver } from '../dev/test-companion/session-driver.ts';
 import { expect } from './fixtures/index.ts';
 import { test as proxiedTest } from './fixtures/proxied-test.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 import { getVoiceIndicator } from './fixtures/voice-indicator.ts';
 
 const test = proxiedTest.extend({
   banner: ({ page }, use) => use(page.getByRole('alert').getByText('Reconnecting…')),
 });
-
-const readDeviceStorage = async (page) =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 test.beforeEach(async ({ page, session }) => {
   await expect(page.getByText('No messages yet'), `${session.label} is loaded`).toBeVisible();
@@ -115,6 +113,7 @@ test('20 queued messages survive a relaunch, and the 21st is refused', async ({
   for (const text of [...texts, 'message 21']) await chat.sendMessage(text);
   await expect(page.getByText('20 messages are already waiting')).toBeVisible();
   await expect(chat.input).toHaveValue('message 21');
+  await expect.poll(() => readStoredText(page)).toContain('message 21');
 
   // The companion serves the page again, while the proxy still keeps the socket from it.
   await companion.start();
@@ -228,7 +227,7 @@ test('tasks open offline from the cache, and then synchronize', async ({
     `/hosts/${companion.getCompanion().transport.hostId}/projects/${projectId}/tasks`,
   );
   await expect(page.getByRole('group', { name: 'Cached' })).toBeVisible();
-  await expect.poll(() => readDeviceStorage(page)).toContain('Cached');
+  await expect.poll(() => readStoredText(page)).toContain('Cached');
 
   tcpProxy.disconnect();
   await createTask('Missed');
@@ -298,7 +297,7 @@ test('cached messages open offline, are not read aloud, and are replaced by the 
   companion.agent.setScript('recite', [{ type: 'history', messageCount: 200 }]);
   await chat.sendMessage('read');
   await expect(page.getByText('Finished', { exact: true })).toBeVisible();
-  await expect.poll(() => readDeviceStorage(page)).toContain('toolCall');
+  await expect.poll(() => readStoredText(page)).toContain('toolCall');
 
   tcpProxy.disconnect();
   await page.reload();

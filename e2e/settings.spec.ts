@@ -54,6 +54,8 @@ test('a companion with other keys gets no queued message, and the app returns to
   await expect(page.getByText('Reconnecting…')).toBeVisible();
   await page.getByRole('textbox', { name: 'Message' }).fill('queued request');
   await getButton(page, 'Send').click();
+  // The composer's draft has the same text, but no `text` field.
+  await expect.poll(() => readStoredText(page)).toMatch(/text\W+queued request/);
   const otherHostFrames = [];
   page.on('websocket', (socket) => {
     if (new URL(socket.url()).port !== String(otherCompanion.port)) return;

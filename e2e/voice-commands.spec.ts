@@ -2,6 +2,7 @@ import { appendFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from './fixtures/index.ts';
 import { expectSpokenReply } from './fixtures/spoken-reply.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 
 test('withdraws a queued message, stops the agent and clears the session', async ({
   page,
@@ -70,6 +71,7 @@ test('Settings selects a voice, turns commands off and opens the generated help'
   await page.getByRole('switch', { name: 'Voice commands' }).click();
   await page.getByRole('button', { name: 'What you can say' }).click();
   await expect(page.getByText('“what needs me”')).toBeVisible();
+  await expect.poll(() => readStoredText(page)).toMatch(/voiceCommands\W+false/);
 
   await page.goto(sessionUrl);
   await expect(chat.input).toBeVisible();

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, openSession, test } from './fixtures/index.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 import { getVoiceIndicator } from './fixtures/voice-indicator.ts';
 
 const EDIT = {
@@ -48,6 +49,7 @@ test('Quick replies is off by default, and sends a complete request before its s
   await page.goto('/settings');
   await expect(quickReplies).not.toBeChecked();
   await quickReplies.check();
+  await expect.poll(() => readStoredText(page)).toMatch(/quickReplies\W+true/);
   await openSession(page, companion, session);
   await expect(getVoiceIndicator(page)).toContainText('Listening');
 
