@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { PIN_LIFETIME_MS } from '@voice-coding/protocol';
 import { createTestClient, waitForStatus } from '../dev/network/test-client.ts';
 import { expect, openSession, TABLET_VIEWPORT, test } from './fixtures/index.ts';
 
@@ -39,9 +40,9 @@ test('closing the sheet invalidates its PIN, and an expired PIN can be replaced'
   await page.goto('/desktop?sheet=pair');
   const pinText = page.getByText(/^\d{6}$/);
   await expect(pinText).toBeVisible();
-  await page.clock.setFixedTime(Date.now() + 121_000);
+  // At this time the shown PIN has expired, and any later one has not.
+  await page.clock.setFixedTime(Date.now() + PIN_LIFETIME_MS);
   await expect(page.getByText('This PIN has expired')).toBeVisible();
-  await page.clock.setFixedTime(Date.now());
   await page.getByRole('button', { name: 'Show a new PIN' }).click();
   const pin = await pinText.textContent();
 
@@ -68,6 +69,8 @@ test('a directory is opened, made inactive and removed on every device', async (
   await page.keyboard.press('ControlOrMeta+O');
   const picker = page.getByRole('dialog', { name: 'Open project folder' });
   const pathField = picker.getByRole('textbox', { name: 'Folder path' });
+  // The first listing replaces the field's text, which would cancel the selection that `fill` makes.
+  await expect(pathField).toHaveValue(companion.homeDirectory);
   await pathField.fill('~/missing');
   await pathField.press('Enter');
   await expect(picker.getByText('There is no folder at ~/missing.')).toBeVisible();

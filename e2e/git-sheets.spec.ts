@@ -79,6 +79,7 @@ test('the branch sheet waits for the host, and loads at the reconnect', async ({
   await expect(branchButton).toBeVisible();
 
   tcpProxy.disconnect();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
   await branchButton.click();
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByText('Waiting for your desktop…')).toBeVisible();

@@ -26,9 +26,9 @@ test('hands a session to the desk and back by touch', async ({
   const banner = page.getByRole('status', { name: 'At the desk' });
   await banner.getByRole('button', { name: 'Copy command' }).click();
   const [{ conversationId }] = companion.agent.getPrompts();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
-    `demo-agent --resume ${conversationId}`,
-  );
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(`demo-agent --resume ${conversationId}`);
   companion.agent.addDeskTurn('Add a test', 'I added the test.');
   await banner.getByRole('button', { name: 'Continue here' }).click();
 

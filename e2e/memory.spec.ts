@@ -2,6 +2,7 @@ import { symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { createRepositoryDriver } from '../dev/test-repository/index.ts';
 import { expect, openSession, TABLET_VIEWPORT, test } from './fixtures/index.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 
 async function openMemoryEditor(page) {
   await page.getByRole('tab', { name: 'Memory' }).click();
@@ -64,7 +65,9 @@ test('a save and a desktop edit appear live on two devices', async ({
 test('unsaved text survives a reload and a failed save', async ({ page, companion, session }) => {
   const editor = await openMemoryEditor(page);
   await editor.fill('Unsaved\n');
+  await expect.poll(() => readStoredText(page)).toContain('Unsaved');
   await companion.stop();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
   await clickSave(page);
   await expect(page.getByText('Your desktop isn’t connected.')).toBeVisible();
 

@@ -31,6 +31,7 @@ test('the offline error of a memory save ends at the reconnect, and the text sta
   await page.getByRole('tab', { name: 'Memory' }).click();
   await page.getByRole('textbox', { name: 'Project memory' }).fill('Use pnpm');
   tcpProxy.disconnect();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   const error = page.getByText('Your desktop isn’t connected.');
   await expect(error).toBeVisible();
@@ -54,6 +55,7 @@ test('a file diff that was expanded offline loads at the reconnect', async ({
   await expect(fileHeader).toBeVisible();
 
   tcpProxy.disconnect();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
   await fileHeader.click();
   await expect(getOfflineState(page.getByRole('group', { name: 'Changes' }))).toBeVisible();
 

@@ -5,8 +5,12 @@ test('queued messages can be edited, removed and sent now', async ({ page, chat,
   for (const text of ['long task', 'first', 'second', 'third']) await chat.sendMessage(text);
   const queueRows = page.getByRole('list', { name: 'Queued messages' }).getByRole('listitem');
   await expect(queueRows).toContainText(['first', 'second', 'third']);
+  // Only a turn that has reached the agent can be steered.
+  await expect.poll(companion.agent.getPromptTexts).toEqual(['long task']);
 
   await queueRows.nth(1).getByRole('button', { name: 'Remove from queue' }).click();
+  // The removal moves the first row.
+  await expect(queueRows).toHaveCount(2);
   await page.getByRole('button', { name: 'Edit first' }).click();
   await page.getByRole('textbox', { name: 'Queued message' }).fill('first, edited');
   await page.getByRole('button', { name: 'Save' }).click();
