@@ -52,9 +52,12 @@ export function createOutputSubscriptions(
   }
 
   function forwardOutput(subscription: Subscription, output: TerminalOutput): void {
+    const dataLength = output.kind === 'resize' ? 0 : output.data.length;
     subscription.isStale ||=
-      subscription.unacknowledgedLength > WINDOW_LENGTH + subscription.screenLength;
-    if (!subscription.isStale) sendOutput(subscription, output);
+      subscription.unacknowledgedLength + dataLength > WINDOW_LENGTH + subscription.screenLength;
+    // One batch can exceed the whole window, in which case no acknowledgement follows.
+    if (subscription.isStale) scheduleResynchronization(subscription);
+    else sendOutput(subscription, output);
   }
 
   async function sendScreen(

@@ -7,6 +7,7 @@ import {
 } from '@voice-coding/protocol';
 import type { Logger } from '../../logging/logger.ts';
 import { createFlowControl } from './flow-control.ts';
+import { createOutputBatcher } from './output-batcher.ts';
 import { createTerminalScreen, type TerminalScreen } from './screen/terminal-screen.ts';
 
 const INITIAL_SIZE: TerminalSize = { columnCount: 80, rowCount: 24 };
@@ -63,13 +64,15 @@ export function spawnTerminalProcess(
     if (isRunning) pty.write(data);
   }
 
-  pty.onData((data) => {
+  const batcher = createOutputBatcher((data) => {
     screen.write(data);
     output.emit({ kind: 'data', data });
   });
+  pty.onData(batcher.write);
   const exited = new Promise<number>((resolve) => {
     pty.onExit(({ exitCode, signal }) => {
       isRunning = false;
+      batcher.flush();
       resolve(signal ? SIGNAL_EXIT_CODE_BASE + signal : exitCode);
     });
   });
@@ -89,6 +92,7 @@ export function spawnTerminalProcess(
       hasUnsubmittedInput = false;
     },
     resize(size) {
+      batcher.flush();
       screen.resize(size);
       if (isRunning) pty.resize(size.columnCount, size.rowCount);
       output.emit({ kind: 'resize', size });

@@ -102,6 +102,13 @@ test('a flood sends a stalled subscriber a bounded amount, and then the current 
     .toMatchObject({ kind: 'screen', data: expect.stringContaining('end2') });
 });
 
+test('a subscriber with nothing to acknowledge gets the end of a sudden flood', async () => {
+  const { host, key, sendInput } = await launchTerminal();
+  const { getText } = watchTerminal(host, key);
+  await sendInput("head -c 5000000 /dev/zero | tr '\\0' x; echo end$((1+1))\r");
+  await expect.poll(getText).toContain('end2');
+});
+
 test('a screen that is read during output continues with exactly the output after it', async () => {
   const { host, key, sendInput } = await launchTerminal();
   const { outputs, subscription, getText } = watchTerminal(host, key);

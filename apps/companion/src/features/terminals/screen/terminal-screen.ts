@@ -7,8 +7,6 @@ import type { EmulatorEvent, EmulatorRequest } from './messages.ts';
 
 /** The PTY is paused above this many unparsed UTF-16 code units, which bounds memory in a flood. */
 export const MAX_UNPARSED_LENGTH = 1024 * 1024;
-/** A PTY yields at most 4 KiB per read, and a message per read would cost as much as parsing it. */
-const BATCH_DELAY_MS = 1;
 
 interface PtyControl extends FlowControl {
   write: (data: string) => void;
@@ -32,7 +30,6 @@ export function createTerminalScreen(
   const readResolvers: ((screen: TerminalOutput) => void)[] = [];
   let size = initialSize;
   let port: MessagePort | undefined = connectEmulator();
-  let unpostedData = '';
   let unparsedLength = 0;
   let isFullScreen = false;
   let isDisposed = false;
@@ -59,7 +56,7 @@ export function createTerminalScreen(
   /** After a failure of the worker thread, the next request starts with an empty screen. */
   function handleClose(): void {
     port = undefined;
-    unparsedLength = unpostedData.length;
+    unparsedLength = 0;
     pty.resume();
     for (const resolve of readResolvers.splice(0))
       resolve({ kind: 'screen', data: '', size, hasOlderLines: false });
@@ -69,25 +66,17 @@ export function createTerminalScreen(
     if (!isDisposed) (port ??= connectEmulator()).postMessage(request);
   }
 
-  function postData(): void {
-    if (unpostedData !== '') postRequest({ type: 'write', data: unpostedData });
-    unpostedData = '';
-  }
-
   return {
     write(data) {
       unparsedLength += data.length;
       if (unparsedLength > MAX_UNPARSED_LENGTH) pty.pause();
-      if (unpostedData === '') setTimeout(postData, BATCH_DELAY_MS);
-      unpostedData += data;
+      postRequest({ type: 'write', data });
     },
     resize(newSize) {
-      postData();
       size = newSize;
       postRequest({ type: 'resize', size });
     },
     read(scrollbackLineCount) {
-      postData();
       postRequest({ type: 'read', scrollbackLineCount });
       return new Promise((resolve) => readResolvers.push(resolve));
     },
