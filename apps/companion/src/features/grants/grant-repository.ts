@@ -23,8 +23,9 @@ export function createGrantRepository(storage: Storage): GrantRepository {
   storage.applyMigrations('grants', import.meta.dirname);
   const { database } = storage;
   const selectAll = database.prepare<[], GrantRow>(`${SELECT_GRANTS} ORDER BY rowid`);
+  // A unary plus keeps SQLite from planning a query again for each bound value.
   const selectBySession = database.prepare<[string], GrantRow>(
-    `${SELECT_GRANTS} WHERE session_id = ? ORDER BY rowid`,
+    `${SELECT_GRANTS} WHERE session_id = +? ORDER BY rowid`,
   );
   const insert = database.prepare<[GrantRow]>(
     'INSERT INTO grants VALUES (:id, :sessionId, :scope, :createdAt)',
