@@ -32,7 +32,7 @@ function createRows(messages, input) {
     hasOlder: false,
     hasNewer: false,
     checkpointPositions: new Set(),
-    livePosition: Infinity,
+    runningPosition: Infinity,
     expandedPositions: new Set(),
     openedCallIds: new Set(),
     ...input,
@@ -137,7 +137,7 @@ test('a running turn shows its replies, its unfinished calls and its latest call
     [reply('Reading.'), call('read', 'a.ts'), call('read', 'b.ts'), reply(' '), reply('Editing.')],
     [call('execute', 'serve', 'running'), edit('a.ts'), edit('b.ts')],
   ];
-  expect(formatRows(drafts, { livePosition: 0 })).toEqual([
+  expect(formatRows(drafts, { runningPosition: 0 })).toEqual([
     'Reading.',
     '[Read 2 files]',
     'Editing.',
@@ -171,7 +171,7 @@ test('the first row keeps its key when an older page extends it, at any page bou
 
 test('the group of a running turn keeps its key when a call extends it', () => {
   const messages = createMessages(['a.ts', 'b.ts', 'c.ts'].map((path) => call('read', path)));
-  const getKey = (length) => createRows(messages.slice(0, length), { livePosition: 0 })[0].key;
+  const getKey = (length) => createRows(messages.slice(0, length), { runningPosition: 0 })[0].key;
   expect(getKey(3)).toBe(getKey(2));
 });
 
@@ -181,10 +181,13 @@ test('any window has ordered rows with unique keys, and shows any position once 
     [call('execute', 'test', 'failed'), approval('rejected')],
   );
   const drafts = fc.array(draft, { maxLength: 30, size: 'max' });
-  const property = fc.property(drafts, fc.nat(10), fc.nat(50), (items, start, livePosition) => {
+  const property = fc.property(drafts, fc.nat(10), fc.nat(50), (items, start, runningPosition) => {
     const messages = createMessages(items).slice(start);
     for (const { position } of messages) {
-      const rows = createRows(messages, { livePosition, expandedPositions: new Set([position]) });
+      const rows = createRows(messages, {
+        runningPosition,
+        expandedPositions: new Set([position]),
+      });
       const positions = rows.map((row) => row.position);
       expect(positions).toEqual(positions.toSorted((first, second) => first - second));
       expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);

@@ -36,7 +36,7 @@ export interface GroupingInput {
   /** The `firstPosition` of the latest turn, which need not start with a prompt. */
   latestTurnPosition: number | undefined;
   /** The work from this position on is shown as in progress. */
-  livePosition: number;
+  runningPosition: number;
   /** A group is expanded if it contains one of these. */
   expandedPositions: ReadonlySet<number>;
   /** The calls whose output the user has opened. They stay visible below a collapsed group. */
@@ -67,7 +67,7 @@ function createStepRow(step: Step, isNested = false): Row {
 function collapseSteps(
   steps: Step[],
   segment: Segment,
-  { livePosition, expandedPositions, openedCallIds }: GroupingInput,
+  { runningPosition, expandedPositions, openedCallIds }: GroupingInput,
   featuredStep: Step | undefined,
 ): Row[] {
   const [firstStep, lastStep] = [steps[0], steps.at(-1)];
@@ -75,7 +75,7 @@ function collapseSteps(
   const canGrowAtStart = segment.isCutAtStart && firstStep === segment.steps[0];
   const canGrowAtEnd =
     lastStep === segment.steps.at(-1) &&
-    (segment.isCutAtEnd || lastStep.message.position >= livePosition);
+    (segment.isCutAtEnd || lastStep.message.position >= runningPosition);
   // The first row anchors the scroll position while an older page loads, so it must keep its key.
   const callCount = steps.filter((step) => !isReply(step)).length;
   if (callCount < (canGrowAtStart ? 1 : MIN_GROUP_CALL_COUNT))
@@ -99,7 +99,7 @@ function collapseSteps(
 }
 
 /** Every reply stays. Each run of calls collapses, except for the latest call. */
-function groupLiveWork(segment: Segment, input: GroupingInput): Row[] {
+function groupRunningWork(segment: Segment, input: GroupingInput): Row[] {
   const runs: Step[][] = [];
   for (const step of segment.steps) {
     const run = runs.at(-1);
@@ -148,8 +148,8 @@ export function groupMessages(input: GroupingInput): Row[] {
       isCutAtStart,
       isCutAtEnd,
     };
-    const isLive = steps.some(({ message }) => message.position >= input.livePosition);
-    rows.push(...(isLive ? groupLiveWork : groupFinishedWork)(segment, input));
+    const isRunning = steps.some(({ message }) => message.position >= input.runningPosition);
+    rows.push(...(isRunning ? groupRunningWork : groupFinishedWork)(segment, input));
     steps = [];
     isCutAtStart = false;
   }

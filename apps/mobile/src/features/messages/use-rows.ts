@@ -33,15 +33,20 @@ export function useRows(
   });
   const [openedCallIds, setOpenedCallIds] = useState<ReadonlySet<string>>(() => new Set());
 
-  const runningPosition = turn?.state === 'running' ? turn.firstPosition : Infinity;
-  const [liveRange, setLiveRange] = useState({ runningPosition, position: runningPosition });
-  if (liveRange.runningPosition !== runningPosition) {
-    const position = isFollowing ? runningPosition : Math.min(liveRange.position, runningPosition);
-    setLiveRange({ runningPosition, position });
+  const runningTurnPosition = turn?.state === 'running' ? turn.firstPosition : Infinity;
+  const [runningRange, setRunningRange] = useState({
+    runningTurnPosition,
+    position: runningTurnPosition,
+  });
+  if (runningRange.runningTurnPosition !== runningTurnPosition) {
+    const position = isFollowing
+      ? runningTurnPosition
+      : Math.min(runningRange.position, runningTurnPosition);
+    setRunningRange({ runningTurnPosition, position });
   }
 
   const latestTurnPosition = turn?.firstPosition;
-  const livePosition = liveRange.position;
+  const runningPosition = runningRange.position;
   const rows = useMemo(
     () =>
       groupMessages({
@@ -52,7 +57,7 @@ export function useRows(
           [...checkpoints.turns, ...checkpoints.discards].map(({ lastPosition }) => lastPosition),
         ),
         latestTurnPosition,
-        livePosition,
+        runningPosition,
         expandedPositions,
         openedCallIds,
       }),
@@ -62,7 +67,7 @@ export function useRows(
       hasNewer,
       checkpoints,
       latestTurnPosition,
-      livePosition,
+      runningPosition,
       expandedPositions,
       openedCallIds,
     ],
@@ -92,6 +97,7 @@ export function useRows(
     openedCallIds,
     toggleCall,
     toggleGroup,
-    collapseEndedTurns: () => setLiveRange({ runningPosition, position: runningPosition }),
+    collapseEndedTurns: () =>
+      setRunningRange({ runningTurnPosition, position: runningTurnPosition }),
   };
 }
