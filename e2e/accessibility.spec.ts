@@ -281,3 +281,19 @@ test.describe('at 200% font size on a small phone', () => {
     expect(x + width).toBeLessThanOrEqual(viewport.width);
   });
 });
+
+test('Escape closes a menu immediately after the click that opened it', async ({ page, chat }) => {
+  await expect(chat.input).toBeVisible();
+
+  // A busy page handles queued input before its timers and React's passive effects.
+  const wasMenuOpen = await getControl(page, 'button', 'More actions').evaluate(async (button) => {
+    button.click();
+    await Promise.resolve();
+    const isOpen = document.querySelector('[role="menu"]') !== null;
+    button.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape', bubbles: true }));
+    return isOpen;
+  });
+
+  expect(wasMenuOpen).toBe(true);
+  await expect(page.getByRole('menu')).toBeHidden();
+});

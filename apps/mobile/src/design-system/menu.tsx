@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useEffect, useEffectEvent, useState, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { measureView } from '../platform/measure-view';
 import { IconButton } from './icon-button.tsx';
 import { MenuPopover, type MenuItem } from './menu-popover.tsx';
 
@@ -25,7 +26,7 @@ export function Menu({
   const windowSize = useWindowDimensions();
 
   function openMenu(): void {
-    trigger?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
+    if (trigger) measureView(trigger, setAnchor);
   }
 
   // A rotation or a resize moves the trigger.

@@ -14,6 +14,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { KeyboardAvoidingArea } from '../platform/keyboard';
 import { recordPointerType, registerTap } from './double-tap.ts';
 import { ToastViewport } from './toast.tsx';
+import { useEscapeKey } from './use-escape-key.ts';
 
 interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -35,6 +36,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const requestClose = (): void => onClose?.();
+  useEscapeKey(requestClose);
 
   function handleBackdropPress(event: GestureResponderEvent | PointerEvent): void {
     if (!registerTap(event).isRepeat) requestClose();
@@ -63,7 +65,7 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={requestClose}
+      onRequestClose={Platform.OS === 'web' ? undefined : requestClose}
     >
       {content}
     </Modal>
