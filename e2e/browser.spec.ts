@@ -14,10 +14,14 @@ const DIALOG_PAGE = `<html style="height: 100%"><h1>Orders</h1><script>
   onclick = () => (location.hash = confirm('Rename <b>this</b> order?') && prompt('Name?', 'Ada'));
 </script>`;
 
+const LONG_PROMPT_PAGE = `<html style="height: 100%"><script>
+  onclick = () => (location.hash = prompt('Read these terms. '.repeat(100), 'Ada'));
+</script>`;
+
 const test = baseTest.extend({
   async origin({ chat }, use) {
     await expect(chat.input).toBeVisible();
-    const site = await startTestSite({ '/dialogs': DIALOG_PAGE });
+    const site = await startTestSite({ '/dialogs': DIALOG_PAGE, '/terms': LONG_PROMPT_PAGE });
     await use(site.origin);
     site.close();
   },
@@ -216,4 +220,44 @@ test('actions are delegated in both directions', async ({ page, companion, sessi
   await expect(
     page.getByText('This page is open on a device that is offline').first(),
   ).toBeVisible();
+});
+
+test('Draw captures a page that is still loading', async ({ page, chat }) => {
+  await expect(chat.input).toBeVisible();
+  let isFontRequested = false;
+  const server = createServer(({ url }, response) => {
+    isFontRequested ||= url === '/font';
+    if (url !== '/') return;
+    response
+      .writeHead(200, { 'Content-Type': 'text/html' })
+      .write(
+        '<style>@font-face { font-family: pending; src: url(/font) }</style><h1 style="font-family: pending">Compiling</h1>',
+      );
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await openAddress(page, `127.0.0.1:${server.address().port}`);
+  await expect(getScreencast(page)).toBeVisible({ timeout: 60_000 });
+  await expect.poll(() => isFontRequested).toBe(true);
+
+  await page.getByRole('button', { name: 'Draw' }).click();
+
+  await expect(page.getByRole('img', { name: 'Drawing canvas' })).toBeVisible();
+  server.close().closeAllConnections();
+});
+
+test("a long text of the page leaves its dialog's controls in view on a small phone", async ({
+  page,
+  origin,
+}) => {
+  await openAddress(page, `${origin}/terms`);
+  await waitForScreencast(page);
+  await getScreencast(page).click();
+  const dialog = page.getByRole('group', { name: 'The page asks' });
+  await expect(dialog).toBeVisible();
+
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await expect(dialog.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+  for (const name of ['Cancel', 'OK'])
+    await expect(dialog.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
 });

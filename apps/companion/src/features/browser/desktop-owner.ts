@@ -5,6 +5,7 @@ import {
   type PageTracker,
   type WebViewDriver,
 } from '@voice-coding/protocol';
+import { waitWithTimeout } from '../../wait-with-timeout.ts';
 import type { ChromiumProcess } from './chromium-process.ts';
 import { runInBackground } from './chromium-worker/run-in-background.ts';
 import type {
@@ -16,13 +17,15 @@ import { createScreencast, type Screencast } from './screencast.ts';
 import type { WebViewOwner } from './web-view-owner.ts';
 
 export const DIALOG_TIMEOUT_MS = 300_000;
+/** After this time, a snapshot shows a loading page as far as it has been rendered. */
+const SNAPSHOT_LOAD_TIMEOUT_MS = 2000;
 
 export interface DesktopOwner extends WebViewOwner {
   deviceId: null;
   getScreencast: () => Promise<Screencast>;
 }
 
-function createDriver(view: RemoteChromiumView, tracker: PageTracker): WebViewDriver {
+function createDriver(view: RemoteChromiumView, tracker: PageTracker, clock: Clock): WebViewDriver {
   return {
     tracker,
     navigate: (url) => runInBackground(view.navigate(url)),
@@ -30,7 +33,11 @@ function createDriver(view: RemoteChromiumView, tracker: PageTracker): WebViewDr
     goForward: () => runInBackground(view.goForward()),
     reload: () => runInBackground(view.reload()),
     evaluateScript: view.evaluateScript,
-    captureImage: view.captureImage,
+    async captureImage() {
+      if (tracker.getPage().isLoading)
+        await waitWithTimeout(clock, SNAPSHOT_LOAD_TIMEOUT_MS, tracker.waitForLoad());
+      return tracker.getPage().isLoading ? view.captureFrame() : view.captureImage();
+    },
     answerDialog: view.answerDialog,
   };
 }
@@ -78,7 +85,7 @@ export function createDesktopOwner(
         // Ends the actions that wait for a load.
         tracker.updatePage({ isLoading: false, loadError: 'The page has closed' });
       });
-      return { port, screencast, driver: createDriver(view, tracker) };
+      return { port, screencast, driver: createDriver(view, tracker, clock) };
     },
   );
   opening.catch(onClose);

@@ -7,6 +7,7 @@ import {
   ButtonRow,
   Card,
   createStyles,
+  scaleWithFontSize,
   spacing,
   Text,
   TextField,
@@ -52,35 +53,39 @@ export function PageDialogCard({ dialog }: { dialog: PageDialog }): ReactNode {
           <Text variant="label" color="textSecondary" isBold>
             {labels.title}
           </Text>
-          <Text selectable>{message}</Text>
+          <ScrollView nestedScrollEnabled tabIndex={0}>
+            <Text selectable>{message}</Text>
+          </ScrollView>
         </View>
-        {dialog.kind === 'prompt' && (
-          <TextField
-            label="Answer for the page"
-            isLabelHidden
-            autoCapitalize="none"
-            value={text ?? dialog.defaultText}
-            onChangeText={setText}
-            onSubmitEditing={() => answerDialog(true)}
-            containerStyle={styles.field}
-          />
-        )}
-        <View style={styles.buttons}>
-          <ButtonRow>
-            {labels.dismiss && (
-              <Button
-                label={labels.dismiss}
-                disabled={isDisabled}
-                onPress={() => answerDialog(false)}
-              />
-            )}
-            <Button
-              label={labels.accept}
-              variant="primary"
-              disabled={isDisabled}
-              onPress={() => answerDialog(true)}
+        <View style={styles.controls}>
+          {dialog.kind === 'prompt' && (
+            <TextField
+              label="Answer for the page"
+              isLabelHidden
+              autoCapitalize="none"
+              value={text ?? dialog.defaultText}
+              onChangeText={setText}
+              onSubmitEditing={() => answerDialog(true)}
+              containerStyle={styles.field}
             />
-          </ButtonRow>
+          )}
+          <View style={styles.buttons}>
+            <ButtonRow>
+              {labels.dismiss && (
+                <Button
+                  label={labels.dismiss}
+                  disabled={isDisabled}
+                  onPress={() => answerDialog(false)}
+                />
+              )}
+              <Button
+                label={labels.accept}
+                variant="primary"
+                disabled={isDisabled}
+                onPress={() => answerDialog(true)}
+              />
+            </ButtonRow>
+          </View>
         </View>
       </Card>
     </ScrollView>
@@ -89,18 +94,18 @@ export function PageDialogCard({ dialog }: { dialog: PageDialog }): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: applyOpacity(colors.background, 0.7) },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
-  // One row in a wide panel, which can be as low as a phone in landscape.
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  // The message scrolls, so that the buttons stay in view. Below `minHeight`, the card scrolls too.
+  content: {
+    height: '100%',
+    minHeight: scaleWithFontSize(200, 2),
     alignItems: 'center',
-    gap: spacing.md,
-    width: '100%',
-    maxWidth: 720,
-    padding: spacing.md,
+    justifyContent: 'center',
+    padding: spacing.sm,
   },
-  message: { flexGrow: 100, flexShrink: 1, flexBasis: 220, gap: spacing.xs },
+  card: { flexShrink: 1, gap: spacing.md, width: '100%', maxWidth: 720, padding: spacing.md },
+  message: { flexShrink: 1, gap: spacing.xs },
+  // One row in a wide panel, which can be as low as a phone in landscape.
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   field: { flexGrow: 100, flexShrink: 1, flexBasis: 200 },
   buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
 }));

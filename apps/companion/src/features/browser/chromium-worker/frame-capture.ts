@@ -7,7 +7,7 @@ const RESTART_DELAY_MS = 100;
 /** Returns the function that stops it. Each capture has a DevTools session, and so its own quality. */
 export function startFrameCapture(
   page: Page,
-  options: CaptureOptions,
+  options: Partial<CaptureOptions>,
   onFrame: (image: PageImage) => void,
 ): Dispose {
   const devTools = page.context().newCDPSession(page);
@@ -42,4 +42,16 @@ export function startFrameCapture(
     cancelRestart?.();
     callDevTools((session) => session.detach());
   };
+}
+
+/** Returns the frame that `page` shows now, at its full resolution. */
+export function captureFrame(page: Page, quality: number): Promise<PageImage> {
+  const { promise, resolve, reject } = Promise.withResolvers<PageImage>();
+  const handleClose = (): void => reject(new Error('the page closed before its first frame'));
+  const stopCapture = startFrameCapture(page, { quality }, resolve);
+  page.once('close', handleClose);
+  return promise.finally(() => {
+    stopCapture();
+    page.off('close', handleClose);
+  });
 }

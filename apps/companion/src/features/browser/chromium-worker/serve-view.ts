@@ -2,7 +2,7 @@ import type { MessagePort } from 'node:worker_threads';
 import type { Dispose, PageInput, PageState, Viewport } from '@voice-coding/protocol';
 import type { BrowserContext, Dialog, Page } from 'playwright-core';
 import { createDialogQueue } from './dialog-queue.ts';
-import { startFrameCapture } from './frame-capture.ts';
+import { captureFrame, startFrameCapture } from './frame-capture.ts';
 import { runInBackground } from './run-in-background.ts';
 import {
   connectViewPort,
@@ -11,6 +11,8 @@ import {
   type ChromiumViewListener,
 } from './view-rpc.ts';
 import { createWindowStack } from './window-stack.ts';
+
+const SNAPSHOT_QUALITY = 85;
 
 async function dispatchInput({ mouse, keyboard }: Page, input: PageInput): Promise<void> {
   if (input.kind === 'key') return keyboard.press(input.key);
@@ -92,9 +94,10 @@ export async function serveView(context: BrowserContext, port: MessagePort): Pro
     async captureImage() {
       const page = windows.getTopPage();
       const { width, height } = page.viewportSize() ?? { width: 1, height: 1 };
-      const jpeg = await page.screenshot({ type: 'jpeg', quality: 85 });
+      const jpeg = await page.screenshot({ type: 'jpeg', quality: SNAPSHOT_QUALITY });
       return { width, height, data: jpeg.toString('base64') };
     },
+    captureFrame: () => captureFrame(windows.getTopPage(), SNAPSHOT_QUALITY),
     answerDialog: dialogs.answerDialog,
     applyInput,
     setViewport(nextViewport) {

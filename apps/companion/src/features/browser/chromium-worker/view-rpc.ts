@@ -23,7 +23,10 @@ export interface ChromiumView {
   goForward: () => void;
   reload: () => void;
   evaluateScript: (expression: string) => Promise<unknown>;
+  /** Renders the page first. It waits for fonts and a pending navigation, and fails while one commits. */
   captureImage: () => Promise<PageImage>;
+  /** Returns the last rendered frame, which is also available during a load. */
+  captureFrame: () => Promise<PageImage>;
   answerDialog: (answer: DialogAnswer) => Promise<void>;
   applyInput: (input: PageInput) => Promise<void>;
   setViewport: (viewport: Viewport) => Promise<void>;
