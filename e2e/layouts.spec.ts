@@ -235,3 +235,28 @@ test.describe('on a phone', () => {
     expect(scrollTop).toBeCloseTo(hiddenHeight, -1);
   });
 });
+
+test('a toast appears below the tabs, also when a banner has moved them', async ({
+  page,
+  companion,
+  chat,
+}) => {
+  const toast = page.getByRole('status').filter({ hasText: 'No other session needs you.' });
+  // The toast expires, which a loaded machine can miss.
+  const expectToastBelowTabs = () =>
+    expect(async () => {
+      await page.getByRole('button', { name: 'More actions' }).click();
+      await page.getByRole('menuitem', { name: 'Next session that needs you' }).click();
+      const toastBox = await toast.boundingBox({ timeout: 5000 });
+      const tabsBox = await page.getByRole('tablist').boundingBox();
+      expect(toastBox.y).toBeGreaterThanOrEqual(tabsBox.y + tabsBox.height);
+    }).toPass({ timeout: 30_000 });
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await expect(page.getByRole('button', { name: 'Sessions', exact: true })).toBeVisible();
+  await expect(chat.input).toBeVisible();
+  await expectToastBelowTabs();
+
+  await companion.stop();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await expectToastBelowTabs();
+});

@@ -42,10 +42,11 @@ export { TabBar } from './tab-bar.tsx';
 export { TextField } from './text-field.tsx';
 export { Text } from './text.tsx';
 export * from './theme.ts';
-export { showToast, ToastViewport } from './toast.tsx';
+export { showToast, ToastViewport, useToastOffset } from './toast.tsx';
 export { Touchable } from './touchable.tsx';
 export { setTyping, useIsTyping } from './typing.ts';
 export {
+  estimateCharacterWidth,
   getFontScale,
   MONOSPACE_FONT_FAMILY,
   scaleWithFontSize,

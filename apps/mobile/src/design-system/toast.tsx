@@ -13,9 +13,15 @@ interface ToastState {
   toast: { message: string; tone: Tone } | null;
   /** In mount order. Only the last viewport is above every overlay. */
   viewportIds: string[];
+  /** From the top of the safe area. */
+  offset: number;
 }
 
-const useToastStore = create<ToastState>(() => ({ toast: null, viewportIds: [] }));
+const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  viewportIds: [],
+  offset: HEADER_HEIGHT,
+}));
 
 /** Shows a transient message above everything else, replacing the previous one. */
 export function showToast(message: string, tone: Tone = 'info'): void {
@@ -27,9 +33,19 @@ function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Positions toasts `offset` below the top of the safe area, instead of below a `Header`. */
+export function useToastOffset(offset: number | undefined): void {
+  useEffect(() => {
+    if (offset === undefined) return;
+    useToastStore.setState({ offset });
+    return () => useToastStore.setState({ offset: HEADER_HEIGHT });
+  }, [offset]);
+}
+
 export function ToastViewport(): ReactNode {
   const viewportId = useId();
   const insets = useSafeAreaInsets();
+  const offset = useToastStore((state) => state.offset);
   const toast = useToastStore((state) =>
     state.viewportIds.at(-1) === viewportId ? state.toast : null,
   );
@@ -52,7 +68,7 @@ export function ToastViewport(): ReactNode {
 
   if (!toast) return null;
   return (
-    <View style={[styles.viewport, { top: insets.top + HEADER_HEIGHT }]}>
+    <View style={[styles.viewport, { top: insets.top + offset }]}>
       <Banner {...toast} onDismiss={dismissToast} style={styles.toast} />
     </View>
   );

@@ -10,6 +10,11 @@ export function getFontScale(): number {
   return Number.parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_FONT_SIZE_PX;
 }
 
+/** Returns an upper estimate of the mean character width in the `label` variant. */
+export function estimateCharacterWidth(): number {
+  return 7.5 * getFontScale();
+}
+
 /** Phones scale text themselves. Browsers apply the user's font size only to relative units. */
 function toFontUnits(sizePx: number, maxScale?: number): number {
   if (Platform.OS !== 'web') return sizePx;

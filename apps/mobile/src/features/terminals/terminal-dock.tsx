@@ -4,14 +4,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getFontScale, Menu, Pill, spacing } from '../../design-system/index.ts';
+import { estimateCharacterWidth, Menu, Pill, spacing } from '../../design-system/index.ts';
 import { useCommandQuery, useSessionScope } from '../../services/index.ts';
 import { showTerminal, useSessionTerminals } from './terminal-selection.ts';
 import { useLaunchTerminal } from './use-launch-terminal.ts';
 
 /** Estimates a tab's width. Its label has priority over its icon. */
 function hasRoomForIcon({ label }: Terminal, maxTabWidth: number): boolean {
-  return 40 + label.length * 7.5 * getFontScale() <= maxTabWidth;
+  return 40 + label.length * estimateCharacterWidth() <= maxTabWidth;
 }
 
 function describeTerminal({ label, exitCode }: Terminal): string {

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getFontScale, spacing, Text } from '../../design-system/index.ts';
+import { estimateCharacterWidth, spacing, Text } from '../../design-system/index.ts';
 import { LevelMeter } from './level-meter.tsx';
 import { useCaption, useVoiceState } from './use-voice-state.ts';
 
-/** An upper estimate for the `label` variant, so that the end of a transcript is not cut off. */
-const CHARACTER_WIDTH = 7.5;
 const MIN_CAPTION_LENGTH = 12;
 
 interface VoiceCaptionProps {
@@ -31,7 +29,7 @@ export function VoiceCaption({ isStacked = false, listeningHint }: VoiceCaptionP
       </View>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
-          setMaxLength(Math.floor(layout.width / (CHARACTER_WIDTH * getFontScale())))
+          setMaxLength(Math.floor(layout.width / estimateCharacterWidth()))
         }
         style={[styles.row, !isStacked && styles.fill]}
       >

@@ -22,6 +22,7 @@ function useIsTallWindow(): boolean {
 function VoiceState({ hasSession }: { hasSession: boolean }): ReactNode {
   const { label, color, hint, hasLevel } = useVoiceState();
   const caption = useCaption(MAX_CAPTION_LENGTH);
+  const isQuestion = useVoiceStatus(({ followUpQuestion }) => followUpQuestion === caption);
   const isTall = useIsTallWindow();
   return (
     <View role="group" aria-label="Voice" style={styles.voice}>
@@ -40,7 +41,7 @@ function VoiceState({ hasSession }: { hasSession: boolean }): ReactNode {
         variant={caption ? 'heading' : 'body'}
         color={caption ? 'text' : 'textMuted'}
         isCentered
-        numberOfLines={CAPTION_LINE_COUNT}
+        numberOfLines={isQuestion ? undefined : CAPTION_LINE_COUNT}
         style={styles.caption}
       >
         {caption || (hasSession ? hint : 'No session is open.')}

@@ -1,6 +1,11 @@
 import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { getFontScale, MIN_TOUCH_SIZE } from '../../design-system/index.ts';
+import {
+  getFontScale,
+  MIN_TOUCH_SIZE,
+  spacing,
+  useToastOffset,
+} from '../../design-system/index.ts';
 import { useSessionLayout } from '../../navigation/layout-store.ts';
 import { getVisiblePanels, TABS } from '../../navigation/session-layout.ts';
 import { useSessionScope } from '../../services/index.ts';
@@ -26,6 +31,9 @@ export const Panels = memo(function Panels({
 }: PanelsProps): ReactNode {
   const sessionLayout = useSessionLayout(useSessionScope().sessionId);
   const [tabBarHeight, setTabBarHeight] = useState(MIN_TOUCH_SIZE);
+  const contentOffset = hasTabBars ? tabBarHeight : 0;
+  const [top, setTop] = useState(0);
+  useToastOffset(isScreenVisible ? top + contentOffset + spacing.xs : undefined);
   const visiblePanels = getVisiblePanels(sessionLayout);
   const visibleTabs = visiblePanels.map((panelIndex) => sessionLayout.tabs[panelIndex]);
   const { bounds, minHeight } = computePanelGrid(
@@ -36,6 +44,7 @@ export const Panels = memo(function Panels({
 
   return (
     <ScrollView
+      onLayout={({ nativeEvent: { layout } }) => setTop(layout.y)}
       bounces={false}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.scrollContent}
@@ -52,7 +61,7 @@ export const Panels = memo(function Panels({
             key={tab}
             tab={tab}
             bounds={bounds[visibleTabs.indexOf(tab)]}
-            tabBarHeight={hasTabBars ? tabBarHeight : 0}
+            tabBarHeight={contentOffset}
             isScreenVisible={isScreenVisible}
           />
         ))}
