@@ -1,7 +1,6 @@
 import { startTestSite } from '../dev/network/test-site.ts';
 import { createRepositoryDriver } from '../dev/test-repository/index.ts';
-import { expect, test } from './fixtures/index.ts';
-import { openTasks } from './fixtures/navigation.ts';
+import { expect, pairPage, test } from './fixtures/index.ts';
 
 /** Sends a press as the browser reports it. `waitForEffect` lets the screen change before the second one. */
 const DOUBLE_PRESSES = {
@@ -41,14 +40,16 @@ async function getCenter(locator) {
 
 for (const [name, pressTwice] of Object.entries(DOUBLE_PRESSES)) {
   test(`a double ${name} resolves one task, and leaves a sheet open`, async ({
-    pairedPage: page,
+    page,
     companion,
   }) => {
-    // A task from the offline cache would be shown before the page is connected.
-    await openTasks(page, companion);
+    // A tap on a row that has just been inserted is ignored, so the list opens with all of them.
     const projectId = companion.project.id;
     for (const description of ['First', 'Second', 'Third'])
       await companion.request('task.create', { projectId, description });
+    await pairPage(page, companion);
+    await page.getByRole('button', { name: new RegExp(`^${companion.project.name}`) }).click();
+    await page.getByRole('button', { name: /^Tasks/ }).click();
 
     const checkbox = page.getByRole('group', { name: 'Third' }).getByRole('checkbox');
     await pressTwice(page, await getCenter(checkbox), () => expect(checkbox).toBeChecked());

@@ -76,17 +76,25 @@ test.describe('with touch input', () => {
     await cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
+  /** Returns the session Parser, whose row is below that of Docs. */
+  async function showSessionsAndPauseClock(page, companion) {
+    await page.clock.install();
+    await page.reload();
+    await getRow(page, companion.project.name).press('Enter');
+    await expect(page.getByText('No sessions yet')).toBeVisible();
+    // Rows that cannot come from the cache prove that the page is connected.
+    const parser = await companion.createSession('Parser');
+    await companion.createSession('Docs');
+    await expect.poll(() => listGroupsAndLabels(page)).toEqual(['RECENT', 'Docs', 'Parser']);
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    return parser;
+  }
+
   test('rows stay under a finger, and a touch just after they move is ignored', async ({
     pairedPage: page,
     companion,
   }) => {
-    const parser = await companion.createSession('Parser');
-    await companion.createSession('Docs');
-    await page.clock.install();
-    await page.reload();
-    await getRow(page, companion.project.name).press('Enter');
-    await expect.poll(() => listGroupsAndLabels(page)).toEqual(['RECENT', 'Docs', 'Parser']);
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    const parser = await showSessionsAndPauseClock(page, companion);
     const cdpSession = await page.context().newCDPSession(page);
 
     await sendTouch(cdpSession, 'touchStart', await getRow(page, 'Docs').boundingBox());
@@ -109,6 +117,20 @@ test.describe('with touch input', () => {
     await page.clock.runFor(500);
     await page.clock.resume();
     await getRow(page, 'Docs').tap();
+    await expect(getHeading(page, 'Docs')).toBeVisible();
+  });
+
+  test('a tap on a row that has not moved counts, also just after a change', async ({
+    pairedPage: page,
+    companion,
+  }) => {
+    const parser = await showSessionsAndPauseClock(page, companion);
+
+    await companion.request('session.delete', { sessionId: parser.id });
+    await expect(getRow(page, 'Parser')).toBeHidden();
+    await getRow(page, 'Docs').tap();
+
+    await page.clock.resume();
     await expect(getHeading(page, 'Docs')).toBeVisible();
   });
 });
@@ -134,4 +156,18 @@ test('equal names of sessions, projects and devices are made distinct', async ({
   await page.goto('/desktop');
   await expect(page.getByRole('button', { name: /^Revoke Browser on \w+$/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Revoke Browser on \w+ 2$/ })).toBeVisible();
+});
+
+test("offline, a project's row marks its counts as last known", async ({
+  pairedPage: page,
+  companion,
+}) => {
+  await startTurn(companion, await companion.createSession('Lexer'), [EDIT]);
+  const row = getRow(page, companion.project.name);
+  await expect(row).toHaveAccessibleName(/, 1 waiting for you,/);
+
+  await companion.stop();
+
+  // The stop can end the turn before it closes the connection.
+  await expect(row).toHaveAccessibleName(/, Last known: 1 (waiting for you|running|failed),/);
 });

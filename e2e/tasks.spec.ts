@@ -73,3 +73,48 @@ test('a task that is sent to a session opens its Chat, and is resolved by its ag
     'Added the w unit',
   );
 });
+
+test.describe('with touch input', () => {
+  test.use({ hasTouch: true });
+
+  test('rows keep their order after a tap, and a tap on a row that has just moved is ignored', async ({
+    pairedPage: page,
+    companion,
+  }) => {
+    const getCheckbox = (name) => page.getByRole('group', { name }).getByRole('checkbox');
+    // The list recycles its elements, so their order in the document is arbitrary.
+    const listDescriptions = () =>
+      page
+        .getByRole('group', { name: /^(First|Second|Third)$/ })
+        .evaluateAll((rows) =>
+          rows
+            .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .map((row) => row.ariaLabel),
+        );
+    await page.clock.install();
+    await page.reload();
+    await page
+      .getByRole('button', { name: new RegExp(`^${companion.project.name}`) })
+      .press('Enter');
+    await page.getByRole('button', { name: /^Tasks/ }).press('Enter');
+    await expect(page.getByText('No tasks yet')).toBeVisible();
+    for (const description of ['First', 'Second', 'Third'])
+      await companion.request('task.create', { projectId: companion.project.id, description });
+    await expect.poll(listDescriptions).toEqual(['Third', 'Second', 'First']);
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+
+    await getCheckbox('Third').tap();
+    await expect(getCheckbox('Third')).toBeChecked();
+    expect(await listDescriptions()).toEqual(['Third', 'Second', 'First']);
+
+    await page.clock.runFor(1000);
+    await expect.poll(listDescriptions).toEqual(['Second', 'First', 'Third']);
+    await getCheckbox('First').tap();
+    await page.clock.runFor(500);
+    await getCheckbox('Second').tap();
+
+    // Commands run in order, so any change of First precedes this one.
+    await expect(getCheckbox('Second')).toBeChecked();
+    await expect(getCheckbox('First')).not.toBeChecked();
+  });
+});

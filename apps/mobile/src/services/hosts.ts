@@ -27,6 +27,14 @@ export function useIsConnected(host: Host): boolean {
   return useStore(host.connection, ({ status }) => status === 'connected');
 }
 
+/** False during the first connection attempt, so that a start does not flash an offline state. */
+export function useIsOffline(host: Host): boolean {
+  return useStore(
+    host.connection,
+    ({ status }) => status !== 'connected' && status !== 'connecting',
+  );
+}
+
 /** Returns the host whose desktop window this app is, if any. */
 export function useDesktopHost(): Host | undefined {
   return useHosts().find((host) => host.record.getState().role === 'desktop');

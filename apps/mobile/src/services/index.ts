@@ -6,7 +6,14 @@ export {
   type LoadStatus,
 } from './commands.ts';
 export { getErrorText, isOfflineError } from './error-text.ts';
-export { useDesktopHost, useHost, useHosts, useIsConnected, useItems } from './hosts.ts';
+export {
+  useDesktopHost,
+  useHost,
+  useHosts,
+  useIsConnected,
+  useIsOffline,
+  useItems,
+} from './hosts.ts';
 export { useKnownProjectItems, useProjectItems } from './project-items.ts';
 export { useServices } from './services.ts';
 export { useSession, useSessionScope } from './session-scope.ts';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, ListRow, spacing, StatusIndicator, Text } from '../../design-system/index.ts';
 import type { ProjectKey } from '../../navigation/navigation.ts';
-import { useItems, useKnownProjectItems } from '../../services/index.ts';
+import { useIsOffline, useItems, useKnownProjectItems } from '../../services/index.ts';
 import { summarizeSessions } from '../sessions/session-status.ts';
 import type { HostProject } from './use-all-projects.ts';
 
@@ -14,7 +14,8 @@ interface ProjectRowProps extends HostProject {
 
 export function ProjectRow({ host, project, onOpen }: ProjectRowProps): ReactNode {
   const { items: sessions, isLoaded } = useKnownProjectItems(host.stores.sessions, project.id);
-  const indicators = summarizeSessions(sessions, useItems(host.stores.questions), isLoaded);
+  const questions = useItems(host.stores.questions);
+  const indicators = summarizeSessions(sessions, questions, isLoaded, useIsOffline(host));
   const unreadCount = sessions.filter(({ unread }) => unread).length;
   const descriptions = [...indicators.map(({ label }) => label), project.path];
   if (unreadCount > 0) descriptions.push(`${unreadCount} unread`);

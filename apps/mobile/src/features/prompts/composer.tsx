@@ -24,6 +24,7 @@ import {
 import { AttachMenu } from '../attachments/attach-menu.tsx';
 import { PendingAttachments } from '../attachments/pending-attachments.tsx';
 import { useIsPreparingAttachments } from '../attachments/prepare-attachments.ts';
+import { hasRunningTurn } from '../sessions/session-status.ts';
 import { ComposerInput } from './composer-input.tsx';
 import { describeOutboxRefusal } from './describe-refusal.ts';
 import { PathSuggestions } from './path-suggestions.tsx';
@@ -47,7 +48,7 @@ interface ComposerProps {
 export function Composer({ leading, caption, trailing }: ComposerProps): ReactNode {
   const styles = useStyles();
   const { host, sessionId } = useSessionScope();
-  const { status } = useSession();
+  const session = useSession();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useStore(host.drafts.texts, (texts) => texts.get(sessionId) ?? '');
   const hasAttachments = useStore(host.attachments.lists, (lists) => lists.has(sessionId));
@@ -122,7 +123,7 @@ export function Composer({ leading, caption, trailing }: ComposerProps): ReactNo
                 onBlur={() => setIsFocused(false)}
               />
               <AttachMenu />
-              {(status === 'running' || status === 'awaitingApproval') && <StopButton />}
+              {hasRunningTurn(session) && <StopButton />}
               {hasContent && (
                 <IconButton
                   label="Send"

@@ -78,8 +78,3 @@ export function compareEntries(left: SessionEntry, right: SessionEntry): number 
     getActivityTime(right) - getActivityTime(left)
   );
 }
-
-/** Changes when the entry's row moves to another group or can change its height. */
-export function getLayoutKey({ session, group, preview }: SessionEntry): string {
-  return `${session.id} ${group} ${preview ?? ''}`;
-}

@@ -18,12 +18,13 @@ import {
 import { useCommandQuery, useItems, useProjectItems } from '../../services/index.ts';
 import { settingsStore, updateSettings } from '../../services/settings-store.ts';
 import { ScreenState } from '../connection/screen-state.tsx';
+import { ListContainer } from '../lists/list-container.tsx';
+import { useStableList } from '../lists/use-stable-list.ts';
 import { DeleteSessionDialog } from './delete-session-dialog.tsx';
 import { RenameSessionSheet } from './rename-session-sheet.tsx';
 import { GROUP_TITLES, type SessionEntry } from './session-entries.ts';
 import { SessionRow } from './session-row.tsx';
 import { useSessionEntries } from './use-session-entries.ts';
-import { useStableEntries } from './use-stable-entries.ts';
 
 const NO_SESSIONS = {
   icon: MessagesSquare,
@@ -56,10 +57,8 @@ export function SessionList({
   const cachedAgents = useItems(host.stores.customAgents);
   const agents = agentList.data?.agents ?? cachedAgents;
   const [dialog, setDialog] = useState<{ kind: 'rename' | 'delete'; session: Session }>();
-  const list = useStableEntries(useSessionEntries(host, sessions));
-  const entries = list.entries.filter(
-    ({ session }) => !activeOnly || session.status !== 'finished',
-  );
+  const list = useStableList(useSessionEntries(host, sessions));
+  const entries = list.items.filter(({ session }) => !activeOnly || session.status !== 'finished');
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<SessionEntry>): ReactElement {
     const { session, group } = entry;
@@ -83,7 +82,10 @@ export function SessionList({
             {GROUP_TITLES[group]}
           </Text>
         )}
-        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+        <View
+          {...list.getRowProps(session.id)}
+          style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+        >
           <SwipeToDelete onDelete={() => list.isTouchStale() || confirmDeletion()}>
             <SessionRow
               entry={entry}
@@ -109,19 +111,19 @@ export function SessionList({
   const SessionDialog = dialog?.kind === 'rename' ? RenameSessionSheet : DeleteSessionDialog;
   return (
     <>
-      <View {...list.containerProps} style={styles.container}>
+      <ListContainer {...list.containerProps} style={styles.container}>
         <FlatList
           data={entries}
           keyExtractor={({ session }) => session.id}
           renderItem={renderEntry}
           windowSize={5}
           contentContainerStyle={styles.list}
-          ListHeaderComponent={list.entries.length > 0 ? filter : undefined}
+          ListHeaderComponent={list.items.length > 0 ? filter : undefined}
           ListEmptyComponent={
             <ScreenState
               host={host}
               query={query}
-              empty={list.entries.length > 0 ? NO_ACTIVE_SESSIONS : NO_SESSIONS}
+              empty={list.items.length > 0 ? NO_ACTIVE_SESSIONS : NO_SESSIONS}
             />
           }
           ListFooterComponent={
@@ -130,7 +132,7 @@ export function SessionList({
             )
           }
         />
-      </View>
+      </ListContainer>
       {dialog && (
         <SessionDialog host={host} session={dialog.session} onClose={() => setDialog(undefined)} />
       )}

@@ -2,7 +2,6 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import {
   applyOpacity,
   createStyles,
@@ -13,9 +12,9 @@ import {
   Text,
   Touchable,
 } from '../../design-system/index.ts';
-import { useServices } from '../../services/index.ts';
+import { useIsOffline, useServices } from '../../services/index.ts';
 import type { SessionEntry } from './session-entries.ts';
-import type { Indicator } from './session-status.ts';
+import { markAsLastKnown } from './session-status.ts';
 import { summarizeReply } from './summarize-reply.ts';
 
 interface SessionRowProps {
@@ -37,13 +36,7 @@ export function SessionRow({
 }: SessionRowProps): ReactNode {
   const styles = useStyles();
   const { clock } = useServices();
-  const isOffline = useStore(
-    host.connection,
-    ({ status }) => status !== 'connected' && status !== 'connecting',
-  );
-  const indicator: Indicator = isOffline
-    ? { label: `Last known: ${lastIndicator.label}`, color: 'textMuted' }
-    : lastIndicator;
+  const indicator = useIsOffline(host) ? markAsLastKnown(lastIndicator) : lastIndicator;
   const { label, unread, lastMessageAt, branch, linesAdded, linesRemoved } = session;
   const time = lastMessageAt === null ? null : formatTimestamp(lastMessageAt, clock.now());
   const previewText = useMemo(
@@ -66,12 +59,14 @@ export function SessionRow({
           </Text>
           <View style={[styles.line, styles.wrapping]}>
             <StatusIndicator {...indicator} />
-            {time !== null && (
-              <Text variant="caption" color="textMuted">
-                {time}
-              </Text>
-            )}
-            {unread && <Icon icon={BellRing} color="warning" size={16} />}
+            <View style={styles.line}>
+              {time !== null && (
+                <Text variant="caption" color="textMuted">
+                  {time}
+                </Text>
+              )}
+              {unread && <Icon icon={BellRing} color="warning" size={16} />}
+            </View>
           </View>
         </View>
         <View style={styles.description}>

@@ -15,9 +15,10 @@ import { selectTab } from '../../navigation/layout-store.ts';
 import { openSession } from '../../navigation/navigation.ts';
 import { useProjectItems } from '../../services/index.ts';
 import { ScreenState } from '../connection/screen-state.tsx';
+import { ListContainer } from '../lists/list-container.tsx';
+import { useStableList } from '../lists/use-stable-list.ts';
 import { describeOutboxRefusal } from '../prompts/describe-refusal.ts';
 import { useSessionEntries } from '../sessions/use-session-entries.ts';
-import { useStableEntries } from '../sessions/use-stable-entries.ts';
 
 const NO_SESSIONS = {
   icon: MessagesSquare,
@@ -37,9 +38,12 @@ function formatTaskPrompt({ id, description }: Task): string {
 
 export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): ReactNode {
   const { items: sessions, query } = useProjectItems(host.stores.sessions, task.projectId);
-  const { entries, containerProps, isTouchStale } = useStableEntries(
-    useSessionEntries(host, sessions),
-  );
+  const {
+    items: entries,
+    containerProps,
+    getRowProps,
+    isTouchStale,
+  } = useStableList(useSessionEntries(host, sessions));
 
   function sendTask(sessionId: string): void {
     if (isTouchStale()) return;
@@ -57,19 +61,20 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
         {task.description}
       </Text>
       {sessions.length > 0 && (
-        <View {...containerProps}>
+        <ListContainer {...containerProps}>
           <Section title="Sessions">
             {entries.map(({ session, indicator }) => (
-              <ListRow
-                key={session.id}
-                title={session.label}
-                subtitle={<StatusIndicator {...indicator} />}
-                accessibilityLabel={`${session.label}, ${indicator.label}`}
-                onPress={() => sendTask(session.id)}
-              />
+              <View key={session.id} {...getRowProps(session.id)}>
+                <ListRow
+                  title={session.label}
+                  subtitle={<StatusIndicator {...indicator} />}
+                  accessibilityLabel={`${session.label}, ${indicator.label}`}
+                  onPress={() => sendTask(session.id)}
+                />
+              </View>
             ))}
           </Section>
-        </View>
+        </ListContainer>
       )}
       {(sessions.length === 0 || !query.isSuccess) && (
         <ScreenState host={host} query={query} empty={NO_SESSIONS} isInline={sessions.length > 0} />

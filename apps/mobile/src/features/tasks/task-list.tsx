@@ -2,10 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { Host } from '@voice-coding/client';
 import type { Task } from '@voice-coding/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, Text } from '../../design-system/index.ts';
 import { useCommand, type LoadStatus } from '../../services/index.ts';
 import { ScreenState } from '../connection/screen-state.tsx';
+import { ListContainer } from '../lists/list-container.tsx';
+import { useStableList } from '../lists/use-stable-list.ts';
 import { SendTaskSheet } from './send-task-sheet.tsx';
 import { TaskRow } from './task-row.tsx';
 import { EditTaskSheet } from './task-sheet.tsx';
@@ -34,6 +36,8 @@ function getListItems(tasks: Task[]): TaskListItem[] {
 export function TaskList({ host, tasks, query }: TaskListProps): ReactNode {
   const [sheet, setSheet] = useState<{ kind: 'edit' | 'send'; task: Task } | null>(null);
   const editTask = useCommand(host, 'task.edit');
+  const { items, containerProps, getRowProps, isTouchStale } = useStableList(tasks);
+  const getLatestTask = (task: Task): Task => tasks.find(({ id }) => id === task.id) ?? task;
 
   function renderItem({ item }: { item: TaskListItem }): ReactElement {
     if ('title' in item) {
@@ -49,44 +53,46 @@ export function TaskList({ host, tasks, query }: TaskListProps): ReactNode {
         </Text>
       );
     }
+    // The checkbox changes at once, while the row's position and text are deferred.
+    const { id, state } = getLatestTask(item);
+    const toggledState = state === 'open' ? 'resolved' : 'open';
     return (
-      <TaskRow
-        task={item}
-        onToggle={() =>
-          editTask.mutate({ id: item.id, state: item.state === 'open' ? 'resolved' : 'open' })
-        }
-        onEdit={() => setSheet({ kind: 'edit', task: item })}
-        onSend={() => setSheet({ kind: 'send', task: item })}
-      />
+      <View {...getRowProps(id)}>
+        <TaskRow
+          task={{ ...item, state }}
+          onToggle={() => isTouchStale() || editTask.mutate({ id, state: toggledState })}
+          onEdit={() => isTouchStale() || setSheet({ kind: 'edit', task: item })}
+          onSend={() => isTouchStale() || setSheet({ kind: 'send', task: item })}
+        />
+      </View>
     );
   }
 
   const TaskSheet = sheet?.kind === 'edit' ? EditTaskSheet : SendTaskSheet;
   return (
     <>
-      <FlashList
-        data={getListItems(tasks)}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => ('title' in item ? 'heading' : 'task')}
-        ListFooterComponent={
-          query.isSuccess ? undefined : <ScreenState host={host} query={query} isInline />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-      />
-      {sheet && (
-        <TaskSheet
-          host={host}
-          task={tasks.find((task) => task.id === sheet.task.id) ?? sheet.task}
-          onClose={() => setSheet(null)}
+      <ListContainer {...containerProps} style={styles.container}>
+        <FlashList
+          data={getListItems(items)}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.id}
+          getItemType={(item) => ('title' in item ? 'heading' : 'task')}
+          ListFooterComponent={
+            query.isSuccess ? undefined : <ScreenState host={host} query={query} isInline />
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
         />
+      </ListContainer>
+      {sheet && (
+        <TaskSheet host={host} task={getLatestTask(sheet.task)} onClose={() => setSheet(null)} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

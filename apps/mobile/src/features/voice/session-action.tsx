@@ -26,6 +26,7 @@ import {
   useVoiceStatus,
 } from '../../services/index.ts';
 import { useIsLastTurnUndone } from '../checkpoints/use-checkpoints.ts';
+import { hasRunningTurn } from '../sessions/session-status.ts';
 
 interface Action {
   label: string;
@@ -37,7 +38,7 @@ interface Action {
 function useSessionAction(): Action | null {
   const { voice } = useServices();
   const { host, sessionId } = useSessionScope();
-  const { status } = useSession();
+  const session = useSession();
   const requestKind = useVoiceStatus(({ request }) => request?.kind);
   const hasChanges = useStore(host.stores.turns, (turns) =>
     Boolean(turns.get(sessionId)?.changes?.fileCount),
@@ -52,7 +53,7 @@ function useSessionAction(): Action | null {
       run: () => voice.dispatch({ type: 'requestReopened' }),
     };
   }
-  if (status === 'running' || status === 'awaitingApproval') {
+  if (hasRunningTurn(session)) {
     return {
       label: 'Stop the agent',
       icon: Square,

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Section } from '../../design-system/index.ts';
+import type { RowTracker } from '../../features/lists/row-tracker.ts';
 import { GROUP_TITLES, type SessionEntry } from '../../features/sessions/session-entries.ts';
 import { SessionRow } from '../../features/sessions/session-row.tsx';
 import { useHosts } from '../../services/index.ts';
@@ -12,6 +14,7 @@ const ROWS_PER_EXPANSION = 10;
 interface AttentionSectionProps {
   group: 'blocked' | 'unread';
   entries: SessionEntry[];
+  getRowProps: RowTracker['getRowProps'];
   onOpen: (entry: SessionEntry) => void;
 }
 
@@ -24,7 +27,12 @@ function AttentionRow({ entry, onPress }: { entry: SessionEntry; onPress: () => 
 }
 
 /** The sessions of one group, from every project of every host. */
-export function AttentionSection({ group, entries, onOpen }: AttentionSectionProps): ReactNode {
+export function AttentionSection({
+  group,
+  entries,
+  getRowProps,
+  onOpen,
+}: AttentionSectionProps): ReactNode {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const groupEntries = entries.filter((entry) => entry.group === group);
   if (groupEntries.length === 0) return null;
@@ -33,7 +41,9 @@ export function AttentionSection({ group, entries, onOpen }: AttentionSectionPro
   return (
     <Section title={GROUP_TITLES[group]}>
       {groupEntries.slice(0, rowCount).map((entry) => (
-        <AttentionRow key={entry.session.id} entry={entry} onPress={() => onOpen(entry)} />
+        <View key={entry.session.id} {...getRowProps(entry.session.id)}>
+          <AttentionRow entry={entry} onPress={() => onOpen(entry)} />
+        </View>
       ))}
       {hiddenCount > 0 && (
         <Button

@@ -8,6 +8,7 @@ import { Section, spacing } from '../../design-system/index.ts';
 import { ConnectionBanner } from '../../features/connection/connection-banner.tsx';
 import { ConnectionIndicator } from '../../features/connection/connection-indicator.tsx';
 import { ScreenState } from '../../features/connection/screen-state.tsx';
+import type { RowTracker } from '../../features/lists/row-tracker.ts';
 import { ProjectRow } from '../../features/projects/project-row.tsx';
 import { useAllProjects } from '../../features/projects/use-all-projects.ts';
 import { OrphanedMessageBanner } from '../../features/prompts/orphaned-message-banner.tsx';
@@ -15,12 +16,14 @@ import type { ProjectKey } from '../../navigation/navigation.ts';
 
 interface HostProjectsProps {
   host: Host;
+  getRowProps: RowTracker['getRowProps'];
   onOpen: (key: ProjectKey) => void;
 }
 
 /** One host's active projects. */
 export const HostProjects = memo(function HostProjects({
   host,
+  getRowProps,
   onOpen,
 }: HostProjectsProps): ReactNode {
   const { name, role } = useStore(host.record);
@@ -47,7 +50,9 @@ export const HostProjects = memo(function HostProjects({
       <Section title={name} accessory={<ConnectionIndicator host={host} />}>
         {activeProjects.length === 0 && <ScreenState host={host} empty={empty} />}
         {activeProjects.map((entry) => (
-          <ProjectRow key={entry.project.id} {...entry} onOpen={onOpen} />
+          <View key={entry.project.id} {...getRowProps(entry.project.id)}>
+            <ProjectRow {...entry} onOpen={onOpen} />
+          </View>
         ))}
       </Section>
     </View>

@@ -1,12 +1,13 @@
 import { Redirect, useIsFocused } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Header, IconButton, Menu, Screen, spacing } from '../../design-system/index.ts';
+import { ListContainer } from '../../features/lists/list-container.tsx';
+import { useStableList } from '../../features/lists/use-stable-list.ts';
 import { useProjectMenuItems } from '../../features/projects/use-project-menu-items.ts';
 import type { SessionEntry } from '../../features/sessions/session-entries.ts';
 import { useAttentionEntries } from '../../features/sessions/use-session-entries.ts';
-import { useStableEntries } from '../../features/sessions/use-stable-entries.ts';
 import { selectTab } from '../../navigation/layout-store.ts';
 import { openProject, openSession, type ProjectKey } from '../../navigation/navigation.ts';
 import { useAppDestinations } from '../../navigation/use-app-destinations.ts';
@@ -14,13 +15,18 @@ import { useHosts } from '../../services/index.ts';
 import { AttentionSection } from './attention-section.tsx';
 import { HostProjects } from './host-projects.tsx';
 
+const ATTENTION_GROUPS = ['blocked', 'unread'] as const;
+
 export function ProjectsScreen(): ReactNode {
   const hosts = useHosts();
   const destinations = useAppDestinations();
   const { inactiveItems } = useProjectMenuItems(openProject);
-  const { entries, containerProps, isTouchStale } = useStableEntries(
-    useAttentionEntries(useIsFocused()),
-  );
+  const {
+    items: entries,
+    containerProps,
+    getRowProps,
+    isTouchStale,
+  } = useStableList(useAttentionEntries(useIsFocused()));
   const showProject = useCallback(
     (key: ProjectKey) => {
       if (!isTouchStale()) openProject(key);
@@ -47,13 +53,20 @@ export function ProjectsScreen(): ReactNode {
   );
   return (
     <Screen header={<Header title="Projects" actions={actions} />}>
-      <View {...containerProps} style={styles.sections}>
-        <AttentionSection group="blocked" entries={entries} onOpen={showSession} />
-        <AttentionSection group="unread" entries={entries} onOpen={showSession} />
-        {hosts.map((host) => (
-          <HostProjects key={host.id} host={host} onOpen={showProject} />
+      <ListContainer {...containerProps} style={styles.sections}>
+        {ATTENTION_GROUPS.map((group) => (
+          <AttentionSection
+            key={group}
+            group={group}
+            entries={entries}
+            getRowProps={getRowProps}
+            onOpen={showSession}
+          />
         ))}
-      </View>
+        {hosts.map((host) => (
+          <HostProjects key={host.id} host={host} getRowProps={getRowProps} onOpen={showProject} />
+        ))}
+      </ListContainer>
     </Screen>
   );
 }
