@@ -113,6 +113,7 @@ test('20 queued messages survive a relaunch, and the 21st is refused', async ({
   for (const text of [...texts, 'message 21']) await chat.sendMessage(text);
   await expect(page.getByText('20 messages are already waiting')).toBeVisible();
   await expect(chat.input).toHaveValue('message 21');
+  await expect.poll(() => readStoredText(page)).toMatch(/text\W+message 20/);
   await expect.poll(() => readStoredText(page)).toContain('message 21');
 
   // The companion serves the page again, while the proxy still keeps the socket from it.
