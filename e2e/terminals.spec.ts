@@ -115,6 +115,10 @@ test('a terminal has at least 10 rows on a phone in landscape', async ({ page, c
   await expect(chat.input).toBeVisible();
   await page.setViewportSize(LANDSCAPE_PHONE_VIEWPORT);
   await setSafeAreaInsets(page, LANDSCAPE_PHONE_INSETS);
+  // The app applies the insets later, which moves the dock.
+  await expect
+    .poll(async () => (await page.getByRole('button', { name: 'Sessions' }).boundingBox()).x)
+    .toBeGreaterThanOrEqual(LANDSCAPE_PHONE_INSETS.left);
   const { output, input, runCommand } = await launchShell(page);
   await runCommand('echo size $(stty size)');
   await expect(output).toContainText(/size 1\d \d+/);
