@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { createChatDriver } from './fixtures/chat-driver.ts';
 import { expect, openSession, pairPage } from './fixtures/index.ts';
 import { test } from './fixtures/public-origin.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 
 test.use({
   appVariant: 'production',
@@ -63,6 +64,7 @@ test('the web app starts without its companion and delivers the queued message l
   await expect(page.getByText('Reconnecting…')).toBeVisible();
   await chat.sendMessage('one');
   await expect(chat.getBubbles('You')).toContainText('one');
+  await expect.poll(() => readStoredText(page)).toMatch(/text\W+one\b/);
 
   await page.goto(publicOrigin);
   await page.getByRole('button', { name: companion.project.name }).click();
