@@ -144,6 +144,8 @@ for (const options of [
       await page.getByRole('switch', { name: /^Always allow/ }).click();
       await expectNoSeriousViolation(chat.approvalSheet);
       await chat.decideApproval('Approve');
+      // An open sheet takes the keyboard focus back from the composer.
+      await expect(chat.approvalSheet).toBeHidden();
       await chat.sendMessage('then add a test');
       await expectNoSeriousViolation(getControl(page, 'list', 'Queued messages'));
       await expectAccessibleSheet(page, /^Plan 1/, 'Test');
@@ -173,6 +175,7 @@ for (const options of [
       await expectNoSeriousViolation(getControl(page, 'status', 'At the desk'));
 
       await companion.stop();
+      await expect(page.getByText('Reconnecting…')).toBeVisible();
       await getControl(page, 'tab', 'Terminal').click();
       await expectNoSeriousViolation(page.getByText('Reconnecting…'));
       await getControl(page, 'button', 'Voice view').click();

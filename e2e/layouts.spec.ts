@@ -1,4 +1,5 @@
 import { expect, PHONE_VIEWPORT, TABLET_VIEWPORT, test } from './fixtures/index.ts';
+import { readStoredText } from './fixtures/stored-text.ts';
 import {
   LANDSCAPE_PHONE_INSETS,
   LANDSCAPE_PHONE_VIEWPORT,
@@ -73,6 +74,7 @@ test('tab, layout and maximized panel are remembered per session across a restar
   await expectPanels(page, ['Chat']);
   await selectTab(page, 1, 'Memory');
   await expectPanels(page, ['Memory']);
+  await expect.poll(() => readStoredText(page)).toMatch(/tabs\W+memory/);
 
   await page.reload();
 
@@ -105,6 +107,8 @@ test('changing tab, layout and orientation keeps the draft and the scroll positi
   await selectLayout(page, 'Three panels');
   await selectTab(page, 3, 'Chat');
   await page.setViewportSize(PHONE_VIEWPORT);
+  // The render for the new size removes this button, and moves the panels.
+  await expect(page.getByRole('button', { name: 'Layout' })).toBeHidden();
   await page.getByRole('button', { name: 'Maximize Chat' }).click();
 
   await expect(firstMessage).toBeInViewport();
