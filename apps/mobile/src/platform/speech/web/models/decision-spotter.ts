@@ -12,8 +12,6 @@ const DECISION_WORDS: ApprovalDecision[] = ['approve', 'reject'];
 const MIN_CERTAIN_MEAN_MARGIN = 0.6;
 /** A mean margin this high after two carrier phrases saves the time of the third. */
 const MIN_CONCLUSIVE_MEAN_MARGIN = 1.5;
-/** Below this mean margin, "approve" is certain only if its "v" is audible. */
-const MIN_MEAN_MARGIN_WITHOUT_FRICATIVE = 2.5;
 /** In any one carrier phrase, since the model may ignore a voice that differs from the carrier's. */
 const MIN_UNCERTAIN_MARGIN = -1;
 /** Limits the effect of a carrier phrase in which the model has not heard the utterance at all. */
@@ -61,22 +59,18 @@ export async function spotDecision(
     (word) => getPhraseMargin(isolated, word) >= MIN_CERTAIN_ISOLATED_MARGIN,
   );
   if (clearWord) {
-    return { transcript: clearWord, isUncertain: hasDoubtfulEnding(clearWord, samples, Infinity) };
+    return { transcript: clearWord, isUncertain: hasDoubtfulEnding(clearWord, samples) };
   }
   const best = await compareInCarrierPhrases(samples, words, options);
   if (!best || Math.max(...best.margins) < MIN_UNCERTAIN_MARGIN) return null;
   const isUncertain =
-    !isCertain(best, MIN_CERTAIN_MEAN_MARGIN) ||
-    hasDoubtfulEnding(best.word, samples, getMeanMargin(best));
+    !isCertain(best, MIN_CERTAIN_MEAN_MARGIN) || hasDoubtfulEnding(best.word, samples);
   return { transcript: best.word, isUncertain };
 }
 
-function hasDoubtfulEnding(word: ApprovalDecision, samples: Float32Array, margin: number): boolean {
-  if (word !== 'approve') return false;
-  const ending = classifyWordEnding(samples);
-  return ending === 'other'
-    ? margin < MIN_MEAN_MARGIN_WITHOUT_FRICATIVE
-    : ending !== 'voicedFricative';
+/** No margin excuses an inaudible "v": the model is as sure of "a proof" whose "f" a room's echo hides. */
+function hasDoubtfulEnding(word: ApprovalDecision, samples: Float32Array): boolean {
+  return word === 'approve' && classifyWordEnding(samples) !== 'voicedFricative';
 }
 
 /** Resolves with the one of `words` that has the highest mean margin. */

@@ -14,6 +14,14 @@ test.each([
   expect(classifyWordEnding(readPaddedClip(clipName))).toBe(expectedEnding);
 });
 
+test.each([0, 2, 4, 6, 8])(
+  'measures a short, quiet "f" at a window offset of %d ms',
+  (offsetMs) => {
+    const samples = concatenateSamples([createSilence(offsetMs), readPaddedClip('a-proof-fast')]);
+    expect(classifyWordEnding(samples)).toBe('voicelessFricative');
+  },
+);
+
 test('measures a voiceless fricative despite low-frequency rumble', () => {
   const samples = readPaddedClip('a-proof').map(
     (sample, index) => sample + 0.02 * Math.sin((2 * Math.PI * 25 * index) / SAMPLE_RATE),

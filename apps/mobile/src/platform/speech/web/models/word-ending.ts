@@ -9,7 +9,7 @@ const VOWEL_RANGE_DB = 15;
 const FRICATIVE_RANGE_DB = 45;
 const NOISE_MARGIN_DB = 6;
 /** High band minus voicing: throughout a fricative, and at its clearest, which the release of "b" lacks. */
-const MIN_FRICATION_DB = -3;
+const MIN_FRICATION_DB = -8;
 const MIN_PEAK_FRICATION_DB = 2.5;
 /** An "f" relative to the vowel: its duration, or else its level in the high band. */
 const MIN_VOICELESS_DURATION_RATIO = 0.39;
