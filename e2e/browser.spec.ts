@@ -261,3 +261,23 @@ test("a long text of the page leaves its dialog's controls in view on a small ph
   for (const name of ['Cancel', 'OK'])
     await expect(dialog.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
 });
+
+test('Draw reports a loading page that has not been painted', async ({ page, chat }) => {
+  await expect(chat.input).toBeVisible();
+  let isStylesheetRequested = false;
+  const server = createServer(({ url }, response) => {
+    isStylesheetRequested ||= url === '/style.css';
+    if (url !== '/') return;
+    response
+      .writeHead(200, { 'Content-Type': 'text/html' })
+      .end('<head><link rel="stylesheet" href="/style.css"></head><h1>Compiling</h1>');
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await openAddress(page, `127.0.0.1:${server.address().port}`);
+  await expect.poll(() => isStylesheetRequested, { timeout: 60_000 }).toBe(true);
+
+  await page.getByRole('button', { name: 'Draw' }).click();
+
+  await expect(page.getByText('The page is still loading')).toBeVisible();
+  server.close().closeAllConnections();
+});

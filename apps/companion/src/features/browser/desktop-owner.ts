@@ -1,4 +1,5 @@
 import {
+  CommandError,
   executeBrowserAction,
   type Clock,
   type Dispose,
@@ -36,7 +37,13 @@ function createDriver(view: RemoteChromiumView, tracker: PageTracker, clock: Clo
     async captureImage() {
       if (tracker.getPage().isLoading)
         await waitWithTimeout(clock, SNAPSHOT_LOAD_TIMEOUT_MS, tracker.waitForLoad());
-      return tracker.getPage().isLoading ? view.captureFrame() : view.captureImage();
+      const image = await (tracker.getPage().isLoading ? view.captureFrame() : view.captureImage());
+      if (image) return image;
+      throw new CommandError(
+        'conflict',
+        `browser snapshot rejected: url ${tracker.getPage().url} is loading and has not been painted`,
+        'The page is still loading. Try again when it appears.',
+      );
     },
     answerDialog: view.answerDialog,
   };
