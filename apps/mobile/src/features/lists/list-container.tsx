@@ -2,14 +2,15 @@ import { Component, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 export interface ListContainerProps extends ViewProps {
-  /** Called before each update is committed, while the rows have their previous positions. */
-  onBeforeUpdate: () => void;
+  items: readonly unknown[];
+  /** Called before new `items` are committed, while the rows have their previous positions. */
+  onBeforeChange: () => void;
 }
 
 /** A class, because `getSnapshotBeforeUpdate` has no equivalent hook. */
 export class ListContainer extends Component<ListContainerProps> {
-  override getSnapshotBeforeUpdate(): null {
-    this.props.onBeforeUpdate();
+  override getSnapshotBeforeUpdate({ items }: ListContainerProps): null {
+    if (items !== this.props.items) this.props.onBeforeChange();
     return null;
   }
 
@@ -18,7 +19,7 @@ export class ListContainer extends Component<ListContainerProps> {
   }
 
   override render(): ReactNode {
-    const { onBeforeUpdate, ...viewProps } = this.props;
+    const { items, onBeforeChange, ...viewProps } = this.props;
     return <View {...viewProps} />;
   }
 }

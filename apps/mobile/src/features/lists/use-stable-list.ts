@@ -39,7 +39,8 @@ export function useStableList<Item>(latestItems: Item[]): StableList<Item> {
   return {
     items,
     containerProps: {
-      onBeforeUpdate: rowTracker.recordPositions,
+      items,
+      onBeforeChange: rowTracker.recordPositions,
       onTouchStart: () => deferChanges(TOUCH_TIMEOUT_MS),
       onTouchMove: () => deferChanges(TOUCH_TIMEOUT_MS),
       onTouchEnd: () => deferChanges(RELEASE_DELAY_MS),

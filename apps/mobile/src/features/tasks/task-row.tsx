@@ -9,6 +9,7 @@ import {
   createStyles,
   Icon,
   IconButton,
+  MIN_TOUCH_SIZE,
   radius,
   spacing,
   Text,
@@ -59,7 +60,9 @@ export function TaskRow({ task, onToggle, onEdit, onSend }: TaskRowProps): React
           </View>
         )}
       </Touchable>
-      {!isResolved && <IconButton label="Send to a session" icon={Send} onPress={onSend} />}
+      <View style={styles.action}>
+        {!isResolved && <IconButton label="Send to a session" icon={Send} onPress={onSend} />}
+      </View>
     </Card>
   );
 }
@@ -80,6 +83,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.sm,
     borderRadius: radius.inset,
   },
+  // The width stays without the button, so that a toggle rewraps no text and moves no row.
+  action: { minWidth: MIN_TOUCH_SIZE },
   resolution: {
     gap: 2,
     padding: spacing.sm,
