@@ -10,8 +10,6 @@ const LISTENING_TIMEOUT_MS = 90_000;
 const MIN_AUDIBLE_DURATION_MS = 200;
 /** How the app asks whether it has recognized a decision, a command or an answer correctly. */
 const CONFIRMATION_QUESTION = /^(Did you (say|mean)|Switch to) .*\?$/;
-/** After an uncertain "yes", the app repeats its question, whichever that was. */
-const REPEATED_QUESTION = /\?$/;
 
 interface AudioFixtures {
   /** Plays a clip of `dev/speech/clips` into the microphone, once the app has nothing to say. */
@@ -76,8 +74,11 @@ export const test = baseTest.extend<AudioFixtures, { audio: VirtualAudio }>({
       const getResponse = (): string[] => getSpokenTexts().slice(previousCount);
       await audio.microphone.playSamples(readClip(clipName));
       await expect.poll(getResponse, `the app responds to ${clipName}`).not.toEqual([]);
-      const question = clipName === 'yes' ? REPEATED_QUESTION : CONFIRMATION_QUESTION;
-      if (question.test(getResponse()[0] ?? '')) await sayCommand('yes', pattern);
+      const [firstText = ''] = getResponse();
+      // An uncertain "yes" repeats the question, which may be the one of an undo.
+      const isRepeated =
+        firstText.endsWith('?') && getSpokenTexts().indexOf(firstText) < previousCount;
+      if (isRepeated || CONFIRMATION_QUESTION.test(firstText)) await sayCommand('yes', pattern);
       else await expect.poll(() => getResponse().join(' ')).toMatch(pattern);
     }),
   async waitUntilAudible({ audio, speakCalls }, use) {
