@@ -68,7 +68,7 @@ export async function spotDecision(
   return { transcript: best.word, isUncertain };
 }
 
-/** No margin excuses an inaudible "v": the model is as sure of "a proof" whose "f" a room's echo hides. */
+/** Independent of the margin, which is as high for "a proof" when reverberation masks its "f". */
 function hasDoubtfulEnding(word: ApprovalDecision, samples: Float32Array): boolean {
   return word === 'approve' && classifyWordEnding(samples) !== 'voicedFricative';
 }
