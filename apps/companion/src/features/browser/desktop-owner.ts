@@ -37,11 +37,11 @@ function createDriver(view: RemoteChromiumView, tracker: PageTracker, clock: Clo
     async captureImage() {
       if (tracker.getPage().isLoading)
         await waitWithTimeout(clock, SNAPSHOT_LOAD_TIMEOUT_MS, tracker.waitForLoad());
-      const image = await (tracker.getPage().isLoading ? view.captureFrame() : view.captureImage());
+      const image = await view.captureImage();
       if (image) return image;
       throw new CommandError(
         'conflict',
-        `browser snapshot rejected: url ${tracker.getPage().url} is loading and has not been painted`,
+        `browser snapshot rejected: url ${tracker.getPage().url} has not been painted`,
         'The page is still loading. Try again when it appears.',
       );
     },

@@ -1,11 +1,8 @@
 import { systemClock, type Dispose, type PageImage } from '@voice-coding/protocol';
 import type { CDPSession, Page } from 'playwright-core';
-import { waitWithTimeout } from '../../../wait-with-timeout.ts';
 import type { CaptureOptions } from './view-rpc.ts';
 
 const RESTART_DELAY_MS = 100;
-/** Chromium sends no frame before a page's first paint, which a pending stylesheet blocks. */
-const FIRST_FRAME_TIMEOUT_MS = 5000;
 
 /** Returns the function that stops it. Each capture has a DevTools session, and so its own quality. */
 export function startFrameCapture(
@@ -45,13 +42,4 @@ export function startFrameCapture(
     cancelRestart?.();
     callDevTools((session) => session.detach());
   };
-}
-
-/** Returns the frame that `page` shows now, if any, at its full resolution. */
-export async function captureFrame(page: Page, quality: number): Promise<PageImage | undefined> {
-  const { promise, resolve } = Promise.withResolvers<PageImage>();
-  const stopCapture = startFrameCapture(page, { quality }, resolve);
-  const image = await waitWithTimeout(systemClock, FIRST_FRAME_TIMEOUT_MS, promise);
-  stopCapture();
-  return image;
 }

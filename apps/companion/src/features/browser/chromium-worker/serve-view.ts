@@ -1,8 +1,9 @@
 import type { MessagePort } from 'node:worker_threads';
 import type { Dispose, PageInput, PageState, Viewport } from '@voice-coding/protocol';
 import type { BrowserContext, Dialog, Page } from 'playwright-core';
+import { capturePage } from './capture-page.ts';
 import { createDialogQueue } from './dialog-queue.ts';
-import { captureFrame, startFrameCapture } from './frame-capture.ts';
+import { startFrameCapture } from './frame-capture.ts';
 import { runInBackground } from './run-in-background.ts';
 import {
   connectViewPort,
@@ -11,8 +12,6 @@ import {
   type ChromiumViewListener,
 } from './view-rpc.ts';
 import { createWindowStack } from './window-stack.ts';
-
-const SNAPSHOT_QUALITY = 85;
 
 async function dispatchInput({ mouse, keyboard }: Page, input: PageInput): Promise<void> {
   if (input.kind === 'key') return keyboard.press(input.key);
@@ -91,13 +90,7 @@ export async function serveView(context: BrowserContext, port: MessagePort): Pro
     goForward: () => runInBackground(windows.getTopPage().goForward()),
     reload: () => runInBackground(windows.getTopPage().reload()),
     evaluateScript: (expression) => windows.getTopPage().evaluate(expression),
-    async captureImage() {
-      const page = windows.getTopPage();
-      const { width, height } = page.viewportSize() ?? { width: 1, height: 1 };
-      const jpeg = await page.screenshot({ type: 'jpeg', quality: SNAPSHOT_QUALITY });
-      return { width, height, data: jpeg.toString('base64') };
-    },
-    captureFrame: () => captureFrame(windows.getTopPage(), SNAPSHOT_QUALITY),
+    captureImage: () => capturePage(windows.getTopPage()),
     answerDialog: dialogs.answerDialog,
     applyInput,
     setViewport(nextViewport) {

@@ -23,10 +23,8 @@ export interface ChromiumView {
   goForward: () => void;
   reload: () => void;
   evaluateScript: (expression: string) => Promise<unknown>;
-  /** Renders the page first. It waits for fonts and a pending navigation, and fails while one commits. */
-  captureImage: () => Promise<PageImage>;
-  /** Returns the last rendered frame, also during a load, or `undefined` before the first paint. */
-  captureFrame: () => Promise<PageImage | undefined>;
+  /** Resolves with `undefined` before the page's first paint. */
+  captureImage: () => Promise<PageImage | undefined>;
   answerDialog: (answer: DialogAnswer) => Promise<void>;
   applyInput: (input: PageInput) => Promise<void>;
   setViewport: (viewport: Viewport) => Promise<void>;
