@@ -315,3 +315,18 @@ test('neither a reconnect at 1 Mbit/s nor a layout change replays 200,000 lines'
   expect(receivedLength).toBeLessThan(200_000);
   await proxy.close();
 });
+
+test('a command from the field scrolls to its output', async ({ page, chat }) => {
+  await expect(chat.input).toBeVisible();
+  const { output, runCommand } = await launchShell(page);
+  await runCommand('seq 300; echo end$((1 + 1))');
+  await expect(output).toContainText('end2');
+  await page.getByRole('group', { name: 'Output of Shell' }).click();
+  await page.keyboard.press('Shift+PageUp');
+  await page.keyboard.press('Shift+PageUp');
+  await expect(output).not.toContainText('end2');
+
+  await runCommand('echo result$((1 + 1))');
+
+  await expect(output).toContainText('result2');
+});

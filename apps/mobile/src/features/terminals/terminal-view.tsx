@@ -73,7 +73,10 @@ export function TerminalView({
         <TerminalInput
           isControlLatched={isControlLatched}
           onControlPress={() => setIsControlLatched(!isControlLatched)}
-          onInput={sendInput}
+          onInput={(data) => {
+            xtermRef.current?.scrollToBottom?.();
+            sendInput(data);
+          }}
           onArrowPress={(finalByte) => xtermRef.current?.pressArrowKey?.(finalByte)}
         />
       ) : (

@@ -18,6 +18,7 @@ export interface XtermHandle {
   showOutput: (output: TerminalOutput) => void;
   /** `finalByte` is A, B, C or D, for up, down, right and left. */
   pressArrowKey: (finalByte: string) => void;
+  scrollToBottom: () => void;
 }
 
 /** On phones this component runs in a web view, so its props are JSON values or callbacks. */
@@ -61,6 +62,7 @@ export default function XtermView({
       const terminal = terminalRef.current;
       terminal?.input((terminal.modes.applicationCursorKeysMode ? '\x1bO' : '\x1b[') + finalByte);
     },
+    scrollToBottom: () => terminalRef.current?.scrollToBottom(),
   };
   useDOMImperativeHandle(
     ref as Ref<DOMImperativeFactory>,
