@@ -68,26 +68,26 @@ test('Projects lists a waiting session, and opens it with one tap', async ({
   await expect(section).toBeHidden();
 });
 
+/** Returns the session Parser, whose row is below that of Docs. */
+async function showSessionsAndPauseClock(page, companion) {
+  await page.clock.install();
+  await page.reload();
+  await getRow(page, companion.project.name).press('Enter');
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+  // Rows that cannot come from the cache prove that the page is connected.
+  const parser = await companion.createSession('Parser');
+  await companion.createSession('Docs');
+  await expect.poll(() => listGroupsAndLabels(page)).toEqual(['RECENT', 'Docs', 'Parser']);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  return parser;
+}
+
 test.describe('with touch input', () => {
   test.use({ hasTouch: true });
 
   async function sendTouch(cdpSession, type, box) {
     const touchPoints = box ? [{ x: box.x + 40, y: box.y + 20 }] : [];
     await cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints });
-  }
-
-  /** Returns the session Parser, whose row is below that of Docs. */
-  async function showSessionsAndPauseClock(page, companion) {
-    await page.clock.install();
-    await page.reload();
-    await getRow(page, companion.project.name).press('Enter');
-    await expect(page.getByText('No sessions yet')).toBeVisible();
-    // Rows that cannot come from the cache prove that the page is connected.
-    const parser = await companion.createSession('Parser');
-    await companion.createSession('Docs');
-    await expect.poll(() => listGroupsAndLabels(page)).toEqual(['RECENT', 'Docs', 'Parser']);
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-    return parser;
   }
 
   test('rows stay under a finger, and a touch just after they move is ignored', async ({
@@ -170,4 +170,28 @@ test("offline, a project's row marks its counts as last known", async ({
 
   // The stop can end the turn before it closes the connection.
   await expect(row).toHaveAccessibleName(/, Last known: 1 (waiting for you|running|failed),/);
+});
+
+test('a click is ignored just after another row has moved under the resting mouse', async ({
+  pairedPage: page,
+  companion,
+}) => {
+  await showSessionsAndPauseClock(page, companion);
+  const { x, y, width, height } = await getRow(page, 'Docs').boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.clock.runFor(1000);
+  async function clickWithoutMoving() {
+    await page.mouse.down();
+    await page.mouse.up();
+  }
+
+  await companion.createSession('Lexer');
+  await expect.poll(() => listGroupsAndLabels(page)).toEqual(['RECENT', 'Lexer', 'Docs', 'Parser']);
+  await clickWithoutMoving();
+  await page.clock.runFor(1000);
+  await expect(page).not.toHaveURL(/sessions\//);
+
+  await clickWithoutMoving();
+  await page.clock.resume();
+  await expect(getHeading(page, 'Lexer')).toBeVisible();
 });

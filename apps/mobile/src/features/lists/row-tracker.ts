@@ -1,6 +1,6 @@
 import type { Clock } from '@voice-coding/protocol';
 import type { ComponentRef, RefCallback } from 'react';
-import type { View, ViewProps } from 'react-native';
+import type { PointerEvent, View, ViewProps } from 'react-native';
 import { measureView } from '../../platform/measure-view';
 
 /** A touch that starts this soon after its row has moved was aimed at the old layout. */
@@ -12,16 +12,21 @@ type RowView = ComponentRef<typeof View>;
 export interface RowTracker {
   /** For a `View` around the row with the identifier `rowId`. */
   getRowProps: (rowId: string) => ViewProps & { ref: RefCallback<RowView> };
-  /** Whether the current touch began just after its row had moved or appeared. Its press must be ignored. */
-  isTouchStale: () => boolean;
+  /** Whether the current touch or click began just after its row had moved or appeared. It must be ignored. */
+  isPressStale: () => boolean;
   recordPositions: () => void;
-  resetTouch: () => void;
+  clearPositions: () => void;
+  resetPress: () => void;
+}
+
+export function isMouseEvent({ nativeEvent }: PointerEvent): boolean {
+  return nativeEvent.pointerType === 'mouse';
 }
 
 export function createRowTracker(clock: Clock): RowTracker {
   const rows = new Map<string, RowView>();
   let layouts: { recordedAt: number; tops: Map<string, number> }[] = [];
-  let isTouchStale = false;
+  let isPressStale = false;
 
   function listRecentLayouts(): typeof layouts {
     const minTime = clock.getMonotonicTime() - REACTION_TIME_MS;
@@ -34,6 +39,11 @@ export function createRowTracker(clock: Clock): RowTracker {
     );
   }
 
+  function checkPress(rowId: string): void {
+    const row = rows.get(rowId);
+    if (row) measureView(row, ({ y }) => (isPressStale = hasMoved(rowId, y)));
+  }
+
   return {
     getRowProps: (rowId) => ({
       collapsable: false,
@@ -41,12 +51,12 @@ export function createRowTracker(clock: Clock): RowTracker {
         if (row) rows.set(rowId, row);
         else rows.delete(rowId);
       },
-      onTouchStart() {
-        const row = rows.get(rowId);
-        if (row) measureView(row, ({ y }) => (isTouchStale = hasMoved(rowId, y)));
+      onTouchStart: () => checkPress(rowId),
+      onPointerDown(event) {
+        if (isMouseEvent(event)) checkPress(rowId);
       },
     }),
-    isTouchStale: () => isTouchStale,
+    isPressStale: () => isPressStale,
     recordPositions() {
       const tops = new Map<string, number>();
       for (const [rowId, row] of rows)
@@ -55,8 +65,11 @@ export function createRowTracker(clock: Clock): RowTracker {
       if (tops.size > 0)
         layouts = [...listRecentLayouts(), { recordedAt: clock.getMonotonicTime(), tops }];
     },
-    resetTouch() {
-      isTouchStale = false;
+    clearPositions() {
+      layouts = [];
+    },
+    resetPress() {
+      isPressStale = false;
     },
   };
 }

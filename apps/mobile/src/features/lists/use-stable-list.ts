@@ -3,14 +3,14 @@ import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useServices } from '../../services/index.ts';
 import type { ListContainerProps } from './list-container.tsx';
-import { createRowTracker, type RowTracker } from './row-tracker.ts';
+import { createRowTracker, isMouseEvent, type RowTracker } from './row-tracker.ts';
 
 /** Rows keep their positions this long after the pointer has moved or the finger has lifted. */
 const RELEASE_DELAY_MS = 1000;
 /** Also ends a touch whose end is never reported, because its target has unmounted. */
 const TOUCH_TIMEOUT_MS = 5000;
 
-interface StableList<Item> extends Pick<RowTracker, 'getRowProps' | 'isTouchStale'> {
+interface StableList<Item> extends Pick<RowTracker, 'getRowProps' | 'isPressStale'> {
   items: Item[];
   /** For the `ListContainer` around the rows. */
   containerProps: ListContainerProps;
@@ -31,7 +31,7 @@ export function useStableList<Item>(latestItems: Item[]): StableList<Item> {
     setIsPointerActive(true);
     cancelReleaseRef.current?.();
     cancelReleaseRef.current = clock.setTimeout(() => {
-      rowTracker.resetTouch();
+      rowTracker.resetPress();
       setIsPointerActive(false);
     }, delayMs);
   }
@@ -45,11 +45,17 @@ export function useStableList<Item>(latestItems: Item[]): StableList<Item> {
       onTouchMove: () => deferChanges(TOUCH_TIMEOUT_MS),
       onTouchEnd: () => deferChanges(RELEASE_DELAY_MS),
       onTouchCancel: () => deferChanges(RELEASE_DELAY_MS),
-      onPointerMove({ nativeEvent }) {
-        if (nativeEvent.pointerType === 'mouse') deferChanges(RELEASE_DELAY_MS);
+      onPointerDown(event) {
+        if (isMouseEvent(event)) deferChanges(RELEASE_DELAY_MS);
+      },
+      onPointerMove(event) {
+        if (!isMouseEvent(event)) return;
+        // A moving mouse is aimed at the current layout; only a resting one is not.
+        rowTracker.clearPositions();
+        deferChanges(RELEASE_DELAY_MS);
       },
     },
     getRowProps: rowTracker.getRowProps,
-    isTouchStale: rowTracker.isTouchStale,
+    isPressStale: rowTracker.isPressStale,
   };
 }

@@ -86,13 +86,13 @@ export function SessionList({
           {...list.getRowProps(session.id)}
           style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
         >
-          <SwipeToDelete onDelete={() => list.isTouchStale() || confirmDeletion()}>
+          <SwipeToDelete onDelete={() => list.isPressStale() || confirmDeletion()}>
             <SessionRow
               entry={entry}
               origin={agents.find(({ id }) => id === session.agentId)?.name ?? session.agentId}
               isSelected={session.id === selectedSessionId}
               menu={<Menu label={`Actions for ${session.label}`} items={menuItems} />}
-              onPress={() => list.isTouchStale() || onOpen(session)}
+              onPress={() => list.isPressStale() || onOpen(session)}
             />
           </SwipeToDelete>
         </View>

@@ -42,11 +42,11 @@ export function SendTaskSheet({ host, task, onClose }: SendTaskSheetProps): Reac
     items: entries,
     containerProps,
     getRowProps,
-    isTouchStale,
+    isPressStale,
   } = useStableList(useSessionEntries(host, sessions));
 
   function sendTask(sessionId: string): void {
-    if (isTouchStale()) return;
+    if (isPressStale()) return;
     const result = sendMessage(host, { sessionId, text: formatTaskPrompt(task) });
     if (result.ok) {
       onClose();

@@ -36,7 +36,7 @@ function getListItems(tasks: Task[]): TaskListItem[] {
 export function TaskList({ host, tasks, query }: TaskListProps): ReactNode {
   const [sheet, setSheet] = useState<{ kind: 'edit' | 'send'; task: Task } | null>(null);
   const editTask = useCommand(host, 'task.edit');
-  const { items, containerProps, getRowProps, isTouchStale } = useStableList(tasks);
+  const { items, containerProps, getRowProps, isPressStale } = useStableList(tasks);
   const getLatestTask = (task: Task): Task => tasks.find(({ id }) => id === task.id) ?? task;
 
   function renderItem({ item }: { item: TaskListItem }): ReactElement {
@@ -60,9 +60,9 @@ export function TaskList({ host, tasks, query }: TaskListProps): ReactNode {
       <View {...getRowProps(id)}>
         <TaskRow
           task={{ ...item, state }}
-          onToggle={() => isTouchStale() || editTask.mutate({ id, state: toggledState })}
-          onEdit={() => isTouchStale() || setSheet({ kind: 'edit', task: item })}
-          onSend={() => isTouchStale() || setSheet({ kind: 'send', task: item })}
+          onToggle={() => isPressStale() || editTask.mutate({ id, state: toggledState })}
+          onEdit={() => isPressStale() || setSheet({ kind: 'edit', task: item })}
+          onSend={() => isPressStale() || setSheet({ kind: 'send', task: item })}
         />
       </View>
     );

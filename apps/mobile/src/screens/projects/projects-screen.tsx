@@ -25,18 +25,18 @@ export function ProjectsScreen(): ReactNode {
     items: entries,
     containerProps,
     getRowProps,
-    isTouchStale,
+    isPressStale,
   } = useStableList(useAttentionEntries(useIsFocused()));
   const showProject = useCallback(
     (key: ProjectKey) => {
-      if (!isTouchStale()) openProject(key);
+      if (!isPressStale()) openProject(key);
     },
-    [isTouchStale],
+    [isPressStale],
   );
   if (hosts.length === 0) return <Redirect href="/pair" />;
 
   function showSession({ host, session }: SessionEntry): void {
-    if (isTouchStale()) return;
+    if (isPressStale()) return;
     selectTab(session.id, 'chat');
     openSession({ hostId: host.id, sessionId: session.id });
   }
