@@ -80,7 +80,8 @@ export function PairingForm({ initialAddress, initialPin }: PairingFormProps): R
         inputMode="numeric"
         autoComplete="off"
         enterKeyHint="go"
-        selectTextOnFocus
+        // A browser selects from a timer, which would also replace the first digits of fast typing.
+        selectTextOnFocus={errors.pin !== undefined}
         onSubmitEditing={() => void submitForm()}
         style={styles.pin}
       />
