@@ -90,6 +90,10 @@ test('a flood sends a stalled subscriber a bounded amount, and then the current 
   const { companion, host, key, sendInput, getExitCode } = await launchTerminal();
   const stalledClient = watchTerminal((await companion.pairClient()).host, key, false);
   const responsiveClient = watchTerminal(host, key);
+  await expect.poll(() => stalledClient.outputs).not.toEqual([]);
+  // A flood can be skipped whole, so this output, which fits the window, stays unacknowledged.
+  await sendInput('seq 5000\r');
+  await expect.poll(stalledClient.getText).toContain('4999');
   await sendInput('seq 60000; echo end$((1+1))\r');
   await expect.poll(() => responsiveClient.getText().slice(-100)).toContain('end2');
   await sendInput('exit\r');
