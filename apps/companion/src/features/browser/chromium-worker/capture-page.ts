@@ -11,7 +11,10 @@ const FRAME_TIMEOUT_MS = 5000;
 
 /** Returns a new screenshot of `page`, or else its last rendered frame, if there is one. */
 export function capturePage(page: Page): Promise<PageImage | undefined> {
-  return takeScreenshot(page).catch(() => captureLastFrame(page));
+  return takeScreenshot(page).catch((error: unknown) => {
+    if (page.isClosed()) throw error;
+    return captureLastFrame(page);
+  });
 }
 
 async function takeScreenshot(page: Page): Promise<PageImage> {
