@@ -20,8 +20,12 @@ interface Tap {
 let previousTap = { x: 0, y: 0, time: -Infinity };
 let isMouse = Platform.OS === 'web';
 
-export function recordPointerType({ nativeEvent }: PointerEvent): void {
-  isMouse = Platform.OS === 'web' && nativeEvent.pointerType === 'mouse';
+export function isMouseEvent({ nativeEvent }: PointerEvent): boolean {
+  return nativeEvent.pointerType === 'mouse';
+}
+
+export function recordPointerType(event: PointerEvent): void {
+  isMouse = Platform.OS === 'web' && isMouseEvent(event);
 }
 
 /** Records the press `event`, and returns whether it continues a double tap or a double click. */

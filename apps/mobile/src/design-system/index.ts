@@ -5,7 +5,7 @@ export { Button } from './button.tsx';
 export { Card, Divider, Section } from './card.tsx';
 export { applyOpacity, type ColorName } from './colors.ts';
 export { ConfirmDialog } from './confirm-dialog.tsx';
-export { TAP_RECORDING_PROPS } from './double-tap.ts';
+export { isMouseEvent, TAP_RECORDING_PROPS } from './double-tap.ts';
 export { Drawer } from './drawer.tsx';
 export { ErrorBoundary } from './error-boundary.tsx';
 export { formatByteCount } from './format-byte-count.ts';

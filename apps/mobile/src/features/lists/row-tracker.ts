@@ -1,6 +1,7 @@
 import type { Clock } from '@voice-coding/protocol';
 import type { ComponentRef, RefCallback } from 'react';
-import type { PointerEvent, View, ViewProps } from 'react-native';
+import type { View, ViewProps } from 'react-native';
+import { isMouseEvent } from '../../design-system/index.ts';
 import { measureView } from '../../platform/measure-view';
 
 /** A touch that starts this soon after its row has moved was aimed at the old layout. */
@@ -17,10 +18,6 @@ export interface RowTracker {
   recordPositions: () => void;
   clearPositions: () => void;
   resetPress: () => void;
-}
-
-export function isMouseEvent({ nativeEvent }: PointerEvent): boolean {
-  return nativeEvent.pointerType === 'mouse';
 }
 
 export function createRowTracker(clock: Clock): RowTracker {

@@ -1,9 +1,10 @@
 import type { Dispose } from '@voice-coding/protocol';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
+import { isMouseEvent } from '../../design-system/index.ts';
 import { useServices } from '../../services/index.ts';
 import type { ListContainerProps } from './list-container.tsx';
-import { createRowTracker, isMouseEvent, type RowTracker } from './row-tracker.ts';
+import { createRowTracker, type RowTracker } from './row-tracker.ts';
 
 /** Rows keep their positions this long after the pointer has moved or the finger has lifted. */
 const RELEASE_DELAY_MS = 1000;
