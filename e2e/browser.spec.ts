@@ -222,22 +222,27 @@ test('actions are delegated in both directions', async ({ page, companion, sessi
   ).toBeVisible();
 });
 
-test('Draw captures a page that is still loading', async ({ page, chat }) => {
-  await expect(chat.input).toBeVisible();
-  let isFontRequested = false;
+/** Opens a site that answers `/` with `writeBody`, and leaves every other request pending. */
+async function openIncompleteSite(page, writeBody) {
+  const requestedUrls = [];
   const server = createServer(({ url }, response) => {
-    isFontRequested ||= url === '/font';
-    if (url !== '/') return;
-    response
-      .writeHead(200, { 'Content-Type': 'text/html' })
-      .write(
-        '<style>@font-face { font-family: pending; src: url(/font) }</style><h1 style="font-family: pending">Compiling</h1>',
-      );
+    requestedUrls.push(url);
+    if (url === '/') writeBody(response.writeHead(200, { 'Content-Type': 'text/html' }));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   await openAddress(page, `127.0.0.1:${server.address().port}`);
+  return { server, requestedUrls };
+}
+
+test('Draw captures a page that is still loading', async ({ page, chat }) => {
+  await expect(chat.input).toBeVisible();
+  const { server, requestedUrls } = await openIncompleteSite(page, (response) =>
+    response.write(
+      '<style>@font-face { font-family: pending; src: url(/font) }</style><h1 style="font-family: pending">Compiling</h1>',
+    ),
+  );
   await expect(getScreencast(page)).toBeVisible({ timeout: 60_000 });
-  await expect.poll(() => isFontRequested).toBe(true);
+  await expect.poll(() => requestedUrls).toContain('/font');
 
   await page.getByRole('button', { name: 'Draw' }).click();
 
@@ -264,17 +269,10 @@ test("a long text of the page leaves its dialog's controls in view on a small ph
 
 test('Draw reports a loading page that has not been painted', async ({ page, chat }) => {
   await expect(chat.input).toBeVisible();
-  let isStylesheetRequested = false;
-  const server = createServer(({ url }, response) => {
-    isStylesheetRequested ||= url === '/style.css';
-    if (url !== '/') return;
-    response
-      .writeHead(200, { 'Content-Type': 'text/html' })
-      .end('<head><link rel="stylesheet" href="/style.css"></head><h1>Compiling</h1>');
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  await openAddress(page, `127.0.0.1:${server.address().port}`);
-  await expect.poll(() => isStylesheetRequested, { timeout: 60_000 }).toBe(true);
+  const { server, requestedUrls } = await openIncompleteSite(page, (response) =>
+    response.end('<head><link rel="stylesheet" href="/style.css"></head><h1>Compiling</h1>'),
+  );
+  await expect.poll(() => requestedUrls, { timeout: 60_000 }).toContain('/style.css');
 
   await page.getByRole('button', { name: 'Draw' }).click();
 
